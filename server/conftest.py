@@ -1,0 +1,32 @@
+import pytest
+
+from foyer.tenants.encryption import load_tenant_cipher
+from foyer.tenants.scope import activate_tenant
+from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
+from tests.clients import create_member_client
+
+
+@pytest.fixture(autouse=True)
+def media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+    return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def tenant(db):
+    """A tenant with every module, active for the test body."""
+    tenant = TenantFactory()
+    # Load the key now, so that query counts do not depend on the cipher cache.
+    load_tenant_cipher(tenant.id)
+    with activate_tenant(tenant.id):
+        yield tenant
+
+
+@pytest.fixture
+def membership(tenant):
+    return MembershipFactory()
+
+
+@pytest.fixture
+def member_client(membership):
+    return create_member_client(membership)

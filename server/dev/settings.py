@@ -1,0 +1,25 @@
+"""Development settings: no Redis, inline jobs, and mail to the terminal and the dev mailbox."""
+
+import base64
+from urllib.parse import urlsplit
+
+from config.settings.base import *  # noqa: F403
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
+
+DEBUG = True
+SECRET_KEY = "development-only-secret-key-that-protects-demo-data"
+MASTER_KEYS = [base64.urlsafe_b64encode(b"development-only-master-key-0001").decode()]
+PUBLIC_URL = env.str("PUBLIC_URL", default="http://127.0.0.1:8000")
+ALLOWED_HOSTS = ["localhost", "127.0.0.1", urlsplit(PUBLIC_URL).hostname]
+
+ROOT_URLCONF = "dev.urls"
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+
+# The browser preview is served from another loopback port.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "x-tenant-id"]
+
+EMAIL_BACKEND = "dev.mailbox.MailboxBackend"
+DEFAULT_FROM_EMAIL = "Foyer <foyer@example.org>"
+CELERY_TASK_ALWAYS_EAGER = True

@@ -1,0 +1,32 @@
+import secrets
+
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from dev.demo.seed import seed_demo
+from dev.mailbox import sent_messages
+from foyer.core.views import PublicView
+
+
+class MailboxView(PublicView):
+    schema = None
+
+    def get(self, request: Request) -> Response:
+        """List sent mail, newest first, optionally only for the recipient in `?to=`."""
+        recipient = request.query_params.get("to")
+        return Response(
+            [
+                {"to": message.recipients(), "subject": message.subject, "body": message.body}
+                for message in list(sent_messages)
+                if recipient is None or recipient in message.recipients()
+            ]
+        )
+
+
+class DemoCopyView(PublicView):
+    schema = None
+
+    def post(self, request: Request) -> Response:
+        """Seed a private copy of the organisations in `organisationKeys`, for one e2e test."""
+        email_tag = secrets.token_hex(3)
+        return Response(seed_demo(request.data["organisationKeys"], email_tag), status=201)

@@ -1,0 +1,22 @@
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
+from rest_framework.request import Request
+
+from foyer.accounts.models import DeviceSession, User
+from foyer.accounts.tokens import decode_token
+
+
+def get_bearer_token(request: Request) -> str:
+    scheme, _, token = request.META.get("HTTP_AUTHORIZATION", "").partition(" ")
+    if scheme.lower() != "bearer" or not token:
+        raise NotAuthenticated
+    return token
+
+
+class AccessTokenAuthentication(BaseAuthentication):
+    def authenticate(self, request: Request) -> tuple[User, DeviceSession]:
+        session_id = decode_token(get_bearer_token(request)).device_session_id
+        session = DeviceSession.objects.select_related("user").filter(id=session_id).first()
+        if session is None:
+            raise AuthenticationFailed
+        return session.user, session

@@ -1,0 +1,48 @@
+from typing import Any, ClassVar, Self
+
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from foyer.core.models import UuidModel
+
+DISPLAY_NAME_MAX_LENGTH = 100
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+class User(UuidModel, AbstractBaseUser):
+    """A person, shared by all their organisations. Sign-in uses e-mailed codes, no password."""
+
+    email = models.EmailField(unique=True)
+    display_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
+    is_operator = models.BooleanField(default=False)
+
+    USERNAME_FIELD = "email"
+
+    objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(email=Lower("email")), name="user_email_is_lowercase"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.display_name or self.email
+
+    def save(self, *args: Any, **kwargs: Any) -> None:
+        self.email = normalize_email(self.email)
+        super().save(*args, **kwargs)
+
+
+class DeviceSession(UuidModel):
+    """One signed-in device. Deleting the row revokes every token issued for it."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="device_sessions")
+    created_at = models.DateTimeField(default=timezone.now)
+    refreshed_at = models.DateTimeField(default=timezone.now)

@@ -1,0 +1,34 @@
+from django.conf import settings
+from django.utils import timezone
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework_simplejwt.tokens import RefreshToken
+
+from foyer.accounts.models import DeviceSession, User
+from foyer.accounts.tokens import TokenPair, decode_token, issue_tokens
+
+
+def create_device_session(user: User) -> TokenPair:
+    return issue_tokens(DeviceSession.objects.create(user=user).id)
+
+
+def refresh_device_session(refresh_token: str) -> TokenPair:
+    """Issue new tokens. `refresh_token` stays valid, so parallel or repeated calls succeed."""
+    session_id = decode_token(refresh_token, RefreshToken).device_session_id
+    if not DeviceSession.objects.filter(id=session_id).update(refreshed_at=timezone.now()):
+        raise AuthenticationFailed
+    return issue_tokens(session_id)
+
+
+def revoke_device_session(refresh_token: str) -> None:
+    session_id = decode_token(refresh_token, RefreshToken).device_session_id
+    DeviceSession.objects.filter(id=session_id).delete()
+
+
+def delete_expired_device_sessions() -> None:
+    cutoff = timezone.now() - settings.SIMPLE_JWT["REFRESH_TOKEN_LIFETIME"]
+    DeviceSession.objects.filter(refreshed_at__lt=cutoff).delete()
+
+
+def rename_user(user: User, display_name: str) -> None:
+    user.display_name = " ".join(display_name.split())
+    user.save(update_fields=["display_name"])

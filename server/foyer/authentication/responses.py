@@ -1,0 +1,31 @@
+from typing import Literal
+from uuid import UUID
+
+from foyer.core.responses import ApiStruct
+from foyer.tenants.responses import TenantResponse
+
+
+class SignInStartResponse(ApiStruct):
+    sign_in_id: UUID
+    email_hint: str
+
+
+class UserResponse(ApiStruct):
+    id: UUID
+    email: str
+    display_name: str
+
+
+class MembershipResponse(ApiStruct):
+    id: UUID
+    tenant_id: UUID
+    role: Literal["member", "admin"]
+    status: Literal["invited", "active"]
+    tenant: TenantResponse
+    unread_count: int
+
+
+class AccountResponse(ApiStruct):
+    user: UserResponse
+    tenant: TenantResponse | None
+    memberships: list[MembershipResponse]

@@ -1,0 +1,28 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH
+
+
+class SignInStartSerializer(serializers.Serializer):
+    email = serializers.EmailField(required=False, max_length=254)
+    inviteCode = serializers.CharField(source="invite_code", required=False, max_length=64)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if len(attrs) != 1:
+            raise serializers.ValidationError("Send exactly one of email and inviteCode.")
+        return attrs
+
+
+class SignInVerifySerializer(serializers.Serializer):
+    signInId = serializers.UUIDField(source="sign_in_id")
+    code = serializers.CharField(max_length=32)
+
+
+class RefreshTokenSerializer(serializers.Serializer):
+    refreshToken = serializers.CharField(source="refresh_token", max_length=1024)
+
+
+class ProfileSerializer(serializers.Serializer):
+    displayName = serializers.CharField(source="display_name", max_length=DISPLAY_NAME_MAX_LENGTH)

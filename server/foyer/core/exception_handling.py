@@ -1,0 +1,61 @@
+"""Converts every failure to the API's `{code, detail, fieldErrors}` body."""
+
+import logging
+from typing import Any
+
+from django.core.exceptions import RequestDataTooBig
+from django.db import InterfaceError, OperationalError
+from django.http import Http404, HttpRequest, JsonResponse
+from rest_framework import exceptions
+from rest_framework.response import Response
+
+from foyer.core.errors import ApiError
+from foyer.core.responses import ErrorResponse
+
+logger = logging.getLogger(__name__)
+
+NOT_FOUND_DETAIL = "No longer available."
+
+
+def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
+    """Flatten DRF's nested validation detail to messages by dotted field path."""
+    if isinstance(detail, str):
+        detail = [detail]
+    if isinstance(detail, list) and all(isinstance(message, str) for message in detail):
+        return {path or "nonFieldErrors": detail}
+    field_errors = {}
+    for key, child in detail.items() if isinstance(detail, dict) else enumerate(detail):
+        field_errors.update(flatten_field_errors(child, f"{path}.{key}" if path else str(key)))
+    return field_errors
+
+
+def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
+    match error:
+        case ApiError():
+            return Response(ErrorResponse(error.code, error.detail), error.status_code)
+        case Http404():
+            return Response(ErrorResponse("not_found", NOT_FOUND_DETAIL), 404)
+        case RequestDataTooBig():
+            return Response(ErrorResponse("request_too_large", "The request is too large."), 413)
+        case exceptions.ValidationError():
+            field_errors = flatten_field_errors(error.detail)
+            body = ErrorResponse("validation_failed", "Some fields are not valid.", field_errors)
+            return Response(body, 400)
+        case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
+            body = ErrorResponse("not_authenticated", "Sign in to continue.")
+            return Response(body, 401, headers={"WWW-Authenticate": "Bearer"})
+        case exceptions.APIException():
+            return Response(ErrorResponse(error.default_code, str(error)), error.status_code)
+        case OperationalError() | InterfaceError():
+            logger.error("Database unavailable: error_type=%s", type(error).__name__)
+            body = ErrorResponse("service_unavailable", "Foyer is unavailable. Try again shortly.")
+            return Response(body, 503)
+    return None
+
+
+def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "not_found", "detail": NOT_FOUND_DETAIL}, status=404)
+
+
+def render_server_error(request: HttpRequest) -> JsonResponse:
+    return JsonResponse({"code": "server_error", "detail": "Something went wrong."}, status=500)

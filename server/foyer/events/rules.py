@@ -1,0 +1,30 @@
+"""Pure RSVP rules, shared by the write path and the permitted actions in responses."""
+
+from datetime import datetime
+from typing import Literal
+
+from foyer.events.models import RsvpStatus
+
+EventAction = Literal["attend", "decline", "join_waitlist", "leave_waitlist"]
+
+
+def get_remaining_capacity(capacity: int | None, accepted_count: int) -> int | None:
+    """Return None for unlimited capacity. A lowered capacity gives 0, never a negative."""
+    return None if capacity is None else max(capacity - accepted_count, 0)
+
+
+def is_rsvp_open(starts_at: datetime, cancelled_at: datetime | None, now: datetime) -> bool:
+    return cancelled_at is None and now < starts_at
+
+
+def list_permitted_actions(rsvp_status: str | None, is_full: bool) -> list[EventAction]:
+    """Return the actions on an event whose RSVP is open."""
+    if rsvp_status == RsvpStatus.GOING:
+        return ["decline"]
+    if rsvp_status == RsvpStatus.WAITLISTED:
+        return ["leave_waitlist"]
+    if is_full:
+        return ["join_waitlist"]
+    if rsvp_status == RsvpStatus.NOT_GOING:
+        return ["attend"]
+    return ["attend", "decline"]

@@ -1,0 +1,45 @@
+from django.db import models
+
+
+class TargetType(models.TextChoices):
+    """What a notification, live update or search result refers to."""
+
+    EVENT = "event"
+    MEETING = "meeting"
+    TASK = "task"
+    BOOKING = "booking"
+    RESOURCE = "resource"
+    POST = "post"
+    ARTICLE = "article"
+    FILE = "file"
+    FORM = "form"
+    ASSET = "asset"
+    VISIT = "visit"
+    SITE = "site"
+    CHALLENGE = "challenge"
+
+
+class NotificationKind(models.TextChoices):
+    EVENT_PUBLISHED = "event_published"
+    EVENT_PROMOTED = "event_promoted"
+    EVENT_MOVED = "event_moved"
+    EVENT_CANCELLED = "event_cancelled"
+    EVENT_REMINDER = "event_reminder"
+    MEETING_PUBLISHED = "meeting_published"
+    MEETING_MOVED = "meeting_moved"
+    MEETING_CANCELLED = "meeting_cancelled"
+    TASK_ASSIGNED = "task_assigned"
+    BOOKING_CANCELLED = "booking_cancelled"
+    POST_PUBLISHED = "post_published"
+    ARTICLE_PUBLISHED = "article_published"
+    FILE_PUBLISHED = "file_published"
+    FORM_PUBLISHED = "form_published"
+    ASSET_ASSIGNED = "asset_assigned"
+    ASSET_DUE = "asset_due"
+    VISIT_ARRIVED = "visit_arrived"
+    CHALLENGE_PUBLISHED = "challenge_published"
+
+    @property
+    def target_type(self) -> TargetType:
+        """Every value has the form <target type>_<occurrence>."""
+        return TargetType(self.value.partition("_")[0])

@@ -1,0 +1,27 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.models import NotificationRecord
+
+
+def notify_members(
+    membership_ids: Iterable[UUID],
+    *,
+    kind: NotificationKind,
+    target_id: UUID,
+    title: str,
+    body: str,
+) -> None:
+    """Write one NotificationRecord per membership in the caller's transaction."""
+    NotificationRecord.objects.bulk_create(
+        NotificationRecord(
+            membership_id=membership_id,
+            kind=kind,
+            title=title,
+            body=body,
+            target_type=kind.target_type,
+            target_id=target_id,
+        )
+        for membership_id in membership_ids
+    )

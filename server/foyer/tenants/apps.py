@@ -1,0 +1,6 @@
+from django.apps import AppConfig
+
+
+class TenantsConfig(AppConfig):
+    name = "foyer.tenants"
+    verbose_name = "Organisation"

@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+
+from foyer.accounts.authentication import get_bearer_token
+from foyer.accounts.models import DeviceSession, User
+from foyer.accounts.tokens import decode_token
+from foyer.core.errors import ApiError, ForbiddenError
+from foyer.tenants.models import Membership
+
+
+def authenticate_membership(device_session_id: UUID, tenant_id: UUID) -> Membership:
+    """Check the device session, its user and their active membership in one query."""
+    try:
+        return Membership.unscoped.select_related("tenant", "user").get(
+            tenant_id=tenant_id,
+            status=Membership.Status.ACTIVE,
+            user__device_sessions=device_session_id,
+        )
+    except Membership.DoesNotExist:
+        if not DeviceSession.objects.filter(id=device_session_id).exists():
+            raise AuthenticationFailed from None
+        raise ForbiddenError(
+            "membership_removed", "You are no longer a member of this organisation."
+        ) from None
+
+
+class MembershipAuthentication(BaseAuthentication):
+    def authenticate(self, request: Request) -> tuple[User, Membership]:
+        claims = decode_token(get_bearer_token(request))
+        try:
+            tenant_id = UUID(request.META.get("HTTP_X_TENANT_ID", ""))
+        except ValueError:
+            raise ApiError("tenant_required", "The X-Tenant-Id header must be a UUID.") from None
+        membership = authenticate_membership(claims.device_session_id, tenant_id)
+        return membership.user, membership

@@ -1,0 +1,80 @@
+import uuid
+from pathlib import PurePosixPath
+from zoneinfo import ZoneInfo, available_timezones
+
+from django.conf import settings
+from django.contrib.postgres.fields import ArrayField
+from django.core.exceptions import ValidationError
+from django.core.validators import RegexValidator
+from django.db import models
+
+from foyer.core.models import UuidModel
+from foyer.tenants.master_key import generate_wrapped_data_key
+from foyer.tenants.modules import Module, list_module_keys
+
+HEX_COLOR_PATTERN = r"^#[0-9a-fA-F]{6}$"
+
+
+def validate_time_zone(name: str) -> None:
+    if name not in available_timezones():
+        raise ValidationError("Enter a time zone such as Europe/London.")
+
+
+def build_logo_path(tenant: "Tenant", file_name: str) -> str:
+    return f"logos/{uuid.uuid4()}.png"
+
+
+class Tenant(UuidModel):
+    name = models.CharField(max_length=100)
+    logo = models.FileField(upload_to=build_logo_path, blank=True)
+    primary_color = models.CharField(
+        "colour",
+        max_length=7,
+        default="#0E7C66",
+        validators=[RegexValidator(HEX_COLOR_PATTERN, "Enter a colour such as #0E7C66.")],
+    )
+    enabled_modules = ArrayField(
+        models.CharField(max_length=20, choices=Module.choices),
+        default=list_module_keys,
+        blank=True,
+    )
+    time_zone = models.CharField(max_length=64, default="UTC", validators=[validate_time_zone])
+    wrapped_data_key = models.TextField(default=generate_wrapped_data_key, editable=False)
+
+    class Meta:
+        verbose_name = "organisation"
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(primary_color__regex=HEX_COLOR_PATTERN),
+                name="tenant_primary_color_is_hex",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.name
+
+    @property
+    def zone_info(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+    @property
+    def logo_url(self) -> str | None:
+        """The public URL. It changes with the logo, so clients may cache it indefinitely."""
+        if not self.logo.name:
+            return None
+        version = PurePosixPath(self.logo.name).stem
+        return f"{settings.PUBLIC_URL}/tenants/{self.id}/logo?version={version}"
+
+    def has_module(self, module: Module) -> bool:
+        return module in self.enabled_modules
+
+
+class PlatformKey(models.Model):
+    """The data key of content that belongs to no tenant. The table holds one row."""
+
+    SINGLETON_ID = 1
+
+    wrapped_data_key = models.TextField(default=generate_wrapped_data_key, editable=False)
+
+    def __str__(self) -> str:
+        return "Platform key"

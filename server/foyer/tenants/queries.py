@@ -1,0 +1,14 @@
+from django.db.models import QuerySet
+
+from foyer.accounts.models import User
+from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.scope import get_active_tenant_id
+
+
+def get_active_tenant() -> Tenant:
+    return Tenant.objects.get(id=get_active_tenant_id())
+
+
+def list_user_memberships(user: User) -> QuerySet[Membership]:
+    """Return the user's memberships of every status in every tenant. Needs no scope."""
+    return Membership.unscoped.filter(user=user).select_related("tenant").order_by("created_at")
