@@ -1,0 +1,115 @@
+const { env } = process;
+
+const name = env.FOYER_APP_NAME ?? 'Foyer';
+const bundleIdentifier = env.FOYER_BUNDLE_ID ?? 'app.foyer.members';
+const brandColor = env.FOYER_BRAND_COLOR ?? '#0E7C66';
+const assetsDirectory = env.FOYER_ASSETS_DIRECTORY ?? './assets';
+const hasFirebase = Boolean(env.GOOGLE_SERVICES_JSON || env.GOOGLE_SERVICES_PLIST);
+
+if (env.FOYER_BUILD === 'store' && !env.FOYER_API_URL?.startsWith('https://')) {
+  throw new Error(`FOYER_BUILD=store needs an https FOYER_API_URL, got ${env.FOYER_API_URL}.`);
+}
+
+const firebasePlugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+const firebaseIosBuildProperties = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics', 'react-native-maps'],
+};
+
+module.exports = {
+  name,
+  slug: 'foyer',
+  version: require('./package.json').version,
+  scheme: env.FOYER_URL_SCHEME ?? 'foyer',
+  platforms: ['android', 'ios'],
+  userInterfaceStyle: 'automatic',
+  icon: `${assetsDirectory}/icon.png`,
+  ios: {
+    bundleIdentifier,
+    buildNumber: env.FOYER_BUILD_NUMBER ?? '1',
+    supportsTablet: true,
+    googleServicesFile: env.GOOGLE_SERVICES_PLIST,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: bundleIdentifier,
+    versionCode: Number(env.FOYER_BUILD_NUMBER ?? 1),
+    allowBackup: false,
+    googleServicesFile: env.GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
+      monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
+      backgroundColor: brandColor,
+    },
+    permissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.READ_DISTANCE',
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.READ_STEPS',
+    ],
+    blockedPermissions: ['com.google.android.gms.permission.AD_ID'],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-background-task',
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: `${assetsDirectory}/splash-icon.png`, imageWidth: 160, backgroundColor: brandColor },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: `${assetsDirectory}/notification-icon.png`,
+        color: brandColor,
+        mode: env.FOYER_BUILD === 'store' ? 'production' : 'development',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: `${name} uses the camera when you add a photo to a form.`,
+        photosPermission: `${name} opens your photos when you add one to a form or to feedback.`,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: `${name} opens your calendar when you choose Add to calendar.`,
+        remindersPermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: hasFirebase ? firebaseIosBuildProperties : {} },
+    ],
+    '@react-native-community/datetimepicker',
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
+    'react-native-health-connect',
+    ...(hasFirebase ? firebasePlugins : []),
+  ],
+  extra: {
+    apiUrl: env.FOYER_API_URL,
+    developmentApiPort: env.API_PORT ?? '8000',
+    brandColor,
+    hasFirebase,
+    hasMapsKey: {
+      android: Boolean(env.GOOGLE_MAPS_ANDROID_KEY),
+      ios: Boolean(env.GOOGLE_MAPS_IOS_KEY),
+    },
+  },
+};

@@ -1,0 +1,4 @@
+import { createNativeServices } from '@/services/native/createNativeServices';
+import { registerApp } from '@/shell/registerApp';
+
+registerApp(createNativeServices());

@@ -1,0 +1,37 @@
+const { execSync } = require('node:child_process');
+
+const { defineConfig } = require('@playwright/test');
+
+const { API_PORT, APP_PORT, APP_URL, DATABASE_URL } = require('./e2e/support/addresses');
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+
+module.exports = defineConfig({
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots' },
+  ],
+  use: {
+    baseURL: APP_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath },
+  },
+  webServer: {
+    command: 'npm run dev -- --recreate',
+    url: APP_URL,
+    env: { API_PORT, APP_PORT, DATABASE_URL },
+    timeout: 240_000,
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
+  },
+});

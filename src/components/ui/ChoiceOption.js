@@ -1,0 +1,27 @@
+import { Text } from './Text';
+import { TONES } from './tones';
+import { Touchable } from './Touchable';
+
+/** One `{value, label, isDisabled?}` option of a ChipGroup or SegmentedControl. */
+export function ChoiceOption({ option, isSelected, onSelect, className }) {
+  const tone = TONES[isSelected ? 'inverse' : 'muted'];
+  return (
+    <Touchable
+      role="radio"
+      label={option.label}
+      aria-checked={isSelected}
+      disabled={option.isDisabled}
+      onPress={() => onSelect(option.value)}
+      className={`items-center justify-center rounded-card px-4 py-2 ${tone.className} ${className}`}
+    >
+      <Text
+        variant="caption"
+        weight="bold"
+        color={option.isDisabled && !isSelected ? 'textMuted' : tone.color}
+        className={`text-center ${option.isDisabled ? 'line-through' : 'no-underline'}`}
+      >
+        {option.label}
+      </Text>
+    </Touchable>
+  );
+}

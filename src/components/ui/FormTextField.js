@@ -1,0 +1,21 @@
+import { useController } from 'react-hook-form';
+
+import { TextField } from './TextField';
+
+/** A TextField bound to react-hook-form. A rule's message takes precedence over `error`. */
+export function FormTextField({ control, name, rules, error, ...props }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name, rules });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { CountBadge } from './CountBadge';
+import { IconCircle } from './IconCircle';
+import { Touchable } from './Touchable';
+
+export function IconButton({ icon, label, tone = 'surface', badgeCount = 0, onPress }) {
+  return (
+    <Touchable label={label} onPress={onPress}>
+      <IconCircle icon={icon} tone={tone} />
+      <View className="absolute -right-1 -top-1">
+        <CountBadge count={badgeCount} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function IconLabel({ icon, label, color = 'textMuted', weight }) {
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="caption" color={color} weight={weight} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

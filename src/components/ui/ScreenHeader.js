@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/lib/navigation';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function BackButton({ onPress = navigateBack }) {
+  const { t } = useTranslation();
+  return <IconButton icon="chevron-left" label={t('common.back')} onPress={onPress} />;
+}
+
+/** Children are the actions at the right. A detail screen omits `title` and uses a Headline. */
+export function ScreenHeader({ eyebrow, title, hasBack = true, children }) {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-3 pt-2.5">
+      {hasBack && <BackButton />}
+      <View className={`min-h-11 flex-1 justify-center ${hasBack ? 'pl-0' : 'pl-1'}`}>
+        {Boolean(eyebrow) && (
+          <Text variant="label" color="primaryText" numberOfLines={1}>
+            {eyebrow}
+          </Text>
+        )}
+        {Boolean(title) && (
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

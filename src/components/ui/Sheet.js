@@ -1,0 +1,119 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '@/services/ServicesContext';
+
+import { Text } from './Text';
+
+export const IsInSheetContext = createContext(false);
+
+function SheetBackdrop(props) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+    />
+  );
+}
+
+function SheetBackground({ style }) {
+  return <View className="rounded-t-sheet bg-background" style={style} />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-[5px] w-10 rounded-full bg-outline opacity-50" />
+    </View>
+  );
+}
+
+function SheetContent({ title, message, children }) {
+  return (
+    <IsInSheetContext value={true}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        className="w-full max-w-2xl gap-3 self-center px-4 pt-2"
+      >
+        <View className="gap-1.5 px-1">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="textMuted">{message}</Text>}
+        </View>
+        {children}
+      </View>
+    </IsInSheetContext>
+  );
+}
+
+/**
+ * A bottom sheet with a `title`, an optional `message` and children, mounted only while shown.
+ * It calls `onClose` when a drag, the backdrop or Android's Back dismisses it. While closing it
+ * keeps its last content, so a caller may clear its state at once.
+ */
+export function Sheet(props) {
+  const { isOpen, onClose } = props;
+  const insets = useSafeAreaInsets();
+  const { backHandler } = useServices();
+  const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
+  const [content, setContent] = useState(props);
+  if (isOpen && content !== props) setContent(props);
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const modal = modalRef.current;
+    isPresentedRef.current = true;
+    modal.present();
+    const subscription = backHandler.addEventListener('hardwareBackPress', () => {
+      modal.dismiss();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+      // dismiss() on a modal that is already dismissed blocks its next present().
+      if (isPresentedRef.current) modal.dismiss();
+      isPresentedRef.current = false;
+    };
+  }, [isOpen, backHandler]);
+
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      topInset={insets.top + 12}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+      >
+        <SheetContent title={content.title} message={content.message}>
+          {content.children}
+        </SheetContent>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,51 @@
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError, parseApiError } from './ApiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export function selectIsOffline(state) {
+  return !state.isConnected || !state.isServerReachable;
+}
+
+/** Sends HTTP requests, and tracks whether the network and the server are available. */
+export function createConnection({ apiUrl, fetch, networkMonitor }) {
+  const store = createStore(() => ({ isConnected: true, isServerReachable: true }));
+  networkMonitor.subscribe((isConnected) =>
+    store.setState({ isConnected, isServerReachable: true }),
+  );
+
+  async function fetchText(url, init) {
+    const controller = new AbortController();
+    const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      const response = await fetch(url, { ...init, signal: controller.signal });
+      return { status: response.status, text: await response.text() };
+    } catch {
+      // expo/fetch rejects an abort and a network failure with the same error.
+      if (controller.signal.aborted) throw new ApiError('timeout');
+      store.setState({ isServerReachable: false });
+      throw new ApiError('unreachable');
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  /** Resolves with a successful Response; rejects with an ApiError otherwise. */
+  async function sendRequest(url, init) {
+    if (!store.getState().isConnected) throw new ApiError('offline');
+    const { status, text } = await fetchText(url, init);
+    const error = status >= 400 ? parseApiError(status, text) : null;
+    store.setState({ isServerReachable: error?.code !== 'unreachable' });
+    if (error) throw error;
+    return new Response(text || null, { status });
+  }
+
+  return {
+    store,
+    sendRequest,
+    isOffline: () => selectIsOffline(store.getState()),
+    /** Updates `isServerReachable`; never rejects. */
+    probeServer: () => Promise.allSettled([sendRequest(`${apiUrl}/health`, { method: 'GET' })]),
+  };
+}

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useSession } from '../session/hooks';
+import { showErrorToast } from '../toast';
+import { ApiError } from './ApiError';
+
+/**
+ * `useMutation` for a change on the server. Offline, `mutate` explains and does nothing.
+ * A failure shows a toast, unless `meta.hasOwnErrorDisplay` is true.
+ */
+export function useApiMutation(options) {
+  const { connection } = useSession();
+  const { mutate: startMutation, isPending, variables, error, reset } = useMutation(options);
+  const mutate = useCallback(
+    (...args) => {
+      if (connection.isOffline()) showErrorToast(new ApiError('offline'));
+      else startMutation(...args);
+    },
+    [connection, startMutation],
+  );
+  return { mutate, isPending, variables, error, reset };
+}

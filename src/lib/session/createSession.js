@@ -1,0 +1,134 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import { createApiClient } from '../api/createApiClient';
+import { createConnection } from '../api/createConnection';
+import { createJsonStorage } from '../jsonStorage';
+import { createCredentials } from './createCredentials';
+import { createMembershipStorage, eraseMembershipData } from './membershipData';
+import { listActiveMemberships } from './selectors';
+
+const SESSION_KEY = 'session';
+const SIGNED_OUT_STATE = { isSignedIn: false, account: null, activeTenantId: null };
+
+/** The signed-in account, its active tenant and its API clients. Usable outside React. */
+export function createSession(services) {
+  const store = createStore(() => ({ isRestored: false, ...SIGNED_OUT_STATE }));
+  const storage = createJsonStorage(services.cacheStorage);
+  const connection = createConnection(services);
+  const publicApi = createApiClient(services.apiUrl, connection);
+  const credentials = createCredentials({
+    secureStorage: services.secureStorage,
+    publicApi,
+    onExpire: signOut,
+  });
+  const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
+  let restoration;
+
+  function saveState(changes) {
+    store.setState(changes);
+    const { account, activeTenantId } = store.getState();
+    return storage.writeValue(SESSION_KEY, account && { account, activeTenantId });
+  }
+
+  function listMemberships() {
+    return listActiveMemberships(store.getState().account);
+  }
+
+  function hasMembership(membershipId) {
+    return listMemberships().some(({ id }) => id === membershipId);
+  }
+
+  /** Applies `changes`, then erases the data of each membership that they ended. */
+  async function changeAccount(changes) {
+    const previousMemberships = listMemberships();
+    const saving = saveState(changes);
+    const endedMemberships = previousMemberships.filter(({ id }) => !hasMembership(id));
+    await Promise.all([
+      saving,
+      ...endedMemberships.map((membership) => eraseMembershipData(services, membership)),
+    ]);
+  }
+
+  function setAccount(account) {
+    const state = store.getState();
+    const tenantIds = listActiveMemberships(account).map(({ tenantId }) => tenantId);
+    const defaultTenantId = !state.account && tenantIds.length === 1 ? tenantIds[0] : null;
+    return changeAccount({
+      account: replaceEqualDeep(state.account, account),
+      activeTenantId: tenantIds.includes(state.activeTenantId)
+        ? state.activeTenantId
+        : defaultTenantId,
+    });
+  }
+
+  async function refreshAccount() {
+    await setAccount(await accountApi.get('/me'));
+  }
+
+  /** Sends queued revocations and reloads the account. Never rejects: the next call retries. */
+  function syncWithServer() {
+    return Promise.allSettled([
+      credentials.flushRevocations(),
+      store.getState().account && refreshAccount(),
+    ]);
+  }
+
+  async function loadStoredState() {
+    const isSignedIn = await credentials.restoreTokens();
+    const storedState = isSignedIn ? await storage.readValue(SESSION_KEY) : null;
+    store.setState({ ...storedState, isSignedIn, isRestored: true });
+  }
+
+  async function signIn(tokens) {
+    await saveState(SIGNED_OUT_STATE);
+    await credentials.saveTokens(tokens);
+    store.setState({ isSignedIn: true });
+  }
+
+  async function signOut() {
+    await Promise.all([credentials.discardTokens(), changeAccount(SIGNED_OUT_STATE)]);
+    await credentials.flushRevocations();
+  }
+
+  function removeMembership(removedTenantId) {
+    const { account } = store.getState();
+    if (!account) return undefined;
+    const memberships = account.memberships.filter(({ tenantId }) => tenantId !== removedTenantId);
+    return setAccount({ ...account, memberships });
+  }
+
+  function createTenantApi(tenantId) {
+    return createApiClient(services.apiUrl, connection, async (send) => {
+      try {
+        return await credentials.runAuthorized((headers) =>
+          send({ ...headers, 'X-Tenant-Id': tenantId }),
+        );
+      } catch (error) {
+        if (error.code === 'membership_removed') await removeMembership(tenantId);
+        if (error.code === 'module_disabled') syncWithServer();
+        throw error;
+      }
+    });
+  }
+
+  return {
+    store,
+    connection,
+    publicApi,
+    accountApi,
+    createTenantApi,
+    listMemberships,
+    getMembershipStorage: (membershipId) =>
+      createMembershipStorage(services.cacheStorage, membershipId, () =>
+        hasMembership(membershipId),
+      ),
+    restoreSession: () => (restoration ??= loadStoredState()),
+    selectTenant: (tenantId) => saveState({ activeTenantId: tenantId }),
+    setAccount,
+    refreshAccount,
+    syncWithServer,
+    signIn,
+    signOut,
+  };
+}

@@ -1,0 +1,19 @@
+/** @typedef {import('../api/schema').components['schemas']['AccountResponse']} Account */
+
+/** @param {Account | null} account */
+export function listActiveMemberships(account) {
+  return account?.memberships.filter((membership) => membership.status === 'active') ?? [];
+}
+
+export function selectActiveMembership({ account, activeTenantId }) {
+  return listActiveMemberships(account).find(({ tenantId }) => tenantId === activeTenantId);
+}
+
+/** Returns the step of sign-in that the device is at. The layouts map it to routes. */
+export function selectSessionPhase(state) {
+  if (!state.isRestored) return 'restoring';
+  if (!state.isSignedIn) return 'signedOut';
+  if (!state.account) return 'loadingAccount';
+  if (!state.account.user.displayName && state.account.tenant) return 'needsName';
+  return selectActiveMembership(state) ? 'ready' : 'needsTenant';
+}

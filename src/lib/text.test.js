@@ -1,0 +1,22 @@
+import { formatOrdinal, getInitials } from './text';
+
+it.each([
+  [1, '1st'],
+  [2, '2nd'],
+  [3, '3rd'],
+  [4, '4th'],
+  [11, '11th'],
+  [22, '22nd'],
+  [113, '113th'],
+])('formats ordinal %i as %s', (value, expected) => {
+  expect(formatOrdinal(value)).toBe(expected);
+});
+
+it.each([
+  ['Alex Morgan', 'AM'],
+  [' ana maría lópez ', 'AL'],
+  ['Cher', 'C'],
+  ['', ''],
+])('derives initials of "%s" as "%s"', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});

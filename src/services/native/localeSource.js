@@ -1,0 +1,19 @@
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+
+export function createLocaleSource() {
+  return {
+    getSettings() {
+      const [{ languageTag, decimalSeparator, measurementSystem }] = getLocales();
+      const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
+      return {
+        languageTag,
+        decimalSeparator: decimalSeparator ?? '.',
+        measurementSystem: measurementSystem ?? 'metric',
+        timeZone,
+        uses24hourClock: uses24hourClock ?? true,
+        // expo-localization counts from Sunday = 1; date-fns counts from Sunday = 0.
+        weekStartsOn: (firstWeekday ?? Weekday.MONDAY) - 1,
+      };
+    },
+  };
+}

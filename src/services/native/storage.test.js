@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createCacheStorage } from './cacheStorage';
+import { createSecureStorage } from './secureStorage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => values.set(key, value),
+    deleteItemAsync: async (key) => values.delete(key),
+  };
+});
+jest.mock('expo-crypto', () => require('../../../dev/testing/mocks/expoCrypto'));
+
+beforeEach(() => AsyncStorage.clear());
+
+it('ignores keychain values of an earlier installation', async () => {
+  await createSecureStorage().setItem('tokens', 'secret');
+
+  await AsyncStorage.clear();
+
+  expect(await createSecureStorage().getItem('tokens')).toBeNull();
+});
+
+it('reads a cached value after a restart', async () => {
+  await createCacheStorage(createSecureStorage()).setItem('draft', 'Müller 🚣');
+
+  expect(await createCacheStorage(createSecureStorage()).getItem('draft')).toBe('Müller 🚣');
+});
+
+it('writes no plaintext to AsyncStorage', async () => {
+  await createCacheStorage(createSecureStorage()).setItem('draft', 'private answer');
+
+  expect(atob(await AsyncStorage.getItem('cache:draft'))).not.toContain('private answer');
+});
+
+it('applies a removal after an unfinished earlier write', async () => {
+  const storage = createCacheStorage(createSecureStorage());
+
+  await Promise.all([
+    storage.setItem('membership.1.draft', 'text'),
+    storage.removeByPrefix('membership.1'),
+  ]);
+
+  expect(await storage.getItem('membership.1.draft')).toBeNull();
+});
