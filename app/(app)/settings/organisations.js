@@ -1,0 +1,1 @@
+export { OrganisationSwitcherScreen as default } from '@/features/profile/screens/OrganisationSwitcherScreen';

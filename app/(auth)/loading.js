@@ -1,0 +1,1 @@
+export { AccountLoadingScreen as default } from '@/features/auth/screens/AccountLoadingScreen';

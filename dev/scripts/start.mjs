@@ -1,0 +1,68 @@
+// Prepares the database, then runs the server and Metro until interrupted.
+import { readFileSync } from 'node:fs';
+import os from 'node:os';
+import { parseArgs } from 'node:util';
+
+import { concurrently } from 'concurrently';
+
+import {
+  EXPO_ENVIRONMENT,
+  getServerEnvironment,
+  ROOT_DIRECTORY,
+  runServerCommand,
+  SERVER_DIRECTORY,
+} from './environment.mjs';
+
+function findLanAddress() {
+  const networkInterface = Object.values(os.networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (networkInterface) return networkInterface.address;
+  console.error("No IPv4 network interface found. Join the phone's network or set LAN_ADDRESS.");
+  return process.exit(1);
+}
+
+const { values: options } = parseArgs({
+  options: { phone: { type: 'boolean' }, recreate: { type: 'boolean' } },
+});
+const API_PORT = process.env.API_PORT ?? '8000';
+const APP_PORT = process.env.APP_PORT ?? '8081';
+const accounts = JSON.parse(readFileSync(new URL('../accounts.json', import.meta.url)));
+const host = options.phone ? (process.env.LAN_ADDRESS ?? findLanAddress()) : '127.0.0.1';
+const apiUrl = `http://${host}:${API_PORT}`;
+
+runServerCommand([
+  'python',
+  'manage.py',
+  'prepare_database',
+  ...(options.recreate ? ['--recreate'] : []),
+]);
+
+console.log(`
+App      http://${options.phone ? host : 'localhost'}:${APP_PORT}
+Server   ${apiUrl}
+Console  ${apiUrl}/admin
+
+Demo logins (the code is printed here):
+${accounts.map(({ email, description }) => `  ${email.padEnd(20)}${description}`).join('\n')}
+`);
+
+const server = {
+  name: 'server',
+  command: `python -m uvicorn config.asgi:application --host ${host} --port ${API_PORT} --reload --timeout-graceful-shutdown 1 --lifespan off --no-access-log`,
+  cwd: SERVER_DIRECTORY,
+  env: { ...getServerEnvironment(), PUBLIC_URL: apiUrl },
+};
+const phoneApp = {
+  command: `npx expo start --dev-client --port ${APP_PORT}`,
+  env: { ...EXPO_ENVIRONMENT, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+};
+const browserApp = {
+  command: `npx expo start dev --web --localhost --port ${APP_PORT}`,
+  env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_DEV_API_URL: apiUrl },
+};
+const app = { name: 'app', cwd: ROOT_DIRECTORY, ...(options.phone ? phoneApp : browserApp) };
+
+concurrently([server, app], { killOthersOn: ['failure', 'success'] }).result.catch(() => {
+  process.exitCode = 1;
+});

@@ -1,0 +1,28 @@
+import { createSession } from '@/lib/session/createSession';
+import { AppProviders } from '@/shell/AppProviders';
+import { act, renderRouter } from 'expo-router/testing-library';
+
+import { createTestServices } from './createTestServices';
+
+/** Advances the fake timers that renderApp turns on, and settles the work that they start. */
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Renders the whole app at `url`. Other options go to createTestServices; pass the `services`
+ * of an unmounted app instead to simulate a restart.
+ */
+export function renderApp({ url = '/', services: existingServices, ...serviceOptions } = {}) {
+  const services = existingServices ?? createTestServices(serviceOptions);
+  const session = createSession(services);
+  const { unmount } = renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} session={session}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  return { services, session, backend: services.backend, unmount };
+}

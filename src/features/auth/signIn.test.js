@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAccount, buildMembership, TOKENS } from '../../../dev/fixtures/account';
+import { generateId } from '../../../dev/fixtures/ids';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+async function submitCode(replies) {
+  renderApp({
+    account: null,
+    replies: {
+      'POST /auth/start': { signInId: generateId(), emailHint: 'alex@example.org' },
+      'POST /auth/verify': TOKENS,
+      ...replies,
+    },
+  });
+  fireEvent.changeText(
+    await screen.findByLabelText('E-mail address or invite code'),
+    'alex@example.org',
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '123 456');
+}
+
+it.each([
+  ['one membership', buildAccount(), 'Home'],
+  [
+    'two memberships',
+    buildAccount({ memberships: [buildMembership(), buildMembership()] }),
+    'Where to first?',
+  ],
+  [
+    'no membership',
+    buildAccount({ memberships: [] }),
+    "Ask your organisation's administrator for access.",
+  ],
+  ['no display name', buildAccount({ displayName: '' }), 'What’s your name?'],
+])('routes an account with %s', async (_, account, expectedText) => {
+  await submitCode({ 'GET /me': account });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('renders the error for an incorrect code', async () => {
+  await submitCode({ 'POST /auth/verify': buildErrorReply(400, 'code_incorrect') });
+
+  expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
+});
+
+it('fills the field from an invitation link', async () => {
+  renderApp({ account: null, url: '/sign-in?invite=ABCD-EFGH-JKMN' });
+
+  expect(await screen.findByDisplayValue('ABCD-EFGH-JKMN')).toBeOnTheScreen();
+});

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { TenantLogo } from '@/components/TenantLogo';
+import { Button, CountBadge, Icon, ListRow, RowGroup, Section } from '@/components/ui';
+import { useSessionState } from '@/lib/session/hooks';
+import { listActiveMemberships } from '@/lib/session/selectors';
+import { joinDetails } from '@/lib/text';
+
+import { useAcceptInvitationMutation } from '../api';
+
+const LOGO_SIZE = 52;
+
+function MembershipRow({ membership, isCurrent, onSelect }) {
+  const { t } = useTranslation();
+  const { tenant, role, unreadCount } = membership;
+  const subtitle = joinDetails(
+    t(`profile.organisations.${role}`),
+    isCurrent && t('profile.organisations.current'),
+  );
+  return (
+    <ListRow
+      title={tenant.name}
+      subtitle={subtitle}
+      label={joinDetails(
+        tenant.name,
+        subtitle,
+        unreadCount && t('common.unreadCount', { count: unreadCount }),
+      )}
+      leading={<TenantLogo tenant={tenant} size={LOGO_SIZE} />}
+      trailing={
+        <>
+          <CountBadge count={unreadCount} />
+          {isCurrent ? (
+            <Icon name="check" color="primaryText" />
+          ) : (
+            <Icon name="chevron-right" color="textMuted" />
+          )}
+        </>
+      }
+      onPress={() => onSelect(tenant.id)}
+    />
+  );
+}
+
+function InvitationRow({ membership: { id, tenant } }) {
+  const { t } = useTranslation();
+  const acceptance = useAcceptInvitationMutation();
+  return (
+    <ListRow
+      title={tenant.name}
+      subtitle={t('profile.organisations.invited')}
+      leading={<TenantLogo tenant={tenant} size={LOGO_SIZE} />}
+      trailing={
+        <Button
+          label={t('profile.organisations.accept')}
+          accessibilityLabel={t('profile.organisations.acceptFrom', { name: tenant.name })}
+          size="small"
+          requiresConnection
+          isPending={acceptance.isPending}
+          onPress={() => acceptance.mutate(id)}
+        />
+      }
+    />
+  );
+}
+
+export function OrganisationList({ onSelect }) {
+  const { t } = useTranslation();
+  const account = useSessionState((state) => state.account);
+  const activeTenantId = useSessionState((state) => state.activeTenantId);
+  const invitations = account?.memberships.filter(({ status }) => status === 'invited') ?? [];
+  return (
+    <>
+      <RowGroup>
+        {listActiveMemberships(account).map((membership) => (
+          <MembershipRow
+            key={membership.id}
+            membership={membership}
+            isCurrent={membership.tenantId === activeTenantId}
+            onSelect={onSelect}
+          />
+        ))}
+      </RowGroup>
+      {invitations.length > 0 && (
+        <Section title={t('profile.organisations.invitations')}>
+          <RowGroup>
+            {invitations.map((membership) => (
+              <InvitationRow key={membership.id} membership={membership} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+
+import { useSessionState } from '@/lib/session/hooks';
+import { selectActiveMembership } from '@/lib/session/selectors';
+
+import { MembershipProvider } from './MembershipProvider';
+import { ModuleGate } from './ModuleGate';
+import { ThemedStack } from './ThemedStack';
+
+function renderGatedScreen({ route, children }) {
+  return <ModuleGate routeName={route.name}>{children}</ModuleGate>;
+}
+
+export function MemberLayout() {
+  const membership = useSessionState(selectActiveMembership);
+  const user = useSessionState((state) => state.account?.user);
+  if (!membership) return null;
+  return (
+    // The key remounts every screen on a switch, so none shows the previous tenant's data.
+    <MembershipProvider key={membership.id} user={user} membership={membership}>
+      <ThemedStack screenLayout={renderGatedScreen}>
+        <Stack.Screen name="(tabs)" />
+      </ThemedStack>
+    </MembershipProvider>
+  );
+}

@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useMemo, useState } from 'react';
+
+import { createJsonStorage } from '@/lib/jsonStorage';
+import { MembershipContext, useSession } from '@/lib/session/hooks';
+
+import { createPersistOptions } from './queryPersistence';
+import { useOwnedQueryClient } from './useOwnedQueryClient';
+
+/** Owns one membership's API client, storage and query cache. Key it by `membership.id`. */
+export function MembershipProvider({ user, membership, children }) {
+  const { id: membershipId, role, tenant } = membership;
+  const session = useSession();
+  const queryClient = useOwnedQueryClient();
+  const [{ api, storage, persistOptions }] = useState(() => {
+    const membershipStorage = session.getMembershipStorage(membershipId);
+    return {
+      api: session.createTenantApi(tenant.id),
+      storage: createJsonStorage(membershipStorage),
+      persistOptions: createPersistOptions(membershipStorage),
+    };
+  });
+  const value = useMemo(
+    () => ({ user, tenant, membershipId, role, api, storage }),
+    [user, tenant, membershipId, role, api, storage],
+  );
+  return (
+    <MembershipContext value={value}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        {/* A sheet renders at its provider, so the provider sits inside these contexts. */}
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </PersistQueryClientProvider>
+    </MembershipContext>
+  );
+}

@@ -1,0 +1,48 @@
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useSessionState } from '@/lib/session/hooks';
+import { selectActiveMembership, selectSessionPhase } from '@/lib/session/selectors';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { FONT_ASSETS } from '@/theme/typography';
+
+import { ThemedStack } from './ThemedStack';
+import { ToastHost } from './ToastHost';
+import { useSessionLifecycle } from './useSessionLifecycle';
+
+export function RootLayout() {
+  useSessionLifecycle();
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Feather.font });
+  const phase = useSessionState(selectSessionPhase);
+  const primaryColor = useSessionState(
+    (state) => selectActiveMembership(state)?.tenant.primaryColor,
+  );
+  const isReady = phase !== 'restoring' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider primaryColor={primaryColor}>
+        <StatusBar style="auto" />
+        <ThemedStack>
+          <Stack.Protected guard={phase === 'ready'}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={phase !== 'ready'}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </ThemedStack>
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+
+// Keeps the toast above the tab bar and a screen's main action.
+const BOTTOM_OFFSET = 88;
+
+function MessageToast({ message, icon, action }) {
+  function handleAction() {
+    Toast.hide();
+    action.onPress();
+  }
+  return (
+    <View className="w-full max-w-2xl px-4">
+      <View role="alert" className="flex-row items-center gap-3 rounded-[20px] bg-text px-4">
+        <Icon name={icon} color="background" />
+        <Text weight="semibold" color="background" className="flex-1 py-3.5">
+          {message}
+        </Text>
+        {action && (
+          <Touchable label={action.label} onPress={handleAction} className="justify-center">
+            <Text weight="bold" color="primarySoft" className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const TOAST_RENDERERS = {
+  message: ({ isVisible, text1, props }) =>
+    isVisible ? <MessageToast message={text1} {...props} /> : null,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}

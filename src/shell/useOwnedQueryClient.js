@@ -1,0 +1,34 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { showErrorToast } from '@/lib/toast';
+
+const STALE_TIME_MS = 15_000;
+
+function createQueryClient() {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError(error, variables, context, mutation) {
+        if (!mutation.meta?.hasOwnErrorDisplay) showErrorToast(error);
+      },
+    }),
+    defaultOptions: {
+      // networkMode 'always' fails at once offline, so a screen shows its error instead of waiting.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Returns a query client that lives as long as the calling component. */
+export function useOwnedQueryClient() {
+  const [queryClient] = useState(createQueryClient);
+  return queryClient;
+}

@@ -1,0 +1,54 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { i18n } from '@/i18n';
+import { resetLocaleSettings } from '@/lib/locale';
+import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
+import { showToast } from '@/lib/toast';
+import { useForegroundEffect } from '@/lib/useForegroundEffect';
+
+const PROBE_INTERVAL_MS = 5000;
+
+function announceRemovedMembership(state, previousState) {
+  if (state.account && previousState.activeTenantId && !state.activeTenantId) {
+    showToast(i18n.t('errors.membership_removed'));
+  }
+}
+
+/** Restores the session, and keeps it and the query clients in step with network and focus. */
+export function useSessionLifecycle() {
+  const session = useSession();
+  const isOffline = useIsOffline();
+  const isRestored = useSessionState((state) => state.isRestored);
+  const [restoreError, setRestoreError] = useState(null);
+
+  useEffect(() => {
+    session.restoreSession().catch(setRestoreError);
+    return session.store.subscribe(announceRemovedMembership);
+  }, [session]);
+
+  useEffect(() => {
+    if (isRestored && !isOffline) session.syncWithServer();
+  }, [session, isRestored, isOffline]);
+
+  useEffect(() => {
+    onlineManager.setOnline(!isOffline);
+    if (!isOffline) return undefined;
+    const intervalId = setInterval(session.connection.probeServer, PROBE_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [session, isOffline]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      resetLocaleSettings();
+      focusManager.setFocused(state === 'active');
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useForegroundEffect(session.syncWithServer);
+
+  // The error boundary offers a restart; otherwise the splash screen would never hide.
+  if (restoreError) throw restoreError;
+}
