@@ -1,0 +1,71 @@
+import { test as base, expect } from '@playwright/test';
+
+import { API_URL } from './addresses';
+import { obtainTokens, requestJson } from '../../dev/demoSignIn';
+
+async function createMember(email, tenantId) {
+  const tokens = await obtainTokens(API_URL, email);
+  const headers = { Authorization: `Bearer ${tokens.accessToken}`, 'X-Tenant-Id': tenantId };
+  const callApi = (method, path, body) => requestJson(API_URL + path, { method, headers, body });
+  return { email, tenantId, tokens, callApi };
+}
+
+/** Stores the member's session before the first page load, as an earlier launch would have. */
+async function storeSession(page, { tokens, tenantId, callApi }) {
+  const session = { account: await callApi('GET', '/me'), activeTenantId: tenantId };
+  await page.addInitScript(
+    (values) => {
+      const marker = `seeded:${values.tokens.refreshToken}`;
+      if (localStorage.getItem(marker)) return;
+      localStorage.setItem(marker, 'true');
+      localStorage.setItem('secure:tokens', JSON.stringify(values.tokens));
+      localStorage.setItem('cache:session', JSON.stringify(values.session));
+    },
+    { tokens, session },
+  );
+}
+
+export const test = base.extend({
+  /** The demo organisations to seed. Override with `test.use({ organisations: 'club choir' })`. */
+  organisations: ['club', { option: true }],
+
+  /** A private copy of the demo data. `accountKey` is a key in dev/accounts.json. */
+  async demo({ page, organisations }, provideFixture) {
+    const organisationKeys = organisations.split(' ');
+    const { emails, tenantIds } = await requestJson(`${API_URL}/dev/demo-copies`, {
+      body: { organisationKeys },
+    });
+    const signInByApi = (accountKey, organisationKey = organisationKeys[0]) =>
+      createMember(emails[accountKey], tenantIds[organisationKey]);
+
+    async function openApp(accountKey, path = '/', organisationKey = organisationKeys[0]) {
+      const member = await signInByApi(accountKey, organisationKey);
+      await storeSession(page, member);
+      await page.goto(path);
+      return member;
+    }
+
+    await provideFixture({ emails, tenantIds, signInByApi, openApp });
+  },
+
+  async page({ page }, provideFixture) {
+    const uncaughtErrors = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error.message));
+    await provideFixture(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };
+
+export function setConnected(page, isConnected) {
+  return page.evaluate(
+    (value) => window.foyerDev.services.networkMonitor.setConnected(value),
+    isConnected,
+  );
+}
+
+/** Locates text on the top screen only; screens below it in the stack stay in the document. */
+export function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}

@@ -1,0 +1,104 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { API_URL } from './addresses';
+import { expect, getVisibleText, setConnected } from './fixtures';
+
+const ANIMATION_DURATION_MS = 500;
+const ACCESSIBILITY_RULES = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'image-alt',
+  'label',
+  'link-name',
+  'nested-interactive',
+];
+// The last variant restores the default viewport and colour scheme.
+const VARIANTS = [
+  { name: 'narrow', width: 320, height: 640, colorScheme: 'light', isScanned: false },
+  { name: 'dark', width: 390, height: 844, colorScheme: 'dark', isScanned: true },
+  { name: 'light', width: 390, height: 844, colorScheme: 'light', isScanned: true },
+];
+
+async function listAccessibilityViolations(page) {
+  // Legacy mode scans in the page itself; the rich-text frame runs no scripts and is skipped.
+  const scan = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
+  const { violations } = await scan.include('#root').withRules(ACCESSIBILITY_RULES).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(-200)}`),
+  );
+}
+
+/** Writes screenshots/<name>.<variant>.png and scans the screen for labels and contrast. */
+export async function captureScreen(page, name) {
+  for (const { name: variantName, width, height, colorScheme, isScanned } of VARIANTS) {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: `screenshots/${name}.${variantName}.png`,
+      style: '#dev-panel, .__expo_fast_refresh { display: none }',
+    });
+    if (isScanned)
+      expect.soft(await listAccessibilityViolations(page), `${name}.${variantName}`).toEqual([]);
+  }
+}
+
+async function reloadWithoutQueryCache(page) {
+  const url = page.url();
+  // Leave the app first, so that it cannot write its cache again.
+  await page.goto('/status');
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.endsWith('.queries')) localStorage.removeItem(key);
+  });
+  await page.goto(url);
+}
+
+/** Reloads the current screen with `handleRoute` answering GET `apiPath`, then captures it. */
+export async function captureWithRoute(page, name, { apiPath, handleRoute, readyLocator }) {
+  const matchUrl = (url) => url.origin === API_URL && url.pathname === apiPath;
+  await page.route(matchUrl, handleRoute);
+  await reloadWithoutQueryCache(page);
+  await readyLocator.first().waitFor();
+  await captureScreen(page, name);
+  await page.unroute(matchUrl);
+}
+
+/** Returns a route handler that passes the server's JSON through `transformBody`. */
+export function transformResponse(transformBody) {
+  return async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transformBody(await response.json()) });
+  };
+}
+
+/**
+ * Captures the loaded screen as content, offline, loading and error. With `empty`, also after
+ * merging `empty.body` into the response of `apiPath`, once `empty.text` shows.
+ */
+export async function captureStates(page, name, { apiPath, empty }) {
+  await captureScreen(page, name);
+  await setConnected(page, false);
+  await captureScreen(page, `${name}-offline`);
+  await captureWithRoute(page, `${name}-loading`, {
+    apiPath,
+    handleRoute: () => {},
+    readyLocator: page.getByRole('progressbar', { name: 'Loading' }),
+  });
+  await captureWithRoute(page, `${name}-error`, {
+    apiPath,
+    handleRoute: (route) =>
+      route.fulfill({ status: 503, json: { code: 'service_unavailable', detail: '' } }),
+    readyLocator: page.getByRole('button', { name: 'Retry' }),
+  });
+  if (!empty) return;
+  await captureWithRoute(page, `${name}-empty`, {
+    apiPath,
+    handleRoute: transformResponse((body) => ({ ...body, results: [], next: null, ...empty.body })),
+    readyLocator: getVisibleText(page, empty.text),
+  });
+}

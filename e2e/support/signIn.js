@@ -1,0 +1,12 @@
+import { API_URL } from './addresses';
+import { readSignInCode } from '../../dev/demoSignIn';
+
+export async function requestCode(page, identifier) {
+  await page.getByLabel('E-mail address or invite code').fill(identifier);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Six-digit code').waitFor();
+}
+
+export async function enterCode(page, email) {
+  await page.getByLabel('Six-digit code').fill(await readSignInCode(API_URL, email));
+}
