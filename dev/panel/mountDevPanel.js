@@ -1,7 +1,11 @@
 import { createRoot } from 'react-dom/client';
 
 import { AccountControls } from './AccountControls';
+import { HealthControls } from './HealthControls';
+import { MediaControls } from './MediaControls';
 import { NetworkControls } from './NetworkControls';
+import { PushControls } from './PushControls';
+import { ReminderControls } from './ReminderControls';
 
 const PANEL_STYLE = {
   position: 'fixed',
@@ -26,6 +30,10 @@ export function mountDevPanel(props) {
       <div style={CONTROLS_STYLE}>
         <AccountControls {...props} />
         <NetworkControls {...props} />
+        <PushControls {...props} />
+        <ReminderControls {...props} />
+        <MediaControls {...props} />
+        <HealthControls {...props} />
       </div>
     </details>,
   );

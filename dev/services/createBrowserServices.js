@@ -2,7 +2,13 @@ import { TextInput } from 'react-native';
 
 import { createStandIns } from './createStandIns';
 import { DateTimePicker } from './DateTimePicker';
+import { createFileStore } from './fileStore';
+import { createFileUploader } from './fileUploader';
+import { HtmlView } from './HtmlView';
 import { createLocaleSource } from './localeSource';
+import { createMediaPicker } from './mediaPicker';
+import { PdfView } from './PdfView';
+import { SiteMap } from './SiteMap';
 import { createBrowserStorage } from './storage';
 
 /** The services of the browser preview. */
@@ -11,10 +17,18 @@ export function createBrowserServices() {
     ...createStandIns(),
     apiUrl: process.env.EXPO_PUBLIC_DEV_API_URL,
     fetch: (url, init) => window.fetch(url, init),
+    socketConnector: { openSocket: (url) => new WebSocket(url) },
     secureStorage: createBrowserStorage('secure:'),
     cacheStorage: createBrowserStorage('cache:'),
     localeSource: createLocaleSource(navigator.language),
+    fileStore: createFileStore(),
+    fileUploader: createFileUploader(),
+    mediaPicker: createMediaPicker(),
+    generateUuid: () => window.crypto.randomUUID(),
     DateTimePicker,
+    SiteMap,
+    PdfView,
+    HtmlView,
     SheetTextInput: TextInput,
   };
 }

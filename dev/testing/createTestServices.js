@@ -2,7 +2,12 @@ import { setLocaleSource } from '@/lib/locale';
 import { TextInput, View } from 'react-native';
 
 import { createFakeBackend } from './fakeBackend';
+import { createFakeFileStore } from './fakeFileStore';
+import { createFakeFileUploader } from './fakeFileUploader';
+import { createFakeMediaPicker } from './fakeMediaPicker';
+import { createFakeSocketConnector } from './fakeSocketConnector';
 import { buildAccount, TOKENS } from '../fixtures/account';
+import { generateId } from '../fixtures/ids';
 import { createStandIns } from '../services/createStandIns';
 import { createLocaleSource } from '../services/localeSource';
 import { createMemoryStorage } from '../services/storage';
@@ -49,7 +54,15 @@ export function createTestServices({
     secureStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
     localeSource: createLocaleSource(languageTag),
+    fileStore: createFakeFileStore(),
+    fileUploader: createFakeFileUploader(backend),
+    mediaPicker: createFakeMediaPicker(),
+    socketConnector: createFakeSocketConnector(),
+    generateUuid: generateId,
     DateTimePicker: createProbeView('DateTimePicker'),
+    SiteMap: createProbeView('SiteMap'),
+    PdfView: createProbeView('PdfView'),
+    HtmlView: createProbeView('HtmlView'),
     SheetTextInput: TextInput,
     ...overrides,
   };

@@ -11,6 +11,9 @@ GLOBAL_MODEL_LABELS = {
     "accounts.DeviceSession",
     "accounts.User",
     "authentication.SignInCode",
+    "feedback.Feedback",
+    "notifications.PushToken",
+    "privacy.DeletionRequest",
     "tenants.PlatformKey",
     "tenants.Tenant",
 }

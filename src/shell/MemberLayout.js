@@ -5,6 +5,7 @@ import { selectActiveMembership } from '@/lib/session/selectors';
 
 import { MembershipProvider } from './MembershipProvider';
 import { ModuleGate } from './ModuleGate';
+import { MembershipRuntimes } from './Runtimes';
 import { ThemedStack } from './ThemedStack';
 
 function renderGatedScreen({ route, children }) {
@@ -21,6 +22,7 @@ export function MemberLayout() {
       <ThemedStack screenLayout={renderGatedScreen}>
         <Stack.Screen name="(tabs)" />
       </ThemedStack>
+      <MembershipRuntimes />
     </MembershipProvider>
   );
 }

@@ -11,6 +11,7 @@ import { selectActiveMembership, selectSessionPhase } from '@/lib/session/select
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { FONT_ASSETS } from '@/theme/typography';
 
+import { AppRuntimes } from './Runtimes';
 import { ThemedStack } from './ThemedStack';
 import { ToastHost } from './ToastHost';
 import { useSessionLifecycle } from './useSessionLifecycle';
@@ -41,6 +42,7 @@ export function RootLayout() {
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
         </ThemedStack>
+        <AppRuntimes />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

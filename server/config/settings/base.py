@@ -6,6 +6,10 @@ from typing import Any
 
 import environ
 
+from config.settings.notifications import *  # noqa: F403
+from config.settings.schedule import *  # noqa: F403
+from config.settings.storage import *  # noqa: F403
+
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parents[2]
 
@@ -18,11 +22,30 @@ INSTALLED_APPS = [
     "foyer.core",
     "foyer.accounts",
     "foyer.tenants",
+    "foyer.storage",
     "foyer.notifications",
+    "foyer.uploads",
     "foyer.authentication",
+    "foyer.console",
+    "foyer.richtext",
     "foyer.locations",
+    "foyer.tasks",
     "foyer.events",
+    "foyer.meetings",
+    "foyer.bookings",
+    "foyer.news",
+    "foyer.knowledge",
+    "foyer.files",
+    "foyer.forms",
+    "foyer.assets",
+    "foyer.visits",
+    "foyer.challenges",
+    "foyer.feedback",
+    "foyer.agenda",
+    "foyer.members",
     "foyer.home",
+    "foyer.search",
+    "foyer.privacy",
 ]
 
 MIDDLEWARE = [
@@ -48,7 +71,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 EMAIL_TIMEOUT = 10
-PUSH_RELAY_URL = env.str("PUSH_RELAY_URL", default="")
+APP_URL_SCHEME = env.str("APP_URL_SCHEME", default="foyer")
 
 CHANNEL_LAYERS: dict[str, Any] = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_IGNORE_RESULT = True

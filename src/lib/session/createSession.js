@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/createApiClient';
 import { createConnection } from '../api/createConnection';
+import { createEmitter } from '../createEmitter';
 import { createJsonStorage } from '../jsonStorage';
 import { createCredentials } from './createCredentials';
 import { createMembershipStorage, eraseMembershipData } from './membershipData';
@@ -115,6 +116,8 @@ export function createSession(services) {
   return {
     store,
     connection,
+    /** Emits `{tenantId, type, id}` for each live update or push; `type` is a target type. */
+    updates: createEmitter(),
     publicApi,
     accountApi,
     createTenantApi,

@@ -19,6 +19,8 @@ export function createMembershipStorage(cacheStorage, membershipId, isActive) {
 export async function eraseMembershipData(services, membership) {
   await Promise.all([
     services.cacheStorage.removeByPrefix(MEMBERSHIP_KEY_PREFIX + membership.id),
+    services.fileStore.deleteDirectory(membership.id),
+    services.reminderScheduler.cancelTenantReminders(membership.tenantId),
     services.imageCache.clearImages(),
   ]);
 }

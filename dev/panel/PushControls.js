@@ -1,0 +1,3 @@
+export function PushControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createFileStore() {
+  return { deleteDirectory: async () => {} };
+}

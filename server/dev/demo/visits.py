@@ -1,0 +1,5 @@
+from dev.demo.organisations import DemoOrganisation
+
+
+def seed_visits(organisation: DemoOrganisation) -> None:
+    pass

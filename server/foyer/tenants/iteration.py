@@ -1,0 +1,24 @@
+"""Runs periodic work in each tenant's scope."""
+
+from collections.abc import Callable
+
+from foyer.tenants.models import Tenant
+from foyer.tenants.modules import Module
+from foyer.tenants.scope import activate_tenant
+
+
+def run_for_each_tenant(process_tenant: Callable[[Tenant], None], module: Module | None = None) -> None:
+    """Call `process_tenant` for every tenant that has `module`. One failure stops no other."""
+    tenants = Tenant.objects.all()
+    if module is not None:
+        tenants = tenants.filter(enabled_modules__contains=[module])
+    errors = []
+    for tenant in tenants:
+        try:
+            with activate_tenant(tenant.id):
+                process_tenant(tenant)
+        except Exception as error:
+            error.add_note(f"tenant_id={tenant.id}")
+            errors.append(error)
+    if errors:
+        raise ExceptionGroup(f"The job failed for tenant_count={len(errors)}.", errors)

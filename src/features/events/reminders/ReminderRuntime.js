@@ -1,0 +1,3 @@
+export function ReminderRuntime() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { ReminderRuntime } from '@/features/events/reminders/ReminderRuntime';
+import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
+import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
+
+import { LiveUpdates } from './notifications/LiveUpdates';
+import { NotificationRuntime } from './notifications/NotificationRuntime';
+
+/** Work that runs on every screen, for all organisations, also while signed out. */
+export function AppRuntimes() {
+  return (
+    <>
+      <NotificationRuntime />
+      <ReminderRuntime />
+      <OutboxRuntime />
+    </>
+  );
+}
+
+/** Work that needs the active membership's query cache. */
+export function MembershipRuntimes() {
+  return (
+    <>
+      <LiveUpdates />
+      <FileCacheRuntime />
+    </>
+  );
+}
