@@ -7,7 +7,9 @@ from foyer.tenants.modules import Module
 from foyer.tenants.scope import activate_tenant
 
 
-def run_for_each_tenant(process_tenant: Callable[[Tenant], None], module: Module | None = None) -> None:
+def run_for_each_tenant(
+    process_tenant: Callable[[Tenant], None], module: Module | None = None
+) -> None:
     """Call `process_tenant` for every tenant that has `module`. One failure stops no other."""
     tenants = Tenant.objects.all()
     if module is not None:
