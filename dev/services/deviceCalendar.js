@@ -1,3 +1,11 @@
+/** Records what a phone would add to its calendar. */
 export function createDeviceCalendar() {
-  return {};
+  const entries = [];
+  return {
+    entries,
+    async addEntry(entry) {
+      entries.push(entry);
+      return 'saved';
+    },
+  };
 }

@@ -91,3 +91,17 @@ def set_rsvp(membership: Membership, event_id: UUID, status: str) -> None:
     resolved_status = resolve_rsvp_status(event, rsvp.status, status)
     if resolved_status != rsvp.status:
         change_rsvp_status(event, rsvp, resolved_status)
+
+
+@transaction.atomic
+def release_member_rsvps(membership: Membership) -> None:
+    """Free the member's places and waitlist positions in events whose RSVP is still open."""
+    active_rsvps = Rsvp.objects.filter(
+        membership=membership, status__in=(RsvpStatus.GOING, RsvpStatus.WAITLISTED)
+    )
+    events = Event.objects.filter(
+        id__in=active_rsvps.values("event_id"), starts_at__gt=timezone.now(), cancelled_at=None
+    )
+    for event in events.order_by("id").select_for_update(no_key=True):
+        for rsvp in active_rsvps.filter(event=event):
+            change_rsvp_status(event, rsvp, RsvpStatus.CANCELLED)

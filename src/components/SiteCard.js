@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openDirections } from '@/lib/directions';
+import { useServices } from '@/services/ServicesContext';
+import { usePalette } from '@/theme/ThemeProvider';
+
+import { MapPlaceholder } from './MapPlaceholder';
+import { Button, Text } from './ui';
+
+/** @param {{site: import('@/lib/api/schema').components['schemas']['SiteResponse']}} props */
+export function SiteCard({ site }) {
+  const { t } = useTranslation();
+  const { SiteMap, linkOpener } = useServices();
+  const palette = usePalette();
+  return (
+    <View className="rounded-card bg-surface p-2">
+      <View aria-hidden className="h-32 overflow-hidden rounded-field bg-surface-muted">
+        <SiteMap
+          lat={site.lat}
+          lng={site.lng}
+          pinColor={palette.primary}
+          fallback={<MapPlaceholder />}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-end gap-2 px-2 pb-1 pt-2.5">
+        <View className="grow basis-28 gap-0.5">
+          <Text variant="rowTitle">{site.name}</Text>
+          <Text selectable variant="caption" color="textMuted">
+            {site.address}
+          </Text>
+        </View>
+        <Button
+          label={t('locations.directions')}
+          accessibilityLabel={t('locations.directionsTo', { name: site.name })}
+          icon="navigation"
+          tone="soft"
+          size="small"
+          onPress={() => openDirections(linkOpener, site)}
+        />
+      </View>
+    </View>
+  );
+}
