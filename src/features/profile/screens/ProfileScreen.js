@@ -13,16 +13,42 @@ import {
   Section,
   Sheet,
 } from '@/components/ui';
+import { isModuleEnabled } from '@/lib/modules';
 import { useMembership } from '@/lib/session/hooks';
 
 import { NameForm } from '../components/NameForm';
 import { SignOutSheet } from '../components/SignOutSheet';
+
+const SETTINGS_LINKS = [
+  { name: 'notifications', icon: 'bell', path: '/settings/notifications' },
+  { name: 'reminders', icon: 'clock', path: '/settings/reminders', moduleKey: 'events' },
+  { name: 'offlineFiles', icon: 'download', path: '/settings/offline-files', moduleKey: 'files' },
+  { name: 'feedback', icon: 'message-square', path: '/feedback' },
+];
+const PRIVACY_LINKS = [
+  { name: 'yourData', icon: 'shield', path: '/settings/privacy' },
+  // Synced data stays deletable after the challenges module is switched off.
+  { name: 'healthData', icon: 'activity', path: '/settings/health-data' },
+  { name: 'deleteData', icon: 'trash-2', iconTone: 'danger', path: '/settings/delete-data' },
+];
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const { user, tenant } = useMembership();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const renderLinks = (links) =>
+    links
+      .filter(({ moduleKey }) => !moduleKey || isModuleEnabled(tenant, moduleKey))
+      .map(({ name, icon, iconTone, path }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          iconTone={iconTone}
+          title={t(`profile.${name}`)}
+          onPress={() => router.push(path)}
+        />
+      ));
 
   return (
     <Screen
@@ -50,8 +76,12 @@ export function ProfileScreen() {
             />
           </RowGroup>
         </Section>
+        <Section title={t('profile.settings')}>
+          <RowGroup>{renderLinks(SETTINGS_LINKS)}</RowGroup>
+        </Section>
         <Section title={t('profile.privacy')}>
           <RowGroup>
+            {renderLinks(PRIVACY_LINKS)}
             <ListRow
               icon="log-out"
               title={t('profile.signOut.action')}
