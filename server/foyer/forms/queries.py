@@ -1,0 +1,31 @@
+from typing import Any
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, QuerySet
+from django.db.models.functions import JSONObject
+
+from foyer.forms.models import Form, FormField, Submission
+from foyer.tenants.models import Membership, build_audience_filter
+
+FIELD_ROWS = ArraySubquery(
+    FormField.objects.filter(form_id=OuterRef("id")).values(
+        json=JSONObject(
+            key="key", label="label", kind="kind", required="required", options="options"
+        )
+    )
+)
+
+
+def list_visible_forms(membership: Membership) -> QuerySet[Form]:
+    return Form.objects.filter(build_audience_filter(membership), is_open=True)
+
+
+def list_form_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
+    """Return visible forms, each with its fields in order as `field_rows`."""
+    return list_visible_forms(membership).values(
+        "id", "title", "description", field_rows=FIELD_ROWS
+    )
+
+
+def list_own_submissions(membership: Membership) -> QuerySet[Submission]:
+    return Submission.objects.filter(membership_id=membership.id)

@@ -1,0 +1,105 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createJsonStorage } from '../jsonStorage';
+
+const STORAGE_KEY = 'drafts';
+const FORMAT_VERSION = 1;
+
+/**
+ * The unsent forms of every membership on this device. Each change is written to the storage of
+ * the draft's `membershipId`, and the methods resolve once it is.
+ */
+export function createDraftStore(session) {
+  const store = createStore(() => ({
+    drafts: [],
+    /** 'loading', 'loaded' or 'failed', by membership id. */
+    loadStatuses: {},
+    hasWriteError: false,
+  }));
+  const queuedWrites = new Map();
+  let lastWrite = Promise.resolve();
+
+  const getStorage = (membershipId) =>
+    createJsonStorage(session.getMembershipStorage(membershipId));
+  const getLoadStatus = (membershipId) => store.getState().loadStatuses[membershipId];
+  const listDrafts = () => store.getState().drafts;
+  const findDraft = (draftId) => listDrafts().find(({ id }) => id === draftId);
+
+  function setLoadStatus(membershipId, loadStatus, loadedDrafts = []) {
+    store.setState(({ drafts, loadStatuses }) => ({
+      drafts: [...drafts, ...loadedDrafts],
+      loadStatuses: { ...loadStatuses, [membershipId]: loadStatus },
+    }));
+  }
+
+  async function readDrafts(membershipId) {
+    const stored = await getStorage(membershipId).readValue(STORAGE_KEY);
+    if (stored && stored.version !== FORMAT_VERSION) {
+      throw new Error(`Unsupported drafts format: version=${stored.version}`);
+    }
+    return stored?.drafts ?? [];
+  }
+
+  async function loadDrafts(membershipId) {
+    setLoadStatus(membershipId, 'loading');
+    const [result] = await Promise.allSettled([readDrafts(membershipId)]);
+    // The membership may have ended during the read.
+    if (getLoadStatus(membershipId) !== 'loading') return;
+    setLoadStatus(membershipId, result.value ? 'loaded' : 'failed', result.value);
+  }
+
+  async function writeDrafts(membershipId) {
+    queuedWrites.delete(membershipId);
+    // Writing before a successful read would replace the stored drafts.
+    if (getLoadStatus(membershipId) !== 'loaded') return;
+    const drafts = listDrafts().filter((draft) => draft.membershipId === membershipId);
+    const [result] = await Promise.allSettled([
+      getStorage(membershipId).writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts }),
+    ]);
+    store.setState({ hasWriteError: result.status === 'rejected' });
+  }
+
+  /** Changes made during a write share the next one, so fast typing builds no backlog. */
+  function commitDrafts(membershipId, drafts) {
+    if (!queuedWrites.has(membershipId)) {
+      lastWrite = lastWrite.then(() => writeDrafts(membershipId));
+      queuedWrites.set(membershipId, lastWrite);
+    }
+    store.setState({ drafts });
+    return queuedWrites.get(membershipId);
+  }
+
+  function syncMemberships() {
+    const membershipIds = session.listMemberships().map(({ id }) => id);
+    store.setState(({ drafts, loadStatuses }) => ({
+      drafts: drafts.filter(({ membershipId }) => membershipIds.includes(membershipId)),
+      loadStatuses: Object.fromEntries(membershipIds.map((id) => [id, loadStatuses[id]])),
+    }));
+    for (const id of membershipIds) {
+      if (!['loading', 'loaded'].includes(getLoadStatus(id))) loadDrafts(id);
+    }
+  }
+
+  session.store.subscribe(syncMemberships);
+  syncMemberships();
+
+  return {
+    store,
+    loadDrafts,
+    listDrafts,
+    findDraft,
+    waitForWrites: () => lastWrite,
+    addDraft: (draft) => commitDrafts(draft.membershipId, [...listDrafts(), draft]),
+    /** Does nothing when the draft has been removed. */
+    updateDraft: ({ id, membershipId }, changes) =>
+      commitDrafts(
+        membershipId,
+        listDrafts().map((draft) => (draft.id === id ? { ...draft, ...changes } : draft)),
+      ),
+    removeDraft: ({ id, membershipId }) =>
+      commitDrafts(
+        membershipId,
+        listDrafts().filter((draft) => draft.id !== id),
+      ),
+  };
+}
