@@ -1,5 +1,7 @@
 from django.db import models
 
+from foyer.tenants.modules import Module
+
 
 class TargetType(models.TextChoices):
     """What a notification, live update or search result refers to."""
@@ -17,6 +19,23 @@ class TargetType(models.TextChoices):
     VISIT = "visit"
     SITE = "site"
     CHALLENGE = "challenge"
+
+
+MODULE_BY_TARGET_TYPE = {
+    TargetType.EVENT: Module.EVENTS,
+    TargetType.MEETING: Module.MEETINGS,
+    TargetType.TASK: Module.TASKS,
+    TargetType.BOOKING: Module.BOOKINGS,
+    TargetType.RESOURCE: Module.BOOKINGS,
+    TargetType.POST: Module.NEWS,
+    TargetType.ARTICLE: Module.KNOWLEDGE,
+    TargetType.FILE: Module.FILES,
+    TargetType.FORM: Module.FORMS,
+    TargetType.ASSET: Module.ASSETS,
+    TargetType.VISIT: Module.VISITS,
+    TargetType.SITE: Module.LOCATIONS,
+    TargetType.CHALLENGE: Module.CHALLENGES,
+}
 
 
 class NotificationKind(models.TextChoices):
@@ -43,3 +62,19 @@ class NotificationKind(models.TextChoices):
     def target_type(self) -> TargetType:
         """Every value has the form <target type>_<occurrence>."""
         return TargetType(self.value.partition("_")[0])
+
+    @property
+    def module(self) -> Module:
+        return MODULE_BY_TARGET_TYPE[self.target_type]
+
+
+# These go by e-mail to a member whom no push reaches.
+TIME_CRITICAL_KINDS = frozenset(
+    {
+        NotificationKind.EVENT_PROMOTED,
+        NotificationKind.EVENT_MOVED,
+        NotificationKind.EVENT_CANCELLED,
+        NotificationKind.EVENT_REMINDER,
+        NotificationKind.VISIT_ARRIVED,
+    }
+)

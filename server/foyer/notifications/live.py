@@ -1,26 +1,80 @@
-"""Live updates. They carry a type and an id; the app refetches through the API."""
+"""Messages to open sockets. Updates carry a type and an id; the app refetches through the API."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels import DEFAULT_CHANNEL_LAYER
-from channels.layers import channel_layers
 from django.db import transaction
 
 from foyer.notifications.kinds import TargetType
+from foyer.notifications.publisher import GroupMessages, send_to_groups
+from foyer.tenants.models import Membership
 from foyer.tenants.scope import get_active_tenant_id
+
+# A group per member costs a broadcast one Redis command per member, and one group per tenant
+# makes every socket decode every recipient list. Shards bound both costs.
+SHARD_COUNT = 64
+
+
+def get_tenant_group(tenant_id: UUID) -> str:
+    return f"tenant.{tenant_id}"
+
+
+def get_shard_group(tenant_id: UUID, membership_id: UUID) -> str:
+    return f"tenant.{tenant_id}.{membership_id.int % SHARD_COUNT}"
+
+
+def get_session_group(device_session_id: UUID) -> str:
+    return f"session.{device_session_id}"
+
+
+def build_member_messages(
+    tenant_id: UUID, message: dict[str, Any], recipients: Mapping[UUID, str | None]
+) -> GroupMessages:
+    """Address `message` to `recipients`, which maps each membership id to its record id, if any."""
+    recipients_by_group: dict[str, dict[str, str | None]] = defaultdict(dict)
+    for membership_id, record_id in recipients.items():
+        group_name = get_shard_group(tenant_id, membership_id)
+        recipients_by_group[group_name][str(membership_id)] = record_id
+    return {
+        group_name: {**message, "recipients": group_recipients}
+        for group_name, group_recipients in recipients_by_group.items()
+    }
+
+
+def send_on_commit(messages: GroupMessages) -> None:
+    transaction.on_commit(lambda: send_to_groups(messages), robust=True)
+
+
+def publish_frame(frame: dict[str, str], membership_ids: Iterable[UUID] | None) -> None:
+    tenant_id = get_active_tenant_id()
+    message = {"type": "forward_frame", "frame": {**frame, "tenantId": str(tenant_id)}}
+    if membership_ids is None:
+        send_on_commit({get_tenant_group(tenant_id): message})
+    else:
+        send_on_commit(build_member_messages(tenant_id, message, dict.fromkeys(membership_ids)))
 
 
 def publish_update(
     target_type: TargetType, target_id: UUID, membership_ids: Iterable[UUID] | None = None
 ) -> None:
     """After commit, tell `membership_ids` (None: the whole tenant) that the target changed."""
-    group_name = f"tenant.{get_active_tenant_id()}"
-    message = {
-        "type": "forward_update",
-        "update": {"type": target_type.value, "id": str(target_id)},
-        "membership_ids": None if membership_ids is None else list(map(str, membership_ids)),
-    }
-    send_to_group = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
-    transaction.on_commit(lambda: send_to_group(group_name, message), robust=True)
+    frame = {"event": "update", "type": target_type.value, "id": str(target_id)}
+    publish_frame(frame, membership_ids)
+
+
+def publish_bell_change(membership_ids: Iterable[UUID]) -> None:
+    """After commit, tell `membership_ids` that their records or unread count changed."""
+    publish_frame({"event": "bell"}, membership_ids)
+
+
+def close_member_sockets(membership: Membership) -> None:
+    """After commit, close every socket that serves `membership`. Needs no scope."""
+    message = {"type": "close_membership"}
+    send_on_commit(build_member_messages(membership.tenant_id, message, {membership.id: None}))
+
+
+def close_session_sockets(device_session_id: UUID) -> None:
+    """After commit, close the sockets of a revoked DeviceSession. Needs no scope."""
+    send_on_commit({get_session_group(device_session_id): {"type": "close_session"}})
