@@ -1,3 +1,47 @@
+const DEFAULT_SIZE_BYTES = 1000;
+
+/**
+ * An in-memory file store. `fileSizes` maps each stored path to its size, and `sourceSizes` sets
+ * the size that `copyFile` finds at a URI.
+ *
+ * `setDownloadHandler(handler)` answers downloads: `handler({url, headers, onProgress, signal})`
+ * returns the file's size, or throws an error that may have an HTTP `status`.
+ */
 export function createFakeFileStore() {
-  return { deleteDirectory: async () => {} };
+  const fileSizes = new Map();
+  const sourceSizes = new Map();
+  const downloads = [];
+  const sharedFiles = [];
+  let handleDownload = () => DEFAULT_SIZE_BYTES;
+
+  return {
+    fileSizes,
+    sourceSizes,
+    downloads,
+    sharedFiles,
+    setDownloadHandler(handler) {
+      handleDownload = handler;
+    },
+    getUri: async (path) => `file:///documents/${path}`,
+    getSize: async (path) => fileSizes.get(path) ?? null,
+    async copyFile(sourceUri, path) {
+      fileSizes.set(path, sourceSizes.get(sourceUri) ?? DEFAULT_SIZE_BYTES);
+    },
+    async downloadFile(url, path, options = {}) {
+      downloads.push({ url, path, headers: options.headers });
+      fileSizes.set(path, await handleDownload({ url, ...options }));
+    },
+    async deleteFile(path) {
+      fileSizes.delete(path);
+    },
+    async deleteDirectory(directoryPath) {
+      const prefix = directoryPath.replace(/\/?$/, '/');
+      for (const path of [...fileSizes.keys()]) {
+        if (path.startsWith(prefix)) fileSizes.delete(path);
+      }
+    },
+    async shareFile(path, { mimeType } = {}) {
+      sharedFiles.push({ path, mimeType });
+    },
+  };
 }

@@ -1,3 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+// expo-file-system reports the cause of a failed download only in the error's message.
+const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
+const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space/i;
+
+function getFile(path) {
+  return new File(Paths.document, path);
+}
+
+/** Returns the file at `path`, after creating its directory. */
+function prepareDestination(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/**
+ * Writes `path` only when the whole response has arrived. `onProgress` receives the completed
+ * fraction. A rejection has `status` (0 without an HTTP error) and `isStorageFull`.
+ */
+async function downloadFile(url, path, { headers, onProgress, signal } = {}) {
+  // Android leaves a partial file after a failure. The system purges what a crash leaves here.
+  const temporaryName = `${randomUUID()}.download`;
+  try {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, temporaryName), {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    });
+    await file.move(prepareDestination(path), { overwrite: true });
+  } catch (error) {
+    deleteIfPresent(new File(Paths.cache, temporaryName));
+    throw Object.assign(error, {
+      status: Number(HTTP_STATUS_PATTERN.exec(error.message)?.[1] ?? 0),
+      isStorageFull: STORAGE_FULL_PATTERN.test(error.message),
+    });
+  }
+}
+
+/**
+ * Files that last across restarts. A path is relative to the document directory, whose location
+ * changes when iOS updates the app, and starts with `<membershipId>/`.
+ */
 export function createFileStore() {
-  return { deleteDirectory: async () => {} };
+  return {
+    downloadFile,
+    getUri: async (path) => getFile(path).uri,
+    async getSize(path) {
+      const file = getFile(path);
+      return file.exists ? file.size : null;
+    },
+    copyFile: async (sourceUri, path) =>
+      new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+    deleteFile: async (path) => deleteIfPresent(getFile(path)),
+    deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+    shareFile: async (path, { mimeType } = {}) => shareAsync(getFile(path).uri, { mimeType }),
+  };
 }
