@@ -1,5 +1,6 @@
 import pytest
 
+from foyer.console.tests.clients import create_console_client
 from foyer.tenants.encryption import load_tenant_cipher
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
@@ -30,3 +31,14 @@ def membership(tenant):
 @pytest.fixture
 def member_client(membership):
     return create_member_client(membership)
+
+
+@pytest.fixture
+def administrator(tenant):
+    return MembershipFactory(role="admin")
+
+
+@pytest.fixture
+def console_client(administrator):
+    """A browser session of `administrator` at /admin."""
+    return create_console_client(administrator.user)

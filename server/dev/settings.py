@@ -11,6 +11,7 @@ SECRET_KEY = "development-only-secret-key-that-protects-demo-data"
 MASTER_KEYS = [base64.urlsafe_b64encode(b"development-only-master-key-0001").decode()]
 PUBLIC_URL = env.str("PUBLIC_URL", default="http://127.0.0.1:8000")
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", urlsplit(PUBLIC_URL).hostname]
+SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
 
 ROOT_URLCONF = "dev.urls"
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]

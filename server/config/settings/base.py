@@ -6,6 +6,7 @@ from typing import Any
 
 import environ
 
+from config.settings.console import *  # noqa: F403
 from config.settings.notifications import *  # noqa: F403
 from config.settings.schedule import *  # noqa: F403
 from config.settings.storage import *  # noqa: F403
@@ -14,9 +15,18 @@ env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parents[2]
 
 INSTALLED_APPS = [
+    # Templates resolve in this order: the console overrides Unfold, which overrides the admin.
+    "foyer.console",
+    "unfold.apps.BasicAppConfig",
+    "unfold.contrib.filters",
+    "unfold.contrib.forms",
+    "foyer.console.apps.ConsoleAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
     "foyer.core",
@@ -26,7 +36,6 @@ INSTALLED_APPS = [
     "foyer.notifications",
     "foyer.uploads",
     "foyer.authentication",
-    "foyer.console",
     "foyer.richtext",
     "foyer.locations",
     "foyer.tasks",
@@ -51,6 +60,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "foyer.console.middleware.ConsoleMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"

@@ -1,0 +1,70 @@
+"""The administration console at /admin."""
+
+from datetime import timedelta
+
+# ConsoleMiddleware runs these for the console's paths only, which keeps them off the API.
+CONSOLE_MIDDLEWARE = [
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "foyer.console.middleware.AdministratorScopeMiddleware",
+]
+# These checks look for the classes above in MIDDLEWARE.
+SILENCED_SYSTEM_CHECKS = [
+    "admin.E408",
+    "admin.E409",
+    "admin.E410",
+    "security.W002",
+    "security.W003",
+]
+
+SESSION_COOKIE_AGE = int(timedelta(days=7).total_seconds())
+SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = "/admin"
+SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = True
+# Unfold's row and detail actions are links, so another site's link must not carry the session.
+SESSION_COOKIE_SAMESITE = "Strict"
+LOGOUT_REDIRECT_URL = "admin:login"
+
+STATIC_URL = "/static/"
+# Serves the files from the installed packages, so a deployment needs no collectstatic step.
+WHITENOISE_USE_FINDERS = True
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
+]
+
+UNFOLD = {
+    "SITE_TITLE": "Foyer administration",
+    "SITE_HEADER": "Foyer administration",
+    "SITE_URL": None,
+    "SHOW_VIEW_ON_SITE": False,
+    "STYLES": [f"{STATIC_URL}console/console.css"],
+    "COLORS": {
+        "primary": {
+            "50": "#EDFAF6",
+            "100": "#D2F3E9",
+            "200": "#A7E6D4",
+            "300": "#70D2B9",
+            "400": "#3DB89B",
+            "500": "#1E9D81",
+            "600": "#0E7C66",
+            "700": "#0D6554",
+            "800": "#0E5144",
+            "900": "#0D4339",
+            "950": "#062621",
+        }
+    },
+}

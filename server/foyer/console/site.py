@@ -1,0 +1,74 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
+
+from django.contrib import messages
+from django.core.exceptions import PermissionDenied
+from django.db import transaction
+from django.db.models import QuerySet
+from django.http import Http404, HttpRequest, HttpResponseBase, HttpResponseRedirect
+from django.template.response import TemplateResponse
+from django.urls import URLPattern, path, reverse
+from django.utils.http import url_has_allowed_host_and_scheme
+from unfold.sites import UnfoldAdminSite
+
+from foyer.console import views
+from foyer.console.access import get_access
+from foyer.core.errors import ApiError
+
+# Nobody has a password, and `view_on_site` and `search` read outside the tenant scope.
+REMOVED_URL_NAMES = {"password_change", "password_change_done", "view_on_site", "search"}
+
+
+def redirect_back(request: HttpRequest) -> HttpResponseRedirect:
+    referrer = request.headers.get("Referer", "")
+    is_safe = url_has_allowed_host_and_scheme(referrer, request.get_host())
+    return HttpResponseRedirect(referrer if is_safe else reverse("admin:index"))
+
+
+class ConsoleSite(UnfoldAdminSite):
+    index_title = "Start"
+    index_template = "console/index.html"
+
+    def has_permission(self, request: HttpRequest) -> bool:
+        return get_access(request).is_allowed
+
+    def get_urls(self) -> list[URLPattern]:
+        return [
+            path("login/code/", views.CodeView.as_view(), name="login_code"),
+            path("switch/", self.admin_view(views.switch_tenant), name="switch_tenant"),
+            *(
+                pattern
+                for pattern in super().get_urls()
+                if getattr(pattern, "name", None) not in REMOVED_URL_NAMES
+            ),
+        ]
+
+    def login(self, request: HttpRequest, extra_context: Any = None) -> HttpResponseBase:
+        return views.EmailView.as_view()(request)
+
+    def get_log_entries(self, request: HttpRequest) -> QuerySet:
+        """Disable "Recent actions", which would mix the tenants of one administrator."""
+        return super().get_log_entries(request).none()
+
+    def admin_view(self, view: Callable, cacheable: bool = False) -> Callable:
+        """Run `view` in a transaction. An ApiError rolls it back and becomes a message."""
+
+        @wraps(view)
+        def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+            try:
+                with transaction.atomic():
+                    return view(request, *args, **kwargs)
+            except ApiError as error:
+                messages.error(request, f"{error.detail} Nothing was changed.")
+                return redirect_back(request)
+            except Http404:
+                return self.render_unavailable(request, 404)
+            except PermissionDenied:
+                return self.render_unavailable(request, 403)
+
+        return super().admin_view(run_view, cacheable)
+
+    def render_unavailable(self, request: HttpRequest, status: int) -> TemplateResponse:
+        context = {**self.each_context(request), "title": "Not available"}
+        return TemplateResponse(request, "console/unavailable.html", context, status=status)

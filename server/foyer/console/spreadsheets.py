@@ -1,0 +1,67 @@
+"""Writes tables as CSV or XLSX, so that a spreadsheet never evaluates text as a formula."""
+
+import csv
+from collections.abc import Iterable
+from datetime import date, datetime
+from decimal import Decimal
+from io import BytesIO, StringIO
+from typing import Any
+
+from django.utils import timezone
+from openpyxl import Workbook
+from openpyxl.cell import WriteOnlyCell
+from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, TYPE_STRING
+
+FORMULA_PREFIXES = ("=", "+", "-", "@")
+COLUMN_WIDTH = 24
+
+Rows = Iterable[Iterable[Any]]
+
+
+def convert_value(value: Any) -> Any:
+    """Return a number, a date, a naive time in the active zone, or text."""
+    match value:
+        case None:
+            return ""
+        case bool():
+            return "Yes" if value else "No"
+        case datetime():
+            local_time = timezone.make_naive(value) if timezone.is_aware(value) else value
+            return local_time.replace(microsecond=0)
+        case int() | float() | Decimal() | date():
+            return value
+    return ILLEGAL_CHARACTERS_RE.sub("", str(value))
+
+
+def escape_csv_value(value: Any) -> Any:
+    """CSV has no cell types, so an apostrophe marks text that starts like a formula."""
+    is_formula = isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES)
+    return f"'{value}" if is_formula else value
+
+
+def write_csv(rows: Rows) -> bytes:
+    output = StringIO()
+    csv.writer(output).writerows(
+        [escape_csv_value(convert_value(value)) for value in row] for row in rows
+    )
+    # Excel reads UTF-8 only after a byte-order mark.
+    return output.getvalue().encode("utf-8-sig")
+
+
+def build_xlsx_cell(sheet: Any, value: Any) -> Any:
+    cell = WriteOnlyCell(sheet, value)
+    if isinstance(value, str):
+        cell.data_type = TYPE_STRING
+    return cell
+
+
+def write_xlsx(rows: Rows) -> bytes:
+    workbook = Workbook(write_only=True)
+    sheet = workbook.create_sheet()
+    sheet.freeze_panes = "A2"
+    sheet.sheet_format.defaultColWidth = COLUMN_WIDTH
+    for row in rows:
+        sheet.append([build_xlsx_cell(sheet, convert_value(value)) for value in row])
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()

@@ -1,0 +1,9 @@
+{% extends "admin/base_site.html" %}
+
+{% block content %}
+  <div class="console-page">
+    <h2 class="console-title">This page isn’t available</h2>
+    <p>It may have been deleted, or belong to a module that is switched off.</p>
+    <p><a class="console-link" href="{% url 'admin:index' %}">Go to the start page</a></p>
+  </div>
+{% endblock %}

@@ -1,0 +1,93 @@
+"""Sign-in by an e-mailed code, and the organisation switch."""
+
+from typing import Any
+from uuid import UUID
+
+from django.contrib import admin, auth
+from django.contrib.auth.views import RedirectURLMixin
+from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
+from django.shortcuts import redirect
+from django.urls import reverse
+from django.utils.decorators import method_decorator
+from django.views.decorators.cache import never_cache
+from django.views.decorators.csrf import csrf_protect
+from django.views.decorators.debug import sensitive_post_parameters
+from django.views.decorators.http import require_POST
+from django.views.generic import FormView
+from rest_framework.throttling import BaseThrottle
+
+from foyer.authentication.services import start_sign_in, verify_sign_in
+from foyer.console.access import get_access, load_access
+from foyer.console.forms import CodeForm, EmailForm
+from foyer.console.middleware import select_tenant
+from foyer.core.errors import ApiError
+
+SIGN_IN_SESSION_KEY = "sign_in"
+NOT_ADMINISTRATOR_MESSAGE = (
+    "This address isn’t an administrator of any organisation. Members sign in with the app."
+)
+
+
+@method_decorator([sensitive_post_parameters(), csrf_protect, never_cache], name="dispatch")
+class SignInStepView(RedirectURLMixin, FormView):
+    template_name = "console/sign_in.html"
+    next_page = "admin:index"
+
+    def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
+        site_context = admin.site.each_context(self.request)
+        return super().get_context_data(**site_context, title="Sign in", **kwargs)
+
+    def form_valid(self, form: Any) -> HttpResponse:
+        try:
+            return self.submit_step(**form.cleaned_data)
+        except ApiError as error:
+            form.add_error(None, error.detail)
+            return self.form_invalid(form)
+
+    def submit_step(self, *args: Any, **kwargs: Any) -> HttpResponse:
+        raise NotImplementedError
+
+
+class EmailView(SignInStepView):
+    form_class = EmailForm
+
+    def get(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+        if get_access(request).is_allowed:
+            return redirect(self.get_success_url())
+        return super().get(request, *args, **kwargs)
+
+    def submit_step(self, email: str) -> HttpResponse:
+        client_address = BaseThrottle().get_ident(self.request)  # type: ignore[arg-type]
+        sign_in_id = start_sign_in(email, client_address)
+        self.request.session[SIGN_IN_SESSION_KEY] = {"id": str(sign_in_id), "email": email}
+        return redirect(reverse("admin:login_code", query={"next": self.get_success_url()}))
+
+
+class CodeView(SignInStepView):
+    form_class = CodeForm
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        if SIGN_IN_SESSION_KEY not in request.session:
+            return redirect("admin:login")
+        self.sign_in = request.session[SIGN_IN_SESSION_KEY]
+        return super().dispatch(request, *args, **kwargs)
+
+    def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
+        return super().get_context_data(email=self.sign_in["email"], **kwargs)
+
+    def submit_step(self, code: str) -> HttpResponse:
+        user = verify_sign_in(UUID(self.sign_in["id"]), code)
+        if not load_access(user).is_allowed:
+            raise ApiError("not_administrator", NOT_ADMINISTRATOR_MESSAGE)
+        del self.request.session[SIGN_IN_SESSION_KEY]
+        auth.login(self.request, user)
+        return redirect(self.get_success_url())
+
+
+@require_POST
+def switch_tenant(request: HttpRequest) -> HttpResponse:
+    tenant_id = request.POST.get("tenant_id", "")
+    if tenant_id not in {str(row.tenant_id) for row in get_access(request).memberships}:
+        raise Http404
+    select_tenant(request, tenant_id)
+    return redirect("admin:index")
