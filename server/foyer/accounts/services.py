@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.conf import settings
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
@@ -19,9 +21,10 @@ def refresh_device_session(refresh_token: str) -> TokenPair:
     return issue_tokens(session_id)
 
 
-def revoke_device_session(refresh_token: str) -> None:
+def revoke_device_session(refresh_token: str) -> UUID:
     session_id = decode_token(refresh_token, RefreshToken).device_session_id
     DeviceSession.objects.filter(id=session_id).delete()
+    return session_id
 
 
 def delete_expired_device_sessions() -> None:

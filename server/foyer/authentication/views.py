@@ -15,6 +15,7 @@ from foyer.authentication.mail import mask_email
 from foyer.authentication.responses import AccountResponse, SignInStartResponse
 from foyer.core.validation import validate_body
 from foyer.core.views import PublicView
+from foyer.notifications.live import close_session_sockets
 from foyer.tenants.models import Membership
 from foyer.tenants.queries import list_user_memberships
 
@@ -62,7 +63,7 @@ class SignOutView(PublicView):
     )
     def post(self, request: Request) -> Response:
         body = validate_body(request, serializers.RefreshTokenSerializer)
-        account_services.revoke_device_session(**body)
+        close_session_sockets(account_services.revoke_device_session(**body))
         return Response(status=204)
 
 

@@ -1,3 +1,6 @@
+from collections.abc import Iterable
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from foyer.accounts.models import User
@@ -12,3 +15,9 @@ def get_active_tenant() -> Tenant:
 def list_user_memberships(user: User) -> QuerySet[Membership]:
     """Return the user's memberships of every status in every tenant. Needs no scope."""
     return Membership.unscoped.filter(user=user).select_related("tenant").order_by("created_at")
+
+
+def list_active_user_memberships(user_ids: Iterable[UUID]) -> QuerySet[Membership]:
+    """Return the active memberships of `user_ids` in every tenant. Needs no scope."""
+    memberships = Membership.unscoped.filter(user_id__in=user_ids, status=Membership.Status.ACTIVE)
+    return memberships.select_related("tenant")
