@@ -1,0 +1,121 @@
+from uuid import UUID
+
+from django.db.models import Q
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from foyer.bookings import queries, responses, serializers, services
+from foyer.bookings.models import BookingStatus
+from foyer.bookings.slots import find_first_bookable_day, list_day_slots
+from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
+from foyer.core.queries import get_row_or_404
+from foyer.core.validation import validate_body, validate_query
+from foyer.tenants.models import Membership
+from foyer.tenants.modules import Module
+from foyer.tenants.views import TenantView
+
+
+def render_booking(membership: Membership, booking_id: UUID, status: int = 200) -> Response:
+    row = get_row_or_404(queries.list_booking_rows(membership), id=booking_id)
+    return Response(responses.build_booking_response(row, timezone.now()), status)
+
+
+class ResourceListView(TenantView):
+    module = Module.BOOKINGS
+
+    @extend_schema(
+        operation_id="listResources",
+        parameters=[serializers.ResourceQuerySerializer, CURSOR_PARAMETER],
+        responses=responses.ResourcePage,
+    )
+    def get(self, request: Request) -> Response:
+        filters = validate_query(request, serializers.ResourceQuerySerializer)
+        resources = queries.list_resource_summaries(self.membership).filter(**filters)
+        page, next_url = paginate_rows(request, resources, ordering=("name", "id"))
+        results = [responses.build_resource_response(resource) for resource in page]
+        return Response(responses.ResourcePage(results=results, next=next_url))
+
+
+class SlotListView(TenantView):
+    module = Module.BOOKINGS
+
+    @extend_schema(
+        operation_id="listSlots",
+        parameters=[serializers.SlotQuerySerializer],
+        responses=responses.SlotPage,
+    )
+    def get(self, request: Request, id: UUID) -> Response:
+        """List the slots from the day's opening to its closing, which can be after midnight."""
+        requested_day = validate_query(request, serializers.SlotQuerySerializer).get("date")
+        resource = get_object_or_404(queries.list_resource_summaries(self.membership), id=id)
+        zone = self.membership.tenant.zone_info
+        local_now = timezone.localtime(timezone=zone)
+        first_day = find_first_bookable_day(resource.opening_hours, local_now, zone)
+        day = requested_day or first_day
+        slots = list_day_slots(resource.opening_hours, day, zone)
+        occupancies = queries.list_slot_occupancies(self.membership, resource, slots)
+        return Response(
+            responses.SlotPage(
+                resource=responses.build_resource_response(resource),
+                first_date=first_day,
+                date=day,
+                results=[responses.build_slot_response(item, local_now) for item in occupancies],
+                next=None,
+            )
+        )
+
+
+class BookingListView(TenantView):
+    module = Module.BOOKINGS
+
+    @extend_schema(
+        operation_id="listBookings",
+        parameters=[serializers.BookingQuerySerializer, CURSOR_PARAMETER],
+        responses=responses.BookingPage,
+    )
+    def get(self, request: Request) -> Response:
+        """List the member's bookings. `past` also holds the cancelled ones."""
+        now = timezone.now()
+        rows = queries.list_booking_rows(self.membership)
+        is_upcoming = Q(status=BookingStatus.CONFIRMED, ends_at__gt=now)
+        if validate_query(request, serializers.BookingQuerySerializer)["period"] == "upcoming":
+            page, next_url = paginate_rows(request, rows.filter(is_upcoming), ("starts_at", "id"))
+        else:
+            page, next_url = paginate_rows(request, rows.exclude(is_upcoming), ("-starts_at", "id"))
+        results = [responses.build_booking_response(row, now) for row in page]
+        return Response(responses.BookingPage(results=results, next=next_url))
+
+    @extend_schema(
+        operation_id="createBooking",
+        request=serializers.BookingSerializer,
+        responses={201: responses.BookingResponse},
+    )
+    def post(self, request: Request) -> Response:
+        """Book consecutive slots, all or none.
+
+        Answer 409 `slot_taken` or `slot_already_booked`, or 400 `slot_in_past` or `slot_invalid`.
+        """
+        values = validate_body(request, serializers.BookingSerializer)
+        booking = services.create_booking(self.membership, **values)
+        return render_booking(self.membership, booking.id, status=201)
+
+
+class BookingDetailView(TenantView):
+    module = Module.BOOKINGS
+
+    @extend_schema(operation_id="getBooking", responses=responses.BookingResponse)
+    def get(self, request: Request, id: UUID) -> Response:
+        return render_booking(self.membership, id)
+
+
+class BookingCancellationView(TenantView):
+    module = Module.BOOKINGS
+
+    @extend_schema(operation_id="cancelBooking", request=None, responses=responses.BookingResponse)
+    def post(self, request: Request, id: UUID) -> Response:
+        """Answer 409 `booking_started` from the booking's start."""
+        services.cancel_own_booking(self.membership, id)
+        return render_booking(self.membership, id)
