@@ -1,0 +1,88 @@
+from django.db import models
+from django.db.models import F, Q
+from django.utils import timezone
+
+from foyer.core.text_search import build_search_indexes, build_search_vector_field
+from foyer.locations.models import Site
+from foyer.tasks.models import TASK_TITLE_MAX_LENGTH
+from foyer.tenants.models import AudienceModel, Membership, TenantModel
+
+
+class Meeting(AudienceModel):
+    title = models.CharField(max_length=200)
+    starts_at = models.DateTimeField()
+    ends_at = models.DateTimeField(null=True, blank=True)
+    site = models.ForeignKey(Site, models.RESTRICT, null=True, blank=True, related_name="meetings")
+    # A list of strings. PostgreSQL cannot generate a search vector from an array column.
+    agenda_items = models.JSONField(default=list, blank=True)
+    cancelled_at = models.DateTimeField(null=True, blank=True, editable=False)
+    title_vector = build_search_vector_field("title")
+    full_vector = build_search_vector_field("title", "agenda_items")
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["tenant", "starts_at", "id"], name="meeting_by_start"),
+            models.Index(fields=["tenant", "ends_at", "starts_at"], name="meeting_by_end"),
+            *build_search_indexes("meeting"),
+        ]
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(ends_at=None) | Q(ends_at__gt=F("starts_at")),
+                name="meeting_ends_after_start",
+                violation_error_message="The end must be after the start.",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class MeetingResponseStatus(models.TextChoices):
+    PENDING = "pending"
+    CONFIRMED = "confirmed"
+    DECLINED = "declined"
+
+
+class MeetingResponse(TenantModel):
+    """A member's reply. A member without a row is pending."""
+
+    meeting = models.ForeignKey(Meeting, models.CASCADE, related_name="responses")
+    membership = models.ForeignKey(
+        Membership,
+        models.CASCADE,
+        related_name="meeting_responses",
+        db_index=False,
+        verbose_name="member",
+    )
+    status = models.CharField(
+        max_length=10, choices=MeetingResponseStatus.choices, default=MeetingResponseStatus.PENDING
+    )
+    updated_at = models.DateTimeField("replied at", auto_now=True)
+
+    class Meta:
+        verbose_name = "meeting reply"
+        verbose_name_plural = "meeting replies"
+        indexes = [models.Index(fields=["tenant", "-updated_at"], name="meeting_response_by_time")]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["membership", "meeting"], name="meeting_response_unique_membership"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"Reply of {self.membership}"
+
+
+class ActionItem(TenantModel):
+    meeting = models.ForeignKey(Meeting, models.CASCADE, related_name="action_items")
+    text = models.CharField(max_length=TASK_TITLE_MAX_LENGTH)
+    assignee = models.ForeignKey(
+        Membership, models.SET_NULL, null=True, blank=True, related_name="action_items"
+    )
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        ordering = ["created_at"]
+
+    def __str__(self) -> str:
+        return self.text
