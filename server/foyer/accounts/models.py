@@ -20,6 +20,10 @@ class User(UuidModel, AbstractBaseUser):
     email = models.EmailField(unique=True)
     display_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
     is_operator = models.BooleanField(default=False)
+    # On the user, so that the authentication query loads it for an RSVP. None is "no reminder".
+    default_reminder_offset_min = models.PositiveSmallIntegerField(
+        null=True, blank=True, default=60
+    )
 
     USERNAME_FIELD = "email"
 
