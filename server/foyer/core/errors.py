@@ -6,10 +6,13 @@ class ApiError(Exception):
 
     status_code = 400
 
-    def __init__(self, code: str, detail: str) -> None:
+    def __init__(
+        self, code: str, detail: str, field_errors: dict[str, list[str]] | None = None
+    ) -> None:
         super().__init__(code, detail)
         self.code = code
         self.detail = detail
+        self.field_errors = field_errors or {}
 
 
 class ForbiddenError(ApiError):

@@ -32,7 +32,8 @@ def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     match error:
         case ApiError():
-            return Response(ErrorResponse(error.code, error.detail), error.status_code)
+            body = ErrorResponse(error.code, error.detail, error.field_errors)
+            return Response(body, error.status_code)
         case Http404():
             return Response(ErrorResponse("not_found", NOT_FOUND_DETAIL), 404)
         case RequestDataTooBig():
