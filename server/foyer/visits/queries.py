@@ -1,0 +1,65 @@
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from django.contrib.postgres.search import SearchVector
+from django.db.models import QuerySet
+
+from foyer.core.text_search import SEARCH_CONFIGURATION
+from foyer.core.words import build_prefix_query, split_words
+from foyer.tenants.models import Membership, Tenant
+from foyer.visits.models import Visit, VisitStatus
+
+VISIT_COLUMNS = (
+    "id",
+    "visitor_name",
+    "company",
+    "status",
+    "expected_at",
+    "arrived_at",
+    "left_at",
+    "occurs_at",
+)
+MIN_HOST_QUERY_LENGTH = 2
+MAX_HOST_COUNT = 5
+
+
+def get_day_start(tenant: Tenant, moment: datetime) -> datetime:
+    local_moment = moment.astimezone(tenant.zone_info)
+    return local_moment.replace(hour=0, minute=0, second=0, microsecond=0, fold=0)
+
+
+def list_visible_visits(membership: Membership) -> QuerySet[Visit]:
+    return Visit.objects.filter(host_id=membership.id)
+
+
+def list_visit_rows(membership: Membership) -> QuerySet[Any, Any]:
+    return list_visible_visits(membership).values(*VISIT_COLUMNS)
+
+
+def list_visits_today(membership: Membership, now: datetime) -> QuerySet[Visit]:
+    day_start = get_day_start(membership.tenant, now)
+    return list_visible_visits(membership).filter(
+        occurs_at__gte=day_start, occurs_at__lt=day_start + timedelta(days=1)
+    )
+
+
+def list_visits_expected_today(membership: Membership, now: datetime) -> QuerySet[Visit]:
+    return list_visits_today(membership, now).filter(status=VisitStatus.EXPECTED)
+
+
+def list_hosts() -> QuerySet[Membership]:
+    return Membership.objects.filter(status=Membership.Status.ACTIVE)
+
+
+def search_hosts(text: str) -> list[tuple[UUID, str]]:
+    """Return the id and name of the first hosts whose name matches `text`."""
+    if sum(map(len, split_words(text))) < MIN_HOST_QUERY_LENGTH:
+        return []
+    hosts = (
+        list_hosts()
+        .alias(name_vector=SearchVector("user__display_name", config=SEARCH_CONFIGURATION))
+        .filter(name_vector=build_prefix_query(text))
+        .order_by("user__display_name", "id")
+    )
+    return list(hosts.values_list("id", "user__display_name")[:MAX_HOST_COUNT])
