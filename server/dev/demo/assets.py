@@ -1,5 +1,33 @@
 from dev.demo.organisations import DemoOrganisation
+from foyer.assets.models import Asset
+
+# Tag, name, condition, account key of the assignee, days until due.
+ASSETS: dict[str, list[tuple[str, str, str, str | None, int | None]]] = {
+    "club": [
+        ("RRC-0087", "Stroke coach", "Screen scratched", "alex", -2),
+        ("RRC-0142", "Club radio", "Good", "alex", 2),
+        ("RRC-0215", "Life jacket, size M", "Serviced last autumn", "alex", 45),
+        ("RRC-0009", "Boathouse key", "Good", "alex", None),
+        ("RRC-0143", "Coaching megaphone", "Like new", "priya", 20),
+        ("RRC-0301", "Rigging tool kit", "10 mm spanner missing", None, None),
+    ],
+    "workplace": [
+        ("NGS-0418", "Mirrorless camera kit", "Good", "alex", 3),
+        ("NGS-0027", "14-inch laptop", "Small dent on the lid", "alex", None),
+        ("NGS-0233", "Drawing tablet", "Like new", "alex", 60),
+        ("NGS-0351", "Portable projector", "Good", None, None),
+    ],
+}
 
 
 def seed_assets(organisation: DemoOrganisation) -> None:
-    pass
+    assets = []
+    for tag, name, condition, account_key, day_offset in ASSETS[organisation.key]:
+        asset = Asset(tag=tag, name=name, condition=condition)
+        if account_key is not None:
+            asset.assignee = organisation.accounts[account_key]
+            asset.assigned_at = organisation.get_local_time(-21, "10:00")
+        if day_offset is not None:
+            asset.due_back = organisation.get_local_time(day_offset, "12:00").date()
+        assets.append(asset)
+    Asset.objects.bulk_create(assets)

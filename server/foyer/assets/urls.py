@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.assets import views
+
+urlpatterns = [
+    path("assets", views.AssetListView.as_view()),
+    path("assets/<uuid:id>", views.AssetDetailView.as_view()),
+]

@@ -1,0 +1,103 @@
+from datetime import UTC, date, datetime
+
+import pytest
+
+from foyer.assets import jobs
+from foyer.assets.services import save_asset
+from foyer.assets.tests.factories import AssetFactory
+from foyer.notifications.models import NotificationRecord
+from foyer.tenants.scope import activate_tenant
+from foyer.tenants.tests.factories import MembershipFactory
+from tests.concurrency import map_concurrently
+
+
+@pytest.fixture(autouse=True)
+def frozen_time(time_machine):
+    time_machine.move_to(datetime(2030, 1, 10, 12, tzinfo=UTC))
+
+
+@pytest.fixture
+def due_asset(membership):
+    return AssetFactory(assignee=membership, due_back=date(2030, 1, 13))
+
+
+def run_due_job():
+    with activate_tenant(None):
+        jobs.notify_due_assets()
+
+
+def list_recipients(kind):
+    records = NotificationRecord.objects.filter(kind=kind).order_by("sent_at")
+    return [record.membership for record in records]
+
+
+def test_assignment_notifies_once(membership):
+    asset = AssetFactory.build(assignee=membership)
+    save_asset(asset)
+
+    asset.condition = "Scratched"
+    save_asset(asset)
+
+    assert list_recipients("asset_assigned") == [membership]
+
+
+def test_reassignment_notifies_only_new_assignee(due_asset):
+    due_asset.assignee = MembershipFactory()
+
+    save_asset(due_asset)
+
+    assert list_recipients("asset_assigned") == [due_asset.assignee]
+
+
+def test_due_notice_is_sent_once(due_asset):
+    run_due_job()
+    run_due_job()
+
+    assert list_recipients("asset_due") == [due_asset.assignee]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_jobs_send_one_due_notice(due_asset):
+    map_concurrently(lambda _: run_due_job(), range(4))
+
+    assert list_recipients("asset_due") == [due_asset.assignee]
+
+
+def test_saving_stale_instance_does_not_repeat_due_notice(due_asset):
+    run_due_job()
+
+    save_asset(due_asset)
+    run_due_job()
+
+    assert len(list_recipients("asset_due")) == 1
+
+
+def test_changed_due_back_gets_new_notice(due_asset):
+    run_due_job()
+
+    due_asset.due_back = date(2030, 1, 11)
+    save_asset(due_asset)
+    run_due_job()
+
+    assert len(list_recipients("asset_due")) == 2
+
+
+@pytest.mark.parametrize(
+    ("due_back", "status"), [("2030-01-14", "active"), (None, "active"), ("2030-01-11", "removed")]
+)
+def test_job_skips_distant_date_or_removed_assignee(tenant, due_back, status):
+    AssetFactory(assignee=MembershipFactory(status=status), due_back=due_back)
+
+    run_due_job()
+
+    assert list_recipients("asset_due") == []
+
+
+@pytest.mark.usefixtures("due_asset")
+def test_job_sends_nothing_during_local_night(tenant):
+    tenant.time_zone = "Pacific/Auckland"
+    tenant.save()
+
+    run_due_job()
+
+    assert list_recipients("asset_due") == []

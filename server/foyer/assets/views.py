@@ -1,0 +1,35 @@
+from datetime import date
+from uuid import UUID
+
+from django.db.models.functions import Coalesce
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from foyer.assets.queries import list_asset_rows
+from foyer.assets.responses import AssetPage, AssetResponse, build_asset_response
+from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
+from foyer.core.queries import get_row_or_404
+from foyer.tenants.modules import Module
+from foyer.tenants.views import TenantView
+
+
+class AssetListView(TenantView):
+    module = Module.ASSETS
+
+    @extend_schema(operation_id="listAssets", parameters=[CURSOR_PARAMETER], responses=AssetPage)
+    def get(self, request: Request) -> Response:
+        """List the member's assets by `dueBack`, those without one last."""
+        # A cursor cannot hold a null position.
+        assets = list_asset_rows(self.membership).annotate(sort_date=Coalesce("due_back", date.max))
+        rows, next_url = paginate_rows(request, assets, ordering=("sort_date", "tag"))
+        return Response(AssetPage(results=list(map(build_asset_response, rows)), next=next_url))
+
+
+class AssetDetailView(TenantView):
+    module = Module.ASSETS
+
+    @extend_schema(operation_id="getAsset", responses=AssetResponse)
+    def get(self, request: Request, id: UUID) -> Response:
+        row = get_row_or_404(list_asset_rows(self.membership), id=id)
+        return Response(build_asset_response(row))
