@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
+from django.utils import timezone
+
 from dev.demo.organisations import DemoOrganisation
 from foyer.events.models import Event, Rsvp, RsvpStatus
 
@@ -17,6 +19,8 @@ class DemoEvent:
     # Background members reply first, then `account_keys`; those past `capacity` are waitlisted.
     background_reply_count: int = 0
     account_keys: tuple[str, ...] = ()
+    group_names: tuple[str, ...] = ()
+    is_cancelled: bool = False
 
 
 EVENTS = {
@@ -80,6 +84,57 @@ EVENTS = {
             duration_min=210,
             background_reply_count=14,
         ),
+        DemoEvent(
+            "Long row to the weir",
+            "Called off while the river is on red boards. We’ll set a new date soon.",
+            "Main pontoon",
+            6,
+            "08:00",
+            duration_min=180,
+            capacity=12,
+            background_reply_count=5,
+            is_cancelled=True,
+        ),
+        DemoEvent(
+            "Launch driving refresher",
+            "Rescue drills and engine checks for everyone who coaches from a launch.",
+            "Main pontoon",
+            11,
+            "10:00",
+            capacity=6,
+            account_keys=("priya",),
+            group_names=("Coaches",),
+        ),
+        DemoEvent(
+            "Training camp",
+            "Three days of seat racing, technique and early nights. Meals are at the clubhouse.",
+            "Clubhouse",
+            14,
+            "09:00",
+            duration_min=55 * 60,
+            capacity=20,
+            background_reply_count=13,
+            account_keys=("alex", "priya"),
+        ),
+        DemoEvent(
+            "Boat maintenance morning",
+            "Washing hulls, checking riggers and replacing worn shoes. Bacon rolls at eleven.",
+            "Clubhouse",
+            -3,
+            "09:30",
+            duration_min=150,
+            background_reply_count=8,
+            account_keys=("alex", "tomas"),
+        ),
+        DemoEvent(
+            "Quiz night",
+            "Teams of four. The proceeds go towards a new set of blades.",
+            "Clubhouse",
+            -6,
+            "19:30",
+            duration_min=150,
+            background_reply_count=12,
+        ),
     ],
     "workplace": [
         DemoEvent(
@@ -137,6 +192,8 @@ def seed_event(organisation: DemoOrganisation, demo_event: DemoEvent) -> None:
         starts_at=starts_at,
         ends_at=starts_at + timedelta(minutes=demo_event.duration_min),
         capacity=demo_event.capacity,
+        audience_group_ids=[organisation.groups[name].id for name in demo_event.group_names],
+        cancelled_at=timezone.now() if demo_event.is_cancelled else None,
         accepted_count=accepted_count,
         waitlist_count=len(memberships) - accepted_count,
     )

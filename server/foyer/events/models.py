@@ -1,6 +1,7 @@
 from django.db import models
 from django.db.models import F, Q
 
+from foyer.accounts.models import DeviceSession
 from foyer.core.text_search import build_search_indexes, build_search_vector_field
 from foyer.locations.models import Site
 from foyer.tenants.models import AudienceModel, Membership, TenantModel
@@ -15,7 +16,7 @@ class Event(AudienceModel):
     ends_at = models.DateTimeField()
     site = models.ForeignKey(Site, models.RESTRICT, null=True, blank=True, related_name="events")
     capacity = models.PositiveIntegerField(null=True, blank=True)
-    # Both counts change only in services.py, under this row's lock.
+    # Both counts change only in waitlist.py, under this row's lock.
     accepted_count = models.PositiveIntegerField(default=0, editable=False)
     waitlist_count = models.PositiveIntegerField(default=0, editable=False)
     cancelled_at = models.DateTimeField(null=True, blank=True, editable=False)
@@ -24,7 +25,8 @@ class Event(AudienceModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["tenant", "starts_at", "id"], name="event_by_start"),
+            # With ends_at, the upcoming list skips past events without reading their rows.
+            models.Index(fields=["tenant", "starts_at", "id", "ends_at"], name="event_by_start"),
             models.Index(fields=["tenant", "ends_at"], name="event_by_end"),
             *build_search_indexes("event"),
         ]
@@ -42,9 +44,12 @@ class Event(AudienceModel):
 
 class RsvpStatus(models.TextChoices):
     GOING = "going"
-    NOT_GOING = "not_going"
+    NOT_GOING = "not_going", "Not going"
     WAITLISTED = "waitlisted"
     CANCELLED = "cancelled"
+
+
+ACTIVE_RSVP_STATUSES = (RsvpStatus.GOING, RsvpStatus.WAITLISTED)
 
 
 class Rsvp(TenantModel):
@@ -53,9 +58,12 @@ class Rsvp(TenantModel):
     status = models.CharField(max_length=10, choices=RsvpStatus.choices)
     waitlist_position = models.PositiveIntegerField(null=True, blank=True)
     reminder_offset_min = models.PositiveSmallIntegerField(null=True, blank=True)
+    # The reminder time that is already in the bell. A new start or offset gives a new time.
+    reminded_for = models.DateTimeField(null=True, blank=True, editable=False)
     updated_at = models.DateTimeField(auto_now=True)
 
     class Meta:
+        verbose_name = "attendee"
         constraints = [
             models.UniqueConstraint(fields=["membership", "event"], name="rsvp_unique_membership"),
             # Deferrable, because closing a gap shifts many positions in one statement.
@@ -69,4 +77,22 @@ class Rsvp(TenantModel):
                 | (~Q(status=RsvpStatus.WAITLISTED) & Q(waitlist_position__isnull=True)),
                 name="rsvp_position_only_when_waitlisted",
             ),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.membership}, {self.event}"
+
+
+class ScheduledReminder(TenantModel):
+    """A device's report that it has scheduled a local notification for `remind_at`."""
+
+    rsvp = models.ForeignKey(Rsvp, models.CASCADE, related_name="+", db_index=False)
+    device_session = models.ForeignKey(DeviceSession, models.CASCADE, related_name="+")
+    remind_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["rsvp", "remind_at", "device_session"], name="scheduled_reminder_unique"
+            )
         ]

@@ -1,11 +1,19 @@
 from datetime import datetime
 from typing import Any
 
-from django.db.models import FilteredRelation, Q, QuerySet
+from django.db.models import FilteredRelation, Q, QuerySet, TextChoices
 
-from foyer.events.models import Event, Rsvp
+from foyer.accounts.models import User
+from foyer.events.models import Event, Rsvp, RsvpStatus
 from foyer.locations.responses import RELATED_SITE_COLUMNS
 from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.modules import Module
+from foyer.tenants.queries import list_user_memberships
+
+# The app shows "99+" from here on, so counting stops.
+MAX_UNANSWERED_COUNT = 100
+# A phone schedules 60; the rest leaves room for reminders that have fired before their event.
+MAX_REMINDER_COUNT = 100
 
 EVENT_COLUMNS: tuple[str, ...] = (
     "id",
@@ -22,6 +30,14 @@ EVENT_COLUMNS: tuple[str, ...] = (
     "own_rsvp__reminder_offset_min",
     *RELATED_SITE_COLUMNS,
 )
+
+
+class EventFilter(TextChoices):
+    ALL = "all"
+    GOING = "going"
+    WAITLISTED = "waitlisted"
+    UNANSWERED = "unanswered"
+    PAST = "past"
 
 
 def list_visible_events(membership: Membership) -> QuerySet[Event]:
@@ -41,3 +57,40 @@ def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Ev
         .filter(starts_at__gt=now, cancelled_at=None)
         .exclude(id__in=answered_event_ids)
     )
+
+
+def count_unanswered_events(membership: Membership, now: datetime) -> int:
+    return len(list_unanswered_events(membership, now).values_list("id")[:MAX_UNANSWERED_COUNT])
+
+
+def build_event_filter(event_filter: str, now: datetime) -> Q:
+    """Return the condition on `list_event_rows` for an EventFilter value."""
+    is_rsvp_open = Q(starts_at__gt=now, cancelled_at=None)
+    match event_filter:
+        case EventFilter.GOING:
+            return Q(ends_at__gt=now, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
+        case EventFilter.WAITLISTED:
+            return is_rsvp_open & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
+        case EventFilter.UNANSWERED:
+            return is_rsvp_open & Q(own_rsvp__status=None)
+        case EventFilter.PAST:
+            return Q(starts_at__lt=now, ends_at__lte=now)
+        case _:
+            return Q(ends_at__gt=now)
+
+
+def list_event_memberships(user: User) -> QuerySet[Membership]:
+    """Return the user's active memberships of tenants with the events module. Needs no scope."""
+    return list_user_memberships(user).filter(
+        status=Membership.Status.ACTIVE, tenant__enabled_modules__contains=[Module.EVENTS]
+    )
+
+
+def list_reminder_rows(membership: Membership, now: datetime) -> QuerySet[Any, dict[str, Any]]:
+    rows = list_event_rows(membership).filter(
+        starts_at__gt=now,
+        cancelled_at=None,
+        own_rsvp__status=RsvpStatus.GOING,
+        own_rsvp__reminder_offset_min__isnull=False,
+    )
+    return rows.order_by("starts_at", "id")[:MAX_REMINDER_COUNT]

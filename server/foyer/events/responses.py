@@ -33,6 +33,25 @@ class EventResponse(ApiStruct):
 
 class EventPage(Page):
     results: list[EventResponse]
+    # Only on the first page of GET /events.
+    unanswered_count: int | None = None
+
+
+class ReminderResponse(ApiStruct):
+    tenant_id: UUID
+    event_id: UUID
+    title: str
+    starts_at: datetime
+    site_name: str | None
+    reminder_offset_min: int
+
+
+class ReminderListResponse(ApiStruct):
+    results: list[ReminderResponse]
+
+
+class ReminderPreferenceResponse(ApiStruct):
+    default_offset_min: int | None
 
 
 def build_rsvp_response(row: Mapping[str, Any]) -> RsvpResponse | None:
@@ -67,4 +86,20 @@ def build_event_response(row: Mapping[str, Any], now: datetime) -> EventResponse
         is_cancelled=row["cancelled_at"] is not None,
         rsvp=build_rsvp_response(row),
         permitted_actions=permitted_actions,
+    )
+
+
+def build_event_page(rows: list[Any], next_url: str | None, now: datetime) -> EventPage:
+    return EventPage(results=[build_event_response(row, now) for row in rows], next=next_url)
+
+
+def build_reminder_response(row: Mapping[str, Any], tenant_id: UUID) -> ReminderResponse:
+    """Build the response from a row of `queries.list_reminder_rows`."""
+    return ReminderResponse(
+        tenant_id=tenant_id,
+        event_id=row["id"],
+        title=row["title"],
+        starts_at=row["starts_at"],
+        site_name=row["site__name"],
+        reminder_offset_min=row["own_rsvp__reminder_offset_min"],
     )

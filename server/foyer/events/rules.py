@@ -1,9 +1,10 @@
 """Pure RSVP rules, shared by the write path and the permitted actions in responses."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Literal
 
-from foyer.events.models import RsvpStatus
+from foyer.core.errors import ConflictError
+from foyer.events.models import REMINDER_OFFSETS_MIN, RsvpStatus
 
 EventAction = Literal["attend", "decline", "join_waitlist", "leave_waitlist"]
 
@@ -28,3 +29,27 @@ def list_permitted_actions(rsvp_status: str | None, is_full: bool) -> list[Event
     if rsvp_status == RsvpStatus.NOT_GOING:
         return ["attend"]
     return ["attend", "decline"]
+
+
+def resolve_rsvp_status(current_status: str, requested_status: str, is_full: bool) -> str:
+    """Return the status that results from the request, or raise `event_full`."""
+    if requested_status in (RsvpStatus.NOT_GOING, RsvpStatus.CANCELLED):
+        is_leaving_waitlist = current_status == RsvpStatus.WAITLISTED
+        return RsvpStatus.CANCELLED if is_leaving_waitlist else requested_status
+    if current_status == RsvpStatus.GOING or not is_full:
+        return RsvpStatus.GOING
+    if requested_status == RsvpStatus.GOING:
+        raise ConflictError("event_full", "This event is full.")
+    return RsvpStatus.WAITLISTED
+
+
+def choose_default_offset(default_offset_min: int | None, time_to_start: timedelta) -> int | None:
+    """Return `default_offset_min`, or the longest shorter offset when its time has passed."""
+    if default_offset_min is None:
+        return None
+    offsets_min = [
+        offset_min
+        for offset_min in REMINDER_OFFSETS_MIN
+        if offset_min <= default_offset_min and timedelta(minutes=offset_min) < time_to_start
+    ]
+    return max(offsets_min, default=None)

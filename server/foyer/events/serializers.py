@@ -1,7 +1,53 @@
 from rest_framework import serializers
 
-from foyer.events.models import RsvpStatus
+from foyer.core.serializers import BoundedDateTimeField
+from foyer.events.models import REMINDER_OFFSETS_MIN, RsvpStatus
+from foyer.events.queries import EventFilter
+
+MAX_REPORTED_REMINDERS = 200
+
+
+class EventListQuerySerializer(serializers.Serializer):
+    filter = serializers.ChoiceField(EventFilter.values, default=EventFilter.ALL.value)
+
+
+class EventCalendarQuerySerializer(serializers.Serializer):
+    endsAfter = BoundedDateTimeField(source="ends_after")
+    startsBefore = BoundedDateTimeField(source="starts_before")
+
+
+class ReminderOffsetField(serializers.IntegerField):
+    """One of REMINDER_OFFSETS_MIN, or null for no reminder."""
+
+    def to_internal_value(self, data: int | str | float) -> int:
+        offset_min = super().to_internal_value(data)
+        if offset_min not in REMINDER_OFFSETS_MIN:
+            raise serializers.ValidationError("Choose 15, 60 or 1440 minutes.")
+        return offset_min
 
 
 class RsvpSerializer(serializers.Serializer):
     status = serializers.ChoiceField(RsvpStatus.values)
+    reminderOffsetMin = ReminderOffsetField(
+        source="reminder_offset_min",
+        allow_null=True,
+        required=False,
+        help_text="15, 60, 1440 or null. Omit it to keep the offset or apply the member's default.",
+    )
+
+
+class ReminderPreferenceSerializer(serializers.Serializer):
+    defaultOffsetMin = ReminderOffsetField(
+        source="offset_min", allow_null=True, help_text="15, 60, 1440 or null."
+    )
+
+
+class ScheduledReminderSerializer(serializers.Serializer):
+    eventId = serializers.UUIDField(source="event_id")
+    remindAt = BoundedDateTimeField(source="remind_at")
+
+
+class ReminderReportSerializer(serializers.Serializer):
+    reminders = serializers.ListField(
+        child=ScheduledReminderSerializer(), max_length=MAX_REPORTED_REMINDERS
+    )

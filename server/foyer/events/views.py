@@ -7,13 +7,21 @@ from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.queries import get_row_or_404
-from foyer.core.validation import validate_body
+from foyer.core.validation import validate_body, validate_query
 from foyer.events import queries, services
-from foyer.events.responses import EventPage, EventResponse, build_event_response
-from foyer.events.serializers import RsvpSerializer
+from foyer.events.responses import EventPage, EventResponse, build_event_page, build_event_response
+from foyer.events.serializers import (
+    EventCalendarQuerySerializer,
+    EventListQuerySerializer,
+    RsvpSerializer,
+)
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
+
+EARLIEST_FIRST = ("starts_at", "id")
+LATEST_FIRST = ("-starts_at", "-id")
+CALENDAR_PAGE_SIZE = 100
 
 
 def render_event(membership: Membership, event_id: UUID) -> Response:
@@ -24,13 +32,42 @@ def render_event(membership: Membership, event_id: UUID) -> Response:
 class EventListView(TenantView):
     module = Module.EVENTS
 
-    @extend_schema(operation_id="listEvents", parameters=[CURSOR_PARAMETER], responses=EventPage)
+    @extend_schema(
+        operation_id="listEvents",
+        parameters=[EventListQuerySerializer, CURSOR_PARAMETER],
+        responses=EventPage,
+    )
     def get(self, request: Request) -> Response:
+        """List events that have not ended, earliest first, or past events, latest first."""
         now = timezone.now()
-        upcoming_rows = queries.list_event_rows(self.membership).filter(ends_at__gt=now)
-        rows, next_url = paginate_rows(request, upcoming_rows, ordering=("starts_at", "id"))
-        results = [build_event_response(row, now) for row in rows]
-        return Response(EventPage(results=results, next=next_url))
+        event_filter = validate_query(request, EventListQuerySerializer)["filter"]
+        rows = queries.list_event_rows(self.membership).filter(
+            queries.build_event_filter(event_filter, now)
+        )
+        ordering = LATEST_FIRST if event_filter == queries.EventFilter.PAST else EARLIEST_FIRST
+        page_rows, next_url = paginate_rows(request, rows, ordering)
+        page = build_event_page(page_rows, next_url, now)
+        if "cursor" not in request.query_params:
+            page.unanswered_count = queries.count_unanswered_events(self.membership, now)
+        return Response(page)
+
+
+class EventCalendarView(TenantView):
+    module = Module.EVENTS
+
+    @extend_schema(
+        operation_id="listCalendarEvents",
+        parameters=[EventCalendarQuerySerializer, CURSOR_PARAMETER],
+        responses=EventPage,
+    )
+    def get(self, request: Request) -> Response:
+        """List the events that overlap a period, such as a month in the phone's time zone."""
+        period = validate_query(request, EventCalendarQuerySerializer)
+        rows = queries.list_event_rows(self.membership).filter(
+            ends_at__gt=period["ends_after"], starts_at__lt=period["starts_before"]
+        )
+        page_rows, next_url = paginate_rows(request, rows, EARLIEST_FIRST, CALENDAR_PAGE_SIZE)
+        return Response(build_event_page(page_rows, next_url, timezone.now()))
 
 
 class EventDetailView(TenantView):

@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from foyer.core.responses import ApiStruct
+from foyer.core.responses import ApiStruct, Page
 
 # The `.values()` columns that build_related_site_response reads from a row with a `site`.
 RELATED_SITE_COLUMNS = ("site_id", "site__name", "site__address", "site__lat", "site__lng")
@@ -14,6 +14,10 @@ class SiteResponse(ApiStruct):
     address: str
     lat: float
     lng: float
+
+
+class SitePage(Page):
+    results: list[SiteResponse]
 
 
 def build_related_site_response(row: Mapping[str, Any]) -> SiteResponse | None:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.locations import views
+
+urlpatterns = [path("sites", views.SiteListView.as_view())]

@@ -4,7 +4,8 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory
 
-from foyer.events.models import Event
+from foyer.events.models import Event, Rsvp, RsvpStatus, ScheduledReminder
+from foyer.tenants.tests.factories import MembershipFactory
 
 
 class EventFactory(DjangoModelFactory):
@@ -14,3 +15,27 @@ class EventFactory(DjangoModelFactory):
     title = factory.Sequence(lambda index: f"Event {index}")
     starts_at = factory.LazyFunction(lambda: timezone.now() + timedelta(days=2))
     ends_at = factory.LazyAttribute(lambda event: event.starts_at + timedelta(hours=1))
+
+
+class RsvpFactory(DjangoModelFactory):
+    """Writes only the row. Use `set_rsvp` where the event's counts matter."""
+
+    class Meta:
+        model = Rsvp
+
+    event = factory.SubFactory(EventFactory)
+    membership = factory.SubFactory(MembershipFactory)
+    status = RsvpStatus.GOING
+
+
+class ScheduledReminderFactory(DjangoModelFactory):
+    class Meta:
+        model = ScheduledReminder
+
+    rsvp = factory.SubFactory(RsvpFactory, reminder_offset_min=60)
+    device_session = factory.LazyAttribute(
+        lambda report: report.rsvp.membership.user.device_sessions.create()
+    )
+    remind_at = factory.LazyAttribute(
+        lambda report: report.rsvp.event.starts_at - timedelta(hours=1)
+    )

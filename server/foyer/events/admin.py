@@ -1,0 +1,132 @@
+from datetime import datetime
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+from django.template.defaultfilters import pluralize
+from django.template.response import TemplateResponse
+from django.urls import reverse
+from django.utils import timezone
+from django.utils.html import format_html
+
+from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.events import services
+from foyer.events.forms import EventForm
+from foyer.events.models import Event, Rsvp
+from foyer.events.queries import EventFilter, build_event_filter
+from foyer.tenants.modules import Module
+
+MOVE_HELP = "Changing the time or the site notifies everyone who is going or on the waitlist."
+
+
+class PeriodFilter(admin.SimpleListFilter):
+    title = "period"
+    parameter_name = "period"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+        return [(EventFilter.ALL, "Upcoming"), (EventFilter.PAST, "Past")]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
+        period = self.value()
+        return queryset.filter(build_event_filter(period, timezone.now())) if period else queryset
+
+
+@admin.register(Event)
+class EventAdmin(TenantModelAdmin):
+    module = Module.EVENTS
+    form = EventForm
+    list_display = ["format_title", "starts_at", "site", "render_attendee_link"]
+    list_select_related = ["site"]
+    list_filter = [PeriodFilter, "site"]
+    search_fields = ["title"]
+    ordering = ["-starts_at"]
+    readonly_fields = ["render_attendee_link", "cancelled_at"]
+    actions = ["cancel_events"]
+
+    def get_fieldsets(self, request: HttpRequest, obj: Event | None = None) -> list[Any]:
+        if obj is None:
+            schedule: dict[str, Any] = {"fields": ["starts_at", "ends_at", "repeat_until", "site"]}
+            member_fields = ["capacity", "audience_group_ids", "notify_members"]
+        else:
+            schedule = {"fields": ["starts_at", "ends_at", "site"], "description": MOVE_HELP}
+            member_fields = ["render_attendee_link", "capacity", "audience_group_ids"]
+        status_fields = ["cancelled_at"] if obj and obj.cancelled_at else []
+        return [
+            (None, {"fields": [*status_fields, "title", "description"]}),
+            ("When and where", schedule),
+            ("Who", {"fields": member_fields}),
+        ]
+
+    @admin.display(description="Title", ordering="title")
+    def format_title(self, event: Event) -> str:
+        return f"{event.title} (cancelled)" if event.cancelled_at else event.title
+
+    @admin.display(description="Attendees")
+    def render_attendee_link(self, event: Event) -> str:
+        return format_html(
+            '<a class="text-primary-600 dark:text-primary-500" href="{}">{}{} going{}</a>',
+            reverse("admin:events_rsvp_changelist", query={"event__id__exact": event.id}),
+            event.accepted_count,
+            "" if event.capacity is None else f" of {event.capacity}",
+            f", {event.waitlist_count} waiting" if event.waitlist_count else "",
+        )
+
+    def save_model(self, request: HttpRequest, obj: Event, form: EventForm, change: bool) -> None:
+        values = form.cleaned_data
+        if change:
+            changed_fields = set(form.changed_data) & set(services.EDITABLE_FIELDS)
+            services.update_event(obj.id, {name: values[name] for name in changed_fields})
+            return
+        events = services.create_event(
+            obj, should_notify=values["notify_members"], repeat_until=values["repeat_until"]
+        )
+        if len(events) > 1:
+            self.message_user(request, f"Created {len(events)} weekly events.")
+
+    def delete_model(self, request: HttpRequest, obj: Event) -> None:
+        services.delete_event(obj.id)
+
+    @admin.action(description="Cancel selected events", permissions=["change"])
+    def cancel_events(self, request: HttpRequest, events: QuerySet) -> TemplateResponse | None:
+        if "is_confirmed" not in request.POST:
+            context = {"title": "Cancel events", "opts": self.opts, "events": events}
+            context |= self.admin_site.each_context(request)
+            return TemplateResponse(request, "events/confirm_cancellation.html", context)
+        event_ids = events.order_by("id").values_list("id", flat=True)
+        event_count = sum(services.cancel_event(event_id) for event_id in event_ids)
+        self.message_user(request, f"Cancelled {event_count} event{pluralize(event_count)}.")
+        return None
+
+
+@admin.register(Rsvp)
+class AttendeeAdmin(ReadOnlyExportAdmin):
+    module = Module.EVENTS
+    list_display = ["membership", "event", "get_event_start", "status", "waitlist_position"]
+    list_display_links = None
+    list_select_related = ["event", "membership__user"]
+    list_filter = ["status"]
+    search_fields = ["event__title", "membership__user__display_name", "membership__user__email"]
+    ordering = ["-event__starts_at", "event_id", "status", "waitlist_position"]
+    fields = ["membership", "event", "status", "waitlist_position"]
+    actions = ["remove_attendees", *ReadOnlyExportAdmin.actions]
+    export_columns = [
+        ("Event", lambda rsvp: rsvp.event.title),
+        ("Starts", lambda rsvp: rsvp.event.starts_at),
+        ("Member", lambda rsvp: str(rsvp.membership)),
+        ("E-mail address", lambda rsvp: rsvp.membership.user.email),
+        ("Reply", lambda rsvp: rsvp.get_status_display()),
+        ("Waitlist position", lambda rsvp: rsvp.waitlist_position),
+        ("Last changed", lambda rsvp: rsvp.updated_at),
+    ]
+
+    @admin.display(description="Starts at", ordering="event__starts_at")
+    def get_event_start(self, rsvp: Rsvp) -> datetime:
+        return rsvp.event.starts_at
+
+    @admin.action(description="Remove selected from the event and tell them", permissions=["view"])
+    def remove_attendees(self, request: HttpRequest, rsvps: QuerySet) -> None:
+        # Waitlisted rows sort first, so that a selected member is not promoted and then removed.
+        keys = rsvps.order_by("event_id", "waitlist_position").values("event_id", "membership_id")
+        removed_count = sum(services.remove_attendee(**key) for key in keys)
+        self.message_user(request, f"Removed {removed_count} attendee{pluralize(removed_count)}.")

@@ -1,0 +1,187 @@
+from datetime import timedelta
+from unittest.mock import Mock
+from uuid import uuid4
+
+import pytest
+
+from foyer.events import notices
+from foyer.events.jobs import send_due_reminders
+from foyer.events.models import ScheduledReminder
+from foyer.events.services import cancel_event, set_rsvp, update_event
+from foyer.events.tests.factories import EventFactory, RsvpFactory
+from foyer.events.tests.helpers import add_attendees, list_recipients
+from foyer.tenants.scope import activate_tenant
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, TenantFactory
+from tests.clients import create_member_client
+
+HOUR = timedelta(hours=1)
+SECOND = timedelta(seconds=1)
+
+REMINDER_REMOVALS = {
+    "declined": lambda event, member: set_rsvp(member, event.id, "not_going"),
+    "switched_off": lambda event, member: set_rsvp(member, event.id, "going", None),
+    "cancelled": lambda event, member: cancel_event(event.id),
+    "hidden": lambda event, member: update_event(
+        event.id, {"audience_group_ids": [GroupFactory().id]}
+    ),
+}
+
+
+@pytest.fixture
+def event(membership):
+    """An event that `membership` attends with a reminder offset of one hour."""
+    event = EventFactory()
+    set_rsvp(membership, event.id, "going")
+    return event
+
+
+@pytest.fixture
+def scan_at(time_machine, monkeypatch):
+    """Return a function that scans at a time and returns each notification's `should_deliver`."""
+    notify_members = Mock(wraps=notices.notify_members)
+    monkeypatch.setattr(notices, "notify_members", notify_members)
+
+    def run_scan(moment):
+        time_machine.move_to(moment, tick=False)
+        notify_members.reset_mock()
+        with activate_tenant(None):
+            send_due_reminders()
+        return [call.kwargs["should_deliver"] for call in notify_members.call_args_list]
+
+    return run_scan
+
+
+def report_reminders(client, remind_at_by_event_id):
+    reminders = [
+        {"eventId": event_id, "remindAt": remind_at.isoformat(timespec="milliseconds")}
+        for event_id, remind_at in remind_at_by_event_id.items()
+    ]
+    assert client.put("/me/scheduled-reminders", {"reminders": reminders}).status_code == 204
+
+
+def list_reminder_event_ids(client):
+    return [reminder["eventId"] for reminder in client.get("/me/reminders").json()["results"]]
+
+
+def test_reminder_is_not_sent_early(event, scan_at):
+    assert scan_at(event.starts_at - HOUR - SECOND) == []
+
+
+def test_reminder_is_not_sent_after_start(event, scan_at):
+    assert scan_at(event.starts_at) == []
+
+
+def test_unreported_reminder_is_delivered(event, scan_at):
+    assert scan_at(event.starts_at - HOUR) == [True]
+
+
+def test_repeated_scan_adds_one_record(event, membership, scan_at):
+    scan_at(event.starts_at - HOUR)
+    scan_at(event.starts_at - HOUR + SECOND)
+
+    assert list_recipients("event_reminder") == [membership]
+
+
+def test_reported_reminder_goes_only_to_bell(event, member_client, scan_at):
+    report_reminders(member_client, {event.id: event.starts_at - HOUR})
+
+    assert scan_at(event.starts_at - HOUR) == [False]
+
+
+def test_report_for_previous_start_does_not_suppress_delivery(event, member_client, scan_at):
+    report_reminders(member_client, {event.id: event.starts_at - HOUR})
+
+    update_event(event.id, {"starts_at": event.starts_at - 2 * HOUR})
+
+    assert scan_at(event.starts_at - 3 * HOUR) == [True]
+
+
+def test_withdrawn_report_does_not_suppress_delivery(event, member_client, scan_at):
+    report_reminders(member_client, {event.id: event.starts_at - HOUR})
+
+    report_reminders(member_client, {})
+
+    assert scan_at(event.starts_at - HOUR) == [True]
+
+
+def test_sign_out_withdraws_report(event, membership, member_client, scan_at):
+    report_reminders(member_client, {event.id: event.starts_at - HOUR})
+
+    with activate_tenant(None):
+        membership.user.device_sessions.all().delete()
+
+    assert scan_at(event.starts_at - HOUR) == [True]
+
+
+def test_report_of_other_device_is_kept(event, membership, member_client, scan_at):
+    report_reminders(member_client, {event.id: event.starts_at - HOUR})
+
+    report_reminders(create_member_client(membership), {})
+
+    assert scan_at(event.starts_at - HOUR) == [False]
+
+
+def test_report_after_firing_does_not_cause_delivery(event, membership, time_machine, scan_at):
+    remind_at = event.starts_at - HOUR
+    time_machine.move_to(remind_at - 10 * SECOND)
+    client = create_member_client(membership)
+    report_reminders(client, {event.id: remind_at})
+
+    time_machine.move_to(remind_at + SECOND)
+    report_reminders(client, {})
+
+    assert scan_at(remind_at + 20 * SECOND) == [False]
+
+
+def test_postponed_event_is_reminded_again(event, scan_at):
+    scan_at(event.starts_at - HOUR)
+    starts_at = event.starts_at + 24 * HOUR
+
+    update_event(event.id, {"starts_at": starts_at, "ends_at": starts_at + HOUR})
+
+    assert scan_at(starts_at - HOUR) == [True]
+
+
+@pytest.mark.parametrize(("promotion_lead", "expected"), [(2 * HOUR, [True]), (HOUR / 2, [])])
+def test_promotion_is_reminded_only_if_earlier(
+    tenant, time_machine, scan_at, promotion_lead, expected
+):
+    event = EventFactory(capacity=0)
+    add_attendees(event, 2)
+    time_machine.move_to(event.starts_at - promotion_lead)
+
+    update_event(event.id, {"capacity": 1})
+
+    assert scan_at(event.starts_at - HOUR / 4) == expected
+
+
+@pytest.mark.parametrize("remove_reminder", REMINDER_REMOVALS.values(), ids=REMINDER_REMOVALS)
+def test_removed_reminder_is_neither_listed_nor_sent(
+    event, membership, member_client, scan_at, remove_reminder
+):
+    remove_reminder(event, membership)
+
+    assert list_reminder_event_ids(member_client) == []
+    assert scan_at(event.starts_at - HOUR) == []
+
+
+@pytest.mark.parametrize(
+    ("status", "enabled_modules", "expected_count"),
+    [("active", ["events"], 2), ("removed", ["events"], 1), ("active", [], 1)],
+)
+def test_list_spans_active_memberships_with_module(
+    event, membership, member_client, status, enabled_modules, expected_count
+):
+    with activate_tenant(TenantFactory(enabled_modules=enabled_modules).id):
+        other_membership = MembershipFactory(user=membership.user, status=status)
+        RsvpFactory(membership=other_membership, reminder_offset_min=15)
+
+    assert len(list_reminder_event_ids(member_client)) == expected_count
+
+
+def test_report_ignores_events_without_own_rsvp(member_client):
+    event = RsvpFactory().event
+
+    report_reminders(member_client, {event.id: event.starts_at, uuid4(): event.starts_at})
+
+    assert not ScheduledReminder.objects.exists()

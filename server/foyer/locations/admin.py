@@ -1,0 +1,32 @@
+from typing import Any
+
+from django.contrib import admin
+from django.http import HttpRequest
+
+from foyer.console.base import TenantModelAdmin
+from foyer.locations import services
+from foyer.locations.models import Site
+
+COORDINATES_HELP = (
+    "Directions lead to this point. In a maps app, right-click or long-press the entrance to see "
+    "two numbers such as 51.4662, -0.9781: the latitude, then the longitude."
+)
+
+
+@admin.register(Site)
+class SiteAdmin(TenantModelAdmin):
+    # Events and meetings need sites also while the Locations module is off.
+    module = None
+    list_display = ["name", "address"]
+    search_fields = ["name", "address"]
+    ordering = ["name"]
+    fieldsets = [
+        (None, {"fields": ["name", "address"]}),
+        ("Position", {"fields": [("lat", "lng")], "description": COORDINATES_HELP}),
+    ]
+
+    def save_model(self, request: HttpRequest, obj: Site, form: Any, change: bool) -> None:
+        services.save_site(obj)
+
+    def delete_model(self, request: HttpRequest, obj: Site) -> None:
+        services.delete_site(obj)
