@@ -78,3 +78,14 @@ TIME_CRITICAL_KINDS = frozenset(
         NotificationKind.VISIT_ARRIVED,
     }
 )
+CANCELLATION_KINDS = frozenset(
+    {
+        NotificationKind.EVENT_CANCELLED,
+        NotificationKind.MEETING_CANCELLED,
+        NotificationKind.BOOKING_CANCELLED,
+    }
+)
+# These are visible to one member. Visibility of the other types depends only on groups.
+PERSONAL_TARGET_TYPES = frozenset(
+    {TargetType.TASK, TargetType.BOOKING, TargetType.ASSET, TargetType.VISIT}
+)

@@ -1,8 +1,14 @@
-from django.db.models import QuerySet
+from collections import Counter, defaultdict
+from uuid import UUID
 
-from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE
-from foyer.notifications.models import NotificationRecord
+from django.db.models import Count, QuerySet
+
+from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE, TIME_CRITICAL_KINDS, NotificationKind
+from foyer.notifications.models import MutedKind, NotificationRecord
+from foyer.notifications.responses import NotificationPreferenceResponse
 from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.queries import list_active_user_memberships
+from foyer.tenants.scope import activate_tenant
 
 
 def list_tenant_notifications(tenant: Tenant) -> QuerySet[NotificationRecord]:
@@ -26,3 +32,38 @@ def list_unread_notifications(membership: Membership) -> QuerySet[NotificationRe
 
 def count_unread_notifications(membership: Membership) -> int:
     return list_unread_notifications(membership).count()
+
+
+def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:
+    """Return each user's unread total over all their organisations. Needs no scope."""
+    user_ids_by_tenant: dict[Tenant, dict[UUID, UUID]] = defaultdict(dict)
+    for membership in list_active_user_memberships(user_ids):
+        user_ids_by_tenant[membership.tenant][membership.id] = membership.user_id
+    totals: Counter[UUID] = Counter()
+    for tenant, user_id_by_membership in user_ids_by_tenant.items():
+        unread_counts = (
+            list_tenant_notifications(tenant)
+            .filter(membership_id__in=user_id_by_membership, read=False)
+            .values_list("membership_id")
+            .annotate(unread_count=Count("*"))
+        )
+        with activate_tenant(tenant.id):
+            for membership_id, unread_count in unread_counts:
+                totals[user_id_by_membership[membership_id]] += unread_count
+    return totals
+
+
+def list_preferences(membership: Membership) -> list[NotificationPreferenceResponse]:
+    muted_kinds = set(
+        MutedKind.objects.filter(membership=membership).values_list("kind", flat=True)
+    )
+    return [
+        NotificationPreferenceResponse(
+            kind=kind.value,
+            module=kind.module,
+            is_time_critical=kind in TIME_CRITICAL_KINDS,
+            is_enabled=kind not in muted_kinds,
+        )
+        for kind in NotificationKind
+        if membership.tenant.has_module(kind.module)
+    ]

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.notifications import views
+
+urlpatterns = [
+    path("me/push-token", views.PushTokenView.as_view()),
+    path("notifications", views.NotificationListView.as_view()),
+    path("notifications/preferences", views.NotificationPreferencesView.as_view()),
+    path("notifications/read-all", views.NotificationReadAllView.as_view()),
+    path("notifications/<uuid:id>/read", views.NotificationReadView.as_view()),
+]

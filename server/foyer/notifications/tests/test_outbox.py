@@ -1,0 +1,170 @@
+from contextlib import suppress
+from datetime import timedelta
+from unittest.mock import Mock, patch
+
+import pytest
+import time_machine
+from django.db import transaction
+from django.utils import timezone
+from kombu.exceptions import OperationalError
+
+from foyer.events.tests.factories import EventFactory
+from foyer.notifications import jobs
+from foyer.notifications.delivery import outbox
+from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.models import NotificationRecord, PendingDelivery
+from foyer.notifications.tests.factories import PendingDeliveryFactory
+from foyer.tenants.tests.factories import MembershipFactory
+from tests.clients import create_member_client
+from tests.concurrency import map_concurrently
+
+
+def stop_broker():
+    return patch.object(jobs.deliver_notifications, "delay", side_effect=OperationalError)
+
+
+@pytest.fixture
+def cancel_going_rsvp(member_client):
+    """Waitlist `membership`, and return a function that frees the event's only place."""
+    path = f"/events/{EventFactory(capacity=1).id}/rsvp"
+    going_client = create_member_client(MembershipFactory())
+    going_client.put(path, {"status": "going"})
+    member_client.put(path, {"status": "waitlisted"})
+    return lambda: going_client.put(path, {"status": "not_going"})
+
+
+@pytest.mark.django_db(transaction=True)
+def test_promotion_pushes_the_record_that_the_bell_lists(
+    member_client, push_token, relay, cancel_going_rsvp
+):
+    cancel_going_rsvp()
+
+    [record] = member_client.get("/notifications").json()["results"]
+    [notification] = relay.accepted_notifications
+    assert (record["kind"], record["id"]) == ("event_promoted", notification["data"]["body"]["id"])
+
+
+@pytest.mark.django_db(transaction=True)
+def test_request_succeeds_without_broker_and_scan_sends_push(push_token, relay, cancel_going_rsvp):
+    with stop_broker():
+        assert cancel_going_rsvp().status_code == 200
+    assert relay.list_accepted_tokens() == []
+
+    jobs.enqueue_due_deliveries()
+
+    assert relay.list_accepted_tokens() == [push_token.token]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_rolled_back_transaction_sends_nothing(
+    membership, push_token, relay, create_notification, run_delivery
+):
+    with patch("foyer.notifications.live.send_to_groups") as send_to_groups:
+        with transaction.atomic():
+            create_notification(membership)
+            transaction.set_rollback(True)
+        run_delivery()
+
+    assert NotificationRecord.objects.count() == 0
+    assert relay.accepted_notifications == []
+    send_to_groups.assert_not_called()
+
+
+def test_repeated_job_sends_nothing(tenant, membership, push_token, relay, create_notification):
+    create_notification(membership)
+    jobs.deliver_notifications(str(tenant.id))
+
+    jobs.deliver_notifications(str(tenant.id))
+
+    assert relay.list_accepted_tokens() == [push_token.token]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_jobs_send_once(tenant, membership, push_token, relay, create_notification):
+    with stop_broker():
+        create_notification(membership)
+
+    map_concurrently(jobs.deliver_notifications, [str(tenant.id)] * 4)
+
+    assert relay.list_accepted_tokens() == [push_token.token]
+
+
+def test_scan_resumes_delivery_after_worker_exit(
+    tenant, membership, push_token, relay, create_notification
+):
+    create_notification(membership)
+    with patch.dict(outbox.SENDERS, push=Mock(side_effect=SystemExit)), suppress(SystemExit):
+        jobs.deliver_notifications(str(tenant.id))
+
+    jobs.enqueue_due_deliveries()
+
+    assert relay.list_accepted_tokens() == [push_token.token]
+
+
+def test_job_enqueues_remaining_work_after_time_slice(
+    monkeypatch, membership, create_notification, run_delivery, mailoutbox
+):
+    monkeypatch.setattr(jobs, "TIME_SLICE_SECONDS", 0)
+    create_notification(membership)
+    create_notification(membership)
+
+    run_delivery()
+
+    assert len(mailoutbox) == 2
+
+
+def test_raising_sender_does_not_block_other_deliveries(run_delivery, mailoutbox):
+    failing_delivery = PendingDeliveryFactory(route=PendingDelivery.Route.SOCKET)
+    PendingDeliveryFactory(route=PendingDelivery.Route.EMAIL)
+
+    with patch.dict(outbox.SENDERS, socket=Mock(side_effect=ValueError)):
+        run_delivery()
+
+    assert len(mailoutbox) == 1
+    assert list(PendingDelivery.objects.all()) == [failing_delivery]
+
+
+def test_sockets_and_time_critical_kinds_precede_older_broadcast(tenant):
+    broadcast = PendingDeliveryFactory(route="push", kind=NotificationKind.POST_PUBLISHED)
+    promotion = PendingDeliveryFactory(route="push", kind=NotificationKind.EVENT_PROMOTED)
+    socket_delivery = PendingDeliveryFactory(route="socket", kind=NotificationKind.POST_PUBLISHED)
+
+    assert list(outbox.list_due_deliveries()) == [socket_delivery, promotion, broadcast]
+
+
+@pytest.mark.parametrize(("failure_count", "delay_seconds"), [(1, 5), (2, 10), (3, 20), (9, 300)])
+@time_machine.travel("2030-01-01", tick=False)
+def test_retry_delay_doubles_up_to_limit(
+    failure_count, delay_seconds, membership, push_token, relay, create_notification, run_delivery
+):
+    relay.status = 503
+    create_notification(membership)
+
+    run_delivery(run_count=failure_count)
+
+    assert PendingDelivery.objects.get().due_at == timezone.now() + timedelta(seconds=delay_seconds)
+
+
+def test_failing_delivery_expires_and_keeps_its_record(
+    membership, push_token, relay, create_notification, run_delivery
+):
+    relay.status = 503
+    create_notification(membership)
+    run_delivery()
+
+    with time_machine.travel(timezone.now() + outbox.MAX_DELIVERY_AGE):
+        run_delivery()
+
+    assert (PendingDelivery.objects.count(), NotificationRecord.objects.count()) == (0, 1)
+
+
+def test_should_deliver_false_writes_record_without_delivery(membership, create_notification):
+    create_notification(membership, should_deliver=False)
+
+    assert (PendingDelivery.objects.count(), NotificationRecord.objects.count()) == (0, 1)
+
+
+def test_repeated_membership_id_writes_one_record(membership, create_notification):
+    create_notification(membership, membership)
+
+    assert NotificationRecord.objects.count() == 1
