@@ -60,7 +60,6 @@ def list_preferences(membership: Membership) -> list[NotificationPreferenceRespo
     return [
         NotificationPreferenceResponse(
             kind=kind.value,
-            module=kind.module,
             is_time_critical=kind in TIME_CRITICAL_KINDS,
             is_enabled=kind not in muted_kinds,
         )

@@ -2,7 +2,6 @@ from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
-from foyer.tenants.modules import Module
 
 
 class NotificationResponse(ApiStruct):
@@ -29,7 +28,6 @@ class NotificationPage(Page):
 
 class NotificationPreferenceResponse(ApiStruct):
     kind: str
-    module: Module
     is_time_critical: bool
     is_enabled: bool
 

@@ -30,12 +30,14 @@ def build_ios_content(payload: dict[str, str], tenant_name: str, badge: int) -> 
 
 
 def build_android_content(payload: dict[str, str], tenant_name: str) -> dict[str, Any]:
+    # The app sees only the tag of a notification that FCM displayed, and dismisses by it.
+    tag = f"{payload['membershipId']}_{payload['id']}"
     return {
         "title": payload["title"],
         "message": " · ".join(filter(None, [tenant_name, payload["body"]])),
         "android": {
             "priority": "high",
-            "notification": {"channel_id": payload["kind"], "tag": payload["id"]},
+            "notification": {"channel_id": payload["kind"], "tag": tag},
         },
     }
 

@@ -22,7 +22,7 @@ def test_list_omits_kinds_of_disabled_modules(tenant, member_client):
     tenant.save()
 
     assert member_client.get(PATH).json()["results"] == [
-        {"kind": "visit_arrived", "module": "visits", "isTimeCritical": True, "isEnabled": True}
+        {"kind": "visit_arrived", "isTimeCritical": True, "isEnabled": True}
     ]
 
 

@@ -131,7 +131,7 @@ async def test_other_members_notification_is_not_sent(
     assert await drain_frames(socket, tenant) == []
 
 
-async def test_should_deliver_false_sends_only_bell(
+async def test_undelivered_record_sends_only_bell(
     tenant, membership, create_notification, socket
 ):
     await run_in_tenant(tenant.id, create_notification, membership, should_deliver=False)
