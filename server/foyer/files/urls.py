@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.files import views
+
+urlpatterns = [
+    path("files", views.FileListView.as_view()),
+    path("files/lookup", views.FileLookupView.as_view()),
+    path("files/<uuid:id>", views.FileDetailView.as_view()),
+    path("files/<uuid:id>/content", views.FileContentView.as_view()),
+]

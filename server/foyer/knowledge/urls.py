@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.knowledge import views
+
+urlpatterns = [
+    path("categories", views.CategoryListView.as_view()),
+    path("categories/<uuid:id>/articles", views.ArticleListView.as_view()),
+    path("articles/<uuid:id>", views.ArticleDetailView.as_view()),
+]

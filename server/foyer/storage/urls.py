@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.storage import views
+
+urlpatterns = [path("images/<str:token>", views.SignedImageView.as_view())]

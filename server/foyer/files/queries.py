@@ -1,0 +1,89 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django.db.models.expressions import RawSQL
+from django.http import Http404
+
+from foyer.files.models import FileItem, Folder
+from foyer.tenants.models import Membership, build_audience_filter
+
+FILE_COLUMNS: tuple[str, ...] = (
+    "id",
+    "folder_id",
+    "name",
+    "mime_type",
+    "size_bytes",
+    "version",
+    "updated_at",
+)
+
+# The ORM has no recursive queries. UNION drops repeated rows, so both end even on a cycle.
+HIDDEN_FOLDER_IDS_SQL = """
+    WITH RECURSIVE hidden AS (
+        SELECT id FROM files_folder
+        WHERE tenant_id = %s AND audience_group_ids <> '{}'
+            AND NOT audience_group_ids && %s::uuid[]
+        UNION
+        SELECT child.id FROM files_folder child JOIN hidden ON child.parent_id = hidden.id
+    )
+    SELECT id FROM hidden
+"""
+PATH_FOLDER_IDS_SQL = """
+    WITH RECURSIVE path AS (
+        SELECT id, parent_id FROM files_folder WHERE id = %s
+        UNION
+        SELECT parent.id, parent.parent_id
+        FROM files_folder parent JOIN path ON parent.id = path.parent_id
+    )
+    SELECT id FROM path
+"""
+
+
+def build_hidden_folder_ids(membership: Membership) -> RawSQL:
+    """Select the folders whose own audience, or an ancestor's, excludes `membership`."""
+    return RawSQL(HIDDEN_FOLDER_IDS_SQL, [membership.tenant_id, membership.group_ids])
+
+
+def build_path_folder_ids(folder_id: UUID) -> RawSQL:
+    """Select `folder_id` and its ancestors."""
+    return RawSQL(PATH_FOLDER_IDS_SQL, [folder_id])
+
+
+def list_visible_files(membership: Membership) -> QuerySet[FileItem]:
+    is_in_hidden_folder = Q(folder_id__in=build_hidden_folder_ids(membership))
+    return FileItem.objects.filter(build_audience_filter(membership), ~is_in_hidden_folder)
+
+
+def list_file_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
+    return list_visible_files(membership).values(*FILE_COLUMNS)
+
+
+def trace_folder_path(folders_by_id: dict[UUID, Folder], folder_id: UUID | None) -> list[Folder]:
+    """Return the folders from the top level down to `folder_id`."""
+    path: list[Folder] = []
+    while folder_id is not None:
+        path.insert(0, folders_by_id[folder_id])
+        folder_id = path[0].parent_id
+    return path
+
+
+def get_folder_context(
+    membership: Membership, folder_id: UUID | None
+) -> tuple[list[Folder], list[Folder]]:
+    """Return the path to `folder_id` (None: the top level) and its visible subfolders."""
+    is_related = Q(parent_id=folder_id)
+    if folder_id is not None:
+        is_related |= Q(id__in=build_path_folder_ids(folder_id))
+    is_hidden = Q(id__in=build_hidden_folder_ids(membership))
+    folders = list(Folder.objects.filter(is_related, ~is_hidden).order_by("name", "id"))
+    folders_by_id = {folder.id: folder for folder in folders}
+    if folder_id is not None and folder_id not in folders_by_id:
+        raise Http404
+    subfolders = [folder for folder in folders if folder.parent_id == folder_id]
+    return trace_folder_path(folders_by_id, folder_id), subfolders
+
+
+def is_folder_within(folder_id: UUID, ancestor_id: UUID) -> bool:
+    """Return whether `folder_id` is `ancestor_id` or one of its descendants."""
+    return Folder.objects.filter(id=ancestor_id, id__in=build_path_folder_ids(folder_id)).exists()

@@ -1,0 +1,44 @@
+from collections.abc import Iterable
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+
+from foyer.core.responses import ApiStruct, Page
+from foyer.files.models import Folder
+
+
+class FolderResponse(ApiStruct):
+    id: UUID
+    name: str
+
+
+class FileItemResponse(ApiStruct):
+    id: UUID
+    folder_id: UUID | None
+    name: str
+    mime_type: str
+    size_bytes: int
+    version: int
+    updated_at: datetime
+    media_url: str
+
+
+class FileItemPage(Page):
+    results: list[FileItemResponse]
+
+
+class FolderPage(FileItemPage):
+    """A page of a folder's files. `path` runs from the top level down to the folder itself."""
+
+    path: list[FolderResponse]
+    folders: list[FolderResponse]
+
+
+def build_folder_responses(folders: Iterable[Folder]) -> list[FolderResponse]:
+    return [FolderResponse(folder.id, folder.name) for folder in folders]
+
+
+def build_file_response(row: dict[str, Any]) -> FileItemResponse:
+    return FileItemResponse(**row, media_url=f"{settings.PUBLIC_URL}/files/{row['id']}/content")

@@ -1,0 +1,99 @@
+"""The HTML of posts and articles. Stored HTML refers to a picture as `src="image:<id>"`."""
+
+import re
+from html.parser import HTMLParser
+from uuid import UUID
+
+import nh3
+
+from foyer.storage.signed_images import build_signed_image_url, decode_image_token
+
+HEADING_TAGS = {"h1", "h2", "h3", "h4", "h5", "h6"}
+LIST_TAGS = {"ol", "ul", "li", "dl", "dt", "dd"}
+TABLE_TAGS = {"table", "caption", "thead", "tbody", "tfoot", "tr", "th", "td"}
+PARAGRAPH_TAGS = {"p", "div", "br", "hr", "blockquote", "pre", "figure", "figcaption"}
+BLOCK_TAGS = HEADING_TAGS | LIST_TAGS | TABLE_TAGS | PARAGRAPH_TAGS
+INLINE_TAGS = {"a", "b", "code", "del", "em", "i", "img", "s", "strong", "sub", "sup", "u"}
+LINK_SCHEMES = {"http", "https", "mailto", "tel"}
+
+IMAGE_REFERENCE_PATTERN = re.compile(r"image:([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
+IMAGE_SOURCE_PATTERN = re.compile(f'src="{IMAGE_REFERENCE_PATTERN.pattern}"')
+
+
+def resolve_image_reference(source: str) -> str | None:
+    """Return `image:<id>` for a reference or one of our signed URLs, and None for any other."""
+    if IMAGE_REFERENCE_PATTERN.fullmatch(source):
+        return source
+    claims = decode_image_token(source.rpartition("/")[2])
+    return f"image:{claims.image_id}" if claims else None
+
+
+def filter_attribute(tag: str, attribute: str, value: str) -> str | None:
+    if attribute == "src":
+        return resolve_image_reference(value)
+    if attribute == "href" and value.partition(":")[0].strip().lower() not in LINK_SCHEMES:
+        return None
+    return value
+
+
+CLEANER = nh3.Cleaner(
+    tags=BLOCK_TAGS | INLINE_TAGS,
+    attributes={
+        "*": {"dir", "lang"},
+        "a": {"href"},
+        "img": {"src", "alt", "width", "height"},
+        "ol": {"start"},
+        "td": {"colspan", "rowspan"},
+        "th": {"colspan", "rowspan"},
+    },
+    attribute_filter=filter_attribute,
+    url_schemes={*LINK_SCHEMES, "image"},
+)
+
+
+class ContentParser(HTMLParser):
+    """Collects the text and the image sources of `html`."""
+
+    def __init__(self, html: str) -> None:
+        super().__init__()
+        self.text_parts: list[str] = []
+        self.image_sources: list[str | None] = []
+        self.feed(html)
+        self.close()
+
+    def handle_starttag(self, tag: str, attrs: list[tuple[str, str | None]]) -> None:
+        if tag == "img":
+            self.image_sources.append(dict(attrs).get("src"))
+        if tag in BLOCK_TAGS:
+            self.text_parts.append(" ")
+
+    def handle_endtag(self, tag: str) -> None:
+        if tag in BLOCK_TAGS:
+            self.text_parts.append(" ")
+
+    def handle_data(self, data: str) -> None:
+        self.text_parts.append(data)
+
+
+def sanitize_html(html: str) -> str:
+    """Remove everything that could run code or load from a third party."""
+    return CLEANER.clean(html)
+
+
+def extract_text(sanitized_html: str) -> str:
+    return " ".join("".join(ContentParser(sanitized_html).text_parts).split())
+
+
+def list_image_sources(sanitized_html: str) -> list[str | None]:
+    """Return one entry per image; None is an image whose source `sanitize_html` removed."""
+    return ContentParser(sanitized_html).image_sources
+
+
+def list_image_ids(sanitized_html: str) -> list[UUID]:
+    return [UUID(image_id) for image_id in IMAGE_SOURCE_PATTERN.findall(sanitized_html)]
+
+
+def sign_image_sources(sanitized_html: str) -> str:
+    return IMAGE_SOURCE_PATTERN.sub(
+        lambda match: f'src="{build_signed_image_url(UUID(match[1]))}"', sanitized_html
+    )
