@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import Callable, Iterable, Iterator
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack, closing, contextmanager
 from dataclasses import dataclass
 from itertools import chain
 from tempfile import SpooledTemporaryFile
@@ -67,6 +67,12 @@ def open_file(cipher: AESGCM, storage_key: str) -> DecryptedFile:
         # Decrypt one chunk now, so that a wrong key fails before a response has started.
         first_chunk = next(chunks)
         return DecryptedFile(size_bytes, chain([first_chunk], chunks), exit_stack.pop_all().close)
+
+
+def read_file(cipher: AESGCM, storage_key: str) -> bytes:
+    """Return the whole plaintext. Use it only for a file that is known to be small."""
+    with closing(open_file(cipher, storage_key)) as decrypted_file:
+        return b"".join(decrypted_file)
 
 
 def delete_files(storage_keys: Iterable[str]) -> None:

@@ -9,15 +9,16 @@ from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.db import transaction
 
 from foyer.storage.file_format import CHUNK_SIZE, ENCRYPTED_CHUNK_SIZE, FILE_HEADER
-from foyer.storage.services import StorageError, delete_files_on_commit, open_file, save_file
+from foyer.storage.services import (
+    StorageError,
+    delete_files_on_commit,
+    open_file,
+    read_file,
+    save_file,
+)
 
 CIPHER = AESGCM(AESGCM.generate_key(256))
 MEGABYTE = 1024 * 1024
-
-
-def read_file(storage_key):
-    with closing(open_file(CIPHER, storage_key)) as decrypted_file:
-        return b"".join(decrypted_file)
 
 
 @pytest.mark.parametrize("size_bytes", [0, 1, CHUNK_SIZE - 1, CHUNK_SIZE, 5 * CHUNK_SIZE + 1])
