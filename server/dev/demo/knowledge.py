@@ -1,5 +1,85 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from dev.demo.drawings import store_scene
 from dev.demo.organisations import DemoOrganisation
+from foyer.knowledge.models import Article, Category
+
+IMAGE_PLACEHOLDER = "{image}"
+
+# Bodies by organisation, category and title.
+ARTICLES = {
+    "club": {
+        "Getting started": {
+            "Your first outing": """<p>Arrive twenty minutes early and find your coach by the
+                boat racks.</p><h2>What to bring</h2><ul><li>Close-fitting layers</li>
+                <li>A full change of clothes</li><li>A water bottle</li></ul>""",
+            "Membership and fees": """<p>Fees are collected on the first of each month.</p>
+                <table><tr><th>Membership</th><th>A month</th></tr>
+                <tr><td>Adult</td><td>£38</td></tr><tr><td>Student</td><td>£22</td></tr>
+                <tr><td>Cox or coach</td><td>Free</td></tr></table>""",
+            "Getting into the boathouse": """<p>Your fob opens the side door from 05:30 to
+                22:00. The last one out checks the bay doors.</p>""",
+        },
+        "On the water": {
+            "Cold water safety": """<p>Below 15 °C, the first minute in the water matters
+                most.</p><figure>{image}<figcaption>The river stays cold well into
+                spring.</figcaption></figure><h2>If you capsize</h2>
+                <ol><li><strong>Float first.</strong> Let your breathing settle.</li>
+                <li><strong>Stay with the boat.</strong> It’s your life raft.</li>
+                <li><strong>Get out of the water</strong> and onto the hull.</li></ol>
+                <blockquote>Never row alone between November and April.</blockquote>""",
+            "Navigation rules": """<p>Keep to the right-hand bank, and give way to crews coming
+                downstream at the bridge.</p>""",
+            "Rowing after dark": "<p>Show a steady white light at both bow and stern.</p>",
+        },
+        "Coaching": {
+            "Launch safety kit": """<p>Check the bag before every outing.</p><ul>
+                <li>Throw line</li><li>Foil blankets for a full crew</li><li>First aid kit</li>
+                <li>Paddle and bailer</li></ul>""",
+            "Planning a session": "<p>Choose one technical point, and tell the crew on land.</p>",
+        },
+        "Questions and answers": {
+            "Can I bring a guest?": """<p>Yes, up to three times a year. Register them under
+                Visitors so that we expect them.</p>""",
+            "Where can I park?": "<p>Behind the clubhouse. Please keep the trailer bay clear.</p>",
+        },
+    },
+    "workplace": {
+        "Your first week": {
+            "Setting up your laptop": """<p>Sign in with the details from your welcome letter,
+                then turn on disk encryption.</p>""",
+            "Finding your way around": "<p>Studios are on the first floor, quiet rooms above.</p>",
+        },
+        "Policies": {
+            "Time off": "<p>You have 28 days a year. Give two weeks’ notice where you can.</p>",
+            "Expenses": "<p>Send receipts by the 20th to be repaid with that month’s salary.</p>",
+            "Fire safety": "<p>Leave by the nearest stairs and meet across the square.</p>",
+        },
+    },
+}
+
+
+def insert_image(organisation: DemoOrganisation, body_html: str) -> str:
+    if IMAGE_PLACEHOLDER not in body_html:
+        return body_html
+    image = store_scene("river", organisation.tenant.primary_color)
+    tag = f'<img src="image:{image.id}" alt="" width="{image.width}" height="{image.height}">'
+    return body_html.replace(IMAGE_PLACEHOLDER, tag)
 
 
 def seed_knowledge(organisation: DemoOrganisation) -> None:
-    pass
+    articles = []
+    for order, (name, bodies_by_title) in enumerate(ARTICLES[organisation.key].items(), start=1):
+        category = Category.objects.create(name=name, order=order)
+        for title, body_html in bodies_by_title.items():
+            article = Article(
+                category=category,
+                title=title,
+                body_html=insert_image(organisation, body_html),
+                updated_at=timezone.now() - timedelta(days=9 * order),
+            )
+            article.derive_columns()
+            articles.append(article)
+    Article.objects.bulk_create(articles)

@@ -5,6 +5,7 @@ from django.utils import timezone
 from foyer.core.text_search import build_search_indexes, build_search_vector_field
 from foyer.tenants.models import AudienceModel
 
+FOLDER_CYCLE_MESSAGE = "A folder can’t be moved inside itself."
 # PostgreSQL's parser reads "plan_2027.pdf" as one token unless its separators become spaces.
 NAME_WORDS = Func(
     F("name"), Value("._-/"), Value("    "), function="translate", output_field=models.TextField()
@@ -21,7 +22,11 @@ class Folder(AudienceModel):
 
     class Meta:
         constraints = [
-            models.CheckConstraint(condition=~Q(parent=F("id")), name="folder_is_not_own_parent")
+            models.CheckConstraint(
+                condition=~Q(parent=F("id")),
+                name="folder_is_not_own_parent",
+                violation_error_message=FOLDER_CYCLE_MESSAGE,
+            )
         ]
 
     def __str__(self) -> str:

@@ -68,6 +68,16 @@ def trace_folder_path(folders_by_id: dict[UUID, Folder], folder_id: UUID | None)
     return path
 
 
+def list_folder_paths() -> list[tuple[UUID, str]]:
+    """Return the id and the path, as "Racing / Regatta", of every folder in path order."""
+    folders_by_id = Folder.objects.in_bulk()
+    paths = [
+        (id, " / ".join(folder.name for folder in trace_folder_path(folders_by_id, id)))
+        for id in folders_by_id
+    ]
+    return sorted(paths, key=lambda entry: entry[1].casefold())
+
+
 def get_folder_context(
     membership: Membership, folder_id: UUID | None
 ) -> tuple[list[Folder], list[Folder]]:

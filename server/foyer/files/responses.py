@@ -4,9 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
+from django.http import StreamingHttpResponse
 
 from foyer.core.responses import ApiStruct, Page
-from foyer.files.models import Folder
+from foyer.files.models import FileItem, Folder
+from foyer.storage.downloads import build_download_response
+from foyer.tenants.encryption import get_tenant_cipher
 
 
 class FolderResponse(ApiStruct):
@@ -42,3 +45,9 @@ def build_folder_responses(folders: Iterable[Folder]) -> list[FolderResponse]:
 
 def build_file_response(row: dict[str, Any]) -> FileItemResponse:
     return FileItemResponse(**row, media_url=f"{settings.PUBLIC_URL}/files/{row['id']}/content")
+
+
+def build_content_response(file_item: FileItem) -> StreamingHttpResponse:
+    return build_download_response(
+        get_tenant_cipher(), file_item.storage_key, file_item.name, file_item.mime_type
+    )

@@ -7,7 +7,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from foyer.core.errors import ConflictError
-from foyer.files.models import FileItem, Folder
+from foyer.files.models import FOLDER_CYCLE_MESSAGE, FileItem, Folder
 from foyer.files.queries import is_folder_within
 from foyer.notifications.kinds import NotificationKind, TargetType
 from foyer.notifications.live import publish_update
@@ -43,7 +43,7 @@ def build_file_name(name: str, previous_extension: str, extension: str) -> str:
 
 def check_folder_parent(folder_id: UUID, parent_id: UUID | None) -> None:
     if parent_id is not None and is_folder_within(parent_id, folder_id):
-        raise ConflictError("folder_cycle", "A folder can’t be moved inside itself.")
+        raise ConflictError("folder_cycle", FOLDER_CYCLE_MESSAGE)
 
 
 @transaction.atomic

@@ -15,12 +15,11 @@ from foyer.files.responses import (
     FileItemPage,
     FileItemResponse,
     FolderPage,
+    build_content_response,
     build_file_response,
     build_folder_responses,
 )
 from foyer.files.serializers import FileLookupSerializer, FolderQuerySerializer
-from foyer.storage.downloads import build_download_response
-from foyer.tenants.encryption import get_tenant_cipher
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
@@ -74,6 +73,4 @@ class FileContentView(TenantView):
     @extend_schema(operation_id="downloadFile", responses={(200, "*/*"): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID) -> StreamingHttpResponse:
         file_item = get_object_or_404(queries.list_visible_files(self.membership), id=id)
-        return build_download_response(
-            get_tenant_cipher(), file_item.storage_key, file_item.name, file_item.mime_type
-        )
+        return build_content_response(file_item)

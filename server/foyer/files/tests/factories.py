@@ -1,11 +1,8 @@
-from io import BytesIO
-
 import factory
 from factory.django import DjangoModelFactory
 
 from foyer.files.models import FileItem, Folder
-from foyer.storage.services import save_file
-from foyer.tenants.encryption import get_tenant_cipher
+from foyer.storage.tests.factories import save_content
 
 
 class FolderFactory(DjangoModelFactory):
@@ -25,6 +22,4 @@ class FileItemFactory(DjangoModelFactory):
     name = factory.Sequence(lambda index: f"File {index}.pdf")
     mime_type = "application/pdf"
     size_bytes = factory.LazyAttribute(lambda file_item: len(file_item.content))
-    storage_key = factory.LazyAttribute(
-        lambda file_item: save_file(get_tenant_cipher(), BytesIO(file_item.content))
-    )
+    storage_key = factory.LazyAttribute(save_content)

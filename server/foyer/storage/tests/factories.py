@@ -1,10 +1,13 @@
 from io import BytesIO
 
+import factory
 from django.core.files.uploadedfile import SimpleUploadedFile
+from factory.django import DjangoModelFactory
 from PIL import Image
 
-from foyer.storage.images import normalize_image
-from foyer.storage.signed_images import store_image
+from foyer.storage.models import StoredImage
+from foyer.storage.services import save_file
+from foyer.tenants.encryption import get_tenant_cipher
 
 
 def build_image_file(size=(40, 30), image_format="PNG", mode="RGB", color="teal", **save_options):
@@ -13,5 +16,17 @@ def build_image_file(size=(40, 30), image_format="PNG", mode="RGB", color="teal"
     return SimpleUploadedFile(f"picture.{image_format.lower()}", content.getvalue())
 
 
-def create_stored_image():
-    return store_image(normalize_image(build_image_file()))
+def save_content(row):
+    return save_file(get_tenant_cipher(), BytesIO(row.content))
+
+
+class StoredImageFactory(DjangoModelFactory):
+    class Meta:
+        model = StoredImage
+
+    class Params:
+        content = b"pixels"
+
+    width = 40
+    height = 30
+    storage_key = factory.LazyAttribute(save_content)

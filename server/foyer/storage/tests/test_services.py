@@ -25,7 +25,7 @@ MEGABYTE = 1024 * 1024
 def test_saved_file_reads_back(size_bytes):
     content = os.urandom(size_bytes)
 
-    assert read_file(save_file(CIPHER, BytesIO(content))) == content
+    assert read_file(CIPHER, save_file(CIPHER, BytesIO(content))) == content
 
 
 def test_bytes_on_disk_are_not_the_content(media_root):
@@ -55,7 +55,7 @@ def test_truncated_file_fails_while_reading(media_root):
     os.truncate(media_root / storage_key, FILE_HEADER.size + ENCRYPTED_CHUNK_SIZE + 100)
 
     with pytest.raises(InvalidTag):
-        read_file(storage_key)
+        read_file(CIPHER, storage_key)
 
 
 def test_unknown_format_version_is_refused(media_root):
@@ -110,4 +110,4 @@ def test_rollback_keeps_file(django_capture_on_commit_callbacks):
         delete_files_on_commit([storage_key])
         transaction.set_rollback(True)
 
-    assert read_file(storage_key) == b"content"
+    assert read_file(CIPHER, storage_key) == b"content"

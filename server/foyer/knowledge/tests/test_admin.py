@@ -1,0 +1,43 @@
+from foyer.knowledge.models import Article, Category
+from foyer.knowledge.tests.factories import ArticleFactory, CategoryFactory
+from foyer.notifications.models import NotificationRecord
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+
+
+def test_category_is_created(console_client):
+    console_client.post("/admin/knowledge/category/add/", {"name": "Policies", "order": 3})
+
+    assert Category.objects.get(name="Policies").order == 3
+
+
+def test_category_with_articles_cannot_be_deleted(console_client):
+    category = ArticleFactory().category
+
+    console_client.post(f"/admin/knowledge/category/{category.id}/delete/", {"post": "yes"})
+
+    assert Category.objects.get() == category
+
+
+def test_new_article_notifies_its_audience(console_client):
+    group = GroupFactory()
+    group_member = MembershipFactory(group_ids=[group.id])
+
+    console_client.post(
+        "/admin/knowledge/article/add/",
+        {
+            "title": "Parking",
+            "category": CategoryFactory().id,
+            "body_html": "<div>Behind the clubhouse.</div>",
+            "audience_group_ids": [group.id],
+            "notify_members": "on",
+        },
+    )
+
+    record = NotificationRecord.objects.get()
+    assert (record.membership, record.target_id) == (group_member, Article.objects.get().id)
+
+
+def test_article_is_deleted(console_client):
+    console_client.post(f"/admin/knowledge/article/{ArticleFactory().id}/delete/", {"post": "yes"})
+
+    assert not Article.objects.exists()

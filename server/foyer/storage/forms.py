@@ -1,0 +1,14 @@
+from django import forms
+from django.core.files import File
+
+MAX_FILE_MEGABYTES = 20
+MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
+
+
+def validate_file_size(file: File) -> None:
+    if file.size > MAX_FILE_BYTES:
+        raise forms.ValidationError(f"Choose a file of up to {MAX_FILE_MEGABYTES} MB.")
+
+
+class BoundedFileField(forms.FileField):
+    default_validators = [validate_file_size]
