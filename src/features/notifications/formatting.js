@@ -1,0 +1,29 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { i18n } from '@/i18n';
+import { formatDate, formatShortDay, toDate } from '@/lib/dates';
+
+const MINUTES_PER_HOUR = 60;
+const DAYS_PER_WEEK = 7;
+
+function countDaysSince(sentAt, now) {
+  return differenceInCalendarDays(now, toDate(sentAt));
+}
+
+/** Returns 'today' or 'earlier'. A `sentAt` ahead of the phone's clock counts as today. */
+export function getSectionKey(sentAt, now) {
+  return countDaysSince(sentAt, now) > 0 ? 'earlier' : 'today';
+}
+
+/** 'Now', '8 min' or '3 h' today, 'Mon' within a week, otherwise 'Tue 12 Jan'. */
+export function formatAge(sentAt, now) {
+  const dayCount = countDaysSince(sentAt, now);
+  if (dayCount >= DAYS_PER_WEEK) return formatShortDay(sentAt);
+  if (dayCount > 0) return formatDate(sentAt, { weekday: 'short' });
+  const minuteCount = differenceInMinutes(now, toDate(sentAt));
+  if (minuteCount < 1) return i18n.t('notifications.age.now');
+  return minuteCount < MINUTES_PER_HOUR
+    ? i18n.t('notifications.age.minutes', { count: minuteCount })
+    : i18n.t('notifications.age.hours', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+}

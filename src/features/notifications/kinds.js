@@ -1,0 +1,44 @@
+import { i18n } from '@/i18n';
+
+const ICON_BY_KIND = new Map([
+  ['event_published', 'calendar'],
+  ['event_promoted', 'calendar'],
+  ['event_moved', 'clock'],
+  ['event_cancelled', 'x-circle'],
+  ['event_reminder', 'bell'],
+  ['meeting_published', 'users'],
+  ['meeting_moved', 'clock'],
+  ['meeting_cancelled', 'x-circle'],
+  ['task_assigned', 'check-circle'],
+  ['booking_cancelled', 'x-circle'],
+  ['post_published', 'radio'],
+  ['article_published', 'book-open'],
+  ['file_published', 'file-text'],
+  ['form_published', 'edit-3'],
+  ['asset_assigned', 'package'],
+  ['asset_due', 'corner-down-left'],
+  ['visit_arrived', 'user-check'],
+  ['challenge_published', 'award'],
+]);
+
+export function isKnownKind(kind) {
+  return ICON_BY_KIND.has(kind);
+}
+
+export function getKindIcon(kind) {
+  return ICON_BY_KIND.get(kind) ?? 'bell';
+}
+
+/** A broadcast announces new content to an audience; other kinds concern the member directly. */
+export function isBroadcastKind(kind) {
+  return kind.endsWith('_published');
+}
+
+/** Returns Android's channels. The server sends each push on the channel named after its kind. */
+export function listChannels() {
+  return [...ICON_BY_KIND.keys()].map((kind) => ({
+    id: kind,
+    name: i18n.t(`notifications.kinds.${kind}`),
+    isUrgent: !isBroadcastKind(kind),
+  }));
+}

@@ -1,0 +1,95 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { addEventListener, getLinkingURL } from 'expo-linking';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+import { useOpenNotification } from '@/features/notifications/useOpenNotification';
+import { i18n } from '@/i18n';
+import { findRouteModule } from '@/lib/modules';
+import { navigateHome, navigateTo } from '@/lib/navigation';
+import { useMembership, useSession, useSessionState } from '@/lib/session/hooks';
+import { selectSessionPhase } from '@/lib/session/selectors';
+import { showToast } from '@/lib/toast';
+import { useServices } from '@/services/ServicesContext';
+
+import { findMembership, selectCanOpenNotifications } from './selectors';
+
+// In foyer://events/1 the first path segment stands where an http URL has its host.
+const URL_PREFIX_PATTERN = /^(https?:\/\/[^/]+|[\w.+-]+:)\/*/;
+
+/** `link` is a tapped notification's data or a deep link's `{path}`, held until it can open. */
+const linkStore = createStore(() => ({ link: null }));
+
+export function setPendingLink(link) {
+  linkStore.setState({ link });
+}
+
+/** Returns the path of a link to a module's screen or the bell, and null for any other URL. */
+export function parseDeepLink(url) {
+  const route = url?.replace(URL_PREFIX_PATTERN, '') ?? '';
+  const [routeName] = route.split('?');
+  return routeName === 'notifications' || findRouteModule(routeName) ? `/${route}` : null;
+}
+
+function holdDeepLink(session, url) {
+  const path = parseDeepLink(url);
+  // For a signed-in member the router opens the link itself.
+  if (path && selectSessionPhase(session.store.getState()) !== 'ready') setPendingLink({ path });
+}
+
+async function activateLinkTenant(session, link) {
+  const { getState } = session.store;
+  // The stored account lacks a membership that was accepted on another device.
+  if (!findMembership(getState(), link.membershipId)) await session.syncWithServer();
+  if (linkStore.getState().link !== link) return;
+  const membership = findMembership(getState(), link.membershipId);
+  const { activeTenantId } = getState();
+  if (!membership) {
+    setPendingLink(null);
+    showToast(i18n.t('common.unavailable.title'));
+  } else if (membership.tenantId !== activeTenantId) {
+    if (activeTenantId) navigateHome();
+    await session.selectTenant(membership.tenantId);
+  }
+}
+
+/** Holds notification taps and signed-out deep links, and switches to a tap's organisation. */
+export function usePendingLinkCapture() {
+  const { pushGateway } = useServices();
+  const session = useSession();
+  const { link } = useStore(linkStore);
+  const canOpen = useSessionState(selectCanOpenNotifications);
+  const [launchUrl] = useState(getLinkingURL);
+
+  useEffect(() => {
+    holdDeepLink(session, launchUrl);
+    const urlSubscription = addEventListener('url', ({ url }) => holdDeepLink(session, url));
+    const unsubscribeFromTaps = pushGateway.onTap(setPendingLink);
+    return () => {
+      urlSubscription.remove();
+      unsubscribeFromTaps();
+      setPendingLink(null);
+    };
+  }, [pushGateway, session, launchUrl]);
+
+  useEffect(() => {
+    if (canOpen && link?.membershipId) activateLinkTenant(session, link);
+  }, [session, canOpen, link]);
+}
+
+/** Opens the held link once its membership's screens are mounted. */
+export function usePendingLinkNavigation() {
+  const { membershipId } = useMembership();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
+  const openNotification = useOpenNotification();
+  const { link } = useStore(linkStore);
+
+  useEffect(() => {
+    if (!link?.path && link?.membershipId !== membershipId) return;
+    setPendingLink(null);
+    dismissSheets();
+    if (link.path) navigateTo(link.path);
+    else openNotification(link);
+  }, [link, membershipId, dismissSheets, openNotification]);
+}

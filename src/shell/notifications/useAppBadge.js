@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+
+import { useSession, useSessionState } from '@/lib/session/hooks';
+import { useForegroundEffect } from '@/lib/useForegroundEffect';
+import { useServices } from '@/services/ServicesContext';
+
+import { findMembership, selectMembershipsKey, selectTotalUnreadCount } from './selectors';
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from './updates';
+
+function canChangeUnreadCount({ type }) {
+  return type === BELL_UPDATE_TYPE || type === FULL_UPDATE_TYPE;
+}
+
+/**
+ * Keeps the account's unread counts current and shows their total on the app's icon. Android
+ * derives its badge from displayed notifications, so those of an ended membership are dismissed.
+ */
+export function useAppBadge() {
+  const { pushGateway } = useServices();
+  const session = useSession();
+  const unreadCount = useSessionState(selectTotalUnreadCount);
+  const membershipsKey = useSessionState(selectMembershipsKey);
+
+  useEffect(
+    () =>
+      subscribeToUpdateBatches(session, async (updates) => {
+        if (updates.some(canChangeUnreadCount)) await session.syncWithServer();
+      }),
+    [session],
+  );
+
+  useEffect(() => {
+    pushGateway.setBadgeCount(unreadCount);
+  }, [pushGateway, unreadCount]);
+  // A push may have set the badge while the app was in the background.
+  useForegroundEffect(() => pushGateway.setBadgeCount(unreadCount));
+
+  useEffect(() => {
+    pushGateway.dismissNotifications(
+      ({ membershipId }) => !findMembership(session.store.getState(), membershipId),
+    );
+  }, [pushGateway, session, membershipsKey]);
+}

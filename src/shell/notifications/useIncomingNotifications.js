@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { useSession } from '@/lib/session/hooks';
+import { useServices } from '@/services/ServicesContext';
+
+import { findMembership, selectCanOpenNotifications } from './selectors';
+import { BELL_UPDATE_TYPE } from './updates';
+import { useLiveSocket } from './useLiveSocket';
+
+/** Receives pushes from the socket and the gateway. Returns the latest until it is dismissed. */
+export function useIncomingNotifications() {
+  const { pushGateway } = useServices();
+  const session = useSession();
+  const [receivedIds] = useState(() => new Set());
+  const [latestNotification, setLatestNotification] = useState(null);
+
+  const receiveNotification = useCallback(
+    (notification) => {
+      const { id, membershipId, tenantId, targetType, targetId } = notification;
+      const state = session.store.getState();
+      // Delivery is at least once, and a push can still arrive for an account that signed out.
+      if (receivedIds.has(id) || !findMembership(state, membershipId)) return;
+      receivedIds.add(id);
+      session.updates.emit({ tenantId, type: targetType, id: targetId });
+      session.updates.emit({ tenantId, type: BELL_UPDATE_TYPE, id: null });
+      if (selectCanOpenNotifications(state)) setLatestNotification(notification);
+    },
+    [session, receivedIds],
+  );
+
+  useLiveSocket(receiveNotification);
+  useEffect(() => pushGateway.onReceive(receiveNotification), [pushGateway, receiveNotification]);
+
+  const dismissNotification = useCallback(() => setLatestNotification(null), []);
+  return { notification: latestNotification, dismissNotification };
+}

@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+
+import { listChannels } from '@/features/notifications/kinds';
+import { permissionStore, useNotificationPermission } from '@/lib/notificationPermission';
+import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
+import { useForegroundEffect } from '@/lib/useForegroundEffect';
+import { useServices } from '@/services/ServicesContext';
+
+/** Sends the device token now and on each rotation. Returns the function that stops. */
+function startTokenSync(pushGateway, accountApi) {
+  let isStopped = false;
+  let sentToken = null;
+
+  function sendToken(deviceToken) {
+    // Fetching the token also reports it as a change.
+    if (isStopped || !deviceToken || deviceToken.token === sentToken) return;
+    sentToken = deviceToken.token;
+    Promise.allSettled([accountApi.put('/me/push-token', { body: deviceToken })]);
+  }
+
+  const unsubscribe = pushGateway.onTokenChange(sendToken);
+  pushGateway.register().then(sendToken);
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}
+
+/**
+ * Keeps the device's token on the server while notifications are permitted, and off it when they
+ * are denied, so that urgent ones go by e-mail. A failed call is repeated on the next return to
+ * the foreground or to the network.
+ */
+export function usePushRegistration() {
+  const { pushGateway } = useServices();
+  const { accountApi } = useSession();
+  const { status, refreshStatus } = useNotificationPermission();
+  const userId = useSessionState((state) => state.account?.user.id);
+  const isOffline = useIsOffline();
+  const [foregroundCount, setForegroundCount] = useState(0);
+  useForegroundEffect(() => setForegroundCount((count) => count + 1));
+
+  useEffect(() => {
+    pushGateway.configureChannels(listChannels());
+    return () => permissionStore.setState({ status: null });
+  }, [pushGateway]);
+
+  useEffect(() => {
+    refreshStatus();
+  }, [refreshStatus, foregroundCount]);
+
+  useEffect(() => {
+    if (!userId || isOffline) return undefined;
+    if (status === 'granted') return startTokenSync(pushGateway, accountApi);
+    // Android can report a revoked permission as 'undetermined'.
+    if (status !== null) Promise.allSettled([accountApi.delete('/me/push-token')]);
+    return undefined;
+  }, [pushGateway, accountApi, userId, isOffline, status, foregroundCount]);
+}
