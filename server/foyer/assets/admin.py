@@ -1,0 +1,51 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Q, QuerySet
+from django.http import HttpRequest
+from django.utils import timezone
+
+from foyer.assets import services
+from foyer.assets.models import Asset
+from foyer.console.base import TenantModelAdmin
+from foyer.tenants.modules import Module
+
+
+class AssetStatusFilter(admin.SimpleListFilter):
+    title = "status"
+    parameter_name = "status"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+        return [("available", "Available"), ("assigned", "Assigned"), ("overdue", "Overdue")]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[Asset]) -> QuerySet[Asset]:
+        conditions = {
+            "available": Q(assignee=None),
+            "assigned": Q(assignee__isnull=False),
+            "overdue": Q(assignee__isnull=False, due_back__lt=timezone.localdate()),
+        }
+        return queryset.filter(conditions.get(self.value() or "", Q()))
+
+
+@admin.register(Asset)
+class AssetAdmin(TenantModelAdmin):
+    module = Module.ASSETS
+    list_display = ["tag", "name", "condition", "assignee", "due_back"]
+    list_filter = [AssetStatusFilter]
+    list_select_related = ["assignee__user"]
+    ordering = ["tag"]
+    search_fields = ["tag", "name", "assignee__user__display_name"]
+    actions = ["return_assets"]
+
+    def save_model(self, request: HttpRequest, obj: Asset, form: Any, change: bool) -> None:
+        services.save_asset(obj)
+
+    def delete_model(self, request: HttpRequest, obj: Asset) -> None:
+        services.delete_asset(obj)
+
+    @admin.action(description="Mark selected as returned", permissions=["change"])
+    def return_assets(self, request: HttpRequest, queryset: QuerySet[Asset]) -> None:
+        for asset in queryset:
+            services.return_asset(asset)
+            self.log_change(request, asset, "Marked as returned.")
+        self.message_user(request, "The selected assets are available again.")

@@ -1,0 +1,55 @@
+import pytest
+
+from foyer.assets.models import Asset
+from foyer.assets.tests.factories import AssetFactory
+from foyer.notifications.models import NotificationRecord
+
+LIST_URL = "/admin/assets/asset/"
+
+
+def test_assigning_and_saving_again_notifies_once(console_client, membership):
+    form = {"tag": "A-1", "name": "Radio", "assignee": membership.id, "due_back": "2030-01-14"}
+    console_client.post(f"{LIST_URL}add/", form)
+
+    response = console_client.post(f"{LIST_URL}{Asset.objects.get().id}/change/", form)
+
+    assert response.status_code == 302
+    assert list(NotificationRecord.objects.values_list("membership", "title", "body")) == [
+        (membership.id, "Assigned to you: Radio", "A-1 · Due back Monday 14 January")
+    ]
+
+
+def test_duplicate_tag_renders_error(console_client):
+    response = console_client.post(f"{LIST_URL}add/", {"tag": AssetFactory().tag, "name": "Radio"})
+
+    assert "already exists" in response.text
+
+
+def test_return_action_clears_assignee_and_due_back(console_client, membership):
+    asset = AssetFactory(assignee=membership, due_back="2030-01-14")
+
+    console_client.post(LIST_URL, {"action": "return_assets", "_selected_action": asset.id})
+
+    assert Asset.objects.values_list("assignee", "due_back").get() == (None, None)
+
+
+def test_delete_removes_assigned_asset(console_client, membership):
+    console_client.post(
+        f"{LIST_URL}{AssetFactory(assignee=membership).id}/delete/", {"post": "yes"}
+    )
+
+    assert not Asset.objects.exists()
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_tags"),
+    [("available", ["A"]), ("assigned", ["B", "C"]), ("overdue", ["C"])],
+)
+def test_status_filter_selects_assets(console_client, membership, status, expected_tags):
+    AssetFactory(tag="A")
+    AssetFactory(tag="B", assignee=membership)
+    AssetFactory(tag="C", assignee=membership, due_back="2020-01-01")
+
+    assets = console_client.get(LIST_URL, {"status": status}).context["cl"].result_list
+
+    assert [asset.tag for asset in assets] == expected_tags
