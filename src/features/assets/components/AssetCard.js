@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider, Icon, IconLabel, ListRow, Touchable } from '@/components/ui';
+import { formatShortDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+import { getDueState } from '../dueState';
+import { DuePill } from './DuePill';
+
+export function AssetCard({ asset: { id, tag, name, condition, dueBack }, now }) {
+  const { t } = useTranslation();
+  const dueState = getDueState(dueBack, now);
+  return (
+    <Touchable
+      className="rounded-card bg-surface pt-1"
+      onPress={() => router.push(`/my-assets/${id}`)}
+    >
+      <ListRow
+        icon="package"
+        iconTone={dueState.tone}
+        title={name}
+        subtitle={joinDetails(tag, condition)}
+        trailing={<Icon name="chevron-right" color="textMuted" />}
+      />
+      <Divider />
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-2 px-4 py-2.5">
+        <IconLabel
+          icon="calendar"
+          label={
+            dueBack
+              ? t('assets.dueBackOn', { day: formatShortDay(dueBack) })
+              : t('assets.noDueDate')
+          }
+        />
+        <DuePill dueState={dueState} />
+      </View>
+    </Touchable>
+  );
+}

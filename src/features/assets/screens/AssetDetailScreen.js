@@ -1,0 +1,88 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Headline,
+  ListRow,
+  QueryScroll,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+import { formatLongDay } from '@/lib/dates';
+import { useNow } from '@/lib/useNow';
+
+import { useAssetQuery } from '../api';
+import { DuePill } from '../components/DuePill';
+import { getDueState } from '../dueState';
+
+function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt } }) {
+  const { t } = useTranslation();
+  const dueState = getDueState(dueBack, useNow());
+  return (
+    <>
+      <View className="items-start gap-2 pb-1">
+        <Headline eyebrow={t('assets.eyebrow')} title={name} />
+        <DuePill dueState={dueState} />
+      </View>
+      <RowGroup>
+        <ListRow icon="tag" title={tag} subtitle={t('assets.tag')} />
+        <ListRow
+          icon="tool"
+          title={condition || t('assets.noCondition')}
+          subtitle={t('assets.condition')}
+        />
+        <ListRow
+          icon="calendar"
+          iconTone={dueState.tone}
+          title={dueBack ? formatLongDay(dueBack) : t('assets.noDueDate')}
+          subtitle={t('assets.dueBack')}
+        />
+        {assignedAt !== null && (
+          <ListRow
+            icon="user-check"
+            title={formatLongDay(assignedAt)}
+            subtitle={t('assets.assignedAt')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function ReportAction({ asset: { tag, name } }) {
+  const { t } = useTranslation();
+  const message = t('assets.report.message', { tag, name });
+  return (
+    <>
+      <Text variant="caption" color="textMuted" className="px-4 text-center">
+        {t('assets.report.hint')}
+      </Text>
+      <Button
+        label={t('assets.report.action')}
+        onPress={() => router.push({ pathname: '/feedback', params: { message } })}
+      />
+    </>
+  );
+}
+
+export function AssetDetailScreen() {
+  const { t } = useTranslation();
+  const query = useAssetQuery(useLocalSearchParams().id);
+  const asset = getAvailableData(query);
+  return (
+    <Screen
+      query={query}
+      header={<ScreenHeader />}
+      footer={asset && <ReportAction asset={asset} />}
+    >
+      <QueryScroll query={query} errorTitle={t('assets.detailLoadFailed')}>
+        {() => <AssetDetails asset={asset} />}
+      </QueryScroll>
+    </Screen>
+  );
+}
