@@ -1,3 +1,12 @@
 export function createScreenWakeLock() {
-  return {};
+  let isHeld = false;
+  return {
+    isHeld: () => isHeld,
+    async acquireLock() {
+      isHeld = true;
+    },
+    async releaseLock() {
+      isHeld = false;
+    },
+  };
 }

@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useSessionState } from '@/lib/session/hooks';
-import { selectActiveMembership, selectSessionPhase } from '@/lib/session/selectors';
+import { selectBrandTenant, selectSessionPhase } from '@/lib/session/selectors';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { FONT_ASSETS } from '@/theme/typography';
 
@@ -20,9 +20,7 @@ export function RootLayout() {
   useSessionLifecycle();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Feather.font });
   const phase = useSessionState(selectSessionPhase);
-  const primaryColor = useSessionState(
-    (state) => selectActiveMembership(state)?.tenant.primaryColor,
-  );
+  const primaryColor = useSessionState((state) => selectBrandTenant(state)?.primaryColor);
   const isReady = phase !== 'restoring' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -35,11 +33,18 @@ export function RootLayout() {
       <ThemeProvider primaryColor={primaryColor}>
         <StatusBar style="auto" />
         <ThemedStack>
-          <Stack.Protected guard={phase === 'ready'}>
-            <Stack.Screen name="(app)" />
+          <Stack.Protected guard={phase === 'kiosk'}>
+            <Stack.Screen name="(kiosk)" />
           </Stack.Protected>
-          <Stack.Protected guard={phase !== 'ready'}>
-            <Stack.Screen name="(auth)" />
+          {/* A link can open an undeclared route, so every other root route is declared here. */}
+          <Stack.Protected guard={phase !== 'kiosk'}>
+            <Stack.Protected guard={phase === 'ready'}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={phase !== 'ready'}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+            <Stack.Screen name="+not-found" />
           </Stack.Protected>
         </ThemedStack>
         <AppRuntimes />

@@ -6,6 +6,7 @@ import { createConnection } from '../api/createConnection';
 import { createEmitter } from '../createEmitter';
 import { createJsonStorage } from '../jsonStorage';
 import { createCredentials } from './createCredentials';
+import { createKioskMode } from './createKioskMode';
 import { createMembershipStorage, eraseMembershipData } from './membershipData';
 import { listActiveMemberships } from './selectors';
 
@@ -14,7 +15,7 @@ const SIGNED_OUT_STATE = { isSignedIn: false, account: null, activeTenantId: nul
 
 /** The signed-in account, its active tenant and its API clients. Usable outside React. */
 export function createSession(services) {
-  const store = createStore(() => ({ isRestored: false, ...SIGNED_OUT_STATE }));
+  const store = createStore(() => ({ isRestored: false, kiosk: null, ...SIGNED_OUT_STATE }));
   const storage = createJsonStorage(services.cacheStorage);
   const connection = createConnection(services);
   const publicApi = createApiClient(services.apiUrl, connection);
@@ -24,6 +25,7 @@ export function createSession(services) {
     onExpire: signOut,
   });
   const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
+  const kioskMode = createKioskMode({ services, store, connection, publicApi, signIn, signOut });
   let restoration;
 
   function saveState(changes) {
@@ -78,7 +80,9 @@ export function createSession(services) {
   async function loadStoredState() {
     const isSignedIn = await credentials.restoreTokens();
     const storedState = isSignedIn ? await storage.readValue(SESSION_KEY) : null;
-    store.setState({ ...storedState, isSignedIn, isRestored: true });
+    store.setState({ ...storedState, isSignedIn });
+    await kioskMode.restoreKiosk();
+    store.setState({ isRestored: true });
   }
 
   async function signIn(tokens) {
@@ -131,7 +135,9 @@ export function createSession(services) {
     setAccount,
     refreshAccount,
     syncWithServer,
-    signIn,
+    kioskMode,
+    /** On a kiosk, only an administrator's tokens are accepted, and they end kiosk mode. */
+    signIn: (tokens) => (store.getState().kiosk ? kioskMode.exitKiosk(tokens) : signIn(tokens)),
     signOut,
   };
 }

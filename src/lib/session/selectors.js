@@ -9,9 +9,15 @@ export function selectActiveMembership({ account, activeTenantId }) {
   return listActiveMemberships(account).find(({ tenantId }) => tenantId === activeTenantId);
 }
 
+/** Returns the tenant whose branding the app shows, if any. */
+export function selectBrandTenant(state) {
+  return (state.kiosk ?? selectActiveMembership(state))?.tenant;
+}
+
 /** Returns the step of sign-in that the device is at. The layouts map it to routes. */
 export function selectSessionPhase(state) {
   if (!state.isRestored) return 'restoring';
+  if (state.kiosk) return 'kiosk';
   if (!state.isSignedIn) return 'signedOut';
   if (!state.account) return 'loadingAccount';
   if (!state.account.user.displayName && state.account.tenant) return 'needsName';

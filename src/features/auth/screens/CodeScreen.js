@@ -20,7 +20,7 @@ import { isRetryableError, useStartSignInMutation, useVerifyCodeMutation } from 
 import { CODE_LENGTH, CodeInput } from '../components/CodeInput';
 import { ResendCode } from '../components/ResendCode';
 
-export function CodeScreen() {
+export function CodeScreen({ signInPathname = '/sign-in' }) {
   const { t } = useTranslation();
   const { signInId, emailHint, identifier } = useLocalSearchParams();
   const [code, setCode] = useState('');
@@ -52,7 +52,7 @@ export function CodeScreen() {
     });
   }
 
-  if (!signInId) return <Redirect href="/sign-in" />;
+  if (!signInId) return <Redirect href={signInPathname} />;
   return (
     <Screen header={<ScreenHeader />}>
       <ScrollContent gap={14}>

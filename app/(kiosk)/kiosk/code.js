@@ -1,0 +1,1 @@
+export { KioskCodeScreen as default } from '@/features/auth/screens/KioskCodeScreen';

@@ -1,0 +1,51 @@
+import { getVisibleText, setConnected, test } from '../support/fixtures';
+import { fillArrivalForm, startKiosk } from '../support/kiosk';
+import { captureScreen } from '../support/screenshots';
+
+const TABLET_VIEWPORTS = {
+  portrait: { width: 820, height: 1180 },
+  landscape: { width: 1180, height: 820 },
+};
+
+test.beforeEach(({ demo }) => demo.openApp('lena', '/visits'));
+
+test('kiosk setup and form', async ({ page }) => {
+  await getVisibleText(page, 'Kiosk mode').click();
+  await captureScreen(page, 'kiosk-setup');
+  await getVisibleText(page, 'Cancel').click();
+  await startKiosk(page);
+  await getVisibleText(page, 'I’ve arrived').click();
+  await captureScreen(page, 'kiosk-invalid');
+  await fillArrivalForm(page, 'Sam Reed');
+  await captureScreen(page, 'kiosk');
+  await page.getByLabel('Company').fill('Reed Marine');
+  for (const [orientation, viewport] of Object.entries(TABLET_VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await page.screenshot({
+      path: `screenshots/kiosk.tablet-${orientation}.png`,
+      style: '#dev-panel { display: none }',
+    });
+  }
+  await setConnected(page, false);
+  await captureScreen(page, 'kiosk-offline');
+});
+
+test('kiosk thank-you', async ({ page }) => {
+  await startKiosk(page);
+  await fillArrivalForm(page, 'Sam Reed');
+  await getVisibleText(page, 'I’ve arrived').click();
+  await getVisibleText(page, 'Thank you.').waitFor();
+  await captureScreen(page, 'kiosk-thanks');
+});
+
+test('kiosk exit and revocation', async ({ page, demo }) => {
+  const { deviceId, tenant } = await startKiosk(page);
+  await page.getByRole('button', { name: 'Leave kiosk mode' }).click();
+  await captureScreen(page, 'kiosk-exit');
+  await getVisibleText(page, 'Back to visitor check-in').click();
+  const administrator = await demo.signInByApi('lena');
+  await administrator.callApi('POST', '/me/kiosk-exit', { deviceId, tenantId: tenant.id });
+  await page.getByLabel('Who are you visiting?').fill('Ale');
+  await getVisibleText(page, 'This kiosk is switched off').waitFor();
+  await captureScreen(page, 'kiosk-revoked');
+});

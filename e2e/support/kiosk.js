@@ -1,0 +1,15 @@
+import { getVisibleText } from './fixtures';
+
+/** Starts at an administrator's Visitors screen. Resolves with the `/kiosk-devices` response. */
+export async function startKiosk(page) {
+  await page.getByRole('switch', { name: 'Kiosk mode' }).click();
+  await page.getByRole('button', { name: 'Turn on kiosk mode' }).click();
+  await getVisibleText(page, 'Welcome.').waitFor();
+  return page.evaluate(() => JSON.parse(localStorage.getItem('secure:kiosk')));
+}
+
+export async function fillArrivalForm(page, visitorName) {
+  await page.getByLabel('Your name').fill(visitorName);
+  await page.getByLabel('Who are you visiting?').fill('Ale');
+  await page.getByRole('radio', { name: 'Alex Morgan' }).click();
+}

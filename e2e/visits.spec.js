@@ -1,0 +1,58 @@
+import { API_URL } from './support/addresses';
+import { expect, getVisibleText, test } from './support/fixtures';
+import { requestJson } from '../dev/demoSignIn';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name }).filter({ visible: true });
+}
+
+test('a pre-registered guest appears in the list at the chosen time', async ({ page, demo }) => {
+  await demo.openApp('priya', '/visits');
+
+  await getButton(page, 'Add a guest').click();
+  await page.getByLabel('Guest’s name').fill('Nora Quinn');
+  await getButton(page, /^Time:/).click();
+  await page.getByLabel('Pick a time').fill('16:45');
+  await getButton(page, 'Add guest').click();
+
+  await expect(getButton(page, 'Nora Quinn')).toContainText('16:45');
+});
+
+test('a corrected name shows in the list', async ({ page, demo }) => {
+  await demo.openApp('alex', '/visits');
+  await getButton(page, 'Jonas Berg').click();
+
+  await getButton(page, 'Edit visit').click();
+  await page.getByLabel('Guest’s name').fill('Jonas Bergström');
+  await getButton(page, 'Save').click();
+  await page.getByRole('heading', { name: 'Jonas Bergström' }).waitFor();
+  await getButton(page, /^Back$/).click();
+
+  await expect(getButton(page, 'Jonas Bergström')).toBeVisible();
+});
+
+test('a cancelled visit leaves the list', async ({ page, demo }) => {
+  await demo.openApp('alex', '/visits');
+  await getButton(page, 'Jonas Berg').click();
+
+  await getButton(page, 'Cancel visit').click();
+  await getButton(page, 'Yes, cancel it').click();
+
+  await getVisibleText(page, 'Helen Cartwright').waitFor();
+  await expect(getVisibleText(page, 'Jonas Berg')).toBeHidden();
+});
+
+test('an arrival reaches the host’s open list without a refresh', async ({ page, demo }) => {
+  const administrator = await demo.signInByApi('lena');
+  const { kioskToken } = await administrator.callApi('POST', '/kiosk-devices', {});
+  const host = await demo.openApp('alex', '/visits');
+  const { memberships } = await host.callApi('GET', '/me');
+  await getButton(page, 'Jonas Berg').waitFor();
+
+  await requestJson(`${API_URL}/kiosk/arrivals`, {
+    headers: { Authorization: `Bearer ${kioskToken}` },
+    body: { visitorName: 'Nora Quinn', hostId: memberships[0].id },
+  });
+
+  await expect(getButton(page, /Nora Quinn.*Arrived/)).toBeVisible();
+});

@@ -1,0 +1,5 @@
+import { CodeScreen } from './CodeScreen';
+
+export function KioskCodeScreen() {
+  return <CodeScreen signInPathname="/kiosk/exit" />;
+}

@@ -1,0 +1,176 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { CONFIRMATION_DURATION_MS } from './components/ArrivalConfirmation';
+import { generateId } from '../../../dev/fixtures/ids';
+import { buildKiosk } from '../../../dev/fixtures/visits';
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+
+const kiosk = buildKiosk();
+const host = { id: generateId(), displayName: 'Alex Morgan' };
+const FOREIGN_URLS = ['/events', '/sign-in?invite=ABCD-EFGH-JKMN', '/no-such-route'];
+
+async function renderKiosk({ url, replies, ...overrides } = {}) {
+  const services = createTestServices({
+    account: null,
+    replies: {
+      'GET /kiosk/hosts': { results: [host] },
+      'POST /kiosk/arrivals': { tenant: kiosk.tenant },
+      ...replies,
+    },
+    ...overrides,
+  });
+  services.secureStorage.entries.kiosk = JSON.stringify(kiosk);
+  const app = renderApp({ url, services });
+  await screen.findByText('Welcome.');
+  return app;
+}
+
+function enterText(label, text) {
+  return userEvent.paste(screen.getByLabelText(label), text);
+}
+
+function confirmArrival() {
+  fireEvent.press(screen.getByRole('button', { name: 'I’ve arrived' }));
+}
+
+async function fillForm() {
+  await enterText('Your name', 'Sam Reed');
+  await enterText('Who are you visiting?', 'al');
+  fireEvent.press(await screen.findByText(host.displayName));
+}
+
+it('sends the arrival with the kiosk token', async () => {
+  const { backend } = await renderKiosk();
+  await fillForm();
+
+  confirmArrival();
+
+  await screen.findByText('We’ve let Alex Morgan know you’re here.');
+  expect(backend.listRequests('POST /kiosk/arrivals')).toMatchObject([
+    {
+      headers: { Authorization: 'Bearer kiosk-1' },
+      body: { visitorName: 'Sam Reed', hostId: host.id },
+    },
+  ]);
+});
+
+it('returns to an empty form after CONFIRMATION_DURATION_MS', async () => {
+  await renderKiosk();
+  await fillForm();
+  confirmArrival();
+  await screen.findByText('Thank you.');
+
+  await advanceTime(CONFIRMATION_DURATION_MS);
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('');
+});
+
+it.each([
+  [59_000, 'Sam Reed'],
+  [60_000, ''],
+])('after %i ms since the last input holds the name %j', async (idleMs, expectedName) => {
+  await renderKiosk();
+  await enterText('Your name', 'Sam Reed');
+  await advanceTime(30_000);
+  await enterText('Who are you visiting?', 'a');
+
+  await advanceTime(idleMs);
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue(expectedName);
+});
+
+it('flags a missing name and host', async () => {
+  await renderKiosk();
+
+  confirmArrival();
+
+  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  expect(screen.getByText('Find your host and tap their name.')).toBeOnTheScreen();
+});
+
+it('sends no host search for one letter', async () => {
+  const { backend } = await renderKiosk();
+
+  await enterText('Who are you visiting?', 'a ');
+  await advanceTime(1000);
+
+  expect(backend.listRequests('GET /kiosk/hosts')).toEqual([]);
+});
+
+it('says that the host cannot be told when isConnected is false', async () => {
+  const { services } = await renderKiosk();
+  await fillForm();
+  act(() => services.networkMonitor.setConnected(false));
+
+  confirmArrival();
+  await advanceTime(1000);
+
+  expect(screen.getByText(/your host can’t be told/)).toBeOnTheScreen();
+  expect(screen.queryByText('Thank you.')).toBeNull();
+});
+
+it('keeps the form and warns when the arrival request fails', async () => {
+  await renderKiosk({
+    replies: { 'POST /kiosk/arrivals': buildErrorReply(503, 'service_unavailable') },
+  });
+  await fillForm();
+
+  confirmArrival();
+
+  expect(await screen.findByText(/your host may not know/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Sam Reed');
+});
+
+it('offers sign-in after the server refuses the kiosk token', async () => {
+  await renderKiosk({ replies: { 'GET /kiosk/hosts': buildErrorReply(401, 'not_authenticated') } });
+  fireEvent.changeText(screen.getByLabelText('Who are you visiting?'), 'al');
+
+  fireEvent.press(await screen.findByText('Go to sign-in'));
+
+  expect(await screen.findByLabelText('E-mail address or invite code')).toBeOnTheScreen();
+});
+
+it.each(FOREIGN_URLS)('renders the kiosk when launched at %s', async (url) => {
+  await renderKiosk({ url });
+
+  expect(screen.getByRole('button', { name: 'I’ve arrived' })).toBeOnTheScreen();
+});
+
+it.each(FOREIGN_URLS)('ignores navigation to %s', async (url) => {
+  await renderKiosk();
+
+  act(() => router.navigate(url));
+
+  expect(screen.getByRole('button', { name: 'I’ve arrived' })).toBeOnTheScreen();
+});
+
+it('consumes hardwareBackPress', async () => {
+  const addEventListener = jest.fn(() => ({ remove() {} }));
+  await renderKiosk({ backHandler: { addEventListener } });
+
+  const [eventName, handleEvent] = addEventListener.mock.lastCall;
+
+  expect([eventName, handleEvent()]).toEqual(['hardwareBackPress', true]);
+});
+
+it('holds the screen wake lock only in kiosk mode', async () => {
+  const { services, session } = await renderKiosk();
+  expect(services.screenWakeLock.isHeld()).toBe(true);
+
+  await act(session.kioskMode.discardKiosk);
+
+  expect(services.screenWakeLock.isHeld()).toBe(false);
+});
+
+it('returns to the form from an abandoned exit screen', async () => {
+  await renderKiosk();
+  fireEvent.press(screen.getByRole('button', { name: 'Leave kiosk mode' }));
+  await screen.findByLabelText('Administrator’s e-mail address');
+
+  await advanceTime(180_000);
+
+  expect(screen.queryByLabelText('Administrator’s e-mail address')).toBeNull();
+});

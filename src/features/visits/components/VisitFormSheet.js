@@ -1,0 +1,70 @@
+import { startOfToday } from 'date-fns/startOfToday';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
+
+import { NAME_MAX_LENGTH } from '../api';
+
+/** The form's state lives outside the sheet, so dismissing the sheet keeps what was typed. */
+export function VisitFormSheet({ defaultValues, mutation, submitLabel, onSaved, ...sheetProps }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setFocus } = useForm({ values: defaultValues });
+  const {
+    field: { value: expectedAt, onChange: setExpectedAt },
+  } = useController({ control, name: 'expectedAt' });
+  const textFieldProps = {
+    control,
+    maxLength: NAME_MAX_LENGTH,
+    autoCapitalize: 'words',
+    autoComplete: 'off',
+  };
+
+  const submitForm = handleSubmit((values) =>
+    mutation.mutate(
+      { ...values, expectedAt: values.expectedAt.toISOString() },
+      { onSuccess: onSaved },
+    ),
+  );
+
+  return (
+    <Sheet {...sheetProps}>
+      <FormTextField
+        {...textFieldProps}
+        name="visitorName"
+        rules={{ validate: (text) => text.trim() !== '' || t('visits.form.nameRequired') }}
+        label={t('visits.form.name')}
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('company')}
+      />
+      <FormTextField
+        {...textFieldProps}
+        name="company"
+        label={t('visits.form.company')}
+        isOptional
+        enterKeyHint="done"
+      />
+      <DateField
+        label={t('visits.form.day')}
+        value={expectedAt}
+        minimumDate={startOfToday()}
+        error={mutation.error?.fieldErrors?.expectedAt?.[0]}
+        onChange={setExpectedAt}
+      />
+      <DateField
+        label={t('visits.form.time')}
+        mode="time"
+        value={expectedAt}
+        onChange={setExpectedAt}
+      />
+      <Button
+        label={submitLabel}
+        className="mt-2"
+        requiresConnection
+        isPending={mutation.isPending}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}

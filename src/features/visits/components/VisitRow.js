@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, ListRow } from '@/components/ui';
+import { formatTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+import { VisitStatusPill } from './VisitStatusPill';
+
+export const VisitRow = memo(function VisitRow({ visit }) {
+  const { t } = useTranslation();
+  const time = visit.arrivedAt ?? visit.expectedAt;
+  return (
+    <ListRow
+      title={visit.visitorName}
+      subtitle={joinDetails(time ? formatTime(time) : t('visits.anyTime'), visit.company)}
+      leading={
+        <Avatar name={visit.visitorName} tone={visit.status === 'arrived' ? 'primary' : 'muted'} />
+      }
+      trailing={<VisitStatusPill visit={visit} />}
+      onPress={() => router.push(`/visits/${visit.id}`)}
+    />
+  );
+});

@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Headline, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+import { formatLongDay } from '@/lib/dates';
+
+import { useDepartureMutation, useVisitQuery } from '../api';
+import { ExpectedVisitActions } from '../components/ExpectedVisitActions';
+import { VisitStatusPill } from '../components/VisitStatusPill';
+import { VisitTimeline } from '../components/VisitTimeline';
+
+function DepartureButton({ visit }) {
+  const { t } = useTranslation();
+  const departure = useDepartureMutation();
+  return (
+    <Button
+      label={t('visits.departure.action')}
+      requiresConnection
+      isPending={departure.isPending}
+      onPress={() => departure.mutate(visit.id)}
+    />
+  );
+}
+
+const ACTIONS_BY_STATUS = { expected: ExpectedVisitActions, arrived: DepartureButton };
+
+export function VisitDetailScreen() {
+  const { t } = useTranslation();
+  const query = useVisitQuery(useLocalSearchParams().id);
+  const visit = getAvailableData(query);
+  const Actions = ACTIONS_BY_STATUS[visit?.status];
+
+  return (
+    <Screen query={query} header={<ScreenHeader />} footer={Actions && <Actions visit={visit} />}>
+      <QueryScroll query={query} errorTitle={t('visits.detailLoadFailed')}>
+        {({ occursAt, visitorName, company }) => (
+          <>
+            <Headline eyebrow={formatLongDay(occursAt)} title={visitorName} subtitle={company} />
+            <View className="flex-row px-1 pb-2">
+              <VisitStatusPill visit={visit} />
+            </View>
+            <VisitTimeline visit={visit} />
+          </>
+        )}
+      </QueryScroll>
+    </Screen>
+  );
+}

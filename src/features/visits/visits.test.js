@@ -1,0 +1,115 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
+import { buildPage } from '../../../dev/fixtures/pages';
+import { buildKiosk, buildVisit } from '../../../dev/fixtures/visits';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+jest.mock('@/lib/drafts/hooks', () => ({
+  ...jest.requireActual('@/lib/drafts/hooks'),
+  useUnsentDraftCount: () => 2,
+}));
+
+const visit = buildVisit();
+const arrivedVisit = { ...visit, status: 'arrived', arrivedAt: visit.expectedAt };
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderVisitList({ role = 'member', replies } = {}) {
+  const app = renderApp({
+    url: '/visits',
+    account: buildAccount({ memberships: [buildMembership({ role })] }),
+    replies: { 'GET /visits': buildPage([visit]), ...replies },
+  });
+  await screen.findByText(visit.visitorName);
+  return app;
+}
+
+function renderVisitDetail(storedVisit, replies) {
+  return renderApp({
+    url: `/visits/${visit.id}`,
+    replies: { 'GET /visits/{id}': storedVisit, ...replies },
+  });
+}
+
+it('retries a failed pre-registration with the same body and id', async () => {
+  const { backend } = await renderVisitList({
+    replies: { 'POST /visits': buildErrorReply(503, 'service_unavailable') },
+  });
+  await pressButton('Add a guest');
+  fireEvent.changeText(await screen.findByLabelText('Guest’s name'), 'Sam Reed');
+  await pressButton('Add guest');
+  await screen.findByText(/short break/);
+  backend.setReply('POST /visits', visit);
+
+  await pressButton('Add guest');
+
+  await screen.findByText('Sam Reed is on your list.');
+  const [firstRequest, secondRequest] = backend.listRequests('POST /visits');
+  expect(firstRequest.body.id).toBeDefined();
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+it('flags a name of only spaces', async () => {
+  await renderVisitList();
+  await pressButton('Add a guest');
+  fireEvent.changeText(await screen.findByLabelText('Guest’s name'), '  ');
+
+  await pressButton('Add guest');
+
+  expect(await screen.findByText('Enter your guest’s name.')).toBeOnTheScreen();
+});
+
+it('reloads a visit whose guest arrived before the cancellation', async () => {
+  const { backend } = renderVisitDetail(visit, {
+    'DELETE /visits/{id}': buildErrorReply(409, 'visit_not_expected'),
+  });
+  await pressButton('Cancel visit');
+  backend.setReply('GET /visits/{id}', arrivedVisit);
+
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('Mark as left')).toBeOnTheScreen();
+});
+
+it('renders Left after Mark as left', async () => {
+  renderVisitDetail(arrivedVisit, {
+    'POST /visits/{id}/departure': { ...arrivedVisit, status: 'left' },
+  });
+
+  await pressButton('Mark as left');
+
+  expect(await screen.findByText('Left')).toBeOnTheScreen();
+});
+
+it('distinguishes a closed visit without arrivedAt', async () => {
+  renderVisitDetail({ ...visit, status: 'left' });
+
+  expect(await screen.findByText('Didn’t come')).toBeOnTheScreen();
+});
+
+it('hides the kiosk switch from a member', async () => {
+  await renderVisitList();
+
+  expect(screen.queryByText('Kiosk mode')).toBeNull();
+});
+
+it('warns about unsent drafts before starting the kiosk', async () => {
+  await renderVisitList({ role: 'admin' });
+
+  fireEvent.press(screen.getByText('Kiosk mode'));
+
+  expect(await screen.findByText(/You have 2 unsent forms/)).toBeOnTheScreen();
+});
+
+it('opens the kiosk after the administrator confirms', async () => {
+  await renderVisitList({ role: 'admin', replies: { 'POST /kiosk-devices': buildKiosk() } });
+  fireEvent.press(screen.getByText('Kiosk mode'));
+
+  await pressButton('Turn on kiosk mode');
+
+  expect(await screen.findByText('Let us know you’re here.')).toBeOnTheScreen();
+});
