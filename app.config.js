@@ -31,6 +31,7 @@ module.exports = {
     bundleIdentifier,
     buildNumber: env.FOYER_BUILD_NUMBER ?? '1',
     supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     googleServicesFile: env.GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
   },

@@ -3,6 +3,7 @@ import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
 
 import { LiveUpdates } from './notifications/LiveUpdates';
+import { MembershipNotifications } from './notifications/MembershipNotifications';
 import { NotificationRuntime } from './notifications/NotificationRuntime';
 
 /** Work that runs on every screen, for all organisations, also while signed out. */
@@ -21,6 +22,7 @@ export function MembershipRuntimes() {
   return (
     <>
       <LiveUpdates />
+      <MembershipNotifications />
       <FileCacheRuntime />
     </>
   );

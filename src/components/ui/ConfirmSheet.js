@@ -11,6 +11,7 @@ export function ConfirmSheet({
   tone = 'danger',
   onConfirm,
   onClose,
+  children,
   ...sheetProps
 }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function ConfirmSheet({
   }
   return (
     <Sheet onClose={onClose} {...sheetProps}>
+      {children}
       <View className="gap-2 pt-2">
         <Button label={confirmLabel} tone={tone} onPress={handleConfirm} />
         <Button label={cancelLabel ?? t('common.cancel')} tone="muted" onPress={onClose} />
