@@ -3,14 +3,9 @@ from typing import Any
 
 from rest_framework import serializers
 
-from foyer.bookings.models import ResourceType
 from foyer.core.serializers import BoundedDateField, BoundedDateTimeField
 
 MAX_BOOKING_DURATION = timedelta(days=7)
-
-
-class ResourceQuerySerializer(serializers.Serializer):
-    type = serializers.ChoiceField(ResourceType.values, required=False)
 
 
 class SlotQuerySerializer(serializers.Serializer):

@@ -17,6 +17,9 @@ from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
+# The app groups resources by type, so one page should normally hold all of them.
+RESOURCE_PAGE_SIZE = 100
+
 
 def render_booking(membership: Membership, booking_id: UUID, status: int = 200) -> Response:
     row = get_row_or_404(queries.list_booking_rows(membership), id=booking_id)
@@ -28,13 +31,12 @@ class ResourceListView(TenantView):
 
     @extend_schema(
         operation_id="listResources",
-        parameters=[serializers.ResourceQuerySerializer, CURSOR_PARAMETER],
+        parameters=[CURSOR_PARAMETER],
         responses=responses.ResourcePage,
     )
     def get(self, request: Request) -> Response:
-        filters = validate_query(request, serializers.ResourceQuerySerializer)
-        resources = queries.list_resource_summaries(self.membership).filter(**filters)
-        page, next_url = paginate_rows(request, resources, ordering=("name", "id"))
+        resources = queries.list_resource_summaries(self.membership)
+        page, next_url = paginate_rows(request, resources, ("name", "id"), RESOURCE_PAGE_SIZE)
         results = [responses.build_resource_response(resource) for resource in page]
         return Response(responses.ResourcePage(results=results, next=next_url))
 
