@@ -1,0 +1,50 @@
+"""Participants and entries have no admin: administrators see no member's totals or values."""
+
+from typing import Any
+
+from django.contrib import admin
+from django.http import HttpRequest
+
+from foyer.challenges import queries, services
+from foyer.challenges.models import Challenge
+from foyer.console.base import TenantModelAdmin
+from foyer.console.forms import NotifyMembersForm
+from foyer.tenants.modules import Module
+
+
+@admin.register(Challenge)
+class ChallengeAdmin(TenantModelAdmin):
+    module = Module.CHALLENGES
+    form = NotifyMembersForm
+    list_display = ["title", "metric", "starts_on", "ends_on"]
+    list_filter = ["metric"]
+    search_fields = ["title"]
+    ordering = ["-ends_on", "id"]
+    fields = [
+        "title",
+        "description",
+        "metric",
+        "unit",
+        "starts_on",
+        "ends_on",
+        "audience_group_ids",
+        "notify_members",
+    ]
+
+    @admin.display(description="Members taking part")
+    def count_participants(self, challenge: Challenge) -> int:
+        return queries.list_active_participants(challenge).count()
+
+    def get_fields(self, request: HttpRequest, obj: Challenge | None = None) -> list[str]:
+        return [*self.fields, "count_participants"] if obj else self.fields
+
+    def get_readonly_fields(self, request: HttpRequest, obj: Challenge | None = None) -> list[str]:
+        # Stored values are in the metric's unit, so the metric is fixed once there are any.
+        has_entries = obj is not None and obj.entries.exists()
+        return ["count_participants", "metric"] if has_entries else ["count_participants"]
+
+    def save_model(self, request: HttpRequest, obj: Challenge, form: Any, change: bool) -> None:
+        services.save_challenge(obj, should_notify=form.cleaned_data["notify_members"])
+
+    def delete_model(self, request: HttpRequest, obj: Challenge) -> None:
+        services.delete_challenge(obj)
