@@ -1,0 +1,103 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.http import HttpRequest
+from django.urls import reverse
+from django.utils.html import format_html
+
+from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
+from foyer.meetings import services
+from foyer.meetings.admin_forms import MeetingForm
+from foyer.meetings.models import ActionItem, Meeting, MeetingResponse, MeetingResponseStatus
+from foyer.tenants.modules import Module
+
+
+def build_response_count(status: MeetingResponseStatus) -> Subquery:
+    """A subquery counts only for the meetings on the page; a join would count for all."""
+    responses = MeetingResponse.objects.filter(meeting_id=OuterRef("id"), status=status)
+    count = Func("id", function="COUNT", output_field=IntegerField())
+    return Subquery(responses.values(count=count))
+
+
+class ActionItemInline(TenantTabularInline):
+    model = ActionItem
+    fields = ["text", "assignee"]
+    hide_title = True
+
+
+@admin.register(Meeting)
+class MeetingAdmin(TenantModelAdmin):
+    module = Module.MEETINGS
+    form = MeetingForm
+    fields = [
+        "title",
+        "starts_at",
+        "ends_at",
+        "site",
+        "agenda_items",
+        "audience_group_ids",
+        "notify_members",
+    ]
+    readonly_fields = ["get_status", "render_replies"]
+    inlines = [ActionItemInline]
+    list_display = ["title", "starts_at", "site", "get_status", "render_replies"]
+    list_select_related = ["site"]
+    search_fields = ["title"]
+    ordering = ["-starts_at", "-id"]
+    actions = ["cancel_meetings"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Meeting]:
+        meetings = super().get_queryset(request)
+        return meetings.annotate(
+            confirmed_count=build_response_count(MeetingResponseStatus.CONFIRMED),
+            declined_count=build_response_count(MeetingResponseStatus.DECLINED),
+        )
+
+    def get_fields(self, request: HttpRequest, obj: Meeting | None = None) -> list[str]:
+        return self.fields + self.readonly_fields if obj else self.fields
+
+    @admin.display(description="Status")
+    def get_status(self, meeting: Meeting) -> str:
+        return "Cancelled" if meeting.cancelled_at else "Published"
+
+    @admin.display(description="Replies")
+    def render_replies(self, meeting: Any) -> str:
+        query = {"meeting__id__exact": meeting.id}
+        return format_html(
+            '<a class="text-link" href="{}">{} confirmed, {} declined</a>',
+            reverse("admin:meetings_meetingresponse_changelist", query=query),
+            meeting.confirmed_count,
+            meeting.declined_count,
+        )
+
+    @admin.action(description="Cancel selected meetings and tell members", permissions=["change"])
+    def cancel_meetings(self, request: HttpRequest, queryset: QuerySet[Meeting]) -> None:
+        for meeting_id in queryset.values_list("id", flat=True):
+            services.cancel_meeting(meeting_id)
+        self.message_user(request, "The selected meetings are cancelled.")
+
+    def save_model(self, request: HttpRequest, obj: Meeting, form: Any, change: bool) -> None:
+        save_meeting = services.update_meeting if change else services.create_meeting
+        save_meeting(obj, should_notify=form.cleaned_data["notify_members"])
+
+    def delete_model(self, request: HttpRequest, obj: Meeting) -> None:
+        services.delete_meeting(obj)
+
+
+@admin.register(MeetingResponse)
+class MeetingResponseAdmin(ReadOnlyExportAdmin):
+    module = Module.MEETINGS
+    list_display = ["membership", "meeting", "status", "updated_at"]
+    list_filter = ["status"]
+    list_select_related = ["meeting", "membership__user"]
+    search_fields = ["meeting__title", "membership__user__display_name"]
+    ordering = ["-updated_at"]
+    export_columns = [
+        ("Meeting", lambda response: response.meeting.title),
+        ("Starts", lambda response: response.meeting.starts_at),
+        ("Member", lambda response: str(response.membership)),
+        ("E-mail", lambda response: response.membership.user.email),
+        ("Reply", lambda response: response.get_status_display()),
+        ("Replied at", lambda response: response.updated_at),
+    ]

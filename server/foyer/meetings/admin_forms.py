@@ -1,0 +1,42 @@
+from typing import Any
+
+from django import forms
+from django.contrib.postgres.forms import SimpleArrayField
+from unfold.contrib.forms.widgets import ArrayWidget
+
+from foyer.console.forms import NotifyMembersForm
+
+AGENDA_ITEM_MAX_LENGTH = 300
+MAX_AGENDA_ITEM_COUNT = 100
+
+
+class AgendaItemsField(SimpleArrayField):
+    def prepare_value(self, value: Any) -> list[str]:
+        """Keep one row per item. The parent joins with commas, which an item may contain."""
+        return value or [""]
+
+
+class AgendaItemsWidget(ArrayWidget):
+    def value_omitted_from_data(self, data: Any, files: Any, name: str) -> bool:
+        """Removing every row submits nothing, which must clear the agenda."""
+        return False
+
+
+class MeetingForm(NotifyMembersForm):
+    agenda_items = AgendaItemsField(
+        forms.CharField(max_length=AGENDA_ITEM_MAX_LENGTH, required=False),
+        label="Agenda",
+        max_length=MAX_AGENDA_ITEM_COUNT,
+        required=False,
+        widget=AgendaItemsWidget,
+        error_messages={"item_invalid": "Item %(nth)s:"},
+    )
+
+    class Meta:
+        help_texts = {
+            "starts_at": "Members are always told when the time or the site changes.",
+            "ends_at": "Optional.",
+        }
+
+    def clean_agenda_items(self) -> list[str]:
+        return [item for item in self.cleaned_data["agenda_items"] if item]
