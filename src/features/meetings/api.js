@@ -1,0 +1,71 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { findPagedItem, updatePagedItems, usePagedQuery } from '@/lib/api/pagination';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { triggerLightHaptic } from '@/lib/haptics';
+import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { useApi } from '@/lib/session/hooks';
+
+/** @typedef {import('@/lib/api/schema').components['schemas']['MeetingDetailResponse']} Meeting */
+
+const LIST_KEY = [...queryKeys.meetings, 'list'];
+
+/** @param {'upcoming' | 'past'} period */
+export function useMeetingsQuery(period) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...LIST_KEY, period],
+    fetchPage: (cursor) => api.get('/meetings', { params: { query: { period, cursor } } }),
+  });
+}
+
+/** Until the detail arrives, `data` can be the list's row, which has no `actionItems`. */
+export function useMeetingQuery(id) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getDetailKey(queryKeys.meetings, id),
+    queryFn: () => api.get('/meetings/{id}', { params: { path: { id } } }),
+    initialData: () => findPagedItem(queryClient, LIST_KEY, id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** `updateMeeting(meeting, variables)` returns the cached meeting after a successful request. */
+function useMeetingMutation(meetingId, { mutationFn, updateMeeting }) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    // Mutations of one scope run in order, so that the last tap decides the reply.
+    scope: { id: meetingId },
+    mutationFn,
+    onMutate: triggerLightHaptic,
+    onSuccess(response, variables) {
+      const updateItem = (item) => (item?.id === meetingId ? updateMeeting(item, variables) : item);
+      queryClient.setQueryData(getDetailKey(queryKeys.meetings, meetingId), updateItem);
+      updatePagedItems(queryClient, LIST_KEY, updateItem);
+    },
+    onSettled() {
+      invalidateQueryKeys(queryClient, [queryKeys.meetings, queryKeys.agenda, queryKeys.home]);
+    },
+  });
+}
+
+/** `mutate` takes 'confirmed' or 'declined'. */
+export function useMeetingReplyMutation(id) {
+  const api = useApi();
+  return useMeetingMutation(id, {
+    mutationFn: (status) =>
+      api.put('/meetings/{id}/response', { params: { path: { id } }, body: { status } }),
+    updateMeeting: (meeting, responseStatus) => ({ ...meeting, responseStatus }),
+  });
+}
+
+export function useAddToTasksMutation(meetingId, actionItemId) {
+  const api = useApi();
+  const markItem = (item) => (item.id === actionItemId ? { ...item, isInTasks: true } : item);
+  return useMeetingMutation(meetingId, {
+    mutationFn: () =>
+      api.post('/action-items/{id}/task', { params: { path: { id: actionItemId } } }),
+    updateMeeting: (meeting) => ({ ...meeting, actionItems: meeting.actionItems?.map(markItem) }),
+  });
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, RowGroup, Section, Text } from '@/components/ui';
+
+function renderAgendaItem(text, index) {
+  return (
+    <View key={index} accessible className="flex-row items-center gap-3 px-4 py-3.5">
+      <View className="min-h-[30px] min-w-[30px] items-center justify-center rounded-full bg-surface-muted">
+        <Text variant="caption" weight="bold">
+          {index + 1}
+        </Text>
+      </View>
+      <Text variant="rowTitle" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function AgendaSection({ agendaItems }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('meetings.agenda')}>
+      {agendaItems.length > 0 ? (
+        <RowGroup>{agendaItems.map(renderAgendaItem)}</RowGroup>
+      ) : (
+        <Card>
+          <Text color="textMuted">{t('meetings.noAgenda')}</Text>
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { formatDate, formatRelativeDay, formatTimeRange, toDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+import { MeetingStatusPill } from './MeetingStatusPill';
+import { ReplyButtons } from './ReplyButtons';
+import { getMeetingStatus } from '../status';
+
+function DateTile({ date }) {
+  return (
+    <View
+      aria-hidden
+      className="min-w-14 items-center self-start rounded-field bg-primary-soft p-2"
+    >
+      <Text variant="label" color="primaryText">
+        {formatDate(date, { month: 'short' })}
+      </Text>
+      <Text variant="heading">{toDate(date).getDate()}</Text>
+    </View>
+  );
+}
+
+/** A meeting's card. One that awaits a reply offers Confirm and Decline in place. */
+export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
+  const { id, title, startsAt, endsAt, site } = meeting;
+  return (
+    <View className="rounded-card bg-surface">
+      <Touchable
+        onPress={() => router.push(`/meetings/${id}`)}
+        className="flex-row items-center gap-3 p-4"
+      >
+        <DateTile date={startsAt} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              formatRelativeDay(startsAt, now),
+              formatTimeRange(startsAt, endsAt),
+              site?.name,
+            )}
+          </Text>
+          <MeetingStatusPill meeting={meeting} now={now} />
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Touchable>
+      {getMeetingStatus(meeting, now) === 'pending' && (
+        <View className="px-4 pb-4">
+          {/* The key stops a recycled row from showing another meeting's pending reply. */}
+          <ReplyButtons key={id} meeting={meeting} size="small" />
+        </View>
+      )}
+    </View>
+  );
+});

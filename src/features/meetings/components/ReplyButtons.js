@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui';
+
+import { useMeetingReplyMutation } from '../api';
+
+const REPLIES = [
+  { status: 'declined', icon: 'x', tone: 'muted', selectedTone: 'inverse' },
+  { status: 'confirmed', icon: 'check', tone: 'primary', selectedTone: 'primary' },
+];
+
+export function ReplyButtons({ meeting, size }) {
+  const { t } = useTranslation();
+  const reply = useMeetingReplyMutation(meeting.id);
+  const currentStatus = reply.isPending ? reply.variables : meeting.responseStatus;
+
+  function renderButton({ status, icon, tone, selectedTone }) {
+    const isSelected = status === currentStatus;
+    const unselectedTone = currentStatus === 'pending' ? tone : 'muted';
+    const label = t(isSelected ? `meetings.status.${status}` : `meetings.reply.${status}`);
+    return (
+      <Button
+        key={status}
+        requiresConnection
+        label={label}
+        accessibilityLabel={`${label}: ${meeting.title}`}
+        icon={isSelected ? icon : undefined}
+        tone={isSelected ? selectedTone : unselectedTone}
+        size={size}
+        className="flex-1"
+        onPress={() => reply.mutate(status)}
+      />
+    );
+  }
+
+  return <View className="flex-row gap-2">{REPLIES.map(renderButton)}</View>;
+}

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
+import { buildActionItem, buildMeeting, buildMeetingSummary } from '../../../dev/fixtures/meetings';
+import { buildPage } from '../../../dev/fixtures/pages';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const createPendingReply = () => new Promise(() => {});
+
+async function renderMeeting({ overrides, replies, account } = {}) {
+  const meeting = buildMeeting({ actionItems: [buildActionItem()], ...overrides });
+  const url = `/meetings/${meeting.id}`;
+  renderApp({ url, account, replies: { 'GET /meetings/{id}': meeting, ...replies } });
+  await screen.findByText('Book the marquee');
+}
+
+it('renders Confirmed before the server answers', async () => {
+  await renderMeeting({ replies: { 'PUT /meetings/{id}/response': createPendingReply } });
+
+  fireEvent.press(screen.getByText('Confirm'));
+
+  expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+});
+
+it('reverts a refused reply and gives the reason', async () => {
+  const reply = buildErrorReply(409, 'meeting_closed');
+  await renderMeeting({ replies: { 'PUT /meetings/{id}/response': reply } });
+
+  fireEvent.press(screen.getByText('Decline'));
+
+  expect(await screen.findByText('Replies to this meeting have closed.')).toBeOnTheScreen();
+  expect(await screen.findByText('Decline')).toBeOnTheScreen();
+});
+
+it('replaces the reply buttons of a cancelled meeting with a notice', async () => {
+  await renderMeeting({ overrides: { isCancelled: true, isReplyOpen: false } });
+
+  expect(screen.getByText('This meeting is cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText('Confirm')).toBeNull();
+});
+
+it('closes replies when a cached meeting has started', async () => {
+  await renderMeeting({ overrides: { startsAt: '2020-01-01T10:00:00Z' } });
+
+  expect(screen.getByText('Replies have closed')).toBeOnTheScreen();
+});
+
+it('replaces Add to my tasks after one tap', async () => {
+  await renderMeeting({ replies: { 'POST /action-items/{id}/task': createPendingReply } });
+
+  fireEvent.press(screen.getByText('Add to my tasks'));
+
+  expect(await screen.findByText('In your tasks')).toBeOnTheScreen();
+});
+
+it('omits Add to my tasks when the tasks module is disabled', async () => {
+  const tenant = buildTenant({ enabledModules: ['meetings'] });
+
+  await renderMeeting({ account: buildAccount({ memberships: [buildMembership({ tenant })] }) });
+
+  expect(screen.queryByText('Add to my tasks')).toBeNull();
+});
+
+describe('the list', () => {
+  const replies = {
+    'GET /meetings': ({ query }) => buildPage([buildMeetingSummary({ title: query.period })]),
+  };
+
+  it('loads past meetings under Past', async () => {
+    renderApp({ url: '/meetings', replies });
+
+    fireEvent.press(await screen.findByText('Past'));
+
+    expect(await screen.findByText('past')).toBeOnTheScreen();
+  });
+
+  it('opens the agenda of a listed meeting offline', async () => {
+    const { services } = renderApp({ url: '/meetings', replies });
+    const row = await screen.findByText('upcoming');
+    act(() => services.networkMonitor.setConnected(false));
+
+    fireEvent.press(row);
+
+    expect(await screen.findByText('Spring regatta budget')).toBeOnTheScreen();
+  });
+});

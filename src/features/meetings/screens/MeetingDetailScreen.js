@@ -1,0 +1,93 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { SiteCard } from '@/components/SiteCard';
+import {
+  Headline,
+  IconLabel,
+  ListRow,
+  QueryScroll,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+} from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
+import { useTenant } from '@/lib/session/hooks';
+import { formatTenantTime } from '@/lib/tenantTime';
+import { joinDetails } from '@/lib/text';
+import { useNow } from '@/lib/useNow';
+
+import { useMeetingQuery } from '../api';
+import { ActionItemsSection } from '../components/ActionItemsSection';
+import { AgendaSection } from '../components/AgendaSection';
+import { ReplyButtons } from '../components/ReplyButtons';
+import { getMeetingStatus, isReplyOpen } from '../status';
+
+function MeetingHeadline({ meeting, now }) {
+  const { title, startsAt, endsAt, site } = meeting;
+  const tenantTime = formatTenantTime(meeting, useTenant().timeZone);
+  const day = formatRelativeDay(startsAt, now);
+  const eyebrow = joinDetails(day, formatTimeRange(startsAt, endsAt), site?.name);
+  return (
+    <View>
+      <Headline eyebrow={eyebrow} title={title} />
+      {tenantTime !== null && (
+        <View className="px-1">
+          <IconLabel icon="globe" label={tenantTime} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ClosedNotice({ meeting, now }) {
+  const { t } = useTranslation();
+  const { isCancelled } = meeting;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={isCancelled ? 'slash' : 'clock'}
+        iconTone={isCancelled ? 'danger' : 'muted'}
+        title={t(isCancelled ? 'meetings.cancelledTitle' : 'meetings.closedTitle')}
+        subtitle={t(`meetings.closedMessage.${getMeetingStatus(meeting, now)}`)}
+      />
+    </RowGroup>
+  );
+}
+
+export function MeetingDetailScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useMeetingQuery(useLocalSearchParams().id);
+  const meeting = getAvailableData(query);
+  const canReply = meeting !== undefined && isReplyOpen(meeting, now);
+  const header = (
+    <ScreenHeader>
+      {canReply && <AddToCalendarButton {...meeting} notes={meeting.agendaItems.join('\n')} />}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen query={query} header={header} footer={canReply && <ReplyButtons meeting={meeting} />}>
+      <QueryScroll query={query} errorTitle={t('meetings.detailLoadFailed')}>
+        {({ agendaItems, site }) => (
+          <>
+            <MeetingHeadline meeting={meeting} now={now} />
+            {!canReply && <ClosedNotice meeting={meeting} now={now} />}
+            <AgendaSection agendaItems={agendaItems} />
+            <ActionItemsSection query={query} />
+            {site && (
+              <Section title={t('meetings.where')}>
+                <SiteCard site={site} />
+              </Section>
+            )}
+          </>
+        )}
+      </QueryScroll>
+    </Screen>
+  );
+}
