@@ -1,7 +1,15 @@
 import { getVisibleText, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  transformResponse,
+} from '../support/screenshots';
 
-for (const organisationKey of ['club', 'workplace', 'choir']) {
+const LONG_TITLE =
+  'Joint winter training session with the university crews and their visiting coach';
+
+for (const organisationKey of ['workplace', 'choir']) {
   test.describe(organisationKey, () => {
     test.use({ organisations: organisationKey });
 
@@ -12,3 +20,21 @@ for (const organisationKey of ['club', 'workplace', 'choir']) {
     });
   });
 }
+
+test('home states', async ({ page, demo }) => {
+  await demo.openApp('alex');
+  await getVisibleText(page, 'Next up').waitFor();
+  await captureStates(page, 'home-club', {
+    apiPath: '/home',
+    empty: { text: 'Nothing planned yet', body: { entries: [] } },
+  });
+  await captureWithRoute(page, 'home-club-long-title', {
+    apiPath: '/home',
+    handleRoute: transformResponse((home) => ({
+      entries: home.entries.map((entry) => ({ ...entry, title: LONG_TITLE })),
+      unreadNotificationCount: 240,
+      badgeCounts: { news: 100, events: 100, meetings: 12, visits: 0 },
+    })),
+    readyLocator: getVisibleText(page, LONG_TITLE),
+  });
+});

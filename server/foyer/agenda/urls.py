@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.agenda import views
+
+urlpatterns = [path("agenda", views.AgendaView.as_view())]

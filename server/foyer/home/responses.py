@@ -1,7 +1,19 @@
+from foyer.agenda.responses import AgendaEntry
 from foyer.core.responses import ApiStruct
-from foyer.events.responses import EventResponse
+
+
+class BadgeCounts(ApiStruct):
+    """Unread posts, unanswered events and meetings, and today's expected visitors, up to 100."""
+
+    news: int
+    events: int
+    meetings: int
+    visits: int
 
 
 class HomeResponse(ApiStruct):
-    next_event: EventResponse | None
-    unanswered_event_count: int
+    """`entries` is the start of the agenda: open entries already due, then the next few."""
+
+    entries: list[AgendaEntry]
+    unread_notification_count: int
+    badge_counts: BadgeCounts

@@ -1,3 +1,4 @@
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -12,4 +13,4 @@ class HomeView(TenantView):
 
     @extend_schema(operation_id="getHome", responses=HomeResponse)
     def get(self, request: Request) -> Response:
-        return Response(get_home(self.membership))
+        return Response(get_home(self.membership, timezone.now()))

@@ -3,25 +3,49 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconCircle, IconLabel, StatusPill, Text, Touchable } from '@/components/ui';
+import { i18n } from '@/i18n';
+import { getEntryTime } from '@/lib/agenda';
 import { formatRelativeDay, formatTime } from '@/lib/dates';
+import { findTarget } from '@/lib/targets';
 import { joinDetails } from '@/lib/text';
 
-export function NextUpCard({ event, now }) {
+function formatEntryTime(entry, now) {
+  const time = getEntryTime(entry);
+  if (time <= now) return i18n.t('home.inProgress');
+  return joinDetails(formatRelativeDay(time, now), !entry.detail.dueOn && formatTime(time));
+}
+
+export function NextUpCard({ entry, now }) {
   const { t } = useTranslation();
+  const { icon, getPath } = findTarget(entry.type);
+  const { site, rsvp } = entry.detail;
   return (
     <Touchable
-      onPress={() => router.push(`/events/${event.id}`)}
+      onPress={() => router.navigate(getPath(entry.id))}
       className="gap-1.5 rounded-lead bg-primary-soft p-[18px]"
     >
       <View className="flex-row items-center gap-2 pb-1">
-        <StatusPill label={t('home.nextUp')} tone="surface" />
-        <Text variant="caption" weight="semibold" color="textMuted" className="flex-1">
-          {joinDetails(formatRelativeDay(event.startsAt, now), formatTime(event.startsAt))}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+          <StatusPill label={t('home.nextUp')} tone="surface" />
+          <Text variant="caption" weight="semibold" color="textMuted">
+            {formatEntryTime(entry, now)}
+          </Text>
+        </View>
         <IconCircle icon="arrow-up-right" tone="inverse" />
       </View>
-      <Text variant="title">{event.title}</Text>
-      {event.site && <IconLabel icon="map-pin" label={event.site.name} />}
+      <Text variant="title" numberOfLines={3}>
+        {entry.title}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        {site ? (
+          <IconLabel icon="map-pin" label={site.name} />
+        ) : (
+          <IconLabel icon={icon} label={t(`tasks.types.${entry.type}`)} />
+        )}
+        {Boolean(rsvp?.reminderOffsetMin) && (
+          <IconLabel icon="bell" label={t(`home.reminderOffsets.${rsvp.reminderOffsetMin}`)} />
+        )}
+      </View>
     </Touchable>
   );
 }

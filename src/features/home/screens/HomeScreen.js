@@ -1,40 +1,68 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { TenantHeader } from '@/components/TenantHeader';
-import { Headline, QueryScroll, Screen } from '@/components/ui';
+import { Headline, IconButton, Screen, ScrollContent, SkeletonBlock } from '@/components/ui';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { formatLongDay, getDayPeriod } from '@/lib/dates';
 import { useMembership } from '@/lib/session/hooks';
-import { getFirstName } from '@/lib/text';
+import { getFirstName, joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 
 import { useHomeQuery } from '../api';
 import { ModuleTiles } from '../components/ModuleTiles';
 import { NextUpCard } from '../components/NextUpCard';
+import { NextUpPlaceholder } from '../components/NextUpPlaceholder';
+import { SearchBar } from '../components/SearchBar';
+import { findNextEntry, formatSummary } from '../summary';
+
+function BellButton({ unreadCount = 0 }) {
+  const { t } = useTranslation();
+  const countText = unreadCount > 0 && t('common.unreadCount', { count: unreadCount });
+  return (
+    <IconButton
+      icon="bell"
+      label={joinDetails(t('home.notifications'), countText)}
+      badgeCount={unreadCount}
+      onPress={() => router.navigate('/notifications')}
+    />
+  );
+}
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const { user, tenant } = useMembership();
   const now = useNow();
   const query = useHomeQuery();
+  const refreshControl = useRefreshControl(query);
+  const home = query.data;
+  const nextEntry = home && findNextEntry(home, now);
   const greeting = t(`home.greeting.${getDayPeriod(now.getHours())}`, {
     name: getFirstName(user.displayName),
   });
+  const header = (
+    <TenantHeader tenant={tenant}>
+      <BellButton unreadCount={home?.unreadNotificationCount} />
+    </TenantHeader>
+  );
 
   return (
-    <Screen isTab query={query} header={<TenantHeader tenant={tenant} />}>
-      <QueryScroll query={query} errorTitle={t('home.loadFailed')}>
-        {({ nextEvent, unansweredEventCount: count }) => (
-          <>
-            <Headline
-              eyebrow={formatLongDay(now)}
-              title={greeting}
-              subtitle={count > 0 ? t('home.unansweredEvents', { count }) : t('home.caughtUp')}
-            />
-            {nextEvent && <NextUpCard event={nextEvent} now={now} />}
-            <ModuleTiles />
-          </>
+    <Screen isTab query={query} header={header}>
+      <ScrollContent refreshControl={refreshControl}>
+        <Headline
+          eyebrow={formatLongDay(now)}
+          title={greeting}
+          subtitle={home && formatSummary(home, now)}
+        />
+        {query.isPending && <SkeletonBlock className="-mt-2 mb-2 ml-1 h-[27px] w-2/3" />}
+        <SearchBar />
+        {nextEntry ? (
+          <NextUpCard entry={nextEntry} now={now} />
+        ) : (
+          <NextUpPlaceholder query={query} />
         )}
-      </QueryScroll>
+        <ModuleTiles badgeCounts={home?.badgeCounts} />
+      </ScrollContent>
     </Screen>
   );
 }

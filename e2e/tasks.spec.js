@@ -1,0 +1,130 @@
+import { expect, getVisibleText, setConnected, test } from './support/fixtures';
+
+const ASSIGNED_TITLE = 'Return the club radio';
+
+async function findTask(member, title) {
+  const { results } = await member.callApi('GET', '/agenda');
+  return results.find((entry) => entry.title === title)?.detail;
+}
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('acceptance 4: Add to my tasks puts a task with source action_item on Tasks', async ({
+  page,
+  demo,
+}) => {
+  const alex = await demo.openApp('alex', '/tasks');
+  await getVisibleText(page, 'Committee meeting').click();
+
+  await clickButton(page, 'Add to my tasks: Book the marquee');
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('checkbox', { name: 'Book the marquee' })).toBeVisible();
+  expect(await findTask(alex, 'Book the marquee')).toMatchObject({ source: 'action_item' });
+});
+
+test('a task typed straight after + is listed', async ({ page, demo }) => {
+  await demo.openApp('alex', '/tasks');
+  await clickButton(page, 'New task');
+  await expect(page.getByLabel('Title')).toBeFocused();
+
+  await page.keyboard.type('Wash the boat');
+  await page.getByRole('radio', { name: 'Today' }).click();
+  await clickButton(page, 'Add task');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Wash the boat Today' })).toBeVisible();
+});
+
+test('a tick is stored and reversible', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex', '/tasks');
+
+  for (const done of [true, false]) {
+    await page.getByRole('checkbox', { name: ASSIGNED_TITLE }).click();
+    await expect.poll(() => findTask(alex, ASSIGNED_TITLE)).toMatchObject({ done });
+  }
+});
+
+test('an edited title is listed', async ({ page, demo }) => {
+  await demo.openApp('alex', '/tasks');
+  await getVisibleText(page, ASSIGNED_TITLE).click();
+
+  await page.getByLabel('Title').fill('Return both radios');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getVisibleText(page, 'Return both radios')).toBeVisible();
+});
+
+test('Undo restores a deleted task with its source', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex', '/tasks');
+  await getVisibleText(page, ASSIGNED_TITLE).click();
+  await clickButton(page, 'Delete');
+  await expect(getVisibleText(page, ASSIGNED_TITLE)).toBeHidden();
+
+  await clickButton(page, 'Undo');
+
+  await expect(getVisibleText(page, ASSIGNED_TITLE)).toBeVisible();
+  await expect.poll(() => findTask(alex, ASSIGNED_TITLE)).toMatchObject({ source: 'assigned' });
+});
+
+test('a swipe to the left deletes a task', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex', '/tasks');
+  await getVisibleText(page, ASSIGNED_TITLE).hover();
+  const { y } = await getVisibleText(page, ASSIGNED_TITLE).boundingBox();
+
+  await page.mouse.move(340, y);
+  await page.mouse.down();
+  await page.mouse.move(120, y, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(getVisibleText(page, 'Task deleted')).toBeVisible();
+  expect(await findTask(alex, ASSIGNED_TITLE)).toBeUndefined();
+});
+
+test('a meeting confirmed on another device appears without a refresh', async ({ page, demo }) => {
+  await demo.openApp('tomas', '/tasks');
+  await getVisibleText(page, 'Coached pairs outing').waitFor();
+  const otherDevice = await demo.signInByApi('tomas');
+  const [meeting] = (await otherDevice.callApi('GET', '/meetings')).results;
+
+  await otherDevice.callApi('PUT', `/meetings/${meeting.id}/response`, { status: 'confirmed' });
+
+  await expect(getVisibleText(page, meeting.title)).toBeVisible();
+});
+
+test('the address of an upcoming event opens offline', async ({ page, demo }) => {
+  await demo.openApp('alex', '/tasks');
+  await getVisibleText(page, 'Winter erg session').first().waitFor();
+  await setConnected(page, false);
+
+  await getVisibleText(page, 'Winter erg session').first().click();
+
+  await expect(getVisibleText(page, '2 Towpath Lane, Reading')).toBeVisible();
+});
+
+test('the waitlist line opens the waitlisted events', async ({ page, demo }) => {
+  await demo.openApp('alex', '/tasks');
+
+  await clickButton(page, 'You’re on the waitlist for 1 event');
+
+  await expect(page).toHaveURL('/events?filter=waitlisted');
+});
+
+for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('a task without a time stays on its day', async ({ page, demo }) => {
+      const dueOn = new Date().toLocaleDateString('sv', { timeZone: timezoneId });
+      const tomas = await demo.signInByApi('tomas');
+      await tomas.callApi('POST', '/tasks', { title: 'Call home', dueOn });
+
+      await demo.openApp('tomas', '/tasks');
+
+      await expect(page.getByRole('button', { name: 'Call home Today' })).toBeVisible();
+    });
+  });
+}

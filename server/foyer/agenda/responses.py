@@ -1,0 +1,48 @@
+from datetime import datetime
+from uuid import UUID
+
+from foyer.bookings.responses import BookingResponse
+from foyer.core.responses import ApiStruct, Page
+from foyer.events.responses import EventResponse
+from foyer.meetings.responses import MeetingDetailResponse
+from foyer.tasks.responses import TaskResponse
+
+
+class BaseEntry(ApiStruct, tag_field="type"):
+    """Subclasses add the item's whole `detail`, so that the app can open it offline."""
+
+    id: UUID
+    title: str
+    starts_at: datetime | None
+    ends_at: datetime | None
+
+
+class EventEntry(BaseEntry, tag="event"):
+    detail: EventResponse
+
+
+class MeetingEntry(BaseEntry, tag="meeting"):
+    """`endsAt` is estimated when `detail.endsAt` is null."""
+
+    detail: MeetingDetailResponse
+
+
+class BookingEntry(BaseEntry, tag="booking"):
+    detail: BookingResponse
+
+
+class TaskEntry(BaseEntry, tag="task"):
+    """`startsAt` is the task's `dueAt`."""
+
+    detail: TaskResponse
+
+
+AgendaEntry = EventEntry | MeetingEntry | BookingEntry | TaskEntry
+
+
+class AgendaResponse(Page):
+    """The whole agenda as one page. `distantTasks` are due after the 60 days of `results`."""
+
+    results: list[AgendaEntry]
+    distant_tasks: list[TaskEntry]
+    waitlisted_event_count: int

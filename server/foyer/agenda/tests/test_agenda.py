@@ -1,0 +1,149 @@
+from itertools import cycle, islice
+
+import pytest
+
+from foyer.agenda.tests.items import (
+    ITEM_CREATORS,
+    SCHEDULED_ITEM_CREATORS,
+    create_booking,
+    create_event,
+    create_meeting,
+    create_task,
+    get_time,
+)
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+
+
+def list_entries(client):
+    return client.get("/agenda").json()["results"]
+
+
+def list_ids(client):
+    return [entry["id"] for entry in list_entries(client)]
+
+
+def test_entries_are_merged_by_start_with_undated_last(member_client, membership):
+    create_task(membership, None)
+    create_event(membership, get_time(days=4))
+    create_meeting(membership, get_time(days=3))
+    create_task(membership, get_time(days=2))
+    create_booking(membership, get_time(days=1))
+
+    types = [entry["type"] for entry in list_entries(member_client)]
+
+    assert types == ["booking", "task", "meeting", "event", "task"]
+
+
+@pytest.mark.parametrize("item_count", [5, 500])
+def test_query_count_is_constant(member_client, membership, django_assert_num_queries, item_count):
+    for create_item in islice(cycle(ITEM_CREATORS.values()), item_count):
+        create_item(membership, get_time(days=1))
+
+    with django_assert_num_queries(5):
+        assert len(list_entries(member_client)) == item_count
+
+
+@pytest.mark.parametrize("module", SCHEDULED_ITEM_CREATORS)
+def test_entry_embeds_detail_response(member_client, membership, module):
+    item = ITEM_CREATORS[module](membership, get_time(days=1))
+
+    [entry] = list_entries(member_client)
+
+    assert entry["detail"] == member_client.get(f"/{module}/{item.id}").json()
+
+
+@pytest.mark.parametrize("module", SCHEDULED_ITEM_CREATORS)
+def test_item_in_progress_is_listed(member_client, membership, module):
+    item = ITEM_CREATORS[module](membership, get_time(days=-1), ends_at=get_time(hours=1))
+
+    assert list_ids(member_client) == [str(item.id)]
+
+
+@pytest.mark.parametrize("module", SCHEDULED_ITEM_CREATORS)
+def test_item_of_yesterday_is_absent(member_client, membership, module):
+    ITEM_CREATORS[module](membership, get_time(days=-1))
+
+    assert list_ids(member_client) == []
+
+
+@pytest.mark.parametrize("module", SCHEDULED_ITEM_CREATORS)
+def test_item_of_disabled_module_is_absent(member_client, membership, tenant, module):
+    ITEM_CREATORS[module](membership, get_time(days=1))
+    tenant.enabled_modules.remove(module)
+    tenant.save()
+
+    assert list_ids(member_client) == []
+
+
+@pytest.mark.parametrize("module", ITEM_CREATORS)
+def test_item_of_other_member_is_absent(member_client, module):
+    ITEM_CREATORS[module](MembershipFactory(), get_time(days=1))
+
+    assert list_ids(member_client) == []
+
+
+@pytest.mark.parametrize("module", ITEM_CREATORS)
+def test_results_cover_60_days(member_client, membership, module):
+    item = ITEM_CREATORS[module](membership, get_time(days=60, hours=-1))
+    ITEM_CREATORS[module](membership, get_time(days=60, hours=1))
+
+    assert list_ids(member_client) == [str(item.id)]
+
+
+@pytest.mark.parametrize(
+    ("module", "status"),
+    [
+        ("events", "not_going"),
+        ("events", "waitlisted"),
+        ("meetings", "pending"),
+        ("meetings", "declined"),
+        ("bookings", "cancelled"),
+    ],
+)
+def test_unaccepted_item_is_absent(member_client, membership, module, status):
+    ITEM_CREATORS[module](membership, get_time(days=1), status=status)
+
+    assert list_ids(member_client) == []
+
+
+@pytest.mark.parametrize("create_item", [create_event, create_meeting])
+def test_cancelled_item_is_absent(member_client, membership, create_item):
+    create_item(membership, get_time(days=1), cancelled_at=get_time())
+
+    assert list_ids(member_client) == []
+
+
+@pytest.mark.parametrize("create_item", [create_event, create_meeting])
+def test_item_of_other_group_is_absent(member_client, membership, create_item):
+    create_item(membership, get_time(days=1), audience_group_ids=[GroupFactory().id])
+
+    assert list_ids(member_client) == []
+
+
+def test_overdue_tasks_lead_however_old(member_client, membership):
+    expected_ids = [str(create_task(membership, get_time(days=days)).id) for days in (-90, -1, 1)]
+
+    assert list_ids(member_client) == expected_ids
+
+
+def test_done_task_is_hidden_seven_days_after_completion(member_client, membership):
+    recent = create_task(membership, None, done=True, completed_at=get_time(days=-7, hours=1))
+    create_task(membership, None, done=True, completed_at=get_time(days=-7))
+
+    assert list_ids(member_client) == [str(recent.id)]
+
+
+def test_distant_tasks_hold_only_tasks_after_60_days(member_client, membership):
+    task = create_task(membership, get_time(days=61))
+    create_event(membership, get_time(days=61))
+
+    distant_tasks = member_client.get("/agenda").json()["distantTasks"]
+
+    assert [entry["id"] for entry in distant_tasks] == [str(task.id)]
+
+
+def test_waitlisted_event_count_excludes_started_events(member_client, membership):
+    create_event(membership, get_time(days=1), status="waitlisted")
+    create_event(membership, get_time(minutes=-5), status="waitlisted")
+
+    assert member_client.get("/agenda").json()["waitlistedEventCount"] == 1

@@ -1,0 +1,106 @@
+from uuid import uuid4
+
+import pytest
+
+from foyer.agenda.tests.items import (
+    ITEM_CREATORS,
+    create_event,
+    create_meeting,
+    create_task,
+    get_time,
+)
+from foyer.events.tests.factories import EventFactory
+from foyer.meetings.tests.factories import MeetingFactory
+from foyer.news.tests.factories import PostFactory
+from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.services import notify_members
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.visits.tests.factories import VisitFactory
+
+
+def get_home(client):
+    return client.get("/home").json()
+
+
+def list_entry_ids(client):
+    return [entry["id"] for entry in get_home(client)["entries"]]
+
+
+@pytest.fixture
+def counted_items(membership, time_machine):
+    time_machine.move_to(get_time(), tick=False)
+    PostFactory.create_batch(4)
+    EventFactory.create_batch(3)
+    MeetingFactory.create_batch(2)
+    VisitFactory(host=membership)
+
+
+def test_badge_counts_are_per_module(counted_items, member_client):
+    expected_counts = {"news": 4, "events": 3, "meetings": 2, "visits": 1}
+
+    assert get_home(member_client)["badgeCounts"] == expected_counts
+
+
+def test_disabled_modules_count_zero(counted_items, member_client, tenant):
+    tenant.enabled_modules = []
+    tenant.save()
+
+    assert set(get_home(member_client)["badgeCounts"].values()) == {0}
+
+
+def test_meeting_badge_counts_only_meetings_awaiting_reply(member_client, membership):
+    for status in ("pending", "confirmed", "declined"):
+        create_meeting(membership, get_time(days=1), status)
+    MeetingFactory(starts_at=get_time(minutes=-1))
+    MeetingFactory(cancelled_at=get_time())
+    MeetingFactory(audience_group_ids=[GroupFactory().id])
+
+    assert get_home(member_client)["badgeCounts"]["meetings"] == 1
+
+
+def test_unread_notification_count_is_per_member(member_client, membership):
+    notify_members(
+        [membership.id, MembershipFactory().id],
+        kind=NotificationKind.POST_PUBLISHED,
+        target_id=uuid4(),
+        title="Title",
+        body="",
+    )
+
+    assert get_home(member_client)["unreadNotificationCount"] == 1
+
+
+def test_entries_are_first_three_of_agenda(member_client, membership):
+    for day_offset, create_item in enumerate(ITEM_CREATORS.values(), start=1):
+        create_item(membership, get_time(days=day_offset))
+
+    assert get_home(member_client)["entries"] == member_client.get("/agenda").json()["results"][:3]
+
+
+def test_overdue_tasks_do_not_displace_next_entry(member_client, membership):
+    for _ in range(3):
+        create_task(membership, get_time(days=-1))
+    event = create_event(membership, get_time(days=1))
+
+    assert list_entry_ids(member_client)[3] == str(event.id)
+
+
+def test_entries_exclude_done_and_undated_tasks(member_client, membership):
+    create_task(membership, None)
+    create_task(membership, get_time(days=1), done=True)
+
+    assert list_entry_ids(member_client) == []
+
+
+def test_entries_do_not_need_tasks_module(member_client, membership, tenant):
+    create_task(membership, get_time(days=1))
+    event = create_event(membership, get_time(days=2))
+    tenant.enabled_modules = ["events"]
+    tenant.save()
+
+    assert list_entry_ids(member_client) == [str(event.id)]
+
+
+def test_home_runs_six_queries(counted_items, member_client, django_assert_num_queries):
+    with django_assert_num_queries(6):
+        member_client.get("/home")

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { isModuleEnabled } from '@/lib/modules';
+import { useTenant } from '@/lib/session/hooks';
+
+// The hint names the first of these that are enabled.
+const HINT_MODULE_KEYS = ['events', 'news', 'files', 'meetings', 'knowledge', 'forms', 'bookings'];
+const HINT_TOPIC_COUNT = 3;
+
+export function SearchBar() {
+  const { t } = useTranslation();
+  const tenant = useTenant();
+  const topics = HINT_MODULE_KEYS.filter((key) => isModuleEnabled(tenant, key))
+    .slice(0, HINT_TOPIC_COUNT)
+    .map((key) => t(`modules.${key}`).toLowerCase())
+    .join(', ');
+  return (
+    <Touchable
+      label={t('home.search')}
+      onPress={() => router.navigate('/search')}
+      className="flex-row items-center gap-3 rounded-full bg-surface px-[18px] py-[15px]"
+    >
+      <Icon name="search" color="textMuted" />
+      <Text color="textMuted" numberOfLines={1} className="flex-1">
+        {topics ? t('home.searchHint', { topics }) : t('home.search')}
+      </Text>
+    </Touchable>
+  );
+}

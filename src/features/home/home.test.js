@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { findNextEntry, formatSummary } from './summary';
+import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
+import { buildHome } from '../../../dev/fixtures/home';
+import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { buildTask } from '../../../dev/fixtures/tasks';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const NOW = new Date('2040-01-10T12:00:00Z');
+const meetingEntry = buildAgendaEntry('meeting', buildMeeting());
+const overdueEntry = buildAgendaEntry('task', buildTask({ dueAt: '2040-01-01T12:00:00Z' }));
+
+it.each([
+  ['1 visitor due today.', { badgeCounts: { visits: 1, events: 3 } }],
+  ['3 events need a reply.', { badgeCounts: { events: 3, meetings: 1, news: 3 } }],
+  ['99+ events need a reply.', { badgeCounts: { events: 100 } }],
+  ['1 task is overdue.', { entries: [overdueEntry] }],
+  ['You’re all caught up.', { entries: [meetingEntry] }],
+])('formats the summary "%s"', (expectedText, overrides) => {
+  expect(formatSummary(buildHome(overrides), NOW)).toBe(expectedText);
+});
+
+it('skips overdue and ended entries for Next up', () => {
+  const endedEntry = { ...meetingEntry, endsAt: '2040-01-10T11:00:00Z' };
+  const home = buildHome({ entries: [overdueEntry, endedEntry, meetingEntry] });
+
+  expect(findNextEntry(home, NOW)).toBe(meetingEntry);
+});
+
+it.each([
+  ['Notifications · 3 unread', { unreadNotificationCount: 3 }],
+  ['Meetings · 2', { badgeCounts: { meetings: 2 } }],
+])('renders the count in the label "%s"', async (name, overrides) => {
+  renderApp({ replies: { 'GET /home': buildHome(overrides) } });
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('opens Next up from its embedded detail', async () => {
+  renderApp({ replies: { 'GET /home': buildHome({ entries: [meetingEntry] }) } });
+
+  fireEvent.press(await screen.findByText('Next up'));
+
+  expect(await screen.findByText('Spring regatta budget')).toBeOnTheScreen();
+});
+
+describe('when GET /home fails', () => {
+  const replies = { 'GET /home': buildErrorReply(503, 'service_unavailable') };
+
+  it('keeps the search bar, the bell and the tiles', async () => {
+    renderApp({ replies });
+
+    await screen.findByText('Retry');
+
+    expect(screen.getAllByRole('button', { name: /^(Search|Notifications|News)$/ })).toHaveLength(
+      3,
+    );
+  });
+
+  it('loads Next up after Retry', async () => {
+    const { backend } = renderApp({ replies });
+    const retryButton = await screen.findByText('Retry');
+    backend.setReply('GET /home', buildHome({ entries: [meetingEntry] }));
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Next up')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button, Sheet } from '@/components/ui';
+
+import { TaskFields } from './TaskFields';
+import { useTaskMutation } from '../api';
+import { formatTaskSource } from '../formatting';
+import { buildUpdate } from '../taskChanges';
+import { buildFormValues, buildTaskValues } from '../taskForm';
+
+function TaskEditor({ task, isOpen, onClose, onDelete }) {
+  const { t } = useTranslation();
+  const mutation = useTaskMutation();
+  const values = useMemo(() => buildFormValues(task), [task]);
+  const { control, handleSubmit } = useForm({ values });
+
+  function closeSheet() {
+    Keyboard.dismiss();
+    onClose();
+  }
+
+  function handleDelete() {
+    closeSheet();
+    onDelete(task);
+  }
+
+  const submitForm = handleSubmit((formValues) =>
+    mutation.mutate(buildUpdate(task, buildTaskValues(formValues)), { onSuccess: closeSheet }),
+  );
+  const message = task.source === 'assigned' ? t('tasks.form.assigned') : formatTaskSource(task);
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('tasks.form.editTitle')} message={message}>
+      <TaskFields control={control} onSubmit={submitForm} />
+      <View className="flex-row gap-2">
+        <Button
+          requiresConnection
+          label={t('common.delete')}
+          icon="trash-2"
+          tone="danger"
+          className="flex-1"
+          onPress={handleDelete}
+        />
+        <Button
+          requiresConnection
+          label={t('common.save')}
+          isPending={mutation.isPending}
+          className="flex-1"
+          onPress={submitForm}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+/** Open while there is a `task`. Unsaved edits are kept until a different task is opened. */
+export function EditTaskSheet({ task, ...props }) {
+  const [lastTask, setLastTask] = useState(task);
+  if (task && task !== lastTask) setLastTask(task);
+  if (!lastTask) return null;
+  return <TaskEditor key={lastTask.id} task={lastTask} isOpen={Boolean(task)} {...props} />;
+}

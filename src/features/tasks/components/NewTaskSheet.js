@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, Sheet } from '@/components/ui';
+import { getEntryTime } from '@/lib/agenda';
+import { getLocaleSettings } from '@/lib/locale';
+import { showToast } from '@/lib/toast';
+import { useServices } from '@/services/ServicesContext';
+
+import { TaskFields } from './TaskFields';
+import { useTaskMutation } from '../api';
+import { createGroupSelector } from '../grouping';
+import { buildCreation, buildTaskEntry } from '../taskChanges';
+import { buildFormValues, buildTaskValues } from '../taskForm';
+
+/** The form outlives the sheet, so a dismissed draft is still there when the sheet reopens. */
+export function NewTaskSheet({ isOpen, onClose }) {
+  const { t } = useTranslation();
+  const { generateUuid } = useServices();
+  const mutation = useTaskMutation();
+  // A retry sends the same id, so a lost response cannot duplicate the task.
+  const [taskId, setTaskId] = useState(generateUuid);
+  const { control, handleSubmit, reset } = useForm({ defaultValues: buildFormValues() });
+
+  function handleCreated(task) {
+    // The new row is often off-screen, so the toast names its group.
+    const selectGroup = createGroupSelector(new Date(), getLocaleSettings().weekStartsOn);
+    const groupKey = selectGroup(getEntryTime(buildTaskEntry(task)));
+    showToast(t(`tasks.added.${groupKey}`), { icon: 'check' });
+    Keyboard.dismiss();
+    onClose();
+    reset();
+    setTaskId(generateUuid());
+  }
+
+  const submitForm = handleSubmit((formValues) =>
+    mutation.mutate(buildCreation(taskId, buildTaskValues(formValues)), {
+      onSuccess: handleCreated,
+    }),
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('tasks.form.newTitle')}>
+      <TaskFields autoFocus control={control} onSubmit={submitForm} />
+      <Button
+        requiresConnection
+        label={t('tasks.form.submit')}
+        isPending={mutation.isPending}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { i18n } from '@/i18n';
+import { getEntryTime } from '@/lib/agenda';
+import {
+  formatDate,
+  formatDayDistance,
+  formatRelativeDay,
+  formatTimeRange,
+  formatTimestamp,
+} from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+const DAYS_PER_WEEK = 7;
+
+/** 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
+function formatDay(time, now) {
+  const dayCount = Math.abs(differenceInCalendarDays(time, now));
+  const isWeekdayUnambiguous = dayCount > 1 && dayCount < DAYS_PER_WEEK;
+  return isWeekdayUnambiguous
+    ? formatDate(time, { weekday: 'short' })
+    : formatRelativeDay(time, now);
+}
+
+/** 'Wed 19:00', or '19:00' today. `end` is optional. */
+function formatDayAndTime(start, now, end) {
+  const timeText = formatTimeRange(start, end);
+  const isToday = differenceInCalendarDays(start, now) === 0;
+  return isToday ? timeText : `${formatDay(start, now)} ${timeText}`;
+}
+
+function formatDue(entry, now) {
+  const time = getEntryTime(entry);
+  if (time === null) return i18n.t('tasks.noDate');
+  return entry.detail.dueOn ? formatDay(time, now) : formatDayAndTime(time, now);
+}
+
+export function formatTaskSource({ source, sourceTitle }) {
+  if (source === 'self') return null;
+  return i18n.t(`tasks.sources.${source}`, { title: sourceTitle });
+}
+
+/** 'Fri · From Committee meeting' or 'Done today'. */
+export function formatTaskDetails(entry, now) {
+  const task = entry.detail;
+  if (!task.done) return joinDetails(formatDue(entry, now), formatTaskSource(task));
+  const day = formatDayDistance(task.completedAt ?? now, now).toLowerCase();
+  return i18n.t('tasks.doneOn', { day });
+}
+
+/** 'Wed 19:00 · Meeting · Clubhouse', for an event, meeting or booking. */
+export function formatScheduledDetails(entry, now) {
+  const { endsAt, site } = entry.detail;
+  const start = getEntryTime(entry);
+  let timeText;
+  if (start > now) timeText = formatDayAndTime(start, now, entry.type === 'booking' && endsAt);
+  else if (endsAt) timeText = i18n.t('tasks.nowUntil', { time: formatTimestamp(endsAt, now) });
+  else timeText = i18n.t('tasks.now');
+  return joinDetails(timeText, i18n.t(`tasks.types.${entry.type}`), site?.name);
+}

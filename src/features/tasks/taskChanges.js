@@ -1,0 +1,48 @@
+/**
+ * @typedef {import('@/lib/api/schema').components['schemas']['TaskResponse']} Task
+ *
+ * @typedef {object} TaskChange
+ * @property {'create' | 'update' | 'delete' | 'restore'} operation
+ * @property {Task} task The task as it is expected to be after the change.
+ * @property {object} [body] The request body.
+ */
+
+const NEW_TASK_DEFAULTS = {
+  source: 'self',
+  sourceId: null,
+  sourceTitle: '',
+  done: false,
+  completedAt: null,
+};
+
+export function buildCreation(id, values) {
+  const body = { id, ...values };
+  return { operation: 'create', task: { ...NEW_TASK_DEFAULTS, ...body }, body };
+}
+
+export function buildUpdate(task, values) {
+  return { operation: 'update', task: { ...task, ...values }, body: values };
+}
+
+export function buildDoneToggle(task) {
+  const completedAt = task.done ? null : new Date().toISOString();
+  return buildUpdate({ ...task, completedAt }, { done: !task.done });
+}
+
+export function buildTaskEntry(task) {
+  const { id, title, dueAt } = task;
+  return { type: 'task', id, title, startsAt: dueAt, endsAt: null, detail: task };
+}
+
+/**
+ * Returns `entries` after the change. Other entries keep their identity, so their rows do not
+ * render again.
+ *
+ * @param {TaskChange} change
+ */
+export function applyTaskChange(entries, { operation, task }) {
+  const isChanged = (entry) => entry.id === task.id;
+  if (operation === 'delete') return entries.filter((entry) => !isChanged(entry));
+  if (!entries.some(isChanged)) return [...entries, buildTaskEntry(task)];
+  return entries.map((entry) => (isChanged(entry) ? buildTaskEntry(task) : entry));
+}

@@ -1,0 +1,203 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as formatting from './formatting';
+import { buildTaskEntry } from './taskChanges';
+import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
+import { generateId } from '../../../dev/fixtures/ids';
+import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { buildTask } from '../../../dev/fixtures/tasks';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+
+const task = buildTask();
+const UNAVAILABLE_REPLY = buildErrorReply(503, 'service_unavailable');
+const UNAVAILABLE_TEXT = /short break/;
+
+function createPendingReply() {
+  return new Promise(() => {});
+}
+
+function buildTaskAgenda(tasks) {
+  return buildAgenda(tasks.map(buildTaskEntry));
+}
+
+/** `localTime` has no offset, so it is in the phone's zone. */
+function buildTaskDueAt(localTime) {
+  return buildTask({ dueAt: new Date(localTime).toISOString() });
+}
+
+async function renderTasks({ tasks = [task], now = '2040-01-10T12:00', replies, ...options } = {}) {
+  const app = renderApp({
+    url: '/tasks',
+    replies: { 'GET /agenda': buildTaskAgenda(tasks), ...replies },
+    ...options,
+  });
+  jest.setSystemTime(new Date(now));
+  await screen.findByText('Next 60 days');
+  await advanceTime(500);
+  return app;
+}
+
+function getCheckbox(name = task.title) {
+  return screen.getByRole('checkbox', { name });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(500);
+}
+
+async function enterNewTask(title) {
+  await pressButton('New task');
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+}
+
+describe('the list', () => {
+  it('moves a task due Wednesday 00:30 to Today at midnight, also offline', async () => {
+    const tasks = [buildTaskDueAt('2040-01-11T00:30')];
+    const { services } = await renderTasks({ tasks, now: '2040-01-10T23:59' });
+    act(() => services.networkMonitor.setConnected(false));
+    expect(screen.getByText('This week')).toBeOnTheScreen();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Today')).toBeOnTheScreen();
+    expect(screen.queryByText('This week')).toBeNull();
+  });
+
+  it.each([
+    ['de-DE', 'This week'],
+    ['en-US', 'Later'],
+  ])('on Friday in %s puts a task due Sunday under %s', async (languageTag, expectedHeading) => {
+    const tasks = [buildTaskDueAt('2040-01-15T10:00')];
+
+    await renderTasks({ tasks, now: '2040-01-13T12:00', languageTag });
+
+    expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
+  });
+
+  it('reveals a task due after 60 days behind the last row', async () => {
+    const distantTasks = [buildTaskEntry(buildTaskDueAt('2040-06-01T10:00'))];
+    await renderTasks({ replies: { 'GET /agenda': buildAgenda([], { distantTasks }) } });
+    expect(screen.queryByText(task.title)).toBeNull();
+
+    fireEvent.press(screen.getByText('1 task further ahead'));
+
+    expect(await screen.findByText(task.title)).toBeOnTheScreen();
+  });
+
+  it('opens the detail of an entry offline', async () => {
+    const agenda = buildAgenda([buildAgendaEntry('meeting', buildMeeting())]);
+    const { services } = await renderTasks({ replies: { 'GET /agenda': agenda } });
+    act(() => services.networkMonitor.setConnected(false));
+
+    fireEvent.press(screen.getByText('Committee meeting'));
+
+    expect(await screen.findByText('Spring regatta budget')).toBeOnTheScreen();
+  });
+});
+
+describe('ticking', () => {
+  it('checks the task before the server answers', async () => {
+    await renderTasks({ replies: { 'PATCH /tasks/{id}': createPendingReply } });
+
+    fireEvent.press(getCheckbox());
+
+    await waitFor(() => expect(getCheckbox()).toBeChecked());
+  });
+
+  it('unchecks the task when the server refuses', async () => {
+    await renderTasks({ replies: { 'PATCH /tasks/{id}': UNAVAILABLE_REPLY } });
+
+    fireEvent.press(getCheckbox());
+
+    await screen.findByText(UNAVAILABLE_TEXT);
+    await waitFor(() => expect(getCheckbox()).not.toBeChecked());
+  });
+
+  it('is blocked with a message offline', async () => {
+    const { services } = await renderTasks();
+    act(() => services.networkMonitor.setConnected(false));
+
+    fireEvent.press(getCheckbox());
+
+    expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+    expect(getCheckbox()).not.toBeChecked();
+  });
+
+  it('renders only the changed row of 1,000, through the response and the refetch', async () => {
+    const tasks = Array.from({ length: 1000 }, (_, index) => buildTask({ title: `Task ${index}` }));
+    const doneTask = { ...tasks[2], done: true, completedAt: '2040-01-10T12:00:00Z' };
+    const { backend } = await renderTasks({ tasks, replies: { 'PATCH /tasks/{id}': doneTask } });
+    backend.setReply('GET /agenda', buildTaskAgenda(tasks.with(2, doneTask)));
+    // TaskRow calls this once per render.
+    const formatSpy = jest.spyOn(formatting, 'formatTaskDetails');
+
+    fireEvent.press(getCheckbox('Task 2'));
+    await advanceTime(1000);
+
+    const renderedTitles = new Set(formatSpy.mock.calls.map(([entry]) => entry.title));
+    expect(backend.listRequests('GET /agenda')).toHaveLength(2);
+    expect([...renderedTitles]).toEqual(['Task 2']);
+  });
+});
+
+describe('adding', () => {
+  it('sends Tomorrow as a day without a time', async () => {
+    const { backend } = await renderTasks({ replies: { 'POST /tasks': task } });
+    await enterNewTask(' Wash the boat ');
+    fireEvent.press(screen.getByRole('radio', { name: 'Tomorrow' }));
+
+    await pressButton('Add task');
+
+    const [{ body }] = backend.listRequests('POST /tasks');
+    expect(body).toMatchObject({ title: 'Wash the boat', dueOn: '2040-01-11', dueAt: null });
+  });
+
+  it('sends a picked time as a moment on the chosen day', async () => {
+    const { backend } = await renderTasks({ replies: { 'POST /tasks': task } });
+    await enterNewTask('Wash the boat');
+    fireEvent.press(screen.getByRole('radio', { name: 'Next week' }));
+    await pressButton('Time: Any time');
+    fireEvent(screen.getByTestId('DateTimePicker'), 'change', new Date('2040-01-10T17:45'));
+
+    await pressButton('Add task');
+
+    const [{ body }] = backend.listRequests('POST /tasks');
+    expect(body).toMatchObject({ dueOn: null, dueAt: new Date('2040-01-17T17:45').toISOString() });
+  });
+
+  it('flags a blank title', async () => {
+    await renderTasks();
+    await enterNewTask('  ');
+
+    await pressButton('Add task');
+
+    expect(screen.getByText('Give your task a title.')).toBeOnTheScreen();
+  });
+
+  it('retries a failed save with the same id and title', async () => {
+    const { backend } = await renderTasks({ replies: { 'POST /tasks': UNAVAILABLE_REPLY } });
+    await enterNewTask('Wash the boat');
+    await pressButton('Add task');
+
+    await pressButton('Add task');
+
+    const [firstRequest, secondRequest] = backend.listRequests('POST /tasks');
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+});
+
+describe('a link to a task', () => {
+  it('opens the task for editing', async () => {
+    await renderTasks({ url: `/tasks?taskId=${task.id}` });
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(task.title);
+  });
+
+  it('explains that a deleted task is gone', async () => {
+    await renderTasks({ url: `/tasks?taskId=${generateId()}` });
+
+    expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,41 @@
+import { endOfDay } from 'date-fns/endOfDay';
+
+import { toDate } from './dates';
+import { getDetailKey, queryKeys } from './queryKeys';
+import { findTarget } from './targets';
+
+/** @typedef {import('./api/schema').components['schemas']['AgendaResponse']['results'][0]} AgendaEntry */
+
+/**
+ * Returns when `entry` starts or is due, or null for an undated task. A task without a time is
+ * due at the end of its day in the phone's zone, whatever the tenant's zone is.
+ *
+ * @param {AgendaEntry} entry
+ */
+export function getEntryTime({ startsAt, detail }) {
+  if (detail.dueOn) return endOfDay(toDate(detail.dueOn));
+  return startsAt ? new Date(startsAt) : null;
+}
+
+export function hasEntryEnded(entry, now) {
+  return entry.endsAt !== null && new Date(entry.endsAt) <= now;
+}
+
+export function isEntryOverdue(entry, now) {
+  if (entry.type !== 'task' || entry.detail.done) return false;
+  const dueTime = getEntryTime(entry);
+  return dueTime !== null && dueTime < now;
+}
+
+/**
+ * Writes the embedded details of `entries` to their detail queries, so that they open offline.
+ * Data written since `requestedAt` (milliseconds) is newer than the entries and stays.
+ */
+export function cacheEntryDetails(queryClient, entries, requestedAt) {
+  for (const { type, id, detail } of entries) {
+    if (type === 'task') continue;
+    const queryKey = getDetailKey(queryKeys[findTarget(type).moduleKey], id);
+    if (queryClient.getQueryState(queryKey)?.dataUpdatedAt > requestedAt) continue;
+    queryClient.setQueryData(queryKey, detail, { updatedAt: requestedAt });
+  }
+}
