@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
+from foyer.accounts.models import User
 from foyer.authentication.hashing import hash_secret
 from foyer.core.errors import ApiError
 from foyer.tenants.models import Membership
@@ -46,4 +47,9 @@ def get_invited_email(invite_code: str) -> str:
 
 
 def accept_invitations(memberships: QuerySet[Membership]) -> None:
-    memberships.filter(status=Membership.Status.INVITED).update(status=Membership.Status.ACTIVE)
+    """Activate the invited ones. A user without a name takes the name on the invitation."""
+    invitations = memberships.filter(status=Membership.Status.INVITED)
+    names = invitations.exclude(invited_name="").values_list("user_id", "invited_name")
+    for user_id, invited_name in names:
+        User.objects.filter(id=user_id, display_name="").update(display_name=invited_name)
+    invitations.update(status=Membership.Status.ACTIVE)

@@ -1,15 +1,17 @@
 """The classes that every admin.py builds on. Register them with `django.contrib.admin.register`."""
 
 import json
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
+from functools import wraps
 from typing import Any, ClassVar
 
 from django import forms
 from django.contrib.admin.models import ADDITION, CHANGE, DELETION, LogEntry
 from django.contrib.admin.options import get_content_type_for_model
-from django.contrib.admin.utils import NestedObjects
+from django.contrib.admin.utils import NestedObjects, model_ngettext
 from django.db import DEFAULT_DB_ALIAS, IntegrityError, models
 from django.http import HttpRequest, HttpResponse
+from django.urls import URLPattern
 from django.utils.text import capfirst
 from psycopg.errors import UniqueViolation
 from unfold.admin import ModelAdmin, StackedInline, TabularInline
@@ -17,7 +19,7 @@ from unfold.admin import ModelAdmin, StackedInline, TabularInline
 from foyer.console.access import get_access
 from foyer.console.exports import ExportMixin
 from foyer.console.forms import GroupIdsField
-from foyer.core.errors import ApiError
+from foyer.core.errors import ApiError, ForbiddenError
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
@@ -91,6 +93,27 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
     list_per_page = 50
     show_full_result_count = False
     warn_unsaved_form = True
+    delete_confirmation_template = "console/delete_confirmation.html"
+    delete_selected_confirmation_template = delete_confirmation_template
+    deletion_notice = "Everything that belongs to it is deleted too. This can’t be undone."
+
+    @property
+    def urls(self) -> list[URLPattern]:
+        """Check `is_accessible` before every view, including those that a subclass adds."""
+        patterns = self.get_urls()
+        for pattern in patterns:
+            pattern.callback = self.require_access(pattern.callback)
+        return patterns
+
+    def require_access(self, view: Callable) -> Callable:
+        @wraps(view)
+        def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+            # `view` itself redirects to the sign-in page when nobody is signed in.
+            if self.admin_site.has_permission(request) and not self.is_accessible(request):
+                return self.admin_site.render_unavailable(request, 403)
+            return view(request, *args, **kwargs)
+
+        return run_view
 
     def delete_model(self, request: HttpRequest, obj: Any) -> None:
         """The one deletion hook, for single and bulk deletion. Override it to call a service."""
@@ -105,7 +128,9 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
         collector = NestedObjects(using=DEFAULT_DB_ALIAS)
         collector.collect(objs)
         protecting_models = {capfirst(row._meta.verbose_name_plural) for row in collector.protected}
-        counts = {self.opts.verbose_name_plural: len(objs)}
+        counts = {model_ngettext(self.opts, len(objs)): len(objs)}
+        if not all(self.has_delete_permission(request, row) for row in objs):
+            raise ForbiddenError("deletion_forbidden", "Some of these can’t be deleted.")
         return [str(row) for row in objs], counts, set(), list(protecting_models)
 
     def changeform_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:

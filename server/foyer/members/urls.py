@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.members import views
+
+urlpatterns = [path("invite", views.InviteView.as_view(), name="invite")]

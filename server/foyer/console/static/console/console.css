@@ -5,6 +5,7 @@
   --console-hover: var(--color-base-100);
   --console-heading: var(--color-base-900);
   --console-accent: var(--color-primary-600);
+  --console-danger: #b3261e;
 }
 
 :root.dark {
@@ -13,6 +14,7 @@
   --console-hover: var(--color-base-700);
   --console-heading: var(--color-base-100);
   --console-accent: var(--color-primary-400);
+  --console-danger: #ff9c8f;
 }
 
 .console-page {
@@ -105,4 +107,68 @@
   padding: 4px 0;
   position: absolute;
   z-index: 50;
+}
+
+.console-cards {
+  display: grid;
+  gap: 16px;
+  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
+}
+
+.console-card {
+  border: 1px solid var(--console-border);
+  border-radius: 8px;
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 20px;
+}
+
+.console-choices {
+  gap: 0;
+  padding: 4px 0;
+}
+
+.console-table {
+  overflow-x: auto;
+}
+
+.console-table table {
+  width: 100%;
+}
+
+.console-table caption,
+.console-table th,
+.console-card h3 {
+  color: var(--console-heading);
+  font-weight: 600;
+  text-align: left;
+}
+
+.console-table :is(caption, th, td) {
+  border-bottom: 1px solid var(--console-border);
+  padding: 10px 16px 10px 0;
+}
+
+.console-error {
+  color: var(--console-danger);
+}
+
+.console-row-button {
+  cursor: pointer;
+  padding: 4px 8px;
+}
+
+.console-file {
+  border: 1px dashed var(--color-base-400);
+  border-radius: 8px;
+  cursor: pointer;
+  padding: 24px;
+  width: 100%;
+}
+
+.console-file::file-selector-button {
+  color: var(--console-accent);
+  font-weight: 600;
+  margin-right: 16px;
 }

@@ -1,0 +1,3 @@
+from foyer.members.admin import groups, memberships, organisations
+
+__all__ = ["groups", "memberships", "organisations"]

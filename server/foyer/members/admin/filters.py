@@ -1,0 +1,43 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Q, QuerySet
+from django.http import HttpRequest
+
+from foyer.console.forms import list_group_choices
+from foyer.members.models import Invitation
+from foyer.tenants.models import Membership
+
+IS_INVITED = Q(status=Membership.Status.INVITED)
+STATUS_FILTERS = {
+    "active": ("Joined", Q(status=Membership.Status.ACTIVE)),
+    "invited": ("Not joined yet", IS_INVITED),
+    "failed": ("Not delivered", IS_INVITED & Q(invitation__status=Invitation.Status.FAILED)),
+}
+
+
+class StatusFilter(admin.SimpleListFilter):
+    title = "status"
+    parameter_name = "status"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+        return [(key, label) for key, (label, _) in STATUS_FILTERS.items()]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
+        _, condition = STATUS_FILTERS.get(self.value() or "", ("", Q()))
+        return queryset.filter(condition)
+
+
+class GroupFilter(admin.SimpleListFilter):
+    title = "group"
+    parameter_name = "group"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+        return [(str(group_id), name) for group_id, name in list_group_choices()]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
+        if self.value() is None:
+            return queryset
+        if self.value() not in dict(self.lookup_choices):
+            return queryset.none()
+        return queryset.filter(group_ids__contains=[self.value()])

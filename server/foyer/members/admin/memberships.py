@@ -1,0 +1,160 @@
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from django.contrib import admin, messages
+from django.db.models import QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.template.defaultfilters import date as format_date
+from django.template.defaultfilters import pluralize
+from django.urls import reverse
+from django.utils import timezone
+from django.utils.html import format_html
+from django.views.decorators.http import require_POST
+from unfold.decorators import display
+
+from foyer.console.base import TenantModelAdmin
+from foyer.console.exports import ExportMixin
+from foyer.console.site import redirect_back
+from foyer.members import services
+from foyer.members.admin.filters import GroupFilter, StatusFilter
+from foyer.members.forms import InvitationForm, MembershipForm
+from foyer.members.importing.views import preview_member_list, upload_member_list
+from foyer.members.models import Invitation
+from foyer.members.queries import list_current_members
+from foyer.tenants.models import Group, Membership
+from foyer.tenants.services import add_to_group, remove_from_group
+
+GROUP_ACTION_LABELS = {add_to_group: "Add to group", remove_from_group: "Take out of group"}
+
+
+def describe_status(membership: Membership) -> str:
+    return "Joined" if membership.status == Membership.Status.ACTIVE else "Not joined yet"
+
+
+def describe_invitation(invitation: Invitation | None) -> str:
+    if invitation is None:
+        return "Not sent"
+    if invitation.status == Invitation.Status.SENT:
+        return f"Sent {format_date(timezone.localtime(invitation.sent_at), 'j M Y')}"
+    return "Sending" if invitation.status == Invitation.Status.QUEUED else "Not delivered"
+
+
+@admin.action(description="Resend invitation", permissions=["change"])
+def resend_selected(model_admin: Any, request: HttpRequest, queryset: QuerySet) -> None:
+    if count := services.resend_invitations(queryset):
+        messages.success(request, f"Sending {count:,} invitation{pluralize(count)}.")
+    else:
+        messages.info(request, "Everyone you chose has already joined.")
+
+
+@require_POST
+def resend_invitation(request: HttpRequest, model_admin: Any, id: UUID) -> HttpResponse:
+    resend_selected(model_admin, request, Membership.objects.filter(id=id))
+    return redirect_back(request)
+
+
+def run_group_action(
+    change_groups: Any, group: Group, model_admin: Any, request: HttpRequest, queryset: QuerySet
+) -> None:
+    count = change_groups(queryset, group)
+    messages.success(request, f"Changed the groups of {count:,} member{pluralize(count)}.")
+
+
+@admin.register(Membership)
+class MembershipAdmin(ExportMixin, TenantModelAdmin):
+    module = None
+    list_display = [
+        "get_name",
+        "get_email",
+        "role",
+        "get_groups",
+        "get_status",
+        "render_invitation",
+    ]
+    list_filter = [StatusFilter, "role", GroupFilter]
+    list_before_template = "members/list_buttons.html"
+    search_fields = ["name__unaccent", "user__email"]
+    readonly_fields = ["get_name", "get_email"]
+    actions = [resend_selected, *ExportMixin.actions]
+    deletion_notice = (
+        "They lose access at once, and their places and bookings are freed. "
+        "Their past form answers and visits are kept."
+    )
+    custom_urls = (
+        ("import/", "member_import", upload_member_list),
+        ("import/<uuid:id>/", "member_import_preview", preview_member_list),
+        ("<uuid:id>/resend/", "member_resend", resend_invitation),
+    )
+    export_columns = [
+        ("Email", lambda row: row.user.email),
+        ("Name", lambda row: row.name),
+        ("Groups", lambda row: ", ".join(row.group_names)),
+        ("Role", lambda row: row.get_role_display()),
+        ("Status", describe_status),
+    ]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        if request.resolver_match and request.resolver_match.url_name == "autocomplete":
+            return list_current_members().filter(status=Membership.Status.ACTIVE)
+        return list_current_members()
+
+    def get_actions(self, request: HttpRequest) -> dict[str, Any]:
+        actions = super().get_actions(request)
+        groups = Group.objects.all() if actions else []
+        for change_groups, label in GROUP_ACTION_LABELS.items():
+            for group in groups:
+                name = f"{change_groups.__name__}_{group.id}"
+                # The admin applies %-formatting to an action's description.
+                description = f"{label}: {group.name}".replace("%", "%%")
+                actions[name] = (partial(run_group_action, change_groups, group), name, description)
+        return actions
+
+    def get_fields(self, request: HttpRequest, obj: Membership | None = None) -> list[str]:
+        if obj is None:
+            return ["email", "invited_name", "role", "group_ids"]
+        name_field = "get_name" if obj.status == Membership.Status.ACTIVE else "invited_name"
+        return ["get_email", name_field, "role", "group_ids"]
+
+    def get_form(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
+        form_class = MembershipForm if obj else InvitationForm
+        return super().get_form(request, obj, form=form_class, **kwargs)
+
+    def save_model(self, request: HttpRequest, obj: Membership, form: Any, change: bool) -> None:
+        if change:
+            services.update_membership(obj, form.changed_data)
+            return
+        email = form.cleaned_data["email"]
+        invitee = services.Invitee(email, obj.invited_name, obj.role, obj.group_ids)
+        obj.id = services.invite_member(invitee).id
+        obj.refresh_from_db()
+
+    def delete_model(self, request: HttpRequest, obj: Membership) -> None:
+        services.remove_membership(obj)
+
+    @display(description="Name", ordering="name")
+    def get_name(self, membership: Membership) -> str:
+        return str(membership)
+
+    @display(description="E-mail address", ordering="user__email")
+    def get_email(self, membership: Membership) -> str:
+        return membership.user.email
+
+    @display(description="Groups")
+    def get_groups(self, membership: Any) -> str:
+        return ", ".join(membership.group_names)
+
+    @display(description="Status", label={"Joined": "success", "Not joined yet": "warning"})
+    def get_status(self, membership: Membership) -> str:
+        return describe_status(membership)
+
+    @display(description="Invitation")
+    def render_invitation(self, membership: Membership) -> str:
+        if membership.status == Membership.Status.ACTIVE:
+            return ""
+        return format_html(
+            '{} <button class="console-link console-row-button" formaction="{}" formnovalidate>'
+            "Resend</button>",
+            describe_invitation(getattr(membership, "invitation", None)),
+            reverse("admin:member_resend", args=[membership.id]),
+        )

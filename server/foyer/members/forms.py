@@ -1,0 +1,88 @@
+from functools import cache
+from zoneinfo import available_timezones
+
+from django import forms
+from django.core.files.uploadedfile import UploadedFile
+from unfold import widgets
+
+from foyer.console.forms import GroupIdsField
+from foyer.members.importing.tables import MAX_FILE_BYTES
+from foyer.tenants.models import Group, Membership, Tenant
+from foyer.tenants.modules import Module
+
+
+@cache
+def list_time_zone_choices() -> list[tuple[str, str]]:
+    return [
+        (name, name.replace("_", " ")) for name in sorted(available_timezones() - {"localtime"})
+    ]
+
+
+class OrganisationSettingsForm(forms.ModelForm):
+    logo_file = forms.ImageField(
+        label="New logo",
+        required=False,
+        help_text="A square PNG or JPEG works best. It also appears in invitations.",
+        widget=widgets.UnfoldAdminFileFieldWidget,
+    )
+    remove_logo = forms.BooleanField(required=False, widget=widgets.UnfoldBooleanSwitchWidget)
+    time_zone = forms.ChoiceField(
+        choices=list_time_zone_choices,
+        help_text="You enter and read every time here in this zone.",
+        widget=widgets.UnfoldAdminSelect2Widget,
+    )
+    enabled_modules = forms.MultipleChoiceField(
+        label="Modules",
+        choices=Module.choices,
+        required=False,
+        help_text="Switching a module off hides it here and in the app. Its content is kept.",
+        widget=widgets.UnfoldAdminCheckboxSelectMultipleWidget,
+    )
+
+    class Meta:
+        model = Tenant
+        fields = ["name", "primary_color", "time_zone", "enabled_modules"]
+        widgets = {"primary_color": widgets.UnfoldAdminColorInputWidget}
+
+    def clean_name(self) -> str:
+        # The name is part of an e-mail subject, which cannot hold a line break.
+        return " ".join(self.cleaned_data["name"].split())
+
+
+class GroupForm(forms.ModelForm):
+    def clean_name(self) -> str:
+        name = self.cleaned_data["name"]
+        if Group.objects.filter(name__iexact=name).exclude(id=self.instance.id).exists():
+            raise forms.ValidationError("A group with this name already exists.")
+        return name
+
+
+class MembershipForm(forms.ModelForm):
+    group_ids = GroupIdsField(label="Groups")
+
+    class Meta:
+        model = Membership
+        fields = ["invited_name", "role", "group_ids"]
+        help_texts = {"role": "Administrators can sign in here and change everything."}
+
+
+class InvitationForm(MembershipForm):
+    email = forms.EmailField(
+        label="E-mail address",
+        max_length=254,
+        help_text="Saving sends an invitation to this address.",
+        widget=widgets.UnfoldAdminEmailInputWidget,
+    )
+
+
+def validate_member_list_size(file: UploadedFile) -> None:
+    if (file.size or 0) > MAX_FILE_BYTES:
+        raise forms.ValidationError("This file is larger than 5 MB. Split it into smaller files.")
+
+
+class MemberListUploadForm(forms.Form):
+    file = forms.FileField(
+        label="Member list",
+        validators=[validate_member_list_size],
+        widget=forms.FileInput({"accept": ".csv,.tsv,.txt,.xlsx", "class": "console-file"}),
+    )

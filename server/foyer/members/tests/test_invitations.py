@@ -1,0 +1,161 @@
+import re
+from datetime import timedelta
+from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from unittest.mock import patch
+
+import pytest
+from django.core import mail
+from django.utils import timezone
+from kombu.exceptions import OperationalError
+
+from foyer.accounts.models import User
+from foyer.authentication.invitations import accept_invitations, get_invited_email
+from foyer.members import delivery, jobs
+from foyer.members.branding import select_text_color
+from foyer.members.models import Invitation
+from foyer.members.services import Invitee, invite_member, remove_membership
+from foyer.members.tests.factories import InvitationFactory
+from foyer.tenants.models import Membership
+from foyer.tenants.scope import activate_tenant
+from tests.concurrency import map_concurrently
+
+MAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
+
+
+def run_scan():
+    with activate_tenant(None):
+        jobs.send_due_invitations()
+
+
+def run_failing_scan(error, method_name="send_messages"):
+    with patch(f"{MAIL_BACKEND}.{method_name}", side_effect=error):
+        run_scan()
+
+
+def read_invite_code():
+    return re.search(r"/invite\?organisation=[\w-]+#([\w-]+)", mail.outbox[-1].body)[1]
+
+
+def resend(client, invitation):
+    client.post(f"/admin/tenants/membership/{invitation.membership_id}/resend/")
+
+
+def test_invitation_is_sent_after_commit(tenant, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks(execute=True):
+        invite_member(Invitee("hana@example.org"))
+
+    assert get_invited_email(read_invite_code()) == "hana@example.org"
+
+
+def test_invitation_carries_name_and_color_of_tenant(tenant):
+    tenant.name, tenant.primary_color = "Oars & <Boats>", "#123456"
+    tenant.save()
+    InvitationFactory()
+
+    run_scan()
+
+    html = mail.outbox[0].alternatives[0].content
+    assert mail.outbox[0].subject == "You’re invited to join Oars & <Boats>"
+    assert "Join Oars &amp; &lt;Boats&gt;" in html
+    assert "background: #123456" in html
+
+
+@pytest.mark.parametrize(("color", "expected"), [("#0E7C66", "#FFFFFF"), ("#F5A623", "#000000")])
+def test_button_text_contrasts_with_tenant_color(color, expected):
+    assert select_text_color(color) == expected
+
+
+def test_scan_sends_invitation_after_broker_failure(tenant, django_capture_on_commit_callbacks):
+    with (
+        patch.object(jobs.send_tenant_invitations, "delay", side_effect=OperationalError),
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        invite_member(Invitee("hana@example.org"))
+
+    run_scan()
+
+    assert [message.to for message in mail.outbox] == [["hana@example.org"]]
+
+
+@pytest.mark.parametrize("method_name", ["open", "send_messages"])
+def test_scan_retries_after_smtp_failure(method_name, tenant, time_machine):
+    InvitationFactory()
+    run_failing_scan(SMTPServerDisconnected(), method_name)
+    time_machine.move_to(timezone.now() + timedelta(minutes=2))
+
+    run_scan()
+
+    assert len(mail.outbox) == 1
+
+
+def test_rejected_address_is_listed_as_not_delivered(console_client):
+    email = InvitationFactory().membership.user.email
+
+    run_failing_scan(SMTPRecipientsRefused({email: (550, b"No such user")}))
+
+    assert email in console_client.get("/admin/tenants/membership/?status=failed").text
+
+
+def test_invitation_fails_after_last_attempt(tenant):
+    InvitationFactory(failed_attempt_count=delivery.MAX_ATTEMPT_COUNT - 1)
+
+    run_failing_scan(SMTPServerDisconnected())
+
+    assert Invitation.objects.get().status == "failed"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_scans_send_each_invitation_once(tenant):
+    InvitationFactory.create_batch(8)
+
+    map_concurrently(lambda _: run_scan(), range(3))
+
+    assert len(mail.outbox) == 8
+
+
+def test_resend_sends_valid_code(console_client):
+    invitation = InvitationFactory(status="failed")
+
+    resend(console_client, invitation)
+    run_scan()
+
+    assert get_invited_email(read_invite_code()) == invitation.membership.user.email
+
+
+def test_failed_resend_keeps_previous_code_valid(console_client):
+    invitation = InvitationFactory()
+    run_scan()
+
+    resend(console_client, invitation)
+    run_failing_scan(SMTPServerDisconnected())
+
+    assert get_invited_email(read_invite_code()) == invitation.membership.user.email
+
+
+def test_removal_cancels_queued_invitation(tenant):
+    remove_membership(InvitationFactory().membership)
+
+    run_scan()
+
+    assert mail.outbox == []
+
+
+@pytest.mark.parametrize(("own_name", "expected"), [("", "Hana Müller"), ("Hani", "Hani")])
+def test_joining_fills_only_empty_display_name(own_name, expected, tenant):
+    user = User.objects.create(email="hana@example.org", display_name=own_name)
+    invite_member(Invitee(user.email, "Hana Müller"))
+
+    accept_invitations(Membership.objects.all())
+
+    assert User.objects.get().display_name == expected
+
+
+def test_invite_page_is_public_and_branded(client, tenant):
+    response = client.get("/invite", {"organisation": tenant.id})
+
+    assert f"Join {tenant.name}" in response.text
+    assert 'href="foyer://sign-in"' in response.text
+
+
+def test_invite_page_accepts_malformed_organisation(client, db):
+    assert "Join Foyer" in client.get("/invite", {"organisation": "x"}).text

@@ -1,0 +1,176 @@
+from contextlib import suppress
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+from hypothesis import given, settings, strategies
+from openpyxl import Workbook
+
+from foyer.members.importing import tables
+from foyer.members.importing.parsing import parse_member_list
+from foyer.members.importing.tables import AmbiguousFileError, ImportFileError
+
+CLEAN_TEXT = "Email,Name\nhana@example.org,Hana Müller\nben@example.org,Ben O'Neil\n"
+CLEAN_ROWS = [line.split(",") for line in CLEAN_TEXT.splitlines()]
+EXPECTED_NAMES = {"hana@example.org": "Hana Müller", "ben@example.org": "Ben O'Neil"}
+
+EQUIVALENT_TEXTS = {
+    "clean": CLEAN_TEXT,
+    "semicolons": CLEAN_TEXT.replace(",", ";"),
+    "tabs": CLEAN_TEXT.replace(",", "\t"),
+    "separator_line": "sep=;\n" + CLEAN_TEXT.replace(",", ";"),
+    "byte_order_mark": f"\ufeff{CLEAN_TEXT}",
+    "crlf": CLEAN_TEXT.replace("\n", "\r\n"),
+    "cr": CLEAN_TEXT.replace("\n", "\r"),
+    "no_final_newline": CLEAN_TEXT.rstrip(),
+    "header_spelling": CLEAN_TEXT.replace("Email,Name", " E-MAIL ADDRESS ,full_name"),
+    "column_order": "Name,Email\nHana Müller,hana@example.org\nBen O'Neil,ben@example.org",
+    "padding": CLEAN_TEXT.replace("hana@example.org", " \xa0Hana@Example.org\u200b "),
+    "empty_rows": CLEAN_TEXT.replace("\n", "\n\n,\n"),
+    "punctuation_rows": f"```\n{CLEAN_TEXT}---,---\n```",
+    "title": f"E-mail list; spring, 2030\n\n{CLEAN_TEXT}",
+    "repeated_header_and_rows": CLEAN_TEXT * 2,
+    "trailing_delimiters": CLEAN_TEXT.replace("\n", ",,\n"),
+    "decomposed_letters": CLEAN_TEXT.replace("ü", "u\u0308"),
+    "split_name": (
+        "Surname,First name,Phone,Email\n"
+        "Müller,Hana,1,hana@example.org\nO'Neil,Ben,2,ben@example.org"
+    ),
+    "named_addresses": "Email\nHana Müller <hana@example.org>\nBen O'Neil <ben@example.org>",
+}
+
+
+def build_xlsx(*sheet_rows):
+    workbook = Workbook(write_only=True)
+    for rows in sheet_rows:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def parse_names(content, **options):
+    member_list = parse_member_list(content, options)
+    assert member_list.errors == []
+    return {email: entry.name for email, entry in member_list.entries.items()}
+
+
+def get_ambiguous_option(content, **options):
+    with pytest.raises(AmbiguousFileError) as error:
+        parse_member_list(content, options)
+    return error.value.option_name
+
+
+def build_long_list(row_count):
+    return b"Email\n" + b"".join(b"m%d@example.org\n" % index for index in range(row_count))
+
+
+@pytest.mark.parametrize("text", EQUIVALENT_TEXTS.values(), ids=EQUIVALENT_TEXTS)
+def test_csv_variant_equals_clean_file(text):
+    assert parse_names(text.encode()) == EXPECTED_NAMES
+
+
+def test_xlsx_with_cover_sheet_and_title_equals_clean_file():
+    content = build_xlsx([["Notes"]], [["Members"], [], *([None, *row] for row in CLEAN_ROWS)])
+
+    assert parse_names(content) == EXPECTED_NAMES
+
+
+def test_groups_cell_is_split():
+    member_list = parse_member_list(b'Email,Groups\na@example.org,"Altos, Board; Coaches"', {})
+
+    assert member_list.entries["a@example.org"].group_names == ["Altos", "Board", "Coaches"]
+
+
+@pytest.mark.parametrize("encoding", ["cp1252", "mac_roman", "utf-16"])
+def test_other_encoding_is_not_guessed(encoding):
+    assert get_ambiguous_option(CLEAN_TEXT.encode(encoding)) == "encoding"
+
+
+@pytest.mark.parametrize("encoding", ["cp1252", "mac_roman", "utf-16"])
+def test_chosen_encoding_is_used(encoding):
+    assert parse_names(CLEAN_TEXT.encode(encoding), encoding=encoding) == EXPECTED_NAMES
+
+
+def test_single_byte_encoding_for_utf16_file_asks_again():
+    assert get_ambiguous_option(CLEAN_TEXT.encode("utf-16"), encoding="cp1252") == "encoding"
+
+
+def test_several_member_sheets_are_ambiguous():
+    assert get_ambiguous_option(build_xlsx(CLEAN_ROWS, CLEAN_ROWS)) == "sheet"
+
+
+def test_chosen_sheet_is_used():
+    assert parse_names(build_xlsx(CLEAN_ROWS[:2], CLEAN_ROWS), sheet="1") == EXPECTED_NAMES
+
+
+def test_several_email_columns_are_ambiguous():
+    assert get_ambiguous_option(b"Parent email,Email\na@example.org,") == "email_column"
+
+
+def test_chosen_email_column_is_used():
+    content = b"Parent email,Email\na@example.org,b@example.org"
+
+    assert parse_names(content, email_column="1") == {"b@example.org": ""}
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_message"),
+    [
+        (",Ann", "address is missing"),
+        ("ann@example,Ann", "isn’t one valid"),
+        ("a@example.org b@example.org,Ann", "isn’t one valid"),
+        ("hana@example.org,Ann Müller", "also in row 2"),
+        ("ann@example.org,Lee, Ann", "more cells than the header"),
+        (f"ann@example.org,{'n' * 101}", "longer than 100"),
+        ("ann@example.org,M\ufffdller", "damaged character"),
+        ("ann@example.org,\x1b[32mAnn", "damaged character"),
+        ('ann@example.org,"Ann\nbo@example.org,"Bo', "joins this row"),
+    ],
+)
+def test_invalid_row_is_reported_with_its_number(line, expected_message):
+    [error] = parse_member_list(f"{CLEAN_TEXT}\n{line}".encode(), {}).errors
+
+    assert error.row_number == 5
+    assert expected_message in error.message
+
+
+REFUSED_FILES = {
+    "is empty": build_xlsx([]),
+    "No column is headed": b"hana@example.org,Hana",
+    "no members below": b"Email,Name\n",
+    "Row 2 opens a quotation mark": b'Email,Notes\na@example.org,"Cox\nb@example.org,',
+    "Line 2 holds a null": b"Email,Name\na@example.org,A\0",
+    "without a password": tables.OLE_SIGNATURE,
+    "can’t be read": build_xlsx(CLEAN_ROWS)[:500],
+    "more than 20,000 rows": build_long_list(tables.MAX_ROW_COUNT + 1),
+}
+
+
+@pytest.mark.parametrize("expected_message", REFUSED_FILES)
+def test_unusable_file_is_refused_with_cause(expected_message):
+    with pytest.raises(ImportFileError, match=expected_message):
+        parse_member_list(REFUSED_FILES[expected_message], {})
+
+
+def test_file_at_row_limit_is_read():
+    assert len(parse_names(build_long_list(tables.MAX_ROW_COUNT))) == tables.MAX_ROW_COUNT
+
+
+def test_oversized_workbook_is_refused_before_decompression():
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
+        archive.writestr("xl/sharedStrings.xml", bytes(tables.MAX_UNZIPPED_BYTES + 1))
+
+    with pytest.raises(ImportFileError, match="too large"):
+        parse_member_list(output.getvalue(), {})
+
+
+@settings(deadline=None, database=None)
+@given(strategies.text('ab@.,;"<>\n\r\t ü'))
+def test_arbitrary_rows_do_not_change_earlier_entries(text):
+    with suppress(ImportFileError):
+        entries = parse_member_list(f"{CLEAN_TEXT}{text}".encode(), {}).entries
+        assert entries["hana@example.org"].name == "Hana Müller"
