@@ -1,5 +1,6 @@
 import secrets
 
+from django.core.management import call_command
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -30,3 +31,13 @@ class DemoCopyView(PublicView):
         """Seed a private copy of the organisations in `organisationKeys`, for one e2e test."""
         email_tag = secrets.token_hex(3)
         return Response(seed_demo(request.data["organisationKeys"], email_tag), status=201)
+
+
+class TenantCreationView(PublicView):
+    schema = None
+
+    def post(self, request: Request) -> Response:
+        """Run `manage.py create_tenant` in this process, so its mail reaches the dev mailbox."""
+        name, email = request.data["name"], request.data["adminEmail"]
+        call_command("create_tenant", f"--name={name}", f"--admin-email={email}")
+        return Response(status=204)
