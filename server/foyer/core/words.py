@@ -4,10 +4,7 @@ import re
 import unicodedata
 from functools import lru_cache
 
-from django.contrib.postgres.search import SearchQuery
-
-from foyer.core.text_search import SEARCH_CONFIGURATION
-
+WORD_JOINERS = "'’-"
 # Kana and Han are written without spaces, so each character counts as a word.
 UNSPACED_CHARACTERS = r"\u3040-\u30ff\u3400-\u9fff"
 # `\w` omits combining marks, which Indic scripts and decomposed accents use inside words.
@@ -34,22 +31,3 @@ def fold_word(word: str) -> str:
     """Return `word` in lower case without diacritics: "CAFÉ" becomes "cafe"."""
     decomposed_word = unicodedata.normalize("NFKD", word).casefold()
     return DIACRITIC_PATTERN.sub("", decomposed_word).translate(BASE_LETTERS)
-
-
-def build_term_clause(words: list[str]) -> str:
-    """Match all of `words`, or their concatenation: "e-mail" also finds "email"."""
-    clause = " & ".join(f"'{word}':*" for word in words)
-    return clause if len(words) == 1 else f"({clause} | '{''.join(words)}':*)"
-
-
-def build_prefix_query(text: str) -> SearchQuery | None:
-    """Match rows with a word beginning for every word of `text`. None if `text` has no words.
-
-    Only letters, digits and marks reach PostgreSQL, so no input acts as a tsquery operator.
-    """
-    clauses = [build_term_clause(words) for term in text.split() if (words := split_words(term))]
-    if not clauses:
-        return None
-    return SearchQuery(
-        " & ".join(dict.fromkeys(clauses)), config=SEARCH_CONFIGURATION, search_type="raw"
-    )

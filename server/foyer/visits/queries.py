@@ -2,11 +2,10 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.search import SearchVector
 from django.db.models import QuerySet
 
-from foyer.core.text_search import SEARCH_CONFIGURATION
-from foyer.core.words import build_prefix_query, split_words
+from foyer.core.text_search import WordVector, build_prefix_query
+from foyer.core.words import split_words
 from foyer.tenants.models import Membership, Tenant
 from foyer.visits.models import Visit, VisitStatus
 
@@ -58,7 +57,7 @@ def search_hosts(text: str) -> list[tuple[UUID, str]]:
         return []
     hosts = (
         list_hosts()
-        .alias(name_vector=SearchVector("user__display_name", config=SEARCH_CONFIGURATION))
+        .alias(name_vector=WordVector("user__display_name"))
         .filter(name_vector=build_prefix_query(text))
         .order_by("user__display_name", "id")
     )

@@ -1,0 +1,82 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from foyer.events.tests.factories import EventFactory
+from foyer.forms.tests.factories import FormFactory
+from foyer.meetings.tests.factories import MeetingFactory
+from foyer.news.tests.factories import PostFactory
+from foyer.search.queries import GROUP_LIMIT
+
+
+def get_snippet(client, text):
+    [result] = client.get("/search", {"q": text}).json()["results"]
+    return [segment["text"] for segment in result["snippetSegments"]]
+
+
+def test_results_are_grouped_by_type_with_title_matches_first(search_titles):
+    PostFactory(title="Safety notice")
+    EventFactory(title="Capsize drill", description="Safety first.")
+    PostFactory(title="River closed", body_html="<p>For safety.</p>")
+    EventFactory(title="Safety briefing")
+
+    assert search_titles("safety") == [
+        "Safety briefing",
+        "Capsize drill",
+        "Safety notice",
+        "River closed",
+    ]
+
+
+def test_upcoming_events_precede_past_events(search_titles):
+    for day_offset in [-9, 9, -1, 1]:
+        EventFactory(title=f"Race {day_offset}", starts_at=timezone.now() + timedelta(day_offset))
+
+    assert search_titles("race") == ["Race 1", "Race 9", "Race -1", "Race -9"]
+
+
+def test_words_match_across_title_and_body(search_titles):
+    EventFactory(title="Capsize drill", description="Bring a towel.")
+
+    assert search_titles("drill towel") == ["Capsize drill"]
+
+
+def test_snippet_starts_shortly_before_body_match(member_client):
+    PostFactory(body_html=f"<p>{'Filler text. ' * 50}Read the <b>safety</b> notice.</p>")
+
+    assert get_snippet(member_client, "safe") == ["…Filler text. Read the ", "safety", " notice."]
+
+
+def test_snippet_joins_agenda_items(member_client):
+    MeetingFactory(agenda_items=["Welcome", "Café budget"])
+
+    assert get_snippet(member_client, "cafe") == ["Welcome · ", "Café", " budget"]
+
+
+def test_title_match_has_no_snippet(member_client):
+    FormFactory(title="Safety report", description="Report a safety concern.")
+
+    assert get_snippet(member_client, "safety") == []
+
+
+def test_group_over_limit_is_truncated(member_client):
+    EventFactory.create_batch(GROUP_LIMIT + 1, title="Race")
+    PostFactory.create_batch(GROUP_LIMIT, title="Race")
+
+    body = member_client.get("/search?q=race").json()
+
+    assert (len(body["results"]), body["truncatedTypes"]) == (2 * GROUP_LIMIT, ["event"])
+
+
+def test_type_parameter_returns_more_results_of_one_type(search_titles):
+    EventFactory.create_batch(GROUP_LIMIT + 1, title="Race day")
+    PostFactory(title="Race report")
+
+    assert search_titles("race", type="event") == ["Race day"] * (GROUP_LIMIT + 1)
+
+
+def test_search_runs_at_most_two_queries_per_type(search_titles, django_assert_num_queries):
+    EventFactory.create_batch(3, title="Race")
+
+    with django_assert_num_queries(14):
+        search_titles("race")
