@@ -1,14 +1,116 @@
+import { signInToConsole } from '../support/console';
+import { findEvent, openEvent, setClockBeforeStart } from '../support/events';
 import { getVisibleText, test } from '../support/fixtures';
-import { captureScreen, captureStates } from '../support/screenshots';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  transformResponse,
+} from '../support/screenshots';
+
+const LONG_TITLE =
+  'Joint winter long-distance time trial and safety briefing for all junior squads!';
 
 test('event list', async ({ page, demo }) => {
   await demo.openApp('alex', '/events');
   await getVisibleText(page, 'Sunrise sculling').waitFor();
-  await captureStates(page, 'events', { apiPath: '/events', empty: { text: 'No events yet' } });
+  await captureStates(page, 'events', {
+    apiPath: '/events',
+    empty: { text: 'No events coming up' },
+  });
 });
 
-test('event detail', async ({ page, demo }) => {
-  await demo.openApp('alex', '/events');
-  await getVisibleText(page, 'Sunrise sculling').click();
-  await captureScreen(page, 'event-open');
+test('past events', async ({ page, demo }) => {
+  await demo.openApp('alex', '/events?filter=past');
+  await getVisibleText(page, 'Quiz night').waitFor();
+  await captureScreen(page, 'events-past');
+});
+
+test('event month', async ({ page, demo }) => {
+  const event = await findEvent(await demo.signInByApi('alex'), 'Sunrise sculling');
+  await setClockBeforeStart(page, event, 120);
+  await demo.openApp('alex', '/events?view=month');
+  await getVisibleText(page, 'Capsize drill').waitFor();
+  await captureScreen(page, 'events-month');
+  await page.getByRole('button', { name: /2 events$/ }).click({ delay: 800 });
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'events-month-sheet');
+});
+
+for (const [name, title] of Object.entries({
+  open: 'Sunrise sculling',
+  full: 'Capsize drill',
+  cancelled: 'Long row to the weir',
+  'multi-day': 'Training camp',
+})) {
+  test(`event detail: ${name}`, async ({ page, demo }) => {
+    await openEvent(demo, 'alex', title);
+    await getVisibleText(page, 'Where').waitFor();
+    await captureScreen(page, `event-${name}`);
+  });
+}
+
+test('event detail: going and not going', async ({ page, demo }) => {
+  await openEvent(demo, 'alex', 'Winter erg session');
+  await getVisibleText(page, 'You’re going').waitFor();
+  await captureScreen(page, 'event-going');
+  await getVisibleText(page, 'Not going').click();
+  await captureScreen(page, 'event-not-going');
+});
+
+test('event detail: waitlisted', async ({ page, demo }) => {
+  await openEvent(demo, 'alex', 'Head race rehearsal');
+  await getVisibleText(page, 'Leave waitlist').waitFor();
+  await captureScreen(page, 'event-waitlisted');
+  await getVisibleText(page, 'Leave waitlist').click();
+  await captureScreen(page, 'event-leave-waitlist');
+});
+
+test('event detail: started and deleted', async ({ page, demo }) => {
+  const event = await openEvent(demo, 'alex', 'Winter erg session');
+  await setClockBeforeStart(page, event, -10);
+  await page.reload();
+  await getVisibleText(page, 'This event has started').waitFor();
+  await captureScreen(page, 'event-started');
+  await captureWithRoute(page, 'event-deleted', {
+    apiPath: `/events/${event.id}`,
+    handleRoute: (route) => route.fulfill({ status: 404, json: { code: 'not_found', detail: '' } }),
+    readyLocator: getVisibleText(page, 'No longer available.'),
+  });
+});
+
+test('reminder settings', async ({ page, demo }) => {
+  await demo.openApp('alex', '/settings/reminders');
+  await getVisibleText(page, '1 hour').waitFor();
+  await captureScreen(page, 'reminder-settings');
+});
+
+test('event administration', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 1280, height: 1400 });
+  await signInToConsole(page, demo.emails.lena, '/admin/events/event/add/');
+  await page.screenshot({ path: 'screenshots/admin-event.png' });
+});
+
+test.describe('in another time zone', () => {
+  test.use({ timezoneId: 'America/New_York', locale: 'en-US' });
+
+  test('events with a long title', async ({ page, demo }) => {
+    const event = await openEvent(demo, 'alex', 'Head race rehearsal');
+    const setLongTitle = (body) => ({ ...body, title: LONG_TITLE });
+    const readyLocator = getVisibleText(page, LONG_TITLE);
+    await captureWithRoute(page, 'event-long-title', {
+      apiPath: `/events/${event.id}`,
+      handleRoute: transformResponse(setLongTitle),
+      readyLocator,
+    });
+    await page.goto('/events');
+    await captureWithRoute(page, 'events-long-title', {
+      apiPath: '/events',
+      handleRoute: transformResponse((body) => ({
+        ...body,
+        results: body.results.with(1, setLongTitle(body.results[1])),
+      })),
+      readyLocator,
+    });
+  });
 });

@@ -10,8 +10,6 @@ from foyer.tenants.models import Membership, build_audience_filter
 from foyer.tenants.modules import Module
 from foyer.tenants.queries import list_user_memberships
 
-# The app shows "99+" from here on, so counting stops.
-MAX_UNANSWERED_COUNT = 100
 # A phone schedules 60; the rest leaves room for reminders that have fired before their event.
 MAX_REMINDER_COUNT = 100
 
@@ -59,10 +57,6 @@ def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Ev
     )
 
 
-def count_unanswered_events(membership: Membership, now: datetime) -> int:
-    return len(list_unanswered_events(membership, now).values_list("id")[:MAX_UNANSWERED_COUNT])
-
-
 def build_event_filter(event_filter: str, now: datetime) -> Q:
     """Return the condition on `list_event_rows` for an EventFilter value."""
     is_rsvp_open = Q(starts_at__gt=now, cancelled_at=None)
@@ -72,7 +66,8 @@ def build_event_filter(event_filter: str, now: datetime) -> Q:
         case EventFilter.WAITLISTED:
             return is_rsvp_open & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
         case EventFilter.UNANSWERED:
-            return is_rsvp_open & Q(own_rsvp__status=None)
+            # Testing the join column lets PostgreSQL plan an anti-join.
+            return is_rsvp_open & Q(own_rsvp__event_id=None)
         case EventFilter.PAST:
             return Q(starts_at__lt=now, ends_at__lte=now)
         case _:

@@ -33,8 +33,6 @@ class EventResponse(ApiStruct):
 
 class EventPage(Page):
     results: list[EventResponse]
-    # Only on the first page of GET /events.
-    unanswered_count: int | None = None
 
 
 class ReminderResponse(ApiStruct):

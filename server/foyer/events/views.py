@@ -46,10 +46,7 @@ class EventListView(TenantView):
         )
         ordering = LATEST_FIRST if event_filter == queries.EventFilter.PAST else EARLIEST_FIRST
         page_rows, next_url = paginate_rows(request, rows, ordering)
-        page = build_event_page(page_rows, next_url, now)
-        if "cursor" not in request.query_params:
-            page.unanswered_count = queries.count_unanswered_events(self.membership, now)
-        return Response(page)
+        return Response(build_event_page(page_rows, next_url, now))
 
 
 class EventCalendarView(TenantView):

@@ -1,61 +1,55 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { addMonths } from 'date-fns/addMonths';
+import { useEffect } from 'react';
 
 import { findPagedItem, updatePagedItems, usePagedQuery } from '@/lib/api/pagination';
-import { useApiMutation } from '@/lib/api/useApiMutation';
-import { triggerLightHaptic } from '@/lib/haptics';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { getDetailKey, queryKeys } from '@/lib/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['EventResponse']} Event */
 
-const eventKeys = {
-  lists: [...queryKeys.events, 'list'],
-  getDetailKey: (id) => [...queryKeys.events, 'detail', id],
-};
+const LISTS_KEY = [...queryKeys.events, 'list'];
 
-const STATUS_BY_ACTION = {
-  attend: 'going',
-  decline: 'not_going',
-  join_waitlist: 'waitlisted',
-  leave_waitlist: 'cancelled',
-};
-
-export function useEventsQuery() {
+export function useEventsQuery(filter) {
   const api = useApi();
   return usePagedQuery({
-    queryKey: eventKeys.lists,
-    fetchPage: (cursor) => api.get('/events', { params: { query: { cursor } } }),
+    queryKey: [...LISTS_KEY, filter],
+    fetchPage: (cursor) => api.get('/events', { params: { query: { filter, cursor } } }),
   });
+}
+
+/** Loads every event that overlaps the month beginning at `monthStart`. */
+export function useMonthEventsQuery(monthStart) {
+  const api = useApi();
+  const period = {
+    endsAfter: monthStart.toISOString(),
+    startsBefore: addMonths(monthStart, 1).toISOString(),
+  };
+  const query = usePagedQuery({
+    queryKey: [...LISTS_KEY, period],
+    fetchPage: (cursor) =>
+      api.get('/events/calendar', { params: { query: { ...period, cursor } } }),
+  });
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
 }
 
 export function useEventQuery(id) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: eventKeys.getDetailKey(id),
+    queryKey: getDetailKey(queryKeys.events, id),
     queryFn: () => api.get('/events/{id}', { params: { path: { id } } }),
-    initialData: () => findPagedItem(queryClient, eventKeys.lists, id),
+    initialData: () => findPagedItem(queryClient, LISTS_KEY, id),
     initialDataUpdatedAt: 0,
   });
 }
 
-/** `mutate` takes one of the event's `permittedActions`. */
-export function useRsvpMutation(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn: (action) =>
-      api.put('/events/{id}/rsvp', {
-        params: { path: { id } },
-        body: { status: STATUS_BY_ACTION[action] },
-      }),
-    onMutate: triggerLightHaptic,
-    /** @param {Event} event */
-    onSuccess(event) {
-      queryClient.setQueryData(eventKeys.getDetailKey(id), event);
-      updatePagedItems(queryClient, eventKeys.lists, (item) => (item.id === id ? event : item));
-      invalidateQueryKeys(queryClient, [queryKeys.home]);
-    },
-    onError: () => invalidateQueryKeys(queryClient, [queryKeys.events]),
-  });
+/** Writes `event` to its detail and to every list that holds it. */
+export function setCachedEvent(queryClient, event) {
+  queryClient.setQueryData(getDetailKey(queryKeys.events, event.id), event);
+  updatePagedItems(queryClient, LISTS_KEY, (item) => (item.id === event.id ? event : item));
 }

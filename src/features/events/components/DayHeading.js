@@ -1,17 +1,19 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatDate, formatDayDistance } from '@/lib/dates';
+import { formatDate, formatDayDistance, formatMonth, toDate } from '@/lib/dates';
 
+/** The screen's header names the current month, so a day in another month names its own. */
 export function DayHeading({ dayKey, now }) {
   return (
-    <View accessible role="heading" className="flex-row items-center gap-2 px-1 py-2">
+    <View accessible role="heading" className="flex-row flex-wrap items-center gap-x-2 px-1 py-2">
       <Text variant="heading">{formatDate(dayKey, { day: 'numeric' })}</Text>
-      <Text weight="semibold" className="flex-1">
+      <Text weight="semibold" className="grow">
         {formatDate(dayKey, { weekday: 'long' })}
       </Text>
       <Text variant="caption" color="textMuted">
-        {formatDayDistance(dayKey, now)}
+        {isSameMonth(toDate(dayKey), now) ? formatDayDistance(dayKey, now) : formatMonth(dayKey)}
       </Text>
     </View>
   );

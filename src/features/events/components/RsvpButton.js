@@ -2,27 +2,30 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 
-import { useRsvpMutation } from '../api';
-
 const TONE_BY_ACTION = {
   attend: 'primary',
   join_waitlist: 'soft',
   decline: 'muted',
   leave_waitlist: 'muted',
 };
+const SELECTED_APPEARANCE = {
+  attend: { icon: 'check', tone: 'primary' },
+  decline: { icon: 'x', tone: 'inverse' },
+};
 
-export function RsvpButton({ event, action, ...buttonProps }) {
+/** With `isSelected`, the button shows `action` as the member's current answer. */
+export function RsvpButton({ event, action, isSelected = false, ...buttonProps }) {
   const { t } = useTranslation();
-  const rsvp = useRsvpMutation(event.id);
-  const label = t(`events.actions.${action}`);
+  const label = t(`events.${isSelected ? 'answers' : 'actions'}.${action}`);
+  const labelKey = isSelected ? 'events.answerFor' : 'events.actionFor';
+  const appearance = isSelected
+    ? SELECTED_APPEARANCE[action]
+    : { tone: TONE_BY_ACTION[action], requiresConnection: true };
   return (
     <Button
       label={label}
-      accessibilityLabel={t('events.actionFor', { action: label, title: event.title })}
-      tone={TONE_BY_ACTION[action]}
-      requiresConnection
-      isPending={rsvp.isPending}
-      onPress={() => rsvp.mutate(action)}
+      accessibilityLabel={t(labelKey, { action: label, title: event.title })}
+      {...appearance}
       {...buttonProps}
     />
   );

@@ -2,67 +2,97 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { SiteCard } from '@/components/SiteCard';
 import {
   Headline,
-  ListRow,
+  IconLabel,
   QueryScroll,
-  RowGroup,
   Screen,
   ScreenHeader,
   Section,
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { useTenant } from '@/lib/session/hooks';
+import { formatTenantTime } from '@/lib/tenantTime';
+import { formatOrdinal } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 
 import { useEventQuery } from '../api';
-import { RsvpButton } from '../components/RsvpButton';
-import { hasRsvpPill, RsvpPill } from '../components/RsvpPill';
-import { formatAvailability } from '../formatting';
+import { LinkedAction } from '../components/LinkedAction';
+import { RsvpActions } from '../components/RsvpActions';
+import { StatusCard } from '../components/StatusCard';
+import { formatEventPeriod } from '../formatting';
+import { ReminderCard } from '../reminders/ReminderCard';
+import { getEventState, isRsvpOpen } from '../rsvp';
+
+function EventDetails({ event, state, now }) {
+  const { t } = useTranslation();
+  const tenantTime = formatTenantTime(event, useTenant().timeZone);
+  return (
+    <>
+      <Headline eyebrow={formatEventPeriod(event, now)} title={event.title} />
+      {tenantTime && (
+        <View className="px-1 pb-1">
+          <IconLabel icon="globe" label={tenantTime} />
+        </View>
+      )}
+      <StatusCard event={event} state={state} />
+      {(state === 'going' || state === 'waitlisted') && <ReminderCard event={event} now={now} />}
+      {event.description !== '' && (
+        <Section title={t('events.about')}>
+          <Text selectable className="px-1">
+            {event.description}
+          </Text>
+        </Section>
+      )}
+      {event.site && (
+        <Section title={t('events.where')}>
+          <SiteCard site={event.site} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function RsvpFooter({ event }) {
+  const { t } = useTranslation();
+  const [action] = event.permittedActions;
+  return (
+    <>
+      {(action === 'join_waitlist' || action === 'leave_waitlist') && (
+        <Text variant="caption" color="textMuted" className="text-center">
+          {t(`events.hints.${action}`, { position: formatOrdinal(event.waitlistCount + 1) })}
+        </Text>
+      )}
+      <RsvpActions event={event} />
+    </>
+  );
+}
 
 export function EventDetailScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const query = useEventQuery(useLocalSearchParams().id);
   const event = getAvailableData(query);
-  const footer = event && (
-    <View className="flex-row-reverse gap-2">
-      {event.permittedActions.map((action) => (
-        <RsvpButton key={action} event={event} action={action} className="flex-1" />
-      ))}
-    </View>
-  );
+  const state = event && getEventState(event, now);
+  const isOpen = event !== undefined && isRsvpOpen(state);
 
   return (
-    <Screen query={query} header={<ScreenHeader />} footer={footer}>
+    <Screen
+      query={query}
+      header={
+        <ScreenHeader>
+          {isOpen && <AddToCalendarButton {...event} notes={event.description} />}
+        </ScreenHeader>
+      }
+      footer={isOpen && <RsvpFooter event={event} />}
+    >
       <QueryScroll query={query} errorTitle={t('events.detailLoadFailed')}>
-        {({ title, description, startsAt, endsAt, site, rsvp }) => (
-          <>
-            <Headline
-              eyebrow={joinDetails(
-                formatRelativeDay(startsAt, now),
-                formatTimeRange(startsAt, endsAt),
-              )}
-              title={title}
-            />
-            <RowGroup>
-              <ListRow
-                icon="users"
-                title={formatAvailability(event)}
-                trailing={hasRsvpPill(rsvp) && <RsvpPill rsvp={rsvp} />}
-              />
-              {site && <ListRow icon="map-pin" title={site.name} subtitle={site.address} />}
-            </RowGroup>
-            {description !== '' && (
-              <Section title={t('events.about')}>
-                <Text className="px-1">{description}</Text>
-              </Section>
-            )}
-          </>
-        )}
+        {() => <EventDetails event={event} state={state} now={now} />}
       </QueryScroll>
+      {event && <LinkedAction event={event} state={state} isRefreshing={query.isFetching} />}
     </Screen>
   );
 }

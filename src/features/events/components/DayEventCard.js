@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { Card, Text, Touchable } from '@/components/ui';
+import { useTenant } from '@/lib/session/hooks';
+import { formatTenantTime } from '@/lib/tenantTime';
+import { joinDetails } from '@/lib/text';
+
+import { formatAvailability, formatEventTimes } from '../formatting';
+import { getEventState, isRsvpOpen } from '../rsvp';
+import { DetailLine } from './DetailLine';
+import { EventPill } from './EventPill';
+import { RsvpActions } from './RsvpActions';
+
+/** An event with all its RSVP buttons, below the month grid and in the day's sheet. */
+export function DayEventCard({ event, now, onOpen }) {
+  const { timeZone } = useTenant();
+  const state = getEventState(event, now);
+  const isOpen = isRsvpOpen(state);
+  const availability = formatAvailability(event, state);
+  return (
+    <Card className="gap-3">
+      <Touchable onPress={() => onOpen(event)} className="gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="rowTitle" className="shrink">
+            {event.title}
+          </Text>
+          {(!isOpen || state === 'waitlisted') && <EventPill event={event} state={state} />}
+        </View>
+        <DetailLine text={joinDetails(formatEventTimes(event), event.site?.name, availability)} />
+        <DetailLine text={formatTenantTime(event, timeZone)} />
+      </Touchable>
+      {isOpen && <RsvpActions event={event} size="small" />}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { Card, Skeleton, SkeletonBlock } from '@/components/ui';
+
+function RowSkeleton() {
+  return (
+    <Card className="flex-row gap-3">
+      <SkeletonBlock className="mt-1 h-3.5 w-12" />
+      <View className="flex-1 gap-2 py-1">
+        <SkeletonBlock className="h-3.5 w-11/12" />
+        <SkeletonBlock className="h-2.5 w-3/5" />
+        <SkeletonBlock className="h-2.5 w-2/5" />
+      </View>
+      <SkeletonBlock className="h-11 w-20 self-center" />
+    </Card>
+  );
+}
+
+export function EventListSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="ml-1 mt-3 h-4 w-28" />
+      <RowSkeleton />
+      <SkeletonBlock className="ml-1 mt-3 h-4 w-32" />
+      <RowSkeleton />
+      <RowSkeleton />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui';
+
+import { formatWaitlistPosition } from '../formatting';
+
+/** Asks before the member gives up their place or their waitlist position. */
+export function GiveUpSheet({ event, ...sheetProps }) {
+  const { t } = useTranslation();
+  const position = formatWaitlistPosition(event);
+  const keyPrefix = `events.giveUp.${position ? 'position' : 'place'}`;
+  return (
+    <ConfirmSheet
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`, { position, count: event.waitlistCount })}
+      confirmLabel={t(`${keyPrefix}.confirm`)}
+      cancelLabel={t(`${keyPrefix}.cancel`)}
+      {...sheetProps}
+    />
+  );
+}

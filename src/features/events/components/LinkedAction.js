@@ -1,0 +1,41 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { openDirections } from '@/lib/directions';
+import { useServices } from '@/services/ServicesContext';
+
+import { buildRsvpRequest } from '../rsvp';
+import { useRsvpMutation } from '../useRsvpMutation';
+import { GiveUpSheet } from './GiveUpSheet';
+
+/**
+ * Performs `?action=directions` or `?action=decline` from a reminder's buttons. Any link can carry
+ * the parameter, so declining always asks first.
+ */
+export function LinkedAction({ event, state, isRefreshing }) {
+  const { action } = useLocalSearchParams();
+  const navigation = useNavigation();
+  const { linkOpener } = useServices();
+  const rsvp = useRsvpMutation(event);
+  const isConfirming = action === 'decline' && state === 'going';
+  const clearAction = () => navigation.setParams({ action: undefined });
+
+  const finishAction = useEffectEvent(() => {
+    if (action === 'directions' && event.site) openDirections(linkOpener, event.site);
+    clearAction();
+  });
+  // The cached site and RSVP may be out of date, so wait for the refresh.
+  const isReady = Boolean(action) && !isConfirming && !isRefreshing;
+  useEffect(() => {
+    if (isReady) finishAction();
+  }, [isReady]);
+
+  return (
+    <GiveUpSheet
+      event={event}
+      isOpen={isConfirming}
+      onConfirm={() => rsvp.mutate(buildRsvpRequest('decline'))}
+      onClose={clearAction}
+    />
+  );
+}

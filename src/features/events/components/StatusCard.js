@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, ProgressBar } from '@/components/ui';
+
+import { formatAttendance, formatWaitlistPosition } from '../formatting';
+import { isRsvpOpen } from '../rsvp';
+import { STATE_APPEARANCE } from './stateAppearance';
+
+export function StatusCard({ event, state }) {
+  const { t } = useTranslation();
+  const { icon, tone } = STATE_APPEARANCE[state];
+  const isOpen = isRsvpOpen(state);
+  const subtitle = isOpen
+    ? formatAttendance(event)
+    : t(`events.closed.${state}`, { context: event.rsvp?.status });
+  return (
+    <View className="rounded-card bg-surface py-1">
+      <ListRow
+        accessible
+        aria-live="polite"
+        icon={icon}
+        iconTone={tone}
+        title={t(`events.state.${state}`, { position: formatWaitlistPosition(event) })}
+        subtitle={subtitle}
+      />
+      {isOpen && event.capacity !== null && (
+        <View className="px-4 pb-3">
+          <ProgressBar
+            label={t('events.placesTaken')}
+            progress={event.acceptedCount / event.capacity}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,161 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import {
+  buildEvent,
+  buildFullEvent,
+  buildGoingEvent,
+  buildWaitlistedEvent,
+} from '../../../dev/fixtures/events';
+import { buildSite } from '../../../dev/fixtures/locations';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+
+const PUT_RSVP = 'PUT /events/{id}/rsvp';
+
+/** RSVP requests stay pending unless a test sets another reply. */
+async function renderEvent(event, search = '') {
+  const app = renderApp({
+    url: `/events/${event.id}${search}`,
+    replies: { 'GET /events/{id}': event, [PUT_RSVP]: () => new Promise(() => {}) },
+  });
+  await screen.findByText(event.title, { includeHiddenElements: true });
+  const listRsvpBodies = () => app.backend.listRequests(PUT_RSVP).map(({ body }) => body);
+  return { ...app, listRsvpBodies };
+}
+
+async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+  await advanceTime(50);
+}
+
+function listActionLabels() {
+  const buttons = screen.queryAllByLabelText(/: Sunrise sculling$/);
+  return buttons.map(({ props }) => props.accessibilityLabel.split(':')[0]);
+}
+
+function getTimeFromNow(minuteCount) {
+  return addMinutes(Date.now(), minuteCount).toISOString();
+}
+
+it.each([
+  ['Are you coming?', buildEvent(), ['Not going', 'Attend']],
+  ['You’re going', buildGoingEvent(), ['Not going']],
+  ['This event is full', buildFullEvent(), ['Join waitlist']],
+  ['You’re 1st on the waitlist', buildWaitlistedEvent(), ['Leave waitlist']],
+  ['This event is cancelled', buildEvent({ isCancelled: true, permittedActions: [] }), []],
+])('renders "%s" with its actions', async (title, event, expectedActions) => {
+  await renderEvent(event);
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(listActionLabels()).toEqual(expectedActions);
+});
+
+it('removes the actions when startsAt passes', async () => {
+  const event = buildEvent({ startsAt: getTimeFromNow(30) });
+  await renderEvent(event);
+  expect(listActionLabels()).not.toEqual([]);
+
+  jest.setSystemTime(new Date(event.startsAt));
+  await advanceTime(60_000);
+
+  expect(listActionLabels()).toEqual([]);
+});
+
+it('renders the unavailable state for a deleted event', async () => {
+  const replies = { 'GET /events/{id}': buildErrorReply(404, 'not_found') };
+
+  renderApp({ url: `/events/${buildEvent().id}`, replies });
+
+  expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
+});
+
+it('declines at once when waitlistCount is 0', async () => {
+  await renderEvent(buildGoingEvent());
+
+  await pressText('Not going');
+
+  expect(screen.getByText('You’re not going')).toBeOnTheScreen();
+});
+
+it('rolls back a decline that fails', async () => {
+  const { backend } = await renderEvent(buildGoingEvent());
+  backend.setReply(PUT_RSVP, buildErrorReply(503, 'service_unavailable'));
+  backend.setReply('GET /events/{id}', buildErrorReply(503, 'service_unavailable'));
+
+  await pressText('Not going');
+
+  expect(screen.getByText('You’re going')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Not going', buildGoingEvent({ waitlistCount: 2 }), 'Give up my place', 'not_going'],
+  ['Leave waitlist', buildWaitlistedEvent(), 'Leave the waitlist', 'cancelled'],
+])('sends "%s" only after confirmation', async (label, event, confirmLabel, status) => {
+  const { listRsvpBodies } = await renderEvent(event);
+
+  await pressText(label);
+  expect(listRsvpBodies()).toEqual([]);
+
+  await pressText(confirmLabel);
+  expect(listRsvpBodies()).toEqual([{ status }]);
+});
+
+it('declines from action=decline only after confirmation', async () => {
+  const { listRsvpBodies } = await renderEvent(buildGoingEvent(), '?action=decline');
+
+  await screen.findByText('Give up your place?');
+  expect(listRsvpBodies()).toEqual([]);
+
+  await pressText('Give up my place');
+  expect(listRsvpBodies()).toEqual([{ status: 'not_going' }]);
+});
+
+it('opens directions once from action=directions', async () => {
+  const event = buildGoingEvent({ site: buildSite() });
+  const { services, backend } = await renderEvent(event, '?action=directions');
+  backend.setReply(PUT_RSVP, event);
+
+  await pressText('15 min');
+
+  expect(services.linkOpener.openedUrls).toEqual([expect.stringContaining('51.466200')]);
+});
+
+it('passes the event to the device calendar', async () => {
+  const event = buildEvent({ site: buildSite(), description: 'Bring lights.' });
+  const { services } = await renderEvent(event);
+
+  fireEvent.press(screen.getByLabelText('Add to calendar'));
+  await screen.findByText('Added to your calendar.');
+
+  expect(services.deviceCalendar.entries).toEqual([
+    {
+      title: event.title,
+      startDate: new Date(event.startsAt),
+      endDate: new Date(event.endsAt),
+      location: 'Boathouse gym, 2 Towpath Lane',
+      notes: 'Bring lights.',
+    },
+  ]);
+});
+
+it.each([
+  ['1 day', buildGoingEvent(), { status: 'going', reminderOffsetMin: 1440 }],
+  ['Remind me', buildGoingEvent(), { status: 'going', reminderOffsetMin: null }],
+  ['15 min', buildWaitlistedEvent(), { status: 'waitlisted', reminderOffsetMin: 15 }],
+])('changes the reminder with "%s"', async (label, event, expectedBody) => {
+  const { listRsvpBodies } = await renderEvent(event);
+
+  await pressText(label);
+
+  expect(listRsvpBodies()).toEqual([expectedBody]);
+});
+
+it('enables only the offsets that have not passed', async () => {
+  await renderEvent(buildGoingEvent({ startsAt: getTimeFromNow(40), reminderOffsetMin: null }));
+
+  await pressText('Remind me');
+
+  expect(screen.getByRole('radio', { disabled: false, checked: true })).toHaveTextContent('15 min');
+  expect(screen.getAllByRole('radio', { disabled: true })).toHaveLength(2);
+});

@@ -1,0 +1,115 @@
+import { i18n } from '@/i18n';
+import { ApiError } from '@/lib/api/ApiError';
+import { useSession } from '@/lib/session/hooks';
+import { useServices } from '@/services/ServicesContext';
+
+import { computeExpectedReminders, getReminderId } from './computeExpectedReminders';
+import { reconcileReminders } from './reconcileReminders';
+
+const BACKGROUND_TASK_NAME = 'syncReminders';
+
+const syncsBySession = new WeakMap();
+
+/** Returns what GET /me/reminders lists for `event`: one source or none. */
+function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
+  if (rsvp?.status !== 'going' || rsvp.reminderOffsetMin === null) return [];
+  const { reminderOffsetMin } = rsvp;
+  return [{ tenantId, eventId: id, title, startsAt, siteName: site?.name, reminderOffsetMin }];
+}
+
+function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
+  let queue = Promise.resolve();
+  let waitingSync = null;
+  let isConfigured = false;
+  let lastReportJson = null;
+
+  /** Runs tasks one at a time, so that an older response never replaces a newer one. */
+  function enqueueTask(runTask) {
+    queue = queue.then(runTask).then(
+      () => true,
+      (error) => {
+        if (!(error instanceof ApiError)) crashReporter.recordError(error);
+        return false;
+      },
+    );
+    return queue;
+  }
+
+  async function scheduleSources(sources, retainedReminders = []) {
+    if (!isConfigured) {
+      await reminderScheduler.configureLabels(i18n.t('reminders.labels', { returnObjects: true }));
+      isConfigured = true;
+    }
+    // Without permission the phone shows nothing, so it must not report anything as scheduled.
+    const isPermitted = (await pushGateway.getPermissionStatus()) === 'granted';
+    const now = Date.now();
+    const reminders = computeExpectedReminders(sources, session.listMemberships(), now);
+    const expectedReminders = isPermitted ? [...retainedReminders, ...reminders] : [];
+    await reconcileReminders(reminderScheduler, expectedReminders, now);
+  }
+
+  async function reportPendingReminders() {
+    const reminders = (await reminderScheduler.listReminders()).map(({ data, remindAt }) => ({
+      eventId: data.targetId,
+      remindAt: new Date(remindAt).toISOString(),
+    }));
+    const reportJson = JSON.stringify(reminders);
+    if (reportJson === lastReportJson) return;
+    // A request that times out may still have been applied.
+    lastReportJson = null;
+    await session.accountApi.put('/me/scheduled-reminders', { body: { reminders } });
+    lastReportJson = reportJson;
+  }
+
+  async function fetchAndSchedule() {
+    waitingSync = null;
+    // A background task starts the app without rendering it.
+    await session.restoreSession();
+    const { isSignedIn, account } = session.store.getState();
+    if (!isSignedIn) {
+      lastReportJson = null;
+      await scheduleSources([]);
+    } else if (account) {
+      await scheduleSources((await session.accountApi.get('/me/reminders')).results);
+      await reportPendingReminders();
+    }
+  }
+
+  /** Resolves with whether it succeeded. A failed fetch leaves the pending set as it is. */
+  function syncReminders() {
+    waitingSync ??= enqueueTask(fetchAndSchedule);
+    return waitingSync;
+  }
+
+  /** Applies the response to an RSVP directly, because the connection may drop after it. */
+  function applyRsvp(tenantId, event) {
+    enqueueTask(async () => {
+      const reminderId = getReminderId(tenantId, event.id);
+      const pendingReminders = await reminderScheduler.listReminders();
+      const otherReminders = pendingReminders.filter(({ id }) => id !== reminderId);
+      await scheduleSources(listEventSources(tenantId, event), otherReminders);
+    });
+    return enqueueTask(fetchAndSchedule);
+  }
+
+  return { syncReminders, applyRsvp };
+}
+
+/** The screens and the background task share one instance, and so one queue, per session. */
+export function getReminderSync(session, services) {
+  if (!syncsBySession.has(session)) {
+    syncsBySession.set(session, createReminderSync(session, services));
+  }
+  return syncsBySession.get(session);
+}
+
+export function useReminderSync() {
+  return getReminderSync(useSession(), useServices());
+}
+
+/** Call this from the entry point: the system looks the task up before anything renders. */
+export function registerReminderTask(session, services) {
+  return services.backgroundTasks
+    .registerPeriodicTask(BACKGROUND_TASK_NAME, getReminderSync(session, services).syncReminders)
+    .catch(services.crashReporter.recordError);
+}

@@ -1,0 +1,58 @@
+import { toDate } from '@/lib/dates';
+
+const STATUS_BY_ACTION = {
+  attend: 'going',
+  decline: 'not_going',
+  join_waitlist: 'waitlisted',
+  leave_waitlist: 'cancelled',
+};
+const CLOSED_STATES = ['cancelled', 'ended', 'started'];
+
+/** @param {import('./api').Event} event */
+export function hasActiveRsvp({ rsvp }) {
+  return rsvp?.status === 'going' || rsvp?.status === 'waitlisted';
+}
+
+/**
+ * @returns {'cancelled' | 'ended' | 'started' | 'going' | 'waitlisted' | 'not_going' | 'full' | 'open'}
+ */
+export function getEventState(event, now) {
+  if (event.isCancelled) return 'cancelled';
+  if (toDate(event.endsAt) <= now) return 'ended';
+  if (toDate(event.startsAt) <= now) return 'started';
+  if (event.rsvp && event.rsvp.status !== 'cancelled') return event.rsvp.status;
+  return event.remainingCapacity === 0 ? 'full' : 'open';
+}
+
+/** Cached `permittedActions` can outlive the event's start, so buttons check the state too. */
+export function isRsvpOpen(state) {
+  return !CLOSED_STATES.includes(state);
+}
+
+export function isCurrentAnswer(event, action) {
+  return event.rsvp?.status === STATUS_BY_ACTION[action];
+}
+
+/** Returns the request body for one of an event's `permittedActions`. */
+export function buildRsvpRequest(action) {
+  return { status: STATUS_BY_ACTION[action] };
+}
+
+/** An action needs confirmation when it hands the member's place or position to someone else. */
+export function needsConfirmation(event, action) {
+  const isGivingUpPlace = action === 'decline' && event.rsvp?.status === 'going';
+  return action === 'leave_waitlist' || (isGivingUpPlace && event.waitlistCount > 0);
+}
+
+/** Returns the event to show while `request` is pending, or null for a claim on capacity. */
+export function predictEvent(event, request) {
+  if (request.status === event.rsvp?.status) {
+    return { ...event, rsvp: { ...event.rsvp, ...request } };
+  }
+  const rsvp = { waitlistPosition: null, reminderOffsetMin: null, ...request };
+  if (hasActiveRsvp({ rsvp })) {
+    return event.capacity === null ? { ...event, rsvp, permittedActions: ['decline'] } : null;
+  }
+  const nextAction = event.waitlistCount > 0 ? 'join_waitlist' : 'attend';
+  return { ...event, rsvp, permittedActions: [nextAction] };
+}

@@ -1,0 +1,99 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, QueryList, Screen, Sheet, Text } from '@/components/ui';
+import { formatLongDay, toDayKey } from '@/lib/dates';
+import { triggerLightHaptic } from '@/lib/haptics';
+import { useNow } from '@/lib/useNow';
+
+import { useMonthEventsQuery } from '../api';
+import { DayEventCard } from '../components/DayEventCard';
+import { DayHeading } from '../components/DayHeading';
+import { EventListSkeleton } from '../components/EventListSkeleton';
+import { EventsHeader } from '../components/EventsHeader';
+import { MonthGrid } from '../components/MonthGrid';
+import { mapMonthDaysToEvents } from '../eventDays';
+
+function EmptyDayCard() {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text color="textMuted" className="py-2 text-center">
+        {t('events.month.emptyDay')}
+      </Text>
+    </Card>
+  );
+}
+
+export function EventMonthScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [monthStart, setMonthStart] = useState(() => startOfMonth(now));
+  const [dayKey, setDayKey] = useState(() => toDayKey(now));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const query = useMonthEventsQuery(monthStart);
+  const events = query.data?.results;
+  const eventsByDay = useMemo(
+    () => mapMonthDaysToEvents(events ?? [], monthStart),
+    [events, monthStart],
+  );
+  const dayEvents = eventsByDay[dayKey];
+
+  function selectMonth(month) {
+    setMonthStart(startOfMonth(month));
+    setDayKey(toDayKey(isSameMonth(month, now) ? now : startOfMonth(month)));
+  }
+
+  function openDaySheet(pressedDayKey) {
+    triggerLightHaptic();
+    setDayKey(pressedDayKey);
+    setIsSheetOpen(true);
+  }
+
+  function openEvent(event) {
+    setIsSheetOpen(false);
+    router.push(`/events/${event.id}`);
+  }
+
+  const renderEvent = (event) => (
+    <DayEventCard key={event.id} event={event} now={now} onOpen={openEvent} />
+  );
+
+  return (
+    <Screen isTab query={query} header={<EventsHeader view="month" month={monthStart} />}>
+      <QueryList
+        query={query}
+        sections={[{ key: dayKey, items: dayEvents }]}
+        layout="cards"
+        renderItem={renderEvent}
+        skeleton={<EventListSkeleton />}
+        errorTitle={t('events.loadFailed')}
+        header={
+          <>
+            <MonthGrid
+              monthStart={monthStart}
+              eventsByDay={eventsByDay}
+              selectedDayKey={dayKey}
+              now={now}
+              onSelectMonth={selectMonth}
+              onPressDay={setDayKey}
+              onLongPressDay={openDaySheet}
+            />
+            {events && <DayHeading dayKey={dayKey} now={now} />}
+          </>
+        }
+        footer={dayEvents.length === 0 && <EmptyDayCard />}
+      />
+      <Sheet
+        isOpen={isSheetOpen && events !== undefined}
+        title={formatLongDay(dayKey)}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        {dayEvents.length === 0 ? <EmptyDayCard /> : dayEvents.map(renderEvent)}
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  ListRow,
+  QueryScroll,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  Text,
+} from '@/components/ui';
+import { useServices } from '@/services/ServicesContext';
+
+import { OffsetPicker } from '../reminders/OffsetPicker';
+import { listOffsetOptions } from '../reminders/offsets';
+import { PermissionNotice } from '../reminders/PermissionNotice';
+import {
+  useReminderPreferenceMutation,
+  useReminderPreferenceQuery,
+} from '../reminders/preferenceApi';
+
+function DefaultOffsetSection({ preference }) {
+  const { t } = useTranslation();
+  const save = useReminderPreferenceMutation();
+  const { defaultOffsetMin } = save.isPending ? save.variables : preference;
+  const subtitle =
+    defaultOffsetMin === null
+      ? t('reminders.off')
+      : t('reminders.settings.before', { offset: t(`reminders.offsets.${defaultOffsetMin}`) });
+  return (
+    <Section title={t('reminders.settings.default')}>
+      <OffsetPicker
+        title={t('reminders.remindMe')}
+        subtitle={subtitle}
+        options={listOffsetOptions()}
+        offsetMin={defaultOffsetMin}
+        onChange={(offsetMin) => save.mutate({ defaultOffsetMin: offsetMin })}
+      />
+      <Text variant="caption" color="textMuted" className="px-1">
+        {t('reminders.settings.defaultHelp')}
+      </Text>
+    </Section>
+  );
+}
+
+function ExactAlarmSection() {
+  const { t } = useTranslation();
+  const { reminderScheduler, linkOpener } = useServices();
+  if (!reminderScheduler.hasExactAlarmSetting) return null;
+  return (
+    <Section title={t('reminders.settings.exactAlarms.section')}>
+      <RowGroup>
+        <ListRow
+          icon="clock"
+          title={t('reminders.settings.exactAlarms.title')}
+          subtitle={t('reminders.settings.exactAlarms.message')}
+          onPress={() =>
+            reminderScheduler.openExactAlarmSettings().catch(() => linkOpener.openSettings())
+          }
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ReminderSettingsScreen() {
+  const { t } = useTranslation();
+  const query = useReminderPreferenceQuery();
+  return (
+    <Screen query={query} header={<ScreenHeader title={t('reminders.settings.title')} />}>
+      <QueryScroll query={query} errorTitle={t('reminders.settings.loadFailed')}>
+        {(preference) => (
+          <>
+            <PermissionNotice />
+            <DefaultOffsetSection preference={preference} />
+            <ExactAlarmSection />
+          </>
+        )}
+      </QueryScroll>
+    </Screen>
+  );
+}
