@@ -1,0 +1,76 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { triggerLightHaptic } from '@/lib/haptics';
+import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { useApi } from '@/lib/session/hooks';
+
+/** @typedef {import('@/lib/api/schema').components['schemas']['BookingResponse']} Booking */
+
+const BOOKING_LISTS_KEY = [...queryKeys.bookings, 'list'];
+
+export function useResourcesQuery() {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...queryKeys.bookings, 'resources'],
+    fetchPage: (cursor) => api.get('/resources', { params: { query: { cursor } } }),
+  });
+}
+
+/** Without `date`, loads the resource's first bookable day. */
+export function useSlotsQuery(id, date) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.bookings, 'slots', id, date ?? 'first'],
+    queryFn: () => api.get('/resources/{id}/slots', { params: { path: { id }, query: { date } } }),
+  });
+}
+
+/** @param {'upcoming' | 'past'} period */
+export function useBookingsQuery(period) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...BOOKING_LISTS_KEY, period],
+    fetchPage: (cursor) => api.get('/bookings', { params: { query: { period, cursor } } }),
+  });
+}
+
+export function useBookingQuery(id) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getDetailKey(queryKeys.bookings, id),
+    queryFn: () => api.get('/bookings/{id}', { params: { path: { id } } }),
+    initialData: () => findPagedItem(queryClient, BOOKING_LISTS_KEY, id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** A refusal also refetches, because it means that the screen is out of date. */
+function useBookingMutation(mutationFn) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn,
+    onMutate: triggerLightHaptic,
+    /** @param {Booking} booking */
+    onSuccess(booking) {
+      queryClient.setQueryData(getDetailKey(queryKeys.bookings, booking.id), booking);
+    },
+    onSettled() {
+      invalidateQueryKeys(queryClient, [queryKeys.bookings, queryKeys.agenda, queryKeys.home]);
+    },
+  });
+}
+
+export function useCreateBookingMutation() {
+  const api = useApi();
+  return useBookingMutation((body) => api.post('/bookings', { body }));
+}
+
+export function useCancelBookingMutation() {
+  const api = useApi();
+  return useBookingMutation((id) =>
+    api.post('/bookings/{id}/cancel', { params: { path: { id } } }),
+  );
+}

@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildBooking,
+  buildResource,
+  buildSlot,
+  buildSlotPage,
+} from '../../../dev/fixtures/bookings';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+function renderSlots(slots, resource = buildResource()) {
+  return renderApp({
+    url: `/bookings/resources/${resource.id}`,
+    replies: { 'GET /resources/{id}/slots': buildSlotPage(slots, { resource }) },
+  });
+}
+
+it('renders the remaining capacity of a shared slot', async () => {
+  renderSlots([buildSlot(10, { remainingCapacity: 2 })], buildResource({ capacity: 3 }));
+
+  expect(await screen.findByText('2 left')).toBeOnTheScreen();
+});
+
+it('reuses the client id when a failed booking is retried', async () => {
+  const { backend } = renderSlots([buildSlot(10)]);
+  backend.setReply('POST /bookings', buildErrorReply(503, 'service_unavailable'));
+  fireEvent.press(await screen.findByText('10:00'));
+  fireEvent.press(screen.getByText('Book Fri 10:00–11:00'));
+  await screen.findByText(/short break/);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Book Fri/, busy: false }));
+
+  await waitFor(() => expect(backend.listRequests('POST /bookings')).toHaveLength(2));
+  const [first, second] = backend.listRequests('POST /bookings');
+  expect(second.body.id).toBe(first.body.id);
+});
+
+it('blocks a booking with a message when isConnected is false', async () => {
+  const { backend, services } = renderSlots([buildSlot(10)]);
+  fireEvent.press(await screen.findByText('10:00'));
+  act(() => services.networkMonitor.setConnected(false));
+
+  fireEvent.press(screen.getByText('Book Fri 10:00–11:00'));
+
+  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  expect(backend.listRequests('POST /bookings')).toEqual([]);
+});
+
+it('keeps the date strip when another day fails to load', async () => {
+  const { backend } = renderSlots([buildSlot(10)]);
+  await screen.findByText('10:00');
+  backend.setReply('GET /resources/{id}/slots', buildErrorReply(500, 'server_error'));
+
+  fireEvent.press(screen.getByLabelText(/14 January/));
+
+  expect(await screen.findByText('Couldn’t load the slots')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/13 January/)).toBeOnTheScreen();
+});
+
+it('offers no cancellation once a cached booking has started', async () => {
+  const booking = buildBooking({ startsAt: '2020-01-01T10:00:00Z', canCancel: true });
+  renderApp({ url: `/bookings/${booking.id}`, replies: { 'GET /bookings/{id}': booking } });
+
+  await screen.findByText('In progress');
+
+  expect(screen.queryByText('Cancel booking')).toBeNull();
+});

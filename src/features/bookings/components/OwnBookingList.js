@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup, ListRow, QueryList, Screen } from '@/components/ui';
+import { groupItems } from '@/lib/collections';
+import { formatMonth, formatRelativeDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { useNow } from '@/lib/useNow';
+
+import { useBookingsQuery } from '../api';
+import { formatBookingTime, RESOURCE_ICONS } from '../formatting';
+import { BookingStatePill, getBookingState } from './BookingStatePill';
+
+const PERIODS = ['upcoming', 'past'];
+
+function BookingRow({ booking, now }) {
+  const state = getBookingState(booking, now);
+  const hasPill = state === 'cancelled' || state === 'inProgress';
+  return (
+    <ListRow
+      icon={RESOURCE_ICONS[booking.resourceType]}
+      iconTone={state === 'confirmed' ? 'soft' : 'muted'}
+      title={booking.resourceName}
+      subtitle={joinDetails(formatRelativeDay(booking.startsAt, now), formatBookingTime(booking))}
+      trailing={hasPill ? <BookingStatePill state={state} /> : undefined}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+    />
+  );
+}
+
+export function OwnBookingList({ header, onFindSlot }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [period, setPeriod] = useState('upcoming');
+  const query = useBookingsQuery(period);
+  const months = groupItems(query.data?.results ?? [], ({ startsAt }) => formatMonth(startsAt));
+  return (
+    <Screen query={query} header={header}>
+      <QueryList
+        query={query}
+        header={
+          <ChipGroup
+            label={t('bookings.mine.period')}
+            options={PERIODS.map((value) => ({ value, label: t(`bookings.mine.${value}.label`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+        }
+        sections={months.map((month) => ({ ...month, title: month.key }))}
+        renderItem={(booking) => <BookingRow booking={booking} now={now} />}
+        errorTitle={t('bookings.mine.loadFailed')}
+        empty={{
+          icon: 'clock',
+          title: t(`bookings.mine.${period}.emptyTitle`),
+          message: t(`bookings.mine.${period}.emptyMessage`),
+          action: { label: t('bookings.mine.findSlot'), onPress: onFindSlot },
+        }}
+      />
+    </Screen>
+  );
+}

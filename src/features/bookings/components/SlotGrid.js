@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { EmptyState, Section, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
+import { TONES } from '@/components/ui/tones';
+import { i18n } from '@/i18n';
+import { formatShortDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+import { formatClockTime } from '../formatting';
+import { getWallClock, groupUpcomingSlots, isRepeatedTime, isSlotInRange } from '../slots';
+
+const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.3;
+
+function formatAvailability(slot, capacity) {
+  if (slot.hasOwnBooking) return i18n.t('bookings.slots.own');
+  if (slot.remainingCapacity === 0) {
+    return i18n.t(capacity > 1 ? 'bookings.slots.full' : 'bookings.slots.taken');
+  }
+  return capacity > 1 ? i18n.t('bookings.slots.remaining', { count: slot.remainingCapacity }) : '';
+}
+
+function getSlotTone(slot, isSelected) {
+  if (isSelected) return TONES.primary;
+  if (slot.hasOwnBooking) return TONES.soft;
+  return slot.isAvailable ? TONES.surface : TONES.inactive;
+}
+
+function SlotOption({ slot, caption, isSelected, onToggle }) {
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
+  const tone = getSlotTone(slot, isSelected);
+  const time = formatClockTime(getWallClock(slot.startsAt).time);
+  return (
+    <View className={`p-1 ${hasLargeText ? 'w-1/2' : 'w-[33.3%]'}`}>
+      <Touchable
+        role="checkbox"
+        label={caption ? `${time}, ${caption}` : time}
+        aria-checked={isSelected}
+        disabled={!slot.isAvailable}
+        onPress={() => onToggle(slot)}
+        className={`grow justify-center rounded-field ${tone.className}`}
+      >
+        <View className="min-h-[52px] items-center justify-center p-1">
+          <Text
+            weight="bold"
+            color={tone.color}
+            className={tone === TONES.inactive ? 'line-through' : 'no-underline'}
+          >
+            {time}
+          </Text>
+          {caption !== '' && (
+            <Text variant="badge" weight="semibold" color={tone.color} className="text-center">
+              {caption}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+/** @param {{page: import('@/lib/api/schema').components['schemas']['SlotPage']}} props */
+export function SlotGrid({ page, now, selectedRange, onToggle }) {
+  const { t } = useTranslation();
+  const groups = groupUpcomingSlots(page, now);
+  if (groups.length === 0) {
+    return (
+      <EmptyState
+        icon="moon"
+        title={t('bookings.slots.emptyTitle')}
+        message={t('bookings.slots.emptyMessage')}
+      />
+    );
+  }
+  return groups.map(({ key, items }, index) => (
+    <Section
+      key={key}
+      title={t(`bookings.slots.period.${key}`)}
+      detail={
+        (index === 0 || key === 'nextDay') && formatShortDay(getWallClock(items[0].startsAt).day)
+      }
+    >
+      <View className="-m-1 flex-row flex-wrap">
+        {items.map((slot) => (
+          <SlotOption
+            key={slot.startsAt}
+            slot={slot}
+            caption={joinDetails(
+              isRepeatedTime(slot, page.results) && t('bookings.slots.afterClockChange'),
+              formatAvailability(slot, page.resource.capacity),
+            )}
+            isSelected={isSlotInRange(slot, selectedRange)}
+            onToggle={onToggle}
+          />
+        ))}
+      </View>
+    </Section>
+  ));
+}
+
+function SkeletonRow({ columnCount }) {
+  return (
+    <View className="flex-row gap-2">
+      {Array.from({ length: columnCount }, (_, index) => (
+        <View key={index} className="h-[52px] flex-1 rounded-field bg-surface-muted" />
+      ))}
+    </View>
+  );
+}
+
+export function SlotGridSkeleton({ hasHeadline = false }) {
+  return (
+    <Skeleton>
+      {hasHeadline && (
+        <>
+          <SkeletonBlock className="ml-1 h-3.5 w-40" />
+          <SkeletonBlock className="mb-1 ml-1 h-8 w-3/4" />
+          <SkeletonRow columnCount={6} />
+        </>
+      )}
+      {['morning', 'afternoon'].map((period) => (
+        <View key={period} className="gap-2">
+          <SkeletonBlock className="mb-1 ml-1 mt-3 h-3.5 w-20" />
+          <SkeletonRow columnCount={3} />
+          <SkeletonRow columnCount={3} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,133 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { SiteCard } from '@/components/SiteCard';
+import {
+  Button,
+  ConfirmSheet,
+  Headline,
+  ListRow,
+  QueryScroll,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  Text,
+} from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+import { formatDayDistance, formatLongDay } from '@/lib/dates';
+import { useTenant } from '@/lib/session/hooks';
+import { formatTenantTime } from '@/lib/tenantTime';
+import { joinDetails } from '@/lib/text';
+import { showToast } from '@/lib/toast';
+import { useNow } from '@/lib/useNow';
+
+import { useBookingQuery, useCancelBookingMutation } from '../api';
+import { BookingStatePill, getBookingState } from '../components/BookingStatePill';
+import { formatBookingTime } from '../formatting';
+
+function CancelButton({ booking }) {
+  const { t } = useTranslation();
+  const cancellation = useCancelBookingMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const onSuccess = () => showToast(t('bookings.detail.cancelled'), { icon: 'check' });
+  return (
+    <>
+      <Button
+        label={t('bookings.detail.cancel')}
+        tone="danger"
+        requiresConnection
+        isPending={cancellation.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('bookings.detail.cancelTitle')}
+        message={t('bookings.detail.cancelMessage', { name: booking.resourceName })}
+        confirmLabel={t('bookings.detail.confirmCancel')}
+        cancelLabel={t('bookings.detail.keep')}
+        onConfirm={() => cancellation.mutate(booking.id, { onSuccess })}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+function MainAction({ booking, state }) {
+  const { t } = useTranslation();
+  if (booking.canCancel && state === 'confirmed') return <CancelButton booking={booking} />;
+  return (
+    <Button
+      label={t('bookings.detail.bookAgain')}
+      onPress={() => router.push(`/bookings/resources/${booking.resourceId}`)}
+    />
+  );
+}
+
+export function BookingDetailScreen() {
+  const { t } = useTranslation();
+  const { timeZone } = useTenant();
+  const now = useNow();
+  const query = useBookingQuery(useLocalSearchParams().id);
+  const booking = getAvailableData(query);
+  const state = booking && getBookingState(booking, now);
+  const header = (
+    <ScreenHeader>
+      {state === 'confirmed' && (
+        <AddToCalendarButton
+          title={booking.resourceName}
+          startsAt={booking.startsAt}
+          endsAt={booking.endsAt}
+          site={booking.site}
+          notes={booking.resourceDescription}
+        />
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen
+      query={query}
+      header={header}
+      footer={booking && <MainAction booking={booking} state={state} />}
+    >
+      <QueryScroll query={query} errorTitle={t('bookings.detail.loadFailed')}>
+        {({ resourceName, resourceType, resourceDescription, startsAt, site }) => (
+          <>
+            <Headline
+              eyebrow={joinDetails(
+                t('bookings.detail.eyebrow'),
+                t(`bookings.type.${resourceType}`),
+              )}
+              title={resourceName}
+            />
+            <View className="flex-row px-1 pb-1">
+              <BookingStatePill state={state} />
+            </View>
+            <RowGroup>
+              <ListRow
+                icon="calendar"
+                title={formatLongDay(startsAt)}
+                subtitle={formatDayDistance(startsAt, now)}
+              />
+              <ListRow
+                icon="clock"
+                title={formatBookingTime(booking)}
+                subtitle={formatTenantTime(booking, timeZone)}
+              />
+            </RowGroup>
+            {site && <SiteCard site={site} />}
+            {resourceDescription !== '' && (
+              <Section title={t('bookings.detail.about')}>
+                <Text className="px-1">{resourceDescription}</Text>
+              </Section>
+            )}
+          </>
+        )}
+      </QueryScroll>
+    </Screen>
+  );
+}
