@@ -1,0 +1,1 @@
+export { ChallengeDetailScreen as default } from '@/features/challenges/screens/ChallengeDetailScreen';

@@ -1,0 +1,1 @@
+export { HealthDataScreen as default } from '@/features/challenges/screens/HealthDataScreen';

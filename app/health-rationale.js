@@ -1,0 +1,1 @@
+export { HealthRationaleScreen as default } from '@/features/challenges/screens/HealthRationaleScreen';

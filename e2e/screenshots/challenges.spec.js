@@ -1,0 +1,92 @@
+import { openChallenge, pressButton } from '../support/challenges';
+import { getVisibleText, test } from '../support/fixtures';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  transformResponse,
+} from '../support/screenshots';
+
+const LONG_TITLE =
+  'The great winter walking challenge for rowers, coaches, coxes and their families';
+
+test('challenge list', async ({ page, demo }) => {
+  await demo.openApp('alex', '/challenges');
+  await getVisibleText(page, 'Plank club').waitFor();
+  await captureStates(page, 'challenges', {
+    apiPath: '/challenges',
+    empty: { text: 'No challenges yet' },
+  });
+});
+
+test('challenge detail', async ({ page, demo }) => {
+  const { apiPath } = await openChallenge(page, demo, 'alex', 'Thirty-day step-up');
+  await captureStates(page, 'challenge', { apiPath });
+  await captureWithRoute(page, 'challenge-long-title', {
+    apiPath,
+    handleRoute: transformResponse((body) => ({ ...body, title: LONG_TITLE, total: 1284210 })),
+    readyLocator: getVisibleText(page, LONG_TITLE),
+  });
+});
+
+test('leaderboard', async ({ page, demo }) => {
+  const { apiPath } = await openChallenge(page, demo, 'alex', 'Thirty-day step-up');
+  await pressButton(page, 'See all 10');
+  await page.getByRole('group', { name: /^9th/ }).first().waitFor();
+  await captureStates(page, 'leaderboard', { apiPath: `${apiPath}/leaderboard` });
+});
+
+test('health sync', async ({ page, demo }) => {
+  await openChallenge(page, demo, 'alex', 'Thirty-day step-up', { isPermissionDenied: true });
+  await pressButton(page, 'Sync from Health Connect');
+  await captureScreen(page, 'health-sync-sheet');
+  await pressButton(page, 'Disconnect and delete synced data');
+  await captureScreen(page, 'health-disconnect-sheet');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Allow and sync');
+  await getVisibleText(page, 'Sync off – enter manually').waitFor();
+  await captureScreen(page, 'health-sync-denied');
+});
+
+test('joining', async ({ page, demo }) => {
+  await openChallenge(page, demo, 'alex', 'Source to sea', { status: 'not_installed' });
+  await captureScreen(page, 'challenge-open');
+  await pressButton(page, 'Join');
+  await captureScreen(page, 'challenge-join-sheet');
+  await pressButton(page, 'Join the challenge');
+  await pressButton(page, 'Sync from Health Connect');
+  await captureScreen(page, 'health-install-sheet');
+});
+
+test('manual entries', async ({ page, demo }) => {
+  await openChallenge(page, demo, 'priya', 'Source to sea');
+  await pressButton(page, 'Sync from Health Connect');
+  await captureScreen(page, 'health-sync-sheet-manual-days');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Add an entry');
+  await page.getByLabel('Distance in mi').fill('900');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'challenge-entry-sheet');
+  await page.getByLabel('Distance in mi').fill('9');
+  await pressButton(page, 'Save');
+  await getVisibleText(page, 'Today').waitFor();
+  await getVisibleText(page, 'Leave challenge').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'challenge-daily-log');
+  await getVisibleText(page, 'Yesterday').click();
+  await captureScreen(page, 'challenge-correction-sheet');
+});
+
+test('health data', async ({ page, demo }) => {
+  await demo.openApp('alex', '/settings/health-data');
+  await getVisibleText(page, 'Thirty-day step-up').waitFor();
+  await captureStates(page, 'health-data', {
+    apiPath: '/me/health-data',
+    empty: { text: 'Nothing synced' },
+  });
+});
+
+test('health rationale', async ({ page }) => {
+  await page.goto('/health-rationale');
+  await getVisibleText(page, 'Only when you ask').waitFor();
+  await captureScreen(page, 'health-rationale');
+});

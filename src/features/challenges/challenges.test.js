@@ -1,0 +1,165 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
+import { buildChallenge, buildEntry, buildParticipation } from '../../../dev/fixtures/challenges';
+import { buildPage } from '../../../dev/fixtures/pages';
+import { createHealthSource } from '../../../dev/services/healthSource';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+
+const SYNC_OPERATION = 'PUT /challenges/{id}/sync';
+const SAVE_OPERATION = 'PUT /challenges/{id}/entries/{day}';
+
+function renderChallenge({ entries = [], healthState, ...overrides } = {}) {
+  const challenge = buildChallenge({
+    participation: buildParticipation({ entries }),
+    ...overrides,
+  });
+  const healthSource = createHealthSource();
+  Object.assign(healthSource.state, healthState);
+  const app = renderApp({
+    url: `/challenges/${challenge.id}`,
+    healthSource,
+    replies: {
+      'GET /challenges/{id}': challenge,
+      'DELETE /challenges/{id}/sync': challenge,
+      'DELETE /challenges/{id}/entries/{day}': challenge,
+      [SYNC_OPERATION]: challenge,
+      [SAVE_OPERATION]: challenge,
+    },
+  });
+  healthSource.addSample('steps', 5200);
+  return { ...app, healthSource };
+}
+
+async function pressInOrder(...texts) {
+  for (const text of texts) fireEvent.press(await screen.findByText(text));
+}
+
+async function findRequestBody(backend, operation) {
+  await waitFor(() => expect(backend.listRequests(operation)).toHaveLength(1));
+  return backend.listRequests(operation)[0].body;
+}
+
+it('renders the own row when it is not among the leaders', async () => {
+  renderChallenge({ participation: buildParticipation({ rank: 31 }) });
+
+  expect(await screen.findByLabelText('31st, You, 84,210 steps')).toBeOnTheScreen();
+});
+
+describe('sync', () => {
+  it('requests and reads nothing when the sheet is declined', async () => {
+    const { healthSource } = renderChallenge();
+
+    await pressInOrder('Sync from Health Connect', 'Not now');
+    await advanceTime(1000);
+
+    expect(healthSource.calls).toEqual([]);
+  });
+
+  it('requests one permission after consent, then reads that metric', async () => {
+    const { healthSource } = renderChallenge();
+
+    await pressInOrder('Sync from Health Connect', 'Allow and sync');
+
+    await screen.findByText('Synced 1 day.');
+    expect(healthSource.calls).toEqual(['request:steps', 'read:steps']);
+  });
+
+  it('omits a day with a manual entry', async () => {
+    const { backend } = renderChallenge({ entries: [buildEntry()] });
+
+    await pressInOrder('Sync from Health Connect', 'Allow and sync');
+
+    const body = await findRequestBody(backend, SYNC_OPERATION);
+    expect(body).toMatchObject({ dailyTotals: [], replacedDays: [] });
+  });
+
+  it('replaces a manual entry on request', async () => {
+    const entry = buildEntry();
+    const { backend } = renderChallenge({ entries: [entry] });
+
+    await pressInOrder('Sync from Health Connect', 'Delete that entry and sync it too');
+
+    expect(await findRequestBody(backend, SYNC_OPERATION)).toMatchObject({
+      dailyTotals: [{ day: entry.day, value: 5200 }],
+      replacedDays: [entry.day],
+    });
+  });
+
+  it('deletes no manual entry when the permission is denied', async () => {
+    const healthState = { isPermissionDenied: true };
+    const { backend } = renderChallenge({ entries: [buildEntry()], healthState });
+
+    await pressInOrder('Sync from Health Connect', 'Delete that entry and sync it too');
+
+    await screen.findByText('Sync off – enter manually');
+    expect(backend.listRequests(SYNC_OPERATION)).toEqual([]);
+  });
+
+  it('names the limit when a synced day exceeds it', async () => {
+    renderChallenge({ maxDailyValue: 5000 });
+
+    await pressInOrder('Sync from Health Connect', 'Allow and sync');
+
+    expect(await screen.findByText(/the limit for one day is 5,000 steps/)).toBeOnTheScreen();
+  });
+
+  it('reports a failed read', async () => {
+    const { healthSource } = renderChallenge();
+    jest.spyOn(healthSource, 'readDailyTotals').mockRejectedValue(new Error('IO_EXCEPTION'));
+
+    await pressInOrder('Sync from Health Connect', 'Allow and sync');
+
+    expect(await screen.findByText(/couldn’t read from Health Connect/)).toBeOnTheScreen();
+  });
+
+  it('links to the store when Health Connect is not installed', async () => {
+    const { services } = renderChallenge({ healthState: { status: 'not_installed' } });
+
+    await pressInOrder('Sync from Health Connect', 'Install Health Connect');
+
+    expect(services.linkOpener.openedUrls).toEqual([expect.stringContaining('apps.healthdata')]);
+  });
+
+  it('renders no sync button on an unsupported platform', async () => {
+    renderChallenge({ healthState: { status: 'unsupported' } });
+
+    await screen.findByText('Add an entry');
+    await advanceTime(100);
+
+    expect(screen.queryByText('Sync from Health Connect')).toBeNull();
+  });
+});
+
+describe('manual entry', () => {
+  it('flags a day that is already synced', async () => {
+    renderChallenge({ entries: [buildEntry({ source: 'health_connect' })] });
+
+    await pressInOrder('Add an entry');
+
+    expect(await screen.findByText(/can’t take a manual entry/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Save')).toBeDisabled();
+  });
+
+  it('restores a deleted entry with Undo', async () => {
+    const { backend } = renderChallenge({ entries: [buildEntry({ value: 6120 })] });
+
+    await pressInOrder('Entered manually', 'Delete entry', 'Undo');
+
+    expect((await findRequestBody(backend, SAVE_OPERATION)).value).toBe(6120);
+  });
+});
+
+it('disconnects from settings while the module is disabled', async () => {
+  const membership = buildMembership({ tenant: buildTenant({ enabledModules: [] }) });
+  const { services } = renderApp({
+    url: '/settings/health-data',
+    account: buildAccount({ memberships: [membership] }),
+    replies: { 'GET /me/health-data': buildPage([]), 'DELETE /me/health-data': null },
+  });
+
+  await pressInOrder('Disconnect and delete synced data', 'Disconnect and delete');
+
+  await screen.findByText('Disconnected. Your synced data is deleted.');
+  expect(services.healthSource.calls).toEqual(['revoke']);
+});

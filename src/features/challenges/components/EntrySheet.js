@@ -1,0 +1,122 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
+import { formatLongDay, toDate, toDayKey } from '@/lib/dates';
+import { showToast } from '@/lib/toast';
+
+import {
+  formatAmountInput,
+  formatAmountWithUnit,
+  getDisplayUnit,
+  getMetricLabel,
+  getMetricNoun,
+  isDistance,
+  parseAmount,
+  validateAmount,
+} from '../amounts';
+import { useDeleteEntryMutation, useSaveEntryMutation } from '../api';
+import { getLatestDay } from '../days';
+
+function EntryForm({ challenge, entry, latestDay, onSaved }) {
+  const { t } = useTranslation();
+  const saving = useSaveEntryMutation(challenge.id);
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      day: entry?.day ?? latestDay,
+      amount: entry ? formatAmountInput(entry.value, challenge) : '',
+    },
+  });
+  const { value: day, onChange: setDay } = useController({ control, name: 'day' }).field;
+  const existingEntry = challenge.participation.entries.find((item) => item.day === day);
+  const isSyncedDay = existingEntry?.source === 'health_connect';
+  const replacementHint =
+    !entry &&
+    existingEntry?.source === 'manual' &&
+    t('challenges.entry.replaces', {
+      amount: formatAmountWithUnit(existingEntry.value, challenge),
+    });
+  const amountLabel = isDistance(challenge)
+    ? t('challenges.entry.distanceLabel', { unit: getDisplayUnit(challenge).label })
+    : getMetricLabel(challenge);
+  const submitForm = handleSubmit(({ amount }) => {
+    if (isSyncedDay) return;
+    saving.mutate({ day, value: parseAmount(amount, challenge) }, { onSuccess: onSaved });
+  });
+
+  return (
+    <>
+      {!entry && (
+        <DateField
+          label={t('challenges.entry.day')}
+          value={toDate(day)}
+          minimumDate={toDate(challenge.startsOn)}
+          maximumDate={toDate(latestDay)}
+          error={isSyncedDay && t('challenges.errors.day_already_synced')}
+          onChange={(date) => setDay(toDayKey(date))}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="amount"
+        rules={{ validate: (text) => validateAmount(text, challenge) }}
+        label={amountLabel}
+        hint={replacementHint}
+        inputMode={isDistance(challenge) ? 'decimal' : 'numeric'}
+        autoFocus
+        autoComplete="off"
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        label={t('common.save')}
+        requiresConnection
+        isDisabled={isSyncedDay}
+        isPending={saving.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+}
+
+/** Corrects or deletes the manual `entry`, or adds one when there is none. */
+export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const deletion = useDeleteEntryMutation(challenge.id);
+  const restoration = useSaveEntryMutation(challenge.id);
+
+  function offerUndo() {
+    onClose();
+    const action = { label: t('common.undo'), onPress: () => restoration.mutate(entry) };
+    showToast(t('challenges.entry.deleted'), { icon: 'trash-2', action });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`challenges.entry.${entry ? 'editTitle' : 'addTitle'}`, {
+        noun: getMetricNoun(challenge),
+      })}
+      message={entry && formatLongDay(entry.day)}
+    >
+      <EntryForm
+        key={entry?.day}
+        challenge={challenge}
+        entry={entry}
+        latestDay={getLatestDay(challenge, now)}
+        onSaved={onClose}
+      />
+      {entry && (
+        <Button
+          label={t('challenges.entry.delete')}
+          tone="danger"
+          requiresConnection
+          isPending={deletion.isPending}
+          onPress={() => deletion.mutate(entry.day, { onSuccess: offerUndo })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Button, RowGroup, Section, Text } from '@/components/ui';
+import { useMembership } from '@/lib/session/hooks';
+import { formatNumber, formatOrdinal } from '@/lib/text';
+
+import { formatAmount, formatAmountWithUnit } from '../amounts';
+
+export function LeaderboardRow({ row: { rank, name, total, isOwn }, challenge }) {
+  const { t } = useTranslation();
+  const memberName = name || t('challenges.leaderboard.unnamed');
+  const displayedName = isOwn ? t('challenges.leaderboard.you') : memberName;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('challenges.leaderboard.row', {
+        rank: formatOrdinal(rank),
+        name: displayedName,
+        total: formatAmountWithUnit(total, challenge),
+      })}
+      className={`flex-row items-center gap-3 px-4 py-2.5 ${isOwn ? 'bg-primary-soft' : 'bg-surface'}`}
+    >
+      <Text variant="rowTitle" className="min-w-5">
+        {formatNumber(rank)}
+      </Text>
+      <Avatar name={memberName} tone={isOwn ? 'primary' : 'muted'} size={38} />
+      <Text variant="rowTitle" numberOfLines={2} className="flex-1">
+        {displayedName}
+      </Text>
+      <Text variant="rowTitle" weight="bold">
+        {formatAmount(total, challenge)}
+      </Text>
+    </View>
+  );
+}
+
+export function OwnLeaderboardRow({ challenge }) {
+  const { displayName } = useMembership().user;
+  const { total, participation } = challenge;
+  const row = { rank: participation.rank, name: displayName, total, isOwn: true };
+  return <LeaderboardRow row={row} challenge={challenge} />;
+}
+
+/** The leaders, followed by the member's own row when it is not among them. */
+export function LeaderboardSection({ challenge }) {
+  const { t } = useTranslation();
+  const { id, participantCount, participation } = challenge;
+  const { leaders } = participation;
+  return (
+    <Section title={t('challenges.leaderboard.title')}>
+      <RowGroup>
+        {leaders.map((row) => (
+          <LeaderboardRow key={row.id} row={row} challenge={challenge} />
+        ))}
+        {!leaders.some(({ isOwn }) => isOwn) && <OwnLeaderboardRow challenge={challenge} />}
+        {participantCount > leaders.length && (
+          <Button
+            label={t('challenges.leaderboard.seeAll', { total: formatNumber(participantCount) })}
+            tone="plain"
+            onPress={() => router.push(`/challenges/${id}/leaderboard`)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ConfirmSheet, Text } from '@/components/ui';
+import { showErrorToast, showToast } from '@/lib/toast';
+import { useServices } from '@/services/ServicesContext';
+
+import { formatDailyLimit } from '../amounts';
+import { useSyncMutation } from '../api';
+import { formatDayList } from '../days';
+import { SyncSheet } from './SyncSheet';
+
+const INSTALL_URL =
+  'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+
+function DenialNotice() {
+  const { t } = useTranslation();
+  const { healthSource } = useServices();
+  return (
+    <Card tone="warning" className="items-start gap-0.5">
+      <Text role="alert" aria-live="polite" variant="rowTitle" color="warning">
+        {t('challenges.sync.deniedTitle')}
+      </Text>
+      <Text variant="caption" color="warning" className="pb-2.5">
+        {t('challenges.sync.deniedMessage')}
+      </Text>
+      <Button
+        label={t('challenges.sync.openSettings')}
+        tone="surface"
+        size="small"
+        onPress={() => healthSource.openSettings()}
+      />
+    </Card>
+  );
+}
+
+/** The sync button with its sheet: consent, or the install link when `isInstalled` is false. */
+export function SyncControls({ challenge, now, isInstalled }) {
+  const { t } = useTranslation();
+  const { linkOpener } = useServices();
+  const sync = useSyncMutation(challenge);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [wasDenied, setWasDenied] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+
+  function showResult({ isDenied = false, syncedCount, excessiveDays }) {
+    setWasDenied(isDenied);
+    if (isDenied) return;
+    if (excessiveDays.length > 0) {
+      const limit = formatDailyLimit(challenge);
+      showToast(t('challenges.sync.aboveLimit', { days: formatDayList(excessiveDays), limit }));
+    } else {
+      showToast(t('challenges.sync.synced', { count: syncedCount }), { icon: 'check' });
+    }
+  }
+
+  function startSync(consent) {
+    closeSheet();
+    sync.mutate(consent, { onSuccess: showResult });
+  }
+
+  return (
+    <>
+      {wasDenied && <DenialNotice />}
+      <Button
+        label={t('challenges.sync.action')}
+        icon="refresh-cw"
+        requiresConnection
+        isPending={sync.isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isInstalled ? (
+        <SyncSheet
+          challenge={challenge}
+          now={now}
+          isOpen={isSheetOpen}
+          onConsent={startSync}
+          onClose={closeSheet}
+        />
+      ) : (
+        <ConfirmSheet
+          isOpen={isSheetOpen}
+          title={t('challenges.sync.installTitle')}
+          message={t('challenges.sync.installMessage')}
+          confirmLabel={t('challenges.sync.install')}
+          cancelLabel={t('challenges.sync.decline')}
+          tone="primary"
+          onConfirm={() => linkOpener.openUrl(INSTALL_URL).catch(showErrorToast)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Headline,
+  ListRow,
+  QueryScroll,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  Text,
+} from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+import { formatNumber, joinDetails } from '@/lib/text';
+import { useNow } from '@/lib/useNow';
+
+import { getMetricLabel } from '../amounts';
+import { useChallengeQuery, useParticipationMutation } from '../api';
+import { ConfirmedAction } from '../components/ConfirmedAction';
+import { Participation } from '../components/Participation';
+import { formatDayRange, formatTiming } from '../days';
+
+/** @param {{action: 'join' | 'leave'}} props */
+function ParticipationButton({ challengeId, action }) {
+  const participation = useParticipationMutation(challengeId);
+  return (
+    <ConfirmedAction
+      textKey={`challenges.${action}`}
+      tone={action === 'join' ? 'primary' : 'danger'}
+      isPending={participation.isPending}
+      onConfirm={() => participation.mutate(action)}
+    />
+  );
+}
+
+function AboutSection({ challenge: { description, startsOn, endsOn, participantCount } }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('challenges.detail.about')}>
+      {description !== '' && <Text className="px-1 pb-2">{description}</Text>}
+      <RowGroup>
+        <ListRow icon="calendar" title={formatDayRange(startsOn, endsOn)} />
+        <ListRow
+          icon="users"
+          title={t('challenges.detail.participants', {
+            count: participantCount,
+            total: formatNumber(participantCount),
+          })}
+          subtitle={participantCount > 1 && t('challenges.detail.visibility')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ChallengeDetailScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const now = useNow();
+  const query = useChallengeQuery(id);
+  const actions = getAvailableData(query)?.permittedActions ?? [];
+  return (
+    <Screen
+      query={query}
+      header={<ScreenHeader />}
+      footer={actions.includes('join') && <ParticipationButton challengeId={id} action="join" />}
+    >
+      <QueryScroll query={query} errorTitle={t('challenges.detail.loadFailed')}>
+        {(challenge) => (
+          <>
+            <Headline
+              eyebrow={joinDetails(getMetricLabel(challenge), formatTiming(challenge, now))}
+              title={challenge.title}
+            />
+            {challenge.participation && <Participation challenge={challenge} now={now} />}
+            <AboutSection challenge={challenge} />
+            {actions.includes('leave') && <ParticipationButton challengeId={id} action="leave" />}
+          </>
+        )}
+      </QueryScroll>
+    </Screen>
+  );
+}
