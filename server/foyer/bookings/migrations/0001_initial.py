@@ -9,6 +9,8 @@ import django.core.validators
 import django.db.models.deletion
 from django.db import migrations, models
 
+import foyer.core.text_search
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -73,9 +75,7 @@ class Migration(migrations.Migration):
                     "title_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "name", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("name"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),
@@ -83,9 +83,7 @@ class Migration(migrations.Migration):
                     "full_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "name", "description", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("name", "description"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),

@@ -9,6 +9,8 @@ import django.db.models.constraints
 import django.db.models.deletion
 from django.db import migrations, models
 
+import foyer.core.text_search
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -50,9 +52,7 @@ class Migration(migrations.Migration):
                     "title_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "title", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("title"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),
@@ -60,9 +60,7 @@ class Migration(migrations.Migration):
                     "full_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "title", "description", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("title", "description"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),

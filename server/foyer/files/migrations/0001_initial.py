@@ -9,6 +9,8 @@ import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
 
+import foyer.core.text_search
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -91,15 +93,14 @@ class Migration(migrations.Migration):
                     "title_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
+                        expression=foyer.core.text_search.WordVector(
                             models.Func(
                                 models.F("name"),
                                 models.Value("._-/"),
                                 models.Value("    "),
                                 function="translate",
                                 output_field=models.TextField(),
-                            ),
-                            config="foyer",
+                            )
                         ),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
@@ -108,15 +109,14 @@ class Migration(migrations.Migration):
                     "full_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
+                        expression=foyer.core.text_search.WordVector(
                             models.Func(
                                 models.F("name"),
                                 models.Value("._-/"),
                                 models.Value("    "),
                                 function="translate",
                                 output_field=models.TextField(),
-                            ),
-                            config="foyer",
+                            )
                         ),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),

@@ -9,6 +9,8 @@ import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
 
+import foyer.core.text_search
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -77,9 +79,7 @@ class Migration(migrations.Migration):
                     "title_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "title", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("title"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),
@@ -87,9 +87,7 @@ class Migration(migrations.Migration):
                     "full_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "title", "body_text", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("title", "body_text"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),

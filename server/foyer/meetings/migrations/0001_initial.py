@@ -9,6 +9,8 @@ import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
 
+import foyer.core.text_search
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -47,9 +49,7 @@ class Migration(migrations.Migration):
                     "title_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "title", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("title"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),
@@ -57,9 +57,7 @@ class Migration(migrations.Migration):
                     "full_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "title", "agenda_items", config="foyer"
-                        ),
+                        expression=foyer.core.text_search.WordVector("title", "agenda_items"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),
