@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.feedback import views
+
+urlpatterns = [
+    path("feedback", views.FeedbackView.as_view()),
+    path("feedback/<uuid:id>/screenshot", views.ScreenshotView.as_view()),
+]

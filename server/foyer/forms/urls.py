@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.forms import views
+
+urlpatterns = [
+    path("forms", views.FormListView.as_view()),
+    path("forms/<uuid:id>", views.FormDetailView.as_view()),
+    path("forms/<uuid:id>/submissions", views.FormSubmissionView.as_view()),
+    path("submissions", views.SubmissionListView.as_view()),
+    path("submissions/<uuid:id>", views.SubmissionDetailView.as_view()),
+]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.uploads import views
+
+urlpatterns = [
+    path("uploads", views.UploadListView.as_view()),
+    path("uploads/<uuid:id>", views.UploadContentView.as_view()),
+]

@@ -1,0 +1,64 @@
+from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from foyer.accounts.models import User
+from foyer.core.models import UuidModel
+from foyer.tenants.encryption import (
+    decrypt_bytes,
+    encrypt_bytes,
+    get_platform_cipher,
+    load_tenant_cipher,
+)
+from foyer.tenants.models import Tenant
+
+
+class FeedbackChannel(models.TextChoices):
+    ORGANISATION = "organisation"
+    APP_MAKER = "app_maker"
+
+
+class Feedback(UuidModel):
+    """The table is not scoped, because app-maker rows have no tenant: read it through queries.py."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="feedback")
+    tenant = models.ForeignKey(Tenant, models.CASCADE, null=True, related_name="+", db_index=False)
+    channel = models.CharField(max_length=20, choices=FeedbackChannel.choices)
+    encrypted_message = models.BinaryField()
+    screenshot_key = models.CharField(max_length=255, blank=True)
+    app_version = models.CharField(max_length=100, blank=True)
+    platform = models.CharField(max_length=100, blank=True)
+    created_at = models.DateTimeField("sent", default=timezone.now)
+    is_email_pending = models.BooleanField(default=False)
+
+    class Meta:
+        verbose_name_plural = "feedback"
+        indexes = [
+            models.Index(fields=["tenant", "-created_at", "-id"], name="feedback_by_time"),
+            models.Index(
+                fields=["tenant"], condition=Q(is_email_pending=True), name="feedback_email_pending"
+            ),
+        ]
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(channel=FeedbackChannel.ORGANISATION, tenant__isnull=False)
+                | Q(channel=FeedbackChannel.APP_MAKER, tenant__isnull=True),
+                name="feedback_tenant_matches_channel",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"Feedback from {self.user}"
+
+    def get_cipher(self) -> AESGCM:
+        """Return the cipher of the message and the screenshot."""
+        return load_tenant_cipher(self.tenant_id) if self.tenant_id else get_platform_cipher()
+
+    @property
+    def message(self) -> str:
+        return decrypt_bytes(self.get_cipher(), bytes(self.encrypted_message)).decode()
+
+    @message.setter
+    def message(self, text: str) -> None:
+        self.encrypted_message = encrypt_bytes(self.get_cipher(), text.encode())

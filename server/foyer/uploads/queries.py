@@ -1,0 +1,32 @@
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from foyer.tenants.models import Membership
+from foyer.uploads.models import UNATTACHED_LIFETIME, Upload
+
+
+def build_pending_filter(membership: Membership) -> Q:
+    """Match the member's uploads that are neither attached nor expired."""
+    return Q(
+        membership_id=membership.id,
+        parent_id=None,
+        created_at__gt=timezone.now() - UNATTACHED_LIFETIME,
+    )
+
+
+def list_attached_uploads() -> QuerySet[Upload]:
+    return Upload.objects.exclude(parent_id=None)
+
+
+def list_visible_uploads(membership: Membership) -> QuerySet[Upload]:
+    """Return the member's own uploads and, for an administrator, all that have been sent."""
+    is_sent = Q(parent_id__isnull=False)
+    if membership.role != Membership.Role.ADMIN:
+        is_sent &= Q(membership_id=membership.id)
+    return Upload.objects.filter(is_sent | build_pending_filter(membership))
+
+
+def list_expired_uploads() -> QuerySet[Upload]:
+    return Upload.objects.filter(
+        parent_id=None, created_at__lte=timezone.now() - UNATTACHED_LIFETIME
+    )
