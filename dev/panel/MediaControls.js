@@ -1,3 +1,9 @@
-export function MediaControls() {
-  return null;
+export function MediaControls({ services: { mediaPicker } }) {
+  const handleChange = (event) => mediaPicker.setCameraDenied(event.target.checked);
+  return (
+    <label>
+      <input type="checkbox" onChange={handleChange} />
+      Deny the camera
+    </label>
+  );
 }

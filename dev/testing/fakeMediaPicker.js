@@ -1,3 +1,13 @@
+import { createMediaPicker } from '../services/mediaPicker';
+
+/** Each pick takes the next file from `queueFile`, and is cancelled when there is none. */
 export function createFakeMediaPicker() {
-  return {};
+  const queuedFiles = [];
+  const takeQueuedFile = async () => queuedFiles.shift() ?? null;
+  return {
+    ...createMediaPicker(takeQueuedFile),
+    queueFile: (file) => queuedFiles.push(file),
+    recoverPhoto: takeQueuedFile,
+    releaseFile: async () => {},
+  };
 }

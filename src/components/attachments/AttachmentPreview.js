@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatFileSize } from '@/lib/text';
+
+import { IconCircle, Text, Touchable } from '../ui';
+
+const IMAGE_STYLE = { width: '100%', aspectRatio: 16 / 9, borderRadius: 12 };
+
+/** A file's name and size, under its picture when `imageUri` loads. Children are its actions. */
+export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, onOpen, children }) {
+  const { t } = useTranslation();
+  const [failedUri, setFailedUri] = useState(null);
+  const hasImage = Boolean(imageUri) && imageUri !== failedUri;
+  return (
+    <View className="gap-2">
+      {hasImage && (
+        <Image
+          accessible
+          accessibilityLabel={t('forms.attachments.preview', { name })}
+          source={{ uri: imageUri }}
+          cachePolicy="none"
+          style={IMAGE_STYLE}
+          onError={() => setFailedUri(imageUri)}
+        />
+      )}
+      <View className="flex-row items-center gap-2">
+        <Touchable
+          label={t('forms.attachments.open', { name })}
+          onPress={onOpen}
+          className="flex-1 flex-row items-center gap-2"
+        >
+          {!hasImage && <IconCircle icon="file-text" />}
+          <View className="flex-1 pl-1">
+            <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+              {name}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {formatFileSize(sizeBytes)}
+            </Text>
+          </View>
+        </Touchable>
+        {children}
+      </View>
+    </View>
+  );
+}

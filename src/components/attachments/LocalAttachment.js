@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { showErrorToast } from '@/lib/toast';
+import { useServices } from '@/services/ServicesContext';
+
+import { AttachmentPreview } from './AttachmentPreview';
+
+/** The preview of an Attachment in the file store. */
+export function LocalAttachment({ attachment, children }) {
+  const { fileStore } = useServices();
+  const { path, mimeType } = attachment;
+  const { data: imageUri } = useQuery({
+    queryKey: ['fileUri', path],
+    queryFn: () => fileStore.getUri(path),
+    enabled: mimeType.startsWith('image/'),
+    staleTime: 'static',
+    meta: { isTransient: true },
+  });
+  return (
+    <AttachmentPreview
+      attachment={attachment}
+      imageUri={imageUri}
+      onOpen={() => fileStore.shareFile(path, { mimeType }).catch(showErrorToast)}
+    >
+      {children}
+    </AttachmentPreview>
+  );
+}

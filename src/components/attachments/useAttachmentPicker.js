@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { getFileSizeError, storePickedFile } from '@/lib/attachments';
+import { useMembership } from '@/lib/session/hooks';
+import { useServices } from '@/services/ServicesContext';
+
+// Android may destroy the app while a picker is open. This names the field that opened it.
+const OPEN_PICKER_KEY = 'openPickerId';
+
+/** Picks a file for the field `pickerId`, stores it and passes the Attachment to `onPick`. */
+export function useAttachmentPicker(pickerId, onPick) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { membershipId, storage } = useMembership();
+  const [error, setError] = useState(null);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const isPickingRef = useRef(false);
+
+  // The marker only serves recovery, so a failed write must not stop the picker.
+  const markOpenPicker = (id) => Promise.allSettled([storage.writeValue(OPEN_PICKER_KEY, id)]);
+
+  async function attachFile(file) {
+    const sizeError = getFileSizeError(file);
+    setError(sizeError);
+    if (!sizeError) onPick(await storePickedFile(services, membershipId, file));
+    await Promise.allSettled([services.mediaPicker.releaseFile(file.uri)]);
+  }
+
+  /** `openPicker` receives the media picker and calls one of its methods. */
+  async function pickFile(openPicker) {
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    Keyboard.dismiss();
+    try {
+      await markOpenPicker(pickerId);
+      const file = await openPicker(services.mediaPicker);
+      if (file) await attachFile(file);
+    } catch ({ code }) {
+      if (code === 'camera_denied') setIsCameraDenied(true);
+      else setError(t('forms.attachments.pickFailed'));
+    }
+    await markOpenPicker(null);
+    isPickingRef.current = false;
+  }
+
+  const recoverPhoto = useEffectEvent(async () => {
+    const [marker] = await Promise.allSettled([storage.readValue(OPEN_PICKER_KEY)]);
+    if (marker.value === pickerId) await pickFile((picker) => picker.recoverPhoto());
+  });
+  useEffect(() => {
+    recoverPhoto();
+  }, []);
+
+  return { pickFile, error, isCameraDenied };
+}

@@ -1,0 +1,88 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button, EmptyState, Screen, ScreenHeader, ScrollContent, Text } from '@/components/ui';
+import { getFieldErrorMessage } from '@/lib/api/errorMessages';
+import { navigateBack } from '@/lib/navigation';
+import { useTenant } from '@/lib/session/hooks';
+
+import { useSendFeedbackMutation } from '../api';
+import { FeedbackFields } from '../components/FeedbackFields';
+import { useFeedbackForm } from '../useFeedbackForm';
+import { useState } from 'react';
+
+function SendButton({ control, mutation, onPress }) {
+  const { t } = useTranslation();
+  const channel = useWatch({ control, name: 'channel' });
+  return (
+    <>
+      {mutation.error && (
+        <Text role="alert" variant="caption" weight="bold" color="danger" className="text-center">
+          {t('feedback.sendFailed', {
+            reason: getFieldErrorMessage(mutation.error, 'screenshotUrl'),
+          })}
+        </Text>
+      )}
+      <Button
+        label={t(`feedback.${channel}.send`)}
+        isPending={mutation.isPending}
+        requiresConnection
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+function Confirmation({ header, channel }) {
+  const { t } = useTranslation();
+  const tenant = useTenant();
+  return (
+    <Screen header={header} footer={<Button label={t('common.done')} onPress={navigateBack} />}>
+      <ScrollContent>
+        <EmptyState
+          icon="check"
+          tone="success"
+          title={t('feedback.sentTitle')}
+          message={t(`feedback.${channel}.sent`, { organisation: tenant.name })}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** `?message=` prefills the text for the organisation. */
+export function FeedbackScreen() {
+  const { t } = useTranslation();
+  const { message = '' } = useLocalSearchParams();
+  const { form, saveValues } = useFeedbackForm(String(message));
+  const [sentChannel, setSentChannel] = useState(null);
+  const mutation = useSendFeedbackMutation({
+    onSuccess({ channel }) {
+      saveValues(null);
+      setSentChannel(channel);
+    },
+  });
+
+  const sendFeedback = form.handleSubmit((values) => {
+    Keyboard.dismiss();
+    mutation.mutate({ ...values, id: saveValues(values) });
+  });
+
+  const header = <ScreenHeader eyebrow={t('feedback.eyebrow')} title={t('feedback.title')} />;
+  if (form.formState.isLoading) return <Screen header={header} />;
+  if (sentChannel) return <Confirmation header={header} channel={sentChannel} />;
+  return (
+    <Screen
+      header={header}
+      footer={<SendButton control={form.control} mutation={mutation} onPress={sendFeedback} />}
+    >
+      <ScrollContent>
+        <View className="gap-4" style={{ pointerEvents: mutation.isPending ? 'none' : 'auto' }}>
+          <FeedbackFields control={form.control} />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,152 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+
+import {
+  Button,
+  Headline,
+  IconLabel,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Section,
+  Text,
+} from '@/components/ui';
+import { useDraftState } from '@/lib/drafts/hooks';
+import { joinDetails } from '@/lib/text';
+
+import { AnswerList } from './AnswerList';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { FieldInput } from './FieldInput';
+import { StatusCard } from './StatusCard';
+import { getInputKey, validateInputs } from '../answers';
+import { getDraftPath } from '../drafts';
+import { describeFieldChange, listOrphanedAnswers } from '../formChanges';
+
+function SaveStatus() {
+  const { t } = useTranslation();
+  const hasWriteError = useDraftState((state) => state.hasWriteError);
+  return (
+    <Text variant="caption" color={hasWriteError ? 'danger' : 'textMuted'} className="text-center">
+      {t(hasWriteError ? 'forms.draftNotSaved' : 'forms.draftSaved')}
+    </Text>
+  );
+}
+
+function FormNotice({ name }) {
+  const { t } = useTranslation();
+  const [title, message] = [t(`forms.${name}.title`), t(`forms.${name}.message`)];
+  return <StatusCard status="refused" title={title} message={message} />;
+}
+
+function FieldChange({ draft, field }) {
+  const description = describeFieldChange(draft, field);
+  if (!description) return null;
+  return (
+    <View className="px-1 pt-1.5">
+      <IconLabel icon="info" label={description} color="warning" weight="bold" />
+    </View>
+  );
+}
+
+function OrphanedAnswers({ draft, form }) {
+  const { t } = useTranslation();
+  const { questions, answers } = listOrphanedAnswers(draft, form);
+  if (questions.length === 0) return null;
+  return (
+    <Section title={t('forms.changes.orphaned')} detail={t('forms.changes.orphanedDetail')}>
+      <AnswerList questions={questions} answers={answers} />
+    </Section>
+  );
+}
+
+/** `editor` comes from useDraftEditor. */
+export function FormEditor({ query, form, editor }) {
+  const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const fieldViewsRef = useRef({});
+  const [hasPressedSubmit, setHasPressedSubmit] = useState(false);
+  const { draft } = editor;
+  const inputs = draft?.inputs ?? {};
+  const { answers, errors } = validateInputs(form.fields, inputs);
+  const visibleErrors = { ...draft?.fieldErrors, ...(hasPressedSubmit && errors) };
+  const isClosed = query.error?.status === 404;
+  const hasChanged = draft !== undefined && draft.form.version !== form.version;
+
+  function revealField({ key, label }) {
+    AccessibilityInfo.announceForAccessibility(joinDetails(label, errors[key]));
+    fieldViewsRef.current[key].measureLayout(contentRef.current, (x, y) =>
+      scrollRef.current?.scrollTo({ y }),
+    );
+  }
+
+  function submitForm() {
+    Keyboard.dismiss();
+    setHasPressedSubmit(true);
+    const invalidField = form.fields.find(({ key }) => errors[key]);
+    if (invalidField) revealField(invalidField);
+    else router.replace(getDraftPath(editor.queueDraft(form, answers)));
+  }
+
+  const renderField = (field) => (
+    <View
+      key={field.key}
+      collapsable={false}
+      ref={(view) => {
+        fieldViewsRef.current[field.key] = view;
+      }}
+    >
+      <FieldInput
+        formId={form.id}
+        field={field}
+        value={inputs[getInputKey(field)]}
+        error={visibleErrors[field.key]}
+        onChange={(value) => editor.saveInput(form, field, value)}
+      />
+      {hasChanged && <FieldChange draft={draft} field={field} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      query={query}
+      header={<ScreenHeader>{draft && <DiscardDraftButton draft={draft} />}</ScreenHeader>}
+      footer={
+        <>
+          {draft && <SaveStatus />}
+          <Button
+            label={t('forms.submit')}
+            isPending={editor.isQueued}
+            isDisabled={isClosed}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollContent ref={scrollRef}>
+        <View ref={contentRef} collapsable={false} className="gap-4">
+          <View className="gap-1">
+            <Headline
+              eyebrow={joinDetails(
+                t('forms.form'),
+                t('forms.questionCount', { count: form.fields.length }),
+              )}
+              title={form.title}
+            />
+            {form.description !== '' && (
+              <Text color="textMuted" className="px-1">
+                {form.description}
+              </Text>
+            )}
+          </View>
+          {isClosed && <FormNotice name="closed" />}
+          {hasChanged && <FormNotice name="changes" />}
+          {form.fields.map(renderField)}
+          {hasChanged && <OrphanedAnswers draft={draft} form={form} />}
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

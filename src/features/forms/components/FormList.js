@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, QueryList } from '@/components/ui';
+
+import { SubmissionPill } from './SubmissionPill';
+
+export function FormList({ query, drafts }) {
+  const { t } = useTranslation();
+
+  function renderForm({ id, title, fields }) {
+    const draft = drafts.find(({ form, status }) => form.id === id && status === 'editing');
+    return (
+      <ListRow
+        icon="clipboard"
+        iconTone="soft"
+        title={title}
+        subtitle={t('forms.questionCount', { count: fields.length })}
+        trailing={draft && <SubmissionPill draft={draft} />}
+        onPress={() => router.push(`/forms/${id}`)}
+      />
+    );
+  }
+
+  return (
+    <QueryList
+      query={query}
+      sections={[{ key: 'forms', items: query.data?.results ?? [] }]}
+      renderItem={renderForm}
+      errorTitle={t('forms.loadFailed')}
+      empty={{ icon: 'edit-3', title: t('forms.empty.title'), message: t('forms.empty.message') }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+export const useOutboxStore = create(() => ({
+  /** `{draftId, sentBytes, totalBytes}` while a draft is being sent. */
+  progress: null,
+  /** The server's response to the latest send, which its screen shows without a request. */
+  lastSubmission: null,
+}));
+
+/** Returns the key in STATUS_STYLES for `draft`. Without a draft, the server has the submission. */
+export function useSubmissionStatus(draft) {
+  const sendingDraftId = useOutboxStore((state) => state.progress?.draftId);
+  if (!draft) return 'submitted';
+  if (draft.status === 'editing') return draft.errorCode ? 'refused' : 'draft';
+  return draft.status === 'waiting' && draft.id === sendingDraftId ? 'uploading' : draft.status;
+}

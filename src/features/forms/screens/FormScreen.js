@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  QueryPlaceholder,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+} from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+
+import { useFormQuery } from '../api';
+import { DraftsGate } from '../components/DraftsGate';
+import { FormEditor } from '../components/FormEditor';
+import { useDraftEditor } from '../useDraftEditor';
+
+const LABEL_WIDTH_CLASSES = ['w-24', 'w-40', 'w-32', 'w-36'];
+
+function FormSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="ml-1 h-3.5 w-36" />
+      <SkeletonBlock className="ml-1 h-8 w-2/3" />
+      {LABEL_WIDTH_CLASSES.map((widthClass) => (
+        <View key={widthClass} className="gap-2 pt-2">
+          <SkeletonBlock className={`ml-1 h-3.5 ${widthClass}`} />
+          <SkeletonBlock className="h-[52px]" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function FormScreen() {
+  const { t } = useTranslation();
+  const { id, draftId } = useLocalSearchParams();
+  const query = useFormQuery(id);
+  const editor = useDraftEditor(id, draftId);
+  // A draft has its own copy of the form, so it opens even when the form does not load.
+  const form = getAvailableData(query) ?? editor.draft?.form;
+  return (
+    <DraftsGate>
+      {form ? (
+        <FormEditor query={query} form={form} editor={editor} />
+      ) : (
+        <Screen query={query} header={<ScreenHeader />}>
+          <ScrollContent>
+            <QueryPlaceholder
+              query={query}
+              errorTitle={t('forms.formLoadFailed')}
+              skeleton={<FormSkeleton />}
+            />
+          </ScrollContent>
+        </Screen>
+      )}
+    </DraftsGate>
+  );
+}

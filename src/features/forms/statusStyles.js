@@ -1,0 +1,8 @@
+export const STATUS_STYLES = {
+  draft: { icon: 'edit-3', tone: 'muted' },
+  refused: { icon: 'alert-circle', tone: 'warning' },
+  waiting: { icon: 'clock', tone: 'warning' },
+  uploading: { icon: 'upload-cloud', tone: 'soft' },
+  failed: { icon: 'alert-triangle', tone: 'danger' },
+  submitted: { icon: 'check', tone: 'success' },
+};

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+
+import { useDraftState, useDraftStore } from '@/lib/drafts/hooks';
+import { useMembership } from '@/lib/session/hooks';
+import { useServices } from '@/services/ServicesContext';
+
+import { getInputKey } from './answers';
+import { QUEUED_STATE } from './drafts';
+
+function omitKey(object, omittedKey) {
+  return Object.fromEntries(Object.entries(object).filter(([key]) => key !== omittedKey));
+}
+
+/**
+ * Edits the member's draft of `formId`, preferring `draftId` when there are several. The draft
+ * store is the only form state, so nothing on screen is unsaved. No input means no draft.
+ */
+export function useDraftEditor(formId, draftId) {
+  const { fileStore, generateUuid } = useServices();
+  const { membershipId, tenant } = useMembership();
+  const draftStore = useDraftStore();
+  // Keeps the answers on screen during the transition that follows Submit.
+  const [queuedDraft, setQueuedDraft] = useState(null);
+
+  function selectDraft({ drafts }) {
+    const candidates = drafts.filter(
+      (draft) =>
+        draft.membershipId === membershipId &&
+        draft.form.id === formId &&
+        draft.status === 'editing',
+    );
+    return candidates.find(({ id }) => id === draftId) ?? candidates[0];
+  }
+
+  function getOrCreateDraft(form) {
+    const existingDraft = selectDraft(draftStore.store.getState());
+    if (existingDraft) return existingDraft;
+    const draft = {
+      ...QUEUED_STATE,
+      status: 'editing',
+      id: generateUuid(),
+      submissionId: generateUuid(),
+      membershipId,
+      tenantId: tenant.id,
+      form,
+      inputs: {},
+      updatedAt: Date.now(),
+    };
+    draftStore.addDraft(draft);
+    return draft;
+  }
+
+  async function saveInput(form, field, value) {
+    // Dismissing the keyboard can commit an autocorrection, which must not start a new draft.
+    if (queuedDraft) return;
+    const draft = getOrCreateDraft(form);
+    const key = getInputKey(field);
+    const inputs = value ? { ...draft.inputs, [key]: value } : omitKey(draft.inputs, key);
+    if (Object.keys(inputs).length === 0) {
+      await draftStore.removeDraft(draft);
+    } else {
+      await draftStore.updateDraft(draft, {
+        inputs,
+        submissionId: generateUuid(),
+        fieldErrors: omitKey(draft.fieldErrors, field.key),
+        updatedAt: Date.now(),
+      });
+    }
+    const replacedPath = draft.inputs[key]?.path;
+    if (replacedPath) await fileStore.deleteFile(replacedPath);
+  }
+
+  /** Hands the draft to the outbox, and returns it. */
+  function queueDraft(form, answers) {
+    const changes = { ...QUEUED_STATE, form, answers, updatedAt: Date.now() };
+    const draft = { ...getOrCreateDraft(form), ...changes };
+    setQueuedDraft(draft);
+    draftStore.updateDraft(draft, changes);
+    return draft;
+  }
+
+  const editedDraft = useDraftState(selectDraft);
+  return {
+    draft: queuedDraft ?? editedDraft,
+    isQueued: queuedDraft !== null,
+    saveInput,
+    queueDraft,
+  };
+}

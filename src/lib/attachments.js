@@ -1,0 +1,32 @@
+import { i18n } from '@/i18n';
+
+import { formatFileSize } from './text';
+
+/**
+ * A picked file that has been copied to the file store.
+ * @typedef {{path: string, name: string, mimeType: string, sizeBytes: number}} Attachment
+ */
+
+export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+
+/** Returns the text that explains why the picked file cannot be attached, or null. */
+export function getFileSizeError({ name, sizeBytes }) {
+  if (sizeBytes === 0) return i18n.t('forms.attachments.empty', { name });
+  if (sizeBytes <= MAX_ATTACHMENT_BYTES) return null;
+  return i18n.t('forms.attachments.tooLarge', {
+    name,
+    size: formatFileSize(sizeBytes),
+    limit: formatFileSize(MAX_ATTACHMENT_BYTES),
+  });
+}
+
+/**
+ * Copies a picked file out of the cache, which the system may purge.
+ * @returns {Promise<Attachment>}
+ */
+export async function storePickedFile(services, membershipId, { uri, name, mimeType, sizeBytes }) {
+  const extension = /\.\w{1,10}$/.exec(name)?.[0] ?? '';
+  const path = `${membershipId}/drafts/${services.generateUuid()}${extension}`;
+  await services.fileStore.copyFile(uri, path);
+  return { path, name, mimeType, sizeBytes };
+}
