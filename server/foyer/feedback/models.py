@@ -20,7 +20,7 @@ class FeedbackChannel(models.TextChoices):
 
 
 class Feedback(UuidModel):
-    """The table is not scoped, because app-maker rows have no tenant: read it through queries.py."""
+    """Not scoped, because app-maker rows have no tenant. Read it through queries.py."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="feedback")
     tenant = models.ForeignKey(Tenant, models.CASCADE, null=True, related_name="+", db_index=False)
@@ -62,3 +62,11 @@ class Feedback(UuidModel):
     @message.setter
     def message(self, text: str) -> None:
         self.encrypted_message = encrypt_bytes(self.get_cipher(), text.encode())
+
+
+class AppMakerFeedback(Feedback):
+    """Gives the operator's admin a model of its own."""
+
+    class Meta:
+        proxy = True
+        verbose_name = verbose_name_plural = "app feedback"

@@ -1,7 +1,7 @@
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from foyer.accounts.models import User
-from foyer.feedback.models import Feedback
+from foyer.feedback.models import AppMakerFeedback, Feedback
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import ActiveTenantId
 
@@ -10,14 +10,14 @@ def list_organisation_feedback() -> QuerySet[Feedback]:
     return Feedback.objects.filter(tenant_id=ActiveTenantId())
 
 
-def list_app_maker_feedback() -> QuerySet[Feedback]:
-    return Feedback.objects.filter(tenant=None)
+def list_app_maker_feedback() -> QuerySet[AppMakerFeedback]:
+    return AppMakerFeedback.objects.filter(tenant=None)
 
 
 def list_own_feedback(membership: Membership) -> QuerySet[Feedback]:
-    """Return what the member sent to the active tenant or to the app maker."""
-    feedback = list_organisation_feedback() | list_app_maker_feedback()
-    return feedback.filter(user_id=membership.user_id)
+    """Return what the member sent to this organisation or to the app maker."""
+    has_recipient = Q(tenant_id=membership.tenant_id) | Q(tenant=None)
+    return Feedback.objects.filter(has_recipient, user_id=membership.user_id)
 
 
 def list_user_feedback(user: User) -> QuerySet[Feedback]:

@@ -4,13 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from rest_framework.exceptions import ValidationError
 
 from foyer.core.errors import ConflictError
 from foyer.core.queries import get_row_or_404
 from foyer.forms import queries
-from foyer.forms.models import FieldKind, Form, Submission
+from foyer.forms.models import FieldKind, Form, FormField, Submission
 from foyer.forms.serializers import validate_answers
 from foyer.forms.versions import compute_form_version
 from foyer.notifications.kinds import NotificationKind, TargetType
@@ -20,7 +19,7 @@ from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
 from foyer.uploads.models import Upload
 from foyer.uploads.responses import describe_upload
-from foyer.uploads.services import attach_uploads, delete_uploads
+from foyer.uploads.services import attach_uploads
 
 QUESTION_PROPERTIES = ("key", "label", "kind")
 
@@ -99,6 +98,10 @@ def delete_form(form: Form) -> None:
 
 
 @transaction.atomic
-def delete_submissions(submissions: QuerySet[Submission]) -> None:
-    delete_uploads(Upload.objects.filter(parent_id__in=submissions.values("id")))
-    submissions.delete()
+def set_form_fields(form: Form, fields: Sequence[FormField]) -> None:
+    """Make `fields`, in this order, the form's only fields."""
+    form.fields.exclude(id__in=[field.id for field in fields]).delete()
+    for position, field in enumerate(fields):
+        field.form = form
+        field.position = position
+        field.save()

@@ -7,7 +7,7 @@ from kombu.exceptions import OperationalError
 
 from foyer.feedback import jobs, queries, services
 from foyer.feedback.models import Feedback
-from foyer.feedback.tests.factories import FeedbackFactory
+from foyer.feedback.tests.factories import AppMakerFeedbackFactory, FeedbackFactory
 from foyer.storage.services import read_file
 from foyer.tenants.encryption import decrypt_bytes, get_platform_cipher, get_tenant_cipher
 from foyer.tenants.models import Membership
@@ -18,11 +18,6 @@ from foyer.uploads.tests.factories import UPLOAD_CONTENT, UploadFactory, get_upl
 from tests.clients import create_member_client
 
 MESSAGE = "The showers are cold."
-
-
-@pytest.fixture
-def administrator(tenant):
-    return MembershipFactory(role=Membership.Role.ADMIN)
 
 
 @pytest.fixture
@@ -154,7 +149,7 @@ def test_document_is_refused_as_screenshot(send_feedback, membership):
 
 def test_organisation_query_returns_only_active_tenants_feedback(tenant):
     expected_feedback = FeedbackFactory()
-    FeedbackFactory(is_for_app_maker=True)
+    AppMakerFeedbackFactory()
     FeedbackFactory(tenant_id=TenantFactory().id)
 
     assert list(queries.list_organisation_feedback()) == [expected_feedback]
@@ -168,7 +163,7 @@ def test_organisation_query_without_scope_raises():
 
 def test_user_query_decrypts_both_channels_without_scope(membership):
     FeedbackFactory(user=membership.user, message="First")
-    FeedbackFactory(user=membership.user, message="Second", is_for_app_maker=True)
+    AppMakerFeedbackFactory(user=membership.user, message="Second")
 
     with activate_tenant(None):
         messages = [feedback.message for feedback in queries.list_user_feedback(membership.user)]
@@ -180,7 +175,7 @@ def test_delete_user_feedback_keeps_other_channel_and_other_users(membership):
     FeedbackFactory(user=membership.user)
     expected_feedback = {
         FeedbackFactory(),
-        FeedbackFactory(user=membership.user, is_for_app_maker=True),
+        AppMakerFeedbackFactory(user=membership.user),
     }
 
     services.delete_user_feedback(membership.user, membership.tenant_id)

@@ -1,0 +1,100 @@
+from typing import Any
+from uuid import UUID
+
+from django.contrib import admin
+from django.core.exceptions import PermissionDenied
+from django.db.models import QuerySet
+from django.http import HttpRequest, StreamingHttpResponse
+from django.shortcuts import get_object_or_404
+from django.template.loader import render_to_string
+from django.urls import URLPattern, path, reverse
+from django.utils.html import format_html
+
+from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
+from foyer.console.exports import ExportColumns
+from foyer.console.forms import NotifyMembersForm
+from foyer.forms import services
+from foyer.forms.admin_forms import FormFieldForm, list_ordered_fields
+from foyer.forms.exports import build_answer_columns
+from foyer.forms.models import MAX_FIELD_COUNT, Form, FormField, Submission
+from foyer.tenants.modules import Module
+from foyer.uploads.queries import list_attached_uploads
+from foyer.uploads.responses import build_upload_download
+
+
+class FormFieldInline(TenantTabularInline):
+    model = FormField
+    form = FormFieldForm
+    min_num = 1
+    max_num = MAX_FIELD_COUNT
+    hide_title = True
+    ordering_field = "position"
+    hide_ordering_field = True
+
+    def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
+        return super().get_formset(request, obj, validate_min=True, validate_max=True, **kwargs)
+
+
+@admin.register(Form)
+class FormAdmin(TenantModelAdmin):
+    module = Module.FORMS
+    form = NotifyMembersForm
+    fields = ["title", "description", "audience_group_ids", "is_open", "notify_members"]
+    inlines = [FormFieldInline]
+    list_display = ["title", "is_open", "render_submissions_link"]
+    list_filter = ["is_open"]
+    search_fields = ["title"]
+    ordering = ["title"]
+
+    @admin.display(description="Submissions")
+    def render_submissions_link(self, form: Form) -> str:
+        url = reverse("admin:forms_submission_changelist", query={"form__id__exact": form.id})
+        return format_html('<a class="text-link" href="{}">Read and export</a>', url)
+
+    def save_model(self, request: HttpRequest, obj: Form, form: Any, change: bool) -> None:
+        services.save_form(obj, should_notify=form.cleaned_data["notify_members"])
+
+    def save_formset(self, request: HttpRequest, form: Any, formset: Any, change: bool) -> None:
+        services.set_form_fields(form.instance, list_ordered_fields(formset))
+
+    def delete_model(self, request: HttpRequest, obj: Form) -> None:
+        services.delete_form(obj)
+
+
+@admin.register(Submission)
+class SubmissionAdmin(ReadOnlyExportAdmin):
+    module = Module.FORMS
+    fields = ["form_title", "get_member_name", "submitted_at", "render_answers"]
+    list_display = ["form_title", "get_member_name", "submitted_at"]
+    list_filter = ["form"]
+    list_select_related = ["membership__user"]
+    search_fields = ["form_title", "membership__user__display_name", "membership__user__email"]
+    ordering = ["-submitted_at", "-id"]
+
+    @admin.display(description="Member")
+    def get_member_name(self, submission: Submission) -> str:
+        return str(submission.membership)
+
+    @admin.display(description="Answers")
+    def render_answers(self, submission: Submission) -> str:
+        answers = submission.answers
+        rows = [(question, answers.get(question["key"])) for question in submission.questions]
+        return render_to_string("forms/answers.html", {"rows": rows})
+
+    def get_export_columns(self, request: HttpRequest, queryset: QuerySet) -> ExportColumns:
+        return [
+            ("Form", lambda submission: submission.form_title),
+            ("Member", self.get_member_name),
+            ("E-mail", lambda submission: submission.membership.user.email),
+            ("Submitted", lambda submission: submission.submitted_at),
+            *build_answer_columns(queryset),
+        ]
+
+    def get_urls(self) -> list[URLPattern]:
+        view = self.admin_site.admin_view(self.download_attachment)
+        return [path("attachments/<uuid:id>", view, name="forms_attachment"), *super().get_urls()]
+
+    def download_attachment(self, request: HttpRequest, id: UUID) -> StreamingHttpResponse:
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+        return build_upload_download(get_object_or_404(list_attached_uploads(), id=id))

@@ -1,0 +1,15 @@
+<dl>
+  {% for question, answer in rows %}
+    <dt class="font-semibold text-important">{{ question.label }}</dt>
+    <dd class="mb-4">
+      {% if answer is None %}
+        <span class="text-subtle">Not answered</span>
+      {% elif answer.id %}
+        <a class="text-link" href="{% url 'admin:forms_attachment' answer.id %}">{{ answer.name }}</a>
+        ({{ answer.size_bytes|filesizeformat }})
+      {% else %}
+        {{ answer|linebreaksbr }}
+      {% endif %}
+    </dd>
+  {% endfor %}
+</dl>
