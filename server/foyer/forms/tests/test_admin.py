@@ -68,7 +68,11 @@ def test_invalid_row_is_refused(console_client, row, expected_message):
 def test_change_reorders_deletes_and_appends_rows(console_client):
     form = FormFactory()
     first, second, third = FormFieldFactory.create_batch(3, form=form)
-    rows = [build_row(first, position=2), build_row(second, DELETE="on"), build_row(third, position=0)]
+    rows = [
+        build_row(first, position=2),
+        build_row(second, DELETE="on"),
+        build_row(third, position=0),
+    ]
 
     post_form(console_client, [*rows, TEXT_ROW], form)
 

@@ -1,0 +1,37 @@
+import { API_URL } from './support/addresses';
+import { expect, getVisibleText, test } from './support/fixtures';
+import { attachFile, clickButton, PHOTO_PATH } from './support/forms';
+
+test('acceptance 12: App problem or idea is stored with channel app_maker', async ({
+  page,
+  demo,
+}) => {
+  await demo.openApp('alex', '/profile');
+  await getVisibleText(page, 'Send feedback').click();
+  await page.getByRole('radio', { name: 'App problem or idea' }).click();
+  await page.getByLabel('Message').fill('Please add a widget.');
+  await attachFile(page, 'Add a screenshot', PHOTO_PATH);
+  await getVisibleText(page, 'Remove').waitFor();
+  const response = page.waitForResponse(`${API_URL}/feedback`);
+
+  await clickButton(page, 'Send to the app maker');
+
+  await expect(getVisibleText(page, 'Thank you')).toBeVisible();
+  expect(await (await response).json()).toMatchObject({
+    channel: 'app_maker',
+    tenantId: null,
+    message: 'Please add a widget.',
+    appVersion: expect.stringMatching(/^\d+\.\d+/),
+    screenshotUrl: expect.stringContaining('/screenshot'),
+  });
+});
+
+test('feedback to the organisation reaches its administrator by e-mail', async ({ page, demo }) => {
+  const { callApi } = await demo.openApp('alex', '/feedback?message=The%20showers%20are%20cold.');
+
+  await clickButton(page, 'Send to my organisation');
+
+  await getVisibleText(page, 'Thank you').waitFor();
+  const [email] = await callApi('GET', `/dev/mailbox?to=${encodeURIComponent(demo.emails.lena)}`);
+  expect(email.body).toContain('The showers are cold.');
+});

@@ -1,0 +1,131 @@
+import { expect, getVisibleText, setConnected, test } from './support/fixtures';
+import {
+  attachFile,
+  buildDocument,
+  clickButton,
+  fillDamageReport,
+  fillExpenseClaim,
+  openForm,
+  PHOTO_PATH,
+  SUBMIT_URL,
+  UPLOAD_URL,
+} from './support/forms';
+
+const EXPENSE_ANSWERS = {
+  purpose: 'Rigger bolts',
+  amount: 37.5,
+  receipt: { name: 'Receipt Müller.pdf', sizeBytes: 48_000 },
+  photo: { name: 'icon.jpg', mimeType: 'image/jpeg' },
+};
+
+async function listStoredAnswers({ callApi }) {
+  const { results } = await callApi('GET', '/submissions');
+  const requests = results.map(({ id }) => callApi('GET', `/submissions/${id}`));
+  return (await Promise.all(requests)).map(({ answers }) => answers);
+}
+
+test('acceptance 6: a missing required photo blocks the submission and is flagged', async ({
+  page,
+  demo,
+}) => {
+  const member = await openForm(page, demo, 'Damage report');
+  await fillDamageReport(page);
+
+  await clickButton(page, 'Submit');
+
+  await expect(page.getByRole('alert')).toHaveText([/Add a photo to send this form\./]);
+  expect(await listStoredAnswers(member)).toEqual([]);
+});
+
+test('acceptance 7: a form submitted in airplane mode waits as a draft, then is sent', async ({
+  page,
+  demo,
+}) => {
+  const member = await openForm(page, demo, 'Expense claim');
+  await setConnected(page, false);
+  await fillExpenseClaim(page);
+  await clickButton(page, 'Submit');
+  await expect(page.getByText('Saved as a draft on this phone.')).toBeVisible();
+  expect(await listStoredAnswers(member)).toEqual([]);
+  await clickButton(page, 'Done');
+  await getVisibleText(page, 'My submissions').click();
+
+  await setConnected(page, true);
+
+  await expect(getVisibleText(page, 'Submitted')).toBeVisible();
+  expect(await listStoredAnswers(member)).toMatchObject([EXPENSE_ANSWERS]);
+});
+
+test('two lost responses leave one submission', async ({ page, demo }) => {
+  const member = await openForm(page, demo, 'Expense claim');
+  await fillExpenseClaim(page);
+  const lostStatuses = [];
+  async function dropResponse(route) {
+    lostStatuses.push((await route.fetch()).status());
+    await route.abort();
+  }
+  await page.route(SUBMIT_URL, dropResponse, { times: 2 });
+
+  await clickButton(page, 'Submit');
+
+  await expect(getVisibleText(page, 'Submitted')).toBeVisible();
+  expect(lostStatuses).toEqual([201, 201]);
+  expect(await listStoredAnswers(member)).toHaveLength(1);
+});
+
+test('a restart during an upload completes with every attachment', async ({ page, demo }) => {
+  const member = await openForm(page, demo, 'Expense claim');
+  await fillExpenseClaim(page);
+  let uploadCount = 0;
+  await page.route(UPLOAD_URL, async (route) => {
+    uploadCount += 1;
+    if (uploadCount !== 2) await route.continue();
+  });
+  await clickButton(page, 'Submit');
+  await expect.poll(() => uploadCount).toBe(2);
+
+  await page.goto('/');
+
+  await expect.poll(() => listStoredAnswers(member)).toMatchObject([EXPENSE_ANSWERS]);
+  expect(uploadCount).toBe(3);
+});
+
+test('a 21 MB file gets a field error and the other answers stay', async ({ page, demo }) => {
+  await openForm(page, demo, 'Expense claim');
+  await page.getByLabel('What was it for?').fill('Rigger bolts');
+
+  await attachFile(page, 'Choose file', buildDocument(21 * 1024 * 1024));
+
+  await expect(page.getByRole('alert')).toContainText('“Receipt Müller.pdf” is 21 MB.');
+  await expect(page.getByLabel('What was it for?')).toHaveValue('Rigger bolts');
+});
+
+test('Submit scrolls to the first invalid field', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openForm(page, demo, 'Safety incident report');
+  await page.getByRole('button', { name: 'Choose file' }).scrollIntoViewIfNeeded();
+  await expect(getVisibleText(page, 'Date of the incident')).not.toBeInViewport();
+
+  await clickButton(page, 'Submit');
+
+  await expect(getVisibleText(page, 'Date of the incident')).toBeInViewport();
+});
+
+for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('a date stays the same day', async ({ page, demo }) => {
+      const member = await openForm(page, demo, 'Damage report');
+      await attachFile(page, 'Choose photo', PHOTO_PATH);
+      await getVisibleText(page, 'Remove').waitFor();
+      await fillDamageReport(page);
+
+      await clickButton(page, 'Submit');
+
+      await getVisibleText(page, 'Submitted').waitFor();
+      await expect(page.getByText(/Sunday,? 12 January 2025/)).toBeVisible();
+      expect(await listStoredAnswers(member)).toMatchObject([{ day: '2025-01-12' }]);
+    });
+  });
+}

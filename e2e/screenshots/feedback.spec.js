@@ -1,0 +1,24 @@
+import { API_URL } from '../support/addresses';
+import { getVisibleText, setConnected, test } from '../support/fixtures';
+import { attachFile, clickButton, PHOTO_PATH } from '../support/forms';
+import { captureScreen } from '../support/screenshots';
+
+const MESSAGE = 'Issue with RRC-0142, Club radio:\nThe battery no longer holds its charge.';
+
+test('feedback', async ({ page, demo }) => {
+  await demo.openApp('alex', `/feedback?message=${encodeURIComponent(MESSAGE)}`);
+  await page.getByLabel('Message').waitFor();
+  await captureScreen(page, 'feedback');
+  await page.getByRole('radio', { name: 'App problem or idea' }).click();
+  await setConnected(page, false);
+  await captureScreen(page, 'feedback-offline');
+  await setConnected(page, true);
+  await attachFile(page, 'Add a screenshot', PHOTO_PATH);
+  await page.route(`${API_URL}/feedback`, (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await clickButton(page, 'Send to the app maker');
+  await page.getByText('Your message is still here.').waitFor();
+  await captureScreen(page, 'feedback-failed');
+  await clickButton(page, 'Send to the app maker');
+  await getVisibleText(page, 'Thank you').waitFor();
+  await captureScreen(page, 'feedback-sent');
+});

@@ -1,0 +1,109 @@
+import { getVisibleText, setConnected, test } from '../support/fixtures';
+import {
+  clickButton,
+  fillDamageReport,
+  fillExpenseClaim,
+  openForm,
+  SUBMIT_URL,
+  UPLOAD_URL,
+} from '../support/forms';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  transformResponse,
+} from '../support/screenshots';
+
+const LONG_TITLE =
+  'Application for overnight racking of a privately owned single scull this winter?';
+
+function getPathname(page) {
+  return new URL(page.url()).pathname;
+}
+
+test('form list', async ({ page, demo }) => {
+  await demo.openApp('alex', '/forms');
+  await getVisibleText(page, 'Damage report').waitFor();
+  await captureStates(page, 'forms', { apiPath: '/forms', empty: { text: 'No forms yet' } });
+  await captureWithRoute(page, 'forms-long-title', {
+    apiPath: '/forms',
+    handleRoute: transformResponse(({ results: [first, ...others] }) => ({
+      results: [{ ...first, title: LONG_TITLE }, ...others],
+      next: null,
+    })),
+    readyLocator: getVisibleText(page, LONG_TITLE),
+  });
+});
+
+test('form states', async ({ page, demo }) => {
+  await openForm(page, demo, 'Safety incident report');
+  await captureStates(page, 'form', { apiPath: getPathname(page) });
+});
+
+test('form editing', async ({ page, demo }) => {
+  await openForm(page, demo, 'Damage report');
+  await fillDamageReport(page);
+  await page.getByRole('radio', { name: 'No', exact: true }).click();
+  await clickButton(page, 'Submit');
+  await captureScreen(page, 'form-flagged');
+  await page.evaluate(() => window.foyerDev.services.mediaPicker.setCameraDenied(true));
+  await clickButton(page, 'Take photo: Photo of the damage');
+  await captureScreen(page, 'form-camera-denied');
+  await clickButton(page, 'Discard draft');
+  await captureScreen(page, 'form-discard');
+  await captureWithRoute(page, 'form-changed', {
+    apiPath: getPathname(page),
+    handleRoute: transformResponse(({ fields: [boat, , usable], ...form }) => ({
+      ...form,
+      title: LONG_TITLE,
+      version: 'changed',
+      fields: [boat, { ...usable, options: ['Yes', 'After a repair'] }],
+    })),
+    readyLocator: getVisibleText(page, 'This form has changed'),
+  });
+});
+
+test('form sending', async ({ page, demo }) => {
+  await openForm(page, demo, 'Expense claim', 'alex');
+  await fillExpenseClaim(page);
+  await page.getByRole('button', { name: 'Remove icon.png' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-attachments');
+  await page.route(UPLOAD_URL, () => {});
+  await page.route(UPLOAD_URL, (route) => route.continue(), { times: 1 });
+  await clickButton(page, 'Submit');
+  await page.getByText(/^47 KB of/).waitFor();
+  await captureScreen(page, 'submission-uploading');
+  await setConnected(page, false);
+  await captureScreen(page, 'submission-waiting');
+  await page.unroute(UPLOAD_URL);
+  await page.route(SUBMIT_URL, (route) =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
+  );
+  await setConnected(page, true);
+  await getVisibleText(page, 'Failed').waitFor();
+  await captureScreen(page, 'submission-failed');
+  await clickButton(page, 'Back');
+  await getVisibleText(page, 'Kit order').click();
+  await getVisibleText(page, 'Hoodie').click();
+  await clickButton(page, 'Back');
+  await getVisibleText(page, 'My submissions').click();
+  await captureScreen(page, 'submissions');
+  await page.goto('/profile');
+  await getVisibleText(page, 'Sign out').click();
+  await captureScreen(page, 'sign-out-with-drafts');
+});
+
+test('submission states', async ({ page, demo }) => {
+  await demo.openApp('alex', '/forms');
+  await getVisibleText(page, 'My submissions').click();
+  await getVisibleText(page, 'Damage report').click();
+  await page.getByRole('button', { name: 'Share Bow.jpg' }).waitFor();
+  await captureStates(page, 'submission', { apiPath: getPathname(page).replace('/forms', '') });
+});
+
+test('no submissions', async ({ page, demo }) => {
+  await demo.openApp('tomas', '/forms');
+  await getVisibleText(page, 'My submissions').click();
+  await getVisibleText(page, 'Nothing sent yet').waitFor();
+  await captureScreen(page, 'submissions-empty');
+});

@@ -1,0 +1,265 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { UPLOAD_IDLE_TIMEOUT_MS } from '@/lib/uploads';
+
+import { RETRY_DELAYS_MS } from './startOutbox';
+import { buildAccount, buildMembership } from '../../../../dev/fixtures/account';
+import { buildField, buildSubmission } from '../../../../dev/fixtures/forms';
+import { buildPage } from '../../../../dev/fixtures/pages';
+import { buildUploadReply, getUploadUrl } from '../../../../dev/fixtures/uploads';
+import { buildErrorReply } from '../../../../dev/testing/fakeBackend';
+import { advanceTime } from '../../../../dev/testing/renderApp';
+import {
+  buildSubmitReply,
+  pressButton,
+  renderForm,
+  SUBMIT_OPERATION,
+  typeAnswer,
+} from '../../../../dev/testing/renderForm';
+
+const TOTAL_RETRY_DELAY_MS = RETRY_DELAYS_MS[0] + RETRY_DELAYS_MS[1];
+const SERVER_ERROR = buildErrorReply(500, 'server_error');
+
+function failNetwork() {
+  throw new Error('Network request failed');
+}
+
+function setConnected(app, isConnected) {
+  act(() => app.services.networkMonitor.setConnected(isConnected));
+  return advanceTime(0);
+}
+
+async function fillTextForm(options) {
+  const app = await renderForm([buildField('Boat')], options);
+  await typeAnswer('Boat', 'Heron');
+  return app;
+}
+
+async function submitOffline(options) {
+  const app = await fillTextForm(options);
+  await setConnected(app, false);
+  await pressButton('Submit');
+  return app;
+}
+
+async function submitWithReply(reply) {
+  const app = await fillTextForm({ replies: { [SUBMIT_OPERATION]: reply } });
+  await pressButton('Submit');
+  await advanceTime(TOTAL_RETRY_DELAY_MS);
+  return app;
+}
+
+async function fillAttachmentForm(replies) {
+  const fields = [buildField('Photo', 'photo'), buildField('Quote', 'document')];
+  const app = await renderForm(fields, { replies });
+  await app.attachFile('Take photo: Photo');
+  await app.attachFile('Choose file: Quote', { name: 'quote.pdf' });
+  return app;
+}
+
+/** Submits two files. The second upload stalls halfway; later uploads succeed. */
+async function submitWithStalledUpload() {
+  const reply = jest.fn(buildUploadReply);
+  reply.mockImplementationOnce(buildUploadReply).mockReturnValueOnce(new Promise(() => {}));
+  const app = await fillAttachmentForm({ 'POST /uploads': reply });
+  await pressButton('Submit');
+  return app;
+}
+
+describe('offline', () => {
+  it('sends a waiting draft on reconnect', async () => {
+    const app = await submitOffline();
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+
+    await setConnected(app, true);
+
+    expect(screen.getByText('Submitted')).toBeOnTheScreen();
+  });
+
+  it('refreshes My submissions after a send', async () => {
+    const app = await submitWithReply(SERVER_ERROR);
+    act(() => router.replace('/forms'));
+    fireEvent.press(await screen.findByText('My submissions'));
+    await advanceTime(100);
+    app.backend.setReply(SUBMIT_OPERATION, buildSubmitReply);
+    app.backend.setReply('GET /submissions', buildPage([buildSubmission()]));
+
+    await pressButton('Retry: Damage report');
+
+    expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+  });
+
+  it('sends to the original organisation after a switch', async () => {
+    const [original, other] = [buildMembership(), buildMembership()];
+    const app = await submitOffline({ account: buildAccount({ memberships: [original, other] }) });
+    await act(() => app.session.selectTenant(other.tenantId));
+
+    await setConnected(app, true);
+
+    expect(app.backend.listRequests(SUBMIT_OPERATION)).toMatchObject([
+      { headers: { 'X-Tenant-Id': original.tenantId } },
+    ]);
+  });
+
+  it('holds back a waiting draft that is reopened for editing', async () => {
+    const app = await submitOffline();
+    await pressButton('Edit answers');
+
+    await setConnected(app, true);
+
+    expect(await screen.findByLabelText('Boat')).toHaveDisplayValue('Heron');
+    expect(app.listSubmitBodies()).toEqual([]);
+  });
+
+  it('uses no attempt while the server is unreachable', async () => {
+    const app = await fillTextForm();
+    for (const name of [SUBMIT_OPERATION, 'GET /health']) app.backend.setReply(name, failNetwork);
+    await pressButton('Submit');
+    await advanceTime(TOTAL_RETRY_DELAY_MS);
+    const outageRequestCount = app.listSubmitBodies().length;
+
+    app.backend.setReply('GET /health', null);
+    await advanceTime(2 * TOTAL_RETRY_DELAY_MS);
+
+    expect(app.listSubmitBodies()).toHaveLength(outageRequestCount + 3);
+  });
+
+  it('uses no attempt when the network drops during an upload', async () => {
+    const app = await submitWithStalledUpload();
+    app.backend.setReply(SUBMIT_OPERATION, SERVER_ERROR);
+
+    await setConnected(app, false);
+    await setConnected(app, true);
+    await advanceTime(TOTAL_RETRY_DELAY_MS);
+
+    expect(app.listSubmitBodies()).toHaveLength(3);
+  });
+});
+
+describe('attempts', () => {
+  it('repeats one id when two responses are lost', async () => {
+    const reply = jest.fn(buildSubmitReply);
+    reply.mockImplementationOnce(failNetwork).mockImplementationOnce(failNetwork);
+
+    const ids = (await submitWithReply(reply)).listSubmitBodies().map(({ id }) => id);
+
+    expect(ids).toEqual([ids[0], ids[0], ids[0]]);
+    expect(screen.getByText('Submitted')).toBeOnTheScreen();
+  });
+
+  it('fails after three attempts, and stays failed across a restart', async () => {
+    const app = await submitWithReply(SERVER_ERROR);
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
+
+    await app.restartApp('/');
+    await advanceTime(TOTAL_RETRY_DELAY_MS);
+
+    expect(app.listSubmitBodies()).toHaveLength(3);
+  });
+
+  it('sends a failed draft on Retry', async () => {
+    const app = await submitWithReply(SERVER_ERROR);
+    app.backend.setReply(SUBMIT_OPERATION, buildSubmitReply);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Submitted')).toBeOnTheScreen();
+  });
+
+  it('sends corrected answers under a new id', async () => {
+    const app = await submitWithReply(SERVER_ERROR);
+    await pressButton('Edit answers');
+
+    await typeAnswer('Boat', 'Kingfisher');
+    await pressButton('Submit');
+
+    const bodies = app.listSubmitBodies();
+    expect(bodies[3].id).not.toBe(bodies[0].id);
+  });
+
+  it('fails at once and keeps the answers when the form is gone', async () => {
+    const app = await submitWithReply(buildErrorReply(404, 'not_found'));
+
+    expect(app.listSubmitBodies()).toHaveLength(1);
+    expect(screen.getByText('Heron')).toBeOnTheScreen();
+  });
+
+  it('reopens the draft with its answers and the differences when the form changed', async () => {
+    const app = await fillTextForm();
+    const fields = [...app.form.fields, buildField('Crew')];
+    app.backend.setReply('GET /forms/{id}', { ...app.form, fields, version: 'second' });
+    app.backend.setReply(SUBMIT_OPERATION, buildErrorReply(409, 'form_changed'));
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('This question is new.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Boat')).toHaveDisplayValue('Heron');
+  });
+});
+
+describe('attachments', () => {
+  it('renders progress in bytes across all attachments', async () => {
+    await submitWithStalledUpload();
+
+    expect(screen.getByText('3 MB of 4 MB')).toBeOnTheScreen();
+  });
+
+  it('completes with every attachment after a restart during an upload', async () => {
+    const app = await submitWithStalledUpload();
+
+    await app.restartApp('/');
+
+    expect(await screen.findByText('“Damage report” was sent.')).toBeOnTheScreen();
+    expect(app.listSubmitBodies()).toMatchObject([
+      { answers: { photo: getUploadUrl('bow.jpg'), quote: getUploadUrl('quote.pdf') } },
+    ]);
+  });
+
+  it('repeats only the stalled upload after the idle timeout', async () => {
+    const app = await submitWithStalledUpload();
+
+    await advanceTime(UPLOAD_IDLE_TIMEOUT_MS + RETRY_DELAYS_MS[0]);
+
+    expect(app.listUploadedNames()).toEqual(['bow.jpg', 'quote.pdf', 'quote.pdf']);
+  });
+
+  it('repeats only the upload that the server has expired', async () => {
+    const reply = jest.fn(buildSubmitReply);
+    reply.mockReturnValueOnce(buildErrorReply(409, 'upload_expired', { photo: ['Expired.'] }));
+    const app = await fillAttachmentForm({ [SUBMIT_OPERATION]: reply });
+
+    await pressButton('Submit');
+
+    expect(app.listUploadedNames()).toEqual(['bow.jpg', 'quote.pdf', 'bow.jpg']);
+  });
+
+  it('keeps the local copies until the server has the submission', async () => {
+    const reply = jest.fn(buildSubmitReply).mockReturnValueOnce(SERVER_ERROR);
+    const { services } = await fillAttachmentForm({ [SUBMIT_OPERATION]: reply });
+    await pressButton('Submit');
+    expect(services.fileStore.fileSizes.size).toBe(2);
+
+    await advanceTime(RETRY_DELAYS_MS[0]);
+
+    expect(services.fileStore.fileSizes.size).toBe(0);
+  });
+
+  it('reopens the draft with a field error when the server refuses a file', async () => {
+    await fillAttachmentForm({ 'POST /uploads': buildErrorReply(413, 'file_too_large') });
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('Files can be up to 20 MB.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Remove quote.pdf')).toBeOnTheScreen();
+  });
+
+  it('asks for a file again when its local copy is missing', async () => {
+    const { services } = await fillAttachmentForm();
+    services.fileStore.fileSizes.clear();
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText(/no longer on your phone/)).toBeOnTheScreen();
+  });
+});
