@@ -6,7 +6,11 @@ export const SUBMIT_URL = `${API_URL}/forms/*/submissions`;
 export const UPLOAD_URL = `${API_URL}/uploads`;
 
 export function buildDocument(sizeBytes = 48_000) {
-  return { name: 'Receipt Müller.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(sizeBytes) };
+  return {
+    name: 'Receipt Müller.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(sizeBytes),
+  };
 }
 
 export function clickButton(page, name) {

@@ -45,13 +45,12 @@ export function useAttachmentPicker(pickerId, onPick) {
     isPickingRef.current = false;
   }
 
-  const recoverPhoto = useEffectEvent(async () => {
-    const [marker] = await Promise.allSettled([storage.readValue(OPEN_PICKER_KEY)]);
-    if (marker.value === pickerId) await pickFile((picker) => picker.recoverPhoto());
+  const recoverPhoto = useEffectEvent((openPickerId) => {
+    if (openPickerId === pickerId) pickFile((picker) => picker.recoverPhoto());
   });
   useEffect(() => {
-    recoverPhoto();
-  }, []);
+    storage.readValue(OPEN_PICKER_KEY).then((id) => recoverPhoto(id));
+  }, [storage]);
 
   return { pickFile, error, isCameraDenied };
 }

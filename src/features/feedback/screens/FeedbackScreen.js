@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -11,7 +12,6 @@ import { useTenant } from '@/lib/session/hooks';
 import { useSendFeedbackMutation } from '../api';
 import { FeedbackFields } from '../components/FeedbackFields';
 import { useFeedbackForm } from '../useFeedbackForm';
-import { useState } from 'react';
 
 function SendButton({ control, mutation, onPress }) {
   const { t } = useTranslation();
