@@ -68,6 +68,8 @@ module.exports = {
       {
         icon: `${assetsDirectory}/notification-icon.png`,
         color: brandColor,
+        // A push about a moved or cancelled event wakes the app to correct its reminder.
+        enableBackgroundRemoteNotifications: true,
         mode: env.FOYER_BUILD === 'store' ? 'production' : 'development',
       },
     ],
@@ -101,6 +103,7 @@ module.exports = {
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     'react-native-health-connect',
+    './plugins/withHealthRationale',
     ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: {

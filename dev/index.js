@@ -9,5 +9,8 @@ const services = createBrowserServices();
 const session = registerApp(services);
 mountDevPanel({ services, session });
 
+// A multiline TextInput grows with its text on a phone.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 // End-to-end tests drive and inspect the stand-ins through this global.
 window.foyerDev = { services, session };
