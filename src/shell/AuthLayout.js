@@ -10,7 +10,7 @@ const ROUTE_NAMES_BY_PHASE = {
   signedOut: ['sign-in', 'code'],
   loadingAccount: ['loading'],
   needsName: ['welcome'],
-  needsTenant: ['organisations'],
+  needsTenant: ['organisations', 'delete-account'],
 };
 
 export function AuthLayout() {

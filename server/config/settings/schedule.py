@@ -3,7 +3,20 @@
 from datetime import timedelta
 
 JOB_INTERVALS = {
+    "foyer.assets.jobs.notify_due_assets": timedelta(hours=1),
     "foyer.authentication.jobs.delete_expired_credentials": timedelta(hours=1),
+    "foyer.console.jobs.delete_expired_sessions": timedelta(hours=1),
+    "foyer.events.jobs.send_due_reminders": timedelta(seconds=30),
+    "foyer.feedback.jobs.email_pending_feedback": timedelta(minutes=5),
+    "foyer.members.jobs.delete_expired_imports": timedelta(hours=1),
+    "foyer.members.jobs.send_due_invitations": timedelta(minutes=1),
+    "foyer.news.jobs.announce_due_posts": timedelta(seconds=30),
+    "foyer.notifications.jobs.enqueue_due_deliveries": timedelta(seconds=5),
+    "foyer.privacy.jobs.complete_due_deletions": timedelta(minutes=15),
+    "foyer.richtext.jobs.delete_unused_images": timedelta(hours=6),
+    "foyer.tasks.jobs.purge_deleted_tasks": timedelta(hours=1),
+    "foyer.uploads.jobs.delete_expired_uploads": timedelta(hours=1),
+    "foyer.visits.jobs.close_past_visits": timedelta(hours=1),
 }
 
 CELERY_BEAT_SCHEDULE = {

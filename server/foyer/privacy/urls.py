@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from foyer.privacy import views
+
+urlpatterns = [
+    path("me/deletion-requests", views.DeletionListView.as_view()),
+    path("me/deletion-requests/<uuid:id>", views.DeletionDetailView.as_view()),
+    path("me/export", views.ExportView.as_view()),
+]

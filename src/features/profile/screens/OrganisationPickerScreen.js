@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -53,6 +54,14 @@ export function OrganisationPickerScreen() {
         tone="muted"
         onPress={() => setIsSignOutOpen(true)}
       />
+      {account.memberships.length === 0 && (
+        <Button
+          label={t('profile.deleteData')}
+          tone="plain"
+          size="small"
+          onPress={() => router.push('/delete-account')}
+        />
+      )}
     </>
   );
   return (

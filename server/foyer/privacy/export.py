@@ -1,0 +1,90 @@
+"""A user's data as a ZIP archive: data.json and the files that they uploaded."""
+
+from contextlib import closing
+from tempfile import TemporaryFile
+from typing import IO, Any
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import msgspec
+from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+
+from foyer.accounts.models import User
+from foyer.feedback.models import Feedback
+from foyer.feedback.queries import list_user_feedback
+from foyer.privacy.export_sections import EXPORT_SECTIONS
+from foyer.privacy.queries import list_pending_requests
+from foyer.storage.services import open_file
+from foyer.tenants.encryption import get_tenant_cipher
+from foyer.tenants.models import Group, Membership
+from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.scope import activate_tenant
+from foyer.uploads.models import Upload
+
+
+def add_stored_file(archive: ZipFile, cipher: AESGCM, storage_key: str, path: str) -> str:
+    with closing(open_file(cipher, storage_key)) as chunks, archive.open(path, "w") as entry:
+        entry.writelines(chunks)
+    return path
+
+
+def export_membership(archive: ZipFile, membership: Membership) -> dict[str, Any]:
+    with activate_tenant(membership.tenant_id):
+        return {
+            "organisation": membership.tenant.name,
+            "role": membership.role,
+            "status": membership.status,
+            "invited_name": membership.invited_name,
+            "invited_at": membership.created_at,
+            "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],
+            **{name: section.list_rows(membership) for name, section in EXPORT_SECTIONS.items()},
+            "uploads": [
+                add_stored_file(
+                    archive,
+                    get_tenant_cipher(),
+                    upload.storage_key,
+                    f"uploads/{upload.id}/{upload.name}",
+                )
+                for upload in Upload.objects.filter(membership=membership)
+            ],
+        }
+
+
+def export_feedback(archive: ZipFile, feedback: Feedback) -> dict[str, Any]:
+    screenshot_path = None
+    if feedback.screenshot_key:
+        screenshot_path = add_stored_file(
+            archive, feedback.get_cipher(), feedback.screenshot_key, f"feedback/{feedback.id}.jpg"
+        )
+    return {
+        "sent_to": feedback.tenant.name if feedback.tenant else "The app maker",
+        "sent_at": feedback.created_at,
+        "message": feedback.message,
+        "app_version": feedback.app_version,
+        "platform": feedback.platform,
+        "screenshot": screenshot_path,
+    }
+
+
+def build_export_archive(user: User) -> IO[bytes]:
+    """Return the archive as a temporary file, which closing deletes."""
+    output = TemporaryFile()  # noqa: SIM115
+    with ZipFile(output, "w") as archive:
+        data = {
+            "email": user.email,
+            "name": user.display_name,
+            "default_reminder_offset_min": user.default_reminder_offset_min,
+            "devices": list(user.device_sessions.values("created_at", "refreshed_at")),
+            "push_registrations": list(user.push_tokens.values("platform")),
+            "deletion_requests": list(
+                list_pending_requests(user).values("tenant__name", "requested_at")
+            ),
+            "memberships": [
+                export_membership(archive, membership) for membership in list_user_memberships(user)
+            ],
+            "feedback": [
+                export_feedback(archive, feedback) for feedback in list_user_feedback(user)
+            ],
+        }
+        archive.writestr("data.json", msgspec.json.format(msgspec.json.encode(data)), ZIP_DEFLATED)
+    output.seek(0)
+    return output

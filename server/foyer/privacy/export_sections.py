@@ -1,0 +1,56 @@
+"""The tables and columns that a data export lists for each membership."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from foyer.assets.models import Asset
+from foyer.bookings.models import Booking
+from foyer.challenges.models import ChallengeEntry, ChallengeParticipant
+from foyer.events.models import Rsvp
+from foyer.forms.models import Submission
+from foyer.meetings.models import ActionItem, MeetingResponse
+from foyer.news.models import PostRead
+from foyer.notifications.models import MutedKind, NotificationRecord
+from foyer.tasks.models import Task
+from foyer.tenants.models import Membership, TenantModel
+from foyer.visits.models import Visit
+
+
+@dataclass(frozen=True)
+class ExportSection:
+    model: type[TenantModel]
+    columns: tuple[str, ...]
+    membership_field: str = "membership"
+
+    def list_rows(self, membership: Membership) -> list[dict[str, Any]]:
+        rows = self.model.objects.filter(**{self.membership_field: membership})
+        return list(rows.values(*self.columns))
+
+
+EXPORT_SECTIONS = {
+    "event_replies": ExportSection(
+        Rsvp, ("event__title", "event__starts_at", "status", "reminder_offset_min", "updated_at")
+    ),
+    "meeting_replies": ExportSection(
+        MeetingResponse, ("meeting__title", "meeting__starts_at", "status")
+    ),
+    "action_items": ExportSection(ActionItem, ("meeting__title", "text"), "assignee"),
+    "tasks": ExportSection(
+        Task, ("title", "due_at", "due_on", "source", "done", "completed_at", "deleted_at")
+    ),
+    "bookings": ExportSection(Booking, ("resource__name", "starts_at", "ends_at", "status")),
+    "posts_read": ExportSection(PostRead, ("post__title", "read_at")),
+    "form_submissions": ExportSection(
+        Submission, ("form_title", "questions", "answers", "submitted_at")
+    ),
+    "assets": ExportSection(Asset, ("tag", "name", "condition", "due_back"), "assignee"),
+    "visits_hosted": ExportSection(
+        Visit, ("visitor_name", "company", "status", "expected_at", "arrived_at", "left_at"), "host"
+    ),
+    "challenges": ExportSection(ChallengeParticipant, ("challenge__title", "total")),
+    "challenge_entries": ExportSection(
+        ChallengeEntry, ("challenge__title", "day", "value", "source")
+    ),
+    "notifications": ExportSection(NotificationRecord, ("title", "body", "read", "sent_at")),
+    "muted_notifications": ExportSection(MutedKind, ("kind",)),
+}

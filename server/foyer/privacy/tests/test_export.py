@@ -1,0 +1,39 @@
+import json
+from io import BytesIO
+from zipfile import ZipFile
+
+from foyer.feedback.services import create_feedback
+from foyer.tasks.tests.factories import TaskFactory
+from foyer.uploads.services import create_upload
+
+
+def download_archive(client):
+    return ZipFile(BytesIO(client.get("/me/export").getvalue()))
+
+
+def download_data(client):
+    return json.loads(download_archive(client).read("data.json"))
+
+
+def test_export_lists_only_own_tasks_decrypted(membership, member_client):
+    TaskFactory(membership=membership, title="Call Müller")
+    TaskFactory()
+
+    [exported_membership] = download_data(member_client)["memberships"]
+
+    assert [task["title"] for task in exported_membership["tasks"]] == ["Call Müller"]
+
+
+def test_export_contains_uploaded_file(membership, member_client):
+    upload = create_upload(membership, BytesIO(b"certificate"), "certificate.txt")
+
+    assert (
+        download_archive(member_client).read(f"uploads/{upload.id}/certificate.txt")
+        == b"certificate"
+    )
+
+
+def test_export_lists_app_maker_feedback(membership, member_client):
+    create_feedback(membership, "app_maker", "An idea")
+
+    assert download_data(member_client)["feedback"][0]["message"] == "An idea"

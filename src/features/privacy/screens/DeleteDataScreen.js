@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  ListSkeleton,
+  QueryScroll,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  Text,
+} from '@/components/ui';
+import { useMembership } from '@/lib/session/hooks';
+
+import { useDeletionRequestsQuery } from '../api';
+import { DeletionOption } from '../components/DeletionOption';
+import { PendingDeletionCard } from '../components/PendingDeletionCard';
+
+function DeletionRequests({ requests }) {
+  const { t } = useTranslation();
+  // A person without an organisation reaches this screen too.
+  const tenant = useMembership()?.tenant;
+  const isRequested = (tenantId) => requests.some((request) => request.tenantId === tenantId);
+  return (
+    <>
+      <Text color="textMuted" className="px-1">
+        {t('privacy.deletion.intro')}
+      </Text>
+      {requests.length > 0 && (
+        <Section title={t('privacy.deletion.pending')}>
+          {requests.map((request) => (
+            <PendingDeletionCard key={request.id} request={request} />
+          ))}
+        </Section>
+      )}
+      {!isRequested(null) && (
+        <Section title={t('privacy.deletion.choose')}>
+          <RowGroup>
+            {tenant && !isRequested(tenant.id) && <DeletionOption tenant={tenant} />}
+            <DeletionOption />
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function DeleteDataScreen() {
+  const { t } = useTranslation();
+  const query = useDeletionRequestsQuery();
+  return (
+    <Screen
+      query={query}
+      header={<ScreenHeader eyebrow={t('privacy.eyebrow')} title={t('profile.deleteData')} />}
+    >
+      <QueryScroll
+        query={query}
+        errorTitle={t('privacy.deletion.loadFailed')}
+        skeleton={<ListSkeleton />}
+      >
+        {({ results }) => <DeletionRequests requests={results} />}
+      </QueryScroll>
+    </Screen>
+  );
+}
