@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from foyer.agenda import sources
 from foyer.agenda.responses import (
     AgendaEntry,
     AgendaResponse,
@@ -10,17 +11,11 @@ from foyer.agenda.responses import (
     MeetingEntry,
     TaskEntry,
 )
-from foyer.bookings.models import BookingStatus
-from foyer.bookings.queries import list_booking_rows
 from foyer.bookings.responses import build_booking_response
 from foyer.events.models import RsvpStatus
-from foyer.events.queries import list_event_rows
 from foyer.events.responses import build_event_response
-from foyer.meetings.models import MeetingResponseStatus
-from foyer.meetings.queries import build_upcoming_filter, list_meeting_detail_rows
 from foyer.meetings.responses import build_meeting_details
 from foyer.meetings.rules import get_effective_end
-from foyer.tasks.queries import list_task_rows
 from foyer.tasks.responses import TaskResponse
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -30,28 +25,19 @@ AGENDA_HORIZON = timedelta(days=60)
 
 def load_event_entries(membership: Membership, now: datetime) -> tuple[list[EventEntry], int]:
     """Return the events that the member is going to, and the number of waitlisted ones."""
-    rows = list_event_rows(membership).filter(
-        own_rsvp__status__in=[RsvpStatus.GOING, RsvpStatus.WAITLISTED],
-        ends_at__gt=now,
-        cancelled_at__isnull=True,
-    )
     entries = []
     waitlisted_count = 0
-    for row in rows:
+    for row in sources.EVENT_QUERY.list_rows(membership, now):
         if row["own_rsvp__status"] == RsvpStatus.GOING:
             event = build_event_response(row, now)
             entries.append(EventEntry(event.id, event.title, event.starts_at, event.ends_at, event))
-        elif row["starts_at"] > now:
+        else:
             waitlisted_count += 1
     return entries, waitlisted_count
 
 
 def list_meeting_entries(membership: Membership, now: datetime) -> list[MeetingEntry]:
-    rows = list_meeting_detail_rows(membership).filter(
-        build_upcoming_filter(now),
-        own_response__status=MeetingResponseStatus.CONFIRMED,
-        cancelled_at__isnull=True,
-    )
+    rows = sources.MEETING_QUERY.list_rows(membership, now)
     return [
         MeetingEntry(
             meeting.id,
@@ -65,7 +51,7 @@ def list_meeting_entries(membership: Membership, now: datetime) -> list[MeetingE
 
 
 def list_booking_entries(membership: Membership, now: datetime) -> list[BookingEntry]:
-    rows = list_booking_rows(membership).filter(status=BookingStatus.CONFIRMED, ends_at__gt=now)
+    rows = sources.BOOKING_QUERY.list_rows(membership, now)
     bookings = [build_booking_response(row, now) for row in rows]
     return [
         BookingEntry(booking.id, booking.resource_name, booking.starts_at, booking.ends_at, booking)
@@ -74,7 +60,7 @@ def list_booking_entries(membership: Membership, now: datetime) -> list[BookingE
 
 
 def list_task_entries(membership: Membership, now: datetime) -> list[TaskEntry]:
-    tasks = [TaskResponse(**row) for row in list_task_rows(membership, now)]
+    tasks = [TaskResponse(**row) for row in sources.TASK_QUERY.list_rows(membership, now)]
     return [TaskEntry(task.id, task.title, task.due_at, None, task) for task in tasks]
 
 

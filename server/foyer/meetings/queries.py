@@ -1,13 +1,14 @@
 from datetime import datetime
 from typing import Any
 
-from django.db.models import FilteredRelation, OuterRef, Q, QuerySet
+from django.db.models import FilteredRelation, OuterRef, Q, QuerySet, UUIDField
 
 from foyer.locations.responses import RELATED_SITE_COLUMNS
 from foyer.meetings.models import Meeting, MeetingResponseStatus
 from foyer.meetings.rules import DEFAULT_MEETING_DURATION
 from foyer.tasks.queries import list_visible_tasks
 from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.prepared_queries import PreparedQuery
 
 MEETING_COLUMNS: tuple[str, ...] = (
     "id",
@@ -68,3 +69,9 @@ def list_unanswered_meetings(membership: Membership, now: datetime) -> QuerySet[
     return list_meetings_with_own_response(membership).filter(
         is_pending, starts_at__gt=now, cancelled_at__isnull=True
     )
+
+
+MEETING_DETAIL_QUERY = PreparedQuery(
+    lambda membership, meeting_id: list_meeting_detail_rows(membership).filter(id=meeting_id),
+    UUIDField(),
+)
