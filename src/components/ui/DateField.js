@@ -1,6 +1,8 @@
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { formatLongDay, formatTime } from '@/lib/dates';
 import { useServices } from '@/services/ServicesContext';
@@ -31,18 +33,27 @@ export function DateField({
   const { t } = useTranslation();
   const palette = usePalette();
   const { DateTimePicker } = useServices();
-  const [openedAt, setOpenedAt] = useState(null);
+  // The value that the open picker starts from when the field is empty; null while closed.
+  const [pickerDefault, setPickerDefault] = useState(null);
   const { icon, formatValue } = MODES[mode];
   const text = value ? formatValue(value) : placeholder;
 
   function togglePicker() {
     Keyboard.dismiss();
-    setOpenedAt(openedAt ? null : new Date());
+    const initialValue = clamp(new Date(), {
+      start: minimumDate ?? minTime,
+      end: maximumDate ?? maxTime,
+    });
+    setPickerDefault(pickerDefault ? null : initialValue);
+    // iOS reports only a changed value, so the preselected one could not be chosen otherwise.
+    if (!pickerDefault && !value && Platform.OS === 'ios') onChange(initialValue);
   }
 
   return (
     <Field label={label} isOptional={isOptional} error={error}>
-      <View className={`flex-row ${getOutlineClasses({ hasError: error, isFocused: openedAt })}`}>
+      <View
+        className={`flex-row ${getOutlineClasses({ hasError: error, isFocused: pickerDefault })}`}
+      >
         <Touchable
           label={`${label}: ${text}`}
           onPress={togglePicker}
@@ -63,15 +74,15 @@ export function DateField({
           </Touchable>
         )}
       </View>
-      {openedAt && (
+      {pickerDefault && (
         <DateTimePicker
           mode={mode}
-          value={value ?? openedAt}
+          value={value ?? pickerDefault}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           accentColor={palette.primaryText}
           onChange={onChange}
-          onClose={() => setOpenedAt(null)}
+          onClose={() => setPickerDefault(null)}
         />
       )}
     </Field>

@@ -18,6 +18,8 @@ def test_unknown_path_returns_json_error():
     ("body", "expected_code"),
     [
         pytest.param("{", "parse_error", id="malformed"),
+        pytest.param('{"email": "\\ud800"}', "parse_error", id="lone-surrogate"),
+        pytest.param("[" * 100_000, "parse_error", id="deeply-nested"),
         pytest.param("[]", "validation_failed", id="array"),
         pytest.param(" " * 3_000_000, "request_too_large", id="oversized"),
     ],
