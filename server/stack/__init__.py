@@ -1,0 +1,1 @@
+"""Runs Foyer's production processes on loopback, for deployment tests and benchmarks."""
