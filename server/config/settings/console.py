@@ -51,6 +51,8 @@ UNFOLD = {
     "SITE_HEADER": "Foyer administration",
     "SITE_URL": None,
     "SHOW_VIEW_ON_SITE": False,
+    "SIDEBAR": {"navigation": "foyer.console.navigation.build_sidebar"},
+    "DASHBOARD_CALLBACK": "foyer.console.navigation.extend_start_context",
     "STYLES": [f"{STATIC_URL}console/console.css"],
     "COLORS": {
         "primary": {

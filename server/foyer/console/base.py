@@ -1,7 +1,7 @@
 """The classes that every admin.py builds on. Register them with `django.contrib.admin.register`."""
 
 import json
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from functools import wraps
 from typing import Any, ClassVar
 
@@ -11,6 +11,7 @@ from django.contrib.admin.options import get_content_type_for_model
 from django.contrib.admin.utils import NestedObjects, model_ngettext
 from django.db import DEFAULT_DB_ALIAS, IntegrityError, models
 from django.http import HttpRequest, HttpResponse
+from django.template.response import TemplateResponse
 from django.urls import URLPattern
 from django.utils.text import capfirst
 from psycopg.errors import UniqueViolation
@@ -22,6 +23,8 @@ from foyer.console.forms import GroupIdsField
 from foyer.core.errors import ApiError, ForbiddenError
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
+
+MAX_LISTED_ROW_COUNT = 50
 
 
 class AccessMixin:
@@ -131,7 +134,23 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
         counts = {model_ngettext(self.opts, len(objs)): len(objs)}
         if not all(self.has_delete_permission(request, row) for row in objs):
             raise ForbiddenError("deletion_forbidden", "Some of these can’t be deleted.")
-        return [str(row) for row in objs], counts, set(), list(protecting_models)
+        return list_row_names(objs), counts, set(), list(protecting_models)
+
+    def render_confirmation(
+        self, request: HttpRequest, rows: Any, *, title: str, message: str, submit_label: str
+    ) -> TemplateResponse | None:
+        """Return the page that confirms a bulk action on `rows`, or None once it is confirmed."""
+        if "is_confirmed" in request.POST:
+            return None
+        context = {
+            **self.admin_site.each_context(request),
+            "opts": self.opts,
+            "row_names": list_row_names(rows),
+            "title": title,
+            "message": message,
+            "submit_label": submit_label,
+        }
+        return TemplateResponse(request, "console/confirmation.html", context)
 
     def changeform_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
         """After a rejected save has rolled back, render the submitted form with the reason."""
@@ -177,6 +196,12 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
 
     def log_deletions(self, request: HttpRequest, queryset: Iterable[models.Model]) -> None:
         write_log_entries(request, queryset, DELETION, "")
+
+
+def list_row_names(rows: Sequence[models.Model]) -> list[str]:
+    remaining_count = len(rows) - MAX_LISTED_ROW_COUNT
+    names = [str(row) for row in rows[:MAX_LISTED_ROW_COUNT]]
+    return [*names, f"and {remaining_count:,} more"] if remaining_count > 0 else names
 
 
 def write_log_entries(

@@ -4,7 +4,7 @@ from typing import Any
 
 from django.contrib import messages
 from django.core.exceptions import PermissionDenied
-from django.db import transaction
+from django.db import DataError, transaction
 from django.db.models import QuerySet
 from django.http import Http404, HttpRequest, HttpResponseBase, HttpResponseRedirect
 from django.template.response import TemplateResponse
@@ -62,6 +62,11 @@ class ConsoleSite(UnfoldAdminSite):
             except ApiError as error:
                 messages.error(request, f"{error.detail} Nothing was changed.")
                 return redirect_back(request)
+            except DataError:
+                if request.method != "GET":
+                    raise
+                # A query value that PostgreSQL cannot represent, such as a null character.
+                return self.render_unavailable(request, 400)
             except Http404:
                 return self.render_unavailable(request, 404)
             except PermissionDenied:

@@ -1,6 +1,7 @@
 """Writes tables as CSV or XLSX, so that a spreadsheet never evaluates text as a formula."""
 
 import csv
+import re
 from collections.abc import Iterable
 from datetime import date, datetime
 from decimal import Decimal
@@ -10,9 +11,10 @@ from typing import Any
 from django.utils import timezone
 from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, TYPE_STRING
+from openpyxl.cell.cell import TYPE_STRING
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+XML_FORBIDDEN_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 COLUMN_WIDTH = 24
 
 Rows = Iterable[Iterable[Any]]
@@ -30,7 +32,7 @@ def convert_value(value: Any) -> Any:
             return local_time.replace(microsecond=0)
         case int() | float() | Decimal() | date():
             return value
-    return ILLEGAL_CHARACTERS_RE.sub("", str(value))
+    return XML_FORBIDDEN_PATTERN.sub("", str(value))
 
 
 def escape_csv_value(value: Any) -> Any:
@@ -41,7 +43,7 @@ def escape_csv_value(value: Any) -> Any:
 
 def write_csv(rows: Rows) -> bytes:
     output = StringIO()
-    csv.writer(output).writerows(
+    csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(
         [escape_csv_value(convert_value(value)) for value in row] for row in rows
     )
     # Excel reads UTF-8 only after a byte-order mark.

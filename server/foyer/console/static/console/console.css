@@ -172,3 +172,24 @@
   font-weight: 600;
   margin-right: 16px;
 }
+
+.console-section-title {
+  font-size: 16px;
+  margin-top: 16px;
+}
+
+section.console-card > .console-link {
+  margin-top: auto;
+}
+
+.console-shortcut {
+  align-items: center;
+  color: var(--console-heading);
+  flex-direction: row;
+  gap: 12px;
+  padding: 14px 20px;
+}
+
+.console-shortcut:hover {
+  background: var(--console-hover);
+}

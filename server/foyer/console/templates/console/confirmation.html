@@ -1,0 +1,27 @@
+{% extends "admin/base_site.html" %}
+{% load admin_urls unfold %}
+
+{% block content %}
+  <form method="post" class="console-page">
+    {% csrf_token %}
+    {# Repeats a bulk action's selection, which stays small when it is "all matching rows". #}
+    {% for field_name, values in request.POST.lists %}
+      {% if field_name == "action" or field_name == "select_across" or field_name == "_selected_action" %}
+        {% for value in values %}<input type="hidden" name="{{ field_name }}" value="{{ value }}">{% endfor %}
+      {% endif %}
+    {% endfor %}
+    {% block question %}
+      <input type="hidden" name="is_confirmed" value="yes">
+      <h2 class="console-title">{{ title }}</h2>
+      <ul class="console-card">{{ row_names|unordered_list }}</ul>
+      <p>{{ message }}</p>
+    {% endblock %}
+    <div class="console-buttons">
+      {% if not protected %}
+        {% component "unfold/components/button.html" with submit=1 variant="danger" %}{{ submit_label|default:"Yes, delete" }}{% endcomponent %}
+      {% endif %}
+      {% url opts|admin_urlname:"changelist" as list_url %}
+      {% component "unfold/components/button.html" with href=list_url variant="default" %}Go back{% endcomponent %}
+    </div>
+  </form>
+{% endblock %}

@@ -1,0 +1,104 @@
+"""Derives rows and pages from the admin registry, so the guard tests cover every new model."""
+
+import re
+from contextlib import suppress
+from importlib import import_module
+from io import BytesIO
+from urllib.parse import urlencode
+from zipfile import ZipFile, is_zipfile
+
+from django.apps import apps
+from django.conf import settings
+from django.contrib import admin
+from django.db import DatabaseError, models, transaction
+from factory.django import DjangoModelFactory
+
+from foyer.accounts.models import User
+from foyer.tenants.fields import EncryptedJsonField
+from foyer.tenants.models import Membership, Tenant, TenantModel
+from foyer.tenants.queries import get_active_tenant
+
+MARKER = "tenantmarker"
+REGISTERED_MODELS = [model for model in apps.get_models() if admin.site.is_registered(model)]
+TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, TenantModel)]
+
+
+def find_factory(model):
+    for path in settings.BASE_DIR.glob("foyer/*/tests/factories.py"):
+        import_module(f"foyer.{path.parents[1].name}.tests.factories")
+    for factory in DjangoModelFactory.__subclasses__():
+        if factory._meta.model is model._meta.concrete_model:
+            return factory
+    raise LookupError(f"Add a factory for model={model._meta.label} to its tests/factories.py.")
+
+
+def create_rows():
+    """Create a row of every registered model in the active tenant; return them by model."""
+    return {
+        model: get_active_tenant() if issubclass(model, Tenant) else find_factory(model)()
+        for model in REGISTERED_MODELS
+    }
+
+
+def is_free_text(field):
+    is_text = isinstance(field, models.CharField | models.TextField)
+    is_json = isinstance(field, EncryptedJsonField)
+    return is_text and not is_json and field.editable and not field.choices
+
+
+def mark_tenant_text():
+    """Write MARKER into every free-text column of the active tenant that accepts it."""
+    Tenant.objects.filter(id=get_active_tenant().id).update(name=MARKER)
+    for user_id in Membership.objects.values_list("user_id", flat=True):
+        email = f"{MARKER}.{user_id}@example.org"
+        User.objects.filter(id=user_id).update(display_name=MARKER, email=email)
+    for model in TENANT_MODELS:
+        for index, row_id in enumerate(model.objects.values_list("id", flat=True)):
+            for field in filter(is_free_text, model._meta.fields):
+                with suppress(DatabaseError), transaction.atomic():
+                    model.objects.filter(id=row_id).update(**{field.name: f"{MARKER}{index}"})
+
+
+def dump_tenant():
+    return {model: list(model.objects.order_by("id").values()) for model in TENANT_MODELS}
+
+
+def get_list_url(model):
+    return f"/admin/{model._meta.app_label}/{model._meta.model_name}/"
+
+
+def list_view_urls(model, row):
+    """Return every URL of the model's admin, with `row` in each path parameter."""
+    routes = {str(url.pattern) for url in admin.site.get_model_admin(model).urls}
+    return {get_list_url(model) + re.sub(r"<[\w:]+>", str(row.pk), route) for route in routes}
+
+
+def list_query_urls(model, rows):
+    """Return searches, filters, prefilled forms and exports whose query refers to `rows`."""
+    queries = [{"_facets": "1"}, {"q": MARKER[:-1]}]
+    for field in model._meta.fields:
+        if related_row := rows.get(field.related_model):
+            queries += [{f"{field.name}{suffix}": related_row.pk} for suffix in ("", "__id__exact")]
+    view_urls = [
+        url for url in list_view_urls(model, rows[model]) if str(rows[model].pk) not in url
+    ]
+    return {f"{url}?{urlencode(query)}" for url in view_urls for query in queries}
+
+
+def list_autocomplete_urls(model):
+    """Return the autocomplete URL of every foreign key to `model`."""
+    return {
+        f"/admin/autocomplete/?app_label={source._meta.app_label}"
+        f"&model_name={source._meta.model_name}&field_name={field.name}"
+        for source in apps.get_models()
+        for field in source._meta.fields
+        if field.related_model is model
+    }
+
+
+def read_text(response):
+    content = response.getvalue()
+    if is_zipfile(BytesIO(content)):
+        archive = ZipFile(BytesIO(content))
+        content = b"".join(map(archive.read, archive.namelist()))
+    return content.decode(errors="replace")
