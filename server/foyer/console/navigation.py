@@ -1,4 +1,4 @@
-"""The sidebar and the start page. A test fails when a registered model is missing from SECTIONS."""
+"""The sidebar and the start page. A model that SECTIONS omits is listed under "More"."""
 
 from typing import Any
 
@@ -7,6 +7,7 @@ from django.contrib import admin
 from django.db.models import Count, Q
 from django.http import HttpRequest
 from django.urls import reverse
+from django.utils.text import capfirst
 
 from foyer.console.access import get_access
 from foyer.tenants.models import Membership
@@ -53,26 +54,36 @@ SECTIONS = {
 }
 
 
-def build_item(request: HttpRequest, model_label: str, title: str, icon: str) -> dict | None:
-    model_admin = admin.site.get_model_admin(apps.get_model(model_label))
-    if not model_admin.has_module_permission(request):
-        return None
-    url_prefix = f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}_"
-    item = {"title": title, "icon": icon, "link": reverse(f"{url_prefix}changelist")}
+def build_item(request: HttpRequest, model_admin: Any, title: str, icon: str) -> dict[str, str]:
+    url_prefix = f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}"
+    item = {"title": title, "icon": icon, "link": reverse(f"{url_prefix}_changelist")}
     if model_admin.has_add_permission(request):
-        item["add_link"] = reverse(f"{url_prefix}add")
+        item["add_link"] = reverse(f"{url_prefix}_add")
         item["add_title"] = f"Add {model_admin.opts.verbose_name}"
     return item
 
 
 def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
-    sections: list[dict[str, Any]] = [
-        {"items": [{"title": "Start", "icon": "home", "link": reverse("admin:index")}]}
+    registered_models = filter(admin.site.is_registered, apps.get_models())
+    unlisted_admins = {
+        model_admin.opts.label: model_admin
+        for model_admin in map(admin.site.get_model_admin, registered_models)
+        if model_admin.has_module_permission(request)
+    }
+    items_by_section = {"": [{"title": "Start", "icon": "home", "link": reverse("admin:index")}]}
+    for section_title, entries in SECTIONS.items():
+        items_by_section[section_title] = [
+            build_item(request, unlisted_admins.pop(label), title, icon)
+            for label, title, icon in entries
+            if label in unlisted_admins
+        ]
+    items_by_section["More"] = [
+        build_item(
+            request, model_admin, capfirst(str(model_admin.opts.verbose_name_plural)), "list"
+        )
+        for model_admin in unlisted_admins.values()
     ]
-    for title, entries in SECTIONS.items():
-        if items := [item for entry in entries if (item := build_item(request, *entry))]:
-            sections.append({"title": title, "items": items})
-    return sections
+    return [{"title": title, "items": items} for title, items in items_by_section.items() if items]
 
 
 def extend_start_context(request: HttpRequest, context: dict[str, Any]) -> dict[str, Any]:

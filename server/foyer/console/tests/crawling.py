@@ -19,6 +19,8 @@ from foyer.tenants.models import Membership, Tenant, TenantModel
 from foyer.tenants.queries import get_active_tenant
 
 MARKER = "tenantmarker"
+# For admins that do not list their factory's default row.
+FACTORY_ARGUMENTS = {"tasks.Task": {"source": "assigned"}}
 REGISTERED_MODELS = [model for model in apps.get_models() if admin.site.is_registered(model)]
 TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, TenantModel)]
 
@@ -32,12 +34,15 @@ def find_factory(model):
     raise LookupError(f"Add a factory for model={model._meta.label} to its tests/factories.py.")
 
 
+def create_row(model):
+    if issubclass(model, Tenant):
+        return get_active_tenant()
+    return find_factory(model)(**FACTORY_ARGUMENTS.get(model._meta.label, {}))
+
+
 def create_rows():
     """Create a row of every registered model in the active tenant; return them by model."""
-    return {
-        model: get_active_tenant() if issubclass(model, Tenant) else find_factory(model)()
-        for model in REGISTERED_MODELS
-    }
+    return {model: create_row(model) for model in REGISTERED_MODELS}
 
 
 def is_free_text(field):

@@ -9,7 +9,6 @@ from django.contrib import admin
 from foyer.accounts.models import User
 from foyer.challenges.models import ChallengeEntry
 from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
-from foyer.console.navigation import SECTIONS
 from foyer.console.tests import crawling
 from foyer.console.tests.clients import ConsoleClient, create_console_client
 from foyer.console.tests.crawling import MARKER, REGISTERED_MODELS, get_list_url, list_view_urls
@@ -143,10 +142,11 @@ def test_every_admin_uses_console_base_class():
     assert {*TENANT_ADMIN_MODELS, *OPERATOR_MODELS} == set(REGISTERED_MODELS)
 
 
-def test_sidebar_lists_every_registered_model():
-    labels = {label for entries in SECTIONS.values() for label, _, _ in entries}
+def test_start_page_links_to_every_tenant_admin(console_client):
+    text = console_client.get("/admin/").text
 
-    assert labels == {model._meta.label for model in REGISTERED_MODELS}
+    linked_models = [model for model in ADMINS if f'href="{get_list_url(model)}"' in text]
+    assert linked_models == TENANT_ADMIN_MODELS
 
 
 @pytest.mark.parametrize("model", [User, NotificationRecord, ChallengeEntry])

@@ -1,4 +1,5 @@
 {% extends "console/confirmation.html" %}
+{% load console %}
 
 {% block question %}
   <input type="hidden" name="post" value="yes">
@@ -13,6 +14,7 @@
       {# The single and the bulk view pass the names under different keys. #}
       {{ deleted_objects|unordered_list }}{{ deletable_objects.0|unordered_list }}
     </ul>
-    <p>{{ request.resolver_match.func.model_admin.deletion_notice }}</p>
+    {% get_model_admin opts as model_admin %}
+    <p>{{ model_admin.deletion_notice }}</p>
   {% endif %}
 {% endblock %}
