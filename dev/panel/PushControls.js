@@ -13,7 +13,7 @@ export function PushControls({ services, session }) {
   const { status } = useStore(permissionStore);
 
   function setPermissionStatus(nextStatus) {
-    pushGateway.state.permissionStatus = nextStatus;
+    pushGateway.setPermissionStatus(nextStatus);
     permissionStore.setState({ status: nextStatus });
   }
 

@@ -16,7 +16,6 @@ export function createPushGateway({
   const tokenChanges = createEmitter();
   const state = {
     permissionStatus,
-    promptResult: 'granted',
     promptCount: 0,
     deviceToken,
     launchTap,
@@ -38,7 +37,7 @@ export function createPushGateway({
     async requestPermission() {
       if (state.permissionStatus === 'undetermined') {
         state.promptCount += 1;
-        state.permissionStatus = state.promptResult;
+        state.permissionStatus = 'granted';
       }
       return state.permissionStatus;
     },
@@ -58,6 +57,9 @@ export function createPushGateway({
     emitPush: pushes.emit,
     /** Takes a push's or a reminder's data, plus `action` for a tap on an action button. */
     emitTap: taps.emit,
+    setPermissionStatus(status) {
+      state.permissionStatus = status;
+    },
     rotateToken(nextDeviceToken) {
       state.deviceToken = nextDeviceToken;
       tokenChanges.emit(nextDeviceToken);

@@ -6,6 +6,7 @@ import { formatDate, formatShortDay, toDate } from '@/lib/dates';
 
 const MINUTES_PER_HOUR = 60;
 const DAYS_PER_WEEK = 7;
+const MAX_PREVIEW_LENGTH = 90;
 
 function countDaysSince(sentAt, now) {
   return differenceInCalendarDays(now, toDate(sentAt));
@@ -26,4 +27,12 @@ export function formatAge(sentAt, now) {
   return minuteCount < MINUTES_PER_HOUR
     ? i18n.t('notifications.age.minutes', { count: minuteCount })
     : i18n.t('notifications.age.hours', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+}
+
+/** Shortens `body` by length, because a line limit would cut off the age that follows it. */
+export function formatBodyPreview(body) {
+  const characters = [...body];
+  if (characters.length <= MAX_PREVIEW_LENGTH) return body;
+  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
+  return `${preview.replace(/[\s.,]*\s\S*$/, '')}…`;
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
@@ -16,15 +16,20 @@ const MARGIN = 8;
 export function NotificationBanner({ notification, tenant, onPress, onDismiss }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isFocused, setIsFocused] = useState(false);
   const { title, body } = notification;
   const label = joinDetails(tenant.name, title, body);
 
   useEffect(() => {
     triggerLightHaptic();
     AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
+  useEffect(() => {
+    if (isFocused) return undefined;
     const timeoutId = setTimeout(onDismiss, BANNER_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [label, onDismiss]);
+  }, [isFocused, onDismiss]);
 
   return (
     <Animated.View
@@ -41,6 +46,8 @@ export function NotificationBanner({ notification, tenant, onPress, onDismiss })
         <Touchable
           label={label}
           onPress={onPress}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           className="flex-1 flex-row items-center gap-3 py-3 pl-3.5"
         >
           <TenantLogo tenant={tenant} />

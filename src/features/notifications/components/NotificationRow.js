@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/ui';
 import { joinDetails } from '@/lib/text';
 
+import { formatBodyPreview } from '../formatting';
 import { getKindIcon } from '../kinds';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -18,7 +19,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, age
       icon={getKindIcon(kind)}
       iconTone={read ? 'muted' : 'primary'}
       title={title}
-      subtitle={joinDetails(body, age.replaceAll(' ', NO_BREAK_SPACE))}
+      subtitle={joinDetails(formatBodyPreview(body), age.replaceAll(' ', NO_BREAK_SPACE))}
       label={joinDetails(!read && t('notifications.unread'), title, body, age)}
       trailing={<View className={`h-2 w-2 rounded-full ${read ? 'bg-surface' : 'bg-primary'}`} />}
       onPress={() => onOpen(notification)}

@@ -1,0 +1,33 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { advanceTime, renderApp } from './renderApp';
+
+/** Long enough for a batch of updates to be handled and for its refetches to render. */
+export const SETTLE_DURATION_MS = 400;
+
+/** Runs `action`, then the requests, batches and renders that it starts. */
+export async function runAndSettle(action) {
+  await act(async () => {
+    await action();
+  });
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** `renderApp`, resolved once the first screen has loaded. */
+export async function renderSettledApp(options) {
+  const app = renderApp(options);
+  await screen.findAllByRole('button');
+  await advanceTime(SETTLE_DURATION_MS);
+  return app;
+}
+
+/** Call before rendering. Returns the function that moves the app to 'active' or 'background'. */
+export function mockAppState() {
+  const listeners = new Set();
+  AppState.addEventListener.mockImplementation((eventName, listener) => {
+    if (eventName === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (state) => runAndSettle(() => [...listeners].forEach((listener) => listener(state)));
+}

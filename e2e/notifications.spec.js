@@ -1,0 +1,144 @@
+import { API_URL } from './support/addresses';
+import { expect, getVisibleText, test } from './support/fixtures';
+import { buildDemoPush, callPushGateway, waitForLiveSocket } from './support/pushes';
+import { enterCode, requestCode } from './support/signIn';
+import { listMail } from '../dev/demoSignIn';
+
+const FULL_EVENT_TITLE = 'Coached pairs outing';
+const PROMOTION_TITLE = `You’re in: ${FULL_EVENT_TITLE}`;
+
+function getButton(page, name) {
+  return page.getByRole('button', { name }).filter({ visible: true });
+}
+
+async function openLiveApp({ page, demo }, path) {
+  const socketReady = waitForLiveSocket(page);
+  const member = await demo.openApp('alex', path);
+  await socketReady;
+  return member;
+}
+
+/** Waitlists `member` for the full event, then frees a place. Returns the event's path. */
+async function promoteMember(demo, member) {
+  const { results } = await member.callApi('GET', '/events');
+  const eventPath = `/events/${results.find(({ title }) => title === FULL_EVENT_TITLE).id}`;
+  await member.callApi('PUT', `${eventPath}/rsvp`, { status: 'waitlisted' });
+  const goingMember = await demo.signInByApi('priya');
+  await goingMember.callApi('PUT', `${eventPath}/rsvp`, { status: 'not_going' });
+  return eventPath;
+}
+
+async function expectBackLeadsHome(page, tenantName) {
+  await getButton(page, /^Back$/).click();
+  await expect(page).toHaveURL('/');
+  await expect(getVisibleText(page, tenantName)).toBeVisible();
+}
+
+test('acceptance 2: a cancellation promotes the waitlisted member, who gets a push and a bell entry', async ({
+  page,
+  demo,
+}) => {
+  const alex = await openLiveApp({ page, demo }, '/');
+
+  const eventPath = await promoteMember(demo, alex);
+
+  await expect(getButton(page, `Riverside Rowing Club · ${PROMOTION_TITLE}`)).toBeVisible();
+  await getButton(page, 'Notifications · 4 unread').click();
+  await getButton(page, `Unread · ${PROMOTION_TITLE}`).click();
+  await expect(page).toHaveURL(eventPath);
+  await expect(page.getByText(/You’re going/).filter({ visible: true })).toBeVisible();
+});
+
+test('reading two of three on another device changes the bell to 1', async ({ page, demo }) => {
+  const alex = await openLiveApp({ page, demo }, '/');
+  await getButton(page, 'Notifications · 3 unread').waitFor();
+  const { results } = await alex.callApi('GET', '/notifications');
+
+  for (const { id } of results.slice(0, 2)) await alex.callApi('POST', `/notifications/${id}/read`);
+
+  await expect(getButton(page, 'Notifications · 1 unread')).toBeVisible();
+});
+
+test('Mark all read clears the app badge', async ({ page, demo }) => {
+  const getBadgeCount = () =>
+    page.evaluate(() => window.foyerDev.services.pushGateway.state.badgeCount);
+  await openLiveApp({ page, demo }, '/notifications');
+  await expect.poll(getBadgeCount).toBe(3);
+
+  await getButton(page, 'Mark all read').click();
+
+  await expect.poll(getBadgeCount).toBe(0);
+});
+
+test('a kind that is switched off reaches only the bell', async ({ page, demo }) => {
+  const alex = await openLiveApp({ page, demo }, '/settings/notifications');
+  const saved = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await page.getByRole('switch', { name: 'A place comes free' }).click();
+  await saved;
+  await getButton(page, /^Back$/).click();
+
+  await promoteMember(demo, alex);
+
+  await expect(getButton(page, 'Notifications · 4 unread')).toBeVisible();
+  expect(await getButton(page, PROMOTION_TITLE).count()).toBe(0);
+  expect(JSON.stringify(await listMail(API_URL, alex.email))).not.toContain(PROMOTION_TITLE);
+});
+
+test('every demo entry opens its target', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex');
+  const { results } = await alex.callApi('GET', '/notifications');
+
+  for (const { title, targetId } of results.filter(({ targetType }) => targetType !== 'task')) {
+    await getButton(page, /^Notifications/).click();
+    await getButton(page, `${title} · `).click();
+    await expect(page).toHaveURL(new RegExp(targetId));
+    await getButton(page, /^Back$/).click();
+    await expect(page).toHaveURL('/notifications');
+    await expectBackLeadsHome(page, 'Riverside Rowing Club');
+  }
+});
+
+test('a deep link opened while signed out opens after sign-in', async ({ page, demo }) => {
+  await page.goto('/notifications');
+
+  await requestCode(page, demo.emails.alex);
+  await enterCode(page, demo.emails.alex);
+
+  await expect(getVisibleText(page, '3 unread')).toBeVisible();
+  await expectBackLeadsHome(page, 'Riverside Rowing Club');
+});
+
+test.describe('with two organisations', () => {
+  test.use({ organisations: 'club workplace' });
+
+  async function expectWorkplaceEvent(page) {
+    const heading = page.getByRole('heading', { name: 'Design critique' }).filter({ visible: true });
+    await expect(heading).toHaveCSS('--color-primary', /#4338ca/i);
+    await expectBackLeadsHome(page, 'Northgate Studio');
+  }
+
+  async function buildWorkplacePush(demo) {
+    return buildDemoPush(await demo.signInByApi('alex', 'workplace'), 'event_promoted');
+  }
+
+  test('a push from the other one opens in its colours, above its Home', async ({ page, demo }) => {
+    const push = await buildWorkplacePush(demo);
+    await openLiveApp({ page, demo }, '/notifications');
+    await callPushGateway(page, 'emitPush', push);
+
+    await getButton(page, `Northgate Studio · ${push.title}`).click();
+
+    await expectWorkplaceEvent(page);
+  });
+
+  test('a tap while signed out opens its target after sign-in', async ({ page, demo }) => {
+    const push = await buildWorkplacePush(demo);
+    await page.goto('/');
+    await requestCode(page, demo.emails.alex);
+    await callPushGateway(page, 'emitTap', push);
+
+    await enterCode(page, demo.emails.alex);
+
+    await expectWorkplaceEvent(page);
+  });
+});
