@@ -88,9 +88,10 @@ it('refreshes the badge when the list reports a different unreadCount', async ()
       'GET /notifications': () => buildNotificationPage([], { unreadCount }),
     },
   });
+  const refreshControl = screen.UNSAFE_getAllByProps({ refreshing: false }).at(-1);
   unreadCount = 2;
 
-  await runAndSettle(() => screen.UNSAFE_getByProps({ refreshing: false }).props.onRefresh());
+  await runAndSettle(refreshControl.props.onRefresh);
 
   expect(session.listMemberships()[0].unreadCount).toBe(2);
   expect(services.pushGateway.state.badgeCount).toBe(2);
