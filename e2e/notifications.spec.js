@@ -112,7 +112,9 @@ test.describe('with two organisations', () => {
   test.use({ organisations: 'club workplace' });
 
   async function expectWorkplaceEvent(page) {
-    const heading = page.getByRole('heading', { name: 'Design critique' }).filter({ visible: true });
+    const heading = page
+      .getByRole('heading', { name: 'Design critique' })
+      .filter({ visible: true });
     await expect(heading).toHaveCSS('--color-primary', /#4338ca/i);
     await expectBackLeadsHome(page, 'Northgate Studio');
   }

@@ -38,8 +38,9 @@ test('banner', async ({ page, demo }) => {
   const alex = await demo.openApp('alex');
   const push = await buildDemoPush(alex, 'event_promoted');
   await page.getByRole('button', { name: 'Notifications · 3 unread' }).waitFor();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await callPushGateway(page, 'emitPush', push);
-  // Focus keeps the banner open.
+  // Focus keeps the banner open; after a click the browser draws no focus ring.
   await page.getByRole('button', { name: push.title }).focus();
   await captureScreen(page, 'notifications-banner');
 });

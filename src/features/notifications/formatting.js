@@ -2,11 +2,12 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { i18n } from '@/i18n';
-import { formatDate, formatShortDay, toDate } from '@/lib/dates';
+import { formatDate, toDate } from '@/lib/dates';
 
 const MINUTES_PER_HOUR = 60;
 const DAYS_PER_WEEK = 7;
-const MAX_PREVIEW_LENGTH = 90;
+const DAYS_PER_YEAR = 365;
+const MAX_PREVIEW_LENGTH = 70;
 
 function countDaysSince(sentAt, now) {
   return differenceInCalendarDays(now, toDate(sentAt));
@@ -17,10 +18,11 @@ export function getSectionKey(sentAt, now) {
   return countDaysSince(sentAt, now) > 0 ? 'earlier' : 'today';
 }
 
-/** 'Now', '8 min' or '3 h' today, 'Mon' within a week, otherwise 'Tue 12 Jan'. */
+/** 'Now', '8 min' or '3 h' today, 'Mon' within a week, '12 Jan' within a year, then 'Jan 2026'. */
 export function formatAge(sentAt, now) {
   const dayCount = countDaysSince(sentAt, now);
-  if (dayCount >= DAYS_PER_WEEK) return formatShortDay(sentAt);
+  if (dayCount >= DAYS_PER_YEAR) return formatDate(sentAt, { month: 'short', year: 'numeric' });
+  if (dayCount >= DAYS_PER_WEEK) return formatDate(sentAt, { day: 'numeric', month: 'short' });
   if (dayCount > 0) return formatDate(sentAt, { weekday: 'short' });
   const minuteCount = differenceInMinutes(now, toDate(sentAt));
   if (minuteCount < 1) return i18n.t('notifications.age.now');

@@ -13,7 +13,10 @@ function renderEvents(permissionStatus) {
   return renderSettledApp({
     url: '/events',
     pushGateway: createPushGateway({ permissionStatus }),
-    replies: { 'GET /events': buildEventPage([event]), 'PUT /events/{id}/rsvp': { ...event, rsvp } },
+    replies: {
+      'GET /events': buildEventPage([event]),
+      'PUT /events/{id}/rsvp': { ...event, rsvp },
+    },
   });
 }
 

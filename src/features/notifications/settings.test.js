@@ -16,7 +16,10 @@ function renderSettings({ permissionStatus, setReply = null } = {}) {
   return renderSettledApp({
     url: '/settings/notifications',
     pushGateway: createPushGateway({ permissionStatus }),
-    replies: { 'GET /notifications/preferences': buildPage(preferences), [SET_OPERATION]: setReply },
+    replies: {
+      'GET /notifications/preferences': buildPage(preferences),
+      [SET_OPERATION]: setReply,
+    },
   });
 }
 

@@ -5,8 +5,7 @@ import { BELL_QUERY_KEYS } from '@/features/notifications/api';
 import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
 import { useSession, useTenant } from '@/lib/session/hooks';
 import { findTarget } from '@/lib/targets';
-
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from './updates';
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
 
 function listStaleQueryKeys({ type }) {
   if (type === FULL_UPDATE_TYPE) return Object.values(queryKeys);

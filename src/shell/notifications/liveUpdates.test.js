@@ -26,7 +26,9 @@ describe('a list on screen', () => {
       account,
       replies: { 'GET /events': buildEventPage() },
     });
-    fetchChangedPage.mockReset().mockReturnValue(buildEventPage([buildEvent({ title: 'Changed' })]));
+    fetchChangedPage
+      .mockReset()
+      .mockReturnValue(buildEventPage([buildEvent({ title: 'Changed' })]));
     backend.setReply('GET /events', fetchChangedPage);
     return services.socketConnector;
   }

@@ -111,7 +111,9 @@ describe('a push in the foreground', () => {
 });
 
 describe('A signs out offline and B signs in', () => {
-  const nextAccount = buildAccount({ memberships: [buildMembership({ tenant: membership.tenant })] });
+  const nextAccount = buildAccount({
+    memberships: [buildMembership({ tenant: membership.tenant })],
+  });
 
   async function switchAccount() {
     const app = await renderWithGateway();
@@ -121,7 +123,9 @@ describe('A signs out offline and B signs in', () => {
     await runAndSettle(session.signOut);
     backend.setReply('GET /me', nextAccount);
     await runAndSettle(() => services.networkMonitor.setConnected(true));
-    await runAndSettle(() => session.signIn({ accessToken: 'access-b', refreshToken: 'refresh-b' }));
+    await runAndSettle(() =>
+      session.signIn({ accessToken: 'access-b', refreshToken: 'refresh-b' }),
+    );
     return app;
   }
 

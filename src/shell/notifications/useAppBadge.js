@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
 import { useSession, useSessionState } from '@/lib/session/hooks';
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 import { useServices } from '@/services/ServicesContext';
 
 import { findMembership, selectMembershipsKey, selectTotalUnreadCount } from './selectors';
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from './updates';
 
 function canChangeUnreadCount({ type }) {
   return type === BELL_UPDATE_TYPE || type === FULL_UPDATE_TYPE;

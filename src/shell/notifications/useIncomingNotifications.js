@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useSession } from '@/lib/session/hooks';
+import { BELL_UPDATE_TYPE } from '@/lib/updates';
 import { useServices } from '@/services/ServicesContext';
 
 import { findMembership, selectCanOpenNotifications } from './selectors';
-import { BELL_UPDATE_TYPE } from './updates';
 import { useLiveSocket } from './useLiveSocket';
 
 /** Receives pushes from the socket and the gateway. Returns the latest until it is dismissed. */

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE } from '@/lib/updates';
 import { useServices } from '@/services/ServicesContext';
 
 import { startLiveSocket } from './liveSocket';
 import { selectMembershipsKey } from './selectors';
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE } from './updates';
 
 function useIsInBackground() {
   const [appState, setAppState] = useState(() => AppState.currentState);

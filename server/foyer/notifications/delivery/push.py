@@ -11,6 +11,9 @@ from foyer.notifications.queries import count_unread_by_user
 RETRY_COUNT_BEFORE_EMAIL = 2
 # The app registers these categories, which add action buttons.
 IOS_CATEGORY_BY_KIND: dict[str, str] = {NotificationKind.EVENT_REMINDER: "eventReminder"}
+# These make a scheduled local reminder stale, so their pushes also start a closed app.
+BACKGROUND_SYNC_KINDS = {NotificationKind.EVENT_MOVED, NotificationKind.EVENT_CANCELLED}
+ANDROID_SYNC_CONTENT = {"priority": "normal", "data": {"body": {"isSyncRequest": True}}}
 
 
 def build_ios_content(payload: dict[str, str], tenant_name: str, badge: int) -> dict[str, Any]:
@@ -23,6 +26,7 @@ def build_ios_content(payload: dict[str, str], tenant_name: str, badge: int) -> 
         "badge": badge,
         "category": IOS_CATEGORY_BY_KIND.get(kind, ""),
         "interruption_level": "time-sensitive" if kind in TIME_CRITICAL_KINDS else "active",
+        "content_available": kind in BACKGROUND_SYNC_KINDS,
         "thread-id": payload["tenantId"],
         # A repeated push replaces the one that is displayed.
         "collapse_id": payload["id"],
@@ -79,6 +83,12 @@ def enqueue_unreached_emails(
     )
 
 
+def request_android_sync(tokens: list[PushToken]) -> None:
+    """Send a data-only message, as FCM displays a push without starting the app. Never retried."""
+    android_tokens = [token for token in tokens if token.platform == PushToken.Platform.ANDROID]
+    send_to_relay(dict.fromkeys(android_tokens, ANDROID_SYNC_CONTENT))
+
+
 def send_pushes(batch: Batch) -> list[UUID]:
     """Return the record ids to retry, and add the accepted tokens to `batch.delivery`."""
     record_ids_by_user = {recipient.user_id: recipient.record_id for recipient in batch.recipients}
@@ -88,7 +98,10 @@ def send_pushes(batch: Batch) -> list[UUID]:
 
     results = send_to_relay(build_contents(batch, pending_tokens))
 
-    accepted_ids.extend(token.id for token in results if results[token] is PushResult.ACCEPTED)
+    accepted_tokens = [token for token in results if results[token] is PushResult.ACCEPTED]
+    accepted_ids.extend(token.id for token in accepted_tokens)
+    if batch.record.kind in BACKGROUND_SYNC_KINDS:
+        request_android_sync(accepted_tokens)
     reached_user_ids = {token.user_id for token in tokens if token.id in accepted_ids}
     failed_user_ids = {token.user_id for token in results if results[token] is PushResult.FAILED}
     enqueue_unreached_emails(batch, reached_user_ids, failed_user_ids)

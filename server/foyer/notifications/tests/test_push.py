@@ -3,6 +3,7 @@ import json
 import pytest
 
 from foyer.notifications.delivery.batches import BATCH_SIZE
+from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.models import NotificationRecord, PendingDelivery, PushToken
 from foyer.notifications.tests.factories import NotificationRecordFactory, PushTokenFactory
 from foyer.notifications.tests.relay import MockRelay
@@ -56,6 +57,19 @@ def test_ios_push_has_bundle_id_as_topic(settings, ios_token, send_push):
     [notification] = send_push()
 
     assert (notification["platform"], notification["topic"]) == (1, settings.PUSH_IOS_BUNDLE_ID)
+
+
+def test_cancellation_sets_content_available_on_ios(ios_token, send_push):
+    [notification] = send_push(kind=NotificationKind.EVENT_CANCELLED)
+
+    assert notification["content_available"] is True
+
+
+def test_cancellation_adds_data_only_message_on_android(push_token, send_push):
+    _, sync_message = send_push(kind=NotificationKind.EVENT_CANCELLED)
+
+    assert sync_message["data"] == {"body": {"isSyncRequest": True}}
+    assert not {"title", "message", "android"} & sync_message.keys()
 
 
 def test_ios_badge_counts_unread_records_of_all_organisations(membership, ios_token, send_push):

@@ -131,9 +131,7 @@ async def test_other_members_notification_is_not_sent(
     assert await drain_frames(socket, tenant) == []
 
 
-async def test_undelivered_record_sends_only_bell(
-    tenant, membership, create_notification, socket
-):
+async def test_undelivered_record_sends_only_bell(tenant, membership, create_notification, socket):
     await run_in_tenant(tenant.id, create_notification, membership, should_deliver=False)
 
     assert [frame["event"] for frame in await drain_frames(socket, tenant)] == ["bell"]

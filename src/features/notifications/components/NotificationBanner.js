@@ -10,7 +10,7 @@ import { triggerLightHaptic } from '@/lib/haptics';
 import { joinDetails } from '@/lib/text';
 
 export const BANNER_DURATION_MS = 7000;
-const MARGIN = 8;
+const MARGIN = 4;
 
 /** A push that arrived in the foreground. Key it by the notification's id. */
 export function NotificationBanner({ notification, tenant, onPress, onDismiss }) {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
 import { ConfirmSheet, ListRow, RowGroup } from '@/components/ui';
@@ -15,6 +16,10 @@ export function PermissionSheet() {
   const { requestPermission } = useNotificationPermission();
   const isOpen = useStore(permissionStore, (state) => state.isOfferOpen);
   useEffect(() => closeOffer, []);
+  useEffect(() => {
+    // The toast that confirms an RSVP would cover the sheet's main button.
+    if (isOpen) Toast.hide();
+  }, [isOpen]);
 
   return (
     <ConfirmSheet

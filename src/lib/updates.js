@@ -2,25 +2,25 @@
 export const BELL_UPDATE_TYPE = 'notification';
 export const FULL_UPDATE_TYPE = 'all';
 
-export const BATCH_DELAY_MS = 200;
+const BATCH_DELAY_MS = 200;
 
 /**
  * Calls `handleUpdates` with the updates of each burst. The next call waits for the previous
  * one's promise, so a steady stream cannot keep restarting a slow refetch.
  * Returns the function that unsubscribes.
  */
-export function subscribeToUpdateBatches(session, handleUpdates) {
+export function subscribeToUpdateBatches(session, handleUpdates, delayMs = BATCH_DELAY_MS) {
   const pendingUpdates = [];
   let timeoutId = null;
 
   async function flushUpdates() {
     await Promise.allSettled([handleUpdates(pendingUpdates.splice(0))]);
-    timeoutId = pendingUpdates.length > 0 ? setTimeout(flushUpdates, BATCH_DELAY_MS) : null;
+    timeoutId = pendingUpdates.length > 0 ? setTimeout(flushUpdates, delayMs) : null;
   }
 
   const unsubscribe = session.updates.subscribe((update) => {
     pendingUpdates.push(update);
-    timeoutId ??= setTimeout(flushUpdates, BATCH_DELAY_MS);
+    timeoutId ??= setTimeout(flushUpdates, delayMs);
   });
   return () => {
     unsubscribe();
