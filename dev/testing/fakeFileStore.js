@@ -1,4 +1,4 @@
-const DEFAULT_SIZE_BYTES = 1000;
+export const DEFAULT_SIZE_BYTES = 1000;
 
 /**
  * An in-memory file store. `fileSizes` maps each stored path to its size, and `sourceSizes` sets

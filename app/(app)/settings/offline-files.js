@@ -1,0 +1,1 @@
+export { OfflineFilesScreen as default } from '@/features/files/screens/OfflineFilesScreen';

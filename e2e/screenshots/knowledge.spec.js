@@ -1,0 +1,26 @@
+import { getVisibleText, test } from '../support/fixtures';
+import { captureStates } from '../support/screenshots';
+
+test.beforeEach(({ demo }) => demo.openApp('alex', '/knowledge'));
+
+test('categories', async ({ page }) => {
+  await getVisibleText(page, 'On the water').waitFor();
+  await captureStates(page, 'knowledge', {
+    apiPath: '/categories',
+    empty: { text: 'No articles yet' },
+  });
+});
+
+test('articles', async ({ page }) => {
+  await getVisibleText(page, 'On the water').click();
+  await getVisibleText(page, 'Cold water safety').waitFor();
+  const apiPath = `/categories/${page.url().split('/').pop()}/articles`;
+  await captureStates(page, 'knowledge-category', { apiPath });
+});
+
+test('article', async ({ page }) => {
+  await getVisibleText(page, 'On the water').click();
+  await getVisibleText(page, 'Cold water safety').click();
+  await page.frameLocator('iframe').getByText('If you capsize').waitFor();
+  await captureStates(page, 'article', { apiPath: `/articles/${page.url().split('/').pop()}` });
+});

@@ -1,0 +1,61 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
+import { getDetailKey, queryKeys } from '@/lib/queryKeys';
+import { useApi } from '@/lib/session/hooks';
+import { useServices } from '@/services/ServicesContext';
+
+import { findEntry } from './cache/cacheEntries';
+import { useFileCache, useFileCacheState } from './cache/useFileCache';
+
+const FOLDER_LIST_KEY = [...queryKeys.files, 'list'];
+
+/** `folderId` is undefined for the top level. */
+export function useFolderQuery(folderId) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...FOLDER_LIST_KEY, folderId ?? null],
+    fetchPage: (cursor) => api.get('/files', { params: { query: { folderId, cursor } } }),
+  });
+}
+
+/** Returns the query of the file's details, and `file`, which the offline copy can also supply. */
+export function useFileDetails(id) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const fileCache = useFileCache();
+  const cachedFile = useFileCacheState(({ entries }) => findEntry(entries, id)?.file);
+  const query = useQuery({
+    queryKey: getDetailKey(queryKeys.files, id),
+    queryFn: () => api.get('/files/{id}', { params: { path: { id } } }),
+    initialData: () => findPagedItem(queryClient, FOLDER_LIST_KEY, id),
+    initialDataUpdatedAt: 0,
+    refetchOnMount: 'always',
+  });
+  const isUnavailable = query.error?.status === 404;
+
+  useEffect(() => {
+    if (isUnavailable && cachedFile) fileCache.removeFile(id);
+  }, [isUnavailable, cachedFile, fileCache, id]);
+
+  return { query, file: isUnavailable ? undefined : (query.data ?? cachedFile) };
+}
+
+/** Downloads `file` unless it is cached. `data` is its cache entry with a local `uri`. */
+export function useLocalCopyQuery(file) {
+  const { fileStore } = useServices();
+  const fileCache = useFileCache();
+  return useQuery({
+    queryKey: ['localFileCopy', file?.id, file?.version],
+    async queryFn() {
+      const entry = await fileCache.openFile(file);
+      return { ...entry, uri: await fileStore.getUri(entry.path) };
+    },
+    enabled: file !== undefined,
+    // The copy can be evicted once its screen has closed.
+    gcTime: 0,
+    refetchOnWindowFocus: false,
+    meta: { isTransient: true },
+  });
+}

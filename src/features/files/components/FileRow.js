@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
+
+import { getFileType } from '../fileTypes';
+import { FileStatus } from './FileStatus';
+
+export function FileRow({ file }) {
+  return (
+    <Touchable
+      onPress={() => router.push(`/files/${file.id}`)}
+      className="flex-row items-center gap-3 px-4 py-3"
+    >
+      <IconCircle icon={getFileType(file).icon} tone="muted" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="rowTitle">{file.name}</Text>
+        <FileStatus file={file} />
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,136 @@
+import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  BackButton,
+  Button,
+  ErrorState,
+  IconButton,
+  IconCircle,
+  QueryPlaceholder,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '@/components/ui';
+import { showToast } from '@/lib/toast';
+import { useServices } from '@/services/ServicesContext';
+
+import { useFileDetails, useLocalCopyQuery } from '../api';
+import { FileStatus } from '../components/FileStatus';
+import { PdfPreview } from '../components/PdfPreview';
+import { ZoomableImage } from '../components/ZoomableImage';
+import { getFileType } from '../fileTypes';
+
+const PREVIEW_COMPONENTS = { pdf: PdfPreview, image: ZoomableImage };
+
+function useShareFile(localCopy) {
+  const { t } = useTranslation();
+  const { fileStore } = useServices();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => fileStore.shareFile(localCopy.path, { mimeType: localCopy.file.mimeType }),
+    onError: () => showToast(t('files.shareFailed')),
+    meta: { hasOwnErrorDisplay: true },
+  });
+  return function shareFile() {
+    // Android rejects a second share sheet while one is open.
+    if (!isPending) mutate();
+  };
+}
+
+function PreviewHeader({ file, onShare }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-3 pt-2.5">
+      <BackButton />
+      <View className="flex-1 gap-0.5">
+        <Text role="heading" variant="rowTitle" weight="bold" numberOfLines={2}>
+          {file.name}
+        </Text>
+        <FileStatus file={file} />
+      </View>
+      <IconButton icon="share" label={t('files.share')} onPress={onShare} />
+    </View>
+  );
+}
+
+function FileSummary({ file, message }) {
+  return (
+    <View className="items-center gap-2 px-6 pt-20">
+      <IconCircle icon={getFileType(file).icon} size={76} />
+      <Text role="heading" variant="heading" className="max-w-full pt-2 text-center">
+        {file.name}
+      </Text>
+      <FileStatus file={file} isCentered />
+      <Text color="textMuted" className="pt-2 text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+function FileSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="mt-20 h-20 w-20 self-center" />
+      <SkeletonBlock className="mt-2 h-5 w-3/5 self-center" />
+      <SkeletonBlock className="h-3 w-2/5 self-center" />
+    </Skeleton>
+  );
+}
+
+export function FileScreen() {
+  const { t } = useTranslation();
+  const { query, file } = useFileDetails(useLocalSearchParams().id);
+  const copyQuery = useLocalCopyQuery(file);
+  const localCopy = copyQuery.data;
+  const shareFile = useShareFile(localCopy);
+  const [unreadablePath, setUnreadablePath] = useState(null);
+  const Preview = localCopy && PREVIEW_COMPONENTS[getFileType(localCopy.file).preview];
+
+  if (Preview && localCopy.path !== unreadablePath) {
+    return (
+      <Screen header={<PreviewHeader file={file} onShare={shareFile} />}>
+        <Preview
+          key={localCopy.path}
+          uri={localCopy.uri}
+          label={file.name}
+          onError={() => setUnreadablePath(localCopy.path)}
+        />
+      </Screen>
+    );
+  }
+
+  function retryDownload() {
+    // The download also fails when the file has been replaced since its details loaded.
+    query.refetch();
+    copyQuery.refetch();
+  }
+
+  function renderContent() {
+    const errorTitle = t('files.openFailed');
+    if (!file) {
+      return <QueryPlaceholder query={query} errorTitle={errorTitle} skeleton={<FileSkeleton />} />;
+    }
+    if (copyQuery.isLoadingError) {
+      return <ErrorState title={errorTitle} error={copyQuery.error} onRetry={retryDownload} />;
+    }
+    return <FileSummary file={file} message={localCopy && t('files.noPreview')} />;
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        localCopy && <Button icon="share" label={t('files.openOrShare')} onPress={shareFile} />
+      }
+    >
+      <ScrollContent>{renderContent()}</ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  ProgressBar,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
+import { formatFileSize } from '@/lib/text';
+import { showErrorToast } from '@/lib/toast';
+
+import { MAX_CACHE_BYTES, sumEntrySizes } from '../cache/cacheEntries';
+import { useFileCache, useFileCacheState } from '../cache/useFileCache';
+import { FileRow } from '../components/FileRow';
+
+function UsageCard({ byteCount }) {
+  const { t } = useTranslation();
+  const usage = t('files.offline.usage', {
+    size: formatFileSize(byteCount),
+    limit: formatFileSize(MAX_CACHE_BYTES),
+  });
+  return (
+    <Card className="mb-2.5 gap-3">
+      <Text variant="heading">{usage}</Text>
+      <ProgressBar label={usage} progress={Math.ceil((byteCount / MAX_CACHE_BYTES) * 100) / 100} />
+      <Text variant="caption" color="textMuted">
+        {t('files.offline.explanation')}
+      </Text>
+    </Card>
+  );
+}
+
+export function OfflineFilesScreen() {
+  const { t } = useTranslation();
+  const fileCache = useFileCache();
+  const entries = useFileCacheState((state) => (state.isRestored ? state.entries : undefined));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const files = entries?.map(({ file }) => file) ?? [];
+  const hasFiles = files.length > 0;
+  const section = {
+    key: 'files',
+    title: t('files.offline.listTitle'),
+    detail: t('files.offline.fileCount', { count: files.length }),
+    items: files,
+  };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader eyebrow={t('files.offline.eyebrow')} title={t('files.offline.title')} />
+      }
+      footer={
+        hasFiles && (
+          <Button
+            icon="trash-2"
+            tone="danger"
+            label={t('files.offline.clear')}
+            onPress={() => setIsConfirming(true)}
+          />
+        )
+      }
+    >
+      <QueryList
+        query={{ data: entries }}
+        refreshControl={undefined}
+        header={hasFiles ? <UsageCard byteCount={sumEntrySizes(entries)} /> : null}
+        sections={[section]}
+        renderItem={(file) => <FileRow file={file} />}
+        empty={{
+          icon: 'download',
+          title: t('files.offline.empty.title'),
+          message: t('files.offline.empty.message'),
+          action: { label: t('files.offline.empty.action'), onPress: () => router.push('/files') },
+        }}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('files.offline.confirmTitle')}
+        message={t('files.offline.confirmMessage')}
+        confirmLabel={t('files.offline.confirm')}
+        onConfirm={() => fileCache.clearFiles().catch(showErrorToast)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildArticle, buildCategory } from '../../../dev/fixtures/knowledge';
+import { buildPage } from '../../../dev/fixtures/pages';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+async function renderArticle(article = buildArticle()) {
+  const { services } = renderApp({
+    url: `/knowledge/articles/${article.id}`,
+    replies: { 'GET /articles/{id}': article },
+  });
+  return { linkOpener: services.linkOpener, htmlView: await screen.findByTestId('HtmlView') };
+}
+
+it('navigates from a category through its list to an article', async () => {
+  const category = buildCategory();
+  const article = buildArticle({ category });
+  renderApp({
+    url: '/knowledge',
+    replies: {
+      'GET /categories': buildPage([category]),
+      'GET /categories/{id}/articles': buildPage([article]),
+      'GET /articles/{id}': article,
+    },
+  });
+
+  fireEvent.press(await screen.findByText('1 article'));
+  fireEvent.press(await screen.findByText(article.title));
+
+  expect((await screen.findByTestId('HtmlView')).props.html).toContain(article.bodyHtml);
+});
+
+it('escapes markup in the title', async () => {
+  const { htmlView } = await renderArticle(buildArticle({ title: '<b>Tea & cake' }));
+
+  expect(htmlView.props.html).toContain('<h1>&#60;b&#62;Tea &#38; cake</h1>');
+});
+
+it.each(['https://example.org', 'mailto:a@example.org', 'tel:+441234'])(
+  'opens %s outside the app',
+  async (url) => {
+    const { htmlView, linkOpener } = await renderArticle();
+
+    fireEvent(htmlView, 'pressLink', url);
+
+    expect(linkOpener.openedUrls).toEqual([url]);
+  },
+);
+
+it('ignores a link with another scheme', async () => {
+  const { htmlView, linkOpener } = await renderArticle();
+
+  fireEvent(htmlView, 'pressLink', 'file:///documents/notes.txt');
+
+  expect(linkOpener.openedUrls).toEqual([]);
+});
+
+it('shows a message when no app handles a link', async () => {
+  const { htmlView, linkOpener } = await renderArticle();
+  jest.spyOn(linkOpener, 'openUrl').mockRejectedValue(new Error('No activity found'));
+
+  fireEvent(htmlView, 'pressLink', 'tel:+441234');
+
+  expect(await screen.findByText('No app on this phone can open that link.')).toBeOnTheScreen();
+});

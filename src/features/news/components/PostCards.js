@@ -1,0 +1,82 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text, Touchable } from '@/components/ui';
+import { formatRelativeDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { usePalette } from '@/theme/ThemeProvider';
+
+const LEAD_COVER_STYLE = { width: '100%', aspectRatio: 2, borderRadius: 18 };
+const THUMBNAIL_STYLE = { width: 72, height: 72, borderRadius: 16 };
+
+function CoverImage({ image, style }) {
+  const palette = usePalette();
+  if (!image) return null;
+  return (
+    <View aria-hidden>
+      <Image
+        // The signed URL changes, and the picture does not.
+        source={{ uri: image.url, cacheKey: image.id }}
+        recyclingKey={image.id}
+        style={{ ...style, backgroundColor: palette.primarySoft }}
+      />
+    </View>
+  );
+}
+
+function PostLink({ post, now, ...props }) {
+  const { t } = useTranslation();
+  const day = formatRelativeDay(post.publishedAt, now);
+  return (
+    <Touchable
+      label={joinDetails(!post.isRead && t('news.unread'), post.title, day, post.excerpt)}
+      onPress={() => router.push(`/news/${post.id}`)}
+      {...props}
+    />
+  );
+}
+
+function PostDate({ post, now }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {!post.isRead && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+      <Text variant="caption" color="textMuted">
+        {formatRelativeDay(post.publishedAt, now)}
+      </Text>
+    </View>
+  );
+}
+
+export function LeadPostCard({ post, now }) {
+  return (
+    <PostLink post={post} now={now} className="rounded-card bg-surface p-2">
+      <CoverImage image={post.coverImage} style={LEAD_COVER_STYLE} />
+      <View className="gap-1 px-2 pb-2 pt-3">
+        <PostDate post={post} now={now} />
+        <Text variant="heading">{post.title}</Text>
+        <Text color="textMuted" numberOfLines={2}>
+          {post.excerpt}
+        </Text>
+      </View>
+    </PostLink>
+  );
+}
+
+export function PostRow({ post, now }) {
+  return (
+    <PostLink post={post} now={now} className="flex-row items-center gap-3 px-4 py-3">
+      <View className="flex-1 gap-0.5">
+        <PostDate post={post} now={now} />
+        <Text variant="rowTitle" weight={post.isRead ? 'medium' : 'bold'}>
+          {post.title}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {post.excerpt}
+        </Text>
+      </View>
+      <CoverImage image={post.coverImage} style={THUMBNAIL_STYLE} />
+    </PostLink>
+  );
+}
