@@ -1,3 +1,5 @@
+import { API_URL } from '../support/addresses';
+import { signInToConsole } from '../support/console';
 import { getVisibleText, setConnected, test } from '../support/fixtures';
 import { fillArrivalForm, startKiosk } from '../support/kiosk';
 import { captureScreen } from '../support/screenshots';
@@ -48,4 +50,18 @@ test('kiosk exit and revocation', async ({ page, demo }) => {
   await page.getByLabel('Who are you visiting?').fill('Ale');
   await getVisibleText(page, 'This kiosk is switched off').waitFor();
   await captureScreen(page, 'kiosk-revoked');
+});
+
+test('console pages for kiosks, visits and assets', async ({ page, demo }) => {
+  await startKiosk(page);
+  await page.setViewportSize(TABLET_VIEWPORTS.landscape);
+  await signInToConsole(page, demo.emails.lena);
+  for (const path of ['visits/kioskdevice', 'visits/visit', 'assets/asset']) {
+    const name = `screenshots/console-${path.split('/')[1]}`;
+    await page.goto(`${API_URL}/admin/${path}/`);
+    await page.screenshot({ path: `${name}-list.png` });
+    await page.locator('#result_list tbody a').first().click();
+    await page.waitForURL('**/change/');
+    await page.screenshot({ path: `${name}.png` });
+  }
 });

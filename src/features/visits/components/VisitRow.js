@@ -18,7 +18,7 @@ export const VisitRow = memo(function VisitRow({ visit }) {
       leading={
         <Avatar name={visit.visitorName} tone={visit.status === 'arrived' ? 'primary' : 'muted'} />
       }
-      trailing={<VisitStatusPill visit={visit} />}
+      trailing={visit.status === 'expected' ? undefined : <VisitStatusPill visit={visit} />}
       onPress={() => router.push(`/visits/${visit.id}`)}
     />
   );

@@ -1,0 +1,44 @@
+import { signInToConsole } from './support/console';
+import { expect, getVisibleText, test } from './support/fixtures';
+
+const RESOURCE_NAME = 'Technique clinic';
+
+async function searchFromHome(page, text) {
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('searchbox').fill(text);
+}
+
+test('acceptance 11: with Bookings disabled, no tile or search result shows a resource', async ({
+  page,
+  demo,
+}) => {
+  await signInToConsole(
+    page,
+    demo.emails.lena,
+    `/admin/members/organisationsettings/${demo.tenantIds.club}/change/`,
+  );
+  await page.getByRole('checkbox', { name: 'Bookings' }).uncheck();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByText('changed successfully').waitFor();
+
+  await demo.openApp('alex');
+
+  await getVisibleText(page, 'Meetings').waitFor();
+  await expect(getVisibleText(page, 'Bookings')).toBeHidden();
+  await searchFromHome(page, RESOURCE_NAME);
+  await expect(getVisibleText(page, `Nothing found for “${RESOURCE_NAME}”`)).toBeVisible();
+});
+
+test('acceptance 11: with Bookings enabled, the tile shows and search opens the resource', async ({
+  page,
+  demo,
+}) => {
+  await demo.openApp('alex');
+  await expect(getVisibleText(page, 'Bookings')).toBeVisible();
+
+  await searchFromHome(page, RESOURCE_NAME);
+  await getVisibleText(page, RESOURCE_NAME).click();
+
+  await expect(page).toHaveURL(/\/bookings\/resources\//);
+  await expect(page.getByRole('heading', { name: RESOURCE_NAME })).toBeVisible();
+});

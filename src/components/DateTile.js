@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { formatDate, toDate } from '@/lib/dates';
+
+import { Text } from './ui';
+import { TONES } from './ui/tones';
+
+export function DateTile({ date, tone = 'soft', className = '' }) {
+  return (
+    <View
+      aria-hidden
+      className={`min-w-14 items-center rounded-field p-2 ${TONES[tone].className} ${className}`}
+    >
+      <Text variant="label" color={TONES[tone].color}>
+        {formatDate(date, { month: 'short' })}
+      </Text>
+      <Text variant="heading">{toDate(date).getDate()}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText, View } from 'react-native';
+
+import { DateTile } from '@/components/DateTile';
+import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
+import { formatShortDay, formatTime } from '@/lib/dates';
+import { findTarget } from '@/lib/targets';
+import { formatFileSize, joinDetails } from '@/lib/text';
+import { usePalette } from '@/theme/ThemeProvider';
+import { FONT_FAMILIES } from '@/theme/typography';
+
+function HighlightedText({ segments, ...textProps }) {
+  const palette = usePalette();
+  const matchStyle = {
+    backgroundColor: palette.primarySoft,
+    color: palette.text,
+    fontFamily: FONT_FAMILIES.bold,
+  };
+  return (
+    <Text numberOfLines={2} {...textProps}>
+      {segments.map(({ text, isMatch }, index) => (
+        <NativeText key={index} style={isMatch && matchStyle}>
+          {text}
+        </NativeText>
+      ))}
+    </Text>
+  );
+}
+
+/** @param {{result: import('@/lib/api/schema').components['schemas']['SearchResult']}} props */
+export function ResultRow({ result, onOpen }) {
+  const { t } = useTranslation();
+  const { type, titleSegments, snippetSegments, startsAt, publishedAt, sizeBytes } = result;
+  const details = joinDetails(
+    startsAt && formatShortDay(startsAt),
+    startsAt && formatTime(startsAt),
+    publishedAt && formatShortDay(publishedAt),
+    sizeBytes && formatFileSize(sizeBytes),
+    result.detail,
+  );
+  const subtitleSegments = snippetSegments.length > 0 ? snippetSegments : [{ text: details }];
+
+  return (
+    <Touchable onPress={() => onOpen(result)} className="flex-row items-center gap-3 px-4 py-3">
+      {startsAt ? (
+        <DateTile date={startsAt} tone="muted" />
+      ) : (
+        <IconCircle icon={findTarget(type).icon} tone="muted" />
+      )}
+      <View className="flex-1 gap-0.5">
+        {Boolean(result.cancelledAt) && (
+          <Text variant="label" color="danger">
+            {t('search.cancelled')}
+          </Text>
+        )}
+        <HighlightedText variant="rowTitle" numberOfLines={4} segments={titleSegments} />
+        {subtitleSegments[0].text !== '' && (
+          <HighlightedText variant="caption" color="textMuted" segments={subtitleSegments} />
+        )}
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+}
