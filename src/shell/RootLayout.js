@@ -45,6 +45,7 @@ export function RootLayout() {
               <Stack.Screen name="(auth)" />
             </Stack.Protected>
             <Stack.Screen name="+not-found" />
+            <Stack.Screen name="health-rationale" />
           </Stack.Protected>
         </ThemedStack>
         <AppRuntimes />

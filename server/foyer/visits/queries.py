@@ -28,6 +28,12 @@ def get_day_start(tenant: Tenant, moment: datetime) -> datetime:
     return local_moment.replace(hour=0, minute=0, second=0, microsecond=0, fold=0)
 
 
+def get_day_range(tenant: Tenant, moment: datetime) -> tuple[datetime, datetime]:
+    """Return the local midnights around `moment`, 23 or 25 hours apart on a clock change."""
+    day_start = get_day_start(tenant, moment)
+    return day_start, day_start + timedelta(days=1)
+
+
 def list_visible_visits(membership: Membership) -> QuerySet[Visit]:
     return Visit.objects.filter(host_id=membership.id)
 
@@ -36,15 +42,16 @@ def list_visit_rows(membership: Membership) -> QuerySet[Any, Any]:
     return list_visible_visits(membership).values(*VISIT_COLUMNS)
 
 
-def list_visits_today(membership: Membership, now: datetime) -> QuerySet[Visit]:
-    day_start = get_day_start(membership.tenant, now)
-    return list_visible_visits(membership).filter(
-        occurs_at__gte=day_start, occurs_at__lt=day_start + timedelta(days=1)
-    )
+def list_visits_between(membership: Membership, start: datetime, end: datetime) -> QuerySet[Visit]:
+    return list_visible_visits(membership).filter(occurs_at__gte=start, occurs_at__lt=end)
+
+
+def list_expected_visits(membership: Membership, start: datetime, end: datetime) -> QuerySet[Visit]:
+    return list_visits_between(membership, start, end).filter(status=VisitStatus.EXPECTED)
 
 
 def list_visits_expected_today(membership: Membership, now: datetime) -> QuerySet[Visit]:
-    return list_visits_today(membership, now).filter(status=VisitStatus.EXPECTED)
+    return list_expected_visits(membership, *get_day_range(membership.tenant, now))
 
 
 def list_hosts() -> QuerySet[Membership]:

@@ -12,7 +12,7 @@ from foyer.notifications.services import notify_members
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
 from foyer.visits.models import OPEN_STATUSES, KioskDevice, Visit, VisitStatus
-from foyer.visits.queries import list_hosts, list_visible_visits, list_visits_today
+from foyer.visits.queries import get_day_range, list_hosts, list_visible_visits, list_visits_between
 from foyer.visits.services import publish_visit_update
 
 
@@ -53,7 +53,8 @@ def lock_host(host_id: UUID) -> Membership:
 
 def lock_matching_visit(host: Membership, visitor_name: str, now: datetime) -> Visit | None:
     """Return today's open visit of `visitor_name`; of several, the one nearest to `now`."""
-    open_visits = list_visits_today(host, now).filter(status__in=OPEN_STATUSES)
+    day_range = get_day_range(host.tenant, now)
+    open_visits = list_visits_between(host, *day_range).filter(status__in=OPEN_STATUSES)
     normalized_name = normalize_visitor_name(visitor_name)
     matches = [
         visit
