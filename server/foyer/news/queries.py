@@ -1,6 +1,7 @@
+from datetime import datetime
 from typing import Any
 
-from django.db.models import BooleanField, F, Func, QuerySet, Value
+from django.db.models import BooleanField, F, Func, QuerySet
 from django.utils import timezone
 
 from foyer.news.models import Post
@@ -18,15 +19,17 @@ class IsUnread(Func):
     output_field = BooleanField()
 
     def __init__(self, membership: Membership) -> None:
-        super().__init__(Value(membership.id), F("id"))
+        super().__init__(membership.id, F("id"))
 
 
-def list_visible_posts(membership: Membership) -> QuerySet[Post]:
-    return Post.objects.filter(build_audience_filter(membership), published_at__lte=timezone.now())
+def list_visible_posts(membership: Membership, now: datetime | None = None) -> QuerySet[Post]:
+    return Post.objects.filter(
+        build_audience_filter(membership), published_at__lte=now or timezone.now()
+    )
 
 
-def list_unread_posts(membership: Membership) -> QuerySet[Post]:
-    return list_visible_posts(membership).filter(IsUnread(membership))
+def list_unread_posts(membership: Membership, now: datetime | None = None) -> QuerySet[Post]:
+    return list_visible_posts(membership, now).filter(IsUnread(membership))
 
 
 def list_post_rows(membership: Membership, *extra_columns: str) -> QuerySet[Any, dict[str, Any]]:
