@@ -16,6 +16,6 @@ export async function signInToConsole(page, email, path = '/admin/') {
 
 export async function uploadMemberList(page, buffer) {
   const file = { name: 'members.csv', mimeType: 'text/csv', buffer };
-  await page.getByLabel('Member list').setInputFiles(file);
+  await page.locator('input[type=file]').setInputFiles(file);
   await page.getByRole('button', { name: 'Preview' }).click();
 }

@@ -89,7 +89,7 @@ CELERY_TASK_IGNORE_RESULT = True
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["foyer.accounts.authentication.AccessTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["foyer.core.parsers.StrictJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["foyer.core.renderers.StructRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "foyer.core.renderers.SingleRendererNegotiation",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",

@@ -8,8 +8,9 @@ from typing import Any, ClassVar
 from django import forms
 from django.contrib.admin.models import ADDITION, CHANGE, DELETION, LogEntry
 from django.contrib.admin.options import get_content_type_for_model
-from django.contrib.admin.utils import NestedObjects, model_ngettext
+from django.contrib.admin.utils import model_ngettext
 from django.db import DEFAULT_DB_ALIAS, IntegrityError, models
+from django.db.models.deletion import Collector
 from django.http import HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from django.urls import URLPattern
@@ -94,7 +95,6 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
     """The behaviour that tenant and operator admins share."""
 
     list_per_page = 50
-    show_full_result_count = False
     warn_unsaved_form = True
     delete_confirmation_template = "console/delete_confirmation.html"
     delete_selected_confirmation_template = delete_confirmation_template
@@ -128,9 +128,15 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
 
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple:
         """Name only the selected rows: related rows can be private to a member."""
-        collector = NestedObjects(using=DEFAULT_DB_ALIAS)
-        collector.collect(objs)
-        protecting_models = {capfirst(row._meta.verbose_name_plural) for row in collector.protected}
+        protecting_rows: Iterable[models.Model] = []
+        try:
+            # Unlike the admin's own collector, this one does not load every cascading row.
+            Collector(using=DEFAULT_DB_ALIAS).collect(list(objs))
+        except models.ProtectedError as error:
+            protecting_rows = error.protected_objects
+        except models.RestrictedError as error:
+            protecting_rows = error.restricted_objects
+        protecting_models = {capfirst(row._meta.verbose_name_plural) for row in protecting_rows}
         counts = {model_ngettext(self.opts, len(objs)): len(objs)}
         if not all(self.has_delete_permission(request, row) for row in objs):
             raise ForbiddenError("deletion_forbidden", "Some of these can’t be deleted.")

@@ -84,5 +84,5 @@ class MemberListUploadForm(forms.Form):
     file = forms.FileField(
         label="Member list",
         validators=[validate_member_list_size],
-        widget=forms.FileInput({"accept": ".csv,.tsv,.txt,.xlsx", "class": "console-file"}),
+        widget=widgets.UnfoldAdminFileFieldWidget({"accept": ".csv,.tsv,.txt,.xlsx"}),
     )

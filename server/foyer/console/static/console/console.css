@@ -156,21 +156,7 @@
 
 .console-row-button {
   cursor: pointer;
-  padding: 4px 8px;
-}
-
-.console-file {
-  border: 1px dashed var(--color-base-400);
-  border-radius: 8px;
-  cursor: pointer;
-  padding: 24px;
-  width: 100%;
-}
-
-.console-file::file-selector-button {
-  color: var(--console-accent);
-  font-weight: 600;
-  margin-right: 16px;
+  padding: 4px 0;
 }
 
 .console-section-title {
@@ -192,4 +178,8 @@ section.console-card > .console-link {
 
 .console-shortcut:hover {
   background: var(--console-hover);
+}
+
+#nav-sidebar-apps li > a {
+  height: 32px;
 }

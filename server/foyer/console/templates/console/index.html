@@ -14,7 +14,7 @@
           <h3>2. Invite your members</h3>
           <p>
             Upload your list from a spreadsheet.
-            {{ active_count|floatformat:"g" }} {{ active_count|pluralize:"has,have" }} joined{% if invited_count %}, and
+            {{ active_count|floatformat:"g" }} {{ active_count|pluralize:"person has,people have" }} joined{% if invited_count %}, and
             <a class="console-link" href="{% url 'admin:tenants_membership_changelist' %}?status=invited">{{ invited_count|floatformat:"g" }} {{ invited_count|pluralize:"hasn’t,haven’t" }} yet</a>{% endif %}.
           </p>
           <a class="console-link" href="{% url 'admin:member_import' %}">Import members</a>
