@@ -25,12 +25,16 @@ def list_challenges_with_participation(membership: Membership) -> QuerySet[Any]:
 
 
 def list_active_participants(challenge: Challenge) -> QuerySet[ChallengeParticipant]:
-    return ChallengeParticipant.objects.filter(
+    """Return the participants who can still open the challenge, and so can still leave it."""
+    participants = ChallengeParticipant.objects.filter(
         challenge_id=challenge.id,
         # Redundant, but keeps the join from scanning the memberships of other tenants.
         membership__tenant_id=challenge.tenant_id,
         membership__status=Membership.Status.ACTIVE,
     )
+    if challenge.audience_group_ids:
+        return participants.filter(membership__group_ids__overlap=challenge.audience_group_ids)
+    return participants
 
 
 def list_leaderboard_rows(challenge: Challenge) -> QuerySet[Any, Any]:

@@ -3,6 +3,7 @@ import pytest
 from foyer.challenges.responses import LEADER_COUNT, abbreviate_name
 from foyer.challenges.tests.factories import ChallengeParticipantFactory
 from foyer.challenges.views import LEADERBOARD_PAGE_SIZE
+from foyer.tenants.tests.factories import GroupFactory
 
 
 def create_participants(challenge, totals):
@@ -46,6 +47,15 @@ def test_removed_member_is_neither_listed_nor_counted(member_client, challenge):
 
     assert [row["isOwn"] for row in detail["participation"]["leaders"]] == [True]
     assert (detail["participation"]["rank"], detail["participantCount"]) == (1, 1)
+
+
+def test_member_outside_the_audience_is_not_counted(member_client, membership, challenge):
+    ChallengeParticipantFactory(challenge=challenge)
+    membership.group_ids = challenge.audience_group_ids = [GroupFactory().id]
+    membership.save()
+    challenge.save()
+
+    assert get_detail(member_client, challenge)["participantCount"] == 1
 
 
 def test_non_participant_sees_no_totals(member_client):
