@@ -69,7 +69,10 @@ function useSendChange(id) {
     try {
       /** @type {Challenge} */
       const challenge = await api[method](path, { params: { path: { id, day } }, body });
-      queryClient.setQueryData(getDetailKey(queryKeys.challenges, id), challenge);
+      const queryKey = getDetailKey(queryKeys.challenges, id);
+      // Returning from the permission dialog starts a refetch whose result can be older than this.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, challenge);
       invalidateQueryKeys(queryClient, [LIST_KEY, LEADERBOARDS_KEY, HEALTH_DATA_KEY]);
     } catch (error) {
       // A refusal means that the cached dates, entries or permitted actions are out of date.
@@ -126,17 +129,16 @@ export function useSyncMutation({ id, metric, maxDailyValue }) {
       }
       // The server refuses an impossible value, which would block every other day too.
       const dailyTotals = totals.filter(({ value }) => value <= maxDailyValue);
-      const excessiveTotals = totals.filter(({ value }) => value > maxDailyValue);
+      const excessiveDays = totals
+        .filter(({ value }) => value > maxDailyValue)
+        .map(({ day }) => day);
       const body = {
         dailyTotals,
-        replacedDays,
+        replacedDays: replacedDays.filter((day) => !excessiveDays.includes(day)),
         utcOffsetMin: getUtcOffsetMin(),
       };
       await sendChange('put', '/challenges/{id}/sync', { body });
-      return {
-        syncedCount: dailyTotals.length,
-        excessiveDays: excessiveTotals.map(({ day }) => day),
-      };
+      return { syncedCount: dailyTotals.length, excessiveDays };
     },
   });
 }

@@ -104,6 +104,14 @@ describe('sync', () => {
     expect(await screen.findByText(/the limit for one day is 5,000 steps/)).toBeOnTheScreen();
   });
 
+  it('keeps a manual entry whose replacement exceeds the limit', async () => {
+    const { backend } = renderChallenge({ entries: [buildEntry()], maxDailyValue: 5000 });
+
+    await pressInOrder('Sync from Health Connect', 'Delete that entry and sync it too');
+
+    expect((await findRequestBody(backend, SYNC_OPERATION)).replacedDays).toEqual([]);
+  });
+
   it('reports a failed read', async () => {
     const { healthSource } = renderChallenge();
     jest.spyOn(healthSource, 'readDailyTotals').mockRejectedValue(new Error('IO_EXCEPTION'));

@@ -4,6 +4,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { i18n } from '@/i18n';
 import { formatDate, formatShortDay, toDate, toDayKey } from '@/lib/dates';
 
+const DAY_OPTIONS = { day: 'numeric', month: 'short' };
+
 function countDays(firstDay, lastDay) {
   return differenceInCalendarDays(toDate(lastDay), toDate(firstDay)) + 1;
 }
@@ -26,11 +28,15 @@ export function listRecentDays(challenge, now, maxCount) {
   ).filter((day) => day >= challenge.startsOn);
 }
 
-export function getElapsedFraction({ startsOn, endsOn }, now) {
-  return countDays(startsOn, now) / countDays(startsOn, endsOn);
+/** `dayNumber` is 1 on the first day, and 0 or less before it. */
+export function getDayProgress(challenge, now) {
+  return {
+    dayNumber: countDays(challenge.startsOn, getLatestDay(challenge, now)),
+    dayCount: countDays(challenge.startsOn, challenge.endsOn),
+  };
 }
 
-/** 'Starts in 3 days', '19 days left' (today included) or 'Ended Tue 12 Jan'. */
+/** 'Starts in 3 days', '19 days left' (today included) or 'Ended 12 Jan 2027'. */
 export function formatTiming(challenge, now) {
   const { startsOn, endsOn } = challenge;
   if (!hasStarted(challenge, now)) {
@@ -38,15 +44,19 @@ export function formatTiming(challenge, now) {
   }
   const count = countDays(now, endsOn);
   if (count > 0) return i18n.t('challenges.timing.daysLeft', { count });
-  return i18n.t('challenges.timing.ended', { day: formatShortDay(endsOn) });
+  return i18n.t('challenges.timing.ended', {
+    day: formatDate(endsOn, { ...DAY_OPTIONS, year: 'numeric' }),
+  });
 }
 
+/** '1 Jan – 12 Jan', with both years when they differ. */
 export function formatDayRange(firstDay, lastDay) {
   if (firstDay === lastDay) return formatShortDay(firstDay);
-  return `${formatShortDay(firstDay)} – ${formatShortDay(lastDay)}`;
+  const year = firstDay.slice(0, 4) === lastDay.slice(0, 4) ? undefined : 'numeric';
+  return [firstDay, lastDay].map((day) => formatDate(day, { ...DAY_OPTIONS, year })).join(' – ');
 }
 
 /** '9 Jan, 11 Jan'. */
 export function formatDayList(days) {
-  return days.map((day) => formatDate(day, { day: 'numeric', month: 'short' })).join(', ');
+  return days.map((day) => formatDate(day, DAY_OPTIONS)).join(', ');
 }

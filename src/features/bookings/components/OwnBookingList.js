@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ChipGroup, ListRow, QueryList, Screen } from '@/components/ui';
 import { groupItems } from '@/lib/collections';
@@ -40,12 +41,17 @@ export function OwnBookingList({ header, onFindSlot }) {
       <QueryList
         query={query}
         header={
-          <ChipGroup
-            label={t('bookings.mine.period')}
-            options={PERIODS.map((value) => ({ value, label: t(`bookings.mine.${value}.label`) }))}
-            value={period}
-            onChange={setPeriod}
-          />
+          <View className="pb-1.5">
+            <ChipGroup
+              label={t('bookings.mine.period')}
+              options={PERIODS.map((value) => ({
+                value,
+                label: t(`bookings.mine.${value}.label`),
+              }))}
+              value={period}
+              onChange={setPeriod}
+            />
+          </View>
         }
         sections={months.map((month) => ({ ...month, title: month.key }))}
         renderItem={(booking) => <BookingRow booking={booking} now={now} />}

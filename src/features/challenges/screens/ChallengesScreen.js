@@ -17,7 +17,7 @@ import { useNow } from '@/lib/useNow';
 
 import { formatAmountWithUnit, getMetricLabel, METRIC_ICONS } from '../amounts';
 import { useChallengesQuery } from '../api';
-import { formatTiming, getElapsedFraction } from '../days';
+import { formatTiming, getDayProgress } from '../days';
 
 const SECTION_LAYOUTS = { joined: 'cards', open: 'grouped', finished: 'grouped' };
 
@@ -32,11 +32,9 @@ function openChallenge({ id }) {
 
 function JoinedChallengeCard({ challenge, now }) {
   const { t } = useTranslation();
+  const { dayNumber, dayCount } = getDayProgress(challenge, now);
   return (
-    <Touchable
-      className="rounded-card bg-surface pb-4 pt-1"
-      onPress={() => openChallenge(challenge)}
-    >
+    <Touchable className="rounded-card bg-surface py-1" onPress={() => openChallenge(challenge)}>
       <ListRow
         icon={METRIC_ICONS[challenge.metric]}
         iconTone="primary"
@@ -44,15 +42,19 @@ function JoinedChallengeCard({ challenge, now }) {
         subtitle={formatTiming(challenge, now)}
         trailing={<Icon name="chevron-right" color="textMuted" />}
       />
-      <Text variant="heading" className="px-4 pb-2.5">
-        {formatAmountWithUnit(challenge.total, challenge)}
-      </Text>
-      <View aria-hidden className="px-4">
-        <ProgressBar
-          label={t('challenges.timing.progress')}
-          progress={getElapsedFraction(challenge, now)}
-        />
-      </View>
+      {dayNumber > 0 && (
+        <View className="gap-2.5 px-4 pb-3">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="heading" className="shrink">
+              {formatAmountWithUnit(challenge.total, challenge)}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t('challenges.timing.dayOf', { dayNumber, dayCount })}
+            </Text>
+          </View>
+          <ProgressBar label={t('challenges.timing.progress')} progress={dayNumber / dayCount} />
+        </View>
+      )}
     </Touchable>
   );
 }
