@@ -78,7 +78,7 @@ test('stores a distance entered in miles as metres', async ({ page, demo }) => {
   const { fetchChallenge } = await openChallenge(page, demo, 'priya', 'Source to sea');
 
   await pressButton(page, 'Add an entry');
-  await page.getByLabel('Distance in mi').fill('2.5');
+  await page.getByLabel('Distance (mi)').fill('2.5');
   await pressButton(page, 'Save');
 
   await expect(getVisibleText(page, '2.5 mi')).toBeVisible();

@@ -64,10 +64,10 @@ test('manual entries', async ({ page, demo }) => {
   await captureScreen(page, 'health-sync-sheet-manual-days');
   await pressButton(page, 'Not now');
   await pressButton(page, 'Add an entry');
-  await page.getByLabel('Distance in mi').fill('900');
+  await page.getByLabel('Distance (mi)').fill('900');
   await pressButton(page, 'Save');
   await captureScreen(page, 'challenge-entry-sheet');
-  await page.getByLabel('Distance in mi').fill('9');
+  await page.getByLabel('Distance (mi)').fill('9');
   await pressButton(page, 'Save');
   await getVisibleText(page, 'Today').waitFor();
   await getVisibleText(page, 'Leave challenge').scrollIntoViewIfNeeded();

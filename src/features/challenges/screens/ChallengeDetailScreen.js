@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Headline,
+  IconCircle,
   ListRow,
   QueryScroll,
   RowGroup,
@@ -15,7 +17,7 @@ import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatNumber, joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 
-import { getMetricLabel } from '../amounts';
+import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
 import { useChallengeQuery, useParticipationMutation } from '../api';
 import { ConfirmedAction } from '../components/ConfirmedAction';
 import { Participation } from '../components/Participation';
@@ -31,6 +33,21 @@ function ParticipationButton({ challengeId, action }) {
       isPending={participation.isPending}
       onConfirm={() => participation.mutate(action)}
     />
+  );
+}
+
+function InvitationCard({ challenge }) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1 rounded-lead bg-text p-[18px]">
+      <IconCircle icon={METRIC_ICONS[challenge.metric]} size={52} />
+      <Text variant="heading" color="background" className="pt-3">
+        {t('challenges.invitation.title')}
+      </Text>
+      <Text color="surfaceMuted">
+        {t('challenges.invitation.message', { noun: getMetricNoun(challenge) })}
+      </Text>
+    </View>
   );
 }
 
@@ -74,6 +91,7 @@ export function ChallengeDetailScreen() {
               title={challenge.title}
             />
             {challenge.participation && <Participation challenge={challenge} now={now} />}
+            {actions.includes('join') && <InvitationCard challenge={challenge} />}
             <AboutSection challenge={challenge} />
             {actions.includes('leave') && <ParticipationButton challengeId={id} action="leave" />}
           </>
