@@ -2,6 +2,7 @@
 
 from urllib.parse import urlsplit
 
+import redis
 from cryptography.fernet import Fernet, MultiFernet
 from django.core.exceptions import ImproperlyConfigured
 
@@ -54,8 +55,18 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            # redis-py's default socket_timeout disconnects idle subscribers.
-            "hosts": [{"address": REDIS_URL, "socket_timeout": None, "socket_connect_timeout": 1}]
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    # redis-py's default socket_timeout disconnects idle subscribers.
+                    "socket_timeout": None,
+                    "socket_connect_timeout": 1,
+                    # With no socket open, nothing reads the connection or notices that Redis
+                    # restarted. These two test and replace it before the next subscription.
+                    "health_check_interval": 1,
+                    "retry_on_error": [redis.ConnectionError],
+                }
+            ]
         },
     }
 }

@@ -14,6 +14,7 @@ from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.db import Error as DatabaseError
 from django.utils import timezone
+from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed
 
 from foyer.accounts.models import DeviceSession
@@ -55,8 +56,10 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         self.timers = [asyncio.create_task(self.expire_after(AUTHENTICATION_TIMEOUT_SECONDS))]
         await self.accept()
 
-    async def disconnect(self, code: int) -> None:
+    async def websocket_disconnect(self, message: Any) -> None:
+        # Cancel first, because leaving the groups raises while Redis is down.
         self.cancel_timers()
+        await super().websocket_disconnect(message)
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
@@ -68,7 +71,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.start_session(decode_token(frame.access_token))
         except (msgspec.DecodeError, AuthenticationFailed):
             await self.close_once(CLOSE_NOT_AUTHENTICATED)
-        except DatabaseError:
+        except (DatabaseError, RedisError):
             await self.close_once(CLOSE_UNAVAILABLE)
 
     async def start_session(self, claims: TokenClaims) -> None:
