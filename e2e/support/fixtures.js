@@ -15,6 +15,7 @@ async function storeSession(page, { tokens, tenantId, callApi }) {
   const session = { account: await callApi('GET', '/me'), activeTenantId: tenantId };
   await page.addInitScript(
     (values) => {
+      if (window !== window.top) return;
       const marker = `seeded:${values.tokens.refreshToken}`;
       if (localStorage.getItem(marker)) return;
       localStorage.setItem(marker, 'true');
