@@ -1,10 +1,12 @@
-/** Holds periodic tasks until the dev panel or a test calls `runTasks`. */
+/** Holds background tasks until the dev panel or a test calls `runTasks`. */
 export function createBackgroundTasks() {
   const tasks = new Map();
+  async function registerTask(name, runTask) {
+    tasks.set(name, runTask);
+  }
   return {
-    async registerPeriodicTask(name, runTask) {
-      tasks.set(name, runTask);
-    },
+    registerPeriodicTask: registerTask,
+    registerPushTask: registerTask,
     runTasks: () => Promise.all([...tasks.values()].map((runTask) => runTask())),
   };
 }

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { registerReminderTask } from '@/features/events/reminders/reminderSync';
+import { registerReminderTasks } from '@/features/events/reminders/reminderSync';
 import { setLocaleSource } from '@/lib/locale';
 import { createSession } from '@/lib/session/createSession';
 
@@ -17,7 +17,7 @@ export function registerApp(services) {
   preventAutoHideAsync();
   setLocaleSource(services.localeSource);
   const session = createSession(services);
-  registerReminderTask(session, services);
+  registerReminderTasks(session, services);
   registerRootComponent(() => (
     <AppProviders services={services} session={session}>
       <ExpoRoot context={routes} />

@@ -86,6 +86,6 @@ def notify_reminder_due(event: Event, membership_ids: Iterable[UUID], should_del
         kind=NotificationKind.EVENT_REMINDER,
         target_id=event.id,
         title=f"Reminder: {event.title}",
-        body=f"{event.tenant.name} · {format_time_and_site(event)}",
+        body=format_time_and_site(event),
         should_deliver=should_deliver,
     )

@@ -77,7 +77,9 @@ it('keeps Attend pending until the server confirms a limited place', async () =>
 });
 
 it('renders Going before the response when capacity is null', async () => {
-  const { backend } = await renderEventList([{ ...event, capacity: null, remainingCapacity: null }]);
+  const { backend } = await renderEventList([
+    { ...event, capacity: null, remainingCapacity: null },
+  ]);
   backend.setReply(PUT_RSVP, replyNever);
 
   await pressAttend();

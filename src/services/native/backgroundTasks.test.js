@@ -1,4 +1,5 @@
-import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { registerTaskAsync } from 'expo-background-task';
+import { registerTaskAsync as registerNotificationTaskAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
 import { createBackgroundTasks } from './backgroundTasks';
@@ -7,20 +8,33 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(),
 }));
+jest.mock('expo-notifications', () => ({
+  BackgroundNotificationTaskResult: { NewData: 0, NoData: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
-it('defines the task synchronously and registers its interval in minutes', () => {
-  createBackgroundTasks().registerPeriodicTask('sync', jest.fn());
+const backgroundTasks = createBackgroundTasks();
 
-  expect(defineTask).toHaveBeenCalledWith('sync', expect.any(Function));
+it('registers a periodic task with its interval in minutes', () => {
+  backgroundTasks.registerPeriodicTask('sync', jest.fn());
+
   expect(registerTaskAsync).toHaveBeenCalledWith('sync', { minimumInterval: 30 });
 });
 
+it('registers a push task with expo-notifications', () => {
+  backgroundTasks.registerPushTask('sync', jest.fn());
+
+  expect(registerNotificationTaskAsync).toHaveBeenCalledWith('sync');
+});
+
 it.each([
-  [true, BackgroundTaskResult.Success],
-  [false, BackgroundTaskResult.Failed],
-])('maps a task result of %s', async (hasSucceeded, expectedResult) => {
-  createBackgroundTasks().registerPeriodicTask('sync', async () => hasSucceeded);
+  ['registerPeriodicTask', true, 1],
+  ['registerPeriodicTask', false, 2],
+  ['registerPushTask', true, 0],
+  ['registerPushTask', false, 2],
+])('%s maps a result of %s to %i', async (methodName, hasSucceeded, expectedResult) => {
+  backgroundTasks[methodName]('sync', async () => hasSucceeded);
 
   const [, executeTask] = defineTask.mock.lastCall;
 

@@ -9,6 +9,8 @@ from foyer.events.tests.helpers import (
     get_waitlist,
     list_recipients,
 )
+from foyer.notifications.tests.factories import PushTokenFactory
+from foyer.notifications.tests.relay import MockRelay
 from foyer.tenants.tests.factories import GroupFactory
 
 pytestmark = pytest.mark.usefixtures("tenant")
@@ -41,6 +43,18 @@ def test_exit_from_waitlist_closes_gap(exit_event):
     exit_event(event, second)
 
     assert get_waitlist(event) == {1: first, 2: third}
+
+
+def test_promotion_sends_one_push(settings, django_capture_on_commit_callbacks):
+    event = EventFactory(capacity=2)
+    members = add_attendees(event, 4)
+    tokens = [PushTokenFactory(user=member.user).token for member in members]
+
+    with MockRelay() as relay, django_capture_on_commit_callbacks(execute=True):
+        settings.PUSH_RELAY_URL = relay.url
+        set_rsvp(members[0], event.id, "not_going")
+
+    assert relay.list_accepted_tokens() == [tokens[2]]
 
 
 def test_raising_capacity_promotes_in_order():

@@ -14,7 +14,9 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 6 };
 /** '3', or '3+' while more pages remain. Returns null when `query` cannot tell. */
 function formatUnansweredCount(filter, { data, hasNextPage }) {
   if (!data || (filter !== 'all' && filter !== 'unanswered')) return null;
-  const { length } = data.results.filter((event) => !event.rsvp && event.permittedActions.length > 0);
+  const { length } = data.results.filter(
+    (event) => !event.rsvp && event.permittedActions.length > 0,
+  );
   if (length === 0) return '';
   return hasNextPage ? `${length}+` : String(length);
 }

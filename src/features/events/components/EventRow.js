@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Text, Touchable } from '@/components/ui';
 import { formatShortDay, formatTime } from '@/lib/dates';
@@ -16,6 +16,9 @@ import { useRsvpMutation } from '../useRsvpMutation';
 import { DetailLine } from './DetailLine';
 import { EventPill } from './EventPill';
 import { RsvpButton } from './RsvpButton';
+
+// With less room than this for the text, the button or pill wraps below it.
+const MIN_SUMMARY_WIDTH = 176;
 
 function OneTapRsvpButton({ event, action }) {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ function OneTapRsvpButton({ event, action }) {
 /** Takes `state` instead of the current time, so that the clock renders only rows that change. */
 export const EventRow = memo(function EventRow({ event, state }) {
   const { timeZone } = useTenant();
+  const summaryStyle = { flexBasis: MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale };
   const action = (state === 'open' || state === 'full') && event.permittedActions[0];
   const dayRange =
     isMultiDay(event) && `${formatShortDay(event.startsAt)} – ${formatShortDay(event.endsAt)}`;
@@ -48,9 +52,10 @@ export const EventRow = memo(function EventRow({ event, state }) {
     <Card className="flex-row flex-wrap items-center justify-end gap-2">
       <Touchable
         onPress={() => router.push(`/events/${event.id}`)}
-        className="grow basis-40 flex-row flex-wrap items-center justify-end gap-2"
+        style={summaryStyle}
+        className="shrink grow flex-row flex-wrap items-center justify-end gap-2"
       >
-        <View className="grow basis-40 flex-row gap-3">
+        <View style={summaryStyle} className="shrink grow flex-row gap-3">
           <View className="min-w-12 gap-0.5">
             <Text variant="rowTitle" weight="bold" color={color}>
               {formatTime(event.startsAt)}
@@ -62,7 +67,7 @@ export const EventRow = memo(function EventRow({ event, state }) {
               {event.title}
             </Text>
             <DetailLine text={dayRange} />
-            <DetailLine text={formatTenantTime(event, timeZone)} />
+            <DetailLine text={formatTenantTime({ startsAt: event.startsAt }, timeZone)} />
             <DetailLine text={event.site?.name} />
             <DetailLine text={formatAvailability(event, state)} />
           </View>

@@ -6,8 +6,6 @@ import { useServices } from '@/services/ServicesContext';
 import { computeExpectedReminders, getReminderId } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
 
-const BACKGROUND_TASK_NAME = 'syncReminders';
-
 const syncsBySession = new WeakMap();
 
 /** Returns what GET /me/reminders lists for `event`: one source or none. */
@@ -107,9 +105,12 @@ export function useReminderSync() {
   return getReminderSync(useSession(), useServices());
 }
 
-/** Call this from the entry point: the system looks the task up before anything renders. */
-export function registerReminderTask(session, services) {
-  return services.backgroundTasks
-    .registerPeriodicTask(BACKGROUND_TASK_NAME, getReminderSync(session, services).syncReminders)
-    .catch(services.crashReporter.recordError);
+/** Call this from the entry point: the system looks a task up before anything renders. */
+export function registerReminderTasks(session, services) {
+  const { backgroundTasks, crashReporter } = services;
+  const { syncReminders } = getReminderSync(session, services);
+  return Promise.all([
+    backgroundTasks.registerPeriodicTask('syncRemindersPeriodically', syncReminders),
+    backgroundTasks.registerPushTask('syncRemindersOnPush', syncReminders),
+  ]).catch(crashReporter.recordError);
 }

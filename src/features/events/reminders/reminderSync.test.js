@@ -4,7 +4,7 @@ import { createSession } from '@/lib/session/createSession';
 
 import { computeExpectedReminders } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
-import { getReminderSync, registerReminderTask } from './reminderSync';
+import { getReminderSync, registerReminderTasks } from './reminderSync';
 import { buildAccount, buildMembership } from '../../../../dev/fixtures/account';
 import { buildEvent, buildGoingEvent, buildReminderSource } from '../../../../dev/fixtures/events';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
@@ -22,7 +22,10 @@ let services, session, scheduler, reminderSync;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2040-01-10T12:00:00Z'), advanceTimers: true });
-  services = createTestServices({ account: buildAccount({ memberships }), replies: { 'PUT /me/scheduled-reminders': null } });
+  services = createTestServices({
+    account: buildAccount({ memberships }),
+    replies: { 'PUT /me/scheduled-reminders': null },
+  });
   session = createSession(services);
   scheduler = services.reminderScheduler;
   reminderSync = getReminderSync(session, services);
@@ -174,7 +177,7 @@ it.each([
 
 it('schedules from the background task without a rendered app', async () => {
   services.backend.setReply(GET_REMINDERS, { results: [clubSource] });
-  await registerReminderTask(session, services);
+  await registerReminderTasks(session, services);
 
   await services.backgroundTasks.runTasks();
 
