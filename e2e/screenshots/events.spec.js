@@ -101,7 +101,7 @@ test('event administration', async ({ page, demo }) => {
   await page.locator('[name=_selected_action]').first().check();
   await page.locator('select[name=action]').selectOption('cancel_events');
   await page.locator('button[name=index]').click();
-  await page.getByRole('button', { name: 'Cancel this event' }).waitFor();
+  await page.getByRole('button', { name: 'Cancel and tell them' }).waitFor();
   await page.screenshot({ path: 'screenshots/admin-event-cancellation.png' });
 });
 

@@ -18,6 +18,8 @@ from foyer.events.queries import EventFilter, build_event_filter
 from foyer.tenants.modules import Module
 
 MOVE_HELP = "Changing the time or the site notifies everyone who is going or on the waitlist."
+CANCELLATION_NOTICE = "Everyone who is going or on the waitlist is told. This can’t be undone."
+REMOVAL_NOTICE = "They are told, and their places go to the waitlist. This can’t be undone."
 
 
 class PeriodFilter(admin.SimpleListFilter):
@@ -43,6 +45,10 @@ class EventAdmin(TenantModelAdmin):
     ordering = ["-starts_at"]
     readonly_fields = ["render_attendee_link", "cancelled_at"]
     actions = ["cancel_events"]
+    deletion_notice = (
+        "The replies are deleted too. If the event is not over, everyone who is going or on the "
+        "waitlist is told that it is cancelled."
+    )
 
     def get_fieldsets(self, request: HttpRequest, obj: Event | None = None) -> list[Any]:
         if obj is None:
@@ -65,7 +71,7 @@ class EventAdmin(TenantModelAdmin):
     @admin.display(description="Attendees")
     def render_attendee_link(self, event: Event) -> str:
         return format_html(
-            '<a class="text-primary-600 dark:text-primary-500" href="{}">{}{} going{}</a>',
+            '<a class="console-link" href="{}">{}{} going{}</a>',
             reverse("admin:events_rsvp_changelist", query={"event__id__exact": event.id}),
             event.accepted_count,
             "" if event.capacity is None else f" of {event.capacity}",
@@ -89,10 +95,14 @@ class EventAdmin(TenantModelAdmin):
 
     @admin.action(description="Cancel selected events", permissions=["change"])
     def cancel_events(self, request: HttpRequest, events: QuerySet) -> TemplateResponse | None:
-        if "is_confirmed" not in request.POST:
-            context = {"title": "Cancel events", "opts": self.opts, "events": events}
-            context |= self.admin_site.each_context(request)
-            return TemplateResponse(request, "events/confirm_cancellation.html", context)
+        if confirmation := self.render_confirmation(
+            request,
+            events,
+            title="Cancel events",
+            message=CANCELLATION_NOTICE,
+            submit_label="Cancel and tell them",
+        ):
+            return confirmation
         event_ids = events.order_by("id").values_list("id", flat=True)
         event_count = sum(services.cancel_event(event_id) for event_id in event_ids)
         self.message_user(request, f"Cancelled {event_count} event{pluralize(event_count)}.")
@@ -102,7 +112,7 @@ class EventAdmin(TenantModelAdmin):
 @admin.register(Rsvp)
 class AttendeeAdmin(ReadOnlyExportAdmin):
     module = Module.EVENTS
-    list_display = ["membership", "event", "get_event_start", "status", "waitlist_position"]
+    list_display = ["get_member_name", "event", "get_event_start", "status", "waitlist_position"]
     list_display_links = None
     list_select_related = ["event", "membership__user"]
     list_filter = ["status"]
@@ -120,13 +130,22 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
         ("Last changed", lambda rsvp: rsvp.updated_at),
     ]
 
+    @admin.display(description="Member", ordering="membership__user__display_name")
+    def get_member_name(self, rsvp: Rsvp) -> str:
+        return str(rsvp.membership)
+
     @admin.display(description="Starts at", ordering="event__starts_at")
     def get_event_start(self, rsvp: Rsvp) -> datetime:
         return rsvp.event.starts_at
 
-    @admin.action(description="Remove selected from the event and tell them", permissions=["view"])
-    def remove_attendees(self, request: HttpRequest, rsvps: QuerySet) -> None:
+    @admin.action(description="Remove selected from the event", permissions=["view"])
+    def remove_attendees(self, request: HttpRequest, rsvps: QuerySet) -> TemplateResponse | None:
+        if confirmation := self.render_confirmation(
+            request, rsvps, title="Remove attendees", message=REMOVAL_NOTICE, submit_label="Remove"
+        ):
+            return confirmation
         # Waitlisted rows sort first, so that a selected member is not promoted and then removed.
         keys = rsvps.order_by("event_id", "waitlist_position").values("event_id", "membership_id")
         removed_count = sum(services.remove_attendee(**key) for key in keys)
         self.message_user(request, f"Removed {removed_count} attendee{pluralize(removed_count)}.")
+        return None

@@ -23,5 +23,7 @@ it.each([
 });
 
 it('requires permission only on iOS 16', async () => {
-  expect(await addEntry('16.4', 'done')).toBe(Platform.select({ ios: 'denied', android: 'closed' }));
+  expect(await addEntry('16.4', 'done')).toBe(
+    Platform.select({ ios: 'denied', android: 'closed' }),
+  );
 });

@@ -36,6 +36,10 @@ def post_action(client, url, action, rows, **fields):
     return client.post(url, {"action": action, "_selected_action": row_ids, **fields})
 
 
+def confirm_removal(client, rsvps):
+    return post_action(client, ATTENDEES_URL, "remove_attendees", rsvps, is_confirmed="")
+
+
 def test_notify_members_reaches_only_audience(console_client, membership):
     group = GroupFactory()
     group_member = MembershipFactory(group_ids=[group.id])
@@ -97,7 +101,7 @@ def test_save_keeps_count_of_rsvp_made_after_event_was_loaded(console_client, ev
 def test_cancel_action_asks_first(console_client, event):
     response = post_action(console_client, EVENTS_URL, "cancel_events", [event])
 
-    assert "This cannot be undone." in response.text
+    assert "This can’t be undone." in response.text
     assert Event.objects.get().cancelled_at is None
 
 
@@ -121,7 +125,7 @@ def test_removing_attendees_promotes_only_unselected_member(console_client, even
     *removed_members, last_member = add_attendees(event, 3)
     rsvps = event.rsvps.filter(membership__in=removed_members)
 
-    post_action(console_client, ATTENDEES_URL, "remove_attendees", rsvps)
+    confirm_removal(console_client, rsvps)
 
     assert list_recipients("event_promoted") == [last_member]
 
@@ -129,7 +133,7 @@ def test_removing_attendees_promotes_only_unselected_member(console_client, even
 def test_removed_attendee_is_notified(console_client, event):
     attendees = add_attendees(event, 1)
 
-    post_action(console_client, ATTENDEES_URL, "remove_attendees", event.rsvps.all())
+    confirm_removal(console_client, event.rsvps.all())
 
     assert list_recipients("event_cancelled") == attendees
 
@@ -137,7 +141,7 @@ def test_removed_attendee_is_notified(console_client, event):
 def test_removing_attendee_after_start_shows_reason(console_client):
     rsvp = RsvpFactory(event__starts_at=timezone.now())
 
-    response = post_action(console_client, ATTENDEES_URL, "remove_attendees", [rsvp])
+    response = confirm_removal(console_client, [rsvp])
 
     assert "Replies to this event have closed." in list_messages(response)[0]
 

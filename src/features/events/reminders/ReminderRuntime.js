@@ -4,11 +4,12 @@ import { isModuleEnabled } from '@/lib/modules';
 import { useNotificationPermission } from '@/lib/notificationPermission';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships } from '@/lib/session/selectors';
+import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 import { useReminderSync } from './reminderSync';
 
-const RELEVANT_UPDATE_TYPES = ['event', 'site', 'all'];
+const RELEVANT_UPDATE_TYPES = ['event', 'site', FULL_UPDATE_TYPE];
 // Every member's RSVP is a live update, so a burst of them is batched into one request.
 export const UPDATE_BATCH_MS = 2000;
 
@@ -22,7 +23,7 @@ function selectTenantsKey({ account }) {
 
 /** Reconciles the phone's reminders whenever they may have become stale. */
 export function ReminderRuntime() {
-  const { updates } = useSession();
+  const session = useSession();
   const { syncReminders } = useReminderSync();
   const { status: permissionStatus } = useNotificationPermission();
   const tenantsKey = useSessionState(selectTenantsKey);
@@ -35,19 +36,10 @@ export function ReminderRuntime() {
   }, [syncReminders, tenantsKey, permissionStatus, isOffline]);
 
   useEffect(() => {
-    let timeoutId = null;
-    const unsubscribe = updates.subscribe(({ type }) => {
-      if (!RELEVANT_UPDATE_TYPES.includes(type)) return;
-      timeoutId ??= setTimeout(() => {
-        timeoutId = null;
-        syncReminders();
-      }, UPDATE_BATCH_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timeoutId);
-    };
-  }, [updates, syncReminders]);
+    const handleUpdates = (updates) =>
+      updates.some(({ type }) => RELEVANT_UPDATE_TYPES.includes(type)) && syncReminders();
+    return subscribeToUpdateBatches(session, handleUpdates, UPDATE_BATCH_MS);
+  }, [session, syncReminders]);
 
   return null;
 }

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { UPDATE_BATCH_MS } from './ReminderRuntime';
 import { buildAccount } from '../../../../dev/fixtures/account';
 import { buildReminderSource } from '../../../../dev/fixtures/events';
 import { createPushGateway } from '../../../../dev/services/pushGateway';
+import { mockAppState } from '../../../../dev/testing/notifications';
 import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 
 const account = buildAccount();
@@ -12,7 +12,7 @@ const source = buildReminderSource(account.memberships[0]);
 const eventUpdate = { tenantId: source.tenantId, type: 'event', id: source.eventId };
 
 async function renderSettings(options) {
-  AppState.addEventListener.mockClear();
+  const setAppState = mockAppState();
   const app = renderApp({
     url: '/settings/reminders',
     account,
@@ -26,23 +26,17 @@ async function renderSettings(options) {
   });
   await screen.findByText('1 hour before it starts');
   await advanceTime(UPDATE_BATCH_MS);
-  return app;
-}
-
-function emitForeground() {
-  for (const [eventName, listener] of [...AppState.addEventListener.mock.calls]) {
-    if (eventName === 'change') listener('active');
-  }
+  return { ...app, setAppState };
 }
 
 it.each([
-  ['a live update', ({ session }) => session.updates.emit(eventUpdate)],
-  ['a return to the foreground', emitForeground],
+  ['a live update', ({ session }) => act(() => session.updates.emit(eventUpdate))],
+  ['a return to the foreground', ({ setAppState }) => setAppState('active')],
 ])('reconciles after %s', async (description, emitTrigger) => {
   const app = await renderSettings();
   app.backend.setReply('GET /me/reminders', { results: [source] });
 
-  act(() => emitTrigger(app));
+  await emitTrigger(app);
   await advanceTime(UPDATE_BATCH_MS + 50);
 
   expect(await app.services.reminderScheduler.listReminders()).toHaveLength(1);
