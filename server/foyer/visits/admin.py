@@ -15,6 +15,8 @@ class VisitAdmin(ReadOnlyExportAdmin):
     module = Module.VISITS
     fields = ["visitor_name", "company", "host", "status", "expected_at", "arrived_at", "left_at"]
     list_display = fields
+    # The other columns would sort by ciphertext or by id.
+    sortable_by = ["status", "expected_at", "arrived_at", "left_at"]
     list_filter = ["status", "expected_at", "arrived_at"]
     list_select_related = ["host__user"]
     ordering = ["-occurs_at", "-id"]

@@ -1,5 +1,6 @@
 import pytest
 
+from foyer.notifications.tests.factories import PushTokenFactory
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
 from foyer.visits.kiosk.authentication import issue_kiosk_token
@@ -17,8 +18,8 @@ OTHER_OPERATIONS = [
 
 
 @pytest.fixture
-def administrator_client(tenant):
-    return create_member_client(MembershipFactory(role="admin"))
+def administrator_client(administrator):
+    return create_member_client(administrator)
 
 
 def exit_kiosk(client, device):
@@ -61,13 +62,22 @@ def test_start_returns_usable_kiosk_token(administrator_client):
     assert response.status_code == 200
 
 
-def test_start_revokes_only_calling_device_session(tenant):
-    administrator = MembershipFactory(role="admin")
+def test_start_revokes_only_calling_device_session(administrator):
     clients = [create_member_client(administrator), create_member_client(administrator)]
 
     clients[0].post("/kiosk-devices")
 
     assert [client.get("/me").status_code for client in clients] == [401, 200]
+
+
+def test_start_deletes_push_token_of_device(administrator):
+    client = create_member_client(administrator)
+    user = administrator.user
+    PushTokenFactory(user=user, device_session=user.device_sessions.get())
+
+    client.post("/kiosk-devices")
+
+    assert not user.push_tokens.exists()
 
 
 def test_start_refuses_member(member_client):
