@@ -1,3 +1,4 @@
+import { signInToConsole } from './support/console';
 import { expect, getVisibleText, setConnected, test } from './support/fixtures';
 
 const ASSIGNED_TITLE = 'Return the club radio';
@@ -111,6 +112,19 @@ test('the waitlist line opens the waitlisted events', async ({ page, demo }) => 
   await clickButton(page, 'You’re on the waitlist for 1 event');
 
   await expect(page).toHaveURL('/events?filter=waitlisted');
+});
+
+test('a task assigned in the console reaches its member', async ({ page, demo }) => {
+  await signInToConsole(page, demo.emails.lena, '/admin/tasks/task/add/');
+  await page.locator('[name=title]').fill('Sweep the boathouse');
+  await page.locator('.select2-search__field').pressSequentially('Ortega');
+  await page.getByRole('option', { name: 'Tomás Ortega' }).click();
+  await page.locator('[name=_save]').click();
+  await page.getByText('was added successfully').waitFor();
+
+  await demo.openApp('tomas', '/tasks');
+
+  await expect(page.getByRole('button', { name: /^Sweep.*Assigned to you$/ })).toBeVisible();
 });
 
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {

@@ -1,3 +1,4 @@
+import { signInToConsole } from '../support/console';
 import { getVisibleText, test } from '../support/fixtures';
 import {
   captureScreen,
@@ -42,4 +43,12 @@ test('meeting detail', async ({ page, demo }) => {
     handleRoute: transformResponse((meeting) => ({ ...meeting, ...CANCELLED_MEETING })),
     readyLocator: getVisibleText(page, 'This meeting is cancelled'),
   });
+});
+
+test('meeting administration', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await signInToConsole(page, demo.emails.lena, '/admin/meetings/meeting/');
+  await page.getByRole('link', { name: 'Committee meeting' }).click();
+  await page.getByText('Add new item').waitFor();
+  await page.screenshot({ path: 'screenshots/admin-meeting.png', fullPage: true });
 });

@@ -1,3 +1,4 @@
+import { signInToConsole } from '../support/console';
 import { getVisibleText, test } from '../support/fixtures';
 import { captureScreen, captureStates } from '../support/screenshots';
 
@@ -33,4 +34,10 @@ test('task sheets', async ({ page, demo }) => {
   await getVisibleText(page, '1 task further ahead').click();
   await page.mouse.wheel(0, 3000);
   await captureScreen(page, 'tasks-distant');
+});
+
+test('task administration', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await signInToConsole(page, demo.emails.lena, '/admin/tasks/task/add/');
+  await page.screenshot({ path: 'screenshots/admin-task.png', fullPage: true });
 });

@@ -3,6 +3,7 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
+from django.template.response import TemplateResponse
 from django.urls import reverse
 from django.utils.html import format_html
 
@@ -46,6 +47,7 @@ class MeetingAdmin(TenantModelAdmin):
     search_fields = ["title"]
     ordering = ["-starts_at", "-id"]
     actions = ["cancel_meetings"]
+    deletion_notice = "Replies and action items go too. Members are told if it has not ended."
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Meeting]:
         meetings = super().get_queryset(request)
@@ -65,17 +67,26 @@ class MeetingAdmin(TenantModelAdmin):
     def render_replies(self, meeting: Any) -> str:
         query = {"meeting__id__exact": meeting.id}
         return format_html(
-            '<a class="text-link" href="{}">{} confirmed, {} declined</a>',
+            '<a class="console-link" href="{}">{} confirmed, {} declined</a>',
             reverse("admin:meetings_meetingresponse_changelist", query=query),
             meeting.confirmed_count,
             meeting.declined_count,
         )
 
-    @admin.action(description="Cancel selected meetings and tell members", permissions=["change"])
-    def cancel_meetings(self, request: HttpRequest, queryset: QuerySet[Meeting]) -> None:
-        for meeting_id in queryset.values_list("id", flat=True):
+    @admin.action(description="Cancel selected meetings", permissions=["change"])
+    def cancel_meetings(self, request: HttpRequest, meetings: QuerySet) -> TemplateResponse | None:
+        if confirmation := self.render_confirmation(
+            request,
+            meetings,
+            title="Cancel meetings",
+            message="Everyone who can see them will be told. This cannot be undone.",
+            submit_label="Cancel and tell members",
+        ):
+            return confirmation
+        for meeting_id in meetings.order_by("id").values_list("id", flat=True):
             services.cancel_meeting(meeting_id)
         self.message_user(request, "The selected meetings are cancelled.")
+        return None
 
     def save_model(self, request: HttpRequest, obj: Meeting, form: Any, change: bool) -> None:
         save_meeting = services.update_meeting if change else services.create_meeting

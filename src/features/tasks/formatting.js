@@ -13,10 +13,10 @@ import { joinDetails } from '@/lib/text';
 
 const DAYS_PER_WEEK = 7;
 
-/** 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
+/** 'Today', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
 function formatDay(time, now) {
   const dayCount = Math.abs(differenceInCalendarDays(time, now));
-  const isWeekdayUnambiguous = dayCount > 1 && dayCount < DAYS_PER_WEEK;
+  const isWeekdayUnambiguous = dayCount > 0 && dayCount < DAYS_PER_WEEK;
   return isWeekdayUnambiguous
     ? formatDate(time, { weekday: 'short' })
     : formatRelativeDay(time, now);
@@ -52,9 +52,10 @@ export function formatTaskDetails(entry, now) {
 export function formatScheduledDetails(entry, now) {
   const { endsAt, site } = entry.detail;
   const start = getEntryTime(entry);
+  const isBooking = entry.type === 'booking';
   let timeText;
-  if (start > now) timeText = formatDayAndTime(start, now, entry.type === 'booking' && endsAt);
+  if (start > now) timeText = formatDayAndTime(start, now, isBooking && endsAt);
   else if (endsAt) timeText = i18n.t('tasks.nowUntil', { time: formatTimestamp(endsAt, now) });
   else timeText = i18n.t('tasks.now');
-  return joinDetails(timeText, i18n.t(`tasks.types.${entry.type}`), site?.name);
+  return joinDetails(timeText, i18n.t(`tasks.types.${entry.type}`), !isBooking && site?.name);
 }

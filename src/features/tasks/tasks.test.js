@@ -9,6 +9,14 @@ import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
+// Jest has no layout. Without these sizes, the list would mount every row instead of a screenful.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));
+
 const task = buildTask();
 const UNAVAILABLE_REPLY = buildErrorReply(503, 'service_unavailable');
 const UNAVAILABLE_TEXT = /short break/;
@@ -26,13 +34,13 @@ function buildTaskDueAt(localTime) {
   return buildTask({ dueAt: new Date(localTime).toISOString() });
 }
 
-async function renderTasks({ tasks = [task], now = '2040-01-10T12:00', replies, ...options } = {}) {
+async function renderTasks({ tasks = [task], now = '2023-01-10T12:00', replies, ...options } = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
   const app = renderApp({
     url: '/tasks',
     replies: { 'GET /agenda': buildTaskAgenda(tasks), ...replies },
     ...options,
   });
-  jest.setSystemTime(new Date(now));
   await screen.findByText('Next 60 days');
   await advanceTime(500);
   return app;
@@ -54,8 +62,8 @@ async function enterNewTask(title) {
 
 describe('the list', () => {
   it('moves a task due Wednesday 00:30 to Today at midnight, also offline', async () => {
-    const tasks = [buildTaskDueAt('2040-01-11T00:30')];
-    const { services } = await renderTasks({ tasks, now: '2040-01-10T23:59' });
+    const tasks = [buildTaskDueAt('2023-01-11T00:30')];
+    const { services } = await renderTasks({ tasks, now: '2023-01-10T23:59' });
     act(() => services.networkMonitor.setConnected(false));
     expect(screen.getByText('This week')).toBeOnTheScreen();
 
@@ -69,15 +77,15 @@ describe('the list', () => {
     ['de-DE', 'This week'],
     ['en-US', 'Later'],
   ])('on Friday in %s puts a task due Sunday under %s', async (languageTag, expectedHeading) => {
-    const tasks = [buildTaskDueAt('2040-01-15T10:00')];
+    const tasks = [buildTaskDueAt('2023-01-15T10:00')];
 
-    await renderTasks({ tasks, now: '2040-01-13T12:00', languageTag });
+    await renderTasks({ tasks, now: '2023-01-13T12:00', languageTag });
 
     expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
   });
 
   it('reveals a task due after 60 days behind the last row', async () => {
-    const distantTasks = [buildTaskEntry(buildTaskDueAt('2040-06-01T10:00'))];
+    const distantTasks = [buildTaskEntry(buildTaskDueAt('2023-06-01T10:00'))];
     await renderTasks({ replies: { 'GET /agenda': buildAgenda([], { distantTasks }) } });
     expect(screen.queryByText(task.title)).toBeNull();
 
@@ -87,7 +95,8 @@ describe('the list', () => {
   });
 
   it('opens the detail of an entry offline', async () => {
-    const agenda = buildAgenda([buildAgendaEntry('meeting', buildMeeting())]);
+    const meeting = buildMeeting({ startsAt: '2023-01-12T19:00:00Z' });
+    const agenda = buildAgenda([buildAgendaEntry('meeting', meeting)]);
     const { services } = await renderTasks({ replies: { 'GET /agenda': agenda } });
     act(() => services.networkMonitor.setConnected(false));
 
@@ -127,7 +136,7 @@ describe('ticking', () => {
 
   it('renders only the changed row of 1,000, through the response and the refetch', async () => {
     const tasks = Array.from({ length: 1000 }, (_, index) => buildTask({ title: `Task ${index}` }));
-    const doneTask = { ...tasks[2], done: true, completedAt: '2040-01-10T12:00:00Z' };
+    const doneTask = { ...tasks[2], done: true, completedAt: '2023-01-10T12:00:00Z' };
     const { backend } = await renderTasks({ tasks, replies: { 'PATCH /tasks/{id}': doneTask } });
     backend.setReply('GET /agenda', buildTaskAgenda(tasks.with(2, doneTask)));
     // TaskRow calls this once per render.
@@ -151,7 +160,7 @@ describe('adding', () => {
     await pressButton('Add task');
 
     const [{ body }] = backend.listRequests('POST /tasks');
-    expect(body).toMatchObject({ title: 'Wash the boat', dueOn: '2040-01-11', dueAt: null });
+    expect(body).toMatchObject({ title: 'Wash the boat', dueOn: '2023-01-11', dueAt: null });
   });
 
   it('sends a picked time as a moment on the chosen day', async () => {
@@ -159,12 +168,12 @@ describe('adding', () => {
     await enterNewTask('Wash the boat');
     fireEvent.press(screen.getByRole('radio', { name: 'Next week' }));
     await pressButton('Time: Any time');
-    fireEvent(screen.getByTestId('DateTimePicker'), 'change', new Date('2040-01-10T17:45'));
+    fireEvent(screen.getByTestId('DateTimePicker'), 'change', new Date('2023-01-10T17:45'));
 
     await pressButton('Add task');
 
     const [{ body }] = backend.listRequests('POST /tasks');
-    expect(body).toMatchObject({ dueOn: null, dueAt: new Date('2040-01-17T17:45').toISOString() });
+    expect(body).toMatchObject({ dueOn: null, dueAt: new Date('2023-01-17T17:45').toISOString() });
   });
 
   it('flags a blank title', async () => {

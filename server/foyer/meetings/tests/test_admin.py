@@ -32,7 +32,8 @@ def submit_form(client, meeting=None, **values):
 
 
 def run_action(client, action, meeting):
-    client.post(LIST_PATH, {"action": action, "_selected_action": meeting.id, "post": "yes"})
+    confirmations = {"post": "yes", "is_confirmed": ""}
+    client.post(LIST_PATH, {"action": action, "_selected_action": meeting.id, **confirmations})
 
 
 def list_notification_kinds(membership):
@@ -112,6 +113,12 @@ def test_new_title_is_silent(console_client, meeting):
     submit_form(console_client, meeting, title="Renamed")
 
     assert not NotificationRecord.objects.exists()
+
+
+def test_cancelling_waits_for_confirmation(console_client, meeting):
+    console_client.post(LIST_PATH, {"action": "cancel_meetings", "_selected_action": meeting.id})
+
+    assert Meeting.objects.get().cancelled_at is None
 
 
 def test_cancelling_twice_notifies_once(console_client, meeting, membership):

@@ -2,27 +2,14 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { DateTile } from '@/components/DateTile';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { formatDate, formatRelativeDay, formatTimeRange, toDate } from '@/lib/dates';
+import { formatDate, formatRelativeDay, formatTimeRange } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
 import { MeetingStatusPill } from './MeetingStatusPill';
 import { ReplyButtons } from './ReplyButtons';
 import { getMeetingStatus } from '../status';
-
-function DateTile({ date }) {
-  return (
-    <View
-      aria-hidden
-      className="min-w-14 items-center self-start rounded-field bg-primary-soft p-2"
-    >
-      <Text variant="label" color="primaryText">
-        {formatDate(date, { month: 'short' })}
-      </Text>
-      <Text variant="heading">{toDate(date).getDate()}</Text>
-    </View>
-  );
-}
 
 /** A meeting's card. One that awaits a reply offers Confirm and Decline in place. */
 export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
@@ -33,7 +20,7 @@ export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
         onPress={() => router.push(`/meetings/${id}`)}
         className="flex-row items-center gap-3 p-4"
       >
-        <DateTile date={startsAt} />
+        <DateTile date={startsAt} className="self-start" />
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="textMuted">

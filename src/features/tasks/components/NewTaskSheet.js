@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -20,8 +19,6 @@ export function NewTaskSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
   const { generateUuid } = useServices();
   const mutation = useTaskMutation();
-  // A retry sends the same id, so a lost response cannot duplicate the task.
-  const [taskId, setTaskId] = useState(generateUuid);
   const { control, handleSubmit, reset } = useForm({ defaultValues: buildFormValues() });
 
   function handleCreated(task) {
@@ -32,14 +29,19 @@ export function NewTaskSheet({ isOpen, onClose }) {
     Keyboard.dismiss();
     onClose();
     reset();
-    setTaskId(generateUuid());
   }
 
-  const submitForm = handleSubmit((formValues) =>
-    mutation.mutate(buildCreation(taskId, buildTaskValues(formValues)), {
-      onSuccess: handleCreated,
-    }),
-  );
+  const submitForm = handleSubmit((formValues) => {
+    // The keyboard's return key can submit while the button is disabled.
+    if (mutation.isPending) return;
+    const values = buildTaskValues(formValues);
+    const failedTask = mutation.error && mutation.variables.task;
+    // A retry sends the same id, so a lost response cannot duplicate the task.
+    const isRetry =
+      failedTask && Object.keys(values).every((key) => values[key] === failedTask[key]);
+    const id = isRetry ? failedTask.id : generateUuid();
+    mutation.mutate(buildCreation(id, values), { onSuccess: handleCreated });
+  });
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('tasks.form.newTitle')}>
