@@ -1,5 +1,6 @@
 """The merged list. Each enabled module costs one query, however many items it has."""
 
+from collections.abc import Callable, Sequence
 from datetime import datetime, timedelta
 
 from foyer.agenda import sources
@@ -16,6 +17,7 @@ from foyer.events.models import RsvpStatus
 from foyer.events.responses import build_event_response
 from foyer.meetings.responses import build_meeting_details
 from foyer.meetings.rules import get_effective_end
+from foyer.tasks.queries import list_task_rows
 from foyer.tasks.responses import TaskResponse
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -27,17 +29,17 @@ def load_event_entries(membership: Membership, now: datetime) -> tuple[list[Even
     """Return the events that the member is going to, and the number of waitlisted ones."""
     entries = []
     waitlisted_count = 0
-    for row in sources.EVENT_QUERY.list_rows(membership, now):
+    for row in sources.list_joined_event_rows(membership, now):
         if row["own_rsvp__status"] == RsvpStatus.GOING:
             event = build_event_response(row, now)
             entries.append(EventEntry(event.id, event.title, event.starts_at, event.ends_at, event))
-        else:
+        elif row["starts_at"] > now:
             waitlisted_count += 1
     return entries, waitlisted_count
 
 
 def list_meeting_entries(membership: Membership, now: datetime) -> list[MeetingEntry]:
-    rows = sources.MEETING_QUERY.list_rows(membership, now)
+    rows = sources.list_confirmed_meeting_rows(membership, now)
     return [
         MeetingEntry(
             meeting.id,
@@ -51,7 +53,7 @@ def list_meeting_entries(membership: Membership, now: datetime) -> list[MeetingE
 
 
 def list_booking_entries(membership: Membership, now: datetime) -> list[BookingEntry]:
-    rows = sources.BOOKING_QUERY.list_rows(membership, now)
+    rows = sources.list_active_booking_rows(membership, now)
     bookings = [build_booking_response(row, now) for row in rows]
     return [
         BookingEntry(booking.id, booking.resource_name, booking.starts_at, booking.ends_at, booking)
@@ -60,11 +62,11 @@ def list_booking_entries(membership: Membership, now: datetime) -> list[BookingE
 
 
 def list_task_entries(membership: Membership, now: datetime) -> list[TaskEntry]:
-    tasks = [TaskResponse(**row) for row in sources.TASK_QUERY.list_rows(membership, now)]
+    tasks = [TaskResponse(**row) for row in list_task_rows(membership, now)]
     return [TaskEntry(task.id, task.title, task.due_at, None, task) for task in tasks]
 
 
-ENTRY_SOURCES = {
+ENTRY_SOURCES: dict[Module, Callable[[Membership, datetime], Sequence[AgendaEntry]]] = {
     Module.MEETINGS: list_meeting_entries,
     Module.BOOKINGS: list_booking_entries,
     Module.TASKS: list_task_entries,

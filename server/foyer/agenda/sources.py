@@ -1,40 +1,55 @@
-"""The rows that each module contributes to a member's agenda."""
+"""The rows that events, meetings and bookings contribute to a member's agenda.
+
+Building a queryset costs more than running it, so the part that is the same for every member is
+built once. The tenant filter resolves when the query runs.
+"""
 
 from datetime import datetime
 from typing import Any
 
-from django.db.models import DateTimeField, QuerySet
+from django.db.models import F, OuterRef, QuerySet
 
-from foyer.bookings.models import BookingStatus
-from foyer.bookings.queries import list_booking_rows
-from foyer.events.queries import EventFilter, build_event_filter, list_event_rows
-from foyer.meetings.models import MeetingResponseStatus
-from foyer.meetings.queries import build_upcoming_filter, list_meeting_detail_rows
-from foyer.tasks.queries import list_task_rows
-from foyer.tenants.models import Membership
-from foyer.tenants.prepared_queries import PreparedQuery
+from foyer.bookings.models import Booking, BookingStatus
+from foyer.bookings.queries import BOOKING_COLUMNS
+from foyer.events.models import Event, RsvpStatus
+from foyer.events.queries import EVENT_COLUMNS
+from foyer.meetings.models import Meeting, MeetingResponseStatus
+from foyer.meetings.queries import build_upcoming_filter, select_detail_columns
+from foyer.tenants.models import Membership, build_audience_filter
+
+EVENT_ROWS: QuerySet[Any, Any] = (
+    Event.objects.filter(
+        rsvps__status__in=[RsvpStatus.GOING, RsvpStatus.WAITLISTED], cancelled_at=None
+    )
+    .alias(membership_id=F("rsvps__membership_id"))
+    .annotate(
+        own_rsvp__status=F("rsvps__status"),
+        own_rsvp__waitlist_position=F("rsvps__waitlist_position"),
+        own_rsvp__reminder_offset_min=F("rsvps__reminder_offset_min"),
+    )
+    .values(*EVENT_COLUMNS)
+)
+MEETING_ROWS = select_detail_columns(
+    Meeting.objects.filter(responses__status=MeetingResponseStatus.CONFIRMED, cancelled_at=None)
+    .alias(membership_id=F("responses__membership_id"))
+    .annotate(own_response__status=F("responses__status")),
+    OuterRef("responses__membership_id"),
+)
+BOOKING_ROWS = Booking.objects.filter(status=BookingStatus.CONFIRMED).values(*BOOKING_COLUMNS)
 
 
 def list_joined_event_rows(membership: Membership, now: datetime) -> QuerySet[Any, Any]:
-    is_going = build_event_filter(EventFilter.GOING, now)
-    is_waitlisted = build_event_filter(EventFilter.WAITLISTED, now)
-    # Both conditions imply the bound on ends_at, which lets the index skip past events.
-    return list_event_rows(membership).filter(is_going | is_waitlisted, ends_at__gt=now)
+    """Return events that have not ended and that the member is going to or waitlisted for."""
+    return EVENT_ROWS.filter(
+        build_audience_filter(membership), membership_id=membership.id, ends_at__gt=now
+    )
 
 
 def list_confirmed_meeting_rows(membership: Membership, now: datetime) -> QuerySet[Any, Any]:
-    return list_meeting_detail_rows(membership).filter(
-        build_upcoming_filter(now),
-        own_response__status=MeetingResponseStatus.CONFIRMED,
-        cancelled_at__isnull=True,
+    return MEETING_ROWS.filter(
+        build_audience_filter(membership), build_upcoming_filter(now), membership_id=membership.id
     )
 
 
 def list_active_booking_rows(membership: Membership, now: datetime) -> QuerySet[Any, Any]:
-    return list_booking_rows(membership).filter(status=BookingStatus.CONFIRMED, ends_at__gt=now)
-
-
-EVENT_QUERY = PreparedQuery(list_joined_event_rows, DateTimeField())
-MEETING_QUERY = PreparedQuery(list_confirmed_meeting_rows, DateTimeField())
-BOOKING_QUERY = PreparedQuery(list_active_booking_rows, DateTimeField())
-TASK_QUERY = PreparedQuery(list_task_rows, DateTimeField())
+    return BOOKING_ROWS.filter(membership_id=membership.id, ends_at__gt=now)

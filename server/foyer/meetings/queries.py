@@ -1,14 +1,14 @@
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
-from django.db.models import FilteredRelation, OuterRef, Q, QuerySet, UUIDField
+from django.db.models import FilteredRelation, OuterRef, Q, QuerySet
 
 from foyer.locations.responses import RELATED_SITE_COLUMNS
 from foyer.meetings.models import Meeting, MeetingResponseStatus
 from foyer.meetings.rules import DEFAULT_MEETING_DURATION
-from foyer.tasks.queries import list_visible_tasks
+from foyer.tasks.queries import UNDELETED_TASKS
 from foyer.tenants.models import Membership, build_audience_filter
-from foyer.tenants.prepared_queries import PreparedQuery
 
 MEETING_COLUMNS: tuple[str, ...] = (
     "id",
@@ -26,6 +26,7 @@ ACTION_ITEM_COLUMNS: tuple[str, ...] = (
     "action_items__assignee_id",
     "action_items__assignee__user__display_name",
 )
+ACTION_ITEM_TASK_STATES = UNDELETED_TASKS.filter(source_id=OuterRef("action_items")).values("done")
 
 
 def list_visible_meetings(membership: Membership) -> QuerySet[Meeting]:
@@ -49,17 +50,22 @@ def list_meeting_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
     return list_meetings_with_own_response(membership).values(*MEETING_COLUMNS)
 
 
-def list_meeting_detail_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
-    """Return one row per action item, or one for a meeting that has none, grouped by meeting.
+def select_detail_columns(
+    meetings: QuerySet[Any], membership_id: UUID | OuterRef
+) -> QuerySet[Any, dict[str, Any]]:
+    """Return one row per action item, or one for a meeting that has none.
 
-    `own_task_done` is None when the member has no task for the action item.
+    `meetings` provides `own_response__status`. `own_task_done` is None when the member has no
+    task for the action item.
     """
-    own_tasks = list_visible_tasks(membership).filter(source_id=OuterRef("action_items__id"))
-    return (
-        list_meetings_with_own_response(membership)
-        .order_by("starts_at", "id", "action_items__created_at")
-        .values(*MEETING_COLUMNS, *ACTION_ITEM_COLUMNS, own_task_done=own_tasks.values("done"))
+    own_task_done = ACTION_ITEM_TASK_STATES.filter(membership_id=membership_id)
+    return meetings.order_by("action_items__created_at").values(
+        *MEETING_COLUMNS, *ACTION_ITEM_COLUMNS, own_task_done=own_task_done
     )
+
+
+def list_meeting_detail_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
+    return select_detail_columns(list_meetings_with_own_response(membership), membership.id)
 
 
 def list_unanswered_meetings(membership: Membership, now: datetime) -> QuerySet[Meeting]:
@@ -69,9 +75,3 @@ def list_unanswered_meetings(membership: Membership, now: datetime) -> QuerySet[
     return list_meetings_with_own_response(membership).filter(
         is_pending, starts_at__gt=now, cancelled_at__isnull=True
     )
-
-
-MEETING_DETAIL_QUERY = PreparedQuery(
-    lambda membership, meeting_id: list_meeting_detail_rows(membership).filter(id=meeting_id),
-    UUIDField(),
-)

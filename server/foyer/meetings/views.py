@@ -23,7 +23,7 @@ from foyer.tenants.views import TenantView, require_module
 
 
 def render_meeting(membership: Membership, meeting_id: UUID) -> Response:
-    rows = queries.MEETING_DETAIL_QUERY.list_rows(membership, meeting_id)
+    rows = queries.list_meeting_detail_rows(membership).filter(id=meeting_id)
     meetings = build_meeting_details(rows, timezone.now())
     if not meetings:
         raise Http404

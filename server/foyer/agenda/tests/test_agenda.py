@@ -11,6 +11,8 @@ from foyer.agenda.tests.items import (
     create_task,
     get_time,
 )
+from foyer.events.tests.factories import RsvpFactory
+from foyer.meetings.tests.factories import MeetingResponseFactory
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 
 
@@ -118,6 +120,25 @@ def test_item_of_other_group_is_absent(member_client, membership, create_item):
     create_item(membership, get_time(days=1), audience_group_ids=[GroupFactory().id])
 
     assert list_ids(member_client) == []
+
+
+def test_acceptance_of_other_member_does_not_list_declined_item(member_client, membership):
+    RsvpFactory(event=create_event(membership, get_time(days=1), "not_going"))
+    MeetingResponseFactory(meeting=create_meeting(membership, get_time(days=1), "declined"))
+
+    assert list_ids(member_client) == []
+
+
+def test_embedded_action_items_reflect_only_own_tasks(member_client, membership):
+    meeting = create_meeting(membership, get_time(days=1))
+    other_membership = MeetingResponseFactory(meeting=meeting).membership
+    first_item, second_item = meeting.action_items.all()
+    create_task(membership, None, source_id=first_item.id)
+    create_task(other_membership, None, source_id=second_item.id)
+
+    action_items = list_entries(member_client)[0]["detail"]["actionItems"]
+
+    assert [item["isInTasks"] for item in action_items] == [True, False]
 
 
 def test_overdue_tasks_lead_however_old(member_client, membership):
