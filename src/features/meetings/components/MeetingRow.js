@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { formatDate, formatRelativeDay, formatTimeRange } from '@/lib/dates';
+import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
 import { MeetingStatusPill } from './MeetingStatusPill';
