@@ -29,7 +29,7 @@ class ExportMixin(ModelAdmin):
     """
 
     export_columns: ExportColumns = []
-    actions = ["export_selected_xlsx", "export_selected_csv"]
+    actions: list[Any] = ["export_selected_xlsx", "export_selected_csv"]
     list_before_template = "console/export_buttons.html"
 
     def get_export_columns(self, request: HttpRequest, queryset: QuerySet) -> ExportColumns:

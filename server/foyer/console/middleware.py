@@ -19,9 +19,10 @@ class ConsoleMiddleware:
     def __init__(self, get_response: Handler) -> None:
         self.path_prefixes = ("/admin", settings.STATIC_URL)
         self.get_api_response = get_response
+        handler: Callable = get_response
         for dotted_path in reversed(settings.CONSOLE_MIDDLEWARE):
-            get_response = convert_exception_to_response(import_string(dotted_path)(get_response))
-        self.get_console_response = get_response
+            handler = convert_exception_to_response(import_string(dotted_path)(handler))
+        self.get_console_response = handler
 
     def __call__(self, request: HttpRequest) -> HttpResponseBase:
         if request.path_info.startswith(self.path_prefixes):

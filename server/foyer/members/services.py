@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import QuerySet
 
 from foyer.accounts.models import User, normalize_email
@@ -14,7 +14,7 @@ from foyer.events.services import release_member_rsvps
 from foyer.members.jobs import send_tenant_invitations
 from foyer.members.models import Invitation
 from foyer.notifications.live import close_member_sockets
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import Membership, Tenant, TenantModel
 from foyer.tenants.scope import activate_tenant, get_active_tenant_id
 
 INSERT_BATCH_SIZE = 2000
@@ -33,8 +33,25 @@ def lock_memberships() -> None:
     Tenant.objects.select_for_update(no_key=True).get(id=get_active_tenant_id())
 
 
+def copy_rows(model: type[TenantModel], rows: Iterable[TenantModel]) -> None:
+    """Insert with COPY, which is faster than bulk_create. Values skip field conversion."""
+    fields = model._meta.fields
+    column_list = ", ".join(f'"{model_field.column}"' for model_field in fields)
+    statement = f'COPY "{model._meta.db_table}" ({column_list}) FROM STDIN'
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            row.assign_active_tenant()
+            copy.write_row([getattr(row, model_field.attname) for model_field in fields])
+
+
+def start_delivery() -> None:
+    """Send the queue after commit. The periodic scan sends it if the broker is down."""
+    tenant_id = str(get_active_tenant_id())
+    transaction.on_commit(lambda: send_tenant_invitations.delay(tenant_id), robust=True)
+
+
 def queue_invitations(membership_ids: Iterable[UUID]) -> int:
-    """Queue an e-mail per membership. The periodic scan sends them if the broker is down."""
+    """Queue an e-mail per membership, replacing the state of an earlier one."""
     invitations = Invitation.objects.bulk_create(
         (Invitation(membership_id=membership_id) for membership_id in membership_ids),
         batch_size=INSERT_BATCH_SIZE,
@@ -42,8 +59,7 @@ def queue_invitations(membership_ids: Iterable[UUID]) -> int:
         unique_fields=["membership"],
         update_fields=["status", "due_at", "failed_attempt_count"],
     )
-    tenant_id = str(get_active_tenant_id())
-    transaction.on_commit(lambda: send_tenant_invitations.delay(tenant_id), robust=True)
+    start_delivery()
     return len(invitations)
 
 
@@ -55,8 +71,8 @@ def resend_invitations(memberships: QuerySet[Membership]) -> int:
 
 
 @transaction.atomic
-def invite_new_members(invitees: Iterable[Invitee]) -> list[Membership]:
-    """Invite the addresses that have no membership of any status, and return their memberships."""
+def invite_new_members(invitees: Iterable[Invitee]) -> int:
+    """Invite the addresses that have no membership of any status, and return their count."""
     lock_memberships()
     invitees_by_email = {normalize_email(invitee.email): invitee for invitee in invitees}
     member_emails = Membership.objects.values_list("user__email", flat=True)
@@ -74,17 +90,19 @@ def invite_new_members(invitees: Iterable[Invitee]) -> list[Membership]:
         )
         for email, user_id in User.objects.filter(email__in=emails).values_list("email", "id")
     ]
-    Membership.objects.bulk_create(memberships, INSERT_BATCH_SIZE)
-    queue_invitations(membership.id for membership in memberships)
-    return memberships
+    copy_rows(Membership, memberships)
+    copy_rows(Invitation, [Invitation(membership_id=membership.id) for membership in memberships])
+    start_delivery()
+    return len(memberships)
 
 
 @transaction.atomic
 def invite_member(invitee: Invitee) -> Membership:
     """Invite one address. Unlike an import, this also brings back a removed member."""
-    if new_memberships := invite_new_members([invitee]):
-        return new_memberships[0]
+    is_new = invite_new_members([invitee]) == 1
     membership = Membership.objects.get(user__email=normalize_email(invitee.email))
+    if is_new:
+        return membership
     if membership.status != Membership.Status.REMOVED:
         raise ConflictError("already_member", f"{invitee.email} is already on the member list.")
     membership.status = Membership.Status.INVITED

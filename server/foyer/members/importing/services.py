@@ -62,7 +62,7 @@ def apply_import(member_import: MemberImport, options: Options) -> int:
     plan = plan_import(member_import, options)
     Group.objects.bulk_create(Group(name=name) for name in plan.new_group_names)
     group_ids = {group.name.casefold(): group.id for group in Group.objects.all()}
-    memberships = invite_new_members(
+    invited_count = invite_new_members(
         Invitee(
             entry.email,
             entry.name,
@@ -71,4 +71,4 @@ def apply_import(member_import: MemberImport, options: Options) -> int:
         for entry in plan.new_entries
     )
     member_import.delete()
-    return len(memberships)
+    return invited_count

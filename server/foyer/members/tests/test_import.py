@@ -15,12 +15,12 @@ IMPORT_URL = "/admin/tenants/membership/import/"
 MEMBER_LIST = "Email,Name,Groups\nhana@example.org,Hana Müller,Coaches\nben@example.org,Ben,\n"
 
 
-def upload(client, text=MEMBER_LIST, encoding="utf-8"):
+def upload_file(client, text=MEMBER_LIST, encoding="utf-8"):
     return client.post(IMPORT_URL, {"file": SimpleUploadedFile("list.csv", text.encode(encoding))})
 
 
 def run_import(client, text=MEMBER_LIST):
-    return client.post(upload(client, text).url)
+    return client.post(upload_file(client, text).url)
 
 
 def list_invited_names():
@@ -30,14 +30,14 @@ def list_invited_names():
 
 
 def test_preview_invites_nobody(console_client):
-    response = console_client.get(upload(console_client).url)
+    response = console_client.get(upload_file(console_client).url)
 
     assert "Invite 2 members" in response.text
     assert list_invited_names() == []
 
 
 def test_preview_lists_errors_by_row(console_client):
-    response = console_client.get(upload(console_client, f"{MEMBER_LIST}<b>oops</b>,Ann,").url)
+    response = console_client.get(upload_file(console_client, f"{MEMBER_LIST}<b>oops</b>,Ann,").url)
 
     assert '<td>4</td><td class="console-error">“&lt;b&gt;oops&lt;/b&gt;” isn’t' in response.text
 
@@ -83,25 +83,25 @@ def test_import_matches_group_without_case(console_client):
 
 
 def test_preview_offers_encodings_for_non_utf8_file(console_client):
-    response = console_client.get(upload(console_client, encoding="cp1252").url)
+    response = console_client.get(upload_file(console_client, encoding="cp1252").url)
 
     assert "encoding isn’t UTF-8" in response.text
     assert 'name="encoding" value="cp1252"' in response.text
 
 
 def test_import_uses_chosen_encoding(console_client):
-    console_client.post(upload(console_client, encoding="cp1252").url + "?encoding=cp1252")
+    console_client.post(upload_file(console_client, encoding="cp1252").url + "?encoding=cp1252")
 
     assert list_invited_names() == ["Ben", "Hana Müller"]
 
 
 def test_file_above_size_limit_is_refused(console_client):
-    assert "larger than 5 MB" in upload(console_client, "x" * (MAX_FILE_BYTES + 1)).text
+    assert "larger than 5 MB" in upload_file(console_client, "x" * (MAX_FILE_BYTES + 1)).text
 
 
 def test_import_query_count_is_constant(console_client, django_assert_max_num_queries):
     rows = "\n".join(f"rower{index}@example.org,Crew {index % 9}" for index in range(400))
-    preview_url = upload(console_client, f"Email,Groups\n{rows}").url
+    preview_url = upload_file(console_client, f"Email,Groups\n{rows}").url
 
     with django_assert_max_num_queries(25):
         console_client.post(preview_url)
@@ -110,7 +110,7 @@ def test_import_query_count_is_constant(console_client, django_assert_max_num_qu
 
 
 def test_stored_file_is_encrypted(console_client):
-    upload(console_client)
+    upload_file(console_client)
 
     assert b"example.org" not in MemberImport.objects.get().encrypted_content
 

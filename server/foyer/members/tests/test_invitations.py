@@ -36,7 +36,7 @@ def read_invite_code():
     return re.search(r"/invite\?organisation=[\w-]+#([\w-]+)", mail.outbox[-1].body)[1]
 
 
-def resend(client, invitation):
+def resend_invitation(client, invitation):
     client.post(f"/admin/tenants/membership/{invitation.membership_id}/resend/")
 
 
@@ -116,7 +116,7 @@ def test_concurrent_scans_send_each_invitation_once(tenant):
 def test_resend_sends_valid_code(console_client):
     invitation = InvitationFactory(status="failed")
 
-    resend(console_client, invitation)
+    resend_invitation(console_client, invitation)
     run_scan()
 
     assert get_invited_email(read_invite_code()) == invitation.membership.user.email
@@ -126,7 +126,7 @@ def test_failed_resend_keeps_previous_code_valid(console_client):
     invitation = InvitationFactory()
     run_scan()
 
-    resend(console_client, invitation)
+    resend_invitation(console_client, invitation)
     run_failing_scan(SMTPServerDisconnected())
 
     assert get_invited_email(read_invite_code()) == invitation.membership.user.email
