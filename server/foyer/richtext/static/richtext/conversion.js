@@ -1,3 +1,4 @@
+const BLOCK_SELECTOR = 'p, div, h1, h2, h3, h4, h5, h6, ul, ol, li, blockquote, pre, figure';
 // Trix flattens these elements into plain text, and keeps an attachment's content unchanged.
 const EMBEDDED_SELECTOR = 'table, hr, dl';
 export const EMBEDDED_CONTENT_TYPE = 'application/vnd.foyer.embedded-html';
@@ -31,8 +32,18 @@ function replaceWithAttachment(element, attachment, attributes = {}) {
   element.replaceWith(figure);
 }
 
+/** Trix makes an empty block of the whitespace between two blocks, which splits a list. */
+function removeWhitespaceAroundBlocks(body) {
+  for (const block of body.querySelectorAll(BLOCK_SELECTOR)) {
+    for (const sibling of [block.previousSibling, block.nextSibling]) {
+      if (sibling?.nodeName === '#text' && !sibling.data.trim()) sibling.remove();
+    }
+  }
+}
+
 export function convertToEditorHtml(storedHtml) {
   const body = parseHtml(storedHtml);
+  removeWhitespaceAroundBlocks(body);
   for (const element of body.querySelectorAll(EMBEDDED_SELECTOR)) {
     replaceWithAttachment(element, {
       contentType: EMBEDDED_CONTENT_TYPE,

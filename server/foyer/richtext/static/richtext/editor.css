@@ -1,9 +1,11 @@
 .rich-text-editor trix-editor {
   min-height: 18rem;
+  padding: 1rem;
 }
 
 .rich-text-editor trix-toolbar > div {
   flex-wrap: wrap;
+  gap: 0.5rem;
 }
 
 .rich-text-editor trix-editor img {
