@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import { useReducer } from 'react';
 import { WebView } from 'react-native-webview';
 
 import { useFontFaceStyle } from '../useFontFaceStyle';
@@ -20,6 +21,8 @@ async function loadFontUrl(fontModule) {
  */
 export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
   const fontFaceStyle = useFontFaceStyle(fonts, loadFontUrl);
+  // The system can end a web view's process in the background, which leaves the view blank.
+  const [restartCount, restartWebView] = useReducer((count) => count + 1, 0);
   if (fontFaceStyle === null) return null;
 
   function handleNavigation({ url }) {
@@ -30,12 +33,15 @@ export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
 
   return (
     <WebView
+      key={restartCount}
       accessibilityLabel={label}
       source={{ html: html.replace('</head>', `${fontFaceStyle}</head>`) }}
       style={{ backgroundColor }}
       javaScriptEnabled={false}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={handleNavigation}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
       setSupportMultipleWindows={false}
       // A preview would load the linked page inside the app.
       allowsLinkPreview={false}

@@ -14,6 +14,7 @@ export function Breadcrumb({ path }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollView = useRef(null);
+  const scrollToEnd = () => scrollView.current?.scrollToEnd({ animated: false });
   const ancestors = [{ id: null, name: t('modules.files') }, ...path.slice(0, -1)];
 
   // `router.dismissTo` matches a route by name alone, and all folders share one.
@@ -31,7 +32,8 @@ export function Breadcrumb({ path }) {
       aria-label={t('files.breadcrumb')}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ alignItems: 'center', gap: 4, paddingBottom: 6 }}
-      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
     >
       {ancestors.map(({ id, name }) => (
         <Fragment key={id}>
