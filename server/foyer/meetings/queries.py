@@ -1,6 +1,5 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from django.db.models import FilteredRelation, OuterRef, Q, QuerySet
 
@@ -51,12 +50,12 @@ def list_meeting_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
 
 
 def select_detail_columns(
-    meetings: QuerySet[Any], membership_id: UUID | OuterRef
+    meetings: QuerySet[Any], membership_id: Any
 ) -> QuerySet[Any, dict[str, Any]]:
     """Return one row per action item, or one for a meeting that has none.
 
-    `meetings` provides `own_response__status`. `own_task_done` is None when the member has no
-    task for the action item.
+    `meetings` provides `own_response__status`, and `membership_id` is a UUID or an OuterRef.
+    `own_task_done` is None when the member has no task for the action item.
     """
     own_task_done = ACTION_ITEM_TASK_STATES.filter(membership_id=membership_id)
     return meetings.order_by("action_items__created_at").values(
