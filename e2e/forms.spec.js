@@ -111,6 +111,16 @@ test('Submit scrolls to the first invalid field', async ({ page, demo }) => {
   await expect(getVisibleText(page, 'Date of the incident')).toBeInViewport();
 });
 
+test('Submit scrolls the error of the last field into view', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openForm(page, demo, 'Damage report');
+  await fillDamageReport(page);
+
+  await clickButton(page, 'Submit');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });

@@ -1,3 +1,4 @@
+import { signInToConsole } from '../support/console';
 import { getVisibleText, setConnected, test } from '../support/fixtures';
 import {
   clickButton,
@@ -106,4 +107,18 @@ test('no submissions', async ({ page, demo }) => {
   await getVisibleText(page, 'My submissions').click();
   await getVisibleText(page, 'Nothing sent yet').waitFor();
   await captureScreen(page, 'submissions-empty');
+});
+
+test('form console', async ({ page, demo }) => {
+  const capturePage = (name) =>
+    page.screenshot({ path: `screenshots/console-${name}.png`, fullPage: true });
+  await page.setViewportSize({ width: 1280, height: 1300 });
+  await signInToConsole(page, demo.emails.lena, '/admin/forms/form/');
+  await page.getByRole('link', { name: 'Damage report' }).click();
+  await page.getByText('Add another').waitFor();
+  await capturePage('form');
+  await page.getByRole('link', { name: 'Submissions' }).first().click();
+  await page.locator('#result_list').getByRole('link', { name: 'Damage report' }).click();
+  await page.getByRole('link', { name: 'Bow.jpg' }).waitFor();
+  await capturePage('submission');
 });

@@ -1,19 +1,17 @@
 from typing import Any
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, QuerySet
+from django.db.models import Func, JSONField, OuterRef, QuerySet
 from django.db.models.functions import JSONObject
 
 from foyer.forms.models import Form, FormField, Submission
 from foyer.tenants.models import Membership, build_audience_filter
 
-FIELD_ROWS = ArraySubquery(
-    FormField.objects.filter(form_id=OuterRef("id")).values(
-        json=JSONObject(
-            key="key", label="label", kind="kind", required="required", options="options"
-        )
-    )
+FIELD_OBJECTS = FormField.objects.filter(form_id=OuterRef("id")).values(
+    json=JSONObject(key="key", label="label", kind="kind", required="required", options="options")
 )
+# One JSON document per form decodes faster than an SQL array of one per field.
+FIELD_ROWS = Func(ArraySubquery(FIELD_OBJECTS), function="to_jsonb", output_field=JSONField())
 
 
 def list_visible_forms(membership: Membership) -> QuerySet[Form]:

@@ -49,8 +49,27 @@ export function AttachmentField({ kind, pickerId, label, isOptional, error, valu
   const { t } = useTranslation();
   const picker = useAttachmentPicker(pickerId, onChange);
   const errorMessage = picker.error ?? error;
+  const fieldProps = { label, isOptional, error: errorMessage };
+
+  function getSourceProps(name) {
+    const sourceLabel = t(`forms.attachments.sources.${name}`);
+    return {
+      label: sourceLabel,
+      accessibilityLabel: `${sourceLabel}: ${label}`,
+      icon: SOURCES[name].icon,
+      onPress: () => picker.pickFile(SOURCES[name].openPicker),
+    };
+  }
+
+  if (kind === 'screenshot' && !value) {
+    return (
+      <Field {...fieldProps}>
+        <Button tone="surface" {...getSourceProps(kind)} />
+      </Field>
+    );
+  }
   return (
-    <Field label={label} isOptional={isOptional} error={errorMessage}>
+    <Field {...fieldProps}>
       <View className={getOutlineClasses({ hasError: errorMessage })}>
         <View className="gap-2 p-2.5">
           {value ? (
@@ -68,13 +87,10 @@ export function AttachmentField({ kind, pickerId, label, isOptional, error, valu
               {listSourceNames(kind, picker.isCameraDenied).map((name) => (
                 <Button
                   key={name}
-                  label={t(`forms.attachments.sources.${name}`)}
-                  accessibilityLabel={`${t(`forms.attachments.sources.${name}`)}: ${label}`}
-                  icon={SOURCES[name].icon}
                   tone="muted"
                   size="small"
                   className="max-w-full grow"
-                  onPress={() => picker.pickFile(SOURCES[name].openPicker)}
+                  {...getSourceProps(name)}
                 />
               ))}
             </View>

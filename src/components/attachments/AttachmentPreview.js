@@ -7,7 +7,7 @@ import { formatFileSize } from '@/lib/text';
 
 import { IconCircle, Text, Touchable } from '../ui';
 
-const IMAGE_STYLE = { width: '100%', aspectRatio: 16 / 9, borderRadius: 12 };
+const IMAGE_STYLE = { width: '100%', aspectRatio: 4 / 3 };
 
 /** A file's name and size, under its picture when `imageUri` loads. Children are its actions. */
 export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, onOpen, children }) {
@@ -17,14 +17,17 @@ export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, o
   return (
     <View className="gap-2">
       {hasImage && (
-        <Image
-          accessible
-          accessibilityLabel={t('forms.attachments.preview', { name })}
-          source={{ uri: imageUri }}
-          cachePolicy="none"
-          style={IMAGE_STYLE}
-          onError={() => setFailedUri(imageUri)}
-        />
+        <View className="overflow-hidden rounded-xl bg-surface-muted">
+          <Image
+            accessible
+            accessibilityLabel={t('forms.attachments.preview', { name })}
+            source={{ uri: imageUri }}
+            cachePolicy="none"
+            contentFit="contain"
+            style={IMAGE_STYLE}
+            onError={() => setFailedUri(imageUri)}
+          />
+        </View>
       )}
       <View className="flex-row items-center gap-2">
         <Touchable

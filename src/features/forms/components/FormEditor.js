@@ -77,8 +77,11 @@ export function FormEditor({ query, form, editor }) {
 
   function revealField({ key, label }) {
     AccessibilityInfo.announceForAccessibility(joinDetails(label, errors[key]));
-    fieldViewsRef.current[key].measureLayout(contentRef.current, (x, y) =>
-      scrollRef.current?.scrollTo({ y }),
+    // Wait for the errors to be laid out, or the last field's error stays below the viewport.
+    requestAnimationFrame(() =>
+      fieldViewsRef.current[key]?.measureLayout(contentRef.current, (x, y) =>
+        scrollRef.current?.scrollTo({ y }),
+      ),
     );
   }
 
