@@ -1,3 +1,4 @@
+import { signInToConsole } from './support/console';
 import { expect, getVisibleText, setConnected, test } from './support/fixtures';
 import {
   attachFile,
@@ -139,3 +140,18 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
     });
   });
 }
+
+test('a question added in the console comes last in the form', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await signInToConsole(page, demo.emails.lena, '/admin/forms/form/');
+  await page.getByRole('link', { name: 'Damage report' }).click();
+  await page.getByText('Add another Question').click();
+  await page.locator('[name="fields-4-label"]').fill('Who was on board?');
+
+  await page.locator('[name="_save"]').click();
+
+  await page.getByText('was changed successfully').waitFor();
+  const { callApi } = await demo.signInByApi('tomas');
+  const { results } = await callApi('GET', '/forms');
+  expect(results[0].fields[4].label).toBe('Who was on board?');
+});

@@ -115,7 +115,7 @@ test('form console', async ({ page, demo }) => {
   await page.setViewportSize({ width: 1280, height: 1300 });
   await signInToConsole(page, demo.emails.lena, '/admin/forms/form/');
   await page.getByRole('link', { name: 'Damage report' }).click();
-  await page.getByText('Add another').waitFor();
+  await page.getByText('Add another Question').waitFor();
   await capturePage('form');
   await page.getByRole('link', { name: 'Submissions' }).first().click();
   await page.locator('#result_list').getByRole('link', { name: 'Damage report' }).click();

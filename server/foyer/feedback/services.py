@@ -71,4 +71,4 @@ def delete_feedback(feedback: QuerySet[Feedback]) -> None:
 
 def delete_user_feedback(user: User, tenant_id: UUID | None) -> None:
     """Delete what `user` sent to `tenant_id`; None selects feedback to the app maker."""
-    delete_feedback(queries.list_user_feedback(user).filter(tenant_id=tenant_id))
+    delete_feedback(queries.list_user_feedback(user).filter(tenant=tenant_id))

@@ -7,6 +7,7 @@ from django.db.models.functions import JSONObject
 from foyer.forms.models import Form, FormField, Submission
 from foyer.tenants.models import Membership, build_audience_filter
 
+FORM_COLUMNS: tuple[str, ...] = ("id", "title", "description")
 FIELD_OBJECTS = FormField.objects.filter(form_id=OuterRef("id")).values(
     json=JSONObject(key="key", label="label", kind="kind", required="required", options="options")
 )
@@ -20,9 +21,7 @@ def list_visible_forms(membership: Membership) -> QuerySet[Form]:
 
 def list_form_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
     """Return visible forms, each with its fields in order as `field_rows`."""
-    return list_visible_forms(membership).values(
-        "id", "title", "description", field_rows=FIELD_ROWS
-    )
+    return list_visible_forms(membership).values(*FORM_COLUMNS, field_rows=FIELD_ROWS)
 
 
 def list_own_submissions(membership: Membership) -> QuerySet[Submission]:
