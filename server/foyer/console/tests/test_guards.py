@@ -80,6 +80,13 @@ def test_marked_rows_are_listed_for_their_own_administrator(marked_tenant):
             assert marked_tenant.rows[model] in ADMINS[model].get_queryset(request), model
 
 
+def test_marker_is_detected_in_page_and_exports(marked_tenant):
+    client = create_console_client(marked_tenant.administrator.user)
+    urls = {get_list_url(Membership) + path for path in ("", "export.csv", "export.xlsx")}
+
+    assert marked_tenant.list_revealing_urls(client, urls) == urls
+
+
 def test_no_view_changes_other_tenant(console_client, marked_tenant):
     expected_rows = marked_tenant.dump_rows()
 
