@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { STORED_QUERIES_KEY } from '@/lib/storedQueries';
 
 // Increment when a cached response's shape changes incompatibly; older caches are refetched.
 const CACHE_FORMAT_VERSION = '1';
@@ -38,7 +39,7 @@ export function createPersistOptions(storage) {
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: 'queries',
+      key: STORED_QUERIES_KEY,
       serialize: serializeBoundedCache,
     }),
     buster: CACHE_FORMAT_VERSION,
