@@ -27,7 +27,8 @@ module.exports = defineConfig({
     launchOptions: { executablePath: chromiumPath },
   },
   webServer: {
-    command: 'npm run dev -- --recreate',
+    // Periodic jobs would add notifications at arbitrary points in a test.
+    command: 'npm run dev -- --recreate --no-scheduler',
     url: APP_URL,
     env: { API_PORT, APP_PORT, DATABASE_URL },
     timeout: 240_000,

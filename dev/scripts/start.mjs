@@ -23,7 +23,11 @@ function findLanAddress() {
 }
 
 const { values: options } = parseArgs({
-  options: { phone: { type: 'boolean' }, recreate: { type: 'boolean' } },
+  options: {
+    phone: { type: 'boolean' },
+    recreate: { type: 'boolean' },
+    'no-scheduler': { type: 'boolean' },
+  },
 });
 const API_PORT = process.env.API_PORT ?? '8000';
 const APP_PORT = process.env.APP_PORT ?? '8081';
@@ -47,9 +51,10 @@ Demo logins (the code is printed here):
 ${accounts.map(({ email, description }) => `  ${email.padEnd(20)}${description}`).join('\n')}
 `);
 
+const asgiModule = options['no-scheduler'] ? 'config.asgi' : 'dev.asgi';
 const server = {
   name: 'server',
-  command: `python -m uvicorn config.asgi:application --host ${host} --port ${API_PORT} --reload --timeout-graceful-shutdown 1 --lifespan off --no-access-log`,
+  command: `python -m uvicorn ${asgiModule}:application --host ${host} --port ${API_PORT} --reload --timeout-graceful-shutdown 1 --lifespan off --no-access-log`,
   cwd: SERVER_DIRECTORY,
   env: { ...getServerEnvironment(), PUBLIC_URL: apiUrl },
 };
