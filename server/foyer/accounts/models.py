@@ -46,6 +46,10 @@ class User(UuidModel, AbstractBaseUser):
         self.email = normalize_email(self.email)
         super().save(*args, **kwargs)
 
+    def get_full_name(self) -> str:
+        """Django's admin templates show a user by this method."""
+        return self.display_name
+
 
 class DeviceSession(UuidModel):
     """One signed-in device. Deleting the row revokes every token issued for it."""

@@ -46,7 +46,7 @@ def request_deletion(
         raise Http404
     for membership in memberships:
         check_can_leave(membership)
-    pending_requests = queries.list_pending_requests(user).filter(tenant_id=tenant_id)
+    pending_requests = queries.list_pending_requests(user).filter(tenant=tenant_id)
     if pending_request := pending_requests.first():
         return pending_request
     return get_or_create_by_client_id(pending_requests, client_id, user=user, tenant_id=tenant_id)[
