@@ -4,16 +4,17 @@ const name = env.FOYER_APP_NAME ?? 'Foyer';
 const bundleIdentifier = env.FOYER_BUNDLE_ID ?? 'app.foyer.members';
 const brandColor = env.FOYER_BRAND_COLOR ?? '#0E7C66';
 const assetsDirectory = env.FOYER_ASSETS_DIRECTORY ?? './assets';
-const hasFirebase = Boolean(env.GOOGLE_SERVICES_JSON || env.GOOGLE_SERVICES_PLIST);
+const isStoreBuild = env.FOYER_BUILD === 'store';
+const hasFirebase = {
+  android: Boolean(env.GOOGLE_SERVICES_JSON),
+  ios: Boolean(env.GOOGLE_SERVICES_PLIST),
+};
 
-if (env.FOYER_BUILD === 'store' && !env.FOYER_API_URL?.startsWith('https://')) {
+if (isStoreBuild && !env.FOYER_API_URL?.startsWith('https://')) {
   throw new Error(`FOYER_BUILD=store needs an https FOYER_API_URL, got ${env.FOYER_API_URL}.`);
 }
 
-const firebasePlugins = [
-  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-  '@react-native-firebase/crashlytics',
-];
+// Firebase needs frameworks on iOS, and Google Maps cannot be linked into a dynamic one.
 const firebaseIosBuildProperties = {
   useFrameworks: 'static',
   forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics', 'react-native-maps'],
@@ -32,14 +33,21 @@ module.exports = {
     buildNumber: env.FOYER_BUILD_NUMBER ?? '1',
     supportsTablet: true,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    googleServicesFile: env.GOOGLE_SERVICES_PLIST,
+    googleServicesFile: env.GOOGLE_SERVICES_PLIST || undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // A development build reaches Metro and the server over HTTP on the local network.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !isStoreBuild,
+      },
+    },
   },
   android: {
     package: bundleIdentifier,
     versionCode: Number(env.FOYER_BUILD_NUMBER ?? 1),
     allowBackup: false,
-    googleServicesFile: env.GOOGLE_SERVICES_JSON,
+    googleServicesFile: env.GOOGLE_SERVICES_JSON || undefined,
     adaptiveIcon: {
       foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
       monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
@@ -51,13 +59,25 @@ module.exports = {
       'android.permission.health.READ_EXERCISE',
       'android.permission.health.READ_STEPS',
     ],
-    blockedPermissions: ['com.google.android.gms.permission.AD_ID'],
+    // Libraries and Expo's template declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      'com.google.android.gms.permission.AD_ID',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
+    ['expo-dev-client', { addGeneratedScheme: !isStoreBuild }],
     'expo-font',
-    'expo-localization',
+    // The interface is English, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -70,7 +90,7 @@ module.exports = {
         color: brandColor,
         // A push about a moved or cancelled event wakes the app to correct its reminder.
         enableBackgroundRemoteNotifications: true,
-        mode: env.FOYER_BUILD === 'store' ? 'production' : 'development',
+        mode: isStoreBuild ? 'production' : 'development',
       },
     ],
     [
@@ -97,14 +117,15 @@ module.exports = {
     ],
     [
       'expo-build-properties',
-      { android: { minSdkVersion: 26 }, ios: hasFirebase ? firebaseIosBuildProperties : {} },
+      { android: { minSdkVersion: 26 }, ios: hasFirebase.ios ? firebaseIosBuildProperties : {} },
     ],
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     'react-native-health-connect',
+    './plugins/withAsyncStorageLimit',
+    ['./plugins/withCrashlytics', hasFirebase],
     './plugins/withHealthRationale',
-    ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: {
     apiUrl: env.FOYER_API_URL,
