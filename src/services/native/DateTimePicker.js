@@ -1,19 +1,36 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 const IOS_DISPLAY_BY_MODE = { date: 'inline', time: 'spinner' };
 
-/** Mounting opens a dialog on Android and shows an inline control on iOS. */
-export function DateTimePicker({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  accentColor,
-  onChange,
-  onClose,
-}) {
-  const isInlineSpinner = Platform.OS === 'ios' && mode === 'time';
+/** The library's component would reset the open dialog's selection on every render. */
+function AndroidPickerDialog({ mode, value, minimumDate, maximumDate, onChange, onClose }) {
+  const finishPicking = useEffectEvent((date) => {
+    onClose();
+    if (date) onChange(date);
+  });
+  const getDates = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      ...getDates(),
+      onValueChange: (event, date) => finishPicking(date),
+      onDismiss: () => finishPicking(null),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
+
+/** Stays open after a change, because iOS also reports each turn of the month and year wheels. */
+function IosInlinePicker({ mode, value, minimumDate, maximumDate, accentColor, onChange }) {
   return (
     <NativeDateTimePicker
       mode={mode}
@@ -21,12 +38,11 @@ export function DateTimePicker({
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       accentColor={accentColor}
-      display={Platform.OS === 'ios' ? IOS_DISPLAY_BY_MODE[mode] : 'default'}
-      onDismiss={onClose}
-      onValueChange={(event, date) => {
-        if (!isInlineSpinner) onClose();
-        onChange(date);
-      }}
+      display={IOS_DISPLAY_BY_MODE[mode]}
+      style={{ alignSelf: 'center' }}
+      onValueChange={(event, date) => onChange(date)}
     />
   );
 }
+
+export const DateTimePicker = Platform.OS === 'ios' ? IosInlinePicker : AndroidPickerDialog;

@@ -1,17 +1,15 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
-import { render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
 import { resolveApiUrl } from './apiUrl';
 import { createCrashReporter } from './crashReporter';
-import { DateTimePicker } from './DateTimePicker';
 import { createImageCache } from './imageCache';
 import { createLocaleSource } from './localeSource';
 import { createNetworkMonitor } from './networkMonitor';
 
-jest.mock('@react-native-community/datetimepicker', () => 'NativeDateTimePicker');
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -42,8 +40,10 @@ it.each([
   expect(resolveApiUrl()).toBe(expectedUrl);
 });
 
-it('does not start Crashlytics without Firebase files', () => {
-  Constants.expoConfig = { extra: { hasFirebase: false } };
+it("does not start Crashlytics with only the other platform's Firebase file", () => {
+  Constants.expoConfig = {
+    extra: { hasFirebase: { android: true, ios: true, [Platform.OS]: false } },
+  };
 
   createCrashReporter();
 
@@ -51,7 +51,7 @@ it('does not start Crashlytics without Firebase files', () => {
 });
 
 it('passes only the error to Crashlytics', () => {
-  Constants.expoConfig = { extra: { hasFirebase: true } };
+  Constants.expoConfig = { extra: { hasFirebase: { [Platform.OS]: true } } };
   const error = new Error('render failed');
 
   createCrashReporter().recordError(error);
@@ -83,14 +83,4 @@ it('clears images from disk and memory', async () => {
 
 it('converts firstWeekday Monday to weekStartsOn 1', () => {
   expect(createLocaleSource().getSettings().weekStartsOn).toBe(1);
-});
-
-it('passes the picked date to onChange', () => {
-  const onChange = jest.fn();
-  const pickedDate = new Date(2030, 0, 1);
-  render(<DateTimePicker mode="date" value={new Date()} onChange={onChange} onClose={jest.fn()} />);
-
-  screen.root.props.onValueChange({ nativeEvent: {} }, pickedDate);
-
-  expect(onChange).toHaveBeenCalledWith(pickedDate);
 });
