@@ -41,7 +41,8 @@ export function createCacheStorage(secureStorage) {
     // Android's fromCombined accepts bytes only, although its type also allows Base64.
     const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
     const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(bytes), encryptionKey);
-    return new TextDecoder().decode(plaintext);
+    // Android returns the cipher's whole output buffer, which may be longer than the plaintext.
+    return new TextDecoder().decode(plaintext).replace(/\0+$/, '');
   }
 
   async function writeValue(key, value) {

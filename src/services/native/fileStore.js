@@ -1,19 +1,30 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 // expo-file-system reports the cause of a failed download only in the error's message.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space/i;
+// Android's URI parser rejects brackets, and the PDF view decodes a path twice on iOS.
+const URI_UNSAFE_PATTERN = /[%#?[\]{}^`|\\]/g;
 
 function getFile(path) {
-  return new File(Paths.document, path);
+  return new File(Paths.document, path.replace(URI_UNSAFE_PATTERN, '_'));
+}
+
+/** Android needs no call, because its manifest turns backups off. */
+async function excludeFromBackups(directory) {
+  if (Platform.OS !== 'ios') return;
+  await BlobUtil.ios.excludeFromBackupKey(directory.uri.replace('file://', ''));
 }
 
 /** Returns the file at `path`, after creating its directory. */
-function prepareDestination(path) {
+async function prepareDestination(path) {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await excludeFromBackups(file.parentDirectory);
   return file;
 }
 
@@ -35,7 +46,7 @@ async function downloadFile(url, path, { headers, onProgress, signal } = {}) {
       onProgress: ({ bytesWritten, totalBytes }) =>
         onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
     });
-    await file.move(prepareDestination(path), { overwrite: true });
+    await file.move(await prepareDestination(path), { overwrite: true });
   } catch (error) {
     deleteIfPresent(new File(Paths.cache, temporaryName));
     throw Object.assign(error, {
@@ -58,7 +69,7 @@ export function createFileStore() {
       return file.exists ? file.size : null;
     },
     copyFile: async (sourceUri, path) =>
-      new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+      new File(sourceUri).copy(await prepareDestination(path), { overwrite: true }),
     deleteFile: async (path) => deleteIfPresent(getFile(path)),
     deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
     shareFile: async (path, { mimeType } = {}) => shareAsync(getFile(path).uri, { mimeType }),

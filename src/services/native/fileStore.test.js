@@ -1,10 +1,13 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import { createFileStore } from './fileStore';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'random' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('expo-file-system', () => {
   const sizesByUri = new Map();
   const directoryUris = new Set();
@@ -66,6 +69,7 @@ function mockDownload(errorMessage) {
 }
 
 beforeEach(() => {
+  jest.clearAllMocks();
   sizesByUri.clear();
   directoryUris.clear();
 });
@@ -111,6 +115,19 @@ it('creates the directory of a copied file', async () => {
   await fileStore.copyFile('file:///cache/photo.jpg', PATH);
 
   expect(await fileStore.getSize(PATH)).toBe(70);
+});
+
+it("excludes a file's directory from backups on iOS only", async () => {
+  await fileStore.copyFile('file:///cache/photo.jpg', PATH);
+
+  const expectedCalls = Platform.OS === 'ios' ? [['/documents/membership/files']] : [];
+  expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(expectedCalls);
+});
+
+it('replaces the characters of a name that a file URI cannot hold', async () => {
+  expect(await fileStore.getUri('membership/plan [50%].pdf')).toBe(
+    'file:///documents/membership/plan _50__.pdf',
+  );
 });
 
 it('returns a null size for a file in a deleted directory', async () => {

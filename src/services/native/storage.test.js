@@ -32,6 +32,16 @@ it('reads a cached value after a restart', async () => {
   expect(await createCacheStorage(createSecureStorage()).getItem('draft')).toBe('Müller 🚣');
 });
 
+it('drops the zero bytes that follow the plaintext in an oversized buffer', async () => {
+  const storage = createCacheStorage(createSecureStorage());
+  await storage.setItem('draft', '{}');
+  jest
+    .spyOn(jest.requireMock('expo-crypto'), 'aesDecryptAsync')
+    .mockResolvedValueOnce(new TextEncoder().encode('{}\0\0\0\0'));
+
+  expect(await storage.getItem('draft')).toBe('{}');
+});
+
 it('writes no plaintext to AsyncStorage', async () => {
   await createCacheStorage(createSecureStorage()).setItem('draft', 'private answer');
 
