@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { IconLabel } from './IconLabel';
 import { Text } from './Text';
@@ -14,6 +15,14 @@ export function getOutlineClasses({ hasError, isFocused }) {
 /** The label above a control, and its error or hint below. */
 export function Field({ label, isOptional = false, hint, error, children }) {
   const { t } = useTranslation();
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+    }
+  }, [error]);
+
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-x-1 px-1">

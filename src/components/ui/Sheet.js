@@ -1,11 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/ServicesContext';
 
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 export const IsInSheetContext = createContext(false);
@@ -34,7 +35,7 @@ function SheetHandle() {
   );
 }
 
-function SheetContent({ title, message, children }) {
+function SheetContent({ isOpen, title, message, children }) {
   return (
     <IsInSheetContext value={true}>
       <View
@@ -42,6 +43,8 @@ function SheetContent({ title, message, children }) {
         aria-modal
         aria-label={title}
         className="w-full max-w-2xl gap-3 self-center px-4 pt-2"
+        // A second tap on a closing sheet must not repeat its action.
+        style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
       >
         <View className="gap-1.5 px-1">
           <Text role="heading" variant="title">
@@ -68,11 +71,14 @@ export function Sheet(props) {
   const isPresentedRef = useRef(false);
   const [content, setContent] = useState(props);
   if (isOpen && content !== props) setContent(props);
+  useSheetRegistration(isOpen);
 
   useEffect(() => {
     if (!isOpen) return undefined;
     const modal = modalRef.current;
     isPresentedRef.current = true;
+    // A sheet rises only above a keyboard that one of its own inputs opened.
+    Keyboard.dismiss();
     modal.present();
     const subscription = backHandler.addEventListener('hardwareBackPress', () => {
       modal.dismiss();
@@ -110,7 +116,7 @@ export function Sheet(props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
       >
-        <SheetContent title={content.title} message={content.message}>
+        <SheetContent isOpen={isOpen} title={content.title} message={content.message}>
           {content.children}
         </SheetContent>
       </BottomSheetScrollView>

@@ -53,6 +53,8 @@ export function TextField({
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.primaryText}
           maxFontSizeMultiplier={2}
+          // On iOS the page follows the caret only if a multiline input does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           style={[
             INPUT_STYLE,
             inputProps.multiline && MULTILINE_STYLE,

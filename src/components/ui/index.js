@@ -23,6 +23,7 @@ export { ScrollContent } from './ScrollContent';
 export { Section, SectionHeading } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export { DetailSkeleton, ListSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
 export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, QueryPlaceholder, UnavailableState } from './StateViews';
