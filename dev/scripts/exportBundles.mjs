@@ -1,4 +1,4 @@
-// Builds the production entry to Hermes bytecode, and fails if a bundle contains dev/ code.
+// Builds the production entry to Hermes bytecode, and checks each bundle's contents and size.
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -31,14 +31,22 @@ function exportBundle(platform) {
 }
 
 function checkBundle(platform, bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sources, sourcesContent } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const ownSources = sources.filter((source) => !source.includes('node_modules'));
   if (!ownSources.some((source) => source.endsWith('createNativeServices.js'))) {
     throw new Error(`The bundle for platform=${platform} lacks the production services.`);
   }
+  const styleSheet =
+    sourcesContent[sources.findIndex((source) => source.endsWith(`.cache/${platform}.js`))];
+  if (!styleSheet?.includes('bg-background')) {
+    throw new Error(`The bundle for platform=${platform} lacks NativeWind's compiled styles.`);
+  }
   const devSources = ownSources.filter((source) => /^\/?(dev|e2e)\/|\.test\.js$/.test(source));
-  if (devSources.length > 0) {
-    throw new Error(`The bundle for platform=${platform} contains ${devSources.join(', ')}.`);
+  // React Native Firebase installs the whole Firebase web SDK, Analytics included.
+  const analyticsSources = sources.filter((source) => source.includes('analytics'));
+  const forbiddenSources = [...devSources, ...analyticsSources];
+  if (forbiddenSources.length > 0) {
+    throw new Error(`The bundle for platform=${platform} contains ${forbiddenSources.join(', ')}.`);
   }
   const { size } = statSync(bundlePath);
   console.log(
