@@ -59,6 +59,12 @@ export const test = base.extend({
 
 export { expect };
 
+/** Closes the open sheet with a tap on its backdrop. */
+export async function dismissSheet(page) {
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 8, y: 4 } });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 export function setConnected(page, isConnected) {
   return page.evaluate(
     (value) => window.foyerDev.services.networkMonitor.setConnected(value),

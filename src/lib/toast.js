@@ -20,3 +20,7 @@ export function showToast(message, { icon = 'info', action } = {}) {
 export function showErrorToast(error) {
   showToast(getErrorMessage(error), { icon: error.code === 'offline' ? 'wifi-off' : 'info' });
 }
+
+export function hideToast() {
+  Toast.hide();
+}
