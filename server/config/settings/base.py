@@ -60,6 +60,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "foyer.core.middleware.NoStoreMiddleware",
     "foyer.console.middleware.ConsoleMiddleware",
 ]
 
