@@ -1,10 +1,16 @@
 from typing import Any, NamedTuple
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from foyer.bookings.models import Booking, BookingStatus, Resource
 from foyer.bookings.slots import Slot
-from foyer.tenants.models import Membership
+from foyer.core.expressions import NOW
+from foyer.core.queries import build_queryset_once
+from foyer.tenants.models import (
+    ACTIVE_MEMBERSHIP,
+    Membership,
+    Viewer,
+)
 
 RESOURCE_COLUMNS = (
     "id",
@@ -31,6 +37,7 @@ BOOKING_COLUMNS: tuple[str, ...] = (
     "resource__site__lat",
     "resource__site__lng",
 )
+IS_UPCOMING = Q(status=BookingStatus.CONFIRMED, ends_at__gt=NOW)
 
 
 class SlotOccupancy(NamedTuple):
@@ -39,7 +46,7 @@ class SlotOccupancy(NamedTuple):
     has_own_booking: bool
 
 
-def list_visible_resources(membership: Membership) -> QuerySet[Resource]:
+def list_visible_resources(membership: Viewer) -> QuerySet[Resource]:
     """Resources have no audience, so every member of the tenant sees all of them."""
     return Resource.objects.all()
 
@@ -48,13 +55,14 @@ def list_resource_summaries(membership: Membership) -> QuerySet[Resource]:
     return list_visible_resources(membership).only(*RESOURCE_COLUMNS)
 
 
-def list_visible_bookings(membership: Membership) -> QuerySet[Booking]:
+def list_visible_bookings(membership: Viewer) -> QuerySet[Booking]:
     return Booking.objects.filter(membership_id=membership.id)
 
 
-def list_booking_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
+@build_queryset_once
+def list_booking_rows() -> QuerySet[Any, dict[str, Any]]:
     """Return the member's bookings of every status, as BOOKING_COLUMNS."""
-    return list_visible_bookings(membership).values(*BOOKING_COLUMNS)
+    return list_visible_bookings(ACTIVE_MEMBERSHIP).values(*BOOKING_COLUMNS)
 
 
 def list_slot_occupancies(

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
@@ -8,12 +7,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.bookings import queries, responses, serializers, services
-from foyer.bookings.models import BookingStatus
 from foyer.bookings.slots import find_first_bookable_day, list_day_slots
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.queries import get_row_or_404
 from foyer.core.validation import validate_body, validate_query
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
@@ -21,8 +18,8 @@ from foyer.tenants.views import TenantView
 RESOURCE_PAGE_SIZE = 100
 
 
-def render_booking(membership: Membership, booking_id: UUID, status: int = 200) -> Response:
-    row = get_row_or_404(queries.list_booking_rows(membership), id=booking_id)
+def render_booking(booking_id: UUID, status: int = 200) -> Response:
+    row = get_row_or_404(queries.list_booking_rows(), id=booking_id)
     return Response(responses.build_booking_response(row, timezone.now()), status)
 
 
@@ -81,8 +78,8 @@ class BookingListView(TenantView):
     def get(self, request: Request) -> Response:
         """List the member's bookings. `past` also holds the cancelled ones."""
         now = timezone.now()
-        rows = queries.list_booking_rows(self.membership)
-        is_upcoming = Q(status=BookingStatus.CONFIRMED, ends_at__gt=now)
+        rows = queries.list_booking_rows()
+        is_upcoming = queries.IS_UPCOMING
         if validate_query(request, serializers.BookingQuerySerializer)["period"] == "upcoming":
             page, next_url = paginate_rows(request, rows.filter(is_upcoming), ("starts_at", "id"))
         else:
@@ -102,7 +99,7 @@ class BookingListView(TenantView):
         """
         values = validate_body(request, serializers.BookingSerializer)
         booking = services.create_booking(self.membership, **values)
-        return render_booking(self.membership, booking.id, status=201)
+        return render_booking(booking.id, status=201)
 
 
 class BookingDetailView(TenantView):
@@ -110,7 +107,7 @@ class BookingDetailView(TenantView):
 
     @extend_schema(operation_id="getBooking", responses=responses.BookingResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        return render_booking(self.membership, id)
+        return render_booking(id)
 
 
 class BookingCancellationView(TenantView):
@@ -120,4 +117,4 @@ class BookingCancellationView(TenantView):
     def post(self, request: Request, id: UUID) -> Response:
         """Answer 409 `booking_started` from the booking's start."""
         services.cancel_own_booking(self.membership, id)
-        return render_booking(self.membership, id)
+        return render_booking(id)

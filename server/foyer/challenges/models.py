@@ -54,7 +54,14 @@ class ChallengeParticipant(TenantModel):
     is_sync_enabled = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["challenge", "-total", "id"], name="participant_by_total")]
+        indexes = [
+            # With the included columns, counting and ranking read only the index.
+            models.Index(
+                fields=["challenge", "-total", "id"],
+                include=["tenant", "membership"],
+                name="participant_by_total",
+            )
+        ]
         constraints = [
             models.UniqueConstraint(
                 fields=["membership", "challenge"], name="participant_unique_membership"

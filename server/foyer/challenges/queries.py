@@ -1,50 +1,63 @@
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Count, F, FilteredRelation, Q, QuerySet, Window
 from django.db.models.functions import Rank
 
 from foyer.accounts.models import User
 from foyer.challenges.models import Challenge, ChallengeEntry, ChallengeParticipant, EntrySource
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.core.queries import build_queryset_once
+from foyer.tenants.models import (
+    ACTIVE_MEMBERSHIP,
+    Membership,
+    Viewer,
+    build_audience_filter,
+    build_member_filter,
+)
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.scope import activate_tenant
 
 
-def list_visible_challenges(membership: Membership) -> QuerySet[Challenge]:
+def list_visible_challenges(membership: Viewer) -> QuerySet[Challenge]:
     return Challenge.objects.filter(build_audience_filter(membership))
 
 
-def list_challenges_with_participation(membership: Membership) -> QuerySet[Any]:
+@build_queryset_once
+def list_challenges_with_participation() -> QuerySet[Any]:
     """Annotate `own_total` and `is_sync_enabled`, which are None unless the member has joined."""
-    is_own = Q(participants__membership_id=membership.id)
-    return list_visible_challenges(membership).annotate(
+    is_own = Q(participants__membership_id=ACTIVE_MEMBERSHIP.id)
+    return list_visible_challenges(ACTIVE_MEMBERSHIP).annotate(
         own_participant=FilteredRelation("participants", condition=is_own),
         own_total=F("own_participant__total"),
         is_sync_enabled=F("own_participant__is_sync_enabled"),
     )
 
 
-def list_active_participants(challenge: Challenge) -> QuerySet[ChallengeParticipant]:
-    """Return the participants who can still open the challenge, and so can still leave it."""
-    participants = ChallengeParticipant.objects.filter(
-        challenge_id=challenge.id,
-        # Redundant, but keeps the join from scanning the memberships of other tenants.
-        membership__tenant_id=challenge.tenant_id,
-        membership__status=Membership.Status.ACTIVE,
-    )
-    if challenge.audience_group_ids:
-        return participants.filter(membership__group_ids__overlap=challenge.audience_group_ids)
-    return participants
+@build_queryset_once
+def list_audience_participants(*audience_group_ids: UUID) -> QuerySet[ChallengeParticipant]:
+    # Few members are outside the audience of a large challenge, so this is cheaper than a join.
+    excluded_members = Membership.objects.exclude(build_member_filter(audience_group_ids))
+    return ChallengeParticipant.objects.exclude(membership__in=excluded_members)
 
 
-def list_leaderboard_rows(challenge: Challenge) -> QuerySet[Any, Any]:
-    """Return the participants by descending total. Slice only: filtering changes `rank`."""
+@build_queryset_once
+def list_ranked_rows(*audience_group_ids: UUID) -> QuerySet[Any, Any]:
     return (
-        list_active_participants(challenge)
+        list_audience_participants(*audience_group_ids)
         .annotate(rank=Window(Rank(), order_by="-total"))
         .order_by("-total", "id")
         .values("id", "rank", "total", "membership_id", "membership__user__display_name")
     )
+
+
+def list_active_participants(challenge: Challenge) -> QuerySet[ChallengeParticipant]:
+    """Return the participants who can still open the challenge, and so can still leave it."""
+    return list_audience_participants(*challenge.audience_group_ids).filter(challenge=challenge)
+
+
+def list_leaderboard_rows(challenge: Challenge) -> QuerySet[Any, Any]:
+    """Return the active participants by descending total. Slice only: a filter changes `rank`."""
+    return list_ranked_rows(*challenge.audience_group_ids).filter(challenge=challenge)
 
 
 def count_participants(challenge: Challenge, total: int) -> dict[str, int]:

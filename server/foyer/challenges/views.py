@@ -29,7 +29,7 @@ class ChallengeView(TenantView):
     module = Module.CHALLENGES
 
     def render_detail(self, challenge_id: UUID) -> Response:
-        challenges = queries.list_challenges_with_participation(self.membership)
+        challenges = queries.list_challenges_with_participation()
         challenge = get_object_or_404(challenges, id=challenge_id)
         today = services.get_today(self.membership)
         return Response(responses.load_challenge_detail(challenge, self.membership, today))
@@ -44,7 +44,7 @@ class ChallengeListView(ChallengeView):
     def get(self, request: Request) -> Response:
         """List challenges by descending last day, so finished ones come last."""
         today = services.get_today(self.membership)
-        challenges = queries.list_challenges_with_participation(self.membership)
+        challenges = queries.list_challenges_with_participation()
         page, next_url = paginate_rows(request, challenges, ordering=("-ends_on", "id"))
         results = [
             responses.ChallengeResponse(**responses.build_challenge_fields(challenge, today))

@@ -1,12 +1,13 @@
-from datetime import datetime
 from typing import Any
 
 from django.db.models import FilteredRelation, Q, QuerySet, TextChoices
 
 from foyer.accounts.models import User
-from foyer.events.models import Event, Rsvp, RsvpStatus
+from foyer.core.expressions import NOW
+from foyer.core.queries import build_queryset_once
+from foyer.events.models import Event, RsvpStatus
 from foyer.locations.responses import RELATED_SITE_COLUMNS
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import ACTIVE_MEMBERSHIP, Membership, Viewer, build_audience_filter
 from foyer.tenants.modules import Module
 from foyer.tenants.queries import list_user_memberships
 
@@ -38,40 +39,45 @@ class EventFilter(TextChoices):
     PAST = "past"
 
 
-def list_visible_events(membership: Membership) -> QuerySet[Event]:
+def list_visible_events(membership: Viewer) -> QuerySet[Event]:
     return Event.objects.filter(build_audience_filter(membership))
 
 
-def list_event_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
-    """Return visible events joined to their site and the member's RSVP, as EVENT_COLUMNS."""
-    own_rsvp = FilteredRelation("rsvps", condition=Q(rsvps__membership_id=membership.id))
-    return list_visible_events(membership).annotate(own_rsvp=own_rsvp).values(*EVENT_COLUMNS)
+def list_events_with_own_rsvp() -> QuerySet[Any]:
+    own_rsvp = FilteredRelation("rsvps", condition=Q(rsvps__membership_id=ACTIVE_MEMBERSHIP.id))
+    return list_visible_events(ACTIVE_MEMBERSHIP).annotate(own_rsvp=own_rsvp)
 
 
-def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Event]:
-    answered_event_ids = Rsvp.objects.filter(membership=membership).values("event_id")
-    return (
-        list_visible_events(membership)
-        .filter(starts_at__gt=now, cancelled_at=None)
-        .exclude(id__in=answered_event_ids)
-    )
-
-
-def build_event_filter(event_filter: str, now: datetime) -> Q:
-    """Return the condition on `list_event_rows` for an EventFilter value."""
-    is_rsvp_open = Q(starts_at__gt=now, cancelled_at=None)
+def build_event_filter(event_filter: str) -> Q:
+    """Return the condition on `list_events_with_own_rsvp` for an EventFilter value."""
+    is_rsvp_open = Q(starts_at__gt=NOW, cancelled_at=None)
     match event_filter:
         case EventFilter.GOING:
-            return Q(ends_at__gt=now, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
+            return Q(ends_at__gt=NOW, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
         case EventFilter.WAITLISTED:
             return is_rsvp_open & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
         case EventFilter.UNANSWERED:
             # Testing the join column lets PostgreSQL plan an anti-join.
             return is_rsvp_open & Q(own_rsvp__event_id=None)
         case EventFilter.PAST:
-            return Q(starts_at__lt=now, ends_at__lte=now)
+            return Q(starts_at__lt=NOW, ends_at__lte=NOW)
         case _:
-            return Q(ends_at__gt=now)
+            return Q(ends_at__gt=NOW)
+
+
+@build_queryset_once
+def list_event_rows() -> QuerySet[Any, dict[str, Any]]:
+    """Return visible events joined to their site and the member's RSVP, as EVENT_COLUMNS."""
+    return list_events_with_own_rsvp().values(*EVENT_COLUMNS)
+
+
+@build_queryset_once
+def list_filtered_event_rows(event_filter: str) -> QuerySet[Any, dict[str, Any]]:
+    return list_event_rows().filter(build_event_filter(event_filter))
+
+
+def list_unanswered_events() -> QuerySet[Any]:
+    return list_events_with_own_rsvp().filter(build_event_filter(EventFilter.UNANSWERED))
 
 
 def list_event_memberships(user: User) -> QuerySet[Membership]:
@@ -81,9 +87,10 @@ def list_event_memberships(user: User) -> QuerySet[Membership]:
     )
 
 
-def list_reminder_rows(membership: Membership, now: datetime) -> QuerySet[Any, dict[str, Any]]:
-    rows = list_event_rows(membership).filter(
-        starts_at__gt=now,
+@build_queryset_once
+def list_reminder_rows() -> QuerySet[Any, dict[str, Any]]:
+    rows = list_event_rows().filter(
+        starts_at__gt=NOW,
         cancelled_at=None,
         own_rsvp__status=RsvpStatus.GOING,
         own_rsvp__reminder_offset_min__isnull=False,

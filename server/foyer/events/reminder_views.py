@@ -1,6 +1,5 @@
 """Reminder routes span all of the user's organisations, because a phone has one pending set."""
 
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -14,6 +13,7 @@ from foyer.events.responses import (
     build_reminder_response,
 )
 from foyer.events.serializers import ReminderPreferenceSerializer, ReminderReportSerializer
+from foyer.tenants.models import activate_membership
 from foyer.tenants.scope import activate_tenant
 
 
@@ -21,11 +21,10 @@ class ReminderListView(AccountView):
     @extend_schema(operation_id="listReminders", responses=ReminderListResponse)
     def get(self, request: Request) -> Response:
         """List each organisation's earliest events that the member attends with a reminder."""
-        now = timezone.now()
         results = []
         for membership in queries.list_event_memberships(self.user):
-            with activate_tenant(membership.tenant_id):
-                rows = queries.list_reminder_rows(membership, now)
+            with activate_membership(membership):
+                rows = queries.list_reminder_rows()
                 results += [build_reminder_response(row, membership.tenant_id) for row in rows]
         return Response(ReminderListResponse(results=results))
 

@@ -15,7 +15,6 @@ from foyer.events.serializers import (
     EventListQuerySerializer,
     RsvpSerializer,
 )
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
@@ -24,8 +23,8 @@ LATEST_FIRST = ("-starts_at", "-id")
 CALENDAR_PAGE_SIZE = 100
 
 
-def render_event(membership: Membership, event_id: UUID) -> Response:
-    row = get_row_or_404(queries.list_event_rows(membership), id=event_id)
+def render_event(event_id: UUID) -> Response:
+    row = get_row_or_404(queries.list_event_rows(), id=event_id)
     return Response(build_event_response(row, timezone.now()))
 
 
@@ -39,14 +38,11 @@ class EventListView(TenantView):
     )
     def get(self, request: Request) -> Response:
         """List events that have not ended, earliest first, or past events, latest first."""
-        now = timezone.now()
         event_filter = validate_query(request, EventListQuerySerializer)["filter"]
-        rows = queries.list_event_rows(self.membership).filter(
-            queries.build_event_filter(event_filter, now)
-        )
+        rows = queries.list_filtered_event_rows(event_filter)
         ordering = LATEST_FIRST if event_filter == queries.EventFilter.PAST else EARLIEST_FIRST
         page_rows, next_url = paginate_rows(request, rows, ordering)
-        return Response(build_event_page(page_rows, next_url, now))
+        return Response(build_event_page(page_rows, next_url, timezone.now()))
 
 
 class EventCalendarView(TenantView):
@@ -60,7 +56,7 @@ class EventCalendarView(TenantView):
     def get(self, request: Request) -> Response:
         """List the events that overlap a period, such as a month in the phone's time zone."""
         period = validate_query(request, EventCalendarQuerySerializer)
-        rows = queries.list_event_rows(self.membership).filter(
+        rows = queries.list_event_rows().filter(
             ends_at__gt=period["ends_after"], starts_at__lt=period["starts_before"]
         )
         page_rows, next_url = paginate_rows(request, rows, EARLIEST_FIRST, CALENDAR_PAGE_SIZE)
@@ -72,7 +68,7 @@ class EventDetailView(TenantView):
 
     @extend_schema(operation_id="getEvent", responses=EventResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        return render_event(self.membership, id)
+        return render_event(id)
 
 
 class RsvpView(TenantView):
@@ -82,4 +78,4 @@ class RsvpView(TenantView):
     def put(self, request: Request, id: UUID) -> Response:
         """Answer 409 `event_full` or `rsvp_closed` when the status cannot be set."""
         services.set_rsvp(self.membership, id, **validate_body(request, RsvpSerializer))
-        return render_event(self.membership, id)
+        return render_event(id)

@@ -1,12 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Subquery
 from django.db.models.expressions import RawSQL
 from django.http import Http404
 
+from foyer.core.queries import build_queryset_once
 from foyer.files.models import FileItem, Folder
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import ACTIVE_MEMBERSHIP, Viewer, build_audience_filter
 
 FILE_COLUMNS: tuple[str, ...] = (
     "id",
@@ -19,16 +20,14 @@ FILE_COLUMNS: tuple[str, ...] = (
 )
 
 # The ORM has no recursive queries. UNION drops repeated rows, so both end even on a cycle.
-HIDDEN_FOLDER_IDS_SQL = """
-    WITH RECURSIVE hidden AS (
-        SELECT id FROM files_folder
-        WHERE tenant_id = %s AND audience_group_ids <> '{}'
-            AND NOT audience_group_ids && %s::uuid[]
+SUBTREE_FOLDER_IDS_TEMPLATE = """(
+    WITH RECURSIVE subtree (id) AS (
+        %(subquery)s
         UNION
-        SELECT child.id FROM files_folder child JOIN hidden ON child.parent_id = hidden.id
+        SELECT child.id FROM files_folder child JOIN subtree ON child.parent_id = subtree.id
     )
-    SELECT id FROM hidden
-"""
+    SELECT id FROM subtree
+)"""
 PATH_FOLDER_IDS_SQL = """
     WITH RECURSIVE path AS (
         SELECT id, parent_id FROM files_folder WHERE id = %s
@@ -40,9 +39,15 @@ PATH_FOLDER_IDS_SQL = """
 """
 
 
-def build_hidden_folder_ids(membership: Membership) -> RawSQL:
+class SubtreeFolderIds(Subquery):
+    """The folder ids that a queryset selects, and those of all their descendants."""
+
+    template = SUBTREE_FOLDER_IDS_TEMPLATE
+
+
+def build_hidden_folder_ids(membership: Viewer) -> Subquery:
     """Select the folders whose own audience, or an ancestor's, excludes `membership`."""
-    return RawSQL(HIDDEN_FOLDER_IDS_SQL, [membership.tenant_id, membership.group_ids])
+    return SubtreeFolderIds(Folder.objects.exclude(build_audience_filter(membership)).values("id"))
 
 
 def build_path_folder_ids(folder_id: UUID) -> RawSQL:
@@ -50,13 +55,20 @@ def build_path_folder_ids(folder_id: UUID) -> RawSQL:
     return RawSQL(PATH_FOLDER_IDS_SQL, [folder_id])
 
 
-def list_visible_files(membership: Membership) -> QuerySet[FileItem]:
+def list_visible_files(membership: Viewer) -> QuerySet[FileItem]:
     is_in_hidden_folder = Q(folder_id__in=build_hidden_folder_ids(membership))
     return FileItem.objects.filter(build_audience_filter(membership), ~is_in_hidden_folder)
 
 
-def list_file_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
-    return list_visible_files(membership).values(*FILE_COLUMNS)
+@build_queryset_once
+def list_file_rows() -> QuerySet[Any, dict[str, Any]]:
+    return list_visible_files(ACTIVE_MEMBERSHIP).values(*FILE_COLUMNS)
+
+
+@build_queryset_once
+def list_visible_folders() -> QuerySet[Folder]:
+    hidden_ids = build_hidden_folder_ids(ACTIVE_MEMBERSHIP)
+    return Folder.objects.exclude(id__in=hidden_ids).only("name", "parent").order_by("name", "id")
 
 
 def trace_folder_path(folders_by_id: dict[UUID, Folder], folder_id: UUID | None) -> list[Folder]:
@@ -78,15 +90,12 @@ def list_folder_paths() -> list[tuple[UUID, str]]:
     return sorted(paths, key=lambda entry: entry[1].casefold())
 
 
-def get_folder_context(
-    membership: Membership, folder_id: UUID | None
-) -> tuple[list[Folder], list[Folder]]:
+def get_folder_context(folder_id: UUID | None) -> tuple[list[Folder], list[Folder]]:
     """Return the path to `folder_id` (None: the top level) and its visible subfolders."""
     is_related = Q(parent_id=folder_id)
     if folder_id is not None:
         is_related |= Q(id__in=build_path_folder_ids(folder_id))
-    is_hidden = Q(id__in=build_hidden_folder_ids(membership))
-    folders = list(Folder.objects.filter(is_related, ~is_hidden).order_by("name", "id"))
+    folders = list(list_visible_folders().filter(is_related))
     folders_by_id = {folder.id: folder for folder in folders}
     if folder_id is not None and folder_id not in folders_by_id:
         raise Http404

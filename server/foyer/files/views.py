@@ -34,8 +34,8 @@ class FileListView(TenantView):
     )
     def get(self, request: Request) -> Response:
         folder_id = validate_query(request, FolderQuerySerializer).get("folder_id")
-        path, subfolders = queries.get_folder_context(self.membership, folder_id)
-        file_rows = queries.list_file_rows(self.membership).filter(folder_id=folder_id)
+        path, subfolders = queries.get_folder_context(folder_id)
+        file_rows = queries.list_file_rows().filter(folder_id=folder_id)
         rows, next_url = paginate_rows(request, file_rows, ordering=("name", "id"))
         return Response(
             FolderPage(
@@ -54,7 +54,7 @@ class FileLookupView(TenantView):
     def post(self, request: Request) -> Response:
         """Answer those of `ids` that the member can see. The app checks its offline copies here."""
         ids = validate_body(request, FileLookupSerializer)["ids"]
-        rows = queries.list_file_rows(self.membership).filter(id__in=ids)
+        rows = queries.list_file_rows().filter(id__in=ids)
         return Response(FileItemPage(results=[build_file_response(row) for row in rows], next=None))
 
 
@@ -63,7 +63,7 @@ class FileDetailView(TenantView):
 
     @extend_schema(operation_id="getFile", responses=FileItemResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        row = get_row_or_404(queries.list_file_rows(self.membership), id=id)
+        row = get_row_or_404(queries.list_file_rows(), id=id)
         return Response(build_file_response(row))
 
 

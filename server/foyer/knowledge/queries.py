@@ -1,29 +1,33 @@
 from typing import Any
 
-from django.db.models import Count, F, QuerySet
+from django.db.models import F, OuterRef, QuerySet
 
-from foyer.knowledge.models import Article
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.core.expressions import RowCount
+from foyer.core.queries import build_queryset_once
+from foyer.knowledge.models import Article, Category
+from foyer.tenants.models import (
+    ACTIVE_MEMBERSHIP,
+    Viewer,
+    build_audience_filter,
+)
 
 ARTICLE_COLUMNS: tuple[str, ...] = ("id", "title", "excerpt", "category_id")
 
 
-def list_visible_articles(membership: Membership) -> QuerySet[Article]:
+def list_visible_articles(membership: Viewer) -> QuerySet[Article]:
     return Article.objects.filter(build_audience_filter(membership))
 
 
-def list_category_counts(membership: Membership) -> QuerySet[Any, Any]:
-    """Return (id, name, order, article count) of each category that has a visible article."""
-    return (
-        list_visible_articles(membership)
-        .values_list("category_id", "category__name", "category__order")
-        .annotate(article_count=Count("*"))
-        .order_by("category__order", "category__name", "category_id")
-    )
+@build_queryset_once
+def list_category_rows() -> QuerySet[Any, Any]:
+    """Return every category with its `article_count`, which counts visible articles."""
+    articles = list_visible_articles(ACTIVE_MEMBERSHIP).filter(category_id=OuterRef("id"))
+    return Category.objects.values("id", "name", "order", article_count=RowCount(articles))
 
 
-def list_article_rows(membership: Membership, *extra_columns: str) -> QuerySet[Any, dict[str, Any]]:
+@build_queryset_once
+def list_article_rows(*extra_columns: str) -> QuerySet[Any, dict[str, Any]]:
     """Return visible articles as ARTICLE_COLUMNS, `extra_columns` and `category_name`."""
-    return list_visible_articles(membership).values(
+    return list_visible_articles(ACTIVE_MEMBERSHIP).values(
         *ARTICLE_COLUMNS, *extra_columns, category_name=F("category__name")
     )

@@ -26,7 +26,8 @@ class CategoryListView(TenantView):
     @extend_schema(operation_id="listCategories", responses=CategoryPage)
     def get(self, request: Request) -> Response:
         """Answer, as one page, the categories in which the member can read an article."""
-        results = [CategoryResponse(*row) for row in queries.list_category_counts(self.membership)]
+        rows = queries.list_category_rows()
+        results = [CategoryResponse(**row) for row in rows if row["article_count"] > 0]
         return Response(CategoryPage(results=results, next=None))
 
 
@@ -38,7 +39,7 @@ class ArticleListView(TenantView):
     )
     def get(self, request: Request, id: UUID) -> Response:
         """Answer 404 for a category in which the member can read no article."""
-        article_rows = queries.list_article_rows(self.membership).filter(category_id=id)
+        article_rows = queries.list_article_rows().filter(category_id=id)
         rows, next_url = paginate_rows(request, article_rows, ordering=("title", "id"))
         if not rows and not article_rows.exists():
             raise Http404
@@ -51,7 +52,7 @@ class ArticleDetailView(TenantView):
 
     @extend_schema(operation_id="getArticle", responses=ArticleResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        article_rows = queries.list_article_rows(self.membership, "body_html", "updated_at")
+        article_rows = queries.list_article_rows("body_html", "updated_at")
         row = get_row_or_404(article_rows, id=id)
         row["body_html"] = sign_image_sources(row["body_html"])
         return Response(ArticleResponse(**row))

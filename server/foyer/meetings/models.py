@@ -1,11 +1,14 @@
 from django.db import models
 from django.db.models import F, Q
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from foyer.core.text_search import build_search_indexes, build_search_vector_field
 from foyer.locations.models import Site
 from foyer.tasks.models import TASK_TITLE_MAX_LENGTH
 from foyer.tenants.models import AudienceModel, Membership, TenantModel
+
+LAST_TIME = Coalesce("ends_at", "starts_at")
 
 
 class Meeting(AudienceModel):
@@ -21,7 +24,7 @@ class Meeting(AudienceModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["tenant", "starts_at", "id"], name="meeting_by_start"),
+            models.Index("tenant", "starts_at", "id", LAST_TIME, name="meeting_by_start"),
             models.Index(fields=["tenant", "ends_at", "starts_at"], name="meeting_by_end"),
             *build_search_indexes("meeting"),
         ]

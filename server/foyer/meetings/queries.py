@@ -1,13 +1,18 @@
-from datetime import datetime
 from typing import Any
 
 from django.db.models import FilteredRelation, OuterRef, Q, QuerySet
 
+from foyer.core.expressions import NOW
+from foyer.core.queries import build_queryset_once
 from foyer.locations.responses import RELATED_SITE_COLUMNS
-from foyer.meetings.models import Meeting, MeetingResponseStatus
+from foyer.meetings.models import LAST_TIME, Meeting, MeetingResponseStatus
 from foyer.meetings.rules import DEFAULT_MEETING_DURATION
-from foyer.tasks.queries import UNDELETED_TASKS
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tasks.queries import list_visible_tasks
+from foyer.tenants.models import (
+    ACTIVE_MEMBERSHIP,
+    Viewer,
+    build_audience_filter,
+)
 
 MEETING_COLUMNS: tuple[str, ...] = (
     "id",
@@ -25,52 +30,45 @@ ACTION_ITEM_COLUMNS: tuple[str, ...] = (
     "action_items__assignee_id",
     "action_items__assignee__user__display_name",
 )
-ACTION_ITEM_TASK_STATES = UNDELETED_TASKS.filter(source_id=OuterRef("action_items")).values("done")
+IS_UPCOMING = Q(ends_at__gt=NOW) | Q(ends_at=None, starts_at__gt=NOW - DEFAULT_MEETING_DURATION)
 
 
-def list_visible_meetings(membership: Membership) -> QuerySet[Meeting]:
+def list_visible_meetings(membership: Viewer) -> QuerySet[Meeting]:
     return Meeting.objects.filter(build_audience_filter(membership))
 
 
-def build_upcoming_filter(now: datetime) -> Q:
-    """Match meetings that have not ended at `now`."""
-    earliest_start = now - DEFAULT_MEETING_DURATION
-    return Q(ends_at__gt=now) | Q(ends_at__isnull=True, starts_at__gt=earliest_start)
-
-
-def list_meetings_with_own_response(membership: Membership) -> QuerySet[Any]:
-    is_own = Q(responses__membership_id=membership.id)
+def list_meetings_with_own_response() -> QuerySet[Any]:
+    is_own = Q(responses__membership_id=ACTIVE_MEMBERSHIP.id)
     own_response = FilteredRelation("responses", condition=is_own)
-    return list_visible_meetings(membership).annotate(own_response=own_response)
+    return list_visible_meetings(ACTIVE_MEMBERSHIP).annotate(own_response=own_response)
 
 
-def list_meeting_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
+@build_queryset_once
+def list_meeting_rows(is_upcoming: bool) -> QuerySet[Any, dict[str, Any]]:
     """Return visible meetings joined to their site and the member's reply, as MEETING_COLUMNS."""
-    return list_meetings_with_own_response(membership).values(*MEETING_COLUMNS)
+    rows = list_meetings_with_own_response().alias(last_time=LAST_TIME).values(*MEETING_COLUMNS)
+    # Each second condition is redundant, and lets the index scan skip the other period.
+    if is_upcoming:
+        return rows.filter(IS_UPCOMING, last_time__gt=NOW - DEFAULT_MEETING_DURATION)
+    return rows.filter(~IS_UPCOMING, starts_at__lt=NOW)
 
 
-def select_detail_columns(
-    meetings: QuerySet[Any], membership_id: Any
-) -> QuerySet[Any, dict[str, Any]]:
+@build_queryset_once
+def list_meeting_detail_rows() -> QuerySet[Any, dict[str, Any]]:
     """Return one row per action item, or one for a meeting that has none.
 
-    `meetings` provides `own_response__status`, and `membership_id` is a UUID or an OuterRef.
     `own_task_done` is None when the member has no task for the action item.
     """
-    own_task_done = ACTION_ITEM_TASK_STATES.filter(membership_id=membership_id)
-    return meetings.order_by("action_items__created_at").values(
-        *MEETING_COLUMNS, *ACTION_ITEM_COLUMNS, own_task_done=own_task_done
+    own_tasks = list_visible_tasks(ACTIVE_MEMBERSHIP).filter(source_id=OuterRef("action_items"))
+    return (
+        list_meetings_with_own_response()
+        .order_by("action_items__created_at")
+        .values(*MEETING_COLUMNS, *ACTION_ITEM_COLUMNS, own_task_done=own_tasks.values("done"))
     )
 
 
-def list_meeting_detail_rows(membership: Membership) -> QuerySet[Any, dict[str, Any]]:
-    return select_detail_columns(list_meetings_with_own_response(membership), membership.id)
-
-
-def list_unanswered_meetings(membership: Membership, now: datetime) -> QuerySet[Meeting]:
-    is_pending = Q(own_response__status__isnull=True) | Q(
-        own_response__status=MeetingResponseStatus.PENDING
-    )
-    return list_meetings_with_own_response(membership).filter(
-        is_pending, starts_at__gt=now, cancelled_at__isnull=True
+def list_unanswered_meetings() -> QuerySet[Any]:
+    is_pending = Q(own_response__status=MeetingResponseStatus.PENDING)
+    return list_meetings_with_own_response().filter(
+        Q(own_response__status=None) | is_pending, starts_at__gt=NOW, cancelled_at=None
     )

@@ -17,13 +17,12 @@ from foyer.meetings.responses import (
 )
 from foyer.meetings.serializers import MeetingListQuerySerializer, MeetingReplySerializer
 from foyer.tasks.responses import TaskResponse, build_task_response
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView, require_module
 
 
-def render_meeting(membership: Membership, meeting_id: UUID) -> Response:
-    rows = queries.list_meeting_detail_rows(membership).filter(id=meeting_id)
+def render_meeting(meeting_id: UUID) -> Response:
+    rows = queries.list_meeting_detail_rows().filter(id=meeting_id)
     meetings = build_meeting_details(rows, timezone.now())
     if not meetings:
         raise Http404
@@ -41,15 +40,9 @@ class MeetingListView(TenantView):
     def get(self, request: Request) -> Response:
         """List upcoming meetings soonest first, or past meetings latest first."""
         now = timezone.now()
-        meetings = queries.list_meeting_rows(self.membership)
-        is_upcoming = queries.build_upcoming_filter(now)
-        if validate_query(request, MeetingListQuerySerializer)["period"] == "upcoming":
-            meetings, ordering = meetings.filter(is_upcoming), ("starts_at", "id")
-        else:
-            # The bound on starts_at lets the index scan skip future meetings.
-            meetings = meetings.filter(~is_upcoming, starts_at__lt=now)
-            ordering = ("-starts_at", "-id")
-        rows, next_url = paginate_rows(request, meetings, ordering)
+        is_upcoming = validate_query(request, MeetingListQuerySerializer)["period"] == "upcoming"
+        ordering = ("starts_at", "id") if is_upcoming else ("-starts_at", "-id")
+        rows, next_url = paginate_rows(request, queries.list_meeting_rows(is_upcoming), ordering)
         results = [build_meeting_summary(row, now) for row in rows]
         return Response(MeetingPage(results=results, next=next_url))
 
@@ -59,7 +52,7 @@ class MeetingDetailView(TenantView):
 
     @extend_schema(operation_id="getMeeting", responses=MeetingDetailResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        return render_meeting(self.membership, id)
+        return render_meeting(id)
 
 
 class MeetingReplyView(TenantView):
@@ -74,7 +67,7 @@ class MeetingReplyView(TenantView):
         """Answer 409 `meeting_closed` once the meeting has started or is cancelled."""
         values = validate_body(request, MeetingReplySerializer)
         services.set_meeting_response(self.membership, id, **values)
-        return render_meeting(self.membership, id)
+        return render_meeting(id)
 
 
 class ActionItemTaskView(TenantView):

@@ -11,7 +11,7 @@ from foyer.news.queries import list_unread_posts, list_visible_posts
 from foyer.notifications.kinds import NotificationKind, TargetType
 from foyer.notifications.live import publish_update
 from foyer.notifications.services import notify_members
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Membership, activate_membership
 
 
 def announce_post(post: Post) -> None:
@@ -70,4 +70,5 @@ def mark_post_read(membership: Membership, post_id: UUID) -> None:
 
 
 def mark_all_posts_read(membership: Membership) -> None:
-    create_post_reads(membership, list_unread_posts(membership).values_list("id", flat=True))
+    with activate_membership(membership):
+        create_post_reads(membership, list_unread_posts().values_list("id", flat=True))

@@ -17,10 +17,10 @@ class PostListView(TenantView):
 
     @extend_schema(operation_id="listPosts", parameters=[CURSOR_PARAMETER], responses=PostPage)
     def get(self, request: Request) -> Response:
-        post_rows = queries.list_post_rows(self.membership)
+        post_rows = queries.list_post_rows()
         rows, next_url = paginate_rows(request, post_rows, ordering=("-published_at", "-id"))
         results = [build_post_summary(row) for row in rows]
-        unread_count = queries.list_unread_posts(self.membership).count()
+        unread_count = queries.list_unread_posts().count()
         return Response(PostPage(results=results, next=next_url, unread_count=unread_count))
 
 
@@ -29,7 +29,7 @@ class PostDetailView(TenantView):
 
     @extend_schema(operation_id="getPost", responses=PostResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        row = get_row_or_404(queries.list_post_rows(self.membership, "body_html"), id=id)
+        row = get_row_or_404(queries.list_post_rows("body_html"), id=id)
         return Response(build_post_response(row))
 
 

@@ -1,33 +1,44 @@
 from collections import Counter, defaultdict
+from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Count, QuerySet
+from django.db.models import Count, Q, QuerySet
 
 from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE, TIME_CRITICAL_KINDS, NotificationKind
 from foyer.notifications.models import MutedKind, NotificationRecord
 from foyer.notifications.responses import NotificationPreferenceResponse
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import (
+    Membership,
+    Tenant,
+    Viewer,
+)
 from foyer.tenants.queries import list_active_user_memberships
 from foyer.tenants.scope import activate_tenant
 
 
-def list_tenant_notifications(tenant: Tenant) -> QuerySet[NotificationRecord]:
-    """Return every member's records, less those of modules that `tenant` has switched off."""
+def list_module_notifications(enabled_modules: Collection[str]) -> QuerySet[NotificationRecord]:
+    """Return every member's records, less those of modules that are not in `enabled_modules`."""
     disabled_types = [
         target_type
         for target_type, module in MODULE_BY_TARGET_TYPE.items()
-        if not tenant.has_module(module)
+        if module not in enabled_modules
     ]
     records = NotificationRecord.objects.all()
     return records.exclude(target_type__in=disabled_types) if disabled_types else records
 
 
 def list_notifications(membership: Membership) -> QuerySet[NotificationRecord]:
-    return list_tenant_notifications(membership.tenant).filter(membership_id=membership.id)
+    records = list_module_notifications(membership.tenant.enabled_modules)
+    return records.filter(membership_id=membership.id)
+
+
+def build_unread_filter(membership: Viewer) -> Q:
+    return Q(membership_id=membership.id, read=False)
 
 
 def list_unread_notifications(membership: Membership) -> QuerySet[NotificationRecord]:
-    return list_notifications(membership).filter(read=False)
+    records = list_module_notifications(membership.tenant.enabled_modules)
+    return records.filter(build_unread_filter(membership))
 
 
 def count_unread_notifications(membership: Membership) -> int:
@@ -42,7 +53,7 @@ def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:
     totals: Counter[UUID] = Counter()
     for tenant, user_id_by_membership in user_ids_by_tenant.items():
         unread_counts = (
-            list_tenant_notifications(tenant)
+            list_module_notifications(tenant.enabled_modules)
             .filter(membership_id__in=user_id_by_membership, read=False)
             .values_list("membership_id")
             .annotate(unread_count=Count("*"))

@@ -3,32 +3,39 @@ from itertools import islice
 from typing import Any
 
 from django.contrib.postgres.search import SearchQuery
-from django.db.models import F
+from django.db.models import F, QuerySet
 
+from foyer.core.queries import build_queryset_once
 from foyer.core.text_search import build_prefix_query
 from foyer.search.highlighting import extract_snippet, highlight_text, list_prefixes
 from foyer.search.responses import SearchResponse, SearchResult
 from foyer.search.sources import SOURCES, ResultType, SearchSource
-from foyer.tenants.models import Membership
+from foyer.tenants.models import (
+    ACTIVE_MEMBERSHIP,
+    Tenant,
+)
 
 GROUP_LIMIT = 5
 SINGLE_TYPE_LIMIT = 50
 
 
-def find_rows(
-    source: SearchSource, membership: Membership, query: SearchQuery, limit: int
-) -> Iterator[dict[str, Any]]:
+@build_queryset_once
+def list_source_rows(source: SearchSource) -> QuerySet[Any, dict[str, Any]]:
+    rows = source.list_visible_rows(ACTIVE_MEMBERSHIP).order_by(*source.ordering)
+    return rows.values("id", source.title_column, *source.detail_columns.values())
+
+
+def find_rows(source: SearchSource, query: SearchQuery, limit: int) -> Iterator[dict[str, Any]]:
     """Yield up to `limit` title matches, then body matches, which also hold `body`.
 
     A common word matches far more bodies than titles, so that query runs only when it is reached.
     """
-    rows = source.list_visible_rows(membership).order_by(*source.ordering)
-    columns = ["id", source.title_column, *source.detail_columns.values()]
-    title_matches = list(rows.filter(title_vector=query).values(*columns)[:limit])
+    rows = list_source_rows(source)
+    title_matches = list(rows.filter(title_vector=query)[:limit])
     yield from title_matches
     if source.body_column:
         title_match_ids = {row["id"] for row in title_matches}
-        matches = rows.filter(full_vector=query).values(*columns, body=F(source.body_column))
+        matches = rows.filter(full_vector=query).annotate(body=F(source.body_column))
         yield from (row for row in matches[:limit] if row["id"] not in title_match_ids)
 
 
@@ -49,7 +56,7 @@ def build_result(
 
 
 def search_content(
-    membership: Membership, text: str, result_type: ResultType | None = None
+    tenant: Tenant, text: str, result_type: ResultType | None = None
 ) -> SearchResponse:
     response = SearchResponse(results=[], truncated_types=[])
     query = build_prefix_query(text)
@@ -58,9 +65,9 @@ def search_content(
     prefixes = list_prefixes(text)
     limit = SINGLE_TYPE_LIMIT if result_type else GROUP_LIMIT
     for source in SOURCES:
-        if membership.tenant.has_module(source.module) and result_type in (None, source.type):
+        if tenant.has_module(source.module) and result_type in (None, source.type):
             # One extra row tells whether the group is truncated.
-            rows = find_rows(source, membership, query, limit + 1)
+            rows = find_rows(source, query, limit + 1)
             response.results += [build_result(source, row, prefixes) for row in islice(rows, limit)]
             if next(rows, None):
                 response.truncated_types.append(source.type)

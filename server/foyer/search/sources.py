@@ -14,7 +14,7 @@ from foyer.forms.queries import list_visible_forms
 from foyer.knowledge.queries import list_visible_articles
 from foyer.meetings.queries import list_visible_meetings
 from foyer.news.queries import list_visible_posts
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Viewer
 from foyer.tenants.modules import Module
 
 ResultType = Literal["event", "meeting", "post", "article", "file", "form", "resource"]
@@ -31,11 +31,11 @@ SCHEDULE_COLUMNS = {
 }
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class SearchSource:
     type: ResultType
     module: Module
-    list_visible_rows: Callable[[Membership], QuerySet[Any]]
+    list_visible_rows: Callable[[Viewer], QuerySet[Any]]
     ordering: tuple[str | Expression | OrderBy, ...]
     title_column: str = "title"
     # The text that `full_vector` adds to the title. None when it adds nothing.

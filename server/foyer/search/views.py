@@ -18,4 +18,4 @@ class SearchView(TenantView):
     def get(self, request: Request) -> Response:
         """Find visible content by word beginnings, grouped by type with title matches first."""
         parameters = validate_query(request, SearchQuerySerializer)
-        return Response(search_content(self.membership, **parameters))
+        return Response(search_content(self.membership.tenant, **parameters))

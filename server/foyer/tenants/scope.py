@@ -3,10 +3,11 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
-from typing import Any
 from uuid import UUID
 
 from django.db import models
+
+from foyer.core.expressions import LazyValue
 
 _active_tenant_id: ContextVar[UUID | None] = ContextVar("active_tenant_id", default=None)
 
@@ -35,10 +36,5 @@ def get_active_tenant_id() -> UUID:
     return tenant_id
 
 
-class ActiveTenantId(models.Expression):
-    """Resolves when the SQL is compiled, so a queryset can be built before a tenant is active."""
-
-    output_field = models.UUIDField()
-
-    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
-        return "%s", [get_active_tenant_id()]
+# Lazy, so that a queryset can be built before a tenant is active.
+ACTIVE_TENANT_ID = LazyValue(get_active_tenant_id, models.UUIDField())

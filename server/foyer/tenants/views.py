@@ -12,9 +12,8 @@ from rest_framework.views import APIView
 from foyer.core.errors import ForbiddenError
 from foyer.core.views import PublicView
 from foyer.tenants.authentication import MembershipAuthentication
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import Membership, Tenant, activate_membership
 from foyer.tenants.modules import Module
-from foyer.tenants.scope import activate_tenant
 
 
 def require_module(tenant: Tenant, module: Module) -> None:
@@ -23,7 +22,7 @@ def require_module(tenant: Tenant, module: Module) -> None:
 
 
 class TenantView(APIView):
-    """Checks the active membership and `module`, then runs the handler in the tenant's scope.
+    """Checks the membership and `module`, then activates the membership for the handler.
 
     Every subclass sets `module`; None declares a route that belongs to no module.
     """
@@ -44,7 +43,7 @@ class TenantView(APIView):
         super().initial(request, *args, **kwargs)
         if self.module is not None:
             require_module(self.membership.tenant, self.module)
-        self.exit_stack.enter_context(activate_tenant(self.membership.tenant_id))
+        self.exit_stack.enter_context(activate_membership(self.membership))
 
 
 class TenantLogoView(PublicView):

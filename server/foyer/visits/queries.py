@@ -2,11 +2,19 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import DateTimeField, QuerySet
+from django.utils import timezone
 
+from foyer.core.expressions import LazyValue
 from foyer.core.text_search import WordVector, build_prefix_query
 from foyer.core.words import split_words
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import (
+    ACTIVE_MEMBERSHIP,
+    Membership,
+    Tenant,
+    Viewer,
+    get_active_membership,
+)
 from foyer.visits.models import Visit, VisitStatus
 
 VISIT_COLUMNS = (
@@ -34,7 +42,7 @@ def get_day_range(tenant: Tenant, moment: datetime) -> tuple[datetime, datetime]
     return day_start, day_start + timedelta(days=1)
 
 
-def list_visible_visits(membership: Membership) -> QuerySet[Visit]:
+def list_visible_visits(membership: Viewer) -> QuerySet[Visit]:
     return Visit.objects.filter(host_id=membership.id)
 
 
@@ -46,12 +54,16 @@ def list_visits_between(membership: Membership, start: datetime, end: datetime) 
     return list_visible_visits(membership).filter(occurs_at__gte=start, occurs_at__lt=end)
 
 
-def list_expected_visits(membership: Membership, start: datetime, end: datetime) -> QuerySet[Visit]:
-    return list_visits_between(membership, start, end).filter(status=VisitStatus.EXPECTED)
+def get_today_range() -> tuple[datetime, datetime]:
+    return get_day_range(get_active_membership().tenant, timezone.now())
 
 
-def list_visits_expected_today(membership: Membership, now: datetime) -> QuerySet[Visit]:
-    return list_expected_visits(membership, *get_day_range(membership.tenant, now))
+def list_visits_expected_today() -> QuerySet[Any]:
+    return list_visible_visits(ACTIVE_MEMBERSHIP).filter(
+        status=VisitStatus.EXPECTED,
+        occurs_at__gte=LazyValue(lambda: get_today_range()[0], DateTimeField()),
+        occurs_at__lt=LazyValue(lambda: get_today_range()[1], DateTimeField()),
+    )
 
 
 def list_hosts() -> QuerySet[Membership]:

@@ -1,9 +1,16 @@
-from foyer.tenants.models.audience import AudienceModel, build_audience_filter
+from foyer.tenants.models.audience import AudienceModel, build_audience_filter, build_member_filter
 from foyer.tenants.models.membership import Group, Membership
 from foyer.tenants.models.scoped import TenantManager, TenantModel
 from foyer.tenants.models.tenant import PlatformKey, Tenant
+from foyer.tenants.models.viewer import (
+    ACTIVE_MEMBERSHIP,
+    Viewer,
+    activate_membership,
+    get_active_membership,
+)
 
 __all__ = [
+    "ACTIVE_MEMBERSHIP",
     "AudienceModel",
     "Group",
     "Membership",
@@ -11,5 +18,9 @@ __all__ = [
     "Tenant",
     "TenantManager",
     "TenantModel",
+    "Viewer",
+    "activate_membership",
     "build_audience_filter",
+    "build_member_filter",
+    "get_active_membership",
 ]

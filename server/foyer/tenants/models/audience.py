@@ -1,10 +1,14 @@
 """Content that can be limited to groups. No groups means every member."""
 
+from collections.abc import Sequence
+from uuid import UUID
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from foyer.tenants.models.membership import Membership
 from foyer.tenants.models.scoped import TenantModel
+from foyer.tenants.models.viewer import Viewer
 
 
 class AudienceModel(TenantModel):
@@ -16,16 +20,18 @@ class AudienceModel(TenantModel):
         abstract = True
 
     def list_audience_memberships(self) -> models.QuerySet[Membership]:
-        memberships = Membership.objects.filter(status=Membership.Status.ACTIVE)
-        if self.audience_group_ids:
-            return memberships.filter(group_ids__overlap=self.audience_group_ids)
-        return memberships
+        return Membership.objects.filter(build_member_filter(self.audience_group_ids))
 
 
-def build_audience_filter(membership: Membership, prefix: str = "") -> models.Q:
-    """Match the rows shared with `membership`. `prefix` is a relation path such as "event__"."""
-    is_for_everyone = models.Q((f"{prefix}audience_group_ids", []))
-    if not membership.group_ids:
-        return is_for_everyone
-    shares_group = models.Q((f"{prefix}audience_group_ids__overlap", membership.group_ids))
-    return is_for_everyone | shares_group
+def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
+    """Match the memberships that a row with `audience_group_ids` is shared with."""
+    is_active = models.Q(status=Membership.Status.ACTIVE)
+    if not audience_group_ids:
+        return is_active
+    return is_active & models.Q(group_ids__overlap=list(audience_group_ids))
+
+
+def build_audience_filter(membership: Viewer) -> models.Q:
+    """Match the rows shared with `membership`."""
+    is_for_everyone = models.Q(audience_group_ids=[])
+    return is_for_everyone | models.Q(audience_group_ids__overlap=membership.group_ids)

@@ -1,6 +1,7 @@
 from typing import ClassVar
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.utils import timezone
 
@@ -50,6 +51,12 @@ class Membership(TenantModel):
     class Meta:
         verbose_name = "member"
         default_manager_name = "objects"
+        indexes = [
+            GinIndex(fields=["group_ids"], name="membership_by_group"),
+            models.Index(
+                fields=["tenant"], condition=~models.Q(status="active"), name="membership_inactive"
+            ),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["tenant", "user"], name="membership_unique_user")
         ]

@@ -7,14 +7,14 @@ from django.db import models
 
 from foyer.core.models import UuidModel
 from foyer.tenants.models.tenant import Tenant
-from foyer.tenants.scope import ActiveTenantId, TenantScopeError, get_active_tenant_id
+from foyer.tenants.scope import ACTIVE_TENANT_ID, TenantScopeError, get_active_tenant_id
 
 RowT = TypeVar("RowT", bound="TenantModel", covariant=True)
 
 
 class TenantManager(models.Manager[RowT]):
     def get_queryset(self) -> models.QuerySet[RowT]:
-        return super().get_queryset().filter(tenant_id=ActiveTenantId())
+        return super().get_queryset().filter(tenant_id=ACTIVE_TENANT_ID)
 
     def bulk_create(self, objs: Iterable[RowT], *args: Any, **kwargs: Any) -> list[RowT]:
         """Fill in the tenant. Related ids are not checked: take them from scoped queries."""

@@ -5,6 +5,7 @@ import pytest
 from django.db import connection
 
 from foyer.core.pagination import PAGE_SIZE
+from foyer.tenants.models import activate_membership
 from foyer.tenants.scope import activate_tenant
 from foyer.visits import jobs
 from foyer.visits.models import Visit
@@ -84,10 +85,11 @@ def test_list_runs_two_queries(member_client, django_assert_num_queries):
 
 
 @pytest.mark.usefixtures("visits_by_day")
-def test_expected_today_excludes_other_days_and_arrivals(membership, now):
+def test_expected_today_excludes_other_days_and_arrivals(membership):
     VisitFactory(host=membership, has_arrived=True)
 
-    assert list_visits_expected_today(membership, now).get().visitor_name == "Today"
+    with activate_membership(membership):
+        assert list_visits_expected_today().get().visitor_name == "Today"
 
 
 def test_next_url_returns_remaining_visits(member_client, membership, now):
