@@ -1,10 +1,9 @@
 import { i18n } from '@/i18n';
 import { getLocaleSettings } from '@/lib/locale';
+import { parseNumber } from '@/lib/parseNumber';
 import { formatNumber } from '@/lib/text';
 
 const METRES_PER_MILE = 1609.344;
-const GROUPED_INTEGER_PATTERN = /^-?(\d+|\d{1,3}([\s,.'’]\d{3})+)$/;
-const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
 
 export const METRIC_ICONS = {
   steps: 'activity',
@@ -58,22 +57,18 @@ export function formatAmountInput(value, challenge) {
   return String(amount).replace('.', getLocaleSettings().decimalSeparator);
 }
 
-/** Converts `text` in the display unit to a stored value. Returns NaN when it is not a number. */
+/** Converts `text` in the display unit to a stored value, or null. Only distance has fractions. */
 export function parseAmount(text, challenge) {
-  const trimmedText = text.trim();
-  if (!isDistance(challenge)) {
-    const isInteger = GROUPED_INTEGER_PATTERN.test(trimmedText);
-    return isInteger ? Number(trimmedText.replace(/[^\d-]/g, '')) : NaN;
-  }
-  const decimalText = trimmedText.replace(getLocaleSettings().decimalSeparator, '.');
-  if (!DECIMAL_PATTERN.test(decimalText)) return NaN;
-  return Math.round(Number(decimalText) * getDisplayUnit(challenge).size);
+  const amount = parseNumber(text, getLocaleSettings().decimalSeparator);
+  if (amount === null) return null;
+  if (isDistance(challenge)) return Math.round(amount * getDisplayUnit(challenge).size);
+  return Number.isInteger(amount) ? amount : null;
 }
 
 /** Returns true or an error message, as react-hook-form expects. */
 export function validateAmount(text, challenge) {
   const value = parseAmount(text, challenge);
-  if (Number.isNaN(value)) {
+  if (value === null) {
     return isDistance(challenge)
       ? i18n.t('challenges.entry.notNumber', { example: formatNumber(2.5) })
       : i18n.t('challenges.entry.notWholeNumber');

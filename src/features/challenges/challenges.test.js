@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
 import { buildChallenge, buildEntry, buildParticipation } from '../../../dev/fixtures/challenges';
@@ -149,6 +150,18 @@ describe('manual entry', () => {
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 
+  it('starts empty after an entry is saved', async () => {
+    renderChallenge();
+    await pressInOrder('Add an entry');
+    fireEvent.changeText(await screen.findByLabelText('Steps'), '4200');
+
+    await pressInOrder('Save');
+    await advanceTime(1000);
+    await pressInOrder('Add an entry');
+
+    expect(await screen.findByLabelText('Steps')).toHaveDisplayValue('');
+  });
+
   it('restores a deleted entry with Undo', async () => {
     const { backend } = renderChallenge({ entries: [buildEntry({ value: 6120 })] });
 
@@ -170,4 +183,36 @@ it('disconnects from settings while the module is disabled', async () => {
 
   await screen.findByText('Disconnected. Your synced data is deleted.');
   expect(services.healthSource.calls).toEqual(['revoke']);
+});
+
+describe('after disconnecting', () => {
+  const challenge = buildChallenge();
+  const [challengeMembership, otherMembership] = [buildMembership(), buildMembership()];
+
+  async function openScreen(session, { tenantId }, path) {
+    await act(() => session.selectTenant(tenantId));
+    act(() => router.replace(path));
+    // The query cache is stored at most once a second.
+    await advanceTime(2000);
+  }
+
+  it.each([
+    ['the active organisation', challengeMembership],
+    ['another organisation', otherMembership],
+  ])('holds no challenge in the offline cache of %s', async (_, activeMembership) => {
+    const { services, session } = renderApp({
+      url: `/challenges/${challenge.id}`,
+      account: buildAccount({ memberships: [challengeMembership, otherMembership] }),
+      replies: { 'GET /challenges/{id}': challenge, 'DELETE /me/health-data': null },
+    });
+    const readStoredText = () => JSON.stringify(services.cacheStorage.entries);
+    await screen.findByText(challenge.title);
+    await openScreen(session, activeMembership, '/settings/health-data');
+    expect(readStoredText()).toContain(challenge.title);
+
+    await pressInOrder('Disconnect and delete synced data', 'Disconnect and delete');
+    await advanceTime(2000);
+
+    expect(readStoredText()).not.toContain(challenge.title);
+  });
 });

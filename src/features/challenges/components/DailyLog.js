@@ -6,7 +6,7 @@ import { Button, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui'
 import { formatRelativeDay } from '@/lib/dates';
 
 import { formatAmount } from '../amounts';
-import { useDisableSyncMutation } from '../api';
+import { useDisableSyncMutation } from '../healthApi';
 
 const COLLAPSED_ENTRY_COUNT = 7;
 

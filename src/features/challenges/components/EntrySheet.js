@@ -18,15 +18,9 @@ import {
 import { useDeleteEntryMutation, useSaveEntryMutation } from '../api';
 import { getLatestDay } from '../days';
 
-function EntryForm({ challenge, entry, latestDay, onSaved }) {
+function EntryFields({ form: { control, handleSubmit }, challenge, entry, latestDay, onSaved }) {
   const { t } = useTranslation();
   const saving = useSaveEntryMutation(challenge.id);
-  const { control, handleSubmit } = useForm({
-    defaultValues: {
-      day: entry?.day ?? latestDay,
-      amount: entry ? formatAmountInput(entry.value, challenge) : '',
-    },
-  });
   const { value: day, onChange: setDay } = useController({ control, name: 'day' }).field;
   const existingEntry = challenge.participation.entries.find((item) => item.day === day);
   const isSyncedDay = existingEntry?.source === 'health_connect';
@@ -80,11 +74,26 @@ function EntryForm({ challenge, entry, latestDay, onSaved }) {
   );
 }
 
-/** Corrects or deletes the manual `entry`, or adds one when there is none. */
+/**
+ * Corrects or deletes the manual `entry`, or adds one when there is none. The form's state lives
+ * outside the sheet, so dismissing the sheet keeps what was typed.
+ */
 export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
   const { t } = useTranslation();
   const deletion = useDeleteEntryMutation(challenge.id);
   const restoration = useSaveEntryMutation(challenge.id);
+  const latestDay = getLatestDay(challenge, now);
+  const form = useForm({
+    values: {
+      day: entry?.day ?? latestDay,
+      amount: entry ? formatAmountInput(entry.value, challenge) : '',
+    },
+  });
+
+  function handleSaved() {
+    onClose();
+    if (!entry) form.reset();
+  }
 
   function offerUndo() {
     onClose();
@@ -101,12 +110,12 @@ export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
       })}
       message={entry && formatLongDay(entry.day)}
     >
-      <EntryForm
-        key={entry?.day}
+      <EntryFields
+        form={form}
         challenge={challenge}
         entry={entry}
-        latestDay={getLatestDay(challenge, now)}
-        onSaved={onClose}
+        latestDay={latestDay}
+        onSaved={handleSaved}
       />
       {entry && (
         <Button

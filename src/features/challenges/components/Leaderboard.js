@@ -60,7 +60,7 @@ export function LeaderboardSection({ challenge }) {
           <Button
             label={t('challenges.leaderboard.seeAll', { total: formatNumber(participantCount) })}
             tone="plain"
-            onPress={() => router.push(`/challenges/${id}/leaderboard`)}
+            onPress={() => router.navigate(`/challenges/${id}/leaderboard`)}
           />
         )}
       </RowGroup>

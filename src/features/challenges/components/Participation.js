@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 
-import { useHealthStatus } from '../api';
 import { hasStarted } from '../days';
+import { useHealthStatus } from '../healthApi';
 import { planSync } from '../healthSync';
 import { DailyLog } from './DailyLog';
 import { EntrySheet } from './EntrySheet';
@@ -48,7 +48,7 @@ export function Participation({ challenge, now }) {
         now={now}
         entry={entrySheet.entry}
         isOpen={entrySheet.isOpen}
-        onClose={() => setEntrySheet({ isOpen: false })}
+        onClose={() => setEntrySheet({ ...entrySheet, isOpen: false })}
       />
     </>
   );

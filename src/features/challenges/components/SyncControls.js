@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ConfirmSheet, Text } from '@/components/ui';
+import { Notice } from '@/components/Notice';
+import { Button, ConfirmSheet } from '@/components/ui';
 import { showErrorToast, showToast } from '@/lib/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { formatDailyLimit } from '../amounts';
-import { useSyncMutation } from '../api';
 import { formatDayList } from '../days';
+import { useSyncMutation } from '../healthApi';
 import { SyncSheet } from './SyncSheet';
 
 const INSTALL_URL =
@@ -17,20 +18,15 @@ function DenialNotice() {
   const { t } = useTranslation();
   const { healthSource } = useServices();
   return (
-    <Card tone="warning" className="items-start gap-0.5">
-      <Text role="alert" aria-live="polite" variant="rowTitle" color="warning">
-        {t('challenges.sync.deniedTitle')}
-      </Text>
-      <Text variant="caption" color="warning" className="pb-2.5">
-        {t('challenges.sync.deniedMessage')}
-      </Text>
-      <Button
-        label={t('challenges.sync.openSettings')}
-        tone="surface"
-        size="small"
-        onPress={() => healthSource.openSettings()}
-      />
-    </Card>
+    <Notice
+      icon="slash"
+      title={t('challenges.sync.deniedTitle')}
+      message={t('challenges.sync.deniedMessage')}
+      action={{
+        label: t('challenges.sync.openSettings'),
+        onPress: () => healthSource.openSettings(),
+      }}
+    />
   );
 }
 

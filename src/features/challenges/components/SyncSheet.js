@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, ListRow, RowGroup, Sheet, Text } from '@/components/ui';
+import { Notice } from '@/components/Notice';
+import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 
 import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
 import { formatDayList, formatDayRange } from '../days';
@@ -12,18 +13,15 @@ function ManualDaysNotice({ manualDays, onReplace }) {
   const { t } = useTranslation();
   const count = manualDays.length;
   return (
-    <Card tone="warning" className="gap-3">
-      <Text variant="caption" weight="semibold" color="warning">
-        {t('challenges.sync.skipped', { count, days: formatDayList(manualDays) })}
-      </Text>
-      <Button
-        label={t('challenges.sync.replace', { count })}
-        tone="surface"
-        size="small"
-        requiresConnection
-        onPress={onReplace}
-      />
-    </Card>
+    <Notice
+      icon="edit-2"
+      message={t('challenges.sync.skipped', { count, days: formatDayList(manualDays) })}
+      action={{
+        label: t('challenges.sync.replace', { count }),
+        requiresConnection: true,
+        onPress: onReplace,
+      }}
+    />
   );
 }
 

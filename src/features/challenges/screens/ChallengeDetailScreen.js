@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConfirmButton } from '@/components/ConfirmButton';
 import {
   Headline,
   IconCircle,
@@ -19,16 +20,22 @@ import { useNow } from '@/lib/useNow';
 
 import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
 import { useChallengeQuery, useParticipationMutation } from '../api';
-import { ConfirmedAction } from '../components/ConfirmedAction';
 import { Participation } from '../components/Participation';
 import { formatDayRange, formatTiming } from '../days';
 
 /** @param {{action: 'join' | 'leave'}} props */
 function ParticipationButton({ challengeId, action }) {
+  const { t } = useTranslation();
   const participation = useParticipationMutation(challengeId);
   return (
-    <ConfirmedAction
-      textKey={`challenges.${action}`}
+    <ConfirmButton
+      label={t(`challenges.${action}.action`)}
+      confirmation={{
+        title: t(`challenges.${action}.title`),
+        message: t(`challenges.${action}.message`),
+        confirmLabel: t(`challenges.${action}.confirm`),
+      }}
+      requiresConnection
       tone={action === 'join' ? 'primary' : 'danger'}
       isPending={participation.isPending}
       onConfirm={() => participation.mutate(action)}

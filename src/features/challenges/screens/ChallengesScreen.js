@@ -27,7 +27,7 @@ function getSectionKey({ isFinished, total }) {
 }
 
 function openChallenge({ id }) {
-  router.push(`/challenges/${id}`);
+  router.navigate(`/challenges/${id}`);
 }
 
 function JoinedChallengeCard({ challenge, now }) {
@@ -91,7 +91,12 @@ export function ChallengesScreen() {
   }
 
   return (
-    <Screen query={query} header={<ScreenHeader title={t('modules.challenges')} />}>
+    <Screen
+      query={query}
+      header={
+        <ScreenHeader eyebrow={t('challenges.list.eyebrow')} title={t('modules.challenges')} />
+      }
+    >
       <QueryList
         query={query}
         sections={sections}

@@ -11,9 +11,9 @@ import {
 } from '@/components/ui';
 import { joinDetails } from '@/lib/text';
 
-import { useHealthDataQuery } from '../api';
 import { DisconnectButton } from '../components/DisconnectButton';
 import { HealthUsage } from '../components/HealthUsage';
+import { useHealthDataQuery } from '../healthApi';
 
 export function HealthDataScreen() {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ function removeDuplicateRows(rows) {
 export function LeaderboardScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
-  const challengeQuery = useChallengeQuery(id);
+  const challengeQuery = useChallengeQuery(id, { refetchOnMount: false });
   const leaderboardQuery = useLeaderboardQuery(id);
   const challenge = getAvailableData(challengeQuery);
   return (
