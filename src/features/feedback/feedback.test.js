@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { buildAccount } from '../../../dev/fixtures/account';
 import { buildPickedFile, buildUploadReply, getUploadUrl } from '../../../dev/fixtures/uploads';
+import { createTestServices } from '../../../dev/testing/createTestServices';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, typeAnswer } from '../../../dev/testing/renderForm';
@@ -101,4 +103,38 @@ it('prefills ?message= without replacing other unsent text', async () => {
   await typeAnswer('Message', 'RRC-0142 has a flat battery.');
 
   expect(await reopenFeedback()).toHaveDisplayValue(MESSAGE);
+});
+
+// Released phones hold this exact text. Add a case for a new format instead of changing it.
+it('opens a stored draft of version 1 whole', async () => {
+  const account = buildAccount();
+  const services = createTestServices({ account });
+  services.cacheStorage.entries[`membership.${account.memberships[0].id}.feedbackDrafts`] = `{
+    "version": 1,
+    "drafts": [["", {
+      "id": "00000000-0000-4000-8000-0000000000f1",
+      "values": {
+        "channel": "app_maker",
+        "message": "Please add a widget.",
+        "screenshot": {"path": "a.png", "name": "home.png", "mimeType": "image/png", "sizeBytes": 9}
+      }
+    }]]
+  }`;
+
+  renderApp({ url: '/feedback', services });
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Please add a widget.');
+  expect(screen.getByText('home.png')).toBeOnTheScreen();
+  expect(screen.getByText('Send to the app maker')).toBeOnTheScreen();
+});
+
+it('sends the message when its draft cannot be stored', async () => {
+  const { services } = await writeFeedback();
+  jest.spyOn(services.crashReporter, 'recordError').mockImplementation();
+  jest.spyOn(services.cacheStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  await typeAnswer('Message', 'The showers are freezing.');
+
+  await pressButton(SEND_LABEL);
+
+  expect(await screen.findByText('Thank you')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ const FORMAT_VERSION = 1;
  */
 export function useFeedbackForm(prefilledMessage) {
   const { storage } = useMembership();
-  const { fileStore, generateUuid } = useServices();
+  const { crashReporter, fileStore, generateUuid } = useServices();
   const draftsRef = useRef(new Map());
 
   async function loadValues() {
@@ -35,7 +35,10 @@ export function useFeedbackForm(prefilledMessage) {
     const id = generateUuid();
     if (values) drafts.set(prefilledMessage, { id, values: { ...values } });
     else drafts.delete(prefilledMessage);
-    storage.writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts: [...drafts] });
+    // With a full disk the text stays on screen and can still be sent.
+    storage
+      .writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts: [...drafts] })
+      .catch(crashReporter.recordError);
     const previousPath = previous?.values.screenshot?.path;
     if (previousPath && previousPath !== values?.screenshot?.path) {
       fileStore.deleteFile(previousPath);

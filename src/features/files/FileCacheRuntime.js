@@ -2,9 +2,12 @@ import { useEffect } from 'react';
 
 import { isModuleEnabled } from '@/lib/modules';
 import { useIsOffline, useSession, useTenant } from '@/lib/session/hooks';
+import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 import { useFileCache } from './cache/useFileCache';
+
+const RELEVANT_UPDATE_TYPES = ['file', FULL_UPDATE_TYPE];
 
 /** Never rejects: the next trigger repeats a failed attempt. */
 function reconcileCache(fileCache, isEnabled) {
@@ -14,7 +17,7 @@ function reconcileCache(fileCache, isEnabled) {
 /** Checks the offline files at start, on reconnection, on foreground and on a live update. */
 export function FileCacheRuntime() {
   const fileCache = useFileCache();
-  const { updates } = useSession();
+  const session = useSession();
   const tenant = useTenant();
   const isEnabled = isModuleEnabled(tenant, 'files');
   const isOffline = useIsOffline();
@@ -27,10 +30,13 @@ export function FileCacheRuntime() {
 
   useEffect(
     () =>
-      updates.subscribe(({ tenantId, type }) => {
-        if (tenantId === tenant.id && type === 'file') reconcileCache(fileCache, isEnabled);
+      subscribeToUpdateBatches(session, async (updates) => {
+        const isAffected = updates.some(
+          ({ tenantId, type }) => tenantId === tenant.id && RELEVANT_UPDATE_TYPES.includes(type),
+        );
+        if (isAffected) await reconcileCache(fileCache, isEnabled);
       }),
-    [updates, tenant.id, fileCache, isEnabled],
+    [session, tenant.id, fileCache, isEnabled],
   );
 
   // A download that outlived this cache would overwrite the index of the next one.

@@ -1,9 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
-import { getDetailKey, queryKeys } from '@/lib/queryKeys';
-import { useApi } from '@/lib/session/hooks';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
+import { queryKeys } from '@/lib/queryKeys';
 import { useServices } from '@/services/ServicesContext';
 
 import { findEntry } from './cache/cacheEntries';
@@ -13,24 +12,15 @@ const FOLDER_LIST_KEY = [...queryKeys.files, 'list'];
 
 /** `folderId` is undefined for the top level. */
 export function useFolderQuery(folderId) {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...FOLDER_LIST_KEY, folderId ?? null],
-    fetchPage: (cursor) => api.get('/files', { params: { query: { folderId, cursor } } }),
-  });
+  return useListQuery([...FOLDER_LIST_KEY, folderId ?? null], '/files', { query: { folderId } });
 }
 
 /** Returns the query of the file's details, and `file`, which the offline copy can also supply. */
 export function useFileDetails(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
   const fileCache = useFileCache();
   const cachedFile = useFileCacheState(({ entries }) => findEntry(entries, id)?.file);
-  const query = useQuery({
-    queryKey: getDetailKey(queryKeys.files, id),
-    queryFn: () => api.get('/files/{id}', { params: { path: { id } } }),
-    initialData: () => findPagedItem(queryClient, FOLDER_LIST_KEY, id),
-    initialDataUpdatedAt: 0,
+  const query = useDetailQuery(queryKeys.files, '/files/{id}', id, {
+    listKey: FOLDER_LIST_KEY,
     refetchOnMount: 'always',
   });
   const isUnavailable = query.error?.status === 404;

@@ -24,7 +24,7 @@ export function OutboxRuntime() {
     const isOnScreen = pathname.endsWith(submissionId) || (!isSent && pathname.endsWith(form.id));
     if (isOnScreen) return;
     const isActiveTenant = tenantId === session.store.getState().activeTenantId;
-    const action = { label: t('forms.view'), onPress: () => router.push(getDraftPath(draft)) };
+    const action = { label: t('forms.view'), onPress: () => router.navigate(getDraftPath(draft)) };
     showToast(t(isSent ? 'forms.sentToast' : 'forms.notSentToast', { title: form.title }), {
       icon: isSent ? 'check' : 'alert-circle',
       action: isActiveTenant ? action : undefined,

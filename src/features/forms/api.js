@@ -1,8 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-
-import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
-import { getDetailKey, queryKeys } from '@/lib/queryKeys';
-import { useApi } from '@/lib/session/hooks';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
+import { queryKeys } from '@/lib/queryKeys';
 
 import { useOutboxStore } from './outbox/outboxStore';
 
@@ -10,38 +7,21 @@ import { useOutboxStore } from './outbox/outboxStore';
 
 const FORM_LIST_KEY = [...queryKeys.forms, 'list'];
 const SUBMISSIONS_KEY = [...queryKeys.forms, 'submissions'];
+const LIST_KEYS = { forms: FORM_LIST_KEY, submissions: [...SUBMISSIONS_KEY, 'list'] };
 
-function useListQuery(queryKey, path) {
-  const api = useApi();
-  const fetchPage = (cursor) => api.get(path, { params: { query: { cursor } } });
-  return usePagedQuery({ queryKey, fetchPage });
-}
-
-export function useFormsQuery() {
-  return useListQuery(FORM_LIST_KEY, '/forms');
-}
-
-export function useSubmissionsQuery() {
-  return useListQuery([...SUBMISSIONS_KEY, 'list'], '/submissions');
+/** @param {'forms' | 'submissions'} listName */
+export function useFormsListQuery(listName) {
+  return useListQuery(LIST_KEYS[listName], `/${listName}`);
 }
 
 export function useFormQuery(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: getDetailKey(queryKeys.forms, id),
-    queryFn: () => api.get('/forms/{id}', { params: { path: { id } } }),
-    initialData: () => findPagedItem(queryClient, FORM_LIST_KEY, id),
-    initialDataUpdatedAt: 0,
-  });
+  return useDetailQuery(queryKeys.forms, '/forms/{id}', id, { listKey: FORM_LIST_KEY });
 }
 
 export function useSubmissionQuery(id) {
-  const api = useApi();
   const lastSubmission = useOutboxStore((state) => state.lastSubmission);
-  return useQuery({
-    queryKey: getDetailKey(SUBMISSIONS_KEY, id),
-    queryFn: () => api.get('/submissions/{id}', { params: { path: { id } } }),
+  return useDetailQuery(SUBMISSIONS_KEY, '/submissions/{id}', id, {
     initialData: lastSubmission?.id === id ? lastSubmission : undefined,
+    initialDataUpdatedAt: Date.now,
   });
 }

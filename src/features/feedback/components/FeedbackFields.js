@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { TenantLogo } from '@/components/TenantLogo';
 import { Card, FormTextField, IconCircle, SegmentedControl, Text } from '@/components/ui';
+import { requireText } from '@/lib/formRules';
 import { useTenant } from '@/lib/session/hooks';
 
 const CHANNELS = ['organisation', 'app_maker'];
@@ -49,7 +50,7 @@ export function FeedbackFields({ control }) {
       <FormTextField
         control={control}
         name="message"
-        rules={{ validate: (text) => text.trim() !== '' || t('feedback.messageRequired') }}
+        rules={requireText(t('feedback.messageRequired'))}
         label={t('feedback.message')}
         placeholder={t(`feedback.${channel.value}.placeholder`)}
         maxLength={MAX_MESSAGE_LENGTH}

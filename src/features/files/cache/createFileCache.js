@@ -23,7 +23,7 @@ export function createFileCache({ services, connection, api, storage, membership
 
   async function restoreIndex() {
     const index = await storage.readValue(INDEX_KEY).catch(() => null);
-    const isReadable = index?.formatVersion === INDEX_FORMAT_VERSION;
+    const isReadable = index?.version === INDEX_FORMAT_VERSION;
     // Without an index, stored files could never be opened or evicted.
     if (!isReadable) await fileStore.deleteDirectory(directory);
     store.setState({ isRestored: true, entries: isReadable ? index.entries : [] });
@@ -31,7 +31,7 @@ export function createFileCache({ services, connection, api, storage, membership
 
   function saveEntries(entries) {
     store.setState({ entries });
-    return storage.writeValue(INDEX_KEY, { formatVersion: INDEX_FORMAT_VERSION, entries });
+    return storage.writeValue(INDEX_KEY, { version: INDEX_FORMAT_VERSION, entries });
   }
 
   function setProgress(fileId, progress) {

@@ -9,7 +9,7 @@ import { FileStatus } from './FileStatus';
 export function FileRow({ file }) {
   return (
     <Touchable
-      onPress={() => router.push(`/files/${file.id}`)}
+      onPress={() => router.navigate(`/files/${file.id}`)}
       className="flex-row items-center gap-3 px-4 py-3"
     >
       <IconCircle icon={getFileType(file).icon} tone="muted" />

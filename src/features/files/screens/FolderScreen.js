@@ -16,7 +16,7 @@ function renderEntry(entry, section) {
       icon="folder"
       iconTone="soft"
       title={entry.name}
-      onPress={() => router.push(`/files/folders/${entry.id}`)}
+      onPress={() => router.navigate(`/files/folders/${entry.id}`)}
     />
   );
 }

@@ -1,17 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  ProgressBar,
-  QueryList,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '@/components/ui';
+import { ConfirmButton } from '@/components/ConfirmButton';
+import { Card, ProgressBar, QueryList, Screen, ScreenHeader, Text } from '@/components/ui';
 import { formatFileSize } from '@/lib/text';
 import { showErrorToast } from '@/lib/toast';
 
@@ -36,11 +27,26 @@ function UsageCard({ byteCount }) {
   );
 }
 
-export function OfflineFilesScreen() {
+function ClearButton() {
   const { t } = useTranslation();
   const fileCache = useFileCache();
+  return (
+    <ConfirmButton
+      icon="trash-2"
+      label={t('files.offline.clear')}
+      confirmation={{
+        title: t('files.offline.confirmTitle'),
+        message: t('files.offline.confirmMessage'),
+        confirmLabel: t('files.offline.confirm'),
+      }}
+      onConfirm={() => fileCache.clearFiles().catch(showErrorToast)}
+    />
+  );
+}
+
+export function OfflineFilesScreen() {
+  const { t } = useTranslation();
   const entries = useFileCacheState((state) => (state.isRestored ? state.entries : undefined));
-  const [isConfirming, setIsConfirming] = useState(false);
   const files = entries?.map(({ file }) => file) ?? [];
   const hasFiles = files.length > 0;
   const section = {
@@ -55,16 +61,7 @@ export function OfflineFilesScreen() {
       header={
         <ScreenHeader eyebrow={t('files.offline.eyebrow')} title={t('files.offline.title')} />
       }
-      footer={
-        hasFiles && (
-          <Button
-            icon="trash-2"
-            tone="danger"
-            label={t('files.offline.clear')}
-            onPress={() => setIsConfirming(true)}
-          />
-        )
-      }
+      footer={hasFiles && <ClearButton />}
     >
       <QueryList
         query={{ data: entries }}
@@ -76,16 +73,11 @@ export function OfflineFilesScreen() {
           icon: 'download',
           title: t('files.offline.empty.title'),
           message: t('files.offline.empty.message'),
-          action: { label: t('files.offline.empty.action'), onPress: () => router.push('/files') },
+          action: {
+            label: t('files.offline.empty.action'),
+            onPress: () => router.navigate('/files'),
+          },
         }}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={t('files.offline.confirmTitle')}
-        message={t('files.offline.confirmMessage')}
-        confirmLabel={t('files.offline.confirm')}
-        onConfirm={() => fileCache.clearFiles().catch(showErrorToast)}
-        onClose={() => setIsConfirming(false)}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
+import { NoticeCard } from '@/components/NoticeCard';
 import {
   Button,
   Headline,
@@ -19,7 +20,6 @@ import { joinDetails } from '@/lib/text';
 import { AnswerList } from './AnswerList';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { FieldInput } from './FieldInput';
-import { StatusCard } from './StatusCard';
 import { getInputKey, validateInputs } from '../answers';
 import { getDraftPath } from '../drafts';
 import { describeFieldChange, listOrphanedAnswers } from '../formChanges';
@@ -37,7 +37,7 @@ function SaveStatus() {
 function FormNotice({ name }) {
   const { t } = useTranslation();
   const [title, message] = [t(`forms.${name}.title`), t(`forms.${name}.message`)];
-  return <StatusCard status="refused" title={title} message={message} />;
+  return <NoticeCard icon="alert-circle" tone="warning" title={title} message={message} />;
 }
 
 function FieldChange({ draft, field }) {

@@ -17,7 +17,7 @@ export function FormList({ query, drafts }) {
         title={title}
         subtitle={t('forms.questionCount', { count: fields.length })}
         trailing={draft && <SubmissionPill draft={draft} />}
-        onPress={() => router.push(`/forms/${id}`)}
+        onPress={() => router.navigate(`/forms/${id}`)}
       />
     );
   }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { NoticeCard } from '@/components/NoticeCard';
 import { Headline, Section } from '@/components/ui';
 
 import { AnswerList } from './AnswerList';
-import { StatusCard } from './StatusCard';
+import { STATUS_STYLES } from '../statusStyles';
 
 /** Children go inside the status card. */
 export function SubmissionContent({ title, status, message, questions, answers, children }) {
@@ -11,9 +12,13 @@ export function SubmissionContent({ title, status, message, questions, answers, 
   return (
     <>
       <Headline eyebrow={t('forms.submission')} title={title} />
-      <StatusCard status={status} title={t(`forms.statuses.${status}`)} message={message}>
+      <NoticeCard
+        {...STATUS_STYLES[status]}
+        title={t(`forms.statuses.${status}`)}
+        message={message}
+      >
         {children}
-      </StatusCard>
+      </NoticeCard>
       <Section title={t('forms.answers')}>
         <AnswerList questions={questions} answers={answers} />
       </Section>

@@ -17,7 +17,7 @@ function SubmissionRow({ title, day, path, draft }) {
   return (
     <View className="flex-row items-center gap-3 pr-4">
       <Touchable
-        onPress={() => router.push(path)}
+        onPress={() => router.navigate(path)}
         className="flex-1 flex-row items-center gap-3 py-3.5 pl-4"
       >
         <View className="flex-1 gap-1.5">

@@ -6,7 +6,7 @@ import { Screen, ScreenHeader, SegmentedControl } from '@/components/ui';
 import { useDraftState } from '@/lib/drafts/hooks';
 import { useMembership } from '@/lib/session/hooks';
 
-import { useFormsQuery, useSubmissionsQuery } from '../api';
+import { useFormsListQuery } from '../api';
 import { FormList } from '../components/FormList';
 import { SubmissionList } from '../components/SubmissionList';
 
@@ -16,8 +16,7 @@ export function FormsScreen() {
   const { t } = useTranslation();
   const { membershipId } = useMembership();
   const [view, setView] = useState('forms');
-  const queries = { forms: useFormsQuery(), submissions: useSubmissionsQuery() };
-  const query = queries[view];
+  const query = useFormsListQuery(view);
   const drafts = useDraftState((state) => state.drafts)
     .filter((draft) => draft.membershipId === membershipId)
     .sort((first, second) => second.updatedAt - first.updatedAt);
@@ -26,7 +25,7 @@ export function FormsScreen() {
 
   return (
     <Screen query={query} header={<ScreenHeader eyebrow={eyebrow} title={t('modules.forms')} />}>
-      <View className="px-4 pb-3">
+      <View className="px-4 pb-2.5">
         <SegmentedControl
           label={t('modules.forms')}
           options={VIEWS.map((value) => ({ value, label: t(`forms.views.${value}`) }))}
