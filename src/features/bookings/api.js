@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { triggerLightHaptic } from '@/lib/haptics';
 import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
@@ -11,11 +11,7 @@ import { useApi } from '@/lib/session/hooks';
 const BOOKING_LISTS_KEY = [...queryKeys.bookings, 'list'];
 
 export function useResourcesQuery() {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...queryKeys.bookings, 'resources'],
-    fetchPage: (cursor) => api.get('/resources', { params: { query: { cursor } } }),
-  });
+  return useListQuery([...queryKeys.bookings, 'resources'], '/resources');
 }
 
 /** Without `date`, loads the resource's first bookable day. */
@@ -29,22 +25,11 @@ export function useSlotsQuery(id, date) {
 
 /** @param {'upcoming' | 'past'} period */
 export function useBookingsQuery(period) {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...BOOKING_LISTS_KEY, period],
-    fetchPage: (cursor) => api.get('/bookings', { params: { query: { period, cursor } } }),
-  });
+  return useListQuery([...BOOKING_LISTS_KEY, period], '/bookings', { query: { period } });
 }
 
 export function useBookingQuery(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: getDetailKey(queryKeys.bookings, id),
-    queryFn: () => api.get('/bookings/{id}', { params: { path: { id } } }),
-    initialData: () => findPagedItem(queryClient, BOOKING_LISTS_KEY, id),
-    initialDataUpdatedAt: 0,
-  });
+  return useDetailQuery(queryKeys.bookings, '/bookings/{id}', id, { listKey: BOOKING_LISTS_KEY });
 }
 
 /** A refusal also refetches, because it means that the screen is out of date. */

@@ -54,7 +54,7 @@ it('keeps the date strip when another day fails to load', async () => {
 
   fireEvent.press(screen.getByLabelText(/14 January/));
 
-  expect(await screen.findByText('Couldn’t load the slots')).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t load the slots')).toBeOnTheScreen();
   expect(screen.getByLabelText(/13 January/)).toBeOnTheScreen();
 });
 

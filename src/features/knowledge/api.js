@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { usePagedQuery } from '@/lib/api/pagination';
-import { getDetailKey, queryKeys } from '@/lib/queryKeys';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
+import { queryKeys } from '@/lib/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 const CATEGORY_LIST_KEY = [...queryKeys.knowledge, 'categories'];
@@ -18,20 +18,13 @@ export function useCachedCategory(id) {
 }
 
 export function useArticlesQuery(categoryId) {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...queryKeys.knowledge, 'articles', categoryId],
-    fetchPage: (cursor) =>
-      api.get('/categories/{id}/articles', {
-        params: { path: { id: categoryId }, query: { cursor } },
-      }),
-  });
+  return useListQuery(
+    [...queryKeys.knowledge, 'articles', categoryId],
+    '/categories/{id}/articles',
+    { path: { id: categoryId } },
+  );
 }
 
 export function useArticleQuery(id) {
-  const api = useApi();
-  return useQuery({
-    queryKey: getDetailKey(queryKeys.knowledge, id),
-    queryFn: () => api.get('/articles/{id}', { params: { path: { id } } }),
-  });
+  return useDetailQuery(queryKeys.knowledge, '/articles/{id}', id);
 }

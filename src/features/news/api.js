@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
+import { findPagedItem } from '@/lib/api/pagination';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
 import { useApi, useIsOffline } from '@/lib/session/hooks';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['PostResponse']} Post */
@@ -12,19 +13,11 @@ const POST_LIST_KEY = [...queryKeys.news, 'list'];
 const UNREAD_COUNT_KEYS = [POST_LIST_KEY, queryKeys.home];
 
 export function usePostsQuery() {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: POST_LIST_KEY,
-    fetchPage: (cursor) => api.get('/posts', { params: { query: { cursor } } }),
-  });
+  return useListQuery(POST_LIST_KEY, '/posts');
 }
 
 export function usePostQuery(id) {
-  const api = useApi();
-  return useQuery({
-    queryKey: getDetailKey(queryKeys.news, id),
-    queryFn: () => api.get('/posts/{id}', { params: { path: { id } } }),
-  });
+  return useDetailQuery(queryKeys.news, '/posts/{id}', id);
 }
 
 /** Marks `postId`, or every post when it is undefined, as read in the list and on Home. */

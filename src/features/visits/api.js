@@ -1,6 +1,6 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { findPagedItem, usePagedQuery } from '@/lib/api/pagination';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
 import { useApi, useSession } from '@/lib/session/hooks';
@@ -12,22 +12,11 @@ const LIST_KEY = [...queryKeys.visits, 'list'];
 
 /** @param {'upcoming' | 'past'} period */
 export function useVisitsQuery(period) {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...LIST_KEY, period],
-    fetchPage: (cursor) => api.get('/visits', { params: { query: { period, cursor } } }),
-  });
+  return useListQuery([...LIST_KEY, period], '/visits', { query: { period } });
 }
 
 export function useVisitQuery(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: getDetailKey(queryKeys.visits, id),
-    queryFn: () => api.get('/visits/{id}', { params: { path: { id } } }),
-    initialData: () => findPagedItem(queryClient, LIST_KEY, id),
-    initialDataUpdatedAt: 0,
-  });
+  return useDetailQuery(queryKeys.visits, '/visits/{id}', id, { listKey: LIST_KEY });
 }
 
 function useVisitMutation(mutationFn) {

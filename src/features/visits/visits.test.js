@@ -4,7 +4,7 @@ import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { buildKiosk, buildVisit } from '../../../dev/fixtures/visits';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 jest.mock('@/lib/drafts/hooks', () => ({
   ...jest.requireActual('@/lib/drafts/hooks'),
@@ -51,6 +51,27 @@ it('retries a failed pre-registration with the same body and id', async () => {
   const [firstRequest, secondRequest] = backend.listRequests('POST /visits');
   expect(firstRequest.body.id).toBeDefined();
   expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+it('proposes the next half hour from when the sheet opens', async () => {
+  await renderVisitList();
+  jest.setSystemTime(new Date(2040, 0, 13, 14, 10));
+
+  await pressButton('Add a guest');
+
+  expect(await screen.findByLabelText('Time: 14:30')).toBeOnTheScreen();
+});
+
+it('starts with an empty form after a guest is added', async () => {
+  await renderVisitList({ replies: { 'POST /visits': visit } });
+  await pressButton('Add a guest');
+  fireEvent.changeText(await screen.findByLabelText('Guest’s name'), 'Sam Reed');
+  await pressButton('Add guest');
+  await advanceTime(1000);
+
+  await pressButton('Add a guest');
+
+  expect(await screen.findByLabelText('Guest’s name')).toHaveDisplayValue('');
 });
 
 it('flags a name of only spaces', async () => {

@@ -15,7 +15,7 @@ export function AssetCard({ asset: { id, tag, name, condition, dueBack }, now })
   return (
     <Touchable
       className="rounded-card bg-surface pt-1"
-      onPress={() => router.push(`/my-assets/${id}`)}
+      onPress={() => router.navigate(`/my-assets/${id}`)}
     >
       <ListRow
         icon="package"

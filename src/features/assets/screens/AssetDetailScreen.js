@@ -64,7 +64,7 @@ function ReportAction({ asset: { tag, name } }) {
       </Text>
       <Button
         label={t('assets.report.action')}
-        onPress={() => router.push({ pathname: '/feedback', params: { message } })}
+        onPress={() => router.navigate({ pathname: '/feedback', params: { message } })}
       />
     </>
   );

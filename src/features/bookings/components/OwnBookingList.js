@@ -25,7 +25,7 @@ function BookingRow({ booking, now }) {
       title={booking.resourceName}
       subtitle={joinDetails(formatRelativeDay(booking.startsAt, now), formatBookingTime(booking))}
       trailing={hasPill ? <BookingStatePill state={state} /> : undefined}
-      onPress={() => router.push(`/bookings/${booking.id}`)}
+      onPress={() => router.navigate(`/bookings/${booking.id}`)}
     />
   );
 }

@@ -19,7 +19,7 @@ function ResourceRow({ resource }) {
         formatSlotLength(resource),
         resource.capacity > 1 && t('bookings.capacity', { count: resource.capacity }),
       )}
-      onPress={() => router.push(`/bookings/resources/${resource.id}`)}
+      onPress={() => router.navigate(`/bookings/resources/${resource.id}`)}
     />
   );
 }

@@ -1,13 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { SiteCard } from '@/components/SiteCard';
 import {
   Button,
-  ConfirmSheet,
   Headline,
   ListRow,
   QueryScroll,
@@ -32,27 +31,20 @@ import { formatBookingTime } from '../formatting';
 function CancelButton({ booking }) {
   const { t } = useTranslation();
   const cancellation = useCancelBookingMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const onSuccess = () => showToast(t('bookings.detail.cancelled'), { icon: 'check' });
   return (
-    <>
-      <Button
-        label={t('bookings.detail.cancel')}
-        tone="danger"
-        requiresConnection
-        isPending={cancellation.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={t('bookings.detail.cancelTitle')}
-        message={t('bookings.detail.cancelMessage', { name: booking.resourceName })}
-        confirmLabel={t('bookings.detail.confirmCancel')}
-        cancelLabel={t('bookings.detail.keep')}
-        onConfirm={() => cancellation.mutate(booking.id, { onSuccess })}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      label={t('bookings.detail.cancel')}
+      confirmation={{
+        title: t('bookings.detail.cancelTitle'),
+        message: t('bookings.detail.cancelMessage', { name: booking.resourceName }),
+        confirmLabel: t('bookings.detail.confirmCancel'),
+        cancelLabel: t('bookings.detail.keep'),
+      }}
+      requiresConnection
+      isPending={cancellation.isPending}
+      onConfirm={() => cancellation.mutate(booking.id, { onSuccess })}
+    />
   );
 }
 
@@ -62,7 +54,7 @@ function MainAction({ booking, state }) {
   return (
     <Button
       label={t('bookings.detail.bookAgain')}
-      onPress={() => router.push(`/bookings/resources/${booking.resourceId}`)}
+      onPress={() => router.navigate(`/bookings/resources/${booking.resourceId}`)}
     />
   );
 }

@@ -18,7 +18,7 @@ export function BookingsScreen() {
   const view = useLocalSearchParams().view === 'mine' ? 'mine' : 'resources';
   const header = (
     <>
-      <ScreenHeader title={t('modules.bookings')} />
+      <ScreenHeader eyebrow={t('bookings.eyebrow')} title={t('modules.bookings')} />
       <View className="px-4 pb-2.5">
         <SegmentedControl
           label={t('bookings.views.label')}

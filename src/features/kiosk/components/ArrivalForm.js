@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, FormTextField, Headline, Screen, ScrollContent } from '@/components/ui';
+import { requireText } from '@/lib/formRules';
 
 import { useArrivalMutation } from '../api';
 import { useTimer } from '../useTimer';
@@ -58,7 +59,7 @@ export function ArrivalForm({ onArrived, onReset }) {
         <FormTextField
           {...fieldProps}
           name="visitorName"
-          rules={{ validate: (text) => text.trim() !== '' || t('kiosk.nameRequired') }}
+          rules={requireText(t('kiosk.nameRequired'))}
           label={t('kiosk.name')}
           enterKeyHint="next"
           submitBehavior="submit"

@@ -9,7 +9,7 @@ import { useArticlesQuery, useCachedCategory } from '../api';
 function ArticleRow({ article }) {
   return (
     <Touchable
-      onPress={() => router.push(`/knowledge/articles/${article.id}`)}
+      onPress={() => router.navigate(`/knowledge/articles/${article.id}`)}
       className="flex-row items-center gap-3 px-4 py-3.5"
     >
       <View className="flex-1 gap-0.5">

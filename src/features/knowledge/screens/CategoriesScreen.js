@@ -22,7 +22,7 @@ export function CategoriesScreen() {
             iconTone="soft"
             title={name}
             subtitle={t('knowledge.articleCount', { count: articleCount })}
-            onPress={() => router.push(`/knowledge/categories/${id}`)}
+            onPress={() => router.navigate(`/knowledge/categories/${id}`)}
           />
         )}
         errorTitle={t('knowledge.loadFailed')}
@@ -30,7 +30,10 @@ export function CategoriesScreen() {
           icon: 'book-open',
           title: t('knowledge.empty.title'),
           message: t('knowledge.empty.message'),
-          action: { label: t('knowledge.empty.action'), onPress: () => router.push('/feedback') },
+          action: {
+            label: t('knowledge.empty.action'),
+            onPress: () => router.navigate('/feedback'),
+          },
         }}
       />
     </Screen>

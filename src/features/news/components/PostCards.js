@@ -32,7 +32,7 @@ function PostLink({ post, now, ...props }) {
   return (
     <Touchable
       label={joinDetails(!post.isRead && t('news.unread'), post.title, day, post.excerpt)}
-      onPress={() => router.push(`/news/${post.id}`)}
+      onPress={() => router.navigate(`/news/${post.id}`)}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
@@ -19,28 +19,39 @@ export function AddVisitButton({ onAdded }) {
   const { generateUuid } = useServices();
   const creation = useCreateVisitMutation();
   const [isOpen, setIsOpen] = useState(false);
-  const [blankVisit, setBlankVisit] = useState(() => buildBlankVisit(generateUuid()));
+  const [blankVisit, setBlankVisit] = useState(null);
+  // One id per guest: it keeps the form's text after a dismissal, and makes a retry idempotent.
+  const unsavedIdRef = useRef(null);
+
+  function openSheet() {
+    unsavedIdRef.current ??= generateUuid();
+    setBlankVisit(buildBlankVisit(unsavedIdRef.current));
+    setIsOpen(true);
+  }
 
   function handleSaved({ visitorName }) {
+    unsavedIdRef.current = null;
     setIsOpen(false);
-    setBlankVisit(buildBlankVisit(generateUuid()));
     showToast(t('visits.form.saved', { name: visitorName }), { icon: 'check' });
     onAdded();
   }
 
   return (
     <>
-      <Button label={t('visits.add')} icon="user-plus" onPress={() => setIsOpen(true)} />
-      <VisitFormSheet
-        isOpen={isOpen}
-        title={t('visits.add')}
-        message={t('visits.form.addMessage')}
-        submitLabel={t('visits.form.submit')}
-        defaultValues={blankVisit}
-        mutation={creation}
-        onSaved={handleSaved}
-        onClose={() => setIsOpen(false)}
-      />
+      <Button label={t('visits.add')} icon="user-plus" onPress={openSheet} />
+      {blankVisit && (
+        <VisitFormSheet
+          key={blankVisit.id}
+          isOpen={isOpen}
+          title={t('visits.add')}
+          message={t('visits.form.addMessage')}
+          submitLabel={t('visits.form.submit')}
+          defaultValues={blankVisit}
+          mutation={creation}
+          onSaved={handleSaved}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet } from '@/components/ui';
+import { ConfirmButton } from '@/components/ConfirmButton';
+import { Button } from '@/components/ui';
 import { toDate } from '@/lib/dates';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
@@ -14,8 +15,8 @@ export function ExpectedVisitActions({ visit: { id, visitorName, company, occurs
   const { t } = useTranslation();
   const update = useUpdateVisitMutation();
   const cancellation = useCancelVisitMutation();
-  const [openSheetName, setOpenSheetName] = useState(null);
-  const closeSheet = () => setOpenSheetName(null);
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = () => setIsEditing(false);
 
   function cancelVisit() {
     cancellation.mutate(id, {
@@ -28,35 +29,31 @@ export function ExpectedVisitActions({ visit: { id, visitorName, company, occurs
 
   return (
     <View className="flex-row gap-2">
-      <Button
+      <ConfirmButton
         label={t('visits.cancel.action')}
-        tone="danger"
+        confirmation={{
+          title: t('visits.cancel.title'),
+          message: t('visits.cancel.message', { name: visitorName }),
+          confirmLabel: t('visits.cancel.confirm'),
+          cancelLabel: t('visits.cancel.keep'),
+        }}
         className="flex-1"
         requiresConnection
         isPending={cancellation.isPending}
-        onPress={() => setOpenSheetName('cancel')}
+        onConfirm={cancelVisit}
       />
       <Button
         label={t('visits.form.editTitle')}
         className="flex-1"
-        onPress={() => setOpenSheetName('edit')}
+        onPress={() => setIsEditing(true)}
       />
       <VisitFormSheet
-        isOpen={openSheetName === 'edit'}
+        isOpen={isEditing}
         title={t('visits.form.editTitle')}
         submitLabel={t('common.save')}
         defaultValues={{ id, visitorName, company: company ?? '', expectedAt: toDate(occursAt) }}
         mutation={update}
         onSaved={closeSheet}
-        onClose={closeSheet}
-      />
-      <ConfirmSheet
-        isOpen={openSheetName === 'cancel'}
-        title={t('visits.cancel.title')}
-        message={t('visits.cancel.message', { name: visitorName })}
-        confirmLabel={t('visits.cancel.confirm')}
-        cancelLabel={t('visits.cancel.keep')}
-        onConfirm={cancelVisit}
         onClose={closeSheet}
       />
     </View>

@@ -2,17 +2,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  FormTextField,
-  IconLabel,
-  RowGroup,
-  Section,
-  Sheet,
-  SwitchRow,
-} from '@/components/ui';
+import { Notice } from '@/components/Notice';
+import { Button, FormTextField, RowGroup, Section, Sheet, SwitchRow } from '@/components/ui';
 import { useUnsentDraftCount } from '@/lib/drafts/hooks';
+import { requireText } from '@/lib/formRules';
 
 import { NAME_MAX_LENGTH, useStartKioskMutation } from '../api';
 
@@ -26,19 +19,12 @@ function KioskSetupForm({ onCancel }) {
   return (
     <>
       {draftCount > 0 && (
-        <Card tone="danger">
-          <IconLabel
-            icon="alert-triangle"
-            color="danger"
-            weight="bold"
-            label={t('visits.kiosk.drafts', { count: draftCount })}
-          />
-        </Card>
+        <Notice tone="danger" message={t('visits.kiosk.drafts', { count: draftCount })} />
       )}
       <FormTextField
         control={control}
         name="name"
-        rules={{ validate: (text) => text.trim() !== '' || t('visits.kiosk.nameRequired') }}
+        rules={requireText(t('visits.kiosk.nameRequired'))}
         label={t('visits.kiosk.name')}
         hint={t('visits.kiosk.nameHint')}
         maxLength={NAME_MAX_LENGTH}

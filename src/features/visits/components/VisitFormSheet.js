@@ -3,13 +3,17 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
+import { requireText } from '@/lib/formRules';
 
 import { NAME_MAX_LENGTH } from '../api';
 
 /** The form's state lives outside the sheet, so dismissing the sheet keeps what was typed. */
 export function VisitFormSheet({ defaultValues, mutation, submitLabel, onSaved, ...sheetProps }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useForm({ values: defaultValues });
+  const { control, handleSubmit, setFocus } = useForm({
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true },
+  });
   const {
     field: { value: expectedAt, onChange: setExpectedAt },
   } = useController({ control, name: 'expectedAt' });
@@ -32,7 +36,7 @@ export function VisitFormSheet({ defaultValues, mutation, submitLabel, onSaved, 
       <FormTextField
         {...textFieldProps}
         name="visitorName"
-        rules={{ validate: (text) => text.trim() !== '' || t('visits.form.nameRequired') }}
+        rules={requireText(t('visits.form.nameRequired'))}
         label={t('visits.form.name')}
         autoCorrect={false}
         enterKeyHint="next"

@@ -19,7 +19,7 @@ export const VisitRow = memo(function VisitRow({ visit }) {
         <Avatar name={visit.visitorName} tone={visit.status === 'arrived' ? 'primary' : 'muted'} />
       }
       trailing={visit.status === 'expected' ? undefined : <VisitStatusPill visit={visit} />}
-      onPress={() => router.push(`/visits/${visit.id}`)}
+      onPress={() => router.navigate(`/visits/${visit.id}`)}
     />
   );
 });

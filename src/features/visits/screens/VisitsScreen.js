@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { QueryList, Screen, ScreenHeader, SectionHeading, SegmentedControl } from '@/components/ui';
 import { groupItems } from '@/lib/collections';
@@ -31,17 +32,18 @@ export function VisitsScreen() {
       header={<ScreenHeader eyebrow={t('visits.eyebrow')} title={t('modules.visits')} />}
       footer={<AddVisitButton onAdded={() => setPeriod('upcoming')} />}
     >
+      <View className="px-4 pb-2.5">
+        <SegmentedControl
+          label={t('visits.period.label')}
+          options={PERIODS.map((value) => ({ value, label: t(`visits.period.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      </View>
       <QueryList
+        key={period}
         query={query}
         sections={sections}
-        header={
-          <SegmentedControl
-            label={t('visits.period.label')}
-            options={PERIODS.map((value) => ({ value, label: t(`visits.period.${value}`) }))}
-            value={period}
-            onChange={setPeriod}
-          />
-        }
         renderHeading={({ key }) => <SectionHeading title={formatRelativeDay(key, now)} />}
         renderItem={(visit) => <VisitRow visit={visit} />}
         footer={role === 'admin' && period === 'upcoming' && <KioskSwitch />}
