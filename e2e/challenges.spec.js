@@ -1,5 +1,5 @@
 import { openChallenge, pressButton } from './support/challenges';
-import { expect, getVisibleText, test } from './support/fixtures';
+import { dismissSheet, expect, getVisibleText, test } from './support/fixtures';
 
 const STEPS_CHALLENGE = 'Thirty-day step-up';
 
@@ -83,6 +83,17 @@ test('stores a distance entered in miles as metres', async ({ page, demo }) => {
 
   await expect(getVisibleText(page, '2.5 mi')).toBeVisible();
   expect((await fetchChallenge()).participation.entries[0].value).toBe(4023);
+});
+
+test('a dismissed entry sheet keeps the typed amount', async ({ page, demo }) => {
+  await openChallenge(page, demo, 'priya', 'Source to sea');
+  await pressButton(page, 'Add an entry');
+  await page.getByLabel('Distance (mi)').fill('2.5');
+
+  await dismissSheet(page);
+  await pressButton(page, 'Add an entry');
+
+  await expect(page.getByLabel('Distance (mi)')).toHaveValue('2.5');
 });
 
 test('a denied permission turns sync off and permits a manual entry', async ({ page, demo }) => {

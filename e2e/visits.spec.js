@@ -1,5 +1,5 @@
 import { API_URL } from './support/addresses';
-import { expect, getVisibleText, test } from './support/fixtures';
+import { dismissSheet, expect, getVisibleText, test } from './support/fixtures';
 import { requestJson } from '../dev/demoSignIn';
 
 function getButton(page, name) {
@@ -16,6 +16,17 @@ test('a pre-registered guest appears in the list at the chosen time', async ({ p
   await getButton(page, 'Add guest').click();
 
   await expect(getButton(page, 'Nora Quinn')).toContainText('16:45');
+});
+
+test('a dismissed guest sheet keeps the typed name', async ({ page, demo }) => {
+  await demo.openApp('priya', '/visits');
+  await getButton(page, 'Add a guest').click();
+  await page.getByLabel('Guest’s name').fill('Nora Quinn');
+
+  await dismissSheet(page);
+  await getButton(page, 'Add a guest').click();
+
+  await expect(page.getByLabel('Guest’s name')).toHaveValue('Nora Quinn');
 });
 
 test('a corrected name shows in the list', async ({ page, demo }) => {

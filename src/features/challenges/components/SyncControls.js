@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { AlertCard } from '@/components/AlertCard';
 import { Button, ConfirmSheet } from '@/components/ui';
 import { showErrorToast, showToast } from '@/lib/toast';
 import { useServices } from '@/services/ServicesContext';
@@ -18,7 +18,7 @@ function DenialNotice() {
   const { t } = useTranslation();
   const { healthSource } = useServices();
   return (
-    <Notice
+    <AlertCard
       icon="slash"
       title={t('challenges.sync.deniedTitle')}
       message={t('challenges.sync.deniedMessage')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
+import { AlertCard } from '@/components/AlertCard';
 import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 
 import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
@@ -13,7 +13,7 @@ function ManualDaysNotice({ manualDays, onReplace }) {
   const { t } = useTranslation();
   const count = manualDays.length;
   return (
-    <Notice
+    <AlertCard
       icon="edit-2"
       message={t('challenges.sync.skipped', { count, days: formatDayList(manualDays) })}
       action={{

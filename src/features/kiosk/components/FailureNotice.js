@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { AlertCard } from '@/components/AlertCard';
 import { useIsOffline } from '@/lib/session/hooks';
 
 /** Says that the host cannot be told while offline, or may not have been after `error`. */
@@ -9,5 +9,5 @@ export function FailureNotice({ error }) {
   const isOffline = useIsOffline();
   if (!isOffline && !error) return null;
   const errorKey = error?.code === 'host_unavailable' ? 'hostUnavailable' : 'failed';
-  return <Notice message={t(`kiosk.notice.${isOffline ? 'offline' : errorKey}`)} />;
+  return <AlertCard message={t(`kiosk.notice.${isOffline ? 'offline' : errorKey}`)} />;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { AlertCard } from '@/components/AlertCard';
 import { Button, FormTextField, RowGroup, Section, Sheet, SwitchRow } from '@/components/ui';
 import { useUnsentDraftCount } from '@/lib/drafts/hooks';
 import { requireText } from '@/lib/formRules';
@@ -19,7 +19,7 @@ function KioskSetupForm({ onCancel }) {
   return (
     <>
       {draftCount > 0 && (
-        <Notice tone="danger" message={t('visits.kiosk.drafts', { count: draftCount })} />
+        <AlertCard tone="danger" message={t('visits.kiosk.drafts', { count: draftCount })} />
       )}
       <FormTextField
         control={control}
