@@ -42,6 +42,16 @@ test('kiosk mode survives a restart at another route, and Back', async ({ page }
   await expect(getVisibleText(page, 'Welcome.')).toBeVisible();
 });
 
+test('turning a tablet keeps what the visitor entered', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await fillArrivalForm(page, 'Sam Reed');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.getByRole('button', { name: 'I’ve arrived' }).click();
+
+  await expect(getVisibleText(page, 'Thank you.')).toBeVisible();
+});
+
 test('a member cannot end kiosk mode', async ({ page, demo }) => {
   await signInOnKiosk(page, demo.emails.priya);
 

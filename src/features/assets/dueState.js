@@ -9,5 +9,5 @@ export function getDueState(dueBack, now) {
   const dayCount = dueBack === null ? Infinity : differenceInCalendarDays(toDate(dueBack), now);
   if (dayCount < 0) return { status: 'overdue', tone: 'danger', dayCount: -dayCount };
   if (dayCount <= DUE_SOON_DAY_COUNT) return { status: 'dueSoon', tone: 'warning', dayCount };
-  return { status: 'notDue', tone: 'muted' };
+  return { status: 'notDue', tone: 'soft' };
 }

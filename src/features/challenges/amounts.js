@@ -4,6 +4,7 @@ import { parseNumber } from '@/lib/parseNumber';
 import { formatNumber } from '@/lib/text';
 
 const METRES_PER_MILE = 1609.344;
+const FRACTION_DIGIT_COUNT = 2;
 
 export const METRIC_ICONS = {
   steps: 'activity',
@@ -37,7 +38,7 @@ export function getDisplayUnit(challenge) {
 /** '84,210 steps' or '12.4 km'. */
 export function formatAmountWithUnit(value, challenge) {
   const { label, size } = getDisplayUnit(challenge);
-  return `${formatNumber(value / size, { maximumFractionDigits: 2 })} ${label}`;
+  return `${formatNumber(value / size, { maximumFractionDigits: FRACTION_DIGIT_COUNT })} ${label}`;
 }
 
 /** '84,210' or '12.4 km', where the screen already names the metric. */
@@ -53,7 +54,7 @@ export function formatDailyLimit(challenge) {
 
 /** The inverse of parseAmount, to fill in the form. */
 export function formatAmountInput(value, challenge) {
-  const amount = Number((value / getDisplayUnit(challenge).size).toFixed(3));
+  const amount = Number((value / getDisplayUnit(challenge).size).toFixed(FRACTION_DIGIT_COUNT));
   return String(amount).replace('.', getLocaleSettings().decimalSeparator);
 }
 

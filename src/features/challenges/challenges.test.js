@@ -2,7 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
-import { buildChallenge, buildEntry, buildParticipation } from '../../../dev/fixtures/challenges';
+import {
+  buildChallenge,
+  buildEntry,
+  buildParticipation,
+  getRelativeDayKey,
+} from '../../../dev/fixtures/challenges';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { createHealthSource } from '../../../dev/services/healthSource';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
@@ -45,6 +50,17 @@ it('renders the own row when it is not among the leaders', async () => {
   renderChallenge({ participation: buildParticipation({ rank: 31 }) });
 
   expect(await screen.findByLabelText('31st, You, 84,210 steps')).toBeOnTheScreen();
+});
+
+it('averages the total over the logged days', async () => {
+  const entries = [
+    buildEntry({ value: 3000 }),
+    buildEntry({ day: getRelativeDayKey(-3), value: 6000 }),
+  ];
+
+  renderChallenge({ entries, total: 9000 });
+
+  expect(await screen.findByText('4,500')).toBeOnTheScreen();
 });
 
 describe('sync', () => {

@@ -5,9 +5,14 @@ import { i18n } from '@/i18n';
 import { formatDate, formatShortDay, toDate, toDayKey } from '@/lib/dates';
 
 const DAY_OPTIONS = { day: 'numeric', month: 'short' };
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 function countDays(firstDay, lastDay) {
   return differenceInCalendarDays(toDate(lastDay), toDate(firstDay)) + 1;
+}
+
+function listDays(firstDate, count) {
+  return Array.from({ length: count }, (_, index) => toDayKey(addDays(firstDate, index)));
 }
 
 export function hasStarted({ startsOn }, now) {
@@ -22,10 +27,14 @@ export function getLatestDay({ endsOn }, now) {
 
 /** Returns the latest `maxCount` days of the challenge up to today, oldest first. */
 export function listRecentDays(challenge, now, maxCount) {
-  const latestDate = toDate(getLatestDay(challenge, now));
-  return Array.from({ length: maxCount }, (_, index) =>
-    toDayKey(addDays(latestDate, index + 1 - maxCount)),
-  ).filter((day) => day >= challenge.startsOn);
+  const firstDate = addDays(toDate(getLatestDay(challenge, now)), 1 - maxCount);
+  return listDays(firstDate, maxCount).filter((day) => day >= challenge.startsOn);
+}
+
+/** Returns exactly `count` days: the latest ones, or the first ones early in the challenge. */
+export function listChartDays(challenge, now, count) {
+  const [firstDay = challenge.startsOn] = listRecentDays(challenge, now, count);
+  return listDays(toDate(firstDay), count);
 }
 
 /** `dayNumber` is 1 on the first day, and 0 or less before it. */
@@ -36,7 +45,7 @@ export function getDayProgress(challenge, now) {
   };
 }
 
-/** 'Starts in 3 days', '19 days left' (today included) or 'Ended 12 Jan 2027'. */
+/** 'Starts in 3 days', '19 days left' (today included) or 'Ended 12 Jan'. */
 export function formatTiming(challenge, now) {
   const { startsOn, endsOn } = challenge;
   if (!hasStarted(challenge, now)) {
@@ -44,9 +53,8 @@ export function formatTiming(challenge, now) {
   }
   const count = countDays(now, endsOn);
   if (count > 0) return i18n.t('challenges.timing.daysLeft', { count });
-  return i18n.t('challenges.timing.ended', {
-    day: formatDate(endsOn, { ...DAY_OPTIONS, year: 'numeric' }),
-  });
+  const year = -count > MAX_DAYS_WITHOUT_YEAR ? 'numeric' : undefined;
+  return i18n.t('challenges.timing.ended', { day: formatDate(endsOn, { ...DAY_OPTIONS, year }) });
 }
 
 /** '1 Jan – 12 Jan', with both years when they differ. */

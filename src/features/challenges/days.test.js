@@ -1,4 +1,4 @@
-import { formatTiming } from './days';
+import { formatTiming, listChartDays } from './days';
 import { mergeConsecutiveDays, planSync } from './healthSync';
 import { buildChallenge } from '../../../dev/fixtures/challenges';
 
@@ -17,6 +17,17 @@ it.each([
   ['2030-02-03', '2030-01-05', '2030-01-31'],
 ])('plans a sync on %s from %s to %s', (today, ...expectedBounds) => {
   const { days } = planSync(challenge, new Date(`${today}T00:30`));
+
+  expect([days[0], days.at(-1)]).toEqual(expectedBounds);
+});
+
+it.each([
+  ['2029-12-20', '2030-01-01', '2030-01-07'],
+  ['2030-01-03', '2030-01-01', '2030-01-07'],
+  ['2030-01-12', '2030-01-06', '2030-01-12'],
+  ['2030-02-09', '2030-01-25', '2030-01-31'],
+])('charts on %s the days from %s to %s', (today, ...expectedBounds) => {
+  const days = listChartDays(challenge, new Date(`${today}T12:00`), 7);
 
   expect([days[0], days.at(-1)]).toEqual(expectedBounds);
 });

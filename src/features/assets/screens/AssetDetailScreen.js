@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -14,21 +13,16 @@ import {
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatLongDay } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
 
 import { useAssetQuery } from '../api';
-import { DuePill } from '../components/DuePill';
-import { getDueState } from '../dueState';
+import { DueCard } from '../components/DueCard';
 
 function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt } }) {
   const { t } = useTranslation();
-  const dueState = getDueState(dueBack, useNow());
   return (
     <>
-      <View className="items-start gap-2 pb-1">
-        <Headline eyebrow={t('assets.eyebrow')} title={name} />
-        <DuePill dueState={dueState} />
-      </View>
+      <Headline eyebrow={t('assets.eyebrow')} title={name} />
+      {dueBack !== null && <DueCard dueBack={dueBack} />}
       <RowGroup>
         <ListRow icon="tag" title={tag} subtitle={t('assets.tag')} />
         <ListRow
@@ -36,12 +30,9 @@ function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt } }) 
           title={condition || t('assets.noCondition')}
           subtitle={t('assets.condition')}
         />
-        <ListRow
-          icon="calendar"
-          iconTone={dueState.tone}
-          title={dueBack ? formatLongDay(dueBack) : t('assets.noDueDate')}
-          subtitle={t('assets.dueBack')}
-        />
+        {dueBack === null && (
+          <ListRow icon="calendar" title={t('assets.noDueDate')} subtitle={t('assets.dueBack')} />
+        )}
         {assignedAt !== null && (
           <ListRow
             icon="user-check"

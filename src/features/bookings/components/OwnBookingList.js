@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DateTile } from '@/components/DateTile';
 import { ChipGroup, ListRow, QueryList, Screen } from '@/components/ui';
 import { groupItems } from '@/lib/collections';
 import { formatMonth, formatRelativeDay } from '@/lib/dates';
@@ -10,8 +11,9 @@ import { joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 
 import { useBookingsQuery } from '../api';
-import { formatBookingTime, RESOURCE_ICONS } from '../formatting';
-import { BookingStatePill, getBookingState } from './BookingStatePill';
+import { getBookingState } from '../bookingState';
+import { formatBookingTime } from '../formatting';
+import { BookingStatePill } from './BookingStatePill';
 
 const PERIODS = ['upcoming', 'past'];
 
@@ -20,8 +22,7 @@ function BookingRow({ booking, now }) {
   const hasPill = state === 'cancelled' || state === 'inProgress';
   return (
     <ListRow
-      icon={RESOURCE_ICONS[booking.resourceType]}
-      iconTone={state === 'confirmed' ? 'soft' : 'muted'}
+      leading={<DateTile date={booking.startsAt} tone={state === 'confirmed' ? 'soft' : 'muted'} />}
       title={booking.resourceName}
       subtitle={joinDetails(formatRelativeDay(booking.startsAt, now), formatBookingTime(booking))}
       trailing={hasPill ? <BookingStatePill state={state} /> : undefined}

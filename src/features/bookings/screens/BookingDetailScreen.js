@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { ConfirmButton } from '@/components/ConfirmButton';
@@ -8,25 +7,20 @@ import { SiteCard } from '@/components/SiteCard';
 import {
   Button,
   Headline,
-  ListRow,
   QueryScroll,
-  RowGroup,
   Screen,
   ScreenHeader,
   Section,
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatDayDistance, formatLongDay } from '@/lib/dates';
-import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/lib/toast';
 import { useNow } from '@/lib/useNow';
 
 import { useBookingQuery, useCancelBookingMutation } from '../api';
-import { BookingStatePill, getBookingState } from '../components/BookingStatePill';
-import { formatBookingTime } from '../formatting';
+import { getBookingState } from '../bookingState';
+import { BookingCard } from '../components/BookingCard';
 
 function CancelButton({ booking }) {
   const { t } = useTranslation();
@@ -61,7 +55,6 @@ function MainAction({ booking, state }) {
 
 export function BookingDetailScreen() {
   const { t } = useTranslation();
-  const { timeZone } = useTenant();
   const now = useNow();
   const query = useBookingQuery(useLocalSearchParams().id);
   const booking = getAvailableData(query);
@@ -87,7 +80,7 @@ export function BookingDetailScreen() {
       footer={booking && <MainAction booking={booking} state={state} />}
     >
       <QueryScroll query={query} errorTitle={t('bookings.detail.loadFailed')}>
-        {({ resourceName, resourceType, resourceDescription, startsAt, site }) => (
+        {({ resourceName, resourceType, resourceDescription, site }) => (
           <>
             <Headline
               eyebrow={joinDetails(
@@ -96,21 +89,7 @@ export function BookingDetailScreen() {
               )}
               title={resourceName}
             />
-            <View className="flex-row px-1 pb-1">
-              <BookingStatePill state={state} />
-            </View>
-            <RowGroup>
-              <ListRow
-                icon="calendar"
-                title={formatLongDay(startsAt)}
-                subtitle={formatDayDistance(startsAt, now)}
-              />
-              <ListRow
-                icon="clock"
-                title={formatBookingTime(booking)}
-                subtitle={formatTenantTime(booking, timeZone)}
-              />
-            </RowGroup>
+            <BookingCard booking={booking} now={now} />
             {site && <SiteCard site={site} />}
             {resourceDescription !== '' && (
               <Section title={t('bookings.detail.about')}>

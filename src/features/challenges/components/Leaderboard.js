@@ -4,23 +4,19 @@ import { View } from 'react-native';
 
 import { Avatar, Button, RowGroup, Section, Text } from '@/components/ui';
 import { useMembership } from '@/lib/session/hooks';
-import { formatNumber, formatOrdinal } from '@/lib/text';
+import { formatNumber } from '@/lib/text';
 
-import { formatAmount, formatAmountWithUnit } from '../amounts';
+import { formatAmount } from '../amounts';
+import { describeLeaderboardRow } from '../leaderboardRows';
 
-export function LeaderboardRow({ row: { rank, name, total, isOwn }, challenge }) {
-  const { t } = useTranslation();
-  const memberName = name || t('challenges.leaderboard.unnamed');
-  const displayedName = isOwn ? t('challenges.leaderboard.you') : memberName;
+export function LeaderboardRow({ row, challenge }) {
+  const { rank, total, isOwn } = row;
+  const { memberName, displayedName, label } = describeLeaderboardRow(row, challenge);
   return (
     <View
       accessible
       role="group"
-      aria-label={t('challenges.leaderboard.row', {
-        rank: formatOrdinal(rank),
-        name: displayedName,
-        total: formatAmountWithUnit(total, challenge),
-      })}
+      aria-label={label}
       className={`flex-row items-center gap-3 px-4 py-2.5 ${isOwn ? 'bg-primary-soft' : 'bg-surface'}`}
     >
       <Text variant="rowTitle" className="min-w-5">

@@ -2,44 +2,36 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatRelativeDay } from '@/lib/dates';
 import { formatNumber, formatOrdinal, joinDetails } from '@/lib/text';
 
 import { formatAmount, getMetricNoun } from '../amounts';
-import { listRecentDays } from '../days';
+import { DailyChart } from './DailyChart';
 
-const BAR_COUNT = 7;
-const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 54;
-
-function DailyChart({ challenge, now }) {
+function Statistics({ challenge }) {
   const { t } = useTranslation();
-  const { entries } = challenge.participation;
-  const days = listRecentDays(challenge, now, BAR_COUNT);
-  const values = days.map((day) => entries.find((entry) => entry.day === day)?.value ?? 0);
-  const heightPerUnit = MAX_BAR_HEIGHT / Math.max(...values, 1);
-  const descriptions = days.map(
-    (day, index) => `${formatRelativeDay(day, now)}: ${formatAmount(values[index], challenge)}`,
-  );
+  const values = challenge.participation.entries.map(({ value }) => value);
+  if (values.length === 0) return null;
+  const statistics = {
+    average: formatAmount(Math.round(challenge.total / values.length), challenge),
+    maximum: formatAmount(Math.max(...values), challenge),
+    dayCount: formatNumber(values.length),
+  };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('challenges.detail.chart', { values: descriptions.join('. ') })}
-      className="flex-row items-end gap-[5px]"
-      style={{ height: MAX_BAR_HEIGHT }}
-    >
-      {Array.from({ length: BAR_COUNT }, (_, index) => (
-        <View
-          key={index}
-          className="w-[11px] rounded-full bg-primary-soft"
-          style={{
-            height: Math.max((values[index] ?? 0) * heightPerUnit, MIN_BAR_HEIGHT),
-            opacity: index === days.length - 1 ? 1 : 0.5,
-          }}
-        />
-      ))}
-    </View>
+    <>
+      <View className="h-px bg-background opacity-20" />
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+        {Object.entries(statistics).map(([name, text]) => (
+          <View key={name} accessible>
+            <Text variant="rowTitle" weight="bold" color="background">
+              {text}
+            </Text>
+            <Text variant="caption" color="surfaceMuted">
+              {t(`challenges.detail.statistics.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -52,19 +44,22 @@ export function TotalCard({ challenge, now }) {
     total: formatNumber(participantCount),
   });
   return (
-    <View className="flex-row items-center gap-3 rounded-lead bg-text p-[18px]">
-      <View className="flex-1 gap-0.5">
-        <Text variant="display" color="background" numberOfLines={1} adjustsFontSizeToFit>
-          {formatAmount(total, challenge)}
-        </Text>
-        <Text variant="caption" color="surfaceMuted">
-          {joinDetails(
-            t('challenges.detail.ownTotal', { noun: getMetricNoun(challenge) }),
-            rankText,
-          )}
-        </Text>
+    <View className="gap-3 rounded-lead bg-text p-[18px]">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text variant="display" color="background" numberOfLines={1} adjustsFontSizeToFit>
+            {formatAmount(total, challenge)}
+          </Text>
+          <Text variant="caption" color="surfaceMuted">
+            {joinDetails(
+              t('challenges.detail.ownTotal', { noun: getMetricNoun(challenge) }),
+              rankText,
+            )}
+          </Text>
+        </View>
+        <DailyChart challenge={challenge} now={now} />
       </View>
-      <DailyChart challenge={challenge} now={now} />
+      <Statistics challenge={challenge} />
     </View>
   );
 }

@@ -6,11 +6,8 @@ import { getAvailableData } from '@/lib/api/getAvailableData';
 
 import { useChallengeQuery, useLeaderboardQuery } from '../api';
 import { LeaderboardRow, OwnLeaderboardRow } from '../components/Leaderboard';
-
-/** Pages are offsets, so a row can repeat when totals change between two requests. */
-function removeDuplicateRows(rows) {
-  return [...new Map(rows.map((row) => [row.id, row])).values()];
-}
+import { Podium } from '../components/Podium';
+import { listPodiumRows, removeDuplicateRows } from '../leaderboardRows';
 
 export function LeaderboardScreen() {
   const { t } = useTranslation();
@@ -18,6 +15,8 @@ export function LeaderboardScreen() {
   const challengeQuery = useChallengeQuery(id, { refetchOnMount: false });
   const leaderboardQuery = useLeaderboardQuery(id);
   const challenge = getAvailableData(challengeQuery);
+  const rows = removeDuplicateRows(getAvailableData(leaderboardQuery)?.results ?? []);
+  const podiumRows = challenge ? listPodiumRows(rows) : [];
   return (
     <Screen
       query={leaderboardQuery}
@@ -32,9 +31,8 @@ export function LeaderboardScreen() {
     >
       <QueryList
         query={challenge ? leaderboardQuery : challengeQuery}
-        sections={[
-          { key: 'all', items: removeDuplicateRows(leaderboardQuery.data?.results ?? []) },
-        ]}
+        header={podiumRows.length > 0 ? <Podium rows={podiumRows} challenge={challenge} /> : null}
+        sections={[{ key: 'all', items: rows.slice(podiumRows.length) }]}
         renderItem={(row) => <LeaderboardRow row={row} challenge={challenge} />}
         errorTitle={t('challenges.leaderboard.loadFailed')}
       />

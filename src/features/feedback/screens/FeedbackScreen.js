@@ -4,7 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button, EmptyState, Screen, ScreenHeader, ScrollContent, Text } from '@/components/ui';
+import { AlertCard } from '@/components/AlertCard';
+import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
 import { getFieldErrorMessage } from '@/lib/api/errorMessages';
 import { navigateBack } from '@/lib/navigation';
 import { useTenant } from '@/lib/session/hooks';
@@ -19,11 +20,12 @@ function SendButton({ control, mutation, onPress }) {
   return (
     <>
       {mutation.error && (
-        <Text role="alert" variant="caption" weight="bold" color="danger" className="text-center">
-          {t('feedback.sendFailed', {
+        <AlertCard
+          tone="danger"
+          message={t('feedback.sendFailed', {
             reason: getFieldErrorMessage(mutation.error, 'screenshotUrl'),
           })}
-        </Text>
+        />
       )}
       <Button
         label={t(`feedback.${channel}.send`)}

@@ -13,8 +13,8 @@ function isFolderRoute({ name, params }, folderId) {
 export function Breadcrumb({ path }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scrollView = useRef(null);
-  const scrollToEnd = () => scrollView.current?.scrollToEnd({ animated: false });
+  const scrollRef = useRef(null);
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
   const ancestors = [{ id: null, name: t('modules.files') }, ...path.slice(0, -1)];
 
   // `router.dismissTo` matches a route by name alone, and all folders share one.
@@ -27,11 +27,17 @@ export function Breadcrumb({ path }) {
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollRef}
       horizontal
       aria-label={t('files.breadcrumb')}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ alignItems: 'center', gap: 4, paddingBottom: 6 }}
+      style={{ marginHorizontal: -16 }}
+      contentContainerStyle={{
+        alignItems: 'center',
+        gap: 4,
+        paddingHorizontal: 16,
+        paddingBottom: 6,
+      }}
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}
     >

@@ -7,12 +7,13 @@ import { getFileType } from '../fileTypes';
 import { FileStatus } from './FileStatus';
 
 export function FileRow({ file }) {
+  const { icon, tone } = getFileType(file);
   return (
     <Touchable
       onPress={() => router.navigate(`/files/${file.id}`)}
       className="flex-row items-center gap-3 px-4 py-3"
     >
-      <IconCircle icon={getFileType(file).icon} tone="muted" />
+      <IconCircle icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{file.name}</Text>
         <FileStatus file={file} />

@@ -9,13 +9,10 @@ import {
   Button,
   ErrorState,
   IconButton,
-  IconCircle,
   QueryPlaceholder,
   Screen,
   ScreenHeader,
   ScrollContent,
-  Skeleton,
-  SkeletonBlock,
   Text,
 } from '@/components/ui';
 import { showToast } from '@/lib/toast';
@@ -23,6 +20,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useFileDetails, useLocalCopyQuery } from '../api';
 import { FileStatus } from '../components/FileStatus';
+import { FileSummary, FileSummarySkeleton } from '../components/FileSummary';
 import { PdfPreview } from '../components/PdfPreview';
 import { ZoomableImage } from '../components/ZoomableImage';
 import { getFileType } from '../fileTypes';
@@ -59,31 +57,6 @@ function PreviewHeader({ file, onShare }) {
   );
 }
 
-function FileSummary({ file, message }) {
-  return (
-    <View className="items-center gap-2 px-6 pt-20">
-      <IconCircle icon={getFileType(file).icon} size={76} />
-      <Text role="heading" variant="heading" className="max-w-full pt-2 text-center">
-        {file.name}
-      </Text>
-      <FileStatus file={file} isCentered />
-      <Text color="textMuted" className="pt-2 text-center">
-        {message}
-      </Text>
-    </View>
-  );
-}
-
-function FileSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="mt-20 h-20 w-20 self-center" />
-      <SkeletonBlock className="mt-2 h-5 w-3/5 self-center" />
-      <SkeletonBlock className="h-3 w-2/5 self-center" />
-    </Skeleton>
-  );
-}
-
 export function FileScreen() {
   const { t } = useTranslation();
   const { query, file } = useFileDetails(useLocalSearchParams().id);
@@ -115,7 +88,13 @@ export function FileScreen() {
   function renderContent() {
     const errorTitle = t('files.openFailed');
     if (!file) {
-      return <QueryPlaceholder query={query} errorTitle={errorTitle} skeleton={<FileSkeleton />} />;
+      return (
+        <QueryPlaceholder
+          query={query}
+          errorTitle={errorTitle}
+          skeleton={<FileSummarySkeleton />}
+        />
+      );
     }
     if (copyQuery.isLoadingError) {
       return <ErrorState title={errorTitle} error={copyQuery.error} onRetry={retryDownload} />;

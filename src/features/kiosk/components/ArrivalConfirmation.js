@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Button, IconCircle, Screen, ScrollContent, Text } from '@/components/ui';
+import { Button, IconCircle, ScrollContent, Text } from '@/components/ui';
 
 import { useTimer } from '../useTimer';
-import { KioskHeader } from './KioskHeader';
+import { KioskFrame } from './KioskFrame';
 
 export const CONFIRMATION_DURATION_MS = 8000;
 
@@ -21,10 +21,7 @@ export function ArrivalConfirmation({ host, onReset }) {
   }, [startResetTimer, message]);
 
   return (
-    <Screen
-      header={<KioskHeader />}
-      footer={<Button label={t('common.done')} tone="soft" onPress={onReset} />}
-    >
+    <KioskFrame footer={<Button label={t('common.done')} tone="soft" onPress={onReset} />}>
       <ScrollContent>
         <View className="grow items-center justify-center px-4 pb-8">
           <View className="mb-6 rounded-full bg-primary-soft p-5">
@@ -41,6 +38,6 @@ export function ArrivalConfirmation({ host, onReset }) {
           </Text>
         </View>
       </ScrollContent>
-    </Screen>
+    </KioskFrame>
   );
 }

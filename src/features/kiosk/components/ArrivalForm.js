@@ -3,14 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FormTextField, Headline, Screen, ScrollContent } from '@/components/ui';
+import { Button, FormTextField, Headline, ScrollContent } from '@/components/ui';
 import { requireText } from '@/lib/formRules';
 
 import { useArrivalMutation } from '../api';
 import { useTimer } from '../useTimer';
 import { FailureNotice } from './FailureNotice';
 import { HostField } from './HostField';
-import { KioskHeader } from './KioskHeader';
+import { KioskFrame } from './KioskFrame';
 
 const IDLE_TIMEOUT_MS = 60_000;
 
@@ -51,9 +51,9 @@ export function ArrivalForm({ onArrived, onReset }) {
   );
 
   return (
-    <Screen header={<KioskHeader />} footer={footer}>
+    <KioskFrame footer={footer}>
       <ScrollContent ref={scrollRef} gap={14} onTouchStart={restartIdleTimer}>
-        <View className="pb-1 pt-4 md:pb-4 md:pt-16">
+        <View className="pb-1 pt-4 md:pb-4 lg:pt-16">
           <Headline title={t('kiosk.title')} subtitle={t('kiosk.subtitle')} />
         </View>
         <FormTextField
@@ -76,6 +76,6 @@ export function ArrivalForm({ onArrived, onReset }) {
         />
         <HostField {...fieldProps} onExpand={(y) => scrollRef.current.scrollTo({ y })} />
       </ScrollContent>
-    </Screen>
+    </KioskFrame>
   );
 }

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScrollContent } from '@/components/ui';
+import { EmptyState, ScrollContent } from '@/components/ui';
 import { useSession } from '@/lib/session/hooks';
 
-import { KioskHeader } from './KioskHeader';
+import { KioskFrame } from './KioskFrame';
 
 export function RevocationNotice() {
   const { t } = useTranslation();
   const { discardKiosk } = useSession().kioskMode;
   return (
-    <Screen header={<KioskHeader />}>
+    <KioskFrame>
       <ScrollContent>
         <EmptyState
           icon="power"
@@ -19,6 +19,6 @@ export function RevocationNotice() {
           action={{ label: t('kiosk.revoked.action'), tone: 'muted', onPress: discardKiosk }}
         />
       </ScrollContent>
-    </Screen>
+    </KioskFrame>
   );
 }

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconCircle, StatusPill, Text } from '@/components/ui';
+import { TONES } from '@/components/ui/tones';
+import { formatDayDistance, formatLongDay } from '@/lib/dates';
+import { useNow } from '@/lib/useNow';
+
+import { getDueState } from '../dueState';
+
+/** The return date, tinted by its urgency. */
+export function DueCard({ dueBack }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { status, tone, dayCount } = getDueState(dueBack, now);
+  const label =
+    status === 'notDue'
+      ? formatDayDistance(dueBack, now)
+      : t(`assets.due.${status}`, { count: dayCount });
+  return (
+    <View className={`gap-0.5 rounded-lead p-[18px] ${TONES[tone].className}`}>
+      <View className="flex-row items-center justify-between gap-2 pb-2">
+        <StatusPill label={label} tone="surface" />
+        <IconCircle icon={status === 'overdue' ? 'alert-circle' : 'calendar'} tone="surface" />
+      </View>
+      <Text variant="label" color={TONES[tone].color}>
+        {t('assets.dueBack')}
+      </Text>
+      <Text variant="title">{formatLongDay(dueBack)}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { IconCircle, IconLabel, Text } from '@/components/ui';
+import { formatDayDistance, formatLongDay } from '@/lib/dates';
+import { useTenant } from '@/lib/session/hooks';
+import { formatTenantTime } from '@/lib/tenantTime';
+
+import { getBookingState } from '../bookingState';
+import { formatBookingTime, RESOURCE_ICONS } from '../formatting';
+import { BookingStatePill } from './BookingStatePill';
+
+/** The state, time and day of `booking`. It is tinted until the booking ends or is cancelled. */
+export function BookingCard({ booking, now }) {
+  const tenantTime = formatTenantTime(booking, useTenant().timeZone);
+  const state = getBookingState(booking, now);
+  const isActive = state === 'confirmed' || state === 'inProgress';
+  return (
+    <View className={`gap-1 rounded-lead p-[18px] ${isActive ? 'bg-primary-soft' : 'bg-surface'}`}>
+      <View className="flex-row items-center gap-2 pb-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+          <BookingStatePill state={state} />
+          {state !== 'cancelled' && (
+            <Text variant="caption" weight="semibold" color="textMuted">
+              {formatDayDistance(booking.startsAt, now)}
+            </Text>
+          )}
+        </View>
+        <IconCircle
+          icon={RESOURCE_ICONS[booking.resourceType]}
+          tone={isActive ? 'surface' : 'muted'}
+        />
+      </View>
+      <Text
+        variant="title"
+        color={isActive ? 'text' : 'textMuted'}
+        className={state === 'cancelled' ? 'line-through' : 'no-underline'}
+      >
+        {formatBookingTime(booking)}
+      </Text>
+      <Text color="textMuted">{formatLongDay(booking.startsAt)}</Text>
+      {tenantTime !== null && <IconLabel icon="globe" label={tenantTime} />}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { i18n } from '@/i18n';
+import { formatOrdinal } from '@/lib/text';
+
+import { formatAmountWithUnit } from './amounts';
+
+const PODIUM_ROW_COUNT = 3;
+
+/** Returns the `memberName` for the avatar, the `displayedName`, and the screen reader's `label`. */
+export function describeLeaderboardRow({ rank, name, total, isOwn }, challenge) {
+  const memberName = name || i18n.t('challenges.leaderboard.unnamed');
+  const displayedName = isOwn ? i18n.t('challenges.leaderboard.you') : memberName;
+  const label = i18n.t('challenges.leaderboard.row', {
+    rank: formatOrdinal(rank),
+    name: displayedName,
+    total: formatAmountWithUnit(total, challenge),
+  });
+  return { memberName, displayedName, label };
+}
+
+/** Pages are offsets, so a row can repeat when totals change between two requests. */
+export function removeDuplicateRows(rows) {
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+/** Returns the first three rows, or none while the third has no total or is tied with the fourth. */
+export function listPodiumRows(rows) {
+  const [third, fourth] = rows.slice(PODIUM_ROW_COUNT - 1);
+  const isDecided = third?.total > 0 && third.rank !== fourth?.rank;
+  return isDecided ? rows.slice(0, PODIUM_ROW_COUNT) : [];
+}
