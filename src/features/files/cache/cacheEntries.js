@@ -6,12 +6,9 @@
 export const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 export const MAX_CACHE_ENTRY_COUNT = 200;
 
-// The PDF view decodes a path twice on iOS, and Android's URI parser rejects the others.
-const URI_UNSAFE_PATTERN = /[%#?[\]{}^`|\\/]/g;
-
 /** The path ends in the file's name, which other apps see when it is shared. */
 export function buildEntryPath(directory, { id, version, name }) {
-  return `${directory}/${id}/${version}/${name.replace(URI_UNSAFE_PATTERN, '_')}`;
+  return `${directory}/${id}/${version}/${name}`;
 }
 
 export function findEntry(entries, fileId) {

@@ -10,6 +10,16 @@ import Animated, {
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+// expo-image decodes a picture at its view's size, so a view twice as large stays sharp when
+// zoomed. Decoding at full size would crash Android above 25 megapixels.
+const DOUBLE_RESOLUTION_STYLE = {
+  position: 'absolute',
+  top: '-50%',
+  left: '-50%',
+  width: '200%',
+  height: '200%',
+  transform: [{ scale: 0.5 }],
+};
 
 /** Limits `offset` so that the scaled picture still covers a viewport side of `length`. */
 function clampOffset(offset, length, scale) {
@@ -60,8 +70,7 @@ export function ZoomableImage({ uri, label, onError }) {
             contentFit="contain"
             // The file is already local, and a second copy would outlast its removal.
             cachePolicy="none"
-            allowDownscaling={false}
-            style={{ flex: 1 }}
+            style={DOUBLE_RESOLUTION_STYLE}
             onError={onError}
           />
         </Animated.View>
