@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/lib/useIsNarrow';
+
 import { Text } from './Text';
 
 /** The large heading inside a screen: a capital `eyebrow`, a bold line, then a light line. */
 export function Headline({ eyebrow, title, subtitle }) {
+  const variant = useIsNarrow() ? 'title' : 'display';
   return (
     <View className="px-1 pb-1">
       {Boolean(eyebrow) && (
@@ -11,11 +14,11 @@ export function Headline({ eyebrow, title, subtitle }) {
           {eyebrow}
         </Text>
       )}
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={variant}>
         {title}
       </Text>
       {Boolean(subtitle) && (
-        <Text variant="display" weight="light">
+        <Text variant={variant} weight="light">
           {subtitle}
         </Text>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideToast } from '@/lib/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { useSheetRegistration } from './SheetProvider';
@@ -79,6 +80,8 @@ export function Sheet(props) {
     isPresentedRef.current = true;
     // A sheet rises only above a keyboard that one of its own inputs opened.
     Keyboard.dismiss();
+    // A toast would cover the sheet's controls.
+    hideToast();
     modal.present();
     const subscription = backHandler.addEventListener('hardwareBackPress', () => {
       modal.dismiss();
