@@ -95,6 +95,7 @@ class ConsoleModelAdmin(AccessMixin, ModelAdmin):
     """The behaviour that tenant and operator admins share."""
 
     list_per_page = 50
+    show_full_result_count = False
     warn_unsaved_form = True
     delete_confirmation_template = "console/delete_confirmation.html"
     delete_selected_confirmation_template = delete_confirmation_template
