@@ -11,6 +11,7 @@ export function selectIsOffline(state) {
 /** Sends HTTP requests, and tracks whether the network and the server are available. */
 export function createConnection({ apiUrl, fetch, networkMonitor }) {
   const store = createStore(() => ({ isConnected: true, isServerReachable: true }));
+  let isProbing = false;
   networkMonitor.subscribe((isConnected) =>
     store.setState({ isConnected, isServerReachable: true }),
   );
@@ -31,8 +32,7 @@ export function createConnection({ apiUrl, fetch, networkMonitor }) {
     }
   }
 
-  /** Resolves with a successful Response; rejects with an ApiError otherwise. */
-  async function sendRequest(url, init) {
+  async function fetchResponse(url, init) {
     if (!store.getState().isConnected) throw new ApiError('offline');
     const { status, text } = await fetchText(url, init);
     const error = status >= 400 ? parseApiError(status, text) : null;
@@ -41,11 +41,29 @@ export function createConnection({ apiUrl, fetch, networkMonitor }) {
     return new Response(text || null, { status });
   }
 
-  return {
-    store,
-    sendRequest,
-    isOffline: () => selectIsOffline(store.getState()),
-    /** Updates `isServerReachable`; never rejects. */
-    probeServer: () => Promise.allSettled([sendRequest(`${apiUrl}/health`, { method: 'GET' })]),
-  };
+  /** Updates `isServerReachable`; never rejects. */
+  async function probeServer() {
+    if (isProbing) return;
+    isProbing = true;
+    try {
+      await fetchResponse(`${apiUrl}/health`, { method: 'GET' });
+    } catch (error) {
+      if (error.code === 'timeout') store.setState({ isServerReachable: false });
+    } finally {
+      isProbing = false;
+    }
+  }
+
+  /** Resolves with a successful Response; rejects with an ApiError otherwise. */
+  async function sendRequest(url, init) {
+    try {
+      return await fetchResponse(url, init);
+    } catch (error) {
+      // The probe distinguishes one slow request from a network that drops every packet.
+      if (error.code === 'timeout') probeServer();
+      throw error;
+    }
+  }
+
+  return { store, sendRequest, probeServer, isOffline: () => selectIsOffline(store.getState()) };
 }
