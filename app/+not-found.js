@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { UnknownLinkScreen as default } from '@/shell/UnknownLinkScreen';

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerApp } from '@/shell/registerApp';
+import { router } from 'expo-router';
 
 import { mountDevPanel } from './panel/mountDevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
@@ -13,4 +14,4 @@ mountDevPanel({ services, session });
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
 // End-to-end tests drive and inspect the stand-ins through this global.
-window.foyerDev = { services, session };
+window.foyerDev = { services, session, router };

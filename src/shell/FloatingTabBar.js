@@ -1,41 +1,83 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { TAB_BAR_SHADOW } from '@/theme/palette';
+import { usePalette } from '@/theme/ThemeProvider';
+
+/** Fades scrolled content into the page, so that none shows below the bar. */
+function TabBarBackdrop() {
+  const { background } = usePalette();
+  return (
+    <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tabBarBackdrop" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={background} stopOpacity={0} />
+            <Stop offset="0.5" stopColor={background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tabBarBackdrop)" />
+      </Svg>
+    </View>
+  );
+}
+
+function TabButton({ title, icon, isSelected, onPress }) {
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className={`flex-1 items-center gap-0.5 rounded-full py-2 ${isSelected ? 'bg-primary' : 'bg-surface'}`}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="badge" color={color} numberOfLines={1}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function FloatingTabBar({ state, descriptors, navigation }) {
   const insets = useSafeAreaInsets();
+
+  function renderTab(route, index) {
+    const { title, icon } = descriptors[route.key].options;
+    const isSelected = index === state.index;
+
+    function handlePress() {
+      // useScrollToTop listens for this event on the selected tab.
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (!isSelected) navigation.navigate(route.name, route.params);
+    }
+
+    return (
+      <TabButton
+        key={route.key}
+        title={title}
+        icon={icon}
+        isSelected={isSelected}
+        onPress={handlePress}
+      />
+    );
+  }
+
   return (
     <View
-      className="absolute left-4 right-4 items-center"
-      style={{ bottom: Math.max(insets.bottom, 12), pointerEvents: 'box-none' }}
+      className="absolute bottom-0 left-0 right-0 items-center px-4"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
+      <TabBarBackdrop />
       <View
         role="tablist"
         className="w-full max-w-md flex-row rounded-full bg-surface p-1.5"
         style={{ boxShadow: TAB_BAR_SHADOW }}
       >
-        {state.routes.map((route, index) => {
-          const { title, icon } = descriptors[route.key].options;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'onPrimary' : 'text';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              label={title}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
-              className={`flex-1 items-center gap-0.5 rounded-full py-2 ${isSelected ? 'bg-primary' : 'bg-surface'}`}
-            >
-              <Icon name={icon} color={color} />
-              <Text variant="badge" color={color} numberOfLines={1}>
-                {title}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(renderTab)}
       </View>
     </View>
   );

@@ -3,13 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { hideToast } from '@/lib/toast';
 
 // Keeps the toast above the tab bar and a screen's main action.
 const BOTTOM_OFFSET = 88;
 
 function MessageToast({ message, icon, action }) {
   function handleAction() {
-    Toast.hide();
+    hideToast();
     action.onPress();
   }
   return (

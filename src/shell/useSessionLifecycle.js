@@ -5,15 +5,16 @@ import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
 import { resetLocaleSettings } from '@/lib/locale';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
-import { showToast } from '@/lib/toast';
+import { hideToast, showToast } from '@/lib/toast';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 const PROBE_INTERVAL_MS = 5000;
 
-function announceRemovedMembership(state, previousState) {
-  if (state.account && previousState.activeTenantId && !state.activeTenantId) {
-    showToast(i18n.t('errors.membership_removed'));
-  }
+function handleTenantChange({ account, activeTenantId }, { activeTenantId: previousTenantId }) {
+  if (!previousTenantId || previousTenantId === activeTenantId) return;
+  // A toast can name an item of the previous tenant, or offer an action on it.
+  if (activeTenantId || !account) hideToast();
+  else showToast(i18n.t('errors.membership_removed'));
 }
 
 /** Restores the session, and keeps it and the query clients in step with network and focus. */
@@ -25,7 +26,7 @@ export function useSessionLifecycle() {
 
   useEffect(() => {
     session.restoreSession().catch(setRestoreError);
-    return session.store.subscribe(announceRemovedMembership);
+    return session.store.subscribe(handleTenantChange);
   }, [session]);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { findPagedItem, updatePagedItems, usePagedQuery } from '@/lib/api/pagination';
+import { updatePagedItems } from '@/lib/api/pagination';
+import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { triggerLightHaptic } from '@/lib/haptics';
 import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
@@ -12,23 +13,12 @@ const LIST_KEY = [...queryKeys.meetings, 'list'];
 
 /** @param {'upcoming' | 'past'} period */
 export function useMeetingsQuery(period) {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...LIST_KEY, period],
-    fetchPage: (cursor) => api.get('/meetings', { params: { query: { period, cursor } } }),
-  });
+  return useListQuery([...LIST_KEY, period], '/meetings', { query: { period } });
 }
 
 /** Until the detail arrives, `data` can be the list's row, which has no `actionItems`. */
 export function useMeetingQuery(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: getDetailKey(queryKeys.meetings, id),
-    queryFn: () => api.get('/meetings/{id}', { params: { path: { id } } }),
-    initialData: () => findPagedItem(queryClient, LIST_KEY, id),
-    initialDataUpdatedAt: 0,
-  });
+  return useDetailQuery(queryKeys.meetings, '/meetings/{id}', id, { listKey: LIST_KEY });
 }
 
 /** `updateMeeting(meeting, variables)` returns the cached meeting after a successful request. */

@@ -1,13 +1,9 @@
+import { daysInWeek, daysInYear, minutesInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { i18n } from '@/i18n';
 import { formatDate, toDate } from '@/lib/dates';
-
-const MINUTES_PER_HOUR = 60;
-const DAYS_PER_WEEK = 7;
-const DAYS_PER_YEAR = 365;
-const MAX_PREVIEW_LENGTH = 70;
 
 function countDaysSince(sentAt, now) {
   return differenceInCalendarDays(now, toDate(sentAt));
@@ -21,20 +17,13 @@ export function getSectionKey(sentAt, now) {
 /** 'Now', '8 min' or '3 h' today, 'Mon' within a week, '12 Jan' within a year, then 'Jan 2026'. */
 export function formatAge(sentAt, now) {
   const dayCount = countDaysSince(sentAt, now);
-  if (dayCount >= DAYS_PER_YEAR) return formatDate(sentAt, { month: 'short', year: 'numeric' });
-  if (dayCount >= DAYS_PER_WEEK) return formatDate(sentAt, { day: 'numeric', month: 'short' });
+  if (dayCount >= Math.floor(daysInYear))
+    return formatDate(sentAt, { month: 'short', year: 'numeric' });
+  if (dayCount >= daysInWeek) return formatDate(sentAt, { day: 'numeric', month: 'short' });
   if (dayCount > 0) return formatDate(sentAt, { weekday: 'short' });
   const minuteCount = differenceInMinutes(now, toDate(sentAt));
   if (minuteCount < 1) return i18n.t('notifications.age.now');
-  return minuteCount < MINUTES_PER_HOUR
+  return minuteCount < minutesInHour
     ? i18n.t('notifications.age.minutes', { count: minuteCount })
-    : i18n.t('notifications.age.hours', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
-}
-
-/** Shortens `body` by length, because a line limit would cut off the age that follows it. */
-export function formatBodyPreview(body) {
-  const characters = [...body];
-  if (characters.length <= MAX_PREVIEW_LENGTH) return body;
-  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
-  return `${preview.replace(/[\s.,]*\s\S*$/, '')}…`;
+    : i18n.t('notifications.age.hours', { count: Math.floor(minuteCount / minutesInHour) });
 }

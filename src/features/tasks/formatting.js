@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '@/i18n';
@@ -11,12 +12,10 @@ import {
 } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
-const DAYS_PER_WEEK = 7;
-
 /** 'Today', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
 function formatDay(time, now) {
   const dayCount = Math.abs(differenceInCalendarDays(time, now));
-  const isWeekdayUnambiguous = dayCount > 0 && dayCount < DAYS_PER_WEEK;
+  const isWeekdayUnambiguous = dayCount > 0 && dayCount < daysInWeek;
   return isWeekdayUnambiguous
     ? formatDate(time, { weekday: 'short' })
     : formatRelativeDay(time, now);

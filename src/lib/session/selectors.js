@@ -5,6 +5,11 @@ export function listActiveMemberships(account) {
   return account?.memberships.filter((membership) => membership.status === 'active') ?? [];
 }
 
+/** @param {Account | null} account */
+export function listInvitations(account) {
+  return account?.memberships.filter((membership) => membership.status === 'invited') ?? [];
+}
+
 export function selectActiveMembership({ account, activeTenantId }) {
   return listActiveMemberships(account).find(({ tenantId }) => tenantId === activeTenantId);
 }

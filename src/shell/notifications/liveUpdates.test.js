@@ -119,3 +119,15 @@ describe('three unread, two read on another device', () => {
     expectOneUnread(services);
   });
 });
+
+it('removes the tab of a disabled module after a tenant frame', async () => {
+  const { services, backend } = await renderSettledApp({ account });
+  const tenant = { ...activeMembership.tenant, enabledModules: ['tasks'] };
+  backend.setReply('GET /me', { ...account, memberships: [{ ...activeMembership, tenant }] });
+
+  await runAndSettle(() =>
+    services.socketConnector.emitFrame({ event: 'tenant', tenantId: tenant.id }),
+  );
+
+  expect(screen.queryByRole('tab', { name: 'Events' })).toBeNull();
+});

@@ -6,17 +6,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { useOpenNotification } from '@/features/notifications/useOpenNotification';
 import { i18n } from '@/i18n';
-import { findRouteModule } from '@/lib/modules';
 import { navigateHome, navigateTo } from '@/lib/navigation';
 import { useMembership, useSession, useSessionState } from '@/lib/session/hooks';
 import { selectSessionPhase } from '@/lib/session/selectors';
 import { showToast } from '@/lib/toast';
 import { useServices } from '@/services/ServicesContext';
 
+import { getDeferredPath } from './deepLinks';
 import { findMembership, selectCanOpenNotifications } from './selectors';
-
-// In foyer://events/1 the first path segment stands where an http URL has its host.
-const URL_PREFIX_PATTERN = /^(https?:\/\/[^/]+|[\w.+-]+:)\/*/;
 
 /** `link` is a tapped notification's data or a deep link's `{path}`, held until it can open. */
 const linkStore = createStore(() => ({ link: null }));
@@ -25,17 +22,9 @@ export function setPendingLink(link) {
   linkStore.setState({ link });
 }
 
-/** Returns the path of a link to a module's screen or the bell, and null for any other URL. */
-export function parseDeepLink(url) {
-  const route = url?.replace(URL_PREFIX_PATTERN, '') ?? '';
-  const [routeName] = route.split('?');
-  return routeName === 'notifications' || findRouteModule(routeName) ? `/${route}` : null;
-}
-
 function holdDeepLink(session, url) {
-  const path = parseDeepLink(url);
-  // For a signed-in member the router opens the link itself.
-  if (path && selectSessionPhase(session.store.getState()) !== 'ready') setPendingLink({ path });
+  const path = getDeferredPath(url, selectSessionPhase(session.store.getState()));
+  if (path) setPendingLink({ path });
 }
 
 async function activateLinkTenant(session, link) {
@@ -54,7 +43,7 @@ async function activateLinkTenant(session, link) {
   }
 }
 
-/** Holds notification taps and signed-out deep links, and switches to a tap's organisation. */
+/** Holds notification taps and deferred deep links, and switches to a tap's organisation. */
 export function usePendingLinkCapture() {
   const { pushGateway } = useServices();
   const session = useSession();

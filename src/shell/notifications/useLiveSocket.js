@@ -29,6 +29,7 @@ export function useLiveSocket(onNotification) {
   const handleFrame = useEffectEvent(({ event, tenantId, type, id, notification }) => {
     if (event === 'update') session.updates.emit({ tenantId, type, id });
     if (event === 'bell') session.updates.emit({ tenantId, type: BELL_UPDATE_TYPE, id: null });
+    if (event === 'tenant') session.updates.emit({ tenantId, type: FULL_UPDATE_TYPE, id: null });
     if (event === 'notification') onNotification(notification);
   });
 

@@ -23,12 +23,14 @@ export function IdentifierForm({
     onChange: () => startSignIn.reset(),
   };
 
-  const submitForm = handleSubmit(({ identifier }) =>
+  const submitForm = handleSubmit(({ identifier }) => {
+    // The keyboard's return key can submit while the button is disabled.
+    if (startSignIn.isPending) return;
     startSignIn.mutate(identifier, {
       onSuccess: (signIn) =>
-        router.push({ pathname: codePathname, params: { ...signIn, identifier } }),
-    }),
-  );
+        router.navigate({ pathname: codePathname, params: { ...signIn, identifier } }),
+    });
+  });
 
   return (
     <>

@@ -51,7 +51,7 @@ export const EventRow = memo(function EventRow({ event, state }) {
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-2">
       <Touchable
-        onPress={() => router.push(`/events/${event.id}`)}
+        onPress={() => router.navigate(`/events/${event.id}`)}
         style={summaryStyle}
         className="shrink grow flex-row flex-wrap items-center justify-end gap-2"
       >

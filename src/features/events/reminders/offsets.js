@@ -1,15 +1,16 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { i18n } from '@/i18n';
 import { toDate } from '@/lib/dates';
 
 const OFFSETS_MIN = [15, 60, 1440];
-const MINUTE_MS = 60_000;
 
 /** The offset that switching a reminder on selects. */
 export const STANDARD_OFFSET_MIN = 60;
 
 /** Returns the reminder's time in epoch milliseconds. */
 export function getRemindAt(startsAt, offsetMin) {
-  return toDate(startsAt).getTime() - offsetMin * MINUTE_MS;
+  return toDate(startsAt).getTime() - offsetMin * millisecondsInMinute;
 }
 
 /** Returns `{value, label}` for each offset, shortest first. */

@@ -1,21 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { SiteCard } from '@/components/SiteCard';
-import {
-  Headline,
-  IconLabel,
-  QueryScroll,
-  Screen,
-  ScreenHeader,
-  Section,
-  Text,
-} from '@/components/ui';
+import { TenantTimeLabel } from '@/components/TenantTimeLabel';
+import { Headline, QueryScroll, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
 import { formatOrdinal } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 
@@ -29,15 +19,10 @@ import { getEventState, isRsvpOpen } from '../rsvp';
 
 function EventDetails({ event, state, now }) {
   const { t } = useTranslation();
-  const tenantTime = formatTenantTime(event, useTenant().timeZone);
   return (
     <>
       <Headline eyebrow={formatEventPeriod(event, now)} title={event.title} />
-      {tenantTime && (
-        <View className="px-1 pb-1">
-          <IconLabel icon="globe" label={tenantTime} />
-        </View>
-      )}
+      <TenantTimeLabel period={event} />
       <StatusCard event={event} state={state} />
       {(state === 'going' || state === 'waitlisted') && <ReminderCard event={event} now={now} />}
       {event.description !== '' && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryList, Screen } from '@/components/ui';
 import { toDayKey } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
+import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
 import { useEventsQuery } from '../api';
 import { DayHeading } from '../components/DayHeading';
@@ -18,6 +19,7 @@ import { getEventState } from '../rsvp';
 export function EventListScreen({ filter }) {
   const { t } = useTranslation();
   const now = useNow();
+  const listRef = useTabScrollRef();
   const query = useEventsQuery(filter);
   const events = query.data?.results;
   const todayKey = toDayKey(now);
@@ -28,6 +30,7 @@ export function EventListScreen({ filter }) {
     <Screen isTab query={query} header={<EventsHeader view="list" month={now} />}>
       <EventFilters filter={filter} query={query} />
       <QueryList
+        ref={listRef}
         key={filter}
         query={query}
         sections={sections}

@@ -8,6 +8,7 @@ import { Card, QueryList, Screen, Sheet, Text } from '@/components/ui';
 import { formatLongDay, toDayKey } from '@/lib/dates';
 import { triggerLightHaptic } from '@/lib/haptics';
 import { useNow } from '@/lib/useNow';
+import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
 import { useMonthEventsQuery } from '../api';
 import { DayEventCard } from '../components/DayEventCard';
@@ -31,6 +32,7 @@ function EmptyDayCard() {
 export function EventMonthScreen() {
   const { t } = useTranslation();
   const now = useNow();
+  const listRef = useTabScrollRef();
   const [monthStart, setMonthStart] = useState(() => startOfMonth(now));
   const [dayKey, setDayKey] = useState(() => toDayKey(now));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -55,7 +57,7 @@ export function EventMonthScreen() {
 
   function openEvent(event) {
     setIsSheetOpen(false);
-    router.push(`/events/${event.id}`);
+    router.navigate(`/events/${event.id}`);
   }
 
   const renderEvent = (event) => (
@@ -65,6 +67,7 @@ export function EventMonthScreen() {
   return (
     <Screen isTab query={query} header={<EventsHeader view="month" month={monthStart} />}>
       <QueryList
+        ref={listRef}
         query={query}
         sections={[{ key: dayKey, items: dayEvents }]}
         layout="cards"

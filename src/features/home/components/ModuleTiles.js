@@ -25,7 +25,7 @@ export function ModuleTiles({ badgeCounts = {} }) {
           <View key={key} className={`p-1 ${widthClass}`}>
             <Touchable
               label={joinDetails(t(`modules.${key}`), badgeCounts[key])}
-              onPress={() => router.push(path)}
+              onPress={() => router.navigate(path)}
               className="gap-2.5 rounded-card bg-surface py-3 pl-3"
             >
               <View className="flex-row items-start justify-between pr-3">

@@ -1,8 +1,12 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconCircle, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { NoticeCard } from '@/components/NoticeCard';
+import { Button, Skeleton, SkeletonBlock } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessages';
+import { isModuleEnabled } from '@/lib/modules';
+import { useTenant } from '@/lib/session/hooks';
 
 function NextUpSkeleton() {
   return (
@@ -19,40 +23,36 @@ function NextUpSkeleton() {
   );
 }
 
-function MessageCard({ icon, tone, title, message, children }) {
+function NothingPlannedCard() {
+  const { t } = useTranslation();
+  const hasEvents = isModuleEnabled(useTenant(), 'events');
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconCircle icon={icon} tone={tone} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {message}
-          </Text>
-        </View>
-      </View>
-      {children}
-    </Card>
+    <NoticeCard icon="sun" title={t('home.empty.title')} message={t('home.empty.message')}>
+      {hasEvents && (
+        <Button
+          label={t('home.empty.action')}
+          tone="soft"
+          size="small"
+          onPress={() => router.navigate('/events')}
+        />
+      )}
+    </NoticeCard>
   );
 }
 
 /** The empty, error and loading states. They replace only the card, so the rest stays usable. */
 export function NextUpPlaceholder({ query }) {
   const { t } = useTranslation();
-  if (query.data) {
-    return (
-      <MessageCard icon="sun" title={t('home.empty.title')} message={t('home.empty.message')} />
-    );
-  }
+  if (query.data) return <NothingPlannedCard />;
   if (!query.error || query.isFetching) return <NextUpSkeleton />;
   return (
-    <MessageCard
+    <NoticeCard
       icon="cloud-off"
       tone="warning"
       title={t('home.loadFailed')}
       message={getErrorMessage(query.error)}
     >
       <Button label={t('common.retry')} size="small" onPress={() => query.refetch()} />
-    </MessageCard>
+    </NoticeCard>
   );
 }

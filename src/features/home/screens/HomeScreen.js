@@ -8,6 +8,7 @@ import { formatLongDay, getDayPeriod } from '@/lib/dates';
 import { useMembership } from '@/lib/session/hooks';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
+import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
 import { useHomeQuery } from '../api';
 import { ModuleTiles } from '../components/ModuleTiles';
@@ -35,6 +36,7 @@ export function HomeScreen() {
   const now = useNow();
   const query = useHomeQuery();
   const refreshControl = useRefreshControl(query);
+  const scrollRef = useTabScrollRef();
   const home = query.data;
   const nextEntry = home && findNextEntry(home, now);
   const greeting = t(`home.greeting.${getDayPeriod(now.getHours())}`, {
@@ -48,7 +50,7 @@ export function HomeScreen() {
 
   return (
     <Screen isTab query={query} header={header}>
-      <ScrollContent refreshControl={refreshControl}>
+      <ScrollContent ref={scrollRef} refreshControl={refreshControl}>
         <Headline
           eyebrow={formatLongDay(now)}
           title={greeting}

@@ -17,7 +17,7 @@ export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
   return (
     <View className="rounded-card bg-surface">
       <Touchable
-        onPress={() => router.push(`/meetings/${id}`)}
+        onPress={() => router.navigate(`/meetings/${id}`)}
         className="flex-row items-center gap-3 p-4"
       >
         <DateTile date={startsAt} className="self-start" />

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { SiteCard } from '@/components/SiteCard';
+import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import {
   Headline,
-  IconLabel,
   ListRow,
   QueryScroll,
   RowGroup,
@@ -16,8 +15,6 @@ import {
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
-import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
 import { joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 
@@ -29,19 +26,9 @@ import { getMeetingStatus, isReplyOpen } from '../status';
 
 function MeetingHeadline({ meeting, now }) {
   const { title, startsAt, endsAt, site } = meeting;
-  const tenantTime = formatTenantTime(meeting, useTenant().timeZone);
   const day = formatRelativeDay(startsAt, now);
   const eyebrow = joinDetails(day, formatTimeRange(startsAt, endsAt), site?.name);
-  return (
-    <View>
-      <Headline eyebrow={eyebrow} title={title} />
-      {tenantTime !== null && (
-        <View className="px-1">
-          <IconLabel icon="globe" label={tenantTime} />
-        </View>
-      )}
-    </View>
-  );
+  return <Headline eyebrow={eyebrow} title={title} />;
 }
 
 function ClosedNotice({ meeting, now }) {
@@ -77,6 +64,7 @@ export function MeetingDetailScreen() {
         {({ agendaItems, site }) => (
           <>
             <MeetingHeadline meeting={meeting} now={now} />
+            <TenantTimeLabel period={meeting} />
             {!canReply && <ClosedNotice meeting={meeting} now={now} />}
             <AgendaSection agendaItems={agendaItems} />
             <ActionItemsSection query={query} />

@@ -2,27 +2,40 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/ui';
+import { IconCircle, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/text';
 
-import { formatBodyPreview } from '../formatting';
 import { getKindIcon } from '../kinds';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** @param {{notification: import('../api').Notification, age: string}} props */
 export const NotificationRow = memo(function NotificationRow({ notification, age, onOpen }) {
   const { t } = useTranslation();
   const { kind, title, body, read } = notification;
   return (
-    <ListRow
-      icon={getKindIcon(kind)}
-      iconTone={read ? 'muted' : 'primary'}
-      title={title}
-      subtitle={joinDetails(formatBodyPreview(body), age.replaceAll(' ', NO_BREAK_SPACE))}
+    <Touchable
       label={joinDetails(!read && t('notifications.unread'), title, body, age)}
-      trailing={<View className={`h-2 w-2 rounded-full ${read ? 'bg-surface' : 'bg-primary'}`} />}
       onPress={() => onOpen(notification)}
-    />
+      className="flex-row items-start gap-3 px-4 py-3"
+    >
+      <IconCircle icon={getKindIcon(kind)} tone={read ? 'muted' : 'primary'} />
+      <View className="min-h-11 flex-1 justify-center gap-0.5">
+        <View className="flex-row items-start gap-2">
+          <Text variant="rowTitle" className="flex-1">
+            {title}
+          </Text>
+          <View className="flex-row items-center gap-1.5 pt-0.5">
+            <Text variant="caption" color="textMuted">
+              {age}
+            </Text>
+            {!read && <View className="h-2 w-2 rounded-full bg-primary" />}
+          </View>
+        </View>
+        {Boolean(body) && (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {body}
+          </Text>
+        )}
+      </View>
+    </Touchable>
   );
 });

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
 import { ConfirmSheet, ListRow, RowGroup } from '@/components/ui';
 import { permissionStore, useNotificationPermission } from '@/lib/notificationPermission';
+import { hideToast } from '@/lib/toast';
 
 function closeOffer() {
   permissionStore.setState({ isOfferOpen: false });
@@ -18,7 +18,7 @@ export function PermissionSheet() {
   useEffect(() => closeOffer, []);
   useEffect(() => {
     // The toast that confirms an RSVP would cover the sheet's main button.
-    if (isOpen) Toast.hide();
+    if (isOpen) hideToast();
   }, [isOpen]);
 
   return (

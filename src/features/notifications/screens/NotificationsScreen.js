@@ -66,7 +66,7 @@ export function NotificationsScreen() {
           message: t('notifications.empty.message'),
           action: {
             label: t('notifications.empty.action'),
-            onPress: () => router.push('/settings/notifications'),
+            onPress: () => router.navigate('/settings/notifications'),
           },
         }}
       />

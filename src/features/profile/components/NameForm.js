@@ -1,23 +1,23 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField } from '@/components/ui';
+import { requireText } from '@/lib/formRules';
 
 import { useRenameMutation } from '../api';
 
 const DISPLAY_NAME_MAX_LENGTH = 100;
 
-export function NameForm({ initialName = '', submitLabel, onSaved }) {
+/** `form` is a `useForm` result with the field `displayName`. */
+export function NameForm({ form, submitLabel, onSaved }) {
   const { t } = useTranslation();
   const rename = useRenameMutation();
-  const { control, handleSubmit } = useForm({ defaultValues: { displayName: initialName } });
-  const submitForm = handleSubmit((values) => rename.mutate(values, { onSuccess: onSaved }));
+  const submitForm = form.handleSubmit((values) => rename.mutate(values, { onSuccess: onSaved }));
   return (
     <>
       <FormTextField
-        control={control}
+        control={form.control}
         name="displayName"
-        rules={{ validate: (text) => text.trim() !== '' || t('profile.name.required') }}
+        rules={requireText(t('profile.name.required'))}
         label={t('profile.name.field')}
         hint={t('profile.name.hint')}
         maxLength={DISPLAY_NAME_MAX_LENGTH}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TenantLogo } from '@/components/TenantLogo';
 import { Button, CountBadge, Icon, ListRow, RowGroup, Section } from '@/components/ui';
 import { useSessionState } from '@/lib/session/hooks';
-import { listActiveMemberships } from '@/lib/session/selectors';
+import { listActiveMemberships, listInvitations } from '@/lib/session/selectors';
 import { joinDetails } from '@/lib/text';
 
 import { useAcceptInvitationMutation } from '../api';
@@ -68,7 +68,7 @@ export function OrganisationList({ onSelect }) {
   const { t } = useTranslation();
   const account = useSessionState((state) => state.account);
   const activeTenantId = useSessionState((state) => state.activeTenantId);
-  const invitations = account?.memberships.filter(({ status }) => status === 'invited') ?? [];
+  const invitations = listInvitations(account);
   return (
     <>
       <RowGroup>

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Headline, Screen, ScrollContent, Text } from '@/components/ui';
+import { Button, EmptyState, Headline, Screen, ScrollContent } from '@/components/ui';
 import { useSession, useSessionState } from '@/lib/session/hooks';
 import { getFirstName } from '@/lib/text';
 import { showToast } from '@/lib/toast';
 
 import { useRefreshAccountMutation } from '../api';
+import { AccountFooter } from '../components/AccountFooter';
 import { OrganisationList } from '../components/OrganisationList';
-import { SignOutSheet } from '../components/SignOutSheet';
 
 function NoMembershipState() {
   const { t } = useTranslation();
@@ -40,26 +39,18 @@ export function OrganisationPickerScreen() {
   const { t } = useTranslation();
   const { selectTenant } = useSession();
   const account = useSessionState((state) => state.account);
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   if (!account) return null;
 
   const name = getFirstName(account.user.displayName);
   const footer = (
     <>
-      <Text variant="caption" color="textMuted" className="text-center">
-        {t('profile.organisations.signedInAs', { email: account.user.email })}
-      </Text>
-      <Button
-        label={t('profile.signOut.action')}
-        tone="muted"
-        onPress={() => setIsSignOutOpen(true)}
-      />
+      <AccountFooter />
       {account.memberships.length === 0 && (
         <Button
           label={t('profile.deleteData')}
           tone="plain"
           size="small"
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       )}
     </>
@@ -82,7 +73,6 @@ export function OrganisationPickerScreen() {
           </>
         )}
       </ScrollContent>
-      <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </Screen>
   );
 }

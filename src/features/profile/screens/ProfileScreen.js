@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TenantLogo } from '@/components/TenantLogo';
 import {
   Avatar,
   ListRow,
@@ -11,12 +10,13 @@ import {
   ScreenHeader,
   ScrollContent,
   Section,
-  Sheet,
 } from '@/components/ui';
 import { isModuleEnabled } from '@/lib/modules';
 import { useMembership } from '@/lib/session/hooks';
+import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
-import { NameForm } from '../components/NameForm';
+import { CurrentOrganisationRow } from '../components/CurrentOrganisationRow';
+import { NameSheet } from '../components/NameSheet';
 import { SignOutSheet } from '../components/SignOutSheet';
 
 const SETTINGS_LINKS = [
@@ -35,6 +35,7 @@ const PRIVACY_LINKS = [
 export function ProfileScreen() {
   const { t } = useTranslation();
   const { user, tenant } = useMembership();
+  const scrollRef = useTabScrollRef();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const renderLinks = (links) =>
@@ -46,7 +47,7 @@ export function ProfileScreen() {
           icon={icon}
           iconTone={iconTone}
           title={t(`profile.${name}`)}
-          onPress={() => router.push(path)}
+          onPress={() => router.navigate(path)}
         />
       ));
 
@@ -57,7 +58,7 @@ export function ProfileScreen() {
         <ScreenHeader hasBack={false} eyebrow={t('profile.eyebrow')} title={t('modules.profile')} />
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <RowGroup>
           <ListRow
             title={user.displayName}
@@ -68,12 +69,7 @@ export function ProfileScreen() {
         </RowGroup>
         <Section title={t('profile.organisation')}>
           <RowGroup>
-            <ListRow
-              title={tenant.name}
-              subtitle={t('profile.switchOrganisation')}
-              leading={<TenantLogo tenant={tenant} />}
-              onPress={() => router.push('/settings/organisations')}
-            />
+            <CurrentOrganisationRow />
           </RowGroup>
         </Section>
         <Section title={t('profile.settings')}>
@@ -91,13 +87,11 @@ export function ProfileScreen() {
           </RowGroup>
         </Section>
       </ScrollContent>
-      <Sheet isOpen={openSheet === 'name'} onClose={closeSheet} title={t('profile.name.title')}>
-        <NameForm
-          initialName={user.displayName}
-          submitLabel={t('common.save')}
-          onSaved={closeSheet}
-        />
-      </Sheet>
+      <NameSheet
+        displayName={user.displayName}
+        isOpen={openSheet === 'name'}
+        onClose={closeSheet}
+      />
       <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />
     </Screen>
   );

@@ -49,7 +49,7 @@ export function SearchResults({ text, onOpenResult }) {
   function openResult({ type, id }) {
     Keyboard.dismiss();
     onOpenResult();
-    router.push(findTarget(type).getPath(id));
+    router.navigate(findTarget(type).getPath(id));
   }
 
   function renderItem(item, { key: type }) {

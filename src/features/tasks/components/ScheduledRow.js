@@ -15,7 +15,7 @@ export const ScheduledRow = memo(function ScheduledRow({ entry, now }) {
       iconTone="soft"
       title={entry.title}
       subtitle={formatScheduledDetails(entry, now)}
-      onPress={() => router.push(getPath(entry.id))}
+      onPress={() => router.navigate(getPath(entry.id))}
     />
   );
 });

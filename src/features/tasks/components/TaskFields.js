@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui';
+import { requireText } from '@/lib/formRules';
 
 import { DueFields } from './DueFields';
 import { TITLE_MAX_LENGTH } from '../taskForm';
@@ -12,7 +13,7 @@ export function TaskFields({ control, autoFocus = false, onSubmit }) {
       <FormTextField
         control={control}
         name="title"
-        rules={{ validate: (text) => text.trim() !== '' || t('tasks.form.titleRequired') }}
+        rules={requireText(t('tasks.form.titleRequired'))}
         label={t('tasks.form.title')}
         placeholder={t('tasks.form.titlePlaceholder')}
         maxLength={TITLE_MAX_LENGTH}

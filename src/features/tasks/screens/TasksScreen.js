@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
 import { useAgendaQuery } from '../api';
 import { AgendaList } from '../components/AgendaList';
@@ -13,7 +14,7 @@ import { useTaskActions } from '../useTaskActions';
 
 export function TasksScreen() {
   const { t } = useTranslation();
-  const listRef = useRef(null);
+  const listRef = useTabScrollRef();
   const query = useAgendaQuery();
   const { toggleTask, deleteTask, pinnedTaskIds } = useTaskActions(listRef);
   const [selectedTask, selectTask] = useSelectedTask(query);
