@@ -1,10 +1,14 @@
 import { signInToConsole } from './support/console';
-import { findEvent, openEvent, setClockBeforeStart } from './support/events';
+import {
+  findEvent,
+  FULL_EVENT_TITLE,
+  openEvent,
+  setClockBeforeStart,
+  setRsvp,
+} from './support/events';
 import { expect, getVisibleText, test } from './support/fixtures';
-import { callPushGateway, waitForLiveSocket } from './support/pushes';
+import { callPushGateway, openLiveApp, waitForLiveSocket } from './support/pushes';
 
-// Its capacity is 2, and Priya and Tomás are going.
-const FULL_EVENT_TITLE = 'Coached pairs outing';
 const HOUR_MS = 3_600_000;
 
 async function listPendingReminders(page, event) {
@@ -19,12 +23,6 @@ async function listFiredTitles(page) {
     window.foyerDev.services.reminderScheduler.listFiredReminders(),
   );
   return reminders.map(({ title }) => title);
-}
-
-async function setRsvp(demo, accountKey, title, status) {
-  const member = await demo.signInByApi(accountKey);
-  const event = await findEvent(member, title);
-  await member.callApi('PUT', `/events/${event.id}/rsvp`, { status });
 }
 
 /** Opens an event that Alex attends, and waits until its reminder is scheduled. */
@@ -50,7 +48,7 @@ test('acceptance 1: a full event offers only Join waitlist, and joining shows po
 });
 
 test('a promotion shows live on the event', async ({ page, demo }) => {
-  await openEvent(demo, 'alex', FULL_EVENT_TITLE);
+  await Promise.all([waitForLiveSocket(page), openEvent(demo, 'alex', FULL_EVENT_TITLE)]);
   await getVisibleText(page, 'Join waitlist').click();
   await getVisibleText(page, 'You’re 1st on the waitlist').waitFor();
 
@@ -77,7 +75,7 @@ test('acceptance 3: a 1 h reminder fires one hour after attending an event 2 hou
 });
 
 test('places left change live in the list', async ({ page, demo }) => {
-  await Promise.all([waitForLiveSocket(page), demo.openApp('alex', '/events')]);
+  await openLiveApp({ page, demo }, '/events');
   await getVisibleText(page, '2 places left').waitFor();
 
   await setRsvp(demo, 'priya', 'Sunrise sculling', 'going');

@@ -1,4 +1,4 @@
-import { signInToConsole } from './support/console';
+import { disableModule } from './support/console';
 import { expect, getVisibleText, test } from './support/fixtures';
 
 const RESOURCE_NAME = 'Technique clinic';
@@ -12,14 +12,7 @@ test('acceptance 11: with Bookings disabled, no tile or search result shows a re
   page,
   demo,
 }) => {
-  await signInToConsole(
-    page,
-    demo.emails.lena,
-    `/admin/members/organisationsettings/${demo.tenantIds.club}/change/`,
-  );
-  await page.getByRole('checkbox', { name: 'Bookings' }).uncheck();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByText('changed successfully').waitFor();
+  await disableModule(page, demo, 'Bookings');
 
   await demo.openApp('alex');
 
@@ -41,4 +34,16 @@ test('acceptance 11: with Bookings enabled, the tile shows and search opens the 
 
   await expect(page).toHaveURL(/\/bookings\/resources\//);
   await expect(page.getByRole('heading', { name: RESOURCE_NAME })).toBeVisible();
+});
+
+test('search ignores letter case and diacritics, and matches word beginnings', async ({
+  page,
+  demo,
+}) => {
+  await demo.openApp('alex');
+
+  await searchFromHome(page, 'SÚNRI scul');
+  await getVisibleText(page, 'Sunrise sculling').click();
+
+  await expect(page.getByRole('heading', { name: 'Sunrise sculling' })).toBeVisible();
 });

@@ -1,15 +1,12 @@
 import { signInToConsole } from './support/console';
-import { expect, getVisibleText, setConnected, test } from './support/fixtures';
+import { expect, getButton, getVisibleText, setConnected, test } from './support/fixtures';
+import { waitForLiveSocket } from './support/pushes';
 
 const ASSIGNED_TITLE = 'Return the club radio';
 
 async function findTask(member, title) {
   const { results } = await member.callApi('GET', '/agenda');
   return results.find((entry) => entry.title === title)?.detail;
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance 4: Add to my tasks puts a task with source action_item on Tasks', async ({
@@ -19,8 +16,8 @@ test('acceptance 4: Add to my tasks puts a task with source action_item on Tasks
   const alex = await demo.openApp('alex', '/tasks');
   await getVisibleText(page, 'Committee meeting').click();
 
-  await clickButton(page, 'Add to my tasks: Book the marquee');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Add to my tasks: Book the marquee').click();
+  await getButton(page, 'Back').click();
 
   await expect(page.getByRole('checkbox', { name: 'Book the marquee' })).toBeVisible();
   expect(await findTask(alex, 'Book the marquee')).toMatchObject({ source: 'action_item' });
@@ -28,12 +25,12 @@ test('acceptance 4: Add to my tasks puts a task with source action_item on Tasks
 
 test('a task typed straight after + is listed', async ({ page, demo }) => {
   await demo.openApp('alex', '/tasks');
-  await clickButton(page, 'New task');
+  await getButton(page, 'New task').click();
   await expect(page.getByLabel('Title')).toBeFocused();
 
   await page.keyboard.type('Wash the boat');
   await page.getByRole('radio', { name: 'Today' }).click();
-  await clickButton(page, 'Add task');
+  await getButton(page, 'Add task').click();
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Wash the boat Today' })).toBeVisible();
@@ -53,7 +50,7 @@ test('an edited title is listed', async ({ page, demo }) => {
   await getVisibleText(page, ASSIGNED_TITLE).click();
 
   await page.getByLabel('Title').fill('Return both radios');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getVisibleText(page, 'Return both radios')).toBeVisible();
@@ -62,10 +59,10 @@ test('an edited title is listed', async ({ page, demo }) => {
 test('Undo restores a deleted task with its source', async ({ page, demo }) => {
   const alex = await demo.openApp('alex', '/tasks');
   await getVisibleText(page, ASSIGNED_TITLE).click();
-  await clickButton(page, 'Delete');
+  await getButton(page, 'Delete').click();
   await expect(getVisibleText(page, ASSIGNED_TITLE)).toBeHidden();
 
-  await clickButton(page, 'Undo');
+  await getButton(page, 'Undo').click();
 
   await expect(getVisibleText(page, ASSIGNED_TITLE)).toBeVisible();
   await expect.poll(() => findTask(alex, ASSIGNED_TITLE)).toMatchObject({ source: 'assigned' });
@@ -86,7 +83,7 @@ test('a swipe to the left deletes a task', async ({ page, demo }) => {
 });
 
 test('a meeting confirmed on another device appears without a refresh', async ({ page, demo }) => {
-  await demo.openApp('tomas', '/tasks');
+  await Promise.all([waitForLiveSocket(page), demo.openApp('tomas', '/tasks')]);
   await getVisibleText(page, 'Coached pairs outing').waitFor();
   const otherDevice = await demo.signInByApi('tomas');
   const [meeting] = (await otherDevice.callApi('GET', '/meetings')).results;
@@ -109,7 +106,7 @@ test('the address of an upcoming event opens offline', async ({ page, demo }) =>
 test('the waitlist line opens the waitlisted events', async ({ page, demo }) => {
   await demo.openApp('alex', '/tasks');
 
-  await clickButton(page, 'You’re on the waitlist for 1 event');
+  await getButton(page, 'You’re on the waitlist for 1 event').click();
 
   await expect(page).toHaveURL('/events?filter=waitlisted');
 });

@@ -1,6 +1,8 @@
-import { getVisibleText, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import { enterCode, requestCode } from '../support/signIn';
+import { readSignInCode } from '../../dev/demoSignIn';
+import { API_URL } from '../support/addresses';
+import { getButton, getVisibleText, test } from '../support/fixtures';
+import { captureScreen, failWithServerError } from '../support/screenshots';
+import { enterCode, inviteToNewTenant, requestCode } from '../support/signIn';
 
 test.use({ organisations: 'club workplace choir' });
 
@@ -13,7 +15,15 @@ test('sign-in', async ({ page, demo }) => {
   await requestCode(page, demo.emails.alex);
   await page.getByLabel('Six-digit code').fill('481');
   await captureScreen(page, 'sign-in-code');
+  const isZeroCode = (await readSignInCode(API_URL, demo.emails.alex)) === '000000';
+  await page.getByLabel('Six-digit code').fill(isZeroCode ? '111111' : '000000');
+  await page.getByText('That code isn’t right').waitFor();
+  await captureScreen(page, 'sign-in-code-incorrect');
+  await page.route(`${API_URL}/me`, failWithServerError, { times: 1 });
   await enterCode(page, demo.emails.alex);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'sign-in-account-error');
+  await getButton(page, 'Retry').click();
   await getVisibleText(page, 'Where to first?').waitFor();
   await captureScreen(page, 'sign-in-organisations');
   await page.evaluate(() => {
@@ -45,4 +55,19 @@ test('profile', async ({ page, demo }) => {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await getVisibleText(page, 'Alex Morgan').click();
   await captureScreen(page, 'profile-name');
+});
+
+test('an invitation and long names', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex', '/profile', 'choir');
+  await alex.callApi('PUT', '/me', { displayName: 'Maximiliana Featherstonehaugh-Cholmondeley' });
+  await inviteToNewTenant(alex.email, 'Thames Valley Canal and Towpath Conservation Volunteers');
+  await page.reload();
+  await getVisibleText(page, 'You have a new invitation').waitFor();
+  await captureScreen(page, 'profile-invitation');
+  await getVisibleText(page, 'You have a new invitation').click();
+  await captureScreen(page, 'profile-organisations-invitation');
+  await getButton(page, /^Accept/).click();
+  await getButton(page, /^Thames Valley/).click();
+  await getVisibleText(page, 'Nothing planned yet').waitFor();
+  await captureScreen(page, 'home-new-organisation');
 });

@@ -13,10 +13,19 @@ for (const organisationKey of ['workplace', 'choir']) {
   test.describe(organisationKey, () => {
     test.use({ organisations: organisationKey });
 
-    test('home', async ({ page, demo }) => {
+    test('tabs', async ({ page, demo }) => {
       await demo.openApp('alex');
       await getVisibleText(page, 'Next up').waitFor();
       await captureScreen(page, `home-${organisationKey}`);
+      await page.getByRole('tab', { name: 'Events' }).click();
+      await page
+        .getByRole('heading', { name: /Tomorrow|\d{4}/ })
+        .first()
+        .waitFor();
+      await captureScreen(page, `events-${organisationKey}`);
+      await page.getByRole('tab', { name: 'Tasks' }).click();
+      await page.getByRole('button', { name: '· Event' }).first().waitFor();
+      await captureScreen(page, `tasks-${organisationKey}`);
     });
   });
 }

@@ -1,6 +1,6 @@
 import { API_URL } from '../support/addresses';
 import { getVisibleText, setConnected, test } from '../support/fixtures';
-import { captureScreen, transformResponse } from '../support/screenshots';
+import { captureScreen, failWithServerError, transformResponse } from '../support/screenshots';
 
 const LONG_TITLE =
   'Annual general meeting of the regional rowing council and its working committees';
@@ -31,9 +31,7 @@ test('search results', async ({ page }) => {
 test('search loading, error and long title', async ({ page }) => {
   await routeSearch(page, () => {});
   await captureSearch(page, 'search-loading', 'boat', page.getByRole('progressbar'));
-  await routeSearch(page, (route) =>
-    route.fulfill({ status: 500, json: { code: 'server_error' } }),
-  );
+  await routeSearch(page, failWithServerError);
   await captureSearch(page, 'search-error', 'river', getVisibleText(page, 'Retry'));
   const titleSegments = [{ text: LONG_TITLE, isMatch: false }];
   await routeSearch(

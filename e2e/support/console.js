@@ -19,3 +19,12 @@ export async function uploadMemberList(page, buffer) {
   await page.locator('input[type=file]').setInputFiles(file);
   await page.getByRole('button', { name: 'Preview' }).click();
 }
+
+/** Switches off the demo club's module labelled `moduleLabel`, as its administrator. */
+export async function disableModule(page, demo, moduleLabel) {
+  const settingsPath = `/admin/members/organisationsettings/${demo.tenantIds.club}/change/`;
+  await signInToConsole(page, demo.emails.lena, settingsPath);
+  await page.getByRole('checkbox', { name: moduleLabel }).uncheck();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByText('changed successfully').waitFor();
+}

@@ -3,6 +3,11 @@ import { test as base, expect } from '@playwright/test';
 import { API_URL } from './addresses';
 import { obtainTokens, requestJson } from '../../dev/demoSignIn';
 
+const IGNORED_CONSOLE_TEXTS = [
+  // Chromium logs every refused request, and tests cause these on purpose.
+  'Failed to load resource',
+];
+
 async function createMember(email, tenantId) {
   const tokens = await obtainTokens(API_URL, email);
   const headers = { Authorization: `Bearer ${tokens.accessToken}`, 'X-Tenant-Id': tenantId };
@@ -30,6 +35,9 @@ export const test = base.extend({
   /** The demo organisations to seed. Override with `test.use({ organisations: 'club choir' })`. */
   organisations: ['club', { option: true }],
 
+  /** Part of the message of an error that the test causes on purpose. */
+  expectedError: [null, { option: true }],
+
   /** A private copy of the demo data. `accountKey` is a key in dev/accounts.json. */
   async demo({ page, organisations }, provideFixture) {
     const organisationKeys = organisations.split(' ');
@@ -49,11 +57,20 @@ export const test = base.extend({
     await provideFixture({ emails, tenantIds, signInByApi, openApp });
   },
 
-  async page({ page }, provideFixture) {
-    const uncaughtErrors = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.message));
+  /** Fails the test on an uncaught error, and on a warning or error in the app's console. */
+  async page({ page, expectedError }, provideFixture) {
+    const messages = [];
+    page.on('pageerror', (error) => messages.push(error.message));
+    page.on('console', (message) => {
+      if (['warning', 'error'].includes(message.type())) messages.push(message.text());
+    });
     await provideFixture(page);
-    expect(uncaughtErrors).toEqual([]);
+    const ignoredTexts = expectedError
+      ? [...IGNORED_CONSOLE_TEXTS, expectedError]
+      : IGNORED_CONSOLE_TEXTS;
+    expect(
+      messages.filter((message) => !ignoredTexts.some((text) => message.includes(text))),
+    ).toEqual([]);
   },
 });
 
@@ -75,4 +92,17 @@ export function setConnected(page, isConnected) {
 /** Locates text on the top screen only; screens below it in the stack stay in the document. */
 export function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Locates a button on the top screen. A string `name` must match exactly. */
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).filter({ visible: true });
+}
+
+/** Resolves once the app has written `text` to its storage, where a restart finds it. */
+export function waitForStoredText(page, text) {
+  return page.waitForFunction(
+    (expectedText) => Object.values(localStorage).some((value) => value.includes(expectedText)),
+    text,
+  );
 }

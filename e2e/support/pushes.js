@@ -22,3 +22,9 @@ export function waitForLiveSocket(page) {
     });
   });
 }
+
+/** Opens the app as Alex, and resolves with that member once live updates arrive. */
+export async function openLiveApp({ page, demo }, path) {
+  const [, member] = await Promise.all([waitForLiveSocket(page), demo.openApp('alex', path)]);
+  return member;
+}

@@ -68,6 +68,10 @@ export async function captureWithRoute(page, name, { apiPath, handleRoute, ready
   await page.unroute(matchUrl);
 }
 
+export function failWithServerError(route) {
+  return route.fulfill({ status: 503, json: { code: 'service_unavailable', detail: '' } });
+}
+
 /** Returns a route handler that passes the server's JSON through `transformBody`. */
 export function transformResponse(transformBody) {
   return async (route) => {
@@ -91,8 +95,7 @@ export async function captureStates(page, name, { apiPath, empty }) {
   });
   await captureWithRoute(page, `${name}-error`, {
     apiPath,
-    handleRoute: (route) =>
-      route.fulfill({ status: 503, json: { code: 'service_unavailable', detail: '' } }),
+    handleRoute: failWithServerError,
     readyLocator: page.getByRole('button', { name: 'Retry' }),
   });
   if (!empty) return;

@@ -1,5 +1,5 @@
 import { API_URL } from './addresses';
-import { readSignInCode } from '../../dev/demoSignIn';
+import { readSignInCode, requestJson } from '../../dev/demoSignIn';
 
 export async function requestCode(page, identifier) {
   await page.getByLabel('E-mail address or invite code').fill(identifier);
@@ -9,4 +9,9 @@ export async function requestCode(page, identifier) {
 
 export async function enterCode(page, email) {
   await page.getByLabel('Six-digit code').fill(await readSignInCode(API_URL, email));
+}
+
+/** Creates the organisation `name`, which invites `email` as its administrator. */
+export function inviteToNewTenant(email, name) {
+  return requestJson(`${API_URL}/dev/tenants`, { body: { name, adminEmail: email } });
 }
