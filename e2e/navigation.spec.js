@@ -1,4 +1,4 @@
-import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { dismissSheet, expect, getButton, getVisibleText, test } from './support/fixtures';
 
 function pressTab(page, name) {
   return page.getByRole('tab', { name }).click();
@@ -52,3 +52,24 @@ test('an unknown link leads to sign-in while signed out', async ({ page }) => {
 
   await expect(page.getByLabel('E-mail address or invite code')).toBeVisible();
 });
+
+for (const [path, buttonName, fieldLabel] of [
+  ['/tasks', 'New task', 'Title'],
+  ['/tasks', /^Return the club radio/, 'Title'],
+  ['/profile', /^Alex Morgan/, 'Your name'],
+]) {
+  test(`the sheet behind ${buttonName} keeps typed text when it is dismissed`, async ({
+    page,
+    demo,
+  }) => {
+    await demo.openApp('alex', path);
+    const field = page.getByRole('textbox', { name: fieldLabel });
+    await getButton(page, buttonName).click();
+    await field.fill('Unsaved text');
+
+    await dismissSheet(page);
+    await getButton(page, buttonName).click();
+
+    await expect(field).toHaveValue('Unsaved text');
+  });
+}

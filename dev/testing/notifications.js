@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { advanceTime, renderApp } from './renderApp';
 
 /** Long enough for a batch of updates to be handled and for its refetches to render. */
-export const SETTLE_DURATION_MS = 400;
+const SETTLE_DURATION_MS = 400;
 
 /** Runs `action`, then the requests, batches and renders that it starts. */
 export async function runAndSettle(action) {

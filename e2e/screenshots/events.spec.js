@@ -29,17 +29,26 @@ test('past events', async ({ page, demo }) => {
 
 test('event month', async ({ page, demo }) => {
   const event = await findEvent(await demo.signInByApi('alex'), 'Sunrise sculling');
-  await setClockBeforeStart(page, event, 120);
   await demo.openApp('alex', '/events?view=month');
+  // The event is two days ahead.
+  const isInNextMonth = new Date(event.startsAt).getUTCDate() <= 2;
+  if (isInNextMonth) await page.getByRole('button', { name: 'Next month' }).click();
+  const day = page.getByRole('button', { name: /2 events$/ });
+  await day.click();
   await getVisibleText(page, 'Capsize drill').waitFor();
   await captureScreen(page, 'events-month');
-  await page.getByRole('button', { name: /2 events$/ }).click({ delay: 800 });
+  await day.click({ delay: 800 });
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'events-month-sheet');
 });
 
+test('event detail: open', async ({ page, demo }) => {
+  const event = await openEvent(demo, 'alex', 'Sunrise sculling');
+  await getVisibleText(page, 'Where').waitFor();
+  await captureStates(page, 'event-open', { apiPath: `/events/${event.id}` });
+});
+
 for (const [name, title] of Object.entries({
-  open: 'Sunrise sculling',
   full: 'Capsize drill',
   cancelled: 'Long row to the weir',
   'multi-day': 'Training camp',
@@ -67,12 +76,16 @@ test('event detail: waitlisted', async ({ page, demo }) => {
   await captureScreen(page, 'event-leave-waitlist');
 });
 
-test('event detail: started and deleted', async ({ page, demo }) => {
+test('event detail: started', async ({ page, demo }) => {
   const event = await openEvent(demo, 'alex', 'Winter erg session');
   await setClockBeforeStart(page, event, -10);
   await page.reload();
   await getVisibleText(page, 'This event has started').waitFor();
   await captureScreen(page, 'event-started');
+});
+
+test('event detail: deleted', async ({ page, demo }) => {
+  const event = await openEvent(demo, 'alex', 'Sunrise sculling');
   await captureWithRoute(page, 'event-deleted', {
     apiPath: `/events/${event.id}`,
     handleRoute: (route) => route.fulfill({ status: 404, json: { code: 'not_found', detail: '' } }),

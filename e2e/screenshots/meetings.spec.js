@@ -29,15 +29,16 @@ test('meeting list', async ({ page, demo }) => {
 
 test('meeting detail', async ({ page, demo }) => {
   await demo.openApp('alex', '/meetings');
-  await getVisibleText(page, 'Regatta volunteers’ briefing').click();
-  await getVisibleText(page, 'Print the marshal maps').waitFor();
-  await captureScreen(page, 'meeting-unanswered');
-
-  await page.getByRole('button', { name: 'Back' }).click();
   await getVisibleText(page, 'Committee meeting').click();
   await getVisibleText(page, 'Book the marquee').waitFor();
+  await captureScreen(page, 'meeting');
+
+  // Home caches a confirmed meeting, so only an unanswered one can show loading and error.
+  await page.getByRole('button', { name: 'Back' }).click();
+  await getVisibleText(page, 'Regatta volunteers’ briefing').click();
+  await getVisibleText(page, 'Print the marshal maps').waitFor();
   const apiPath = new URL(page.url()).pathname;
-  await captureStates(page, 'meeting', { apiPath });
+  await captureStates(page, 'meeting-unanswered', { apiPath });
   await captureWithRoute(page, 'meeting-cancelled', {
     apiPath,
     handleRoute: transformResponse((meeting) => ({ ...meeting, ...CANCELLED_MEETING })),

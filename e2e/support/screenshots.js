@@ -32,12 +32,21 @@ async function listAccessibilityViolations(page) {
   );
 }
 
+async function waitForAnimations(page) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  // On a slow machine a sheet is still moving by then.
+  for (const sheet of await page.getByRole('dialog').elementHandles()) {
+    // A closing sheet rejects when it leaves the document.
+    await Promise.allSettled([sheet.waitForElementState('stable')]);
+  }
+}
+
 /** Writes screenshots/<name>.<variant>.png and scans the screen for labels and contrast. */
 export async function captureScreen(page, name) {
   for (const { name: variantName, width, height, colorScheme, isScanned } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForAnimations(page);
     await page.screenshot({
       path: `screenshots/${name}.${variantName}.png`,
       style: '#dev-panel, .__expo_fast_refresh { display: none }',

@@ -27,15 +27,19 @@ export function isEntryOverdue(entry, now) {
   return dueTime !== null && dueTime < now;
 }
 
+function getAnsweredAt(queryState) {
+  return queryState?.error?.status === 404 ? queryState.errorUpdatedAt : queryState?.dataUpdatedAt;
+}
+
 /**
  * Writes the embedded details of `entries` to their detail queries, so that they open offline.
- * Data written since `requestedAt` (milliseconds) is newer than the entries and stays.
+ * Data or a 404 received since `requestedAt` (milliseconds) is newer, and stays.
  */
 export function cacheEntryDetails(queryClient, entries, requestedAt) {
   for (const { type, id, detail } of entries) {
     if (type === 'task') continue;
     const queryKey = getDetailKey(queryKeys[findTarget(type).moduleKey], id);
-    if (queryClient.getQueryState(queryKey)?.dataUpdatedAt > requestedAt) continue;
+    if (getAnsweredAt(queryClient.getQueryState(queryKey)) > requestedAt) continue;
     queryClient.setQueryData(queryKey, detail, { updatedAt: requestedAt });
   }
 }

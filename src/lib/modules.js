@@ -23,10 +23,6 @@ export function listEnabledModules(tenant) {
   return MODULES.filter(({ key }) => isModuleEnabled(tenant, key));
 }
 
-export function getModule(moduleKey) {
-  return MODULES.find(({ key }) => key === moduleKey);
-}
-
 /** Returns the module that owns `routeName`, such as 'events/[id]', if any does. */
 export function findRouteModule(routeName) {
   return MODULES.find(({ path }) => path === `/${routeName.split('/')[0]}`);

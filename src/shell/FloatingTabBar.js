@@ -10,12 +10,16 @@ import { usePalette } from '@/theme/ThemeProvider';
 function TabBarBackdrop() {
   const { background } = usePalette();
   return (
-    <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
+    <View
+      aria-hidden
+      className="absolute -top-3 bottom-0 left-0 right-0"
+      style={{ pointerEvents: 'none' }}
+    >
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="tabBarBackdrop" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={background} stopOpacity={0} />
-            <Stop offset="0.5" stopColor={background} />
+            <Stop offset="0.45" stopColor={background} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#tabBarBackdrop)" />
@@ -74,7 +78,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
       <TabBarBackdrop />
       <View
         role="tablist"
-        className="w-full max-w-md flex-row rounded-full bg-surface p-1.5"
+        className="w-full max-w-md flex-row rounded-full border border-surface-muted bg-surface p-[5px]"
         style={{ boxShadow: TAB_BAR_SHADOW }}
       >
         {state.routes.map(renderTab)}

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount, buildMembership, TOKENS } from '../../../dev/fixtures/account';
 import { generateId } from '../../../dev/fixtures/ids';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 async function submitCode(replies) {
   renderApp({
@@ -51,4 +51,17 @@ it('fills the field from an invitation link', async () => {
   renderApp({ account: null, url: '/sign-in?invite=ABCD-EFGH-JKMN' });
 
   expect(await screen.findByDisplayValue('ABCD-EFGH-JKMN')).toBeOnTheScreen();
+});
+
+it('requests one code when the return key is pressed twice', async () => {
+  const replies = { 'POST /auth/start': () => new Promise(() => {}) };
+  const { backend } = renderApp({ account: null, url: '/sign-in?invite=ABCD-EFGH-JKMN', replies });
+  const field = await screen.findByLabelText('E-mail address or invite code');
+
+  fireEvent(field, 'submitEditing');
+  await advanceTime(100);
+  fireEvent(field, 'submitEditing');
+  await advanceTime(100);
+
+  expect(backend.listRequests('POST /auth/start')).toHaveLength(1);
 });

@@ -5,7 +5,7 @@ import { groupItems } from '@/lib/collections';
 import { toDate, toDayKey } from '@/lib/dates';
 
 /** An event that ends at midnight does not occupy the following day. */
-export function getLastDayKey(event) {
+function getLastDayKey(event) {
   return toDayKey(toDate(event.endsAt) - 1);
 }
 

@@ -12,13 +12,11 @@ import {
 } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
-/** 'Today', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
+/** 'Today', 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
 function formatDay(time, now) {
   const dayCount = Math.abs(differenceInCalendarDays(time, now));
-  const isWeekdayUnambiguous = dayCount > 0 && dayCount < daysInWeek;
-  return isWeekdayUnambiguous
-    ? formatDate(time, { weekday: 'short' })
-    : formatRelativeDay(time, now);
+  const isNamedByWeekday = dayCount > 1 && dayCount < daysInWeek;
+  return isNamedByWeekday ? formatDate(time, { weekday: 'short' }) : formatRelativeDay(time, now);
 }
 
 /** 'Wed 19:00', or '19:00' today. `end` is optional. */

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-export function getNextCursor(page) {
+function getNextCursor(page) {
   return page.next ? new URL(page.next).searchParams.get('cursor') : undefined;
 }
 

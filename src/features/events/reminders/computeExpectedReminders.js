@@ -5,7 +5,7 @@ import { joinDetails } from '@/lib/text';
 import { getRemindAt } from './offsets';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 
 /**
  * @typedef {object} Reminder

@@ -67,7 +67,12 @@ export function ReminderSettingsScreen() {
   const { t } = useTranslation();
   const query = useReminderPreferenceQuery();
   return (
-    <Screen query={query} header={<ScreenHeader title={t('reminders.settings.title')} />}>
+    <Screen
+      query={query}
+      header={
+        <ScreenHeader eyebrow={t('profile.settings')} title={t('reminders.settings.title')} />
+      }
+    >
       <QueryScroll query={query} errorTitle={t('reminders.settings.loadFailed')}>
         {(preference) => (
           <>

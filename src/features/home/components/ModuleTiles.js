@@ -1,23 +1,20 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CountBadge, IconCircle, Section, Text, Touchable } from '@/components/ui';
 import { listEnabledModules } from '@/lib/modules';
 import { useTenant } from '@/lib/session/hooks';
 import { joinDetails } from '@/lib/text';
-
-// Below this width, at 100% text size, the longest label does not fit a third of the page.
-const THREE_COLUMN_MIN_WIDTH = 360;
+import { useIsNarrow } from '@/lib/useIsNarrow';
 
 /** `badgeCounts` maps a module key to the number on its tile. */
 export function ModuleTiles({ badgeCounts = {} }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const widthClass = useIsNarrow() ? 'w-1/2' : 'w-1/3';
   const tileModules = listEnabledModules(useTenant()).filter(({ hasTab }) => !hasTab);
   if (tileModules.length === 0) return null;
 
-  const widthClass = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 'w-1/3' : 'w-1/2';
   return (
     <Section title={t('home.modules')}>
       <View className="-m-1 flex-row flex-wrap">

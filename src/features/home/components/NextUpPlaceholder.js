@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NoticeCard } from '@/components/NoticeCard';
+import { RetryCard } from '@/components/RetryCard';
 import { Button, Skeleton, SkeletonBlock } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessages';
 import { isModuleEnabled } from '@/lib/modules';
 import { useTenant } from '@/lib/session/hooks';
 
@@ -45,14 +45,5 @@ export function NextUpPlaceholder({ query }) {
   const { t } = useTranslation();
   if (query.data) return <NothingPlannedCard />;
   if (!query.error || query.isFetching) return <NextUpSkeleton />;
-  return (
-    <NoticeCard
-      icon="cloud-off"
-      tone="warning"
-      title={t('home.loadFailed')}
-      message={getErrorMessage(query.error)}
-    >
-      <Button label={t('common.retry')} size="small" onPress={() => query.refetch()} />
-    </NoticeCard>
-  );
+  return <RetryCard title={t('home.loadFailed')} query={query} />;
 }

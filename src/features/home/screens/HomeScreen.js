@@ -1,34 +1,21 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { TenantHeader } from '@/components/TenantHeader';
-import { Headline, IconButton, Screen, ScrollContent, SkeletonBlock } from '@/components/ui';
+import { Headline, Screen, ScrollContent, SkeletonBlock } from '@/components/ui';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { formatLongDay, getDayPeriod } from '@/lib/dates';
 import { useMembership } from '@/lib/session/hooks';
-import { getFirstName, joinDetails } from '@/lib/text';
+import { getFirstName } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
 import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
 import { useHomeQuery } from '../api';
+import { BellButton } from '../components/BellButton';
 import { ModuleTiles } from '../components/ModuleTiles';
 import { NextUpCard } from '../components/NextUpCard';
 import { NextUpPlaceholder } from '../components/NextUpPlaceholder';
 import { SearchBar } from '../components/SearchBar';
 import { findNextEntry, formatSummary } from '../summary';
-
-function BellButton({ unreadCount = 0 }) {
-  const { t } = useTranslation();
-  const countText = unreadCount > 0 && t('common.unreadCount', { count: unreadCount });
-  return (
-    <IconButton
-      icon="bell"
-      label={joinDetails(t('home.notifications'), countText)}
-      badgeCount={unreadCount}
-      onPress={() => router.navigate('/notifications')}
-    />
-  );
-}
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -44,7 +31,7 @@ export function HomeScreen() {
   });
   const header = (
     <TenantHeader tenant={tenant}>
-      <BellButton unreadCount={home?.unreadNotificationCount} />
+      <BellButton home={home} />
     </TenantHeader>
   );
 

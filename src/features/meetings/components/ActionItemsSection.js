@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowGroup, Section, Skeleton, SkeletonBlock } from '@/components/ui';
+import { RetryCard } from '@/components/RetryCard';
+import { RowGroup, Section, Skeleton, SkeletonBlock } from '@/components/ui';
 
 import { ActionItemRow } from './ActionItemRow';
 
@@ -13,14 +14,7 @@ function ActionItemsPlaceholder({ query }) {
       </Skeleton>
     );
   }
-  const retryButton = (
-    <Button label={t('common.retry')} tone="soft" size="small" onPress={() => query.refetch()} />
-  );
-  return (
-    <RowGroup>
-      <ListRow title={t('meetings.actionItemsLoadFailed')} trailing={retryButton} />
-    </RowGroup>
-  );
+  return <RetryCard title={t('meetings.actionItemsLoadFailed')} query={query} />;
 }
 
 /** `query` holds the meeting, whose action items load after the fields from the list. */

@@ -24,12 +24,13 @@ export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails(
-              formatRelativeDay(startsAt, now),
-              formatTimeRange(startsAt, endsAt),
-              site?.name,
-            )}
+            {joinDetails(formatRelativeDay(startsAt, now), formatTimeRange(startsAt, endsAt))}
           </Text>
+          {site && (
+            <Text variant="caption" color="textMuted">
+              {site.name}
+            </Text>
+          )}
           <MeetingStatusPill meeting={meeting} now={now} />
         </View>
         <Icon name="chevron-right" color="textMuted" />

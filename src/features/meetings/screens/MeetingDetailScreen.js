@@ -2,17 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { NoticeCard } from '@/components/NoticeCard';
 import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
-import {
-  Headline,
-  ListRow,
-  QueryScroll,
-  RowGroup,
-  Screen,
-  ScreenHeader,
-  Section,
-} from '@/components/ui';
+import { Headline, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
@@ -35,14 +28,12 @@ function ClosedNotice({ meeting, now }) {
   const { t } = useTranslation();
   const { isCancelled } = meeting;
   return (
-    <RowGroup>
-      <ListRow
-        icon={isCancelled ? 'slash' : 'clock'}
-        iconTone={isCancelled ? 'danger' : 'muted'}
-        title={t(isCancelled ? 'meetings.cancelledTitle' : 'meetings.closedTitle')}
-        subtitle={t(`meetings.closedMessage.${getMeetingStatus(meeting, now)}`)}
-      />
-    </RowGroup>
+    <NoticeCard
+      icon={isCancelled ? 'slash' : 'clock'}
+      tone={isCancelled ? 'danger' : 'muted'}
+      title={t(isCancelled ? 'meetings.cancelledTitle' : 'meetings.closedTitle')}
+      message={t(`meetings.closedMessage.${getMeetingStatus(meeting, now)}`)}
+    />
   );
 }
 

@@ -27,7 +27,10 @@ export function MeetingsScreen() {
   const otherPeriod = PERIODS.find((value) => value !== period);
 
   return (
-    <Screen query={query} header={<ScreenHeader title={t('modules.meetings')} />}>
+    <Screen
+      query={query}
+      header={<ScreenHeader eyebrow={t('meetings.eyebrow')} title={t('modules.meetings')} />}
+    >
       <View className="px-4 pb-1">
         <SegmentedControl
           label={t('meetings.period')}

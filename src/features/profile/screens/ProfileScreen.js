@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import {
   ScreenHeader,
   ScrollContent,
   Section,
+  Text,
 } from '@/components/ui';
 import { isModuleEnabled } from '@/lib/modules';
 import { useMembership } from '@/lib/session/hooks';
@@ -63,6 +65,7 @@ export function ProfileScreen() {
           <ListRow
             title={user.displayName}
             subtitle={user.email}
+            subtitleLineCount={1}
             leading={<Avatar name={user.displayName} tone="primary" size={56} />}
             onPress={() => setOpenSheet('name')}
           />
@@ -86,6 +89,12 @@ export function ProfileScreen() {
             />
           </RowGroup>
         </Section>
+        <Text variant="caption" color="textMuted" className="pt-2 text-center">
+          {t('profile.version', {
+            name: Constants.expoConfig?.name,
+            version: Constants.expoConfig?.version,
+          })}
+        </Text>
       </ScrollContent>
       <NameSheet
         displayName={user.displayName}

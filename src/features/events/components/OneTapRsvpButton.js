@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/lib/toast';
+
+import { formatWaitlistPosition } from '../formatting';
+import { buildRsvpRequest } from '../rsvp';
+import { useRsvpMutation } from '../useRsvpMutation';
+import { RsvpButton } from './RsvpButton';
+
+export function OneTapRsvpButton({ event, action }) {
+  const { t } = useTranslation();
+  // The toast confirms the answer when a filter removes the answered row.
+  const rsvp = useRsvpMutation(event, {
+    onSaved(savedEvent) {
+      const values = { title: savedEvent.title, position: formatWaitlistPosition(savedEvent) };
+      showToast(t(`events.saved.${savedEvent.rsvp.status}`, values), { icon: 'check' });
+    },
+  });
+  return (
+    <RsvpButton
+      event={event}
+      action={action}
+      size="small"
+      isPending={rsvp.isPending}
+      onPress={() => rsvp.mutate(buildRsvpRequest(action))}
+    />
+  );
+}
