@@ -13,14 +13,6 @@ const ERROR_CODES_BY_STATUS = {
   504: 'unreachable',
 };
 
-// The PDF view decodes a path twice on iOS, and Android's URI parser rejects the others.
-const URI_UNSAFE_PATTERN = /[%#?[\]{}^`|\\/]/g;
-
-/** Returns `name` as a segment of a file store path. Other apps see it when the file is shared. */
-export function sanitizeFileName(name) {
-  return name.replace(URI_UNSAFE_PATTERN, '_');
-}
-
 function convertDownloadError({ status = 0, isStorageFull }) {
   if (isStorageFull) return new ApiError('device_storage_full');
   return new ApiError(ERROR_CODES_BY_STATUS[status] ?? 'unknown', { status });

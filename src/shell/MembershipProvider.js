@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useMemo, useState } from 'react';
 
+import { SheetProvider } from '@/components/ui';
 import { createJsonStorage } from '@/lib/jsonStorage';
 import { MembershipContext, useSession } from '@/lib/session/hooks';
 
@@ -29,7 +29,7 @@ export function MembershipProvider({ user, membership, children }) {
     <MembershipContext value={value}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         {/* A sheet renders at its provider, so the provider sits inside these contexts. */}
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </PersistQueryClientProvider>
     </MembershipContext>
   );

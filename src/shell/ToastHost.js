@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -37,14 +38,29 @@ const TOAST_RENDERERS = {
     isVisible ? <MessageToast message={text1} {...props} /> : null,
 };
 
+function useKeyboardHeight() {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={TOAST_RENDERERS}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard only on iOS, and Android's window does not resize for it.
+      avoidKeyboard={false}
+      bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}
     />
   );
 }

@@ -1,5 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
+
+import { SheetProvider } from '@/components/ui';
 
 import { useOwnedQueryClient } from './useOwnedQueryClient';
 
@@ -7,7 +8,7 @@ import { useOwnedQueryClient } from './useOwnedQueryClient';
 export function TransientProviders({ children }) {
   return (
     <QueryClientProvider client={useOwnedQueryClient()}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </QueryClientProvider>
   );
 }
