@@ -53,15 +53,12 @@ test('an unknown link leads to sign-in while signed out', async ({ page }) => {
   await expect(page.getByLabel('E-mail address or invite code')).toBeVisible();
 });
 
-for (const [path, buttonName, fieldLabel] of [
-  ['/tasks', 'New task', 'Title'],
-  ['/tasks', /^Return the club radio/, 'Title'],
-  ['/profile', /^Alex Morgan/, 'Your name'],
+for (const [sheetName, path, buttonName, fieldLabel] of [
+  ['new task', '/tasks', 'New task', 'Title'],
+  ['edit task', '/tasks', /^Return the club radio/, 'Title'],
+  ['name', '/profile', /^Alex Morgan/, 'Your name'],
 ]) {
-  test(`the sheet behind ${buttonName} keeps typed text when it is dismissed`, async ({
-    page,
-    demo,
-  }) => {
+  test(`the ${sheetName} sheet keeps typed text when it is dismissed`, async ({ page, demo }) => {
     await demo.openApp('alex', path);
     const field = page.getByRole('textbox', { name: fieldLabel });
     await getButton(page, buttonName).click();

@@ -7,6 +7,9 @@ const BACKGROUND_PATH_PATTERN =
   /^\/(health|auth\/.*|me|me\/(reminders|scheduled-reminders|push-token))$/;
 const MEDIA_PATH_PATTERN = /^\/(images|uploads)\/|\/(logo|content)$/;
 
+// These screens draw their text in an iframe.
+const RICH_TEXT_ROUTES = ['/news/[id]', '/knowledge/articles/[id]'];
+
 function isScreenDataUrl({ origin, pathname }) {
   return (
     origin === API_URL &&
@@ -15,14 +18,15 @@ function isScreenDataUrl({ origin, pathname }) {
   );
 }
 
-async function drawScreen(page, { path, text }) {
+async function drawScreen(page, { route, path, text }) {
   await page.evaluate((href) => {
     const { router } = window.foyerDev;
     if (router.canDismiss()) router.dismissAll();
     router.navigate(href);
   }, path);
   await expect(page).toHaveURL(path);
-  await expect(getVisibleText(page, text).first()).toBeVisible();
+  const frame = RICH_TEXT_ROUTES.includes(route) ? page.frameLocator('iframe') : page;
+  await expect(getVisibleText(frame, text).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 

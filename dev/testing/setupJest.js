@@ -10,4 +10,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 
+// The test renderer has no native views, and a sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 configure({ asyncUtilTimeout: 5000 });

@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState, Screen, ScrollContent } from '@/components/ui';
 import { useServices } from '@/services/ServicesContext';
@@ -20,6 +21,7 @@ export function CrashScreen({ error }) {
     <ThemeProvider>
       <Screen>
         <ScrollContent>
+          <View className="max-h-36 flex-1" />
           <EmptyState
             icon="alert-triangle"
             tone="warning"

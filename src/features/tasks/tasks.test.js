@@ -41,7 +41,7 @@ async function renderTasks({ tasks = [task], now = '2023-01-10T12:00', replies, 
     replies: { 'GET /agenda': buildTaskAgenda(tasks), ...replies },
     ...options,
   });
-  await screen.findByText('Next 60 days');
+  await screen.findByText('Next 60 days', { includeHiddenElements: true });
   await advanceTime(500);
   return app;
 }

@@ -13,7 +13,7 @@ function selectUnreadCountElsewhere({ account, activeTenantId }) {
     .reduce((total, { unreadCount }) => total + unreadCount, 0);
 }
 
-/** Opens the switcher. Its badge counts invitations and the other organisations' unread entries. */
+/** Opens the switcher. Its badge counts invitations, or else other organisations' unread entries. */
 export function CurrentOrganisationRow() {
   const { t } = useTranslation();
   const tenant = useTenant();
@@ -35,7 +35,7 @@ export function CurrentOrganisationRow() {
       leading={<TenantLogo tenant={tenant} />}
       trailing={
         <>
-          <CountBadge count={invitationCount + unreadCount} />
+          <CountBadge count={invitationCount || unreadCount} />
           <Icon name="chevron-right" color="textMuted" />
         </>
       }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { TenantLogo } from '@/components/TenantLogo';
-import { Button, CountBadge, Icon, ListRow, RowGroup, Section } from '@/components/ui';
+import { CountBadge, Icon, ListRow, RowGroup, Section } from '@/components/ui';
 import { useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships, listInvitations } from '@/lib/session/selectors';
 import { joinDetails } from '@/lib/text';
 
-import { useAcceptInvitationMutation } from '../api';
+import { InvitationCard } from './InvitationCard';
 
 const LOGO_SIZE = 52;
 
@@ -42,28 +42,6 @@ function MembershipRow({ membership, isCurrent, onSelect }) {
   );
 }
 
-function InvitationRow({ membership: { id, tenant } }) {
-  const { t } = useTranslation();
-  const acceptance = useAcceptInvitationMutation();
-  return (
-    <ListRow
-      title={tenant.name}
-      subtitle={t('profile.organisations.invited')}
-      leading={<TenantLogo tenant={tenant} size={LOGO_SIZE} />}
-      trailing={
-        <Button
-          label={t('profile.organisations.accept')}
-          accessibilityLabel={t('profile.organisations.acceptFrom', { name: tenant.name })}
-          size="small"
-          requiresConnection
-          isPending={acceptance.isPending}
-          onPress={() => acceptance.mutate(id)}
-        />
-      }
-    />
-  );
-}
-
 export function OrganisationList({ onSelect }) {
   const { t } = useTranslation();
   const account = useSessionState((state) => state.account);
@@ -83,11 +61,9 @@ export function OrganisationList({ onSelect }) {
       </RowGroup>
       {invitations.length > 0 && (
         <Section title={t('profile.organisations.invitations')}>
-          <RowGroup>
-            {invitations.map((membership) => (
-              <InvitationRow key={membership.id} membership={membership} />
-            ))}
-          </RowGroup>
+          {invitations.map((membership) => (
+            <InvitationCard key={membership.id} membership={membership} logoSize={LOGO_SIZE} />
+          ))}
         </Section>
       )}
     </>
