@@ -92,6 +92,11 @@ module.exports = defineConfig([
           property,
           message: 'Hermes does not implement it.',
         })),
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap pushes the screen twice; use router.navigate.',
+        },
       ],
       'react/jsx-no-literals': 'error',
     },
