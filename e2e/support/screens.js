@@ -69,12 +69,14 @@ export async function listMemberScreens(member) {
     ...(await buildModuleScreens('/assets', '/my-assets')),
     ...(await buildModuleScreens('/visits', '/visits')),
     buildScreen('/locations', getLabel(await fetchFirstItem('/sites'))),
+    buildItemScreen('/challenges/[id]', challenge),
+    buildScreen('/challenges', challenge.title),
+    // Only the challenge's screen links here, so the challenge is cached by then.
     buildItemScreen(
       '/challenges/[id]/leaderboard',
       challenge,
       leaderboard.results.find(({ isOwn }) => !isOwn).name,
     ),
-    ...(await buildModuleScreens('/challenges', '/challenges')),
     buildScreen('/tasks', 'Return the club radio'),
     buildScreen('/', 'Next up'),
   ];
