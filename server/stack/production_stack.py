@@ -51,7 +51,8 @@ class ProductionStack:
         self.http = self.define_process("http", "gunicorn", http_port)
         self.sockets = self.define_process(
             "sockets",
-            f"uvicorn config.asgi:application --lifespan off --port {socket_port}",
+            "uvicorn config.asgi:application --lifespan off --ws-per-message-deflate false "
+            f"--port {socket_port}",
             socket_port,
         )
         self.worker = self.define_process("worker", "celery --app config worker --concurrency 2")

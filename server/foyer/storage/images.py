@@ -1,8 +1,8 @@
 """Converts an uploaded picture to an upright JPEG of bounded size, without metadata."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
-from threading import Lock
 from typing import IO
 
 from PIL import Image, ImageOps
@@ -21,8 +21,13 @@ INPUT_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "GIF")
 MAX_PIXEL_COUNTS = {"JPEG": 66_000_000, "MPO": 66_000_000, "HEIF": 25_000_000}
 DEFAULT_MAX_PIXEL_COUNT = 13_000_000
 
-# One decode at a time, so that a process's peak memory does not grow with its thread count.
-DECODE_LOCK = Lock()
+# A JPEG decodes at 1/2, 1/4 or 1/8 scale if that leaves this much of the maximum dimension.
+# Half of a phone's 4,032 pixels is just under 2,048, and needs a quarter of the memory.
+MIN_DRAFT_FRACTION = 0.95
+
+# One thread decodes every picture. The allocator keeps freed memory per thread, so decoding on
+# the request threads would multiply a process's peak by their number.
+DECODER = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
 
 
 class ImageError(ApiError):
@@ -56,7 +61,7 @@ def convert_to_jpeg(source: Image.Image, max_dimension: int) -> NormalizedImage:
     pixel_count = source.width * source.height
     if pixel_count > MAX_PIXEL_COUNTS.get(source.format or "", DEFAULT_MAX_PIXEL_COUNT):
         raise Image.DecompressionBombError(f"pixel_count={pixel_count} format={source.format}")
-    scale = min(1, max_dimension / max(source.size))
+    scale = min(1, MIN_DRAFT_FRACTION * max_dimension / max(source.size))
     source.draft("RGB", (max(1, int(source.width * scale)), max(1, int(source.height * scale))))
     # A colour profile identifies nobody, and wide-gamut photos look dull without it.
     icc_profile = source.info.get("icc_profile") if source.mode in {"RGB", "RGBA"} else None
@@ -78,8 +83,8 @@ def normalize_image(
     """Return `content` as a JPEG with no side above `max_dimension`, or raise ImageError."""
     content.seek(0)
     try:
-        with DECODE_LOCK, Image.open(content, formats=INPUT_FORMATS) as source:
-            return convert_to_jpeg(source, max_dimension)
+        with Image.open(content, formats=INPUT_FORMATS) as source:
+            return DECODER.submit(convert_to_jpeg, source, max_dimension).result()
     except Image.DecompressionBombError as error:
         detail = "That picture has too many pixels. Choose a smaller one."
         raise ImageError("image_too_large", detail) from error

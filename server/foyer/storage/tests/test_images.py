@@ -29,6 +29,12 @@ def test_large_image_is_scaled_to_max_dimension(image_format):
     assert (image.width, image.height) == (300, 100)
 
 
+def test_jpeg_of_almost_twice_max_dimension_is_decoded_at_half_scale():
+    image = normalize_image(build_image_file((592, 400), "JPEG"), max_dimension=300)
+
+    assert (image.width, image.height) == (296, 200)
+
+
 def test_exif_orientation_is_applied():
     exif = build_exif(ExifTags.Base.Orientation, ROTATED_CLOCKWISE)
 

@@ -11,6 +11,9 @@ from foyer.tenants.scope import ACTIVE_TENANT_ID, TenantScopeError, get_active_t
 
 RowT = TypeVar("RowT", bound="TenantModel", covariant=True)
 
+# Bounds the memory that one INSERT statement takes in a worker.
+INSERT_BATCH_SIZE = 1000
+
 
 class TenantManager(models.Manager[RowT]):
     def get_queryset(self) -> models.QuerySet[RowT]:
@@ -21,6 +24,7 @@ class TenantManager(models.Manager[RowT]):
         rows = list(objs)
         for row in rows:
             row.assign_active_tenant()
+        kwargs.setdefault("batch_size", INSERT_BATCH_SIZE)
         return super().bulk_create(rows, *args, **kwargs)
 
 
