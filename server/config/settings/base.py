@@ -86,6 +86,8 @@ APP_URL_SCHEME = env.str("APP_URL_SCHEME", default="foyer")
 
 CHANNEL_LAYERS: dict[str, Any] = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_IGNORE_RESULT = True
+# Without this, a worker closes its connection pool after every job.
+CELERY_DB_REUSE_MAX = 1000
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["foyer.accounts.authentication.AccessTokenAuthentication"],
