@@ -69,10 +69,14 @@ def count_participants(challenge: Challenge, total: int) -> dict[str, int]:
     )
 
 
-def list_counted_entries(challenge: Challenge) -> QuerySet[ChallengeEntry]:
-    return ChallengeEntry.objects.filter(
-        challenge_id=challenge.id, day__range=(challenge.starts_on, challenge.ends_on)
-    )
+def build_counted_entry_filter(challenge: Challenge) -> Q:
+    return Q(challenge_id=challenge.id, day__range=(challenge.starts_on, challenge.ends_on))
+
+
+@build_queryset_once
+def list_own_entry_rows() -> QuerySet[Any, Any]:
+    entries = ChallengeEntry.objects.filter(membership_id=ACTIVE_MEMBERSHIP.id)
+    return entries.order_by("-day").values_list("day", "value", "source")
 
 
 def list_synced_entries(membership: Membership) -> QuerySet[ChallengeEntry]:

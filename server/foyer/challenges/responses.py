@@ -114,16 +114,13 @@ def load_challenge_detail(
     participation = None
     if is_joined:
         leader_rows = queries.list_leaderboard_rows(challenge)[:LEADER_COUNT]
-        own_entries = queries.list_counted_entries(challenge).filter(membership_id=membership.id)
-        entry_rows = own_entries.order_by("-day").values_list("day", "value", "source")
+        is_counted = queries.build_counted_entry_filter(challenge)
+        entry_rows = queries.list_own_entry_rows().filter(is_counted)
         participation = ParticipationResponse(
             rank=counts["higher_count"] + 1,
             is_tied=counts["equal_count"] > 1,
             leaders=[build_leaderboard_row(row, membership) for row in leader_rows],
-            entries=[
-                ChallengeEntryResponse(day, value, EntrySource(source))
-                for day, value, source in entry_rows
-            ],
+            entries=[ChallengeEntryResponse(*row) for row in entry_rows],
         )
     return ChallengeDetailResponse(
         **build_challenge_fields(challenge, today),

@@ -37,7 +37,7 @@ def get_today(membership: Membership, utc_offset_min: int | None = None) -> date
 def recompute_totals(challenge: Challenge, participants: QuerySet[ChallengeParticipant]) -> None:
     """The caller holds the row locks of `participants`, so the sums include every commit."""
     totals = (
-        queries.list_counted_entries(challenge)
+        ChallengeEntry.objects.filter(queries.build_counted_entry_filter(challenge))
         .filter(membership_id=OuterRef("membership_id"))
         .values("membership_id")
         .annotate(total=Sum("value"))

@@ -15,6 +15,7 @@ from foyer.events.forms import EventForm
 from foyer.events.models import Event, Rsvp
 from foyer.events.queries import EventFilter, build_event_filter
 from foyer.tenants.modules import Module
+from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 MOVE_HELP = "Changing the time or the site notifies everyone who is going or on the waitlist."
 CANCELLATION_NOTICE = "Everyone who is going or on the waitlist is told. This can’t be undone."
@@ -128,6 +129,10 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
         ("Waitlist position", lambda rsvp: rsvp.waitlist_position),
         ("Last changed", lambda rsvp: rsvp.updated_at),
     ]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        # Redundant, but lets PostgreSQL read events in index order instead of sorting every RSVP.
+        return super().get_queryset(request).filter(event__tenant_id=ACTIVE_TENANT_ID)
 
     @admin.display(description="Member", ordering="membership__user__display_name")
     def get_member_name(self, rsvp: Rsvp) -> str:

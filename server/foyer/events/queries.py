@@ -65,15 +65,22 @@ def build_event_filter(event_filter: str) -> Q:
             return Q(ends_at__gt=NOW)
 
 
+def select_event_rows(*conditions: Q) -> QuerySet[Any, dict[str, Any]]:
+    """Return visible events joined to their site and the member's RSVP, as EVENT_COLUMNS.
+
+    Pass conditions on `own_rsvp` here, because a later `filter()` would join it a second time.
+    """
+    return list_events_with_own_rsvp().filter(*conditions).values(*EVENT_COLUMNS)
+
+
 @build_queryset_once
 def list_event_rows() -> QuerySet[Any, dict[str, Any]]:
-    """Return visible events joined to their site and the member's RSVP, as EVENT_COLUMNS."""
-    return list_events_with_own_rsvp().values(*EVENT_COLUMNS)
+    return select_event_rows()
 
 
 @build_queryset_once
 def list_filtered_event_rows(event_filter: str) -> QuerySet[Any, dict[str, Any]]:
-    return list_event_rows().filter(build_event_filter(event_filter))
+    return select_event_rows(build_event_filter(event_filter))
 
 
 def list_unanswered_events() -> QuerySet[Any]:
@@ -89,10 +96,10 @@ def list_event_memberships(user: User) -> QuerySet[Membership]:
 
 @build_queryset_once
 def list_reminder_rows() -> QuerySet[Any, dict[str, Any]]:
-    rows = list_event_rows().filter(
+    has_reminder = Q(
         starts_at__gt=NOW,
         cancelled_at=None,
         own_rsvp__status=RsvpStatus.GOING,
         own_rsvp__reminder_offset_min__isnull=False,
     )
-    return rows.order_by("starts_at", "id")[:MAX_REMINDER_COUNT]
+    return select_event_rows(has_reminder).order_by("starts_at", "id")[:MAX_REMINDER_COUNT]

@@ -53,18 +53,24 @@ def list_meeting_rows(is_upcoming: bool) -> QuerySet[Any, dict[str, Any]]:
     return rows.filter(~IS_UPCOMING, starts_at__lt=NOW)
 
 
-@build_queryset_once
-def list_meeting_detail_rows() -> QuerySet[Any, dict[str, Any]]:
+def select_meeting_detail_rows(*conditions: Q) -> QuerySet[Any, dict[str, Any]]:
     """Return one row per action item, or one for a meeting that has none.
 
-    `own_task_done` is None when the member has no task for the action item.
+    `own_task_done` is None when the member has no task for the action item. Pass conditions on
+    `own_response` here, because a later `filter()` would join it a second time.
     """
     own_tasks = list_visible_tasks(ACTIVE_MEMBERSHIP).filter(source_id=OuterRef("action_items"))
     return (
         list_meetings_with_own_response()
+        .filter(*conditions)
         .order_by("action_items__created_at")
         .values(*MEETING_COLUMNS, *ACTION_ITEM_COLUMNS, own_task_done=own_tasks.values("done"))
     )
+
+
+@build_queryset_once
+def list_meeting_detail_rows() -> QuerySet[Any, dict[str, Any]]:
+    return select_meeting_detail_rows()
 
 
 def list_unanswered_meetings() -> QuerySet[Any]:

@@ -38,7 +38,7 @@ class Task(TenantModel):
             models.Index(fields=["membership", "completed_at"], name="task_by_completion"),
             models.Index(
                 fields=["tenant", "-created_at"],
-                condition=Q(source=TaskSource.ASSIGNED),
+                condition=Q(source=TaskSource.ASSIGNED, deleted_at=None),
                 name="task_assigned_by_creation",
             ),
             models.Index(

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
+from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -35,7 +36,8 @@ def get_active_membership() -> Membership:
 class LazyMembership:
     """Stands for the active membership in a queryset that is built once for all members."""
 
-    id = LazyValue(lambda: get_active_membership().id, models.UUIDField())
+    # Any, because django-stubs accepts no expression in a lookup on a foreign key.
+    id: Any = LazyValue(lambda: get_active_membership().id, models.UUIDField())
     group_ids = LazyValue(lambda: get_active_membership().group_ids, ArrayField(models.UUIDField()))
 
 
