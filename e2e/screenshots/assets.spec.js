@@ -1,10 +1,5 @@
 import { getVisibleText, test } from '../support/fixtures';
-import {
-  captureScreen,
-  captureStates,
-  captureWithRoute,
-  transformResponse,
-} from '../support/screenshots';
+import { captureStates, captureWithRoute, transformResponse } from '../support/screenshots';
 
 const LONG_NAME =
   'Waterproof handheld marine radio with charging cradle, lanyard and spare battery';
@@ -31,5 +26,6 @@ test('asset list', async ({ page }) => {
 
 test('asset detail', async ({ page }) => {
   await getVisibleText(page, 'Club radio').click();
-  await captureScreen(page, 'asset');
+  await getVisibleText(page, 'Report issue').waitFor();
+  await captureStates(page, 'asset', { apiPath: `/assets/${page.url().split('/').pop()}` });
 });

@@ -4,6 +4,7 @@ import { getVisibleText, setConnected, test } from '../support/fixtures';
 import { fillArrivalForm, startKiosk } from '../support/kiosk';
 import { captureScreen } from '../support/screenshots';
 
+const RELAYOUT_DURATION_MS = 500;
 const TABLET_VIEWPORTS = {
   portrait: { width: 820, height: 1180 },
   landscape: { width: 1180, height: 820 },
@@ -23,6 +24,7 @@ test('kiosk setup and form', async ({ page }) => {
   await page.getByLabel('Company').fill('Reed Marine');
   for (const [orientation, viewport] of Object.entries(TABLET_VIEWPORTS)) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(RELAYOUT_DURATION_MS);
     await page.screenshot({
       path: `screenshots/kiosk.tablet-${orientation}.png`,
       style: '#dev-panel { display: none }',

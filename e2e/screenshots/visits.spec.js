@@ -26,13 +26,18 @@ test('past visits and pre-registration', async ({ page, demo }) => {
   await getVisibleText(page, 'Add guest').click();
   await getVisibleText(page, LONG_NAME).waitFor();
   await captureScreen(page, 'visits-long');
+  await getVisibleText(page, LONG_NAME).click();
+  await captureScreen(page, 'visit-long');
 });
 
 test('visit detail', async ({ page, demo }) => {
   await demo.openApp('alex', '/visits');
   await getVisibleText(page, 'Dev Patel').click();
   await captureScreen(page, 'visit-arrived');
-  await page.goBack();
+  await getVisibleText(page, 'Mark as left').click();
+  await getVisibleText(page, 'Left').waitFor();
+  await captureStates(page, 'visit-left', { apiPath: new URL(page.url()).pathname });
+  await page.goto('/visits');
   await getVisibleText(page, 'Sam Reed').click();
   await captureScreen(page, 'visit-expected');
   await getVisibleText(page, 'Cancel visit').click();

@@ -1,7 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns/addDays';
-
-import { toDayKey } from '@/lib/dates';
 
 import { getDueState } from './dueState';
 import { buildAsset } from '../../../dev/fixtures/assets';
@@ -18,16 +15,32 @@ it.each([
   expect(getDueState(dueBack, new Date(2030, 0, 10, 23, 59)).status).toBe(expectedStatus);
 });
 
-it.each([
-  [-1, '1 day overdue'],
-  [0, 'Due today'],
-  [1, 'Due tomorrow'],
-  [3, 'Due in 3 days'],
-])('labels an asset due in %i days as %s', async (dayOffset, expectedLabel) => {
-  const buildReply = () =>
-    buildPage([buildAsset({ dueBack: toDayKey(addDays(new Date(), dayOffset)) })]);
+function renderAsset(dueBack, getUrl) {
+  jest.useFakeTimers({ now: new Date(2030, 0, 10, 12) });
+  const asset = buildAsset({ dueBack });
+  renderApp({
+    url: getUrl(asset),
+    replies: { 'GET /assets': buildPage([asset]), 'GET /assets/{id}': asset },
+  });
+}
 
-  renderApp({ url: '/my-assets', replies: { 'GET /assets': buildReply } });
+it.each([
+  ['2030-01-09', '1 day overdue'],
+  ['2030-01-10', 'Due today'],
+  ['2030-01-11', 'Due tomorrow'],
+  ['2030-01-13', 'Due in 3 days'],
+])('on 2030-01-10 lists dueBack=%s as %s', async (dueBack, expectedLabel) => {
+  renderAsset(dueBack, () => '/my-assets');
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it.each([
+  ['2030-01-09', '1 day overdue'],
+  ['2030-01-30', 'In 20 days'],
+  [null, 'No return date'],
+])('on 2030-01-10 renders the detail of dueBack=%s with %s', async (dueBack, expectedLabel) => {
+  renderAsset(dueBack, ({ id }) => `/my-assets/${id}`);
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });

@@ -66,3 +66,12 @@ it('offers no cancellation once a cached booking has started', async () => {
 
   expect(screen.queryByText('Cancel booking')).toBeNull();
 });
+
+it('leads Back from a linked resource to Home', async () => {
+  renderSlots([buildSlot(10)]);
+  await screen.findByText('10:00');
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});

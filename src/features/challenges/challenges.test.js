@@ -46,6 +46,11 @@ async function findRequestBody(backend, operation) {
   return backend.listRequests(operation)[0].body;
 }
 
+// Fixtures are dated relative to today, so the clock must not pass midnight during a test.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2030, 0, 12, 12) });
+});
+
 it('renders the own row when it is not among the leaders', async () => {
   renderChallenge({ participation: buildParticipation({ rank: 31 }) });
 

@@ -31,6 +31,20 @@ it('shows a PDF from its local copy', async () => {
   expect(screen.getByTestId('PdfView').props.uri).toMatch(/^file:.*\/Safety plan\.pdf$/);
 });
 
+it('opens one screen after a double tap on a row', async () => {
+  const { file } = renderFileList();
+  const row = await screen.findByText(file.name);
+  act(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await screen.findByLabelText('Share');
+
+  act(() => router.back());
+
+  expect(screen.queryByLabelText('Share')).toBeNull();
+});
+
 it('shows a picture inside the app', async () => {
   await renderOpenedFile(buildFileItem({ name: 'Poster.jpg', mimeType: 'image/jpeg' }));
 
@@ -85,12 +99,12 @@ it('opens a cached file offline after a restart', async () => {
   expect(await screen.findByTestId('PdfView')).toBeOnTheScreen();
 });
 
-it('deletes a cached file after a live update withdraws it', async () => {
-  const { backend, file, fileStore, session } = await renderOpenedFile();
+it.each(['file', 'all'])('deletes a withdrawn file after an update of type %p', async (type) => {
+  const { backend, fileStore, session } = await renderOpenedFile();
   backend.setReply('POST /files/lookup', buildPage([]));
   const [{ tenantId }] = session.listMemberships();
 
-  act(() => session.updates.emit({ tenantId, type: 'file', id: file.id }));
+  act(() => session.updates.emit({ tenantId, type, id: null }));
 
   await waitFor(() => expect(fileStore.fileSizes.size).toBe(0));
 });

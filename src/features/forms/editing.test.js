@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildField, buildSubmission } from '../../../dev/fixtures/forms';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { buildUploadReply, MEGABYTE } from '../../../dev/fixtures/uploads';
@@ -111,6 +112,32 @@ describe('drafts', () => {
 
     expect(await screen.findByLabelText('Boat')).toHaveDisplayValue('Heron');
     expect(screen.getByText('bow.jpg')).toBeOnTheScreen();
+  });
+
+  it('keeps a draft while the module is switched off', async () => {
+    const account = buildAccount();
+    const [membership] = account.memberships;
+    const tenant = { ...membership.tenant, enabledModules: [] };
+    const { session } = await renderForm([boatField], { account });
+    await typeAnswer('Boat', 'Heron');
+    await act(() => session.setAccount({ ...account, memberships: [{ ...membership, tenant }] }));
+    await screen.findByText('No longer available.');
+
+    await act(() => session.setAccount(account));
+
+    expect(await screen.findByLabelText('Boat')).toHaveDisplayValue('Heron');
+  });
+
+  it('lists no draft of another organisation', async () => {
+    const memberships = [buildMembership(), buildMembership()];
+    const app = await renderForm([boatField], { account: buildAccount({ memberships }) });
+    await typeAnswer('Boat', 'Heron');
+    await act(() => app.session.selectTenant(memberships[1].tenantId));
+    await app.restartApp('/forms');
+
+    fireEvent.press(await screen.findByText('My submissions'));
+
+    expect(await screen.findByText('Nothing sent yet')).toBeOnTheScreen();
   });
 
   it('never sends a draft that was not submitted', async () => {

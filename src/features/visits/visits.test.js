@@ -5,6 +5,7 @@ import { buildPage } from '../../../dev/fixtures/pages';
 import { buildKiosk, buildVisit } from '../../../dev/fixtures/visits';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/renderForm';
 
 jest.mock('@/lib/drafts/hooks', () => ({
   ...jest.requireActual('@/lib/drafts/hooks'),
@@ -13,10 +14,6 @@ jest.mock('@/lib/drafts/hooks', () => ({
 
 const visit = buildVisit();
 const arrivedVisit = { ...visit, status: 'arrived', arrivedAt: visit.expectedAt };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderVisitList({ role = 'member', replies } = {}) {
   const app = renderApp({

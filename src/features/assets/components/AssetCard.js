@@ -1,16 +1,21 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider, Icon, IconLabel, ListRow, Touchable } from '@/components/ui';
+import { i18n } from '@/i18n';
 import { formatShortDay } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
 import { getDueState } from '../dueState';
 import { DuePill } from './DuePill';
 
+function formatDueDate(dueBack, { status }) {
+  if (dueBack === null) return i18n.t('assets.noDueDate');
+  const day = formatShortDay(dueBack);
+  return status === 'notDue' ? i18n.t('assets.dueBackOn', { day }) : day;
+}
+
 export function AssetCard({ asset: { id, tag, name, condition, dueBack }, now }) {
-  const { t } = useTranslation();
   const dueState = getDueState(dueBack, now);
   return (
     <Touchable
@@ -26,14 +31,7 @@ export function AssetCard({ asset: { id, tag, name, condition, dueBack }, now })
       />
       <Divider />
       <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-2 px-4 py-2.5">
-        <IconLabel
-          icon="calendar"
-          label={
-            dueBack
-              ? t('assets.dueBackOn', { day: formatShortDay(dueBack) })
-              : t('assets.noDueDate')
-          }
-        />
+        <IconLabel icon="calendar" label={formatDueDate(dueBack, dueState)} />
         <DuePill dueState={dueState} />
       </View>
     </Touchable>

@@ -21,7 +21,9 @@ export function HealthDataScreen() {
   return (
     <Screen
       query={query}
-      header={<ScreenHeader title={t('challenges.healthData.title')} />}
+      header={
+        <ScreenHeader eyebrow={t('privacy.eyebrow')} title={t('challenges.healthData.title')} />
+      }
       footer={<DisconnectButton />}
     >
       <QueryScroll

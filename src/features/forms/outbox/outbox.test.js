@@ -138,6 +138,19 @@ describe('offline', () => {
 });
 
 describe('attempts', () => {
+  it('sends one submission when Submit is pressed twice before a render', async () => {
+    const app = await fillTextForm();
+    const button = screen.getByRole('button', { name: 'Submit' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(1000);
+
+    expect(app.listSubmitBodies()).toHaveLength(1);
+  });
+
   it('repeats one id when two responses are lost', async () => {
     const reply = jest.fn(buildSubmitReply);
     reply.mockImplementationOnce(failNetwork).mockImplementationOnce(failNetwork);

@@ -1,13 +1,40 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, QueryList, Screen, ScreenHeader } from '@/components/ui';
+import { ListRow, QueryList, RowGroup, Screen, ScreenHeader, Section } from '@/components/ui';
 
 import { useCategoriesQuery } from '../api';
+
+function openFeedback() {
+  router.navigate('/feedback');
+}
+
+function HelpSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('knowledge.help.title')}>
+      <RowGroup>
+        <ListRow
+          icon="search"
+          title={t('knowledge.help.search')}
+          subtitle={t('knowledge.help.searchCaption')}
+          onPress={() => router.navigate('/search')}
+        />
+        <ListRow
+          icon="message-square"
+          title={t('knowledge.help.ask')}
+          subtitle={t('knowledge.help.askCaption')}
+          onPress={openFeedback}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
 
 export function CategoriesScreen() {
   const { t } = useTranslation();
   const query = useCategoriesQuery();
+  const categories = query.data?.results ?? [];
   return (
     <Screen
       query={query}
@@ -15,7 +42,7 @@ export function CategoriesScreen() {
     >
       <QueryList
         query={query}
-        sections={[{ key: 'categories', items: query.data?.results ?? [] }]}
+        sections={[{ key: 'categories', items: categories }]}
         renderItem={({ id, name, articleCount }) => (
           <ListRow
             icon="book-open"
@@ -25,15 +52,13 @@ export function CategoriesScreen() {
             onPress={() => router.navigate(`/knowledge/categories/${id}`)}
           />
         )}
+        footer={categories.length > 0 && <HelpSection />}
         errorTitle={t('knowledge.loadFailed')}
         empty={{
           icon: 'book-open',
           title: t('knowledge.empty.title'),
           message: t('knowledge.empty.message'),
-          action: {
-            label: t('knowledge.empty.action'),
-            onPress: () => router.navigate('/feedback'),
-          },
+          action: { label: t('knowledge.help.ask'), onPress: openFeedback },
         }}
       />
     </Screen>

@@ -1,14 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Headline, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
+import { Button, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatLongDay } from '@/lib/dates';
 
 import { useDepartureMutation, useVisitQuery } from '../api';
 import { ExpectedVisitActions } from '../components/ExpectedVisitActions';
-import { VisitStatusPill } from '../components/VisitStatusPill';
+import { VisitorCard } from '../components/VisitorCard';
 import { VisitTimeline } from '../components/VisitTimeline';
 
 function DepartureButton({ visit }) {
@@ -35,13 +34,12 @@ export function VisitDetailScreen() {
   return (
     <Screen query={query} header={<ScreenHeader />} footer={Actions && <Actions visit={visit} />}>
       <QueryScroll query={query} errorTitle={t('visits.detailLoadFailed')}>
-        {({ occursAt, visitorName, company }) => (
+        {({ occursAt }) => (
           <>
-            <Headline eyebrow={formatLongDay(occursAt)} title={visitorName} subtitle={company} />
-            <View className="flex-row px-1 pb-2">
-              <VisitStatusPill visit={visit} />
-            </View>
-            <VisitTimeline visit={visit} />
+            <VisitorCard visit={visit} />
+            <Section title={formatLongDay(occursAt)}>
+              <VisitTimeline visit={visit} />
+            </Section>
           </>
         )}
       </QueryScroll>
