@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useDraftState, useDraftStore } from '@/lib/drafts/hooks';
 import { useMembership } from '@/lib/session/hooks';
@@ -21,6 +21,8 @@ export function useDraftEditor(formId, draftId) {
   const draftStore = useDraftStore();
   // Keeps the answers on screen during the transition that follows Submit.
   const [queuedDraft, setQueuedDraft] = useState(null);
+  // A second press can arrive before the render that disables Submit.
+  const queuedDraftRef = useRef(null);
 
   function selectDraft({ drafts }) {
     const candidates = drafts.filter(
@@ -52,7 +54,7 @@ export function useDraftEditor(formId, draftId) {
 
   async function saveInput(form, field, value) {
     // Dismissing the keyboard can commit an autocorrection, which must not start a new draft.
-    if (queuedDraft) return;
+    if (queuedDraftRef.current) return;
     const draft = getOrCreateDraft(form);
     const key = getInputKey(field);
     const inputs = value ? { ...draft.inputs, [key]: value } : omitKey(draft.inputs, key);
@@ -70,10 +72,12 @@ export function useDraftEditor(formId, draftId) {
     if (replacedPath) await fileStore.deleteFile(replacedPath);
   }
 
-  /** Hands the draft to the outbox, and returns it. */
+  /** Hands the draft to the outbox, once, and returns it. */
   function queueDraft(form, answers) {
+    if (queuedDraftRef.current) return queuedDraftRef.current;
     const changes = { ...QUEUED_STATE, form, answers, updatedAt: Date.now() };
     const draft = { ...getOrCreateDraft(form), ...changes };
+    queuedDraftRef.current = draft;
     setQueuedDraft(draft);
     draftStore.updateDraft(draft, changes);
     return draft;
