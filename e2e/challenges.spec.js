@@ -1,5 +1,5 @@
-import { openChallenge, pressButton } from './support/challenges';
-import { dismissSheet, expect, getVisibleText, test } from './support/fixtures';
+import { openChallenge } from './support/challenges';
+import { dismissSheet, expect, getButton, getVisibleText, test } from './support/fixtures';
 
 const STEPS_CHALLENGE = 'Thirty-day step-up';
 
@@ -12,8 +12,8 @@ function recordSteps(page, stepCount) {
 }
 
 async function syncSteps(page) {
-  await pressButton(page, 'Sync from Health Connect');
-  await Promise.all([page.waitForResponse('**/sync'), pressButton(page, 'Allow and sync')]);
+  await getButton(page, 'Sync from Health Connect').click();
+  await Promise.all([page.waitForResponse('**/sync'), getButton(page, 'Allow and sync').click()]);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -26,8 +26,8 @@ test('acceptance 9: a synced entry reaches the leaderboard, and disconnecting re
   demo,
 }) => {
   const { fetchChallenge } = await openChallenge(page, demo, 'lena', STEPS_CHALLENGE);
-  await pressButton(page, 'Join');
-  await pressButton(page, 'Join the challenge');
+  await getButton(page, 'Join').click();
+  await getButton(page, 'Join the challenge').click();
   const day = await recordSteps(page, 5200);
 
   await syncSteps(page);
@@ -37,9 +37,9 @@ test('acceptance 9: a synced entry reaches the leaderboard, and disconnecting re
     { day, value: 5200, source: 'health_connect' },
   ]);
 
-  await pressButton(page, 'Sync from Health Connect');
-  await pressButton(page, 'Disconnect and delete synced data');
-  await pressButton(page, 'Disconnect and delete');
+  await getButton(page, 'Sync from Health Connect').click();
+  await getButton(page, 'Disconnect and delete synced data').click();
+  await getButton(page, 'Disconnect and delete').click();
 
   await expect(getOwnRow(page, 0)).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -77,9 +77,9 @@ test.describe('on a phone in Berlin', () => {
 test('stores a distance entered in miles as metres', async ({ page, demo }) => {
   const { fetchChallenge } = await openChallenge(page, demo, 'priya', 'Source to sea');
 
-  await pressButton(page, 'Add an entry');
+  await getButton(page, 'Add an entry').click();
   await page.getByLabel('Distance (mi)').fill('2.5');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(getVisibleText(page, '2.5 mi')).toBeVisible();
   expect((await fetchChallenge()).participation.entries[0].value).toBe(4023);
@@ -87,11 +87,11 @@ test('stores a distance entered in miles as metres', async ({ page, demo }) => {
 
 test('a dismissed entry sheet keeps the typed amount', async ({ page, demo }) => {
   await openChallenge(page, demo, 'priya', 'Source to sea');
-  await pressButton(page, 'Add an entry');
+  await getButton(page, 'Add an entry').click();
   await page.getByLabel('Distance (mi)').fill('2.5');
 
   await dismissSheet(page);
-  await pressButton(page, 'Add an entry');
+  await getButton(page, 'Add an entry').click();
 
   await expect(page.getByLabel('Distance (mi)')).toHaveValue('2.5');
 });
@@ -109,7 +109,7 @@ test('the rationale screen opens signed out and leads back to sign-in', async ({
   await page.goto('/health-rationale');
   await expect(getVisibleText(page, 'Only when you ask')).toBeVisible();
 
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   await expect(page).toHaveURL(/sign-in/);
 });

@@ -1,6 +1,6 @@
 import { API_URL } from './support/addresses';
-import { expect, getVisibleText, test } from './support/fixtures';
-import { attachFile, clickButton, PHOTO_PATH } from './support/forms';
+import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { attachFile, PHOTO_PATH } from './support/forms';
 
 test('acceptance 12: App problem or idea is stored with channel app_maker', async ({
   page,
@@ -14,7 +14,7 @@ test('acceptance 12: App problem or idea is stored with channel app_maker', asyn
   await getVisibleText(page, 'Remove').waitFor();
   const response = page.waitForResponse(`${API_URL}/feedback`);
 
-  await clickButton(page, 'Send to the app maker');
+  await getButton(page, 'Send to the app maker').click();
 
   await expect(getVisibleText(page, 'Thank you')).toBeVisible();
   expect(await (await response).json()).toMatchObject({
@@ -29,7 +29,7 @@ test('acceptance 12: App problem or idea is stored with channel app_maker', asyn
 test('feedback to the organisation reaches its administrator by e-mail', async ({ page, demo }) => {
   const { callApi } = await demo.openApp('alex', '/feedback?message=The%20showers%20are%20cold.');
 
-  await clickButton(page, 'Send to my organisation');
+  await getButton(page, 'Send to my organisation').click();
 
   await getVisibleText(page, 'Thank you').waitFor();
   const [email] = await callApi('GET', `/dev/mailbox?to=${encodeURIComponent(demo.emails.lena)}`);

@@ -1,9 +1,8 @@
 import { signInToConsole } from './support/console';
-import { expect, getVisibleText, setConnected, test } from './support/fixtures';
+import { expect, getButton, getVisibleText, setConnected, test } from './support/fixtures';
 import {
   attachFile,
   buildDocument,
-  clickButton,
   fillDamageReport,
   fillExpenseClaim,
   openForm,
@@ -32,7 +31,7 @@ test('acceptance 6: a missing required photo blocks the submission and is flagge
   const member = await openForm(page, demo, 'Damage report');
   await fillDamageReport(page);
 
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
 
   await expect(page.getByRole('alert')).toHaveText([/Add a photo to send this form\./]);
   expect(await listStoredAnswers(member)).toEqual([]);
@@ -45,10 +44,10 @@ test('acceptance 7: a form submitted in airplane mode waits as a draft, then is 
   const member = await openForm(page, demo, 'Expense claim');
   await setConnected(page, false);
   await fillExpenseClaim(page);
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
   await expect(page.getByText('Saved as a draft on this phone.')).toBeVisible();
   expect(await listStoredAnswers(member)).toEqual([]);
-  await clickButton(page, 'Done');
+  await getButton(page, 'Done').click();
   await getVisibleText(page, 'My submissions').click();
 
   await setConnected(page, true);
@@ -67,7 +66,7 @@ test('two lost responses leave one submission', async ({ page, demo }) => {
   }
   await page.route(SUBMIT_URL, dropResponse, { times: 2 });
 
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
 
   await expect(getVisibleText(page, 'Submitted')).toBeVisible();
   expect(lostStatuses).toEqual([201, 201]);
@@ -82,7 +81,7 @@ test('a restart during an upload completes with every attachment', async ({ page
     uploadCount += 1;
     if (uploadCount !== 2) await route.continue();
   });
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
   await expect.poll(() => uploadCount).toBe(2);
 
   await page.goto('/');
@@ -107,7 +106,7 @@ test('Submit scrolls to the first invalid field', async ({ page, demo }) => {
   await page.getByRole('button', { name: 'Choose file' }).scrollIntoViewIfNeeded();
   await expect(getVisibleText(page, 'Date of the incident')).not.toBeInViewport();
 
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
 
   await expect(getVisibleText(page, 'Date of the incident')).toBeInViewport();
 });
@@ -117,7 +116,7 @@ test('Submit scrolls the error of the last field into view', async ({ page, demo
   await openForm(page, demo, 'Damage report');
   await fillDamageReport(page);
 
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
 
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
@@ -132,7 +131,7 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
       await getVisibleText(page, 'Remove').waitFor();
       await fillDamageReport(page);
 
-      await clickButton(page, 'Submit');
+      await getButton(page, 'Submit').click();
 
       await getVisibleText(page, 'Submitted').waitFor();
       await expect(page.getByText(/Sunday,? 12 January 2025/)).toBeVisible();

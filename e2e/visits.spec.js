@@ -1,10 +1,6 @@
 import { API_URL } from './support/addresses';
-import { dismissSheet, expect, getVisibleText, test } from './support/fixtures';
+import { dismissSheet, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { requestJson } from '../dev/demoSignIn';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name }).filter({ visible: true });
-}
 
 test('a pre-registered guest appears in the list at the chosen time', async ({ page, demo }) => {
   await demo.openApp('priya', '/visits');
@@ -15,7 +11,7 @@ test('a pre-registered guest appears in the list at the chosen time', async ({ p
   await page.getByLabel('Pick a time').fill('16:45');
   await getButton(page, 'Add guest').click();
 
-  await expect(getButton(page, 'Nora Quinn')).toContainText('16:45');
+  await expect(getButton(page, /Nora Quinn/)).toContainText('16:45');
 });
 
 test('a dismissed guest sheet keeps the typed name', async ({ page, demo }) => {
@@ -31,20 +27,20 @@ test('a dismissed guest sheet keeps the typed name', async ({ page, demo }) => {
 
 test('a corrected name shows in the list', async ({ page, demo }) => {
   await demo.openApp('alex', '/visits');
-  await getButton(page, 'Jonas Berg').click();
+  await getButton(page, /Jonas Berg/).click();
 
   await getButton(page, 'Edit visit').click();
   await page.getByLabel('Guest’s name').fill('Jonas Bergström');
   await getButton(page, 'Save').click();
   await page.getByRole('heading', { name: 'Jonas Bergström' }).waitFor();
-  await getButton(page, /^Back$/).click();
+  await getButton(page, 'Back').click();
 
-  await expect(getButton(page, 'Jonas Bergström')).toBeVisible();
+  await expect(getButton(page, /Jonas Bergström/)).toBeVisible();
 });
 
 test('a cancelled visit leaves the list', async ({ page, demo }) => {
   await demo.openApp('alex', '/visits');
-  await getButton(page, 'Jonas Berg').click();
+  await getButton(page, /Jonas Berg/).click();
 
   await getButton(page, 'Cancel visit').click();
   await getButton(page, 'Yes, cancel it').click();
@@ -58,7 +54,7 @@ test('an arrival reaches the host’s open list without a refresh', async ({ pag
   const { kioskToken } = await administrator.callApi('POST', '/kiosk-devices', {});
   const host = await demo.openApp('alex', '/visits');
   const { memberships } = await host.callApi('GET', '/me');
-  await getButton(page, 'Jonas Berg').waitFor();
+  await getButton(page, /Jonas Berg/).waitFor();
 
   await requestJson(`${API_URL}/kiosk/arrivals`, {
     headers: { Authorization: `Bearer ${kioskToken}` },

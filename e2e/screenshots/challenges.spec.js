@@ -1,5 +1,5 @@
-import { openChallenge, pressButton } from '../support/challenges';
-import { getVisibleText, test } from '../support/fixtures';
+import { openChallenge } from '../support/challenges';
+import { getButton, getVisibleText, test } from '../support/fixtures';
 import {
   captureScreen,
   captureStates,
@@ -31,19 +31,19 @@ test('challenge detail', async ({ page, demo }) => {
 
 test('leaderboard', async ({ page, demo }) => {
   const { apiPath } = await openChallenge(page, demo, 'alex', 'Thirty-day step-up');
-  await pressButton(page, 'See all 10');
+  await getButton(page, 'See all 10').click();
   await page.getByRole('group', { name: /^9th/ }).first().waitFor();
   await captureStates(page, 'leaderboard', { apiPath: `${apiPath}/leaderboard` });
 });
 
 test('health sync', async ({ page, demo }) => {
   await openChallenge(page, demo, 'alex', 'Thirty-day step-up', { isPermissionDenied: true });
-  await pressButton(page, 'Sync from Health Connect');
+  await getButton(page, 'Sync from Health Connect').click();
   await captureScreen(page, 'health-sync-sheet');
-  await pressButton(page, 'Disconnect and delete synced data');
+  await getButton(page, 'Disconnect and delete synced data').click();
   await captureScreen(page, 'health-disconnect-sheet');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Allow and sync');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Allow and sync').click();
   await getVisibleText(page, 'Sync off – enter manually').waitFor();
   await captureScreen(page, 'health-sync-denied');
 });
@@ -51,24 +51,24 @@ test('health sync', async ({ page, demo }) => {
 test('joining', async ({ page, demo }) => {
   await openChallenge(page, demo, 'alex', 'Source to sea', { status: 'not_installed' });
   await captureScreen(page, 'challenge-open');
-  await pressButton(page, 'Join');
+  await getButton(page, 'Join').click();
   await captureScreen(page, 'challenge-join-sheet');
-  await pressButton(page, 'Join the challenge');
-  await pressButton(page, 'Sync from Health Connect');
+  await getButton(page, 'Join the challenge').click();
+  await getButton(page, 'Sync from Health Connect').click();
   await captureScreen(page, 'health-install-sheet');
 });
 
 test('manual entries', async ({ page, demo }) => {
   await openChallenge(page, demo, 'priya', 'Source to sea');
-  await pressButton(page, 'Sync from Health Connect');
+  await getButton(page, 'Sync from Health Connect').click();
   await captureScreen(page, 'health-sync-sheet-manual-days');
-  await pressButton(page, 'Not now');
-  await pressButton(page, 'Add an entry');
+  await getButton(page, 'Not now').click();
+  await getButton(page, 'Add an entry').click();
   await page.getByLabel('Distance (mi)').fill('900');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await captureScreen(page, 'challenge-entry-sheet');
   await page.getByLabel('Distance (mi)').fill('9');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await getVisibleText(page, 'Today').waitFor();
   await getVisibleText(page, 'Leave challenge').scrollIntoViewIfNeeded();
   await captureScreen(page, 'challenge-daily-log');

@@ -1,6 +1,6 @@
 import { API_URL } from '../support/addresses';
-import { getVisibleText, setConnected, test } from '../support/fixtures';
-import { attachFile, clickButton, PHOTO_PATH } from '../support/forms';
+import { getButton, getVisibleText, setConnected, test } from '../support/fixtures';
+import { attachFile, PHOTO_PATH } from '../support/forms';
 import { captureScreen } from '../support/screenshots';
 
 const MESSAGE = 'Issue with RRC-0142, Club radio:\nThe battery no longer holds its charge.';
@@ -15,10 +15,10 @@ test('feedback', async ({ page, demo }) => {
   await setConnected(page, true);
   await attachFile(page, 'Add a screenshot', PHOTO_PATH);
   await page.route(`${API_URL}/feedback`, (route) => route.fulfill({ status: 500 }), { times: 1 });
-  await clickButton(page, 'Send to the app maker');
+  await getButton(page, 'Send to the app maker').click();
   await page.getByText('Your message is still here.').waitFor();
   await captureScreen(page, 'feedback-failed');
-  await clickButton(page, 'Send to the app maker');
+  await getButton(page, 'Send to the app maker').click();
   await getVisibleText(page, 'Thank you').waitFor();
   await captureScreen(page, 'feedback-sent');
 });

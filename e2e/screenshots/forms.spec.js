@@ -1,7 +1,6 @@
 import { signInToConsole } from '../support/console';
-import { getVisibleText, setConnected, test } from '../support/fixtures';
+import { getButton, getVisibleText, setConnected, test } from '../support/fixtures';
 import {
-  clickButton,
   fillDamageReport,
   fillExpenseClaim,
   openForm,
@@ -45,12 +44,12 @@ test('form editing', async ({ page, demo }) => {
   await openForm(page, demo, 'Damage report');
   await fillDamageReport(page);
   await page.getByRole('radio', { name: 'No', exact: true }).click();
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
   await captureScreen(page, 'form-flagged');
   await page.evaluate(() => window.foyerDev.services.mediaPicker.setCameraDenied(true));
-  await clickButton(page, 'Take photo: Photo of the damage');
+  await getButton(page, 'Take photo: Photo of the damage').click();
   await captureScreen(page, 'form-camera-denied');
-  await clickButton(page, 'Discard draft');
+  await getButton(page, 'Discard draft').click();
   await captureScreen(page, 'form-discard');
   await captureWithRoute(page, 'form-changed', {
     apiPath: getPathname(page),
@@ -71,7 +70,7 @@ test('form sending', async ({ page, demo }) => {
   await captureScreen(page, 'form-attachments');
   await page.route(UPLOAD_URL, () => {});
   await page.route(UPLOAD_URL, (route) => route.continue(), { times: 1 });
-  await clickButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
   await page.getByText(/^47 KB of/).waitFor();
   await captureScreen(page, 'submission-uploading');
   await setConnected(page, false);
@@ -83,10 +82,10 @@ test('form sending', async ({ page, demo }) => {
   await setConnected(page, true);
   await getVisibleText(page, 'Failed').waitFor();
   await captureScreen(page, 'submission-failed');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await getVisibleText(page, 'Kit order').click();
   await getVisibleText(page, 'Hoodie').click();
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await getVisibleText(page, 'My submissions').click();
   await captureScreen(page, 'submissions');
   await page.goto('/profile');

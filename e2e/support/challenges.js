@@ -1,9 +1,5 @@
 import { getVisibleText } from './fixtures';
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** `healthState` configures the Health Connect stand-in before the detail reads its status. */
 export async function openChallenge(page, demo, accountKey, title, healthState = {}) {
   const member = await demo.openApp(accountKey, '/challenges');

@@ -13,10 +13,6 @@ export function buildDocument(sizeBytes = 48_000) {
   };
 }
 
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openForm(page, demo, title, accountKey = 'tomas') {
   const member = await demo.openApp(accountKey, '/forms');
   await getVisibleText(page, title).click();

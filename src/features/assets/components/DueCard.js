@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconCircle, StatusPill, Text } from '@/components/ui';
+import { Icon, StatusPill, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { formatDayDistance, formatLongDay } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
@@ -19,9 +19,13 @@ export function DueCard({ dueBack }) {
       : t(`assets.due.${status}`, { count: dayCount });
   return (
     <View className={`gap-0.5 rounded-lead p-[18px] ${TONES[tone].className}`}>
-      <View className="flex-row items-center justify-between gap-2 pb-2">
+      <View className="flex-row items-center justify-between gap-2 pb-4">
         <StatusPill label={label} tone="surface" />
-        <IconCircle icon={status === 'overdue' ? 'alert-circle' : 'calendar'} tone="surface" />
+        <Icon
+          name={status === 'overdue' ? 'alert-circle' : 'calendar'}
+          size={24}
+          color={TONES[tone].color}
+        />
       </View>
       <Text variant="label" color={TONES[tone].color}>
         {t('assets.dueBack')}

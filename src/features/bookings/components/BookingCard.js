@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { IconCircle, IconLabel, Text } from '@/components/ui';
+import { Icon, IconLabel, Text } from '@/components/ui';
 import { formatDayDistance, formatLongDay } from '@/lib/dates';
 import { useTenant } from '@/lib/session/hooks';
 import { formatTenantTime } from '@/lib/tenantTime';
@@ -16,7 +16,7 @@ export function BookingCard({ booking, now }) {
   const isActive = state === 'confirmed' || state === 'inProgress';
   return (
     <View className={`gap-1 rounded-lead p-[18px] ${isActive ? 'bg-primary-soft' : 'bg-surface'}`}>
-      <View className="flex-row items-center gap-2 pb-2">
+      <View className="flex-row items-center gap-2 pb-3">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
           <BookingStatePill state={state} />
           {state !== 'cancelled' && (
@@ -25,9 +25,10 @@ export function BookingCard({ booking, now }) {
             </Text>
           )}
         </View>
-        <IconCircle
-          icon={RESOURCE_ICONS[booking.resourceType]}
-          tone={isActive ? 'surface' : 'muted'}
+        <Icon
+          name={RESOURCE_ICONS[booking.resourceType]}
+          size={24}
+          color={isActive ? 'primaryText' : 'textMuted'}
         />
       </View>
       <Text

@@ -41,7 +41,7 @@ export function DailyChart({ challenge, now }) {
               }}
             />
           </View>
-          <Text variant="badge" color="surfaceMuted" allowFontScaling={false} numberOfLines={1}>
+          <Text variant="badge" color="surfaceMuted" allowFontScaling={false}>
             {formatDate(day, { weekday: 'narrow' })}
           </Text>
         </View>

@@ -1,19 +1,41 @@
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { Text } from '@/components/ui';
 import { formatLongDay, formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/useNow';
+import { usePalette } from '@/theme/ThemeProvider';
 
 // Visitors read the name from across the room.
-const NAME_STYLE = { fontSize: 48, lineHeight: 54, letterSpacing: -1.8 };
+const NAME_STYLE = { fontSize: 48, lineHeight: 60, letterSpacing: -1.8 };
+const ARCH_RADII = [70, 140, 210];
+
+function ArchPattern() {
+  const palette = usePalette();
+  return (
+    <View aria-hidden className="absolute -right-16 bottom-0">
+      <Svg width={420} height={520}>
+        {ARCH_RADII.map((radius) => (
+          <Path
+            key={radius}
+            d={`M${210 - radius} 520V210a${radius} ${radius} 0 0 1 ${2 * radius} 0V520Z`}
+            fill={palette.onPrimary}
+            opacity={0.04}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
 
 /** The organisation's colour, logo and name on a tablet. Children go in the top right corner. */
 export function BrandPanel({ tenant, children }) {
   const now = useNow();
   return (
-    <View className="grow justify-between gap-8 rounded-sheet bg-primary p-8">
+    <View className="grow justify-between gap-8 overflow-hidden rounded-sheet bg-primary p-8">
+      <ArchPattern />
       <View className="flex-row items-start justify-between">
         <View className="rounded-card bg-surface p-1">
           <TenantLogo tenant={tenant} size={68} />
