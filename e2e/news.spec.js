@@ -66,12 +66,16 @@ test('wide content does not widen the page', async ({ page, demo }) => {
   expect(overflowWidth).toBe(0);
 });
 
-test('a picture that is not a signed image does not load', async ({ page, demo }) => {
-  const { callApi } = await demo.signInByApi('tomas');
-  const { tenant } = await callApi('GET', '/me');
+test.describe('content security policy', () => {
+  test.use({ expectedError: 'Content Security Policy' });
 
-  const frame = await openPost(page, demo, `<img src="${tenant.logoUrl}">`);
+  test('a picture that is not a signed image does not load', async ({ page, demo }) => {
+    const { callApi } = await demo.signInByApi('tomas');
+    const { tenant } = await callApi('GET', '/me');
 
-  await expect(frame.locator('main img')).toHaveJSProperty('complete', true);
-  await expect(frame.locator('main img')).toHaveJSProperty('naturalWidth', 0);
+    const frame = await openPost(page, demo, `<img src="${tenant.logoUrl}">`);
+
+    await expect(frame.locator('main img')).toHaveJSProperty('complete', true);
+    await expect(frame.locator('main img')).toHaveJSProperty('naturalWidth', 0);
+  });
 });

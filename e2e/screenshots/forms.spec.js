@@ -11,6 +11,7 @@ import {
   captureScreen,
   captureStates,
   captureWithRoute,
+  failWithServerError,
   transformResponse,
 } from '../support/screenshots';
 
@@ -76,9 +77,7 @@ test('form sending', async ({ page, demo }) => {
   await setConnected(page, false);
   await captureScreen(page, 'submission-waiting');
   await page.unroute(UPLOAD_URL);
-  await page.route(SUBMIT_URL, (route) =>
-    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
-  );
+  await page.route(SUBMIT_URL, failWithServerError);
   await setConnected(page, true);
   await getVisibleText(page, 'Failed').waitFor();
   await captureScreen(page, 'submission-failed');
