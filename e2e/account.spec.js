@@ -1,10 +1,16 @@
 import { API_URL } from './support/addresses';
 import { disableModule, signInToConsole } from './support/console';
-import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { expect, getButton, getVisibleText, test, waitForStoredText } from './support/fixtures';
 import { openLiveApp } from './support/pushes';
 import { enterCode, inviteToNewTenant, requestCode } from './support/signIn';
 
 const PRIVATE_TASK_TITLE = 'Return the club radio';
+
+async function switchOrganisation(page, name) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getVisibleText(page, 'Switch organisation').click();
+  await getButton(page, name).click();
+}
 
 test('the next person to sign in sees none of the previous one’s tasks', async ({ page, demo }) => {
   await demo.openApp('alex', '/tasks');
@@ -77,6 +83,23 @@ test.describe('with two memberships', () => {
     await expect(page.getByText('Riverside Rowing Club')).toHaveCount(0);
     await getButton(page, /^Northgate Studio/).click();
     await expect(getVisibleText(page, 'Next up')).toBeVisible();
+  });
+
+  test('each organisation opens from its own cache after an offline restart', async ({
+    page,
+    demo,
+  }) => {
+    await demo.openApp('alex');
+    await waitForStoredText(page, 'Winter erg session');
+    await switchOrganisation(page, /^Northgate Studio/);
+    await waitForStoredText(page, 'Design critique');
+    await page.route(`${API_URL}/**`, (route) => route.abort());
+    await page.reload();
+    await getVisibleText(page, 'Offline').waitFor();
+
+    await switchOrganisation(page, /^Riverside Rowing Club/);
+
+    await expect(getVisibleText(page, 'Winter erg session')).toBeVisible();
   });
 
   test('switching organisation renders no frame that mixes both', async ({ page, demo }) => {

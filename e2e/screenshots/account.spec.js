@@ -1,6 +1,7 @@
 import { readSignInCode } from '../../dev/demoSignIn';
 import { API_URL } from '../support/addresses';
 import { getButton, getVisibleText, test } from '../support/fixtures';
+import { openLiveApp } from '../support/pushes';
 import { captureScreen, failWithServerError } from '../support/screenshots';
 import { enterCode, inviteToNewTenant, requestCode } from '../support/signIn';
 
@@ -32,6 +33,13 @@ test('sign-in', async ({ page, demo }) => {
     return session.setAccount({ ...account, user: { ...account.user, displayName: '' } });
   });
   await captureScreen(page, 'sign-in-name');
+});
+
+test('a revoked session', async ({ page, demo }) => {
+  const { callApi, tokens } = await openLiveApp({ page, demo }, '/');
+  await callApi('POST', '/auth/sign-out', { refreshToken: tokens.refreshToken });
+  await page.getByText('You’ve been signed out').waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });
 
 test('no membership', async ({ page }) => {

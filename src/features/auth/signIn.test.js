@@ -65,3 +65,11 @@ it('requests one code when the return key is pressed twice', async () => {
 
   expect(backend.listRequests('POST /auth/start')).toHaveLength(1);
 });
+
+it('explains the sign-out after the server rejects the refresh token', async () => {
+  const rejection = buildErrorReply(401, 'not_authenticated');
+
+  renderApp({ replies: { 'GET /home': rejection, 'POST /auth/refresh': rejection } });
+
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+});

@@ -15,14 +15,19 @@ const SIGNED_OUT_STATE = { isSignedIn: false, account: null, activeTenantId: nul
 
 /** The signed-in account, its active tenant and its API clients. Usable outside React. */
 export function createSession(services) {
-  const store = createStore(() => ({ isRestored: false, kiosk: null, ...SIGNED_OUT_STATE }));
+  const store = createStore(() => ({
+    isRestored: false,
+    hasExpired: false,
+    kiosk: null,
+    ...SIGNED_OUT_STATE,
+  }));
   const storage = createJsonStorage(services.cacheStorage);
   const connection = createConnection(services);
   const publicApi = createApiClient(services.apiUrl, connection);
   const credentials = createCredentials({
     secureStorage: services.secureStorage,
     publicApi,
-    onExpire: signOut,
+    onExpire: expireSession,
   });
   const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
   const kioskMode = createKioskMode({ services, store, connection, publicApi, signIn, signOut });
@@ -88,12 +93,17 @@ export function createSession(services) {
   async function signIn(tokens) {
     await saveState(SIGNED_OUT_STATE);
     await credentials.saveTokens(tokens);
-    store.setState({ isSignedIn: true });
+    store.setState({ isSignedIn: true, hasExpired: false });
   }
 
   async function signOut() {
     await Promise.all([credentials.discardTokens(), changeAccount(SIGNED_OUT_STATE)]);
     await credentials.flushRevocations();
+  }
+
+  function expireSession() {
+    store.setState({ hasExpired: true });
+    return signOut();
   }
 
   function removeMembership(removedTenantId) {

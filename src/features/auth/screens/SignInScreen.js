@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AlertCard } from '@/components/AlertCard';
 import { Headline, IconLabel, Screen, ScrollContent, Text } from '@/components/ui';
+import { useSessionState } from '@/lib/session/hooks';
 
 import { BrandHeader } from '../components/BrandHeader';
 import { IdentifierForm } from '../components/IdentifierForm';
@@ -10,6 +12,7 @@ import { IdentifierForm } from '../components/IdentifierForm';
 export function SignInScreen() {
   const { t } = useTranslation();
   const { invite = '' } = useLocalSearchParams();
+  const hasExpired = useSessionState((state) => state.hasExpired);
   return (
     <Screen header={<BrandHeader />}>
       <ScrollContent gap={14}>
@@ -17,6 +20,7 @@ export function SignInScreen() {
         <View className="pb-3">
           <Headline title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')} />
         </View>
+        {hasExpired && <AlertCard icon="log-out" message={t('auth.signIn.expired')} />}
         <IdentifierForm
           initialIdentifier={String(invite)}
           label={t('auth.signIn.field')}
