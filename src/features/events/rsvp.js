@@ -40,8 +40,8 @@ export function buildRsvpRequest(action) {
 
 /** An action needs confirmation when it hands the member's place or position to someone else. */
 export function needsConfirmation(event, action) {
-  const isGivingUpPlace = action === 'decline' && event.rsvp?.status === 'going';
-  return action === 'leave_waitlist' || (isGivingUpPlace && event.waitlistCount > 0);
+  const isReleasingCapacity = action === 'decline' && event.rsvp?.status === 'going';
+  return action === 'leave_waitlist' || (isReleasingCapacity && event.waitlistCount > 0);
 }
 
 /** Returns the event to show while `request` is pending, or null for a claim on capacity. */

@@ -22,7 +22,7 @@ export function setPendingLink(link) {
   linkStore.setState({ link });
 }
 
-function holdDeepLink(session, url) {
+function deferDeepLink(session, url) {
   const path = getDeferredPath(url, selectSessionPhase(session.store.getState()));
   if (path) setPendingLink({ path });
 }
@@ -52,8 +52,8 @@ export function usePendingLinkCapture() {
   const [launchUrl] = useState(getLinkingURL);
 
   useEffect(() => {
-    holdDeepLink(session, launchUrl);
-    const urlSubscription = addEventListener('url', ({ url }) => holdDeepLink(session, url));
+    deferDeepLink(session, launchUrl);
+    const urlSubscription = addEventListener('url', ({ url }) => deferDeepLink(session, url));
     const unsubscribeFromTaps = pushGateway.onTap(setPendingLink);
     return () => {
       urlSubscription.remove();

@@ -5,10 +5,10 @@ import { ConfirmSheet } from '@/components/ui';
 import { formatWaitlistPosition } from '../formatting';
 
 /** Asks before the member gives up their place or their waitlist position. */
-export function GiveUpSheet({ event, ...sheetProps }) {
+export function CancelRsvpSheet({ event, ...sheetProps }) {
   const { t } = useTranslation();
   const position = formatWaitlistPosition(event);
-  const keyPrefix = `events.giveUp.${position ? 'position' : 'place'}`;
+  const keyPrefix = `events.cancelRsvp.${position ? 'position' : 'place'}`;
   return (
     <ConfirmSheet
       title={t(`${keyPrefix}.title`)}

@@ -6,7 +6,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { buildRsvpRequest } from '../rsvp';
 import { useRsvpMutation } from '../useRsvpMutation';
-import { GiveUpSheet } from './GiveUpSheet';
+import { CancelRsvpSheet } from './CancelRsvpSheet';
 
 /**
  * Performs `?action=directions` or `?action=decline` from a reminder's buttons. Any link can carry
@@ -31,7 +31,7 @@ export function LinkedAction({ event, state, isRefreshing }) {
   }, [isReady]);
 
   return (
-    <GiveUpSheet
+    <CancelRsvpSheet
       event={event}
       isOpen={isConfirming}
       onConfirm={() => rsvp.mutate(buildRsvpRequest('decline'))}

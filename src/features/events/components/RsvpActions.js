@@ -5,7 +5,7 @@ import { useIsOffline } from '@/lib/session/hooks';
 
 import { buildRsvpRequest, isCurrentAnswer, needsConfirmation } from '../rsvp';
 import { useRsvpMutation } from '../useRsvpMutation';
-import { GiveUpSheet } from './GiveUpSheet';
+import { CancelRsvpSheet } from './CancelRsvpSheet';
 import { RsvpButton } from './RsvpButton';
 
 const ANSWER_ACTIONS = ['decline', 'attend'];
@@ -45,7 +45,7 @@ export function RsvpActions({ event, size = 'large' }) {
           {...getButtonProps(action)}
         />
       ))}
-      <GiveUpSheet
+      <CancelRsvpSheet
         event={event}
         isOpen={unconfirmedAction !== null}
         onConfirm={() => rsvp.mutate(buildRsvpRequest(unconfirmedAction))}

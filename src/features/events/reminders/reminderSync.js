@@ -17,7 +17,7 @@ function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
 
 function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
   let queue = Promise.resolve();
-  let waitingSync = null;
+  let queuedSync = null;
   let isConfigured = false;
   let lastReportJson = null;
 
@@ -60,7 +60,7 @@ function createReminderSync(session, { reminderScheduler, pushGateway, crashRepo
   }
 
   async function fetchAndSchedule() {
-    waitingSync = null;
+    queuedSync = null;
     // A background task starts the app without rendering it.
     await session.restoreSession();
     const { isSignedIn, account } = session.store.getState();
@@ -75,8 +75,8 @@ function createReminderSync(session, { reminderScheduler, pushGateway, crashRepo
 
   /** Resolves with whether it succeeded. A failed fetch leaves the pending set as it is. */
   function syncReminders() {
-    waitingSync ??= enqueueTask(fetchAndSchedule);
-    return waitingSync;
+    queuedSync ??= enqueueTask(fetchAndSchedule);
+    return queuedSync;
   }
 
   /** Applies the response to an RSVP directly, because the connection may drop after it. */

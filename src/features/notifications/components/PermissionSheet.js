@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { ConfirmSheet, ListRow, RowGroup } from '@/components/ui';
 import { permissionStore, useNotificationPermission } from '@/lib/notificationPermission';
-import { hideToast } from '@/lib/toast';
 
 function closeOffer() {
   permissionStore.setState({ isOfferOpen: false });
@@ -16,11 +15,6 @@ export function PermissionSheet() {
   const { requestPermission } = useNotificationPermission();
   const isOpen = useStore(permissionStore, (state) => state.isOfferOpen);
   useEffect(() => closeOffer, []);
-  useEffect(() => {
-    // The toast that confirms an RSVP would cover the sheet's main button.
-    if (isOpen) hideToast();
-  }, [isOpen]);
-
   return (
     <ConfirmSheet
       isOpen={isOpen}
