@@ -27,7 +27,7 @@ export const EventRow = memo(function EventRow({ event, state }) {
     <Card className={isNarrow ? 'flex-col items-stretch gap-3' : 'flex-row items-center gap-2'}>
       <Touchable
         onPress={() => router.navigate(`/events/${event.id}`)}
-        className={`flex-row gap-3 ${isNarrow ? 'flex-none' : 'flex-1'}`}
+        className={`flex-row gap-3 ${isNarrow ? 'grow-0' : 'flex-1'}`}
       >
         <View className="min-w-12 gap-0.5">
           <Text variant="rowTitle" weight="bold" color={color}>
