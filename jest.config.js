@@ -12,7 +12,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
     testMatch: ['**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
