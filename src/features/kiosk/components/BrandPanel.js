@@ -15,7 +15,7 @@ const ARCH_RADII = [70, 140, 210];
 function ArchPattern() {
   const palette = usePalette();
   return (
-    <View aria-hidden className="absolute -right-16 bottom-0">
+    <View aria-hidden className="absolute -right-16 bottom-0 max-h-full">
       <Svg width={420} height={520}>
         {ARCH_RADII.map((radius) => (
           <Path
