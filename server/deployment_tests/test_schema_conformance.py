@@ -1,5 +1,6 @@
 import os
 import subprocess
+import sys
 
 from deployment_tests.support import Member
 from dev.demo.seed import seed_demo
@@ -24,7 +25,8 @@ def test_generated_requests_get_no_5xx_and_no_response_outside_schema(stack, tmp
 
     result = subprocess.run(
         [
-            *["schemathesis", "run", SERVER_DIRECTORY / "openapi.json", "--url", stack.http_url],
+            *[sys.executable, "-m", "schemathesis.cli", "run", SERVER_DIRECTORY / "openapi.json"],
+            f"--url={stack.http_url}",
             f"--checks={','.join(CHECKS)}",
             "--phases=coverage,fuzzing",
             "--suppress-health-check=all",
