@@ -25,7 +25,9 @@ function SheetBackdrop(props) {
 }
 
 function SheetBackground({ style }) {
-  return <View className="rounded-t-sheet bg-background" style={style} />;
+  return (
+    <View className="rounded-t-sheet border border-surface-muted bg-background" style={style} />
+  );
 }
 
 function SheetHandle() {
