@@ -9,7 +9,7 @@ from django.utils import timezone
 from dev.demo.organisations import DemoOrganisation
 from foyer.assets.queries import list_visible_assets
 from foyer.events.models import RsvpStatus
-from foyer.events.notices import format_time_and_site
+from foyer.events.notifications import format_time_and_site
 from foyer.events.queries import list_visible_events
 from foyer.files.queries import list_visible_files
 from foyer.meetings.queries import list_visible_meetings

@@ -1,28 +1,17 @@
-from datetime import date, timedelta
+from datetime import timedelta
 
 from django.db import transaction
 from django.utils import timezone
-from django.utils.dateformat import format as format_date
 
+from foyer.assets import notifications
 from foyer.assets.models import Asset
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.tenants.models import Membership, Tenant
 
-DUE_NOTICE_PERIOD = timedelta(days=3)
-# Local hours in which due notices are sent, so that none arrives at night.
-DUE_NOTICE_HOURS = range(9, 21)
-
-
-def format_due_date(due_back: date | None) -> str:
-    return f"Due back {format_date(due_back, 'l j F')}" if due_back else "No return date"
-
-
-def notify_assignee(asset: Asset, kind: NotificationKind, title: str) -> None:
-    if asset.assignee_id is not None:
-        body = f"{asset.tag} · {format_due_date(asset.due_back)}"
-        notify_members([asset.assignee_id], kind=kind, target_id=asset.id, title=title, body=body)
+DUE_NOTIFICATION_PERIOD = timedelta(days=3)
+# Local hours in which due notifications are sent, so that none arrives at night.
+DUE_NOTIFICATION_HOURS = range(9, 21)
 
 
 def publish_asset_update(asset: Asset) -> None:
@@ -32,7 +21,7 @@ def publish_asset_update(asset: Asset) -> None:
 
 @transaction.atomic
 def save_asset(asset: Asset) -> None:
-    """Save `asset` and notify a new assignee. A new assignee or date gets its own due notice."""
+    """Save `asset` and notify a new assignee. A new assignee or date gets its own reminder."""
     stored_asset = Asset.objects.select_for_update().filter(id=asset.id).first() or Asset()
     is_reassigned = asset.assignee_id != stored_asset.assignee_id
     if is_reassigned:
@@ -46,7 +35,7 @@ def save_asset(asset: Asset) -> None:
     publish_asset_update(asset)
     if is_reassigned:
         publish_asset_update(stored_asset)
-        notify_assignee(asset, NotificationKind.ASSET_ASSIGNED, f"Assigned to you: {asset.name}")
+        notifications.notify_asset_assigned(asset)
 
 
 def return_asset(asset: Asset) -> None:
@@ -64,14 +53,14 @@ def delete_asset(asset: Asset) -> None:
 @transaction.atomic
 def notify_due_assets(tenant: Tenant) -> None:
     local_time = timezone.localtime(timezone=tenant.zone_info)
-    if local_time.hour not in DUE_NOTICE_HOURS:
+    if local_time.hour not in DUE_NOTIFICATION_HOURS:
         return
     due_assets = Asset.objects.select_for_update(of=["self"], skip_locked=True).filter(
         is_due_notified=False,
-        due_back__lte=local_time.date() + DUE_NOTICE_PERIOD,
+        due_back__lte=local_time.date() + DUE_NOTIFICATION_PERIOD,
         assignee__status=Membership.Status.ACTIVE,
     )
     for asset in due_assets:
-        notify_assignee(asset, NotificationKind.ASSET_DUE, f"Remember to return: {asset.name}")
+        notifications.notify_asset_due(asset)
         asset.is_due_notified = True
         asset.save(update_fields=["is_due_notified"])

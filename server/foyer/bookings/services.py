@@ -4,18 +4,16 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from django.utils import dateformat, timezone
+from django.utils import timezone
 
-from foyer.bookings import queries
+from foyer.bookings import notifications, queries
 from foyer.bookings.models import Booking, BookingStatus, Resource
 from foyer.bookings.slots import find_consecutive_slots
 from foyer.core.errors import ApiError, ConflictError
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import get_active_tenant
 
 
 def publish_booking_update(booking: Booking) -> None:
@@ -99,17 +97,9 @@ def cancel_member_bookings(membership: Membership) -> None:
 @transaction.atomic
 def cancel_bookings_as_admin(bookings: QuerySet[Booking]) -> int:
     """Cancel the upcoming ones of `bookings`, notify their members and return the count."""
-    zone = get_active_tenant().zone_info
     cancelled_bookings = cancel_upcoming_bookings(bookings)
     for booking in cancelled_bookings:
-        start_text = dateformat.format(booking.starts_at.astimezone(zone), r"D j M \a\t H:i")
-        notify_members(
-            [booking.membership_id],
-            kind=NotificationKind.BOOKING_CANCELLED,
-            target_id=booking.id,
-            title=f"Booking cancelled: {booking.resource.name}",
-            body=f"An administrator cancelled your booking for {start_text}.",
-        )
+        notifications.notify_booking_cancelled(booking)
     return len(cancelled_bookings)
 
 

@@ -10,7 +10,7 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from foyer.accounts.models import User
-from foyer.challenges import queries, rules
+from foyer.challenges import notifications, queries, rules
 from foyer.challenges.models import (
     Challenge,
     ChallengeEntry,
@@ -19,9 +19,8 @@ from foyer.challenges.models import (
     EntrySource,
 )
 from foyer.core.errors import ApiError, ConflictError
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.tenants.models import Membership
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.scope import activate_tenant
@@ -201,13 +200,7 @@ def save_challenge(challenge: Challenge, should_notify: bool) -> None:
     else:
         publish_update(TargetType.CHALLENGE, challenge.id)
     if should_notify:
-        notify_members(
-            challenge.list_audience_memberships().values_list("id", flat=True),
-            kind=NotificationKind.CHALLENGE_PUBLISHED,
-            target_id=challenge.id,
-            title=f"{'Challenge updated' if previous else 'New challenge'}: {challenge.title}",
-            body="See the details and join in.",
-        )
+        notifications.notify_challenge_published(challenge, is_update=previous is not None)
 
 
 @transaction.atomic

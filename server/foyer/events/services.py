@@ -9,7 +9,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from foyer.core.errors import ConflictError
-from foyer.events import notices, rules, waitlist
+from foyer.events import notifications, rules, waitlist
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.queries import list_visible_events
 from foyer.events.recurrence import list_weekly_repeats
@@ -85,7 +85,7 @@ def remove_attendee(event_id: UUID, membership_id: UUID) -> bool:
     require_open_rsvp(event)
     was_active = cancel_active_rsvp(event, membership_id)
     if was_active:
-        notices.notify_attendee_removed(event, membership_id)
+        notifications.notify_attendee_removed(event, membership_id)
     return was_active
 
 
@@ -117,7 +117,7 @@ def create_event(
     event.save()
     repeats = create_weekly_repeats(event, repeat_until) if repeat_until else []
     if should_notify and is_upcoming_or_running(repeats[-1] if repeats else event):
-        notices.notify_published(event, is_weekly=bool(repeats))
+        notifications.notify_event_published(event, is_weekly=bool(repeats))
     publish_update(TargetType.EVENT, event.id)
     return [event, *repeats]
 
@@ -137,7 +137,7 @@ def update_event(event_id: UUID, changes: Mapping[str, Any]) -> None:
 
     has_moved = (event.starts_at, event.ends_at, event.site_id) != previous_time_and_site
     if has_moved and (was_upcoming_or_running or is_upcoming_or_running(event)):
-        notices.notify_moved(event)
+        notifications.notify_event_moved(event)
     publish_update(TargetType.EVENT, event.id)
 
 
@@ -149,7 +149,7 @@ def cancel_event(event_id: UUID) -> bool:
         return False
     event.cancelled_at = timezone.now()
     event.save(update_fields=["cancelled_at"])
-    notices.notify_cancelled(event)
+    notifications.notify_event_cancelled(event)
     publish_update(TargetType.EVENT, event.id)
     return True
 

@@ -3,7 +3,7 @@
 from django.db.models import F
 from django.utils import timezone
 
-from foyer.events import notices
+from foyer.events import notifications
 from foyer.events.models import Event, Rsvp, RsvpStatus
 from foyer.events.rules import get_remaining_capacity
 
@@ -54,7 +54,9 @@ def promote_waitlisted_rsvps(event: Event) -> None:
     cancel_ineligible_waitlisted_rsvps(event)
     last_position = event.waitlist_count if remaining_capacity is None else remaining_capacity
     promoted_rsvps = event.rsvps.filter(waitlist_position__lte=last_position)
-    notices.notify_promoted(event, list(promoted_rsvps.values_list("membership_id", flat=True)))
+    notifications.notify_event_promoted(
+        event, list(promoted_rsvps.values_list("membership_id", flat=True))
+    )
     promoted_count = promoted_rsvps.update(
         status=RsvpStatus.GOING, waitlist_position=None, updated_at=timezone.now()
     )

@@ -7,11 +7,11 @@ from django.db import transaction
 from django.utils import timezone
 
 from foyer.core.errors import ConflictError
+from foyer.files import notifications
 from foyer.files.models import FOLDER_CYCLE_MESSAGE, FileItem, Folder
 from foyer.files.queries import is_folder_within
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
 from foyer.storage.services import delete_files_on_commit, save_file
 from foyer.tenants.encryption import get_tenant_cipher
@@ -89,23 +89,8 @@ def save_file_item(file_item: FileItem, content: File | None, *, should_notify: 
         store_content(file_item, content)
     file_item.save()
     if should_notify:
-        notify_file_audience(file_item)
+        notifications.notify_file_published(file_item)
     publish_update(TargetType.FILE, file_item.id)
-
-
-def notify_file_audience(file_item: FileItem) -> None:
-    memberships = file_item.list_audience_memberships()
-    folder = file_item.folder
-    while folder is not None:
-        memberships &= folder.list_audience_memberships()
-        folder = folder.parent
-    notify_members(
-        memberships.values_list("id", flat=True),
-        kind=NotificationKind.FILE_PUBLISHED,
-        target_id=file_item.id,
-        title=file_item.name,
-        body="A file was shared with you." if file_item.version == 1 else "This file was updated.",
-    )
 
 
 @transaction.atomic

@@ -8,13 +8,12 @@ from rest_framework.exceptions import ValidationError
 
 from foyer.core.errors import ConflictError
 from foyer.core.queries import get_row_or_404
-from foyer.forms import queries
+from foyer.forms import notifications, queries
 from foyer.forms.models import FieldKind, Form, FormField, Submission
 from foyer.forms.serializers import validate_answers
 from foyer.forms.versions import compute_form_version
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
 from foyer.uploads.models import Upload
@@ -81,13 +80,7 @@ def save_form(form: Form, *, should_notify: bool = False) -> None:
     form.save()
     publish_update(TargetType.FORM, form.id)
     if should_notify and form.is_open:
-        notify_members(
-            form.list_audience_memberships().values_list("id", flat=True),
-            kind=NotificationKind.FORM_PUBLISHED,
-            target_id=form.id,
-            title=form.title,
-            body="A form is ready for you to fill in.",
-        )
+        notifications.notify_form_published(form)
 
 
 @transaction.atomic

@@ -1,10 +1,10 @@
 from django.db import transaction
 from django.utils import timezone
 
+from foyer.knowledge import notifications
 from foyer.knowledge.models import Article, Category
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 
 
 @transaction.atomic
@@ -19,13 +19,7 @@ def save_article(article: Article, *, should_notify: bool) -> None:
     article.updated_at = timezone.now()
     article.save()
     if should_notify:
-        notify_members(
-            article.list_audience_memberships().values_list("id", flat=True),
-            kind=NotificationKind.ARTICLE_PUBLISHED,
-            target_id=article.id,
-            title=article.title,
-            body=article.excerpt,
-        )
+        notifications.notify_article_published(article)
     publish_update(TargetType.ARTICLE, article.id)
 
 

@@ -2,24 +2,18 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
-from django.utils import dateformat, timezone
+from django.utils import timezone
 
 from foyer.core.errors import ConflictError
+from foyer.meetings import notifications
 from foyer.meetings.models import ActionItem, Meeting, MeetingResponse
 from foyer.meetings.queries import list_visible_meetings
-from foyer.meetings.rules import get_effective_end, is_reply_open
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.meetings.rules import is_reply_open
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.tasks.models import Task
 from foyer.tasks.services import get_or_create_action_item_task
 from foyer.tenants.models import Membership
-
-NOTIFICATION_TITLE_PREFIXES = {
-    NotificationKind.MEETING_PUBLISHED: "New meeting",
-    NotificationKind.MEETING_MOVED: "Moved",
-    NotificationKind.MEETING_CANCELLED: "Cancelled",
-}
 
 
 def set_meeting_response(membership: Membership, meeting_id: UUID, status: str) -> None:
@@ -43,20 +37,6 @@ def add_action_item_to_tasks(membership: Membership, action_item_id: UUID) -> Ta
     return get_or_create_action_item_task(membership, item.id, item.text, item.meeting.title)
 
 
-def notify_audience(meeting: Meeting, kind: NotificationKind) -> None:
-    """Send `kind` to the meeting's audience, unless the meeting has ended."""
-    if get_effective_end(meeting.starts_at, meeting.ends_at) <= timezone.now():
-        return
-    start = dateformat.format(meeting.starts_at.astimezone(meeting.tenant.zone_info), "D j M, H:i")
-    notify_members(
-        meeting.list_audience_memberships().values_list("id", flat=True),
-        kind=kind,
-        target_id=meeting.id,
-        title=f"{NOTIFICATION_TITLE_PREFIXES[kind]}: {meeting.title}",
-        body=f"{start} · {meeting.site.name}" if meeting.site else start,
-    )
-
-
 def lock_meeting(meeting_id: UUID) -> Meeting:
     return get_object_or_404(Meeting.objects.select_for_update(no_key=True), id=meeting_id)
 
@@ -65,7 +45,7 @@ def lock_meeting(meeting_id: UUID) -> Meeting:
 def create_meeting(meeting: Meeting, should_notify: bool) -> None:
     meeting.save()
     if should_notify:
-        notify_audience(meeting, NotificationKind.MEETING_PUBLISHED)
+        notifications.notify_meeting_published(meeting)
     publish_update(TargetType.MEETING, meeting.id)
 
 
@@ -80,9 +60,9 @@ def update_meeting(meeting: Meeting, should_notify: bool) -> None:
         return
     schedule_fields = ("starts_at", "ends_at", "site_id")
     if any(getattr(meeting, name) != getattr(stored, name) for name in schedule_fields):
-        notify_audience(meeting, NotificationKind.MEETING_MOVED)
+        notifications.notify_meeting_moved(meeting)
     elif should_notify:
-        notify_audience(meeting, NotificationKind.MEETING_PUBLISHED)
+        notifications.notify_meeting_published(meeting)
 
 
 @transaction.atomic
@@ -91,7 +71,7 @@ def cancel_meeting(meeting_id: UUID) -> None:
     if meeting.cancelled_at is None:
         meeting.cancelled_at = timezone.now()
         meeting.save(update_fields=["cancelled_at"])
-        notify_audience(meeting, NotificationKind.MEETING_CANCELLED)
+        notifications.notify_meeting_cancelled(meeting)
     publish_update(TargetType.MEETING, meeting.id)
 
 

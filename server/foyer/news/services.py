@@ -6,24 +6,18 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from foyer.core.errors import ConflictError
+from foyer.news import notifications
 from foyer.news.models import Post, PostRead
 from foyer.news.queries import list_unread_posts, list_visible_posts
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
 from foyer.tenants.models import Membership, activate_membership
 
 
 def announce_post(post: Post) -> None:
     """Tell members about a post whose date has come. The caller holds the row's lock."""
     if post.is_notification_pending:
-        notify_members(
-            post.list_audience_memberships().values_list("id", flat=True),
-            kind=NotificationKind.POST_PUBLISHED,
-            target_id=post.id,
-            title=post.title,
-            body=post.excerpt,
-        )
+        notifications.notify_post_published(post)
     publish_update(TargetType.POST, post.id)
     post.is_scheduled = post.is_notification_pending = False
     post.save(update_fields=["is_scheduled", "is_notification_pending"])

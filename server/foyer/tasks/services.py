@@ -7,9 +7,9 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.notifications.services import notify_members
+from foyer.tasks import notifications
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.queries import list_visible_tasks
 from foyer.tenants.idempotency import get_or_create_by_client_id
@@ -107,13 +107,7 @@ def assign_tasks(memberships: Iterable[Membership], **values: Any) -> list[Task]
         for membership in memberships
     )
     for task in tasks:
-        notify_members(
-            [task.membership_id],
-            kind=NotificationKind.TASK_ASSIGNED,
-            target_id=task.id,
-            title="New task for you",
-            body=task.title,
-        )
+        notifications.notify_task_assigned(task)
         publish_task_update(task)
     return tasks
 

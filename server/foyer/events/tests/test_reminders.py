@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from foyer.events import notices
+from foyer.events import notifications
 from foyer.events.jobs import send_due_reminders
 from foyer.events.models import ScheduledReminder
 from foyer.events.services import cancel_event, set_rsvp, update_event
@@ -38,8 +38,8 @@ def event(membership):
 @pytest.fixture
 def scan_at(time_machine, monkeypatch):
     """Return a function that scans at a time and returns each notification's `should_deliver`."""
-    notify_members = Mock(wraps=notices.notify_members)
-    monkeypatch.setattr(notices, "notify_members", notify_members)
+    notify_members = Mock(wraps=notifications.notify_members)
+    monkeypatch.setattr(notifications, "notify_members", notify_members)
 
     def run_scan(moment):
         time_machine.move_to(moment, tick=False)

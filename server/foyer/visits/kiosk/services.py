@@ -7,10 +7,9 @@ from django.utils import timezone
 from foyer.accounts.models import DeviceSession, User
 from foyer.core.errors import ConflictError, ForbiddenError
 from foyer.core.words import fold_word, split_words
-from foyer.notifications.kinds import NotificationKind
-from foyer.notifications.services import notify_members
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
+from foyer.visits import notifications
 from foyer.visits.models import OPEN_STATUSES, KioskDevice, Visit, VisitStatus
 from foyer.visits.queries import get_day_range, list_hosts, list_visible_visits, list_visits_between
 from foyer.visits.services import publish_visit_update
@@ -64,18 +63,6 @@ def lock_matching_visit(host: Membership, visitor_name: str, now: datetime) -> V
     return min(matches, key=lambda visit: abs(visit.occurs_at - now), default=None)
 
 
-def notify_host(visit: Visit, device: KioskDevice) -> None:
-    location = f"Checked in at {device.name}."
-    notify_members(
-        [visit.host_id],
-        kind=NotificationKind.VISIT_ARRIVED,
-        target_id=visit.id,
-        title=f"{visit.visitor_name} has arrived",
-        body=f"From {visit.company} · {location}" if visit.company else location,
-    )
-    publish_visit_update(visit)
-
-
 @transaction.atomic
 def register_arrival(
     device: KioskDevice,
@@ -99,4 +86,5 @@ def register_arrival(
     visit.company = visit.company or company
     visit.save(update_fields=["status", "arrived_at", "company"])
     KioskDevice.objects.filter(id=device.id).update(last_arrival_at=now)
-    notify_host(visit, device)
+    notifications.notify_visit_arrived(visit, device)
+    publish_visit_update(visit)

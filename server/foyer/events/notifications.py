@@ -30,7 +30,7 @@ def list_active_membership_ids(event: Event) -> list[UUID]:
     return list(rsvps.values_list("membership_id", flat=True))
 
 
-def notify_published(event: Event, is_weekly: bool) -> None:
+def notify_event_published(event: Event, is_weekly: bool) -> None:
     notify_members(
         event.list_audience_memberships().values_list("id", flat=True),
         kind=NotificationKind.EVENT_PUBLISHED,
@@ -40,7 +40,7 @@ def notify_published(event: Event, is_weekly: bool) -> None:
     )
 
 
-def notify_promoted(event: Event, membership_ids: Iterable[UUID]) -> None:
+def notify_event_promoted(event: Event, membership_ids: Iterable[UUID]) -> None:
     notify_members(
         membership_ids,
         kind=NotificationKind.EVENT_PROMOTED,
@@ -50,7 +50,7 @@ def notify_promoted(event: Event, membership_ids: Iterable[UUID]) -> None:
     )
 
 
-def notify_moved(event: Event) -> None:
+def notify_event_moved(event: Event) -> None:
     notify_members(
         list_active_membership_ids(event),
         kind=NotificationKind.EVENT_MOVED,
@@ -60,7 +60,7 @@ def notify_moved(event: Event) -> None:
     )
 
 
-def notify_cancelled(event: Event) -> None:
+def notify_event_cancelled(event: Event) -> None:
     notify_members(
         list_active_membership_ids(event),
         kind=NotificationKind.EVENT_CANCELLED,
