@@ -74,7 +74,7 @@ test('acceptance 3: a 1 h reminder fires one hour after attending an event 2 hou
   expect(await listFiredTitles(page)).toEqual([event.title]);
 });
 
-test('places left change live in the list', async ({ page, demo }) => {
+test('the remaining capacity changes live in the list', async ({ page, demo }) => {
   await openLiveApp({ page, demo }, '/events');
   await getVisibleText(page, '2 places left').waitFor();
 

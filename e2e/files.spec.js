@@ -2,7 +2,7 @@ import { API_URL } from './support/addresses';
 import { signInToConsole } from './support/console';
 import { expect, getVisibleText, test } from './support/fixtures';
 
-const PICTURE_NAME = 'Club colours.jpg';
+const IMAGE_NAME = 'Club colours.jpg';
 const TABLE_NAME = 'Training times.csv';
 
 async function openFile(page, demo, name) {
@@ -19,14 +19,14 @@ async function openFileForm(page, demo) {
   return consolePage;
 }
 
-test('an opened picture opens after a restart without the server', async ({ page, demo }) => {
-  await openFile(page, demo, PICTURE_NAME);
+test('an opened image opens after a restart without the server', async ({ page, demo }) => {
+  await openFile(page, demo, IMAGE_NAME);
   await page.route(`${API_URL}/**`, (route) => route.abort());
 
   await page.goto('/settings/offline-files');
-  await getVisibleText(page, PICTURE_NAME).click();
+  await getVisibleText(page, IMAGE_NAME).click();
 
-  await expect(page.getByAltText(PICTURE_NAME)).toHaveJSProperty('naturalWidth', 1000);
+  await expect(page.getByAltText(IMAGE_NAME)).toHaveJSProperty('naturalWidth', 1000);
 });
 
 test('a file that an administrator replaces is fetched again', async ({ page, demo }) => {
@@ -62,5 +62,5 @@ test('the breadcrumb returns to an ancestor without adding history', async ({ pa
   await getVisibleText(page, 'Trailer loading plan.pdf').waitFor();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(getVisibleText(page, PICTURE_NAME)).toBeVisible();
+  await expect(getVisibleText(page, IMAGE_NAME)).toBeVisible();
 });

@@ -69,7 +69,7 @@ test('wide content does not widen the page', async ({ page, demo }) => {
 test.describe('content security policy', () => {
   test.use({ expectedError: 'Content Security Policy' });
 
-  test('a picture that is not a signed image does not load', async ({ page, demo }) => {
+  test('an image without a signed URL does not load', async ({ page, demo }) => {
     const { callApi } = await demo.signInByApi('tomas');
     const { tenant } = await callApi('GET', '/me');
 

@@ -7,7 +7,7 @@ import { listMail } from '../dev/demoSignIn';
 
 const PROMOTION_TITLE = `You’re in: ${FULL_EVENT_TITLE}`;
 
-/** Waitlists Alex for the full event, then frees a place. Returns the event. */
+/** Waitlists Alex for the full event, then frees capacity. Returns the event. */
 async function promoteAlex(demo) {
   await setRsvp(demo, 'alex', FULL_EVENT_TITLE, 'waitlisted');
   return setRsvp(demo, 'priya', FULL_EVENT_TITLE, 'not_going');

@@ -12,10 +12,10 @@ async function startPost(page, demo) {
   await page.locator('trix-editor').pressSequentially('New times.');
 }
 
-async function addPicture(page, buffer) {
+async function addImage(page, buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Picture', exact: true }).click();
-  await (await fileChooser).setFiles({ name: 'picture.png', mimeType: 'image/png', buffer });
+  await (await fileChooser).setFiles({ name: 'image.png', mimeType: 'image/png', buffer });
 }
 
 async function fillTableDialog(page, text) {
@@ -41,12 +41,12 @@ async function fetchBodyHtml({ callApi }, title) {
   return (await callApi('GET', `/posts/${id}`)).bodyHtml;
 }
 
-test('a picture with a caption survives a second edit and loads in the app', async ({
+test('an image with a caption survives a second edit and loads in the app', async ({
   page,
   demo,
 }) => {
   await startPost(page, demo);
-  await addPicture(page, await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 200 } }));
+  await addImage(page, await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 200 } }));
   await page.locator('figure[data-trix-attachment*="/images/"] img').click();
   await page.getByPlaceholder('Add a caption…').first().fill('The side door');
   await page.getByLabel('Title').click();
@@ -57,8 +57,8 @@ test('a picture with a caption survives a second edit and loads in the app', asy
   await demo.openApp('alex', '/news');
   await getVisibleText(page, NEW_TITLE).click();
 
-  const picture = page.frameLocator('iframe').getByAltText('The side door');
-  await expect(picture).not.toHaveJSProperty('naturalWidth', 0);
+  const image = page.frameLocator('iframe').getByAltText('The side door');
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('editing a post keeps its headings, lists, table and links', async ({ page, demo }) => {
@@ -104,10 +104,10 @@ test('a pasted table stays a table', async ({ page, demo }) => {
   await expect(page.locator('trix-editor td')).toHaveText(['Monday']);
 });
 
-test('an unreadable picture is refused with the reason', async ({ page, demo }) => {
+test('an unreadable image is refused with the reason', async ({ page, demo }) => {
   await startPost(page, demo);
 
-  await addPicture(page, Buffer.from('not a picture'));
+  await addImage(page, Buffer.from('not an image'));
 
   await expect(page.getByText('That file can’t be read as a picture.')).toBeVisible();
 });

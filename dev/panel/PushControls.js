@@ -1,4 +1,4 @@
-import { permissionStore } from '@/lib/notificationPermission';
+import { permissionStore } from '@/lib/device/notificationPermission';
 import { listActiveMemberships } from '@/lib/session/selectors';
 import { useStore } from 'zustand';
 

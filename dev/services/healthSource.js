@@ -1,4 +1,4 @@
-import { toDayKey } from '@/lib/dates';
+import { toDayKey } from '@/lib/time/dates';
 import { addDays } from 'date-fns/addDays';
 
 /**

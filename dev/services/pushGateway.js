@@ -1,4 +1,4 @@
-import { createEmitter } from '@/lib/createEmitter';
+import { createEmitter } from '@/lib/data/createEmitter';
 
 /**
  * A PushGateway that the dev panel and tests drive. It starts with permission granted and with no

@@ -1,4 +1,4 @@
-import { setLocaleSource } from '@/lib/locale';
+import { setLocaleSource } from '@/lib/locale/locale';
 import { TextInput, View } from 'react-native';
 
 import { createFakeBackend } from './fakeBackend';

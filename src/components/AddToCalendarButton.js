@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
 
-import { toDate } from '@/lib/dates';
-import { showToast } from '@/lib/toast';
+import { toDate } from '@/lib/time/dates';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { IconButton } from './ui';

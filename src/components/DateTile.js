@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { formatDate, toDate } from '@/lib/dates';
+import { formatDate, toDate } from '@/lib/time/dates';
 
 import { Text } from './ui';
 import { TONES } from './ui/tones';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { getInitials } from '@/lib/text';
+import { getInitials } from '@/lib/locale/text';
 import { buildPalette } from '@/theme/palette';
 
 import { Text } from './ui';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
+import { formatTenantTime } from '@/lib/time/tenantTime';
 
 import { IconLabel } from './ui';
 

@@ -2,7 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useMemo, useState } from 'react';
 
 import { SheetProvider } from '@/components/ui';
-import { createJsonStorage } from '@/lib/jsonStorage';
+import { createJsonStorage } from '@/lib/data/jsonStorage';
 import { MembershipContext, useSession } from '@/lib/session/hooks';
 
 import { createPersistOptions } from './queryPersistence';

@@ -1,4 +1,4 @@
-import { findRouteModule, isModuleEnabled } from '@/lib/modules';
+import { findRouteModule, isModuleEnabled } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
 
 import { NotFoundScreen } from './NotFoundScreen';

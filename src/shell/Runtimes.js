@@ -2,7 +2,7 @@ import { ReminderRuntime } from '@/features/events/reminders/ReminderRuntime';
 import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
 
-import { LiveUpdates } from './notifications/LiveUpdates';
+import { LiveUpdates } from './live/LiveUpdates';
 import { MembershipNotifications } from './notifications/MembershipNotifications';
 import { NotificationRuntime } from './notifications/NotificationRuntime';
 

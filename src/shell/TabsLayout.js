@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { isModuleEnabled, MODULES } from '@/lib/modules';
+import { isModuleEnabled, MODULES } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
 
 import { FloatingTabBar } from './FloatingTabBar';

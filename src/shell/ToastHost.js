@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { hideToast } from '@/lib/toast';
+import { hideToast } from '@/lib/ui/toast';
 
 // Keeps the toast above the tab bar and a screen's main action.
 const BOTTOM_OFFSET = 88;

@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { STORED_QUERIES_KEY } from '@/lib/storedQueries';
+import { STORED_QUERIES_KEY } from '@/lib/queries/storedQueries';
 
 // Increment when a cached response's shape changes incompatibly; older caches are refetched.
 const CACHE_FORMAT_VERSION = '1';

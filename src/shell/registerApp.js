@@ -5,7 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { registerReminderTasks } from '@/features/events/reminders/reminderSync';
-import { setLocaleSource } from '@/lib/locale';
+import { setLocaleSource } from '@/lib/locale/locale';
 import { createSession } from '@/lib/session/createSession';
 
 import { AppProviders } from './AppProviders';

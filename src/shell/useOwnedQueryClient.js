@@ -1,7 +1,7 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/ui/toast';
 
 const STALE_TIME_MS = 15_000;
 

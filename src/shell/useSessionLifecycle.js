@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { i18n } from '@/i18n';
-import { resetLocaleSettings } from '@/lib/locale';
+import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
+import { resetLocaleSettings } from '@/lib/locale/locale';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
-import { hideToast, showToast } from '@/lib/toast';
-import { useForegroundEffect } from '@/lib/useForegroundEffect';
+import { hideToast, showToast } from '@/lib/ui/toast';
 
 const PROBE_INTERVAL_MS = 5000;
 

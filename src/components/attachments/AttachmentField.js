@@ -21,7 +21,7 @@ function listSourceNames(kind, isCameraDenied) {
   return isCameraDenied ? ['camera', 'library', 'imageFile'] : ['camera', 'library'];
 }
 
-function CameraDeniedNotice() {
+function CameraDeniedWarning() {
   const { t } = useTranslation();
   const { linkOpener } = useServices();
   return (
@@ -95,7 +95,7 @@ export function AttachmentField({ kind, pickerId, label, isOptional, error, valu
               ))}
             </View>
           )}
-          {picker.isCameraDenied && !value && <CameraDeniedNotice />}
+          {picker.isCameraDenied && !value && <CameraDeniedWarning />}
         </View>
       </View>
     </Field>

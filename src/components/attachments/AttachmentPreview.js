@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatFileSize } from '@/lib/text';
+import { formatFileSize } from '@/lib/locale/text';
 
 import { IconCircle, Text, Touchable } from '../ui';
 
 const IMAGE_STYLE = { width: '100%', aspectRatio: 4 / 3 };
 
-/** A file's name and size, under its picture when `imageUri` loads. Children are its actions. */
+/** A file's name and size, under its image when `imageUri` loads. Children are its actions. */
 export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, onOpen, children }) {
   const { t } = useTranslation();
   const [failedUri, setFailedUri] = useState(null);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { AttachmentPreview } from './AttachmentPreview';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { getFileSizeError, storePickedFile } from '@/lib/attachments';
+import { getFileSizeError, storePickedFile } from '@/lib/files/attachments';
 import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 

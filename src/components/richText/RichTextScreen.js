@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { useOpenLink } from '@/lib/useOpenLink';
+import { useOpenLink } from '@/lib/navigation/useOpenLink';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
 

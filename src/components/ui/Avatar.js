@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getInitials } from '@/lib/text';
+import { getInitials } from '@/lib/locale/text';
 
 import { Text } from './Text';
 import { TONES } from './tones';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
-import { formatLongDay, formatTime } from '@/lib/dates';
+import { formatLongDay, formatTime } from '@/lib/time/dates';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
 

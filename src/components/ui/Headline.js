@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useIsNarrow } from '@/lib/useIsNarrow';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { Text } from './Text';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatTimestamp } from '@/lib/dates';
 import { useIsOffline } from '@/lib/session/hooks';
+import { formatTimestamp } from '@/lib/time/dates';
 
 import { IconLabel } from './IconLabel';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/lib/navigation';
+import { navigateBack } from '@/lib/navigation/navigation';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

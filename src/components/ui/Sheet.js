@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast } from '@/lib/toast';
+import { hideToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { useSheetRegistration } from './SheetProvider';

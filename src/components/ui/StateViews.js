@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/lib/api/errorMessages';
-import { navigateHome } from '@/lib/navigation';
+import { navigateHome } from '@/lib/navigation/navigation';
 
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';

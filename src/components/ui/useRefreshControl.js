@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/ui/toast';
 import { usePalette } from '@/theme/ThemeProvider';
 
 /** Returns a pull-to-refresh control that ignores background refetches of `query`. */

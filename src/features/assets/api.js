@@ -1,5 +1,5 @@
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
 
 const LIST_KEY = [...queryKeys.assets, 'list'];
 

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { toDate } from '@/lib/dates';
+import { toDate } from '@/lib/time/dates';
 
 const DUE_SOON_DAY_COUNT = 7;
 

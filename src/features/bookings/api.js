@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { triggerLightHaptic } from '@/lib/haptics';
-import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
+import { triggerLightHaptic } from '@/lib/ui/haptics';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['BookingResponse']} Booking */
 

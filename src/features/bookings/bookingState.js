@@ -1,4 +1,4 @@
-import { toDate } from '@/lib/dates';
+import { toDate } from '@/lib/time/dates';
 
 /** Returns 'confirmed', 'inProgress', 'finished' or 'cancelled'. */
 export function getBookingState({ status, startsAt, endsAt }, now) {

@@ -1,7 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { i18n } from '@/i18n';
-import { formatShortDay, formatTime, formatTimeRange, toDate } from '@/lib/dates';
+import { formatShortDay, formatTime, formatTimeRange, toDate } from '@/lib/time/dates';
 
 const MINUTES_PER_DAY = 24 * 60;
 // The length of a day on which clocks go forward.

@@ -1,5 +1,5 @@
-import { groupItems } from '@/lib/collections';
-import { getDayPeriod, toDate } from '@/lib/dates';
+import { groupItems } from '@/lib/data/collections';
+import { getDayPeriod, toDate } from '@/lib/time/dates';
 
 /** Slot timestamps carry the tenant's UTC offset, so their text is its wall-clock time. */
 export function getWallClock(timestamp) {

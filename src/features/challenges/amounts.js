@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
-import { getLocaleSettings } from '@/lib/locale';
-import { parseNumber } from '@/lib/parseNumber';
-import { formatNumber } from '@/lib/text';
+import { getLocaleSettings } from '@/lib/locale/locale';
+import { parseNumber } from '@/lib/locale/parseNumber';
+import { formatNumber } from '@/lib/locale/text';
 
 const METRES_PER_MILE = 1609.344;
 const FRACTION_DIGIT_COUNT = 2;

@@ -1,4 +1,4 @@
-import { setLocaleSource } from '@/lib/locale';
+import { setLocaleSource } from '@/lib/locale/locale';
 
 import { formatAmount, parseAmount, validateAmount } from './amounts';
 import { buildChallenge } from '../../../dev/fixtures/challenges';

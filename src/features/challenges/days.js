@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '@/i18n';
-import { formatDate, formatShortDay, toDate, toDayKey } from '@/lib/dates';
+import { formatDate, formatShortDay, toDate, toDayKey } from '@/lib/time/dates';
 
 const DAY_OPTIONS = { day: 'numeric', month: 'short' };
 const MAX_DAYS_WITHOUT_YEAR = 180;

@@ -2,10 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
+import { removeStoredQueries } from '@/lib/queries/storedQueries';
 import { useSession } from '@/lib/session/hooks';
-import { removeStoredQueries } from '@/lib/storedQueries';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { getUtcOffsetMin, HEALTH_DATA_KEY, useSendChange } from './api';

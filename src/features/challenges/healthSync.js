@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { ApiError } from '@/lib/api/ApiError';
-import { toDate, toDayKey } from '@/lib/dates';
+import { toDate, toDayKey } from '@/lib/time/dates';
 
 import { listRecentDays } from './days';
 

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { formatOrdinal } from '@/lib/text';
+import { formatOrdinal } from '@/lib/locale/text';
 
 import { formatAmountWithUnit } from './amounts';
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { updatePagedItems } from '@/lib/api/pagination';
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { getDetailKey, queryKeys } from '@/lib/queryKeys';
+import { getDetailKey, queryKeys } from '@/lib/queries/queryKeys';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['EventResponse']} Event */
 

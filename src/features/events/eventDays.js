@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { groupItems } from '@/lib/collections';
-import { toDate, toDayKey } from '@/lib/dates';
+import { groupItems } from '@/lib/data/collections';
+import { toDate, toDayKey } from '@/lib/time/dates';
 
 /** An event that ends at midnight does not occupy the following day. */
 function getLastDayKey(event) {

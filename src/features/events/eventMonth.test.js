@@ -3,7 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { set } from 'date-fns/set';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { formatLongDay } from '@/lib/dates';
+import { formatLongDay } from '@/lib/time/dates';
 
 import { groupEventsByDay } from './eventDays';
 import { buildEvent, buildEventPage, buildGoingEvent } from '../../../dev/fixtures/events';

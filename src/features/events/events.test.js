@@ -67,7 +67,7 @@ it('renders only the answered row again in a list of 1,000', async () => {
   expect(listRenderedIds()).toEqual(new Set([event.id]));
 });
 
-it('keeps Attend pending until the server confirms a limited place', async () => {
+it('keeps Attend pending until the server confirms an event with a capacity', async () => {
   const { backend } = await renderEventList();
   backend.setReply(PUT_RSVP, replyNever);
 

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
-import { formatRelativeDay, formatShortDay, formatTime, formatTimeRange } from '@/lib/dates';
-import { formatOrdinal, joinDetails } from '@/lib/text';
+import { formatOrdinal, joinDetails } from '@/lib/locale/text';
+import { formatRelativeDay, formatShortDay, formatTime, formatTimeRange } from '@/lib/time/dates';
 
 import { isMultiDay } from './eventDays';
 import { isRsvpOpen } from './rsvp';
@@ -11,7 +11,8 @@ export function formatAvailability(event, state) {
   if (state === 'cancelled') return null;
   if (!isRsvpOpen(state)) return i18n.t('events.signedUp', { count: acceptedCount });
   if (remainingCapacity === null) return i18n.t('events.openToAll');
-  if (remainingCapacity > 0) return i18n.t('events.placesLeft', { count: remainingCapacity });
+  if (remainingCapacity > 0)
+    return i18n.t('events.remainingCapacity', { count: remainingCapacity });
   return joinDetails(
     i18n.t('events.full'),
     waitlistCount > 0 && i18n.t('events.waiting', { count: waitlistCount }),
@@ -24,16 +25,18 @@ export function formatAttendance({ capacity, acceptedCount, remainingCapacity, w
   return joinDetails(
     i18n.t(isWithinCapacity ? 'events.goingOf' : 'events.going', { acceptedCount, capacity }),
     capacity === null && i18n.t('events.openToAll'),
-    remainingCapacity > 0 && i18n.t('events.placesLeft', { count: remainingCapacity }),
+    remainingCapacity > 0 && i18n.t('events.remainingCapacity', { count: remainingCapacity }),
     waitlistCount > 0 && i18n.t('events.onWaitlist', { count: waitlistCount }),
   );
 }
 
 /** '18:00–19:30', or both days and times for a multi-day event. */
 export function formatEventTimes(event) {
-  const moments = [event.startsAt, event.endsAt];
-  if (!isMultiDay(event)) return formatTimeRange(...moments);
-  return moments.map((moment) => `${formatShortDay(moment)} ${formatTime(moment)}`).join(' – ');
+  const timestamps = [event.startsAt, event.endsAt];
+  if (!isMultiDay(event)) return formatTimeRange(...timestamps);
+  return timestamps
+    .map((timestamp) => `${formatShortDay(timestamp)} ${formatTime(timestamp)}`)
+    .join(' – ');
 }
 
 /** 'Today · 18:00–19:30'. */

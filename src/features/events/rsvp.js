@@ -1,4 +1,4 @@
-import { toDate } from '@/lib/dates';
+import { toDate } from '@/lib/time/dates';
 
 const STATUS_BY_ACTION = {
   attend: 'going',
@@ -38,7 +38,7 @@ export function buildRsvpRequest(action) {
   return { status: STATUS_BY_ACTION[action] };
 }
 
-/** An action needs confirmation when it hands the member's place or position to someone else. */
+/** An action needs confirmation when it releases capacity or a waitlist position. */
 export function needsConfirmation(event, action) {
   const isReleasingCapacity = action === 'decline' && event.rsvp?.status === 'going';
   return action === 'leave_waitlist' || (isReleasingCapacity && event.waitlistCount > 0);

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { triggerLightHaptic } from '@/lib/haptics';
-import { useNotificationPermission } from '@/lib/notificationPermission';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { useNotificationPermission } from '@/lib/device/notificationPermission';
+import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
 import { useMembership } from '@/lib/session/hooks';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { triggerLightHaptic } from '@/lib/ui/haptics';
+import { showErrorToast, showToast } from '@/lib/ui/toast';
 
 import { setCachedEvent } from './api';
 import { useReminderSync } from './reminders/reminderSync';

@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
+import { uploadAttachment } from '@/lib/files/uploads';
 import { useApi, useSession } from '@/lib/session/hooks';
-import { uploadAttachment } from '@/lib/uploads';
 import { useServices } from '@/services/ServicesContext';
 
 function describeInstallation() {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { isModuleEnabled } from '@/lib/modules';
+import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
+import { isModuleEnabled } from '@/lib/navigation/modules';
+import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/queries/updates';
 import { useIsOffline, useSession, useTenant } from '@/lib/session/hooks';
-import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
-import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 import { useFileCache } from './cache/useFileCache';
 

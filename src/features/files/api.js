@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
 import { useServices } from '@/services/ServicesContext';
 
 import { findEntry } from './cache/cacheEntries';

@@ -45,7 +45,7 @@ it('opens one screen after a double tap on a row', async () => {
   expect(screen.queryByLabelText('Share')).toBeNull();
 });
 
-it('shows a picture inside the app', async () => {
+it('shows an image inside the app', async () => {
   await renderOpenedFile(buildFileItem({ name: 'Poster.jpg', mimeType: 'image/jpeg' }));
 
   expect(screen.getByLabelText('Poster.jpg')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDraftStore } from '@/lib/drafts/hooks';
 import { useSession } from '@/lib/session/hooks';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { getDraftPath } from './drafts';

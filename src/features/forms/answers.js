@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n';
-import { formatDate } from '@/lib/dates';
-import { getLocaleSettings } from '@/lib/locale';
-import { parseNumber } from '@/lib/parseNumber';
-import { formatNumber } from '@/lib/text';
+import { getLocaleSettings } from '@/lib/locale/locale';
+import { parseNumber } from '@/lib/locale/parseNumber';
+import { formatNumber } from '@/lib/locale/text';
+import { formatDate } from '@/lib/time/dates';
 
 /**
  * A draft's `inputs` hold what the member entered: typed text, an option, 'YYYY-MM-DD' or an

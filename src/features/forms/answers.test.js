@@ -1,4 +1,4 @@
-import { setLocaleSource } from '@/lib/locale';
+import { setLocaleSource } from '@/lib/locale/locale';
 
 import { formatAnswer, getInputKey, validateInputs } from './answers';
 import { describeFieldChange, listOrphanedAnswers } from './formChanges';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { cacheEntryDetails } from '@/lib/agenda';
-import { queryKeys } from '@/lib/queryKeys';
+import { cacheEntryDetails } from '@/lib/queries/agenda';
+import { queryKeys } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 export function useHomeQuery() {

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { hasEntryEnded, isEntryOverdue } from '@/lib/agenda';
+import { hasEntryEnded, isEntryOverdue } from '@/lib/queries/agenda';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['HomeResponse']} Home */
 

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 const CATEGORY_LIST_KEY = [...queryKeys.knowledge, 'categories'];

@@ -1,5 +1,5 @@
 import { useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
 
 export function useSitesQuery() {
   return useListQuery(queryKeys.locations, '/sites');

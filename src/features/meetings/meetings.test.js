@@ -33,7 +33,7 @@ it('reverts a refused reply and gives the reason', async () => {
   expect(await screen.findByText('Decline')).toBeOnTheScreen();
 });
 
-it('replaces the reply buttons of a cancelled meeting with a notice', async () => {
+it('replaces the reply buttons of a cancelled meeting with a message', async () => {
   await renderMeeting({ overrides: { isCancelled: true, isReplyOpen: false } });
 
   expect(screen.getByText('This meeting is cancelled')).toBeOnTheScreen();

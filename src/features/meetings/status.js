@@ -1,4 +1,4 @@
-import { toDate } from '@/lib/dates';
+import { toDate } from '@/lib/time/dates';
 
 /** The time check covers a cached meeting that has started since it was fetched. */
 export function isReplyOpen(meeting, now) {

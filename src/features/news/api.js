@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { findPagedItem } from '@/lib/api/pagination';
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
 import { useApi, useIsOffline } from '@/lib/session/hooks';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['PostResponse']} Post */

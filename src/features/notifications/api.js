@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePagedQuery } from '@/lib/api/pagination';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
 import { useApi, useMembership, useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 

@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { i18n } from '@/i18n';
-import { formatDate, toDate } from '@/lib/dates';
+import { formatDate, toDate } from '@/lib/time/dates';
 
 function countDaysSince(sentAt, now) {
   return differenceInCalendarDays(now, toDate(sentAt));

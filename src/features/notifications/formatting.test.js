@@ -1,4 +1,4 @@
-import { setLocaleSource } from '@/lib/locale';
+import { setLocaleSource } from '@/lib/locale/locale';
 
 import { formatAge, getSectionKey } from './formatting';
 import { createLocaleSource } from '../../../dev/services/localeSource';

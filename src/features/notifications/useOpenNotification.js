@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isModuleEnabled } from '@/lib/modules';
-import { navigateTo } from '@/lib/navigation';
+import { isModuleEnabled } from '@/lib/navigation/modules';
+import { navigateTo } from '@/lib/navigation/navigation';
+import { findTarget } from '@/lib/queries/targets';
 import { useSession, useTenant } from '@/lib/session/hooks';
-import { findTarget } from '@/lib/targets';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 import { useMarkReadMutation } from './api';
 

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { downloadAuthorizedFile } from '@/lib/downloads';
-import { queryKeys } from '@/lib/queryKeys';
+import { downloadAuthorizedFile } from '@/lib/files/downloads';
+import { queryKeys } from '@/lib/queries/queryKeys';
 import { useMembership, useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';

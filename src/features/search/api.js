@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 /** Each `text` has its own query key, so a late response cannot replace a newer one. */

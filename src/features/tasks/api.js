@@ -1,9 +1,9 @@
 import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { cacheEntryDetails } from '@/lib/agenda';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { cacheEntryDetails } from '@/lib/queries/agenda';
+import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 import { applyTaskChange } from './taskChanges';

@@ -2,15 +2,15 @@ import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '@/i18n';
-import { getEntryTime } from '@/lib/agenda';
+import { joinDetails } from '@/lib/locale/text';
+import { getEntryTime } from '@/lib/queries/agenda';
 import {
   formatDate,
   formatDayDistance,
   formatRelativeDay,
   formatTimeRange,
   formatTimestamp,
-} from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+} from '@/lib/time/dates';
 
 /** 'Today', 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
 function formatDay(time, now) {

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { endOfWeek } from 'date-fns/endOfWeek';
 
-import { getEntryTime, hasEntryEnded } from '@/lib/agenda';
+import { getEntryTime, hasEntryEnded } from '@/lib/queries/agenda';
 
 export const AGENDA_DAY_COUNT = 60;
 const DONE_TASK_DAY_COUNT = 7;

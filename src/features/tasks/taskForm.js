@@ -1,6 +1,6 @@
 import { set } from 'date-fns/set';
 
-import { toDate, toDayKey } from '@/lib/dates';
+import { toDate, toDayKey } from '@/lib/time/dates';
 
 export const TITLE_MAX_LENGTH = 200;
 

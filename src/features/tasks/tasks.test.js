@@ -163,7 +163,7 @@ describe('adding', () => {
     expect(body).toMatchObject({ title: 'Wash the boat', dueOn: '2023-01-11', dueAt: null });
   });
 
-  it('sends a picked time as a moment on the chosen day', async () => {
+  it('sends a picked time as a timestamp on the chosen day', async () => {
     const { backend } = await renderTasks({ replies: { 'POST /tasks': task } });
     await enterNewTask('Wash the boat');
     fireEvent.press(screen.getByRole('radio', { name: 'Next week' }));

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { ApiError } from '@/lib/api/ApiError';
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/ui/toast';
 
 /**
  * Returns the task that the route's `taskId` names, and a function that sets or clears `taskId`.

@@ -4,8 +4,8 @@ import { LayoutAnimation } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { i18n } from '@/i18n';
-import { triggerLightHaptic } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
+import { triggerLightHaptic } from '@/lib/ui/haptics';
+import { showToast } from '@/lib/ui/toast';
 
 import { useTaskMutation } from './api';
 import { buildDoneToggle } from './taskChanges';

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
 import { useApi, useSession } from '@/lib/session/hooks';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['VisitResponse']} Visit */

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { findPagedItem, usePagedQuery } from './pagination';
-import { getDetailKey } from '../queryKeys';
+import { getDetailKey } from '../queries/queryKeys';
 import { useApi } from '../session/hooks';
 
 /** Pages through the active tenant's `apiPath`. `params` holds its `path` and `query` values. */

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useSession } from '../session/hooks';
-import { showErrorToast } from '../toast';
 import { ApiError } from './ApiError';
+import { useSession } from '../session/hooks';
+import { showErrorToast } from '../ui/toast';
 
 /**
  * `useMutation` for a change on the server. Offline, `mutate` explains and does nothing.

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createJsonStorage } from '../jsonStorage';
+import { createJsonStorage } from '../data/jsonStorage';
 
 const STORAGE_KEY = 'drafts';
 const FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError';
-import { createJsonStorage } from '../jsonStorage';
+import { createJsonStorage } from '../data/jsonStorage';
 
 const TOKENS_KEY = 'tokens';
 const PENDING_REVOCATIONS_KEY = 'pendingRevocations';

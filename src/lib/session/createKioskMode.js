@@ -1,5 +1,5 @@
 import { createApiClient } from '../api/createApiClient';
-import { createJsonStorage } from '../jsonStorage';
+import { createJsonStorage } from '../data/jsonStorage';
 
 const KIOSK_KEY = 'kiosk';
 

@@ -1,14 +1,14 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { createApiClient } from '../api/createApiClient';
-import { createConnection } from '../api/createConnection';
-import { createEmitter } from '../createEmitter';
-import { createJsonStorage } from '../jsonStorage';
 import { createCredentials } from './createCredentials';
 import { createKioskMode } from './createKioskMode';
 import { createMembershipStorage, eraseMembershipData } from './membershipData';
 import { listActiveMemberships } from './selectors';
+import { createApiClient } from '../api/createApiClient';
+import { createConnection } from '../api/createConnection';
+import { createEmitter } from '../data/createEmitter';
+import { createJsonStorage } from '../data/jsonStorage';
 
 const SESSION_KEY = 'session';
 const SIGNED_OUT_STATE = { isSignedIn: false, account: null, activeTenantId: null };

@@ -28,3 +28,10 @@ export function selectSessionPhase(state) {
   if (!state.account.user.displayName && state.account.tenant) return 'needsName';
   return selectActiveMembership(state) ? 'ready' : 'needsTenant';
 }
+
+/** Returns a string that changes when a membership starts or ends; '' when there is none. */
+export function selectMembershipsKey({ account }) {
+  return listActiveMemberships(account)
+    .map(({ id }) => id)
+    .join();
+}

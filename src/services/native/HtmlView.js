@@ -45,7 +45,7 @@ export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
       setSupportMultipleWindows={false}
       // A preview would load the linked page inside the app.
       allowsLinkPreview={false}
-      // Keeps pictures out of the web view's disk cache, which sign-out does not clear.
+      // Keeps images out of the web view's disk cache, which sign-out does not clear.
       incognito
       // `html` applies the system's text size itself; Android would apply it a second time.
       textZoom={100}

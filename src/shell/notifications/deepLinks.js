@@ -1,4 +1,4 @@
-import { findRouteModule } from '@/lib/modules';
+import { findRouteModule } from '@/lib/navigation/modules';
 
 // In foyer://events/1 the first path segment stands where an http URL has its host.
 const URL_PREFIX_PATTERN = /^(https?:\/\/[^/]+|[\w.+-]+:)\/*/;

@@ -6,10 +6,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { useOpenNotification } from '@/features/notifications/useOpenNotification';
 import { i18n } from '@/i18n';
-import { navigateHome, navigateTo } from '@/lib/navigation';
+import { navigateHome, navigateTo } from '@/lib/navigation/navigation';
 import { useMembership, useSession, useSessionState } from '@/lib/session/hooks';
 import { selectSessionPhase } from '@/lib/session/selectors';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { getDeferredPath } from './deepLinks';

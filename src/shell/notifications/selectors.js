@@ -1,12 +1,5 @@
 import { listActiveMemberships, selectSessionPhase } from '@/lib/session/selectors';
 
-/** Returns a string that changes when a membership starts or ends; '' when there is none. */
-export function selectMembershipsKey({ account }) {
-  return listActiveMemberships(account)
-    .map(({ id }) => id)
-    .join();
-}
-
 export function selectTotalUnreadCount({ account }) {
   return listActiveMemberships(account).reduce((total, { unreadCount }) => total + unreadCount, 0);
 }

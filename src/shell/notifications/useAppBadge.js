@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
 
+import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
+import {
+  BELL_UPDATE_TYPE,
+  FULL_UPDATE_TYPE,
+  subscribeToUpdateBatches,
+} from '@/lib/queries/updates';
 import { useSession, useSessionState } from '@/lib/session/hooks';
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
-import { useForegroundEffect } from '@/lib/useForegroundEffect';
+import { selectMembershipsKey } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
 
-import { findMembership, selectMembershipsKey, selectTotalUnreadCount } from './selectors';
+import { findMembership, selectTotalUnreadCount } from './selectors';
 
 function canChangeUnreadCount({ type }) {
   return type === BELL_UPDATE_TYPE || type === FULL_UPDATE_TYPE;

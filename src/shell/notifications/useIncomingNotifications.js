@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { BELL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useSession } from '@/lib/session/hooks';
-import { BELL_UPDATE_TYPE } from '@/lib/updates';
 import { useServices } from '@/services/ServicesContext';
 
 import { findMembership, selectCanOpenNotifications } from './selectors';
-import { useLiveSocket } from './useLiveSocket';
+import { useLiveSocket } from '../live/useLiveSocket';
 
 /** Receives pushes from the socket and the gateway. Returns the latest until it is dismissed. */
 export function useIncomingNotifications() {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { listChannels } from '@/features/notifications/kinds';
-import { permissionStore, useNotificationPermission } from '@/lib/notificationPermission';
+import { permissionStore, useNotificationPermission } from '@/lib/device/notificationPermission';
+import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
-import { useForegroundEffect } from '@/lib/useForegroundEffect';
 import { useServices } from '@/services/ServicesContext';
 
 /** Sends the device token now and on each rotation. Returns the function that stops. */

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Divider, Icon, IconLabel, ListRow, Touchable } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { formatShortDay } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { formatShortDay } from '@/lib/time/dates';
 
 import { getDueState } from '../dueState';
 import { DuePill } from './DuePill';

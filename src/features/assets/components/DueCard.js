@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Icon, StatusPill, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
-import { formatDayDistance, formatLongDay } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
+import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { getDueState } from '../dueState';
 

@@ -12,7 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatLongDay } from '@/lib/dates';
+import { formatLongDay } from '@/lib/time/dates';
 
 import { useAssetQuery } from '../api';
 import { DueCard } from '../components/DueCard';

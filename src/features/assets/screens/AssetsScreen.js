@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList, Screen, ScreenHeader, SectionHeading } from '@/components/ui';
-import { groupItems } from '@/lib/collections';
-import { useNow } from '@/lib/useNow';
+import { groupItems } from '@/lib/data/collections';
+import { useNow } from '@/lib/time/useNow';
 
 import { useAssetsQuery } from '../api';
 import { AssetCard } from '../components/AssetCard';

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessages';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { showErrorToast, showToast } from '@/lib/ui/toast';
 
 import { isRetryableError, useStartSignInMutation, useVerifyCodeMutation } from '../api';
 import { CODE_LENGTH, CodeInput } from '../components/CodeInput';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Headline, Screen, ScreenHeader, ScrollContent, Text } from '@/components/ui';
-import { navigateBack } from '@/lib/navigation';
+import { navigateBack } from '@/lib/navigation/navigation';
 import { useSessionState } from '@/lib/session/hooks';
 import { selectBrandTenant } from '@/lib/session/selectors';
 

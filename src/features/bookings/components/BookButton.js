@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { formatDate } from '@/lib/dates';
-import { showToast } from '@/lib/toast';
+import { formatDate } from '@/lib/time/dates';
+import { showToast } from '@/lib/ui/toast';
 
 import { useCreateBookingMutation } from '../api';
 import { formatClockTime } from '../formatting';

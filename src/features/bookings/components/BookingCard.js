@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Icon, IconLabel, Text } from '@/components/ui';
-import { formatDayDistance, formatLongDay } from '@/lib/dates';
 import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
+import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
+import { formatTenantTime } from '@/lib/time/tenantTime';
 
 import { getBookingState } from '../bookingState';
 import { formatBookingTime, RESOURCE_ICONS } from '../formatting';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { formatDate, formatLongDay, toDate, toDayKey } from '@/lib/dates';
+import { formatDate, formatLongDay, toDate, toDayKey } from '@/lib/time/dates';
 
 const DAY_COUNT = 180;
 const CONTENT_STYLE = { gap: 8, paddingHorizontal: 16 };

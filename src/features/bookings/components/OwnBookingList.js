@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
 import { ChipGroup, ListRow, QueryList, Screen } from '@/components/ui';
-import { groupItems } from '@/lib/collections';
-import { formatMonth, formatRelativeDay } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { groupItems } from '@/lib/data/collections';
+import { joinDetails } from '@/lib/locale/text';
+import { formatMonth, formatRelativeDay } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { useBookingsQuery } from '../api';
 import { getBookingState } from '../bookingState';

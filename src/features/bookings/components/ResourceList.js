@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryList, Screen } from '@/components/ui';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
 
 import { useResourcesQuery } from '../api';
 import { formatOpeningHours, formatSlotLength, RESOURCE_ICONS } from '../formatting';

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { EmptyState, Section, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { i18n } from '@/i18n';
-import { formatShortDay } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { formatShortDay } from '@/lib/time/dates';
 
 import { formatClockTime } from '../formatting';
 import { getWallClock, groupUpcomingSlots, isRepeatedTime, isSlotInRange } from '../slots';

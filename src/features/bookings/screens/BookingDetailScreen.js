@@ -14,9 +14,9 @@ import {
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { joinDetails } from '@/lib/text';
-import { showToast } from '@/lib/toast';
-import { useNow } from '@/lib/useNow';
+import { joinDetails } from '@/lib/locale/text';
+import { useNow } from '@/lib/time/useNow';
+import { showToast } from '@/lib/ui/toast';
 
 import { useBookingQuery, useCancelBookingMutation } from '../api';
 import { getBookingState } from '../bookingState';

@@ -12,10 +12,10 @@ import {
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { joinDetails } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
-import { joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { formatTenantTime } from '@/lib/time/tenantTime';
+import { useNow } from '@/lib/time/useNow';
 import { useServices } from '@/services/ServicesContext';
 
 import { useSlotsQuery } from '../api';

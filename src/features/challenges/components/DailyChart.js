@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatDate, formatRelativeDay } from '@/lib/dates';
+import { formatDate, formatRelativeDay } from '@/lib/time/dates';
 
 import { formatAmount } from '../amounts';
 import { getLatestDay, listChartDays } from '../days';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
-import { formatRelativeDay } from '@/lib/dates';
+import { formatRelativeDay } from '@/lib/time/dates';
 
 import { formatAmount } from '../amounts';
 import { useDisableSyncMutation } from '../healthApi';

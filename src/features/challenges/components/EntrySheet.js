@@ -2,8 +2,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
-import { formatLongDay, toDate, toDayKey } from '@/lib/dates';
-import { showToast } from '@/lib/toast';
+import { formatLongDay, toDate, toDayKey } from '@/lib/time/dates';
+import { showToast } from '@/lib/ui/toast';
 
 import {
   formatAmountInput,

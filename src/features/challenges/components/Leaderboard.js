@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Button, RowGroup, Section, Text } from '@/components/ui';
+import { formatNumber } from '@/lib/locale/text';
 import { useMembership } from '@/lib/session/hooks';
-import { formatNumber } from '@/lib/text';
 
 import { formatAmount } from '../amounts';
 import { describeLeaderboardRow } from '../leaderboardRows';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Avatar, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
-import { formatNumber } from '@/lib/text';
+import { formatNumber } from '@/lib/locale/text';
 
 import { formatAmount } from '../amounts';
 import { describeLeaderboardRow } from '../leaderboardRows';

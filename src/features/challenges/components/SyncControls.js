@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertCard } from '@/components/AlertCard';
 import { Button, ConfirmSheet } from '@/components/ui';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { showErrorToast, showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { formatDailyLimit } from '../amounts';
@@ -14,7 +14,7 @@ import { SyncSheet } from './SyncSheet';
 const INSTALL_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
-function DenialNotice() {
+function PermissionDeniedWarning() {
   const { t } = useTranslation();
   const { healthSource } = useServices();
   return (
@@ -57,7 +57,7 @@ export function SyncControls({ challenge, now, isInstalled }) {
 
   return (
     <>
-      {wasDenied && <DenialNotice />}
+      {wasDenied && <PermissionDeniedWarning />}
       <Button
         label={t('challenges.sync.action')}
         icon="refresh-cw"

@@ -9,7 +9,7 @@ import { formatDayList, formatDayRange } from '../days';
 import { planSync } from '../healthSync';
 import { DisconnectButton } from './DisconnectButton';
 
-function ManualDaysNotice({ manualDays, onReplace }) {
+function ManualDaysWarning({ manualDays, onReplace }) {
   const { t } = useTranslation();
   const count = manualDays.length;
   return (
@@ -58,7 +58,7 @@ export function SyncSheet({ challenge, now, isOpen, onConsent, onClose }) {
         />
       </RowGroup>
       {manualDays.length > 0 && (
-        <ManualDaysNotice
+        <ManualDaysWarning
           manualDays={manualDays}
           onReplace={() => onConsent({ days, replacedDays: manualDays })}
         />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatNumber, formatOrdinal, joinDetails } from '@/lib/text';
+import { formatNumber, formatOrdinal, joinDetails } from '@/lib/locale/text';
 
 import { formatAmount, getMetricNoun } from '../amounts';
 import { DailyChart } from './DailyChart';

@@ -15,8 +15,8 @@ import {
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatNumber, joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { formatNumber, joinDetails } from '@/lib/locale/text';
+import { useNow } from '@/lib/time/useNow';
 
 import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
 import { useChallengeQuery, useParticipationMutation } from '../api';

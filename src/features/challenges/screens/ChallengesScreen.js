@@ -12,8 +12,8 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { joinDetails } from '@/lib/locale/text';
+import { useNow } from '@/lib/time/useNow';
 
 import { formatAmountWithUnit, getMetricLabel, METRIC_ICONS } from '../amounts';
 import { useChallengesQuery } from '../api';

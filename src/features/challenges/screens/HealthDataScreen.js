@@ -9,7 +9,7 @@ import {
   ScreenHeader,
   Section,
 } from '@/components/ui';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
 
 import { DisconnectButton } from '../components/DisconnectButton';
 import { HealthUsage } from '../components/HealthUsage';

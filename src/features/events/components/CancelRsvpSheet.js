@@ -4,11 +4,11 @@ import { ConfirmSheet } from '@/components/ui';
 
 import { formatWaitlistPosition } from '../formatting';
 
-/** Asks before the member gives up their place or their waitlist position. */
+/** Asks before the member cancels a going or waitlisted RSVP. */
 export function CancelRsvpSheet({ event, ...sheetProps }) {
   const { t } = useTranslation();
   const position = formatWaitlistPosition(event);
-  const keyPrefix = `events.cancelRsvp.${position ? 'position' : 'place'}`;
+  const keyPrefix = `events.cancelRsvp.${position ? 'waitlisted' : 'going'}`;
   return (
     <ConfirmSheet
       title={t(`${keyPrefix}.title`)}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { formatLongDay } from '@/lib/dates';
-import { formatNumber } from '@/lib/text';
+import { formatNumber } from '@/lib/locale/text';
+import { formatLongDay } from '@/lib/time/dates';
 
 const MAX_DOT_COUNT = 3;
 const MAX_FONT_SCALE = 1.3;

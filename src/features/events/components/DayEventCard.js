@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Card, Text, Touchable } from '@/components/ui';
+import { joinDetails } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
-import { joinDetails } from '@/lib/text';
+import { formatTenantTime } from '@/lib/time/tenantTime';
 
 import { formatAvailability, formatEventTimes } from '../formatting';
 import { getEventState, isRsvpOpen } from '../rsvp';

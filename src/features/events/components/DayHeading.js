@@ -2,7 +2,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatDate, formatDayDistance, formatMonth, toDate } from '@/lib/dates';
+import { formatDate, formatDayDistance, formatMonth, toDate } from '@/lib/time/dates';
 
 /** The screen's header names the current month, so a day in another month names its own. */
 export function DayHeading({ dayKey, now }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ChipGroup } from '@/components/ui';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
 
 export const EVENT_FILTERS = ['all', 'going', 'waitlisted', 'unanswered', 'past'];
 

@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card, Text, Touchable } from '@/components/ui';
-import { formatShortDay, formatTime } from '@/lib/dates';
 import { useTenant } from '@/lib/session/hooks';
-import { formatTenantTime } from '@/lib/tenantTime';
-import { useIsNarrow } from '@/lib/useIsNarrow';
+import { formatShortDay, formatTime } from '@/lib/time/dates';
+import { formatTenantTime } from '@/lib/time/tenantTime';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { OneTapRsvpButton } from './OneTapRsvpButton';
 import { isMultiDay } from '../eventDays';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader, SegmentedControl } from '@/components/ui';
-import { formatMonth } from '@/lib/dates';
+import { formatMonth } from '@/lib/time/dates';
 
 const VIEWS = ['list', 'month'];
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { openDirections } from '@/lib/directions';
+import { openDirections } from '@/lib/navigation/directions';
 import { useServices } from '@/services/ServicesContext';
 
 import { buildRsvpRequest } from '../rsvp';

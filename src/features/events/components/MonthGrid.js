@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { IconButton, Text, Touchable } from '@/components/ui';
-import { formatDate, toDate, toDayKey } from '@/lib/dates';
-import { getLocaleSettings } from '@/lib/locale';
+import { getLocaleSettings } from '@/lib/locale/locale';
+import { formatDate, toDate, toDayKey } from '@/lib/time/dates';
 
 import { DayCell } from './DayCell';
 

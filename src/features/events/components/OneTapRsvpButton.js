@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 import { formatWaitlistPosition } from '../formatting';
 import { buildRsvpRequest } from '../rsvp';

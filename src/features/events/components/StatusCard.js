@@ -27,7 +27,7 @@ export function StatusCard({ event, state }) {
       {isOpen && event.capacity !== null && (
         <View className="px-4 pb-3">
           <ProgressBar
-            label={t('events.placesTaken')}
+            label={t('events.usedCapacity')}
             progress={event.acceptedCount / event.capacity}
           />
         </View>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatRelativeDay, formatTime } from '@/lib/dates';
+import { formatRelativeDay, formatTime } from '@/lib/time/dates';
 
 import { useRsvpMutation } from '../useRsvpMutation';
 import { OffsetPicker } from './OffsetPicker';
 import { getRemindAt, listOffsetOptions } from './offsets';
-import { PermissionNotice } from './PermissionNotice';
+import { PermissionWarning } from './PermissionWarning';
 
 /** The reminder of a going or waitlisted member. Renders nothing once every offset has passed. */
 export function ReminderCard({ event, now }) {
@@ -39,7 +39,7 @@ export function ReminderCard({ event, now }) {
         offsetMin={reminderOffsetMin}
         onChange={(offsetMin) => rsvp.mutate({ status, reminderOffsetMin: offsetMin })}
       />
-      {reminderOffsetMin !== null && <PermissionNotice />}
+      {reminderOffsetMin !== null && <PermissionWarning />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { isModuleEnabled } from '@/lib/modules';
-import { useNotificationPermission } from '@/lib/notificationPermission';
+import { useNotificationPermission } from '@/lib/device/notificationPermission';
+import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
+import { isModuleEnabled } from '@/lib/navigation/modules';
+import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/queries/updates';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships } from '@/lib/session/selectors';
-import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
-import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 import { useReminderSync } from './reminderSync';
 

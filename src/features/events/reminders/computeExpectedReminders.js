@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
-import { formatShortDay, formatTime, toDate } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { formatShortDay, formatTime, toDate } from '@/lib/time/dates';
 
 import { getRemindAt } from './offsets';
 

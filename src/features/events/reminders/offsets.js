@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { i18n } from '@/i18n';
-import { toDate } from '@/lib/dates';
+import { toDate } from '@/lib/time/dates';
 
 const OFFSETS_MIN = [15, 60, 1440];
 

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { queryKeys } from '@/lib/queryKeys';
+import { queryKeys } from '@/lib/queries/queryKeys';
 import { useSession } from '@/lib/session/hooks';
 
 const PREFERENCE_KEY = [...queryKeys.events, 'reminderPreference'];

@@ -6,8 +6,8 @@ import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatOrdinal } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { formatOrdinal } from '@/lib/locale/text';
+import { useNow } from '@/lib/time/useNow';
 
 import { useEventQuery } from '../api';
 import { LinkedAction } from '../components/LinkedAction';

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList, Screen } from '@/components/ui';
-import { toDayKey } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
-import { useTabScrollRef } from '@/lib/useTabScrollRef';
+import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
+import { toDayKey } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { useEventsQuery } from '../api';
 import { DayHeading } from '../components/DayHeading';

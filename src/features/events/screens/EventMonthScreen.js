@@ -5,10 +5,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, QueryList, Screen, Sheet, Text } from '@/components/ui';
-import { formatLongDay, toDayKey } from '@/lib/dates';
-import { triggerLightHaptic } from '@/lib/haptics';
-import { useNow } from '@/lib/useNow';
-import { useTabScrollRef } from '@/lib/useTabScrollRef';
+import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
+import { formatLongDay, toDayKey } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
+import { triggerLightHaptic } from '@/lib/ui/haptics';
 
 import { useMonthEventsQuery } from '../api';
 import { DayEventCard } from '../components/DayEventCard';

@@ -13,7 +13,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { OffsetPicker } from '../reminders/OffsetPicker';
 import { listOffsetOptions } from '../reminders/offsets';
-import { PermissionNotice } from '../reminders/PermissionNotice';
+import { PermissionWarning } from '../reminders/PermissionWarning';
 import {
   useReminderPreferenceMutation,
   useReminderPreferenceQuery,
@@ -76,7 +76,7 @@ export function ReminderSettingsScreen() {
       <QueryScroll query={query} errorTitle={t('reminders.settings.loadFailed')}>
         {(preference) => (
           <>
-            <PermissionNotice />
+            <PermissionWarning />
             <DefaultOffsetSection preference={preference} />
             <ExactAlarmSection />
           </>

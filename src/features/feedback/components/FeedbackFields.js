@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { TenantLogo } from '@/components/TenantLogo';
 import { Card, FormTextField, IconCircle, SegmentedControl, Text } from '@/components/ui';
-import { requireText } from '@/lib/formRules';
 import { useTenant } from '@/lib/session/hooks';
+import { requireText } from '@/lib/ui/formRules';
 
 const CHANNELS = ['organisation', 'app_maker'];
 const MAX_MESSAGE_LENGTH = 5000;

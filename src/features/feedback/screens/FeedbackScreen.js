@@ -7,7 +7,7 @@ import { Keyboard, View } from 'react-native';
 import { AlertCard } from '@/components/AlertCard';
 import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
 import { getFieldErrorMessage } from '@/lib/api/errorMessages';
-import { navigateBack } from '@/lib/navigation';
+import { navigateBack } from '@/lib/navigation/navigation';
 import { useTenant } from '@/lib/session/hooks';
 
 import { useSendFeedbackMutation } from '../api';

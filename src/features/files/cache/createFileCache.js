@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '@/lib/api/ApiError';
-import { downloadAuthorizedFile } from '@/lib/downloads';
+import { downloadAuthorizedFile } from '@/lib/files/downloads';
 
 import { buildEntryPath, findEntry, listExcessEntries } from './cacheEntries';
 

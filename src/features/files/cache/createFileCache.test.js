@@ -1,4 +1,4 @@
-import { createJsonStorage } from '@/lib/jsonStorage';
+import { createJsonStorage } from '@/lib/data/jsonStorage';
 import { createSession } from '@/lib/session/createSession';
 
 import { listExcessEntries, MAX_CACHE_BYTES, MAX_CACHE_ENTRY_COUNT } from './cacheEntries';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconLabel, ProgressBar, Text } from '@/components/ui';
-import { formatShortDay } from '@/lib/dates';
-import { formatFileSize, joinDetails } from '@/lib/text';
+import { formatFileSize, joinDetails } from '@/lib/locale/text';
+import { formatShortDay } from '@/lib/time/dates';
 
 import { findEntry } from '../cache/cacheEntries';
 import { useFileCacheState } from '../cache/useFileCache';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatusPill } from '@/components/ui';
-import { useOpenLink } from '@/lib/useOpenLink';
+import { useOpenLink } from '@/lib/navigation/useOpenLink';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
 

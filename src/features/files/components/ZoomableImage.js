@@ -10,7 +10,7 @@ import Animated, {
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
-// expo-image decodes a picture at its view's size, so a view twice as large stays sharp when
+// expo-image decodes an image at its view's size, so a view twice as large stays sharp when
 // zoomed. Decoding at full size would crash Android above 25 megapixels.
 const DOUBLE_RESOLUTION_STYLE = {
   position: 'absolute',
@@ -21,14 +21,14 @@ const DOUBLE_RESOLUTION_STYLE = {
   transform: [{ scale: 0.5 }],
 };
 
-/** Limits `offset` so that the scaled picture still covers a viewport side of `length`. */
+/** Limits `offset` so that the scaled image still covers a viewport side of `length`. */
 function clampOffset(offset, length, scale) {
   'worklet';
   const maxOffset = (length * (scale - 1)) / 2;
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-/** A picture that fits the screen, and zooms with a pinch or a double tap. */
+/** An image that fits the screen, and zooms with a pinch or a double tap. */
 export function ZoomableImage({ uri, label, onError }) {
   const viewport = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);

@@ -15,7 +15,7 @@ import {
   ScrollContent,
   Text,
 } from '@/components/ui';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { useFileDetails, useLocalCopyQuery } from '../api';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { Card, ProgressBar, QueryList, Screen, ScreenHeader, Text } from '@/components/ui';
-import { formatFileSize } from '@/lib/text';
-import { showErrorToast } from '@/lib/toast';
+import { formatFileSize } from '@/lib/locale/text';
+import { showErrorToast } from '@/lib/ui/toast';
 
 import { MAX_CACHE_BYTES, sumEntrySizes } from '../cache/cacheEntries';
 import { useFileCache, useFileCacheState } from '../cache/useFileCache';

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmSheet, IconButton } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
-import { navigateBack } from '@/lib/navigation';
+import { navigateBack } from '@/lib/navigation/navigation';
 import { useServices } from '@/services/ServicesContext';
 
 import { deleteDraft } from '../drafts';

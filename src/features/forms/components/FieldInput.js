@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { ChipGroup, DateField, Field, TextField } from '@/components/ui';
-import { toDate, toDayKey } from '@/lib/dates';
+import { toDate, toDayKey } from '@/lib/time/dates';
 
 import { MAX_TEXT_LENGTH } from '../answers';
 
@@ -40,7 +40,7 @@ function NumberInput({ value = '', onChange, ...fieldProps }) {
   );
 }
 
-/** The value is a calendar day, never a moment, so a change of time zone cannot shift it. */
+/** The value is a calendar day, never a timestamp, so a change of time zone cannot shift it. */
 function DateInput({ value, onChange, ...fieldProps }) {
   const { t } = useTranslation();
   return (

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
-import { NoticeCard } from '@/components/NoticeCard';
+import { MessageCard } from '@/components/MessageCard';
 import {
   Button,
   Headline,
@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useDraftState } from '@/lib/drafts/hooks';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
 
 import { AnswerList } from './AnswerList';
 import { DiscardDraftButton } from './DiscardDraftButton';
@@ -34,10 +34,10 @@ function SaveStatus() {
   );
 }
 
-function FormNotice({ name }) {
+function FormWarning({ name }) {
   const { t } = useTranslation();
   const [title, message] = [t(`forms.${name}.title`), t(`forms.${name}.message`)];
-  return <NoticeCard icon="alert-circle" tone="warning" title={title} message={message} />;
+  return <MessageCard icon="alert-circle" tone="warning" title={title} message={message} />;
 }
 
 function FieldChange({ draft, field }) {
@@ -144,8 +144,8 @@ export function FormEditor({ query, form, editor }) {
               </Text>
             )}
           </View>
-          {isClosed && <FormNotice name="closed" />}
-          {hasChanged && <FormNotice name="changes" />}
+          {isClosed && <FormWarning name="closed" />}
+          {hasChanged && <FormWarning name="changes" />}
           {form.fields.map(renderField)}
           {hasChanged && <OrphanedAnswers draft={draft} form={form} />}
         </View>

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button, ProgressBar, Screen, ScreenHeader, ScrollContent, Text } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { useDraftStore } from '@/lib/drafts/hooks';
-import { navigateBack } from '@/lib/navigation';
+import { formatFileSize } from '@/lib/locale/text';
+import { navigateBack } from '@/lib/navigation/navigation';
 import { useIsOffline } from '@/lib/session/hooks';
-import { formatFileSize } from '@/lib/text';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { SubmissionContent } from './SubmissionContent';

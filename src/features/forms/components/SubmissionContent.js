@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { NoticeCard } from '@/components/NoticeCard';
+import { MessageCard } from '@/components/MessageCard';
 import { Headline, Section } from '@/components/ui';
 
 import { AnswerList } from './AnswerList';
@@ -12,13 +12,13 @@ export function SubmissionContent({ title, status, message, questions, answers, 
   return (
     <>
       <Headline eyebrow={t('forms.submission')} title={title} />
-      <NoticeCard
+      <MessageCard
         {...STATUS_STYLES[status]}
         title={t(`forms.statuses.${status}`)}
         message={message}
       >
         {children}
-      </NoticeCard>
+      </MessageCard>
       <Section title={t('forms.answers')}>
         <AnswerList questions={questions} answers={answers} />
       </Section>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, QueryList, RowGroup, Section, Text, Touchable } from '@/components/ui';
-import { formatRelativeDay } from '@/lib/dates';
 import { useDraftStore } from '@/lib/drafts/hooks';
-import { useNow } from '@/lib/useNow';
+import { formatRelativeDay } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { SubmissionPill } from './SubmissionPill';
 import { getDraftPath, QUEUED_STATE } from '../drafts';

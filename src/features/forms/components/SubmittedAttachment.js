@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentPreview } from '@/components/attachments/AttachmentPreview';
 import { IconButton, Spinner } from '@/components/ui';
-import { downloadAuthorizedFile } from '@/lib/downloads';
+import { downloadAuthorizedFile } from '@/lib/files/downloads';
 import { useMembership } from '@/lib/session/hooks';
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 /** A file on the server. A photo downloads at once; the copy lasts while it is on screen. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { UPLOAD_IDLE_TIMEOUT_MS } from '@/lib/uploads';
+import { UPLOAD_IDLE_TIMEOUT_MS } from '@/lib/files/uploads';
 
 import { RETRY_DELAYS_MS } from './startOutbox';
 import { buildAccount, buildMembership } from '../../../../dev/fixtures/account';

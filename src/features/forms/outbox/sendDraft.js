@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@/lib/api/errorMessages';
-import { uploadAttachment } from '@/lib/uploads';
+import { uploadAttachment } from '@/lib/files/uploads';
 
 import { getInputKey, isAttachmentField } from '../answers';
 

@@ -2,10 +2,10 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
-import { formatLongDay, formatTime } from '@/lib/dates';
 import { useDraftState } from '@/lib/drafts/hooks';
-import { navigateBack } from '@/lib/navigation';
+import { navigateBack } from '@/lib/navigation/navigation';
 import { useMembership, useTenant } from '@/lib/session/hooks';
+import { formatLongDay, formatTime } from '@/lib/time/dates';
 
 import { useSubmissionQuery } from '../api';
 import { DraftsGate } from '../components/DraftsGate';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui';
+import { joinDetails } from '@/lib/locale/text';
 import { useSessionState } from '@/lib/session/hooks';
 import { selectActiveMembership } from '@/lib/session/selectors';
-import { joinDetails } from '@/lib/text';
 
 /** Until `home` has loaded, the count is the stored account's. */
 export function BellButton({ home }) {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountBadge, IconCircle, Section, Text, Touchable } from '@/components/ui';
-import { listEnabledModules } from '@/lib/modules';
+import { joinDetails } from '@/lib/locale/text';
+import { listEnabledModules } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
-import { joinDetails } from '@/lib/text';
-import { useIsNarrow } from '@/lib/useIsNarrow';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 /** `badgeCounts` maps a module key to the number on its tile. */
 export function ModuleTiles({ badgeCounts = {} }) {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { IconCircle, IconLabel, StatusPill, Text, Touchable } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { getEntryTime } from '@/lib/agenda';
-import { formatRelativeDay, formatTime } from '@/lib/dates';
-import { findTarget } from '@/lib/targets';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { getEntryTime } from '@/lib/queries/agenda';
+import { findTarget } from '@/lib/queries/targets';
+import { formatRelativeDay, formatTime } from '@/lib/time/dates';
 
 function formatEntryTime(entry, now) {
   const time = getEntryTime(entry);

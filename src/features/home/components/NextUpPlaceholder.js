@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NoticeCard } from '@/components/NoticeCard';
+import { MessageCard } from '@/components/MessageCard';
 import { RetryCard } from '@/components/RetryCard';
 import { Button, Skeleton, SkeletonBlock } from '@/components/ui';
-import { isModuleEnabled } from '@/lib/modules';
+import { isModuleEnabled } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
 
 function NextUpSkeleton() {
@@ -27,7 +27,7 @@ function NothingPlannedCard() {
   const { t } = useTranslation();
   const hasEvents = isModuleEnabled(useTenant(), 'events');
   return (
-    <NoticeCard icon="sun" title={t('home.empty.title')} message={t('home.empty.message')}>
+    <MessageCard icon="sun" title={t('home.empty.title')} message={t('home.empty.message')}>
       {hasEvents && (
         <Button
           label={t('home.empty.action')}
@@ -36,7 +36,7 @@ function NothingPlannedCard() {
           onPress={() => router.navigate('/events')}
         />
       )}
-    </NoticeCard>
+    </MessageCard>
   );
 }
 

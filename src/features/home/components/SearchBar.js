@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { isModuleEnabled } from '@/lib/modules';
+import { isModuleEnabled } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
 
 // The hint names the first of these that are enabled.

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TenantHeader } from '@/components/TenantHeader';
 import { Headline, Screen, ScrollContent, SkeletonBlock } from '@/components/ui';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import { formatLongDay, getDayPeriod } from '@/lib/dates';
+import { getFirstName } from '@/lib/locale/text';
+import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { useMembership } from '@/lib/session/hooks';
-import { getFirstName } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
-import { useTabScrollRef } from '@/lib/useTabScrollRef';
+import { formatLongDay, getDayPeriod } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { useHomeQuery } from '../api';
 import { BellButton } from '../components/BellButton';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, FormTextField, Headline, ScrollContent } from '@/components/ui';
-import { requireText } from '@/lib/formRules';
+import { requireText } from '@/lib/ui/formRules';
 
 import { useArrivalMutation } from '../api';
 import { useTimer } from '../useTimer';
-import { FailureNotice } from './FailureNotice';
+import { ArrivalError } from './ArrivalError';
 import { HostField } from './HostField';
 import { KioskFrame } from './KioskFrame';
 
@@ -40,7 +40,7 @@ export function ArrivalForm({ onArrived, onReset }) {
 
   const footer = (
     <>
-      <FailureNotice error={arrival.error} />
+      <ArrivalError error={arrival.error} />
       <Button
         label={t('kiosk.confirm')}
         requiresConnection

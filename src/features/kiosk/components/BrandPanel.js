@@ -3,9 +3,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { Text } from '@/components/ui';
-import { formatLongDay, formatTime } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { joinDetails } from '@/lib/locale/text';
+import { formatLongDay, formatTime } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 import { usePalette } from '@/theme/ThemeProvider';
 
 // Visitors read the name from across the room.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Button, Card, Icon, ListRow, RowGroup, Spinner, Text } from '@/components/ui';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { useDebouncedValue } from '@/lib/ui/useDebouncedValue';
 
 import { useHostsQuery } from '../api';
 

@@ -6,7 +6,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { ArrivalConfirmation } from '../components/ArrivalConfirmation';
 import { ArrivalForm } from '../components/ArrivalForm';
-import { RevocationNotice } from '../components/RevocationNotice';
+import { RevocationMessage } from '../components/RevocationMessage';
 
 export function KioskScreen() {
   const { backHandler } = useServices();
@@ -27,7 +27,7 @@ export function KioskScreen() {
     }, [backHandler]),
   );
 
-  if (isRevoked) return <RevocationNotice />;
+  if (isRevoked) return <RevocationMessage />;
   if (notifiedHost) return <ArrivalConfirmation host={notifiedHost} onReset={resetKiosk} />;
   return <ArrivalForm key={formKey} onArrived={setNotifiedHost} onReset={resetKiosk} />;
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { RichTextScreen } from '@/components/richText/RichTextScreen';
-import { formatLongDay } from '@/lib/dates';
+import { formatLongDay } from '@/lib/time/dates';
 
 import { useArticleQuery } from '../api';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, StatusPill, Text } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { isModuleEnabled } from '@/lib/modules';
+import { isModuleEnabled } from '@/lib/navigation/modules';
 import { useMembership } from '@/lib/session/hooks';
 
 import { useAddToTasksMutation } from '../api';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { formatRelativeDay, formatTimeRange } from '@/lib/time/dates';
 
 import { MeetingStatusPill } from './MeetingStatusPill';
 import { ReplyButtons } from './ReplyButtons';

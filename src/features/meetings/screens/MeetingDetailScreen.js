@@ -2,14 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
-import { NoticeCard } from '@/components/NoticeCard';
+import { MessageCard } from '@/components/MessageCard';
 import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatRelativeDay, formatTimeRange } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { joinDetails } from '@/lib/locale/text';
+import { formatRelativeDay, formatTimeRange } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { useMeetingQuery } from '../api';
 import { ActionItemsSection } from '../components/ActionItemsSection';
@@ -24,11 +24,11 @@ function MeetingHeadline({ meeting, now }) {
   return <Headline eyebrow={eyebrow} title={title} />;
 }
 
-function ClosedNotice({ meeting, now }) {
+function RepliesClosedCard({ meeting, now }) {
   const { t } = useTranslation();
   const { isCancelled } = meeting;
   return (
-    <NoticeCard
+    <MessageCard
       icon={isCancelled ? 'slash' : 'clock'}
       tone={isCancelled ? 'danger' : 'muted'}
       title={t(isCancelled ? 'meetings.cancelledTitle' : 'meetings.closedTitle')}
@@ -56,7 +56,7 @@ export function MeetingDetailScreen() {
           <>
             <MeetingHeadline meeting={meeting} now={now} />
             <TenantTimeLabel period={meeting} />
-            {!canReply && <ClosedNotice meeting={meeting} now={now} />}
+            {!canReply && <RepliesClosedCard meeting={meeting} now={now} />}
             <AgendaSection agendaItems={agendaItems} />
             <ActionItemsSection query={query} />
             {site && (

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryList, Screen, ScreenHeader, SegmentedControl } from '@/components/ui';
-import { groupItems } from '@/lib/collections';
-import { formatMonth } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
+import { groupItems } from '@/lib/data/collections';
+import { formatMonth } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { useMeetingsQuery } from '../api';
 import { MeetingRow } from '../components/MeetingRow';

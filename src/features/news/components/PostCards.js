@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { formatRelativeDay } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { formatRelativeDay } from '@/lib/time/dates';
 import { usePalette } from '@/theme/ThemeProvider';
 
 const LEAD_COVER_STYLE = { width: '100%', aspectRatio: 2, borderRadius: 18 };
@@ -17,7 +17,7 @@ function CoverImage({ image, style }) {
   return (
     <View aria-hidden>
       <Image
-        // The signed URL changes, and the picture does not.
+        // The signed URL changes, and the image does not.
         source={{ uri: image.url, cacheKey: image.id }}
         recyclingKey={image.id}
         style={{ ...style, backgroundColor: palette.primarySoft }}

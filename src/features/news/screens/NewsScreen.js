@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryList, Screen, ScreenHeader } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
-import { useNow } from '@/lib/useNow';
+import { useNow } from '@/lib/time/useNow';
 
 import { useMarkAllReadMutation, usePostsQuery } from '../api';
 import { NewsSkeleton } from '../components/NewsSkeleton';

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { IconButton, Text, Touchable } from '@/components/ui';
-import { triggerLightHaptic } from '@/lib/haptics';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { triggerLightHaptic } from '@/lib/ui/haptics';
 
 export const BANNER_DURATION_MS = 7000;
 const MARGIN = 4;

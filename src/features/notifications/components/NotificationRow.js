@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconCircle, Text, Touchable } from '@/components/ui';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
 
 import { getKindIcon } from '../kinds';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { NoticeCard } from '@/components/NoticeCard';
+import { MessageCard } from '@/components/MessageCard';
 import { Button } from '@/components/ui';
-import { useNotificationPermission } from '@/lib/notificationPermission';
+import { useNotificationPermission } from '@/lib/device/notificationPermission';
 
 /** Shown while the system blocks notifications, with the one step that allows them. */
 export function PermissionCard() {
@@ -14,13 +14,13 @@ export function PermissionCard() {
       ? { label: t('notifications.permission.openSettings'), onPress: openSettings }
       : { label: t('notifications.permission.allow'), onPress: requestPermission };
   return (
-    <NoticeCard
+    <MessageCard
       icon="bell-off"
       tone="warning"
       title={t('notifications.permission.title')}
       message={t('notifications.permission.message')}
     >
       <Button size="small" {...action} />
-    </NoticeCard>
+    </MessageCard>
   );
 }

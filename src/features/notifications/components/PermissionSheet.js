@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ConfirmSheet, ListRow, RowGroup } from '@/components/ui';
-import { permissionStore, useNotificationPermission } from '@/lib/notificationPermission';
+import { permissionStore, useNotificationPermission } from '@/lib/device/notificationPermission';
 
 function closeOffer() {
   permissionStore.setState({ isOfferOpen: false });

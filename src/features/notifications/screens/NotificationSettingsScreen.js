@@ -11,7 +11,7 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useNotificationPermission } from '@/lib/notificationPermission';
+import { useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useTenant } from '@/lib/session/hooks';
 
 import { usePreferencesQuery } from '../api';

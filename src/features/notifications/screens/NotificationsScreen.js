@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryList, Screen, ScreenHeader } from '@/components/ui';
-import { groupItems } from '@/lib/collections';
+import { groupItems } from '@/lib/data/collections';
 import { useTenant } from '@/lib/session/hooks';
-import { useNow } from '@/lib/useNow';
+import { useNow } from '@/lib/time/useNow';
 
 import { useMarkReadMutation, useNotificationsQuery } from '../api';
 import { NotificationRow } from '../components/NotificationRow';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, IconCircle, Text } from '@/components/ui';
-import { formatLongDay } from '@/lib/dates';
-import { showToast } from '@/lib/toast';
+import { formatLongDay } from '@/lib/time/dates';
+import { showToast } from '@/lib/ui/toast';
 
 import { useCancelDeletionMutation } from '../api';
 

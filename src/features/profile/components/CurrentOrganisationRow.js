@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { CountBadge, Icon, ListRow } from '@/components/ui';
+import { joinDetails } from '@/lib/locale/text';
 import { useSessionState, useTenant } from '@/lib/session/hooks';
 import { listActiveMemberships, listInvitations } from '@/lib/session/selectors';
-import { joinDetails } from '@/lib/text';
 
 function selectUnreadCountElsewhere({ account, activeTenantId }) {
   return listActiveMemberships(account)

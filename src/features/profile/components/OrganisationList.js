@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { CountBadge, Icon, ListRow, RowGroup, Section } from '@/components/ui';
+import { joinDetails } from '@/lib/locale/text';
 import { useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships, listInvitations } from '@/lib/session/selectors';
-import { joinDetails } from '@/lib/text';
 
 import { InvitationCard } from './InvitationCard';
 

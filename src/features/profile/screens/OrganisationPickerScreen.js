@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, Headline, Screen, ScrollContent } from '@/components/ui';
+import { getFirstName } from '@/lib/locale/text';
 import { useSession, useSessionState } from '@/lib/session/hooks';
-import { getFirstName } from '@/lib/text';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 import { useRefreshAccountMutation } from '../api';
 import { AccountFooter } from '../components/AccountFooter';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader, ScrollContent } from '@/components/ui';
-import { navigateHome } from '@/lib/navigation';
+import { navigateHome } from '@/lib/navigation/navigation';
 import { useSession } from '@/lib/session/hooks';
 
 import { OrganisationList } from '../components/OrganisationList';

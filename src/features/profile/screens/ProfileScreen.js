@@ -13,9 +13,9 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { isModuleEnabled } from '@/lib/modules';
+import { isModuleEnabled } from '@/lib/navigation/modules';
+import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { useMembership } from '@/lib/session/hooks';
-import { useTabScrollRef } from '@/lib/useTabScrollRef';
 
 import { CurrentOrganisationRow } from '../components/CurrentOrganisationRow';
 import { NameSheet } from '../components/NameSheet';

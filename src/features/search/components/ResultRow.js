@@ -3,9 +3,9 @@ import { Text as NativeText, View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
 import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
-import { formatShortDay, formatTime } from '@/lib/dates';
-import { findTarget } from '@/lib/targets';
-import { formatFileSize, joinDetails } from '@/lib/text';
+import { formatFileSize, joinDetails } from '@/lib/locale/text';
+import { findTarget } from '@/lib/queries/targets';
+import { formatShortDay, formatTime } from '@/lib/time/dates';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/typography';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, QueryList, SectionHeading, Text } from '@/components/ui';
-import { groupItems } from '@/lib/collections';
-import { isModuleEnabled } from '@/lib/modules';
+import { groupItems } from '@/lib/data/collections';
+import { isModuleEnabled } from '@/lib/navigation/modules';
+import { findTarget } from '@/lib/queries/targets';
 import { useTenant } from '@/lib/session/hooks';
-import { findTarget } from '@/lib/targets';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { useDebouncedValue } from '@/lib/ui/useDebouncedValue';
 
 import { useSearchQuery } from '../api';
 import { ResultRow } from './ResultRow';

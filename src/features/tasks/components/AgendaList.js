@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListRow, QueryList } from '@/components/ui';
-import { formatShortDay } from '@/lib/dates';
-import { getLocaleSettings } from '@/lib/locale';
-import { useNow } from '@/lib/useNow';
+import { getLocaleSettings } from '@/lib/locale/locale';
+import { formatShortDay } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { ScheduledRow } from './ScheduledRow';
 import { TaskRow } from './TaskRow';

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, DateField } from '@/components/ui';
-import { toDate, toDayKey } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
+import { toDate, toDayKey } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 const SHORTCUTS = [
   { labelKey: 'dates.today', dayOffset: 0 },

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, Sheet } from '@/components/ui';
-import { getEntryTime } from '@/lib/agenda';
-import { getLocaleSettings } from '@/lib/locale';
-import { showToast } from '@/lib/toast';
+import { getLocaleSettings } from '@/lib/locale/locale';
+import { getEntryTime } from '@/lib/queries/agenda';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { TaskFields } from './TaskFields';

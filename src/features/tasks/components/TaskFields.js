@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui';
-import { requireText } from '@/lib/formRules';
+import { requireText } from '@/lib/ui/formRules';
 
 import { DueFields } from './DueFields';
 import { TITLE_MAX_LENGTH } from '../taskForm';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { isEntryOverdue } from '@/lib/agenda';
+import { isEntryOverdue } from '@/lib/queries/agenda';
 
 import { SwipeToDelete } from './SwipeToDelete';
 import { TaskCheckbox } from './TaskCheckbox';

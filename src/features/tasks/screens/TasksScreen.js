@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, ScreenHeader } from '@/components/ui';
-import { useTabScrollRef } from '@/lib/useTabScrollRef';
+import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 
 import { useAgendaQuery } from '../api';
 import { AgendaList } from '../components/AgendaList';

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { useCreateVisitMutation } from '../api';

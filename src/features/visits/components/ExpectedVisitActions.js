@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { ConfirmButton } from '@/components/ConfirmButton';
 import { Button } from '@/components/ui';
-import { toDate } from '@/lib/dates';
-import { navigateBack } from '@/lib/navigation';
-import { showToast } from '@/lib/toast';
+import { navigateBack } from '@/lib/navigation/navigation';
+import { toDate } from '@/lib/time/dates';
+import { showToast } from '@/lib/ui/toast';
 
 import { useCancelVisitMutation, useUpdateVisitMutation } from '../api';
 import { VisitFormSheet } from './VisitFormSheet';

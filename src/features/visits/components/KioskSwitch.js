@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertCard } from '@/components/AlertCard';
 import { Button, FormTextField, RowGroup, Section, Sheet, SwitchRow } from '@/components/ui';
 import { useUnsentDraftCount } from '@/lib/drafts/hooks';
-import { requireText } from '@/lib/formRules';
+import { requireText } from '@/lib/ui/formRules';
 
 import { NAME_MAX_LENGTH, useStartKioskMutation } from '../api';
 

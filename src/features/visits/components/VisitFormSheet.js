@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
-import { requireText } from '@/lib/formRules';
+import { requireText } from '@/lib/ui/formRules';
 
 import { NAME_MAX_LENGTH } from '../api';
 

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow } from '@/components/ui';
-import { formatTime } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/locale/text';
+import { formatTime } from '@/lib/time/dates';
 
 import { VisitStatusPill } from './VisitStatusPill';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '@/components/ui';
-import { formatRelativeDay, formatTime } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
+import { joinDetails } from '@/lib/locale/text';
+import { formatRelativeDay, formatTime } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 export function VisitTimeline({ visit }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatLongDay } from '@/lib/dates';
+import { formatLongDay } from '@/lib/time/dates';
 
 import { useDepartureMutation, useVisitQuery } from '../api';
 import { ExpectedVisitActions } from '../components/ExpectedVisitActions';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryList, Screen, ScreenHeader, SectionHeading, SegmentedControl } from '@/components/ui';
-import { groupItems } from '@/lib/collections';
-import { formatRelativeDay, toDayKey } from '@/lib/dates';
+import { groupItems } from '@/lib/data/collections';
 import { useMembership } from '@/lib/session/hooks';
-import { useNow } from '@/lib/useNow';
+import { formatRelativeDay, toDayKey } from '@/lib/time/dates';
+import { useNow } from '@/lib/time/useNow';
 
 import { useVisitsQuery } from '../api';
 import { AddVisitButton } from '../components/AddVisitButton';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, IconCircle, Text } from './ui';
 
 /** A card with an icon, a `title` and a `message`. Children, such as a button, go below them. */
-export function NoticeCard({ icon, tone, title, message, children }) {
+export function MessageCard({ icon, tone, title, message, children }) {
   return (
     <Card className="gap-3">
       <View accessible aria-live="polite" className="flex-row items-center gap-3">

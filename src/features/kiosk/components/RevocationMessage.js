@@ -5,7 +5,7 @@ import { useSession } from '@/lib/session/hooks';
 
 import { KioskFrame } from './KioskFrame';
 
-export function RevocationNotice() {
+export function RevocationMessage() {
   const { t } = useTranslation();
   const { discardKiosk } = useSession().kioskMode;
   return (

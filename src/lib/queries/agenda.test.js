@@ -1,10 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { cacheEntryDetails } from './agenda';
-import { ApiError } from './api/ApiError';
 import { getDetailKey, queryKeys } from './queryKeys';
-import { buildAgendaEntry } from '../../dev/fixtures/agenda';
-import { buildMeeting } from '../../dev/fixtures/meetings';
+import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
+import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { ApiError } from '../api/ApiError';
 
 it('keeps a 404 that arrived after the entries were requested', async () => {
   const entry = buildAgendaEntry('meeting', buildMeeting());

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
-import { useForegroundEffect } from './useForegroundEffect';
+import { useForegroundEffect } from '../device/useForegroundEffect';
 
 /** Returns the current time, updated on each full minute and on return to the foreground. */
 export function useNow() {

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 
 import { formatShortDay, formatTimeRange } from './dates';
-import { joinDetails } from './text';
+import { joinDetails } from '../locale/text';
 
 /** 'New York' for 'America/New_York'. */
 function getZoneCity(timeZone) {

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE } from '@/lib/updates';
+import { selectMembershipsKey } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
 
 import { startLiveSocket } from './liveSocket';
-import { selectMembershipsKey } from './selectors';
 
 function useIsInBackground() {
   const [appState, setAppState] = useState(() => AppState.currentState);

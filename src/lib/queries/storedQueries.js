@@ -1,6 +1,6 @@
 import { partialMatchKey } from '@tanstack/react-query';
 
-import { createJsonStorage } from './jsonStorage';
+import { createJsonStorage } from '../data/jsonStorage';
 
 export const STORED_QUERIES_KEY = 'queries';
 

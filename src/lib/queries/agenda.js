@@ -1,10 +1,10 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { toDate } from './dates';
 import { getDetailKey, queryKeys } from './queryKeys';
 import { findTarget } from './targets';
+import { toDate } from '../time/dates';
 
-/** @typedef {import('./api/schema').components['schemas']['AgendaResponse']['results'][0]} AgendaEntry */
+/** @typedef {import('../api/schema').components['schemas']['AgendaResponse']['results'][0]} AgendaEntry */
 
 /**
  * Returns when `entry` starts or is due, or null for an undated task. A task without a time is

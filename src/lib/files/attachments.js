@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 
-import { formatFileSize } from './text';
+import { formatFileSize } from '../locale/text';
 
 /**
  * A picked file that has been copied to the file store.

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { getErrorMessage } from './api/errorMessages';
+import { getErrorMessage } from '../api/errorMessages';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;

@@ -1,6 +1,6 @@
 import { DOWNLOAD_IDLE_TIMEOUT_MS, downloadAuthorizedFile } from './downloads';
-import { createSession } from './session/createSession';
-import { createTestServices } from '../../dev/testing/createTestServices';
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { createSession } from '../session/createSession';
 
 const REFRESHED_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 

@@ -1,6 +1,6 @@
-import { setLocaleSource } from './locale';
 import { formatTenantTime } from './tenantTime';
-import { createLocaleSource } from '../../dev/services/localeSource';
+import { createLocaleSource } from '../../../dev/services/localeSource';
+import { setLocaleSource } from '../locale/locale';
 
 const localeSource = createLocaleSource('en-GB');
 // Kiritimati, at UTC+14, is the first zone to reach 15 January.

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
-import { showToast } from './toast';
+import { showToast } from '../ui/toast';
 
 /** Opens the phone's maps app at the site's coordinates, or a web map when it has none. */
 export function openDirections(linkOpener, { lat, lng }) {

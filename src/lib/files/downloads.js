@@ -1,4 +1,4 @@
-import { ApiError } from './api/ApiError';
+import { ApiError } from '../api/ApiError';
 
 export const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 

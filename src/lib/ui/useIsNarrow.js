@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone, or when large text leaves as little room as on one. */
+/** True on a small phone, or when large text leaves as little width as on one. */
 export function useIsNarrow() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

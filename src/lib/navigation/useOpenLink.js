@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services/ServicesContext';
 
-import { showToast } from './toast';
+import { showToast } from '../ui/toast';
 
 const EXTERNAL_LINK_PATTERN = /^(https?|mailto|tel):/i;
 

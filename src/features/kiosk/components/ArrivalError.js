@@ -4,10 +4,10 @@ import { AlertCard } from '@/components/AlertCard';
 import { useIsOffline } from '@/lib/session/hooks';
 
 /** Says that the host cannot be told while offline, or may not have been after `error`. */
-export function FailureNotice({ error }) {
+export function ArrivalError({ error }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   if (!isOffline && !error) return null;
   const errorKey = error?.code === 'host_unavailable' ? 'hostUnavailable' : 'failed';
-  return <AlertCard message={t(`kiosk.notice.${isOffline ? 'offline' : errorKey}`)} />;
+  return <AlertCard message={t(`kiosk.arrivalError.${isOffline ? 'offline' : errorKey}`)} />;
 }

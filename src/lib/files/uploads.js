@@ -1,4 +1,4 @@
-import { ApiError, parseApiError } from './api/ApiError';
+import { ApiError, parseApiError } from '../api/ApiError';
 
 export const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '@/i18n';
 
-import { getFormatter, getLocaleSettings } from './locale';
+import { getFormatter, getLocaleSettings } from '../locale/locale';
 
 const NAMED_DAY_KEYS = { '-1': 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' };
 
@@ -73,7 +73,7 @@ export function formatDayDistance(value, now) {
   return i18n.t(key, { count: Math.abs(dayCount) });
 }
 
-/** The time for a moment today, otherwise the day. */
+/** The time for a timestamp today, otherwise the day. */
 export function formatTimestamp(value, now) {
   return isSameDay(toDate(value), now) ? formatTime(value) : formatShortDay(value);
 }

@@ -2,10 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { BELL_QUERY_KEYS } from '@/features/notifications/api';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queryKeys';
+import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
+import { findTarget } from '@/lib/queries/targets';
+import {
+  BELL_UPDATE_TYPE,
+  FULL_UPDATE_TYPE,
+  subscribeToUpdateBatches,
+} from '@/lib/queries/updates';
 import { useSession, useTenant } from '@/lib/session/hooks';
-import { findTarget } from '@/lib/targets';
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/updates';
 
 function listStaleQueryKeys({ type }) {
   if (type === FULL_UPDATE_TYPE) return Object.values(queryKeys);
