@@ -1,13 +1,11 @@
 from typing import Any, ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
-from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
 
 from foyer.core.models import UuidModel
-from foyer.core.text_search import WordVector
 
 DISPLAY_NAME_MAX_LENGTH = 100
 
@@ -32,7 +30,6 @@ class User(UuidModel, AbstractBaseUser):
     objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
     class Meta:
-        indexes = [GinIndex(WordVector("display_name"), name="user_name_search")]
         constraints = [
             models.CheckConstraint(
                 condition=models.Q(email=Lower("email")), name="user_email_is_lowercase"

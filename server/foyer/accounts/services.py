@@ -30,8 +30,3 @@ def revoke_device_session(refresh_token: str) -> UUID:
 def delete_expired_device_sessions() -> None:
     cutoff = timezone.now() - settings.SIMPLE_JWT["REFRESH_TOKEN_LIFETIME"]
     DeviceSession.objects.filter(refreshed_at__lt=cutoff).delete()
-
-
-def rename_user(user: User, display_name: str) -> None:
-    user.display_name = " ".join(display_name.split())
-    user.save(update_fields=["display_name"])

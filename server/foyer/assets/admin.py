@@ -34,7 +34,7 @@ class AssetAdmin(TenantModelAdmin):
     list_filter = [AssetStatusFilter]
     list_select_related = ["assignee__user"]
     ordering = ["tag"]
-    search_fields = ["tag", "name", "assignee__user__display_name"]
+    search_fields = ["tag", "name", "assignee__name"]
     actions = ["return_assets"]
 
     def save_model(self, request: HttpRequest, obj: Asset, form: Any, change: bool) -> None:

@@ -4,6 +4,7 @@ import re
 import textwrap
 from datetime import timedelta
 
+from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.crypto import get_random_string
@@ -12,6 +13,7 @@ from foyer.accounts.models import User
 from foyer.authentication.hashing import hash_secret
 from foyer.core.errors import ApiError
 from foyer.tenants.models import Membership
+from foyer.tenants.services import rename_user
 
 # Omits 0, 1, I, L and O, which are easily confused.
 INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -46,10 +48,16 @@ def get_invited_email(invite_code: str) -> str:
     return email
 
 
-def accept_invitations(memberships: QuerySet[Membership]) -> None:
-    """Activate the invited ones. A user without a name takes the name on the invitation."""
+@transaction.atomic
+def accept_invitations(user: User, memberships: QuerySet[Membership]) -> None:
+    """Activate the invited ones of `user`'s `memberships` and copy the account's name to them.
+
+    A user without a name takes the name on the invitation.
+    """
+    # Lock the user row so that a concurrent rename cannot miss the activated memberships.
+    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
     invitations = memberships.filter(status=Membership.Status.INVITED)
-    names = invitations.exclude(invited_name="").values_list("user_id", "invited_name")
-    for user_id, invited_name in names:
-        User.objects.filter(id=user_id, display_name="").update(display_name=invited_name)
-    invitations.update(status=Membership.Status.ACTIVE)
+    name = user.display_name or invitations.exclude(name="").values_list("name", flat=True).first()
+    accepted_count = invitations.update(status=Membership.Status.ACTIVE)
+    if accepted_count and name:
+        rename_user(user, name)

@@ -109,7 +109,7 @@ def verify_sign_in(sign_in_id: UUID, code: str) -> User:
         check_failure_limit(sign_in_code.email)
         if constant_time_compare(sign_in_code.code_hash, hash_secret(f"{sign_in_id}:{digits}")):
             user, _ = User.objects.get_or_create(email=sign_in_code.email)
-            accept_invitations(list_user_memberships(user))
+            accept_invitations(user, list_user_memberships(user))
             sign_in_code.delete()
             return user
         sign_in_code.failed_attempt_count += 1

@@ -18,6 +18,7 @@ from foyer.core.views import PublicView
 from foyer.notifications.live import close_session_sockets
 from foyer.tenants.models import Membership
 from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.services import rename_user
 
 
 class SignInStartView(PublicView):
@@ -83,7 +84,7 @@ class ProfileView(AccountView):
     )
     def put(self, request: Request) -> Response:
         body = validate_body(request, serializers.ProfileSerializer)
-        account_services.rename_user(self.user, **body)
+        rename_user(self.user, **body)
         return render_account(self)
 
 
@@ -93,5 +94,5 @@ class InvitationAcceptView(AccountView):
         memberships = list_user_memberships(self.user).filter(id=id)
         if not memberships.exclude(status=Membership.Status.REMOVED).exists():
             raise Http404
-        invitations.accept_invitations(memberships)
+        invitations.accept_invitations(self.user, memberships)
         return render_account(self)

@@ -54,7 +54,7 @@ class BookingAdmin(ReadOnlyExportAdmin):
     list_display_links = None
     list_filter = [BookingPeriodFilter, "status", "resource"]
     list_select_related = ["resource", "membership__user"]
-    search_fields = ["resource__name", "membership__user__display_name"]
+    search_fields = ["resource__name", "membership__name"]
     ordering = ["-starts_at", "-id"]
     actions = ["cancel_selected", *ReadOnlyExportAdmin.actions]
     export_columns = [

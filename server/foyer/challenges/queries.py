@@ -46,7 +46,7 @@ def list_ranked_rows(*audience_group_ids: UUID) -> QuerySet[Any, Any]:
         list_audience_participants(*audience_group_ids)
         .annotate(rank=Window(Rank(), order_by="-total"))
         .order_by("-total", "id")
-        .values("id", "rank", "total", "membership_id", "membership__user__display_name")
+        .values("id", "rank", "total", "membership_id", "membership__name")
     )
 
 

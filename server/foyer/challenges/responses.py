@@ -84,7 +84,7 @@ def build_leaderboard_row(row: Mapping[str, Any], membership: Membership) -> Lea
     return LeaderboardRowResponse(
         id=row["id"],
         rank=row["rank"],
-        name=abbreviate_name(row["membership__user__display_name"]),
+        name=abbreviate_name(row["membership__name"]),
         total=row["total"],
         is_own=row["membership_id"] == membership.id,
     )

@@ -116,7 +116,7 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
     list_display_links = None
     list_select_related = ["event", "membership__user"]
     list_filter = ["status"]
-    search_fields = ["event__title", "membership__user__display_name", "membership__user__email"]
+    search_fields = ["event__title", "membership__name", "membership__user__email"]
     ordering = ["-event__starts_at", "event_id", "status", "waitlist_position"]
     fields = ["membership", "event", "status", "waitlist_position"]
     actions = ["remove_attendees", *ReadOnlyExportAdmin.actions]
@@ -124,7 +124,7 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
         ("Event", lambda rsvp: rsvp.event.title),
         ("Starts", lambda rsvp: rsvp.event.starts_at),
         ("Member", lambda rsvp: str(rsvp.membership)),
-        ("E-mail address", lambda rsvp: rsvp.membership.user.email),
+        ("E-mail address", lambda rsvp: rsvp.membership.email),
         ("Reply", lambda rsvp: rsvp.get_status_display()),
         ("Waitlist position", lambda rsvp: rsvp.waitlist_position),
         ("Last changed", lambda rsvp: rsvp.updated_at),
@@ -134,7 +134,7 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
         # Redundant, but lets PostgreSQL read events in index order instead of sorting every RSVP.
         return super().get_queryset(request).filter(event__tenant_id=ACTIVE_TENANT_ID)
 
-    @admin.display(description="Member", ordering="membership__user__display_name")
+    @admin.display(description="Member", ordering="membership__name")
     def get_member_name(self, rsvp: Rsvp) -> str:
         return str(rsvp.membership)
 

@@ -68,7 +68,7 @@ class SubmissionAdmin(ReadOnlyExportAdmin):
     list_display = ["form_title", "get_member_name", "submitted_at"]
     list_filter = ["form"]
     list_select_related = ["membership__user"]
-    search_fields = ["form_title", "membership__user__display_name", "membership__user__email"]
+    search_fields = ["form_title", "membership__name", "membership__user__email"]
     ordering = ["-submitted_at", "-id"]
 
     @admin.display(description="Member")
@@ -85,7 +85,7 @@ class SubmissionAdmin(ReadOnlyExportAdmin):
         return [
             ("Form", lambda submission: submission.form_title),
             ("Member", self.get_member_name),
-            ("E-mail", lambda submission: submission.membership.user.email),
+            ("E-mail", lambda submission: submission.membership.email),
             ("Submitted", lambda submission: submission.submitted_at),
             *build_answer_columns(queryset),
         ]

@@ -102,13 +102,13 @@ class MeetingResponseAdmin(ReadOnlyExportAdmin):
     list_display = ["membership", "meeting", "status", "updated_at"]
     list_filter = ["status"]
     list_select_related = ["meeting", "membership__user"]
-    search_fields = ["meeting__title", "membership__user__display_name"]
+    search_fields = ["meeting__title", "membership__name"]
     ordering = ["-updated_at"]
     export_columns = [
         ("Meeting", lambda response: response.meeting.title),
         ("Starts", lambda response: response.meeting.starts_at),
         ("Member", lambda response: str(response.membership)),
-        ("E-mail", lambda response: response.membership.user.email),
+        ("E-mail", lambda response: response.membership.email),
         ("Reply", lambda response: response.get_status_display()),
         ("Replied at", lambda response: response.updated_at),
     ]

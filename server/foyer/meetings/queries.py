@@ -28,7 +28,7 @@ ACTION_ITEM_COLUMNS: tuple[str, ...] = (
     "action_items__id",
     "action_items__text",
     "action_items__assignee_id",
-    "action_items__assignee__user__display_name",
+    "action_items__assignee__name",
 )
 IS_UPCOMING = Q(ends_at__gt=NOW) | Q(ends_at=None, starts_at__gt=NOW - DEFAULT_MEETING_DURATION)
 

@@ -64,7 +64,7 @@ def build_action_item_response(row: Mapping[str, Any]) -> ActionItemResponse:
         id=row["action_items__id"],
         text=row["action_items__text"],
         assignee_id=row["action_items__assignee_id"],
-        assignee_name=row["action_items__assignee__user__display_name"],
+        assignee_name=row["action_items__assignee__name"],
         is_in_tasks=row["own_task_done"] is not None,
         is_done=row["own_task_done"] is True,
     )

@@ -33,8 +33,8 @@ def build_invitation_message(tenant: Tenant, membership: Membership) -> mail.Ema
     invite_path = reverse("invite", query={"organisation": str(tenant.id)}, fragment=invite_code)
     context = {
         **build_branding_context(tenant),
-        "name": membership.invited_name,
-        "email": membership.user.email,
+        "name": membership.name,
+        "email": membership.email,
         "invite_code": invite_code,
         "lifetime_days": INVITE_CODE_LIFETIME.days,
         "invite_url": settings.PUBLIC_URL + invite_path,
@@ -44,7 +44,7 @@ def build_invitation_message(tenant: Tenant, membership: Membership) -> mail.Ema
     message = mail.EmailMultiAlternatives(
         subject=f"You’re invited to join {tenant.name}",
         body=render_to_string("members/invitation_email.txt", context),
-        to=[membership.user.email],
+        to=[membership.email],
     )
     message.attach_alternative(
         render_to_string("members/invitation_email.html", context), "text/html"

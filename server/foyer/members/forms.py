@@ -62,7 +62,7 @@ class MembershipForm(forms.ModelForm):
 
     class Meta:
         model = Membership
-        fields = ["invited_name", "role", "group_ids"]
+        fields = ["name", "role", "group_ids"]
         help_texts = {"role": "Administrators can sign in here and change everything."}
 
 

@@ -66,7 +66,7 @@ def queue_invitations(membership_ids: Iterable[UUID]) -> int:
 @transaction.atomic
 def resend_invitations(memberships: QuerySet[Membership]) -> int:
     """Queue a new invitation for those of `memberships` who have not joined; return the count."""
-    invited_memberships = memberships.filter(status=Membership.Status.INVITED)
+    invited_memberships = memberships.filter(status=Membership.Status.INVITED, user__isnull=False)
     return queue_invitations(invited_memberships.values_list("id", flat=True))
 
 
@@ -84,7 +84,7 @@ def invite_new_members(invitees: Iterable[Invitee]) -> int:
     memberships = [
         Membership(
             user_id=user_id,
-            invited_name=invitees_by_email[email].name,
+            name=invitees_by_email[email].name,
             role=invitees_by_email[email].role,
             group_ids=invitees_by_email[email].group_ids,
         )
@@ -106,7 +106,7 @@ def invite_member(invitee: Invitee) -> Membership:
     if membership.status != Membership.Status.REMOVED:
         raise ConflictError("already_member", f"{invitee.email} is already on the member list.")
     membership.status = Membership.Status.INVITED
-    membership.invited_name = invitee.name or membership.invited_name
+    membership.name = invitee.name or membership.name
     membership.role = invitee.role
     membership.group_ids = invitee.group_ids
     membership.save()
@@ -157,7 +157,6 @@ def release_membership(membership: Membership) -> None:
 def remove_membership(membership: Membership) -> None:
     """End the membership. Its row stays, so past submissions and visits keep their author."""
     check_not_last_administrator(membership)
-    membership.invited_name = membership.visible_name
     membership.status = Membership.Status.REMOVED
     membership.role = Membership.Role.MEMBER
     membership.group_ids = []

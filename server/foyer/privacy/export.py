@@ -33,7 +33,7 @@ def export_membership(archive: ZipFile, membership: Membership) -> dict[str, Any
             "organisation": membership.tenant.name,
             "role": membership.role,
             "status": membership.status,
-            "invited_name": membership.invited_name,
+            "name": membership.name,
             "invited_at": membership.created_at,
             "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],
             **{name: section.list_rows(membership) for name, section in EXPORT_SECTIONS.items()},

@@ -12,7 +12,7 @@ from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind, NotificationRecord
 from foyer.tasks.models import Task
-from foyer.tenants.models import Membership, TenantModel
+from foyer.tenants.models import Guardianship, Membership, TenantModel
 from foyer.visits.models import Visit
 
 
@@ -28,6 +28,8 @@ class ExportSection:
 
 
 EXPORT_SECTIONS = {
+    "guardians": ExportSection(Guardianship, ("guardian__name",), "dependant"),
+    "dependants": ExportSection(Guardianship, ("dependant__name",), "guardian"),
     "event_replies": ExportSection(
         Rsvp, ("event__title", "event__starts_at", "status", "reminder_offset_min", "updated_at")
     ),

@@ -64,7 +64,8 @@ def erase_membership(membership: Membership) -> None:
     with activate_tenant(membership.tenant_id):
         release_membership(membership)
         delete_member_uploads(membership)
-        delete_user_feedback(membership.user, membership.tenant_id)
+        if membership.user:
+            delete_user_feedback(membership.user, membership.tenant_id)
         # Cascades to the other tables; tests/test_relations.py lists them.
         membership.delete()
 

@@ -20,7 +20,7 @@ class TaskAdmin(TenantModelAdmin):
     list_display = ["title", "membership", "get_due", "done"]
     list_filter = ["done"]
     list_select_related = ["membership__user"]
-    search_fields = ["membership__user__display_name", "membership__user__email"]
+    search_fields = ["membership__name", "membership__user__email"]
     search_help_text = "Search by member"
     sortable_by = ["get_due", "done"]
     ordering = ["-created_at"]

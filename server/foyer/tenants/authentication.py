@@ -35,4 +35,4 @@ class MembershipAuthentication(BaseAuthentication):
         except ValueError:
             raise ApiError("tenant_required", "The X-Tenant-Id header must be a UUID.") from None
         membership = authenticate_membership(claims.device_session_id, tenant_id)
-        return membership.user, membership
+        return membership.get_user(), membership

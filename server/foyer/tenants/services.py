@@ -7,8 +7,10 @@ from django.db import transaction
 from django.db.models import F, Func, QuerySet, Value
 from PIL import Image, ImageOps
 
+from foyer.accounts.models import User
 from foyer.core.errors import ApiError, ConflictError
 from foyer.tenants.models import AudienceModel, Group, Membership, Tenant
+from foyer.tenants.queries import list_active_user_memberships
 
 LOGO_SIZE_PX = 256
 MAX_LOGO_PIXEL_COUNT = 50_000_000
@@ -43,6 +45,14 @@ def remove_tenant_logo(tenant: Tenant) -> None:
         tenant.logo = ""
         tenant.save(update_fields=["logo"])
         transaction.on_commit(lambda: tenant.logo.storage.delete(file_name), robust=True)
+
+
+@transaction.atomic
+def rename_user(user: User, display_name: str) -> None:
+    """Rename the account and its active memberships. Other tenants do not learn the name."""
+    user.display_name = " ".join(display_name.split())
+    user.save(update_fields=["display_name"])
+    list_active_user_memberships([user.id]).update(name=user.display_name)
 
 
 def add_to_group(memberships: QuerySet[Membership], group: Group) -> int:

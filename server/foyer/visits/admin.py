@@ -20,7 +20,7 @@ class VisitAdmin(ReadOnlyExportAdmin):
     list_filter = ["status", "expected_at", "arrived_at"]
     list_select_related = ["host__user"]
     ordering = ["-occurs_at", "-id"]
-    search_fields = ["host__user__display_name"]
+    search_fields = ["host__name"]
     search_help_text = "Search by host"
     export_columns = [
         ("Visitor", attrgetter("visitor_name")),

@@ -67,7 +67,9 @@ def list_visits_expected_today() -> QuerySet[Any]:
 
 
 def list_hosts() -> QuerySet[Membership]:
-    return Membership.objects.filter(status=Membership.Status.ACTIVE)
+    return Membership.objects.filter(
+        status=Membership.Status.ACTIVE, user__isnull=False, is_guardian_only=False
+    )
 
 
 def search_hosts(text: str) -> list[tuple[UUID, str]]:
@@ -76,8 +78,8 @@ def search_hosts(text: str) -> list[tuple[UUID, str]]:
         return []
     hosts = (
         list_hosts()
-        .alias(name_vector=WordVector("user__display_name"))
+        .alias(name_vector=WordVector("name"))
         .filter(name_vector=build_prefix_query(text))
-        .order_by("user__display_name", "id")
+        .order_by("name", "id")
     )
-    return list(hosts.values_list("id", "user__display_name")[:MAX_HOST_COUNT])
+    return list(hosts.values_list("id", "name")[:MAX_HOST_COUNT])

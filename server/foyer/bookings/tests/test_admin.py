@@ -76,7 +76,7 @@ def test_resource_deletion_notifies_members_with_upcoming_bookings(console_clien
 
 
 def test_export_names_resource_and_member(console_client):
-    BookingFactory(resource__name="Boardroom", membership__user__display_name="Hana Müller")
+    BookingFactory(resource__name="Boardroom", membership__name="Hana Müller")
 
     _, row = read_csv_rows(console_client.get("/admin/bookings/booking/export.csv"))
 

@@ -87,7 +87,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
         ("<uuid:id>/resend/", "member_resend", resend_invitation),
     )
     export_columns = [
-        ("Email", lambda row: row.user.email),
+        ("Email", lambda row: row.email),
         ("Name", lambda row: row.name),
         ("Groups", lambda row: ", ".join(row.group_names)),
         ("Role", lambda row: row.get_role_display()),
@@ -112,8 +112,8 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
 
     def get_fields(self, request: HttpRequest, obj: Membership | None = None) -> list[str]:
         if obj is None:
-            return ["email", "invited_name", "role", "group_ids"]
-        name_field = "get_name" if obj.status == Membership.Status.ACTIVE else "invited_name"
+            return ["email", "name", "role", "group_ids"]
+        name_field = "get_name" if obj.status == Membership.Status.ACTIVE else "name"
         return ["get_email", name_field, "role", "group_ids"]
 
     def get_form(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
@@ -125,7 +125,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
             services.update_membership(obj, form.changed_data)
             return
         email = form.cleaned_data["email"]
-        invitee = services.Invitee(email, obj.invited_name, obj.role, obj.group_ids)
+        invitee = services.Invitee(email, obj.name, obj.role, obj.group_ids)
         obj.id = services.invite_member(invitee).id
         obj.refresh_from_db()
 
@@ -138,7 +138,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
 
     @display(description="E-mail address", ordering="user__email")
     def get_email(self, membership: Membership) -> str:
-        return membership.user.email
+        return membership.email
 
     @display(description="Groups")
     def get_groups(self, membership: Any) -> str:

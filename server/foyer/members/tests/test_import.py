@@ -24,9 +24,7 @@ def run_import(client, text=MEMBER_LIST):
 
 
 def list_invited_names():
-    return sorted(
-        Membership.objects.filter(status="invited").values_list("invited_name", flat=True)
-    )
+    return sorted(Membership.objects.filter(status="invited").values_list("name", flat=True))
 
 
 def test_preview_invites_nobody(console_client):

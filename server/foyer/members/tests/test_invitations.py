@@ -145,7 +145,7 @@ def test_joining_fills_only_empty_display_name(own_name, expected, tenant):
     user = User.objects.create(email="hana@example.org", display_name=own_name)
     invite_member(Invitee(user.email, "Hana Müller"))
 
-    accept_invitations(Membership.objects.all())
+    accept_invitations(user, Membership.objects.all())
 
     assert User.objects.get().display_name == expected
 

@@ -37,17 +37,15 @@ def count_administrators():
 def test_add_form_invites_normalised_address(console_client):
     group = GroupFactory()
 
-    submit_invitation(
-        console_client, " Hana@Example.org", invited_name="Hana", group_ids=[group.id]
-    )
+    submit_invitation(console_client, " Hana@Example.org", name="Hana", group_ids=[group.id])
 
     membership = Invitation.objects.get().membership
     assert (membership.user.email, membership.status) == ("hana@example.org", "invited")
-    assert (membership.invited_name, membership.group_ids) == ("Hana", [group.id])
+    assert (membership.name, membership.group_ids) == ("Hana", [group.id])
 
 
 def test_add_form_rejects_current_member_and_keeps_input(console_client, membership):
-    response = submit_invitation(console_client, membership.user.email, invited_name="Typed name")
+    response = submit_invitation(console_client, membership.user.email, name="Typed name")
 
     assert "is already on the member list" in response.text
     assert 'value="Typed name"' in response.text
@@ -64,7 +62,7 @@ def test_add_form_invites_removed_member_again(console_client):
 def test_invitation_leaves_existing_user_unchanged(console_client):
     user = UserFactory(display_name="Own Name")
 
-    submit_invitation(console_client, user.email, invited_name="Typed name")
+    submit_invitation(console_client, user.email, name="Typed name")
 
     assert User.objects.get(id=user.id).display_name == "Own Name"
 
@@ -89,7 +87,7 @@ def test_search_ignores_own_name_of_invited_user(console_client):
 
 
 def test_search_ignores_accents(console_client):
-    MembershipFactory(user__display_name="Hana Müller")
+    MembershipFactory(name="Hana Müller")
 
     assert "Hana Müller" in console_client.get(LIST_URL, {"q": "muller"}).text
 

@@ -28,6 +28,8 @@ EXPECTED_DELETION_RULES = {
     "notifications.PushToken.user": "CASCADE",
     "privacy.DeletionRequest.user": "CASCADE",
     "tasks.Task.membership": "CASCADE",
+    "tenants.Guardianship.dependant": "CASCADE",
+    "tenants.Guardianship.guardian": "CASCADE",
     "tenants.Membership.user": "CASCADE",
     "visits.Visit.host": "CASCADE",
 }

@@ -1,7 +1,7 @@
 from foyer.tenants.models.audience import AudienceModel, build_audience_filter, build_member_filter
-from foyer.tenants.models.membership import Group, Membership
+from foyer.tenants.models.membership import Group, Guardianship, Membership
 from foyer.tenants.models.scoped import TenantManager, TenantModel
-from foyer.tenants.models.tenant import PlatformKey, Tenant
+from foyer.tenants.models.tenant import Language, PlatformKey, Tenant
 from foyer.tenants.models.viewer import (
     ACTIVE_MEMBERSHIP,
     Viewer,
@@ -13,6 +13,8 @@ __all__ = [
     "ACTIVE_MEMBERSHIP",
     "AudienceModel",
     "Group",
+    "Guardianship",
+    "Language",
     "Membership",
     "PlatformKey",
     "Tenant",

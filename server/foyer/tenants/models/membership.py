@@ -6,6 +6,7 @@ from django.db import models
 from django.utils import timezone
 
 from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
+from foyer.core.text_search import WordVector
 from foyer.tenants.models.scoped import TenantModel
 
 GROUP_NAME_MAX_LENGTH = 100
@@ -25,6 +26,8 @@ class Group(TenantModel):
 
 
 class Membership(TenantModel):
+    """A person in one organisation."""
+
     class Role(models.TextChoices):
         MEMBER = "member"
         ADMIN = "admin", "Administrator"
@@ -34,11 +37,16 @@ class Membership(TenantModel):
         ACTIVE = "active"
         REMOVED = "removed"
 
-    user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
+    # None for a dependant who has no sign-in.
+    user = models.ForeignKey(
+        User, models.CASCADE, related_name="memberships", null=True, blank=True
+    )
     role = models.CharField(max_length=10, choices=Role.choices, default=Role.MEMBER)
     status = models.CharField(max_length=10, choices=Status.choices, default=Status.INVITED)
-    # The name that this tenant's administrator entered.
-    invited_name = models.CharField("name", max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
+    # The only name that the tenant sees. It follows `user.display_name` while `status` is active.
+    name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
+    # Sees what is shared with everyone, but uses no capacity and hosts no visitor.
+    is_guardian_only = models.BooleanField("guardian only", default=False)
     # An array, so that the authentication query also loads all that audience filters need.
     group_ids = ArrayField(models.UUIDField(), default=list, blank=True, verbose_name="groups")
     invite_code_hash = models.CharField(max_length=64, blank=True, db_index=True, editable=False)
@@ -53,19 +61,52 @@ class Membership(TenantModel):
         default_manager_name = "objects"
         indexes = [
             GinIndex(fields=["group_ids"], name="membership_by_group"),
+            GinIndex(WordVector("name"), name="membership_name_search"),
             models.Index(
                 fields=["tenant"], condition=~models.Q(status="active"), name="membership_inactive"
             ),
         ]
         constraints = [
-            models.UniqueConstraint(fields=["tenant", "user"], name="membership_unique_user")
+            models.UniqueConstraint(fields=["tenant", "user"], name="membership_unique_user"),
+            models.CheckConstraint(
+                condition=models.Q(user__isnull=False) | models.Q(role="member"),
+                name="membership_administrator_has_user",
+                violation_error_message="An administrator needs an e-mail address.",
+            ),
         ]
 
     def __str__(self) -> str:
-        return self.visible_name or self.user.email
+        return self.name or self.email
 
     @property
-    def visible_name(self) -> str:
-        """The name that this tenant may see. A person shares `user.display_name` by joining."""
-        is_active = self.status == self.Status.ACTIVE
-        return (self.user.display_name if is_active else "") or self.invited_name
+    def email(self) -> str:
+        """The account's address, or "" for a membership without a user."""
+        return self.user.email if self.user else ""
+
+    def get_user(self) -> User:
+        """Return `user` where it cannot be None, as on an authenticated membership."""
+        if self.user is None:
+            raise ValueError(f"membership_id={self.id} has no user.")
+        return self.user
+
+
+class Guardianship(TenantModel):
+    """`guardian` acts for `dependant`. A dependant is any membership that has a guardian."""
+
+    guardian = models.ForeignKey(Membership, models.CASCADE, related_name="dependant_links")
+    dependant = models.ForeignKey(Membership, models.CASCADE, related_name="guardian_links")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["guardian", "dependant"], name="guardianship_unique_pair"
+            ),
+            models.CheckConstraint(
+                condition=~models.Q(guardian=models.F("dependant")),
+                name="guardianship_distinct_members",
+                violation_error_message="A member cannot be their own guardian.",
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.guardian}, guardian of {self.dependant}"

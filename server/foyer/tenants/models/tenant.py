@@ -15,6 +15,13 @@ from foyer.tenants.modules import Module, list_module_keys
 HEX_COLOR_PATTERN = r"^#[0-9a-fA-F]{6}$"
 
 
+class Language(models.TextChoices):
+    ENGLISH = "en"
+    GERMAN = "de"
+    FRENCH = "fr"
+    SPANISH = "es"
+
+
 def validate_time_zone(name: str) -> None:
     if name not in available_timezones():
         raise ValidationError("Enter a time zone such as Europe/London.")
@@ -39,6 +46,7 @@ class Tenant(UuidModel):
         blank=True,
     )
     time_zone = models.CharField(max_length=64, default="UTC", validators=[validate_time_zone])
+    language = models.CharField(max_length=10, choices=Language.choices, default=Language.ENGLISH)
     wrapped_data_key = models.TextField(default=generate_wrapped_data_key, editable=False)
 
     class Meta:

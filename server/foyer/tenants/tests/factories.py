@@ -2,7 +2,7 @@ import factory
 from factory.django import DjangoModelFactory
 
 from foyer.accounts.models import User
-from foyer.tenants.models import Group, Membership, Tenant
+from foyer.tenants.models import Group, Guardianship, Membership, Tenant
 
 
 class UserFactory(DjangoModelFactory):
@@ -32,5 +32,14 @@ class MembershipFactory(DjangoModelFactory):
     class Meta:
         model = Membership
 
-    user = factory.SubFactory(UserFactory)
+    name = factory.Sequence(lambda index: f"Member {index}")
+    user = factory.SubFactory(UserFactory, display_name=factory.SelfAttribute("..name"))
     status = Membership.Status.ACTIVE
+
+
+class GuardianshipFactory(DjangoModelFactory):
+    class Meta:
+        model = Guardianship
+
+    guardian = factory.SubFactory(MembershipFactory)
+    dependant = factory.SubFactory(MembershipFactory, user=None)

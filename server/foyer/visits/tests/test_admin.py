@@ -22,7 +22,7 @@ def test_visit_is_read_only(console_client, action):
 
 
 def test_export_contains_visit_in_local_time(console_client):
-    VisitFactory(visitor_name="Hana Müller", host__user__display_name="Alex", has_arrived=True)
+    VisitFactory(visitor_name="Hana Müller", host__name="Alex", has_arrived=True)
 
     _, row = read_csv_rows(console_client.get(f"{VISITS_URL}export.csv"))
 

@@ -11,7 +11,7 @@ def search_hosts(client, text):
 
 @pytest.fixture
 def host(tenant):
-    return MembershipFactory(user__display_name="Chloé O’Neil-Ward", user__email="cw@example.org")
+    return MembershipFactory(name="Chloé O’Neil-Ward", user__email="cw@example.org")
 
 
 @pytest.mark.parametrize("text", ["ch", "CHLOE", "ward", "o'ne", "ward chl"])
