@@ -2,27 +2,9 @@
 
 from datetime import timedelta
 
-# ConsoleMiddleware runs these for the console's paths only, which keeps them off the API.
-CONSOLE_MIDDLEWARE = [
-    "whitenoise.middleware.WhiteNoiseMiddleware",
-    "django.contrib.sessions.middleware.SessionMiddleware",
-    "django.middleware.csrf.CsrfViewMiddleware",
-    "django.contrib.auth.middleware.AuthenticationMiddleware",
-    "django.contrib.messages.middleware.MessageMiddleware",
-    "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    "foyer.console.middleware.AdministratorScopeMiddleware",
-]
-# These checks look for the classes above in MIDDLEWARE.
-SILENCED_SYSTEM_CHECKS = [
-    "admin.E408",
-    "admin.E409",
-    "admin.E410",
-    "security.W002",
-    "security.W003",
-]
-
 SESSION_COOKIE_AGE = int(timedelta(days=7).total_seconds())
-SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = "/admin"
+# The CSRF cookie keeps the default path "/", because public pages have forms too.
+SESSION_COOKIE_PATH = "/admin"
 SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = True
 # Unfold's row and detail actions are links, so another site's link must not carry the session.
 SESSION_COOKIE_SAMESITE = "Strict"

@@ -14,7 +14,7 @@ from unfold.sites import UnfoldAdminSite
 
 from foyer.console import views
 from foyer.console.access import get_access
-from foyer.core.errors import ApiError
+from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 
 # Nobody has a password, and `view_on_site` and `search` read outside the tenant scope.
 REMOVED_URL_NAMES = {"password_change", "password_change_done", "view_on_site", "search"}
@@ -52,16 +52,13 @@ class ConsoleSite(UnfoldAdminSite):
         return super().get_log_entries(request).none()
 
     def admin_view(self, view: Callable, cacheable: bool = False) -> Callable:
-        """Run `view` in a transaction. An ApiError rolls it back and becomes a message."""
+        """Run `view` in a transaction. A service's error rolls it back and becomes a message."""
 
         @wraps(view)
         def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
             try:
                 with transaction.atomic():
                     return view(request, *args, **kwargs)
-            except ApiError as error:
-                messages.error(request, f"{error.detail} Nothing was changed.")
-                return redirect_back(request)
             except DataError:
                 if request.method != "GET":
                     raise
@@ -71,6 +68,10 @@ class ConsoleSite(UnfoldAdminSite):
                 return self.render_unavailable(request, 404)
             except PermissionDenied:
                 return self.render_unavailable(request, 403)
+            except SERVICE_ERRORS as error:
+                reasons = convert_service_error(error).messages
+                messages.error(request, " ".join([*reasons, "Nothing was changed."]))
+                return redirect_back(request)
 
         return super().admin_view(run_view, cacheable)
 

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from django.contrib import admin, auth
 from django.contrib.auth.views import RedirectURLMixin
+from django.core.exceptions import PermissionDenied
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect
 from django.urls import reverse
 from django.utils.decorators import method_decorator
 from django.views.decorators.cache import never_cache
-from django.views.decorators.csrf import csrf_protect
 from django.views.decorators.debug import sensitive_post_parameters
 from django.views.decorators.http import require_POST
 from django.views.generic import FormView
@@ -18,9 +18,9 @@ from rest_framework.throttling import BaseThrottle
 
 from foyer.authentication.services import start_sign_in, verify_sign_in
 from foyer.console.access import get_access, load_access
-from foyer.console.forms import CodeForm, EmailForm
+from foyer.console.admin_forms import CodeForm, EmailForm
+from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 from foyer.console.middleware import select_tenant
-from foyer.core.errors import ApiError
 
 SIGN_IN_SESSION_KEY = "sign_in"
 NOT_ADMINISTRATOR_MESSAGE = (
@@ -28,7 +28,7 @@ NOT_ADMINISTRATOR_MESSAGE = (
 )
 
 
-@method_decorator([sensitive_post_parameters(), csrf_protect, never_cache], name="dispatch")
+@method_decorator([sensitive_post_parameters(), never_cache], name="dispatch")
 class SignInStepView(RedirectURLMixin, FormView):
     template_name = "console/sign_in.html"
     next_page = "admin:index"
@@ -40,8 +40,8 @@ class SignInStepView(RedirectURLMixin, FormView):
     def form_valid(self, form: Any) -> HttpResponse:
         try:
             return self.submit_step(**form.cleaned_data)
-        except ApiError as error:
-            form.add_error(None, error.detail)
+        except SERVICE_ERRORS as error:
+            form.add_error(None, convert_service_error(error).messages)
             return self.form_invalid(form)
 
     def submit_step(self, *args: Any, **kwargs: Any) -> HttpResponse:
@@ -78,7 +78,7 @@ class CodeView(SignInStepView):
     def submit_step(self, code: str) -> HttpResponse:
         user = verify_sign_in(UUID(self.sign_in["id"]), code)
         if not load_access(user).is_allowed:
-            raise ApiError("not_administrator", NOT_ADMINISTRATOR_MESSAGE)
+            raise PermissionDenied(NOT_ADMINISTRATOR_MESSAGE)
         del self.request.session[SIGN_IN_SESSION_KEY]
         auth.login(self.request, user)
         return redirect(self.get_success_url())

@@ -1,8 +1,14 @@
-"""Errors that services raise. The API answers them as `{code, detail}` with `status_code`."""
+"""The errors that services raise besides Django's ValidationError, PermissionDenied and Http404.
+
+`code` is stable and selects the app's text; `detail` is readable by a member. The API translates
+errors in exception_handling.py, and the console in console/errors.py.
+"""
+
+from django.core.exceptions import PermissionDenied
 
 
 class ApiError(Exception):
-    """`code` is stable and selects the app's text; `detail` is readable by a member."""
+    """The base of the errors for whose status Django has no exception. Raise a subclass."""
 
     status_code = 400
 
@@ -15,11 +21,9 @@ class ApiError(Exception):
         self.field_errors = field_errors or {}
 
 
-class ForbiddenError(ApiError):
-    status_code = 403
-
-
 class ConflictError(ApiError):
+    """The input is valid, but the current state does not allow it."""
+
     status_code = 409
 
 
@@ -33,3 +37,11 @@ class RateLimitError(ApiError):
 
 class UnavailableError(ApiError):
     status_code = 503
+
+
+class ForbiddenError(PermissionDenied):
+    """A PermissionDenied that the app tells apart from others by its `code`."""
+
+    def __init__(self, code: str, detail: str) -> None:
+        super().__init__(detail)
+        self.code = code

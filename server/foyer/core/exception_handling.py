@@ -3,18 +3,24 @@
 import logging
 from typing import Any
 
-from django.core.exceptions import RequestDataTooBig
+from django.core.exceptions import (
+    NON_FIELD_ERRORS,
+    PermissionDenied,
+    RequestDataTooBig,
+    ValidationError,
+)
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
 
-from foyer.core.errors import ApiError
+from foyer.core.errors import ApiError, ForbiddenError
 from foyer.core.responses import ErrorResponse
 
 logger = logging.getLogger(__name__)
 
 NOT_FOUND_DETAIL = "No longer available."
+FORBIDDEN_DETAIL = "You aren’t allowed to do this."
 
 
 def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
@@ -29,19 +35,38 @@ def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
     return field_errors
 
 
+def describe_field_errors(detail: Any) -> ErrorResponse:
+    field_errors = flatten_field_errors(detail)
+    return ErrorResponse("validation_failed", "Some fields are not valid.", field_errors)
+
+
+def describe_validation_error(error: ValidationError) -> ErrorResponse:
+    """One message with a `code` keeps that code; any other error is `validation_failed`."""
+    if code := getattr(error, "code", None):
+        return ErrorResponse(code, error.messages[0])
+    messages = ValidationError(error.update_error_dict({})).message_dict
+    if NON_FIELD_ERRORS in messages:
+        messages["nonFieldErrors"] = messages.pop(NON_FIELD_ERRORS)
+    return describe_field_errors(messages)
+
+
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     match error:
         case ApiError():
             body = ErrorResponse(error.code, error.detail, error.field_errors)
             return Response(body, error.status_code)
+        case ValidationError():
+            return Response(describe_validation_error(error), 400)
+        case ForbiddenError():
+            return Response(ErrorResponse(error.code, str(error)), 403)
+        case PermissionDenied():
+            return Response(ErrorResponse("permission_denied", str(error) or FORBIDDEN_DETAIL), 403)
         case Http404():
             return Response(ErrorResponse("not_found", NOT_FOUND_DETAIL), 404)
         case RequestDataTooBig():
             return Response(ErrorResponse("request_too_large", "The request is too large."), 413)
         case exceptions.ValidationError():
-            field_errors = flatten_field_errors(error.detail)
-            body = ErrorResponse("validation_failed", "Some fields are not valid.", field_errors)
-            return Response(body, 400)
+            return Response(describe_field_errors(error.detail), 400)
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             body = ErrorResponse("not_authenticated", "Sign in to continue.")
             return Response(body, 401, headers={"WWW-Authenticate": "Bearer"})

@@ -4,7 +4,7 @@ from django import forms
 from unfold.widgets import UnfoldAdminSingleDateWidget
 
 from foyer.console.forms import NotifyMembersForm
-from foyer.core.serializers import MAX_YEAR, MIN_YEAR
+from foyer.core.validators import MAX_YEAR, MIN_YEAR
 from foyer.events.recurrence import MAX_REPEAT_WEEKS
 
 

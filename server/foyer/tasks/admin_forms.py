@@ -10,7 +10,7 @@ from django.utils import timezone
 from unfold import widgets
 
 from foyer.console.forms import GroupIdsField
-from foyer.core.serializers import MAX_YEAR, MIN_YEAR
+from foyer.core.validators import MAX_YEAR, MIN_YEAR
 from foyer.tasks.models import TASK_TITLE_MAX_LENGTH, Task
 from foyer.tasks.services import build_due_values
 from foyer.tenants.models import Membership

@@ -100,5 +100,13 @@ def test_switch_rejects_tenant_without_administrator_role(administrator, console
     assert console_client.post("/admin/switch/", {"tenant_id": other_tenant.id}).status_code == 404
 
 
-def test_api_request_skips_console_middleware(member_client):
-    assert not hasattr(member_client.get("/me").wsgi_request, "session")
+def test_console_session_does_not_authenticate_api_request(console_client):
+    assert console_client.get("/me").status_code == 401
+
+
+def test_api_request_does_not_read_session(member_client):
+    assert not member_client.get("/me").wsgi_request.session.accessed
+
+
+def test_csrf_cookie_is_sent_to_every_path(db):
+    assert ConsoleClient().get("/admin/login/").cookies["csrftoken"]["path"] == "/"

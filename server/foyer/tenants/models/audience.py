@@ -4,11 +4,17 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
+from django.core.exceptions import ValidationError
 from django.db import models
 
-from foyer.tenants.models.membership import Membership
-from foyer.tenants.models.scoped import TenantModel
+from foyer.tenants.models.membership import Group, Membership
+from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE, TenantModel
 from foyer.tenants.models.viewer import Viewer
+
+
+def validate_group_ids(group_ids: Sequence[UUID]) -> None:
+    if Group.objects.filter(id__in=group_ids).count() < len(set(group_ids)):
+        raise ValidationError(INVALID_CHOICE_MESSAGE, code="invalid_choice")
 
 
 class AudienceModel(TenantModel):
@@ -18,6 +24,11 @@ class AudienceModel(TenantModel):
 
     class Meta:
         abstract = True
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        if field.name == "audience_group_ids":
+            validate_group_ids(self.audience_group_ids)
 
     def list_audience_memberships(self) -> models.QuerySet[Membership]:
         return Membership.objects.filter(build_member_filter(self.audience_group_ids))

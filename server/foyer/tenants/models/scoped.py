@@ -1,8 +1,9 @@
 """The base of every tenant-owned table."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from typing import Any, ClassVar, Self, TypeVar
 
+from django.core.exceptions import NON_FIELD_ERRORS, ValidationError
 from django.db import models
 
 from foyer.core.models import UuidModel
@@ -13,6 +14,17 @@ RowT = TypeVar("RowT", bound="TenantModel", covariant=True)
 
 # Bounds the memory that one INSERT statement takes in a worker.
 INSERT_BATCH_SIZE = 1000
+INVALID_CHOICE_MESSAGE = "That choice is not available."
+
+
+def attribute_unique_errors(error: ValidationError) -> ValidationError:
+    """Move each violation of a constraint on the tenant and one field to that field."""
+    errors = error.update_error_dict({})
+    for violation in errors.pop(NON_FIELD_ERRORS, []):
+        field_names = (violation.params or {}).get("unique_check", [])
+        field_name = field_names[0] if len(field_names) == 1 else NON_FIELD_ERRORS
+        errors.setdefault(field_name, []).append(violation)
+    return ValidationError(errors)
 
 
 class TenantManager(models.Manager[RowT]):
@@ -44,6 +56,27 @@ class TenantModel(UuidModel):
     def delete(self, *args: Any, **kwargs: Any) -> tuple[int, dict[str, int]]:
         self.assign_active_tenant()
         return super().delete(*args, **kwargs)
+
+    def clean_fields(self, exclude: Collection[str] | None = None) -> None:
+        self.assign_active_tenant()
+        super().clean_fields(exclude)
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        if isinstance(field, models.ForeignKey) and not self.has_same_tenant(field):
+            raise ValidationError(INVALID_CHOICE_MESSAGE, code="invalid_choice")
+
+    def validate_constraints(self, exclude: Collection[str] | None = None) -> None:
+        """Include the constraints on `tenant`, which a form excludes for having no such field."""
+        self.assign_active_tenant()
+        try:
+            super().validate_constraints(set(exclude or ()) - {"tenant"})
+        except ValidationError as error:
+            raise attribute_unique_errors(error) from None
+
+    def unique_error_message(self, model_class: Any, unique_check: Sequence[str]) -> Any:
+        field_names = [name for name in unique_check if name != "tenant"]
+        return super().unique_error_message(model_class, field_names)
 
     def assign_active_tenant(self) -> None:
         active_tenant_id = get_active_tenant_id()

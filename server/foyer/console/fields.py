@@ -1,0 +1,34 @@
+from typing import Any
+
+from django.http import HttpRequest
+
+from foyer.console.admin_forms import GroupIdsField
+from foyer.tenants.models import Membership
+
+
+class TenantFieldsMixin:
+    """Shows an audience as a choice of groups, and a member as an autocomplete of active ones."""
+
+    model: Any
+
+    def get_autocomplete_fields(self, request: HttpRequest) -> list[str]:
+        member_fields = [
+            field.name for field in self.model._meta.fields if field.related_model is Membership
+        ]
+        return [*super().get_autocomplete_fields(request), *member_fields]  # type: ignore[misc]
+
+    def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        if db_field.name == "audience_group_ids":
+            return GroupIdsField(
+                label="Audience", help_text="With no group ticked, every member can see this."
+            )
+        is_member_field = db_field.related_model is Membership
+        if is_member_field:
+            members = Membership.objects.filter(status=Membership.Status.ACTIVE)
+            kwargs.setdefault("queryset", members.select_related("user"))
+        field = super().formfield_for_dbfield(db_field, request, **kwargs)  # type: ignore[misc]
+        if field and db_field.is_relation:
+            field.widget.can_delete_related = field.widget.can_view_related = False
+        if field and is_member_field:
+            field.widget.can_add_related = field.widget.can_change_related = False
+        return field

@@ -1,0 +1,44 @@
+import json
+from collections.abc import Iterable
+from typing import Any
+
+from django.contrib.admin.models import ADDITION, CHANGE, DELETION, LogEntry
+from django.contrib.admin.options import get_content_type_for_model
+from django.db import models
+from django.http import HttpRequest
+from unfold.admin import ModelAdmin
+
+
+def write_log_entries(
+    request: HttpRequest, rows: Iterable[models.Model], action_flag: int, message: str | list
+) -> None:
+    """Record who changed `rows`. The log is not encrypted, so `object_repr` stays empty."""
+    LogEntry.objects.bulk_create(
+        LogEntry(
+            user_id=str(request.user.pk),
+            content_type=get_content_type_for_model(row),
+            object_id=str(row.pk),
+            action_flag=action_flag,
+            change_message=message if isinstance(message, str) else json.dumps(message),
+        )
+        for row in rows
+    )
+
+
+class HistoryMixin(ModelAdmin):
+    """Logs who changed which fields of a row, and none of the row's text."""
+
+    def construct_change_message(
+        self, request: HttpRequest, form: Any, formsets: Any, add: bool = False
+    ) -> list:
+        # The entries for `formsets` would hold the text of inline rows.
+        return super().construct_change_message(request, form, None, add)
+
+    def log_addition(self, request: HttpRequest, obj: Any, message: Any) -> None:
+        write_log_entries(request, [obj], ADDITION, message)
+
+    def log_change(self, request: HttpRequest, obj: Any, message: Any) -> None:
+        write_log_entries(request, [obj], CHANGE, message)
+
+    def log_deletions(self, request: HttpRequest, queryset: Iterable[models.Model]) -> None:
+        write_log_entries(request, queryset, DELETION, "")

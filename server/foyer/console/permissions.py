@@ -1,0 +1,42 @@
+"""Which admin pages a signed-in person may open."""
+
+from typing import Any
+
+from django.http import HttpRequest
+
+from foyer.console.access import get_access
+
+
+class AccessMixin:
+    """Derives every admin permission from `is_accessible`."""
+
+    def is_accessible(self, request: HttpRequest) -> bool:
+        return get_access(request).administrator is not None
+
+    def has_module_permission(self, request: HttpRequest) -> bool:
+        return self.is_accessible(request)
+
+    def has_view_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return self.is_accessible(request)
+
+    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return self.is_accessible(request)
+
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return self.is_accessible(request)
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return self.is_accessible(request)
+
+
+class ReadOnlyMixin:
+    """Forbids adding, changing and deleting. List it before the admin or inline class."""
+
+    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
