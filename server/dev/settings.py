@@ -19,7 +19,13 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 # The browser preview is served from another loopback port.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
-CORS_ALLOW_HEADERS = ["authorization", "content-type", "x-tenant-id"]
+CORS_ALLOW_HEADERS = [
+    "accept-language",
+    "authorization",
+    "content-type",
+    "x-tenant-id",
+    "x-time-zone",
+]
 
 EMAIL_BACKEND = "dev.mailbox.MailboxBackend"
 DEFAULT_FROM_EMAIL = "Foyer <foyer@example.org>"

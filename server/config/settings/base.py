@@ -118,5 +118,8 @@ SPECTACULAR_SETTINGS = {
     "OAS_VERSION": "3.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "GET_LIB_DOC_EXCLUDES": "foyer.tenants.openapi.list_undocumented_base_classes",
-    "POSTPROCESSING_HOOKS": ["foyer.core.openapi.add_error_responses"],
+    "POSTPROCESSING_HOOKS": [
+        "foyer.core.openapi.add_error_responses",
+        "foyer.notifications.openapi.add_frame_schemas",
+    ],
 }

@@ -1,7 +1,6 @@
 """The WebSocket at /live. One socket serves all of an account's active memberships.
 
-The app sends one frame, `{"accessToken": …}`. The server sends frames whose `event` is `ready`,
-`heartbeat`, `update`, `bell` or `notification`.
+frames.py defines what it receives and sends.
 """
 
 import asyncio
@@ -19,7 +18,7 @@ from rest_framework.exceptions import AuthenticationFailed
 
 from foyer.accounts.models import DeviceSession
 from foyer.accounts.tokens import TokenClaims, decode_token
-from foyer.core.responses import ApiStruct
+from foyer.notifications.frames import AuthenticationFrame, HeartbeatFrame, ReadyFrame
 from foyer.notifications.live import get_session_group, get_shard_group, get_tenant_group
 from foyer.tenants.queries import list_active_user_memberships
 
@@ -29,10 +28,6 @@ HEARTBEAT_INTERVAL_SECONDS = 30
 CLOSE_NOT_AUTHENTICATED = 4401
 CLOSE_MEMBERSHIPS_CHANGED = 4403
 CLOSE_UNAVAILABLE = 4503
-
-
-class AuthenticationFrame(ApiStruct):
-    access_token: str
 
 
 @database_sync_to_async
@@ -89,7 +84,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             asyncio.create_task(self.expire_after(lifetime_seconds)),
             asyncio.create_task(self.monitor_access(claims.device_session_id, tenant_ids)),
         ]
-        await self.send_frame({"event": "ready"})
+        await self.send_frame(msgspec.to_builtins(ReadyFrame()))
 
     async def join_groups(self, device_session_id: UUID, tenant_ids: dict[UUID, UUID]) -> None:
         # The base class leaves `self.groups` on disconnect.
@@ -117,7 +112,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             elif current_tenant_ids != tenant_ids:
                 await self.close_once(CLOSE_MEMBERSHIPS_CHANGED)
             else:
-                await self.send_frame({"event": "heartbeat"})
+                await self.send_frame(msgspec.to_builtins(HeartbeatFrame()))
 
     def cancel_timers(self) -> None:
         for timer in self.timers:

@@ -5,8 +5,10 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
+import msgspec
 from django.db import transaction
 
+from foyer.notifications.frames import BellFrame, Frame, TenantFrame, UpdateFrame
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.publisher import GroupMessages, send_to_groups
 from foyer.tenants.models import Membership
@@ -47,9 +49,9 @@ def send_on_commit(messages: GroupMessages) -> None:
     transaction.on_commit(lambda: send_to_groups(messages), robust=True)
 
 
-def publish_frame(frame: dict[str, str], membership_ids: Iterable[UUID] | None) -> None:
+def publish_frame(frame: Frame, membership_ids: Iterable[UUID] | None) -> None:
     tenant_id = get_active_tenant_id()
-    message = {"type": "forward_frame", "frame": {**frame, "tenantId": str(tenant_id)}}
+    message = {"type": "forward_frame", "frame": msgspec.to_builtins(frame)}
     if membership_ids is None:
         send_on_commit({get_tenant_group(tenant_id): message})
     else:
@@ -60,13 +62,18 @@ def publish_update(
     target_type: TargetType, target_id: UUID, membership_ids: Iterable[UUID] | None = None
 ) -> None:
     """After commit, tell `membership_ids` (None: the whole tenant) that the target changed."""
-    frame = {"event": "update", "type": target_type.value, "id": str(target_id)}
+    frame = UpdateFrame(get_active_tenant_id(), target_type.value, target_id)
     publish_frame(frame, membership_ids)
 
 
 def publish_bell_change(membership_ids: Iterable[UUID]) -> None:
     """After commit, tell `membership_ids` that their records or unread count changed."""
-    publish_frame({"event": "bell"}, membership_ids)
+    publish_frame(BellFrame(get_active_tenant_id()), membership_ids)
+
+
+def publish_tenant_change() -> None:
+    """After commit, tell every member that the tenant's settings changed."""
+    publish_frame(TenantFrame(get_active_tenant_id()), membership_ids=None)
 
 
 def close_member_sockets(membership: Membership) -> None:

@@ -10,7 +10,7 @@ from foyer.console.access import get_administrator
 from foyer.console.base import OperatorModelAdmin, ReadOnlyMixin, TenantModelAdmin
 from foyer.members.forms import OrganisationSettingsForm
 from foyer.members.models import OrganisationSettings
-from foyer.notifications.live import publish_frame
+from foyer.notifications.live import publish_tenant_change
 from foyer.tenants.models import Tenant
 from foyer.tenants.services import remove_tenant_logo, set_tenant_logo
 
@@ -56,4 +56,4 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
             set_tenant_logo(obj, logo_file)
         elif form.cleaned_data["remove_logo"]:
             remove_tenant_logo(obj)
-        publish_frame({"event": "tenant"}, membership_ids=None)
+        publish_tenant_change()
