@@ -25,7 +25,7 @@ class ConfirmationMixin(ModelAdmin):
 
     delete_confirmation_template = "console/delete_confirmation.html"
     delete_selected_confirmation_template = delete_confirmation_template
-    deletion_notice = "Everything that belongs to it is deleted too. This can’t be undone."
+    deletion_warning = "Everything that belongs to it is deleted too. This can’t be undone."
 
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple:
         """Name only the selected rows: related rows can be private to a member."""

@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import QuerySet
@@ -10,16 +11,18 @@ from django.urls import reverse
 from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.core.writes import Values
 from foyer.events import services
-from foyer.events.forms import EventForm
+from foyer.events.admin_forms import EventForm
 from foyer.events.models import Event, Rsvp
 from foyer.events.queries import EventFilter, build_event_filter
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 MOVE_HELP = "Changing the time or the site notifies everyone who is going or on the waitlist."
-CANCELLATION_NOTICE = "Everyone who is going or on the waitlist is told. This can’t be undone."
-REMOVAL_NOTICE = "They are told, and their places go to the waitlist. This can’t be undone."
+CANCELLATION_WARNING = "Everyone who is going or on the waitlist is told. This can’t be undone."
+REMOVAL_WARNING = "They are told, and their places go to the waitlist. This can’t be undone."
 
 
 class PeriodFilter(admin.SimpleListFilter):
@@ -45,7 +48,7 @@ class EventAdmin(TenantModelAdmin):
     ordering = ["-starts_at"]
     readonly_fields = ["render_attendee_link", "cancelled_at"]
     actions = ["cancel_events"]
-    deletion_notice = (
+    deletion_warning = (
         "The replies are deleted too. If the event is not over, everyone who is going or on the "
         "waitlist is told that it is cancelled."
     )
@@ -78,17 +81,19 @@ class EventAdmin(TenantModelAdmin):
             f", {event.waitlist_count} waiting" if event.waitlist_count else "",
         )
 
-    def save_model(self, request: HttpRequest, obj: Event, form: EventForm, change: bool) -> None:
-        values = form.cleaned_data
-        if change:
-            changed_fields = set(form.changed_data) & set(services.EDITABLE_FIELDS)
-            services.update_event(obj.id, {name: values[name] for name in changed_fields})
-            return
-        events = services.create_event(
-            obj, should_notify=values["notify_members"], repeat_until=values["repeat_until"]
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Event:
+        return services.create_event(
+            values, should_notify=options["notify_members"], repeat_until=options["repeat_until"]
         )
-        if len(events) > 1:
-            self.message_user(request, f"Created {len(events)} weekly events.")
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_event(row_id, changes)
+
+    def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
+        super().save_related(request, form, formsets, change)
+        if last_day := form.cleaned_data.get("repeat_until"):
+            count = len(services.list_repeat_periods(form.instance, last_day)) + 1
+            self.message_user(request, f"Created {count} weekly event{pluralize(count)}.")
 
     def delete_model(self, request: HttpRequest, obj: Event) -> None:
         services.delete_event(obj.id)
@@ -99,7 +104,7 @@ class EventAdmin(TenantModelAdmin):
             request,
             events,
             title="Cancel events",
-            message=CANCELLATION_NOTICE,
+            message=CANCELLATION_WARNING,
             submit_label="Cancel and tell them",
         ):
             return confirmation
@@ -145,7 +150,7 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
     @admin.action(description="Remove selected from the event", permissions=["view"])
     def remove_attendees(self, request: HttpRequest, rsvps: QuerySet) -> TemplateResponse | None:
         if confirmation := self.render_confirmation(
-            request, rsvps, title="Remove attendees", message=REMOVAL_NOTICE, submit_label="Remove"
+            request, rsvps, title="Remove attendees", message=REMOVAL_WARNING, submit_label="Remove"
         ):
             return confirmation
         # Waitlisted rows sort first, so that a selected member is not promoted and then removed.

@@ -8,6 +8,7 @@ from django.utils import dateformat
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event
 from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.services import notify_members
+from foyer.tenants.models import Membership
 
 DAY_AND_TIME_FORMAT = "D j M, H:i"
 
@@ -70,9 +71,10 @@ def notify_event_cancelled(event: Event) -> None:
     )
 
 
-def notify_attendee_removed(event: Event, membership_id: UUID) -> None:
+def notify_attendees_removed(event: Event, membership_ids: Iterable[UUID]) -> None:
+    members = Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
     notify_members(
-        event.list_audience_memberships().filter(id=membership_id).values_list("id", flat=True),
+        members.values_list("id", flat=True),
         kind=NotificationKind.EVENT_CANCELLED,
         target_id=event.id,
         title=f"You’re off the list: {event.title}",

@@ -77,5 +77,7 @@ class RsvpView(TenantView):
     @extend_schema(operation_id="setRsvp", request=RsvpSerializer, responses=EventResponse)
     def put(self, request: Request, id: UUID) -> Response:
         """Answer 409 `event_full` or `rsvp_closed` when the status cannot be set."""
-        services.set_rsvp(self.membership, id, **validate_body(request, RsvpSerializer))
+        services.set_rsvp(
+            self.membership, self.membership, id, **validate_body(request, RsvpSerializer)
+        )
         return render_event(id)

@@ -1,13 +1,15 @@
 """Keeps an event's counts and waitlist positions consistent. Callers hold the event's lock."""
 
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django.utils import timezone
 
 from foyer.events import notifications
-from foyer.events.models import Event, Rsvp, RsvpStatus
+from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.rules import get_remaining_capacity
+from foyer.tenants.participation import build_access_filter
 
 COUNT_FIELDS = ("accepted_count", "waitlist_count")
+UPDATE_BATCH_SIZE = 1000
 
 
 def shift_waitlist_positions(event: Event, after_position: int, offset: int) -> None:
@@ -36,22 +38,46 @@ def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
     rsvp.save()
 
 
-def cancel_ineligible_waitlisted_rsvps(event: Event) -> None:
-    """A member who has left the audience cannot see the event, so must not be given a place."""
-    ineligible_rsvps = event.rsvps.filter(waitlist_position__isnull=False).exclude(
-        membership__in=event.list_audience_memberships()
+def list_inaccessible_rsvps() -> QuerySet[Rsvp]:
+    """Return the going and waitlisted RSVPs whose member can no longer attend their event."""
+    active_rsvps = Rsvp.objects.filter(status__in=ACTIVE_RSVP_STATUSES)
+    return active_rsvps.exclude(build_access_filter("event"))
+
+
+def renumber_waitlist(event: Event) -> None:
+    waitlisted_rsvps = event.rsvps.filter(status=RsvpStatus.WAITLISTED)
+    rsvps = list(waitlisted_rsvps.order_by("waitlist_position"))
+    for position, rsvp in enumerate(rsvps, start=1):
+        rsvp.waitlist_position = position
+    Rsvp.objects.bulk_update(rsvps, ["waitlist_position"], batch_size=UPDATE_BATCH_SIZE)
+    event.waitlist_count = len(rsvps)
+
+
+def cancel_inaccessible_rsvps(event: Event) -> None:
+    """Apply the stored audience of `event`. The caller saves the event's COUNT_FIELDS."""
+    rsvps = list_inaccessible_rsvps().filter(event=event)
+    membership_ids = list(rsvps.values_list("membership_id", flat=True))
+    if not membership_ids:
+        return
+    event.rsvps.filter(membership_id__in=membership_ids).update(
+        status=RsvpStatus.CANCELLED,
+        waitlist_position=None,
+        reminder_offset_min=None,
+        updated_at=timezone.now(),
     )
-    # Last position first, so that a shift leaves the other loaded positions valid.
-    for rsvp in ineligible_rsvps.order_by("-waitlist_position"):
-        save_rsvp_status(event, rsvp, RsvpStatus.CANCELLED)
+    event.accepted_count = event.rsvps.filter(status=RsvpStatus.GOING).count()
+    renumber_waitlist(event)
+    notifications.notify_attendees_removed(event, membership_ids)
+
+
+def can_promote(event: Event) -> bool:
+    is_full = get_remaining_capacity(event.capacity, event.accepted_count) == 0
+    return event.waitlist_count > 0 and not is_full
 
 
 def promote_waitlisted_rsvps(event: Event) -> None:
     """Fill free capacity in waitlist order. The caller saves the event's COUNT_FIELDS."""
     remaining_capacity = get_remaining_capacity(event.capacity, event.accepted_count)
-    if remaining_capacity == 0 or event.waitlist_count == 0:
-        return
-    cancel_ineligible_waitlisted_rsvps(event)
     last_position = event.waitlist_count if remaining_capacity is None else remaining_capacity
     promoted_rsvps = event.rsvps.filter(waitlist_position__lte=last_position)
     notifications.notify_event_promoted(
@@ -64,8 +90,18 @@ def promote_waitlisted_rsvps(event: Event) -> None:
     shift_waitlist_positions(event, after_position=promoted_count, offset=promoted_count)
 
 
-def change_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
-    """Move `rsvp` to a different `status`, and give any freed place to the waitlist."""
-    save_rsvp_status(event, rsvp, status)
-    promote_waitlisted_rsvps(event)
+def reconcile_rsvps(event: Event) -> None:
+    """Cancel the RSVPs of members without access, then give free capacity to the waitlist."""
+    cancel_inaccessible_rsvps(event)
+    if can_promote(event):
+        promote_waitlisted_rsvps(event)
     event.save(update_fields=COUNT_FIELDS)
+
+
+def change_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
+    """Move `rsvp` to a different `status`, and give any freed capacity to the waitlist."""
+    save_rsvp_status(event, rsvp, status)
+    if can_promote(event):
+        reconcile_rsvps(event)
+    else:
+        event.save(update_fields=COUNT_FIELDS)

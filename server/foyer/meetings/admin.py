@@ -47,7 +47,7 @@ class MeetingAdmin(TenantModelAdmin):
     search_fields = ["title"]
     ordering = ["-starts_at", "-id"]
     actions = ["cancel_meetings"]
-    deletion_notice = "Replies and action items go too. Members are told if it has not ended."
+    deletion_warning = "Replies and action items go too. Members are told if it has not ended."
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Meeting]:
         meetings = super().get_queryset(request)

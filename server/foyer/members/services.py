@@ -10,7 +10,7 @@ from django.db.models import QuerySet
 from foyer.accounts.models import User, normalize_email
 from foyer.bookings.services import cancel_member_bookings
 from foyer.core.errors import ConflictError
-from foyer.events.services import release_member_rsvps
+from foyer.events.services import release_inaccessible_rsvps
 from foyer.members.jobs import send_tenant_invitations
 from foyer.members.models import Invitation
 from foyer.notifications.live import close_member_sockets
@@ -146,21 +146,20 @@ def update_membership(membership: Membership, field_names: list[str]) -> None:
 
 
 @transaction.atomic
-def release_membership(membership: Membership) -> None:
-    """Free the member's places and bookings, and disconnect their devices."""
-    release_member_rsvps(membership)
-    cancel_member_bookings(membership)
-    close_member_sockets(membership)
-
-
-@transaction.atomic
-def remove_membership(membership: Membership) -> None:
+def end_membership(membership: Membership) -> None:
     """End the membership. Its row stays, so past submissions and visits keep their author."""
-    check_not_last_administrator(membership)
     membership.status = Membership.Status.REMOVED
     membership.role = Membership.Role.MEMBER
     membership.group_ids = []
     membership.invite_code_hash = ""
     membership.save()
     Invitation.objects.filter(membership=membership).delete()
-    release_membership(membership)
+    release_inaccessible_rsvps([membership.id])
+    cancel_member_bookings(membership)
+    close_member_sockets(membership)
+
+
+@transaction.atomic
+def remove_membership(membership: Membership) -> None:
+    check_not_last_administrator(membership)
+    end_membership(membership)

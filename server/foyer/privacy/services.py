@@ -11,7 +11,7 @@ from foyer.accounts.models import User
 from foyer.authentication.models import SignInCode
 from foyer.feedback.queries import list_user_feedback
 from foyer.feedback.services import delete_feedback, delete_user_feedback
-from foyer.members.services import check_not_last_administrator, release_membership
+from foyer.members.services import check_not_last_administrator, end_membership
 from foyer.privacy import queries
 from foyer.privacy.models import DeletionRequest, DeletionStatus
 from foyer.tenants.idempotency import get_or_create_by_client_id
@@ -62,7 +62,7 @@ def cancel_deletion(user: User, request_id: UUID) -> None:
 
 def erase_membership(membership: Membership) -> None:
     with activate_tenant(membership.tenant_id):
-        release_membership(membership)
+        end_membership(membership)
         delete_member_uploads(membership)
         if membership.user:
             delete_user_feedback(membership.user, membership.tenant_id)

@@ -11,7 +11,7 @@ def add_attendees(event, member_count):
     """Return new members who are going, or waitlisted in order once `event` is full."""
     memberships = MembershipFactory.create_batch(member_count)
     for membership in memberships:
-        set_rsvp(membership, event.id, "waitlisted")
+        set_rsvp(membership, membership, event.id, "waitlisted")
     return memberships
 
 

@@ -27,7 +27,7 @@ def put_rsvps_concurrently(event, memberships, status):
     return sorted(response.status_code for response in responses)
 
 
-def test_ten_attend_requests_for_one_vacancy_accept_one():
+def test_ten_attend_requests_for_capacity_1_accept_one():
     event = EventFactory(capacity=1)
 
     status_codes = put_rsvps_concurrently(event, MembershipFactory.create_batch(10), "going")
@@ -44,12 +44,13 @@ def test_join_waitlist_requests_get_consecutive_positions():
     assert sorted(get_waitlist(event)) == [1, 2, 3, 4]
 
 
-def test_duplicate_attend_requests_take_one_place():
+def test_duplicate_attend_requests_count_once():
     event = EventFactory(capacity=3)
 
     status_codes = put_rsvps_concurrently(event, [MembershipFactory()] * 5, "going")
 
-    assert (status_codes, event.accepted_count) == ([200] * 5, 1)
+    assert status_codes == [200] * 5
+    assert event.accepted_count == 1
 
 
 def test_cancellations_promote_one_member_each():

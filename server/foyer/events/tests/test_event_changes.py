@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 from django.utils import timezone
 
+from foyer.events.models import Event
 from foyer.events.services import cancel_event, create_event, delete_event, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.events.tests.helpers import add_attendees, list_recipients
@@ -24,7 +25,8 @@ def event():
 @pytest.fixture
 def active_members(event):
     """One member going and one waitlisted. A third has declined."""
-    set_rsvp(MembershipFactory(), event.id, "not_going")
+    declining_member = MembershipFactory()
+    set_rsvp(declining_member, declining_member, event.id, "not_going")
     return set(add_attendees(event, 2))
 
 
@@ -43,13 +45,13 @@ def test_site_change_names_site_and_tenant_local_time(event):
     assert NotificationRecord.objects.get().body == "Now Thu 5 Jul, 18:00–19:00 · Clubhouse"
 
 
-def test_other_edits_notify_nobody(event, active_members):
+def test_other_edits_have_no_recipients(event, active_members):
     update_event(event.id, {"title": "Renamed", "description": "New", "starts_at": event.starts_at})
 
     assert not NotificationRecord.objects.exists()
 
 
-def test_correcting_past_event_notifies_nobody():
+def test_correcting_past_event_has_no_recipients():
     event = RsvpFactory(event__starts_at=timezone.now() - timedelta(days=2)).event
 
     update_event(event.id, {"site": SiteFactory()})
@@ -74,9 +76,10 @@ def test_removal_of_cancelled_event_does_not_notify_again(event, remove_event):
     assert list_recipients("event_cancelled") == attendees
 
 
-def create_series(starts_at, repeat_until, **fields):
-    event = EventFactory.build(starts_at=starts_at, **fields)
-    return create_event(event, should_notify=True, repeat_until=repeat_until)
+def create_series(starts_at, repeat_until, duration=timedelta(hours=1)):
+    values = {"title": "Circuits", "starts_at": starts_at, "ends_at": starts_at + duration}
+    create_event(values, should_notify=True, repeat_until=repeat_until)
+    return Event.objects.order_by("starts_at")
 
 
 def test_weekly_series_notifies_once(membership):
@@ -89,6 +92,6 @@ def test_weekly_repeat_in_skipped_hour_keeps_duration():
     starts_at = datetime(2040, 3, 18, 1, 30, tzinfo=LONDON)
     duration = timedelta(minutes=30)
 
-    _, repeat = create_series(starts_at, date(2040, 3, 25), ends_at=starts_at + duration)
+    _, repeat = create_series(starts_at, date(2040, 3, 25), duration)
 
     assert repeat.ends_at - repeat.starts_at == duration

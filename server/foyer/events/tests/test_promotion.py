@@ -1,7 +1,7 @@
 import pytest
 
 from foyer.core.errors import ConflictError
-from foyer.events.services import release_member_rsvps, remove_attendee, set_rsvp, update_event
+from foyer.events.services import remove_attendee, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory
 from foyer.events.tests.helpers import (
     add_attendees,
@@ -9,6 +9,7 @@ from foyer.events.tests.helpers import (
     get_waitlist,
     list_recipients,
 )
+from foyer.members.services import remove_membership
 from foyer.notifications.tests.factories import PushTokenFactory
 from foyer.notifications.tests.relay import MockRelay
 from foyer.tenants.tests.factories import GroupFactory
@@ -16,10 +17,10 @@ from foyer.tenants.tests.factories import GroupFactory
 pytestmark = pytest.mark.usefixtures("tenant")
 
 EXITS = {
-    "not_going": lambda event, member: set_rsvp(member, event.id, "not_going"),
-    "cancelled": lambda event, member: set_rsvp(member, event.id, "cancelled"),
+    "not_going": lambda event, member: set_rsvp(member, member, event.id, "not_going"),
+    "cancelled": lambda event, member: set_rsvp(member, member, event.id, "cancelled"),
     "administrator": lambda event, member: remove_attendee(event.id, member.id),
-    "removed_membership": lambda event, member: release_member_rsvps(member),
+    "removed_membership": lambda event, member: remove_membership(member),
 }
 
 
@@ -52,7 +53,7 @@ def test_promotion_sends_one_push(settings, django_capture_on_commit_callbacks):
 
     with MockRelay() as relay, django_capture_on_commit_callbacks(execute=True):
         settings.PUSH_RELAY_URL = relay.url
-        set_rsvp(members[0], event.id, "not_going")
+        set_rsvp(members[0], members[0], event.id, "not_going")
 
     assert relay.list_accepted_tokens() == [tokens[2]]
 
@@ -86,7 +87,7 @@ def create_overbooked_event():
     return event, members
 
 
-def test_lowering_capacity_removes_nobody(member_client):
+def test_lowering_capacity_cancels_no_rsvp(member_client):
     event, _ = create_overbooked_event()
 
     body = member_client.get(f"/events/{event.id}").json()
@@ -94,10 +95,10 @@ def test_lowering_capacity_removes_nobody(member_client):
     assert (body["acceptedCount"], body["remainingCapacity"]) == (4, 0)
 
 
-def test_cancellation_above_capacity_promotes_nobody():
+def test_cancellation_above_capacity_promotes_no_rsvp():
     event, members = create_overbooked_event()
 
-    set_rsvp(members[0], event.id, "not_going")
+    set_rsvp(members[0], members[0], event.id, "not_going")
 
     assert get_waitlist(event) == {1: members[4]}
 
@@ -113,7 +114,7 @@ def test_member_outside_audience_is_not_promoted():
     assert get_going_members(event) == {group_member}
 
 
-def test_raising_capacity_after_start_promotes_nobody(time_machine):
+def test_raising_capacity_after_start_promotes_no_rsvp(time_machine):
     event = EventFactory(capacity=0)
     [member] = add_attendees(event, 1)
     time_machine.move_to(event.starts_at)
@@ -128,7 +129,7 @@ def test_release_after_start_changes_nothing(time_machine):
     attendee, _ = add_attendees(event, 2)
     time_machine.move_to(event.starts_at)
 
-    release_member_rsvps(attendee)
+    remove_membership(attendee)
 
     assert get_going_members(event) == {attendee}
 

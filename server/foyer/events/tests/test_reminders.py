@@ -18,8 +18,8 @@ HOUR = timedelta(hours=1)
 SECOND = timedelta(seconds=1)
 
 REMINDER_REMOVALS = {
-    "declined": lambda event, member: set_rsvp(member, event.id, "not_going"),
-    "switched_off": lambda event, member: set_rsvp(member, event.id, "going", None),
+    "declined": lambda event, member: set_rsvp(member, member, event.id, "not_going"),
+    "switched_off": lambda event, member: set_rsvp(member, member, event.id, "going", None),
     "cancelled": lambda event, member: cancel_event(event.id),
     "hidden": lambda event, member: update_event(
         event.id, {"audience_group_ids": [GroupFactory().id]}
@@ -31,7 +31,7 @@ REMINDER_REMOVALS = {
 def event(membership):
     """An event that `membership` attends with a reminder offset of one hour."""
     event = EventFactory()
-    set_rsvp(membership, event.id, "going")
+    set_rsvp(membership, membership, event.id, "going")
     return event
 
 

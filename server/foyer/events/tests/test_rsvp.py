@@ -31,7 +31,7 @@ def test_attend_on_full_event_returns_event_full(member_client):
     assert get_error(put_rsvp(member_client, event, "going")) == (409, "event_full")
 
 
-def test_join_waitlist_on_event_with_room_sets_going(member_client):
+def test_join_waitlist_on_event_with_remaining_capacity_sets_going(member_client):
     response = put_rsvp(member_client, EventFactory(capacity=1), "waitlisted")
 
     assert response.json()["rsvp"]["status"] == "going"

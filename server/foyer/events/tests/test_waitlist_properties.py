@@ -23,7 +23,7 @@ class ReferenceEvent:
     going: set = field(default_factory=set)
     queue: list = field(default_factory=list)
 
-    def has_room(self):
+    def has_remaining_capacity(self):
         return self.capacity is None or len(self.going) < self.capacity
 
     def apply_rsvp(self, member, status):
@@ -31,12 +31,12 @@ class ReferenceEvent:
             self.going.discard(member)
             self.queue = [queued for queued in self.queue if queued != member]
         elif member not in [*self.going, *self.queue] and (
-            status == "waitlisted" or self.has_room()
+            status == "waitlisted" or self.has_remaining_capacity()
         ):
             self.queue.append(member)
 
     def drain_queue(self):
-        while self.queue and self.has_room():
+        while self.queue and self.has_remaining_capacity():
             self.going.add(self.queue.pop(0))
 
 
@@ -55,7 +55,7 @@ def test_random_sequence_keeps_positions_gapless_and_promotion_in_order(tenant, 
             member, status = random.choice(members), random.choice(STATUSES)
             expected.apply_rsvp(member, status)
             with suppress(ConflictError):
-                set_rsvp(member, event.id, status)
+                set_rsvp(member, member, event.id, status)
         expected.drain_queue()
 
         event.refresh_from_db()

@@ -17,7 +17,7 @@ class GroupAdmin(TenantModelAdmin):
     fields = ["name"]
     list_display = ["name", "render_members_link"]
     search_fields = ["name"]
-    deletion_notice = "The people in a deleted group stay members."
+    deletion_warning = "The people in a deleted group stay members."
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         members = Membership.objects.filter(group_ids__contains=[OuterRef("id")])

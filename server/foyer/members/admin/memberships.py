@@ -77,7 +77,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     search_fields = ["name__unaccent", "user__email"]
     readonly_fields = ["get_name", "get_email"]
     actions = [resend_selected, *ExportMixin.actions]
-    deletion_notice = (
+    deletion_warning = (
         "They lose access at once, and their places and bookings are freed. "
         "Their past form answers and visits are kept."
     )

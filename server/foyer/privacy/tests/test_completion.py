@@ -87,8 +87,8 @@ def test_account_deletion_removes_stored_files(membership, media_root):
 def test_deletion_promotes_waitlisted_member(tenant, membership):
     event = EventFactory(capacity=1)
     waitlisted_membership = MembershipFactory()
-    set_rsvp(membership, event.id, "going")
-    set_rsvp(waitlisted_membership, event.id, "waitlisted")
+    set_rsvp(membership, membership, event.id, "going")
+    set_rsvp(waitlisted_membership, waitlisted_membership, event.id, "waitlisted")
 
     delete_data(membership.user, tenant)
 

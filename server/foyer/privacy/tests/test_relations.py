@@ -11,7 +11,7 @@ EXPECTED_DELETION_RULES = {
     "assets.Asset.assignee": "SET_NULL",
     "meetings.ActionItem.assignee": "SET_NULL",
     "visits.KioskDevice.created_by": "SET_NULL",
-    # release_membership frees these first.
+    # end_membership frees these first.
     "bookings.Booking.membership": "CASCADE",
     "events.Rsvp.membership": "CASCADE",
     # Their services delete the stored files first.

@@ -15,6 +15,6 @@
       {{ deleted_objects|unordered_list }}{{ deletable_objects.0|unordered_list }}
     </ul>
     {% get_model_admin opts as model_admin %}
-    <p>{{ model_admin.deletion_notice }}</p>
+    <p>{{ model_admin.deletion_warning }}</p>
   {% endif %}
 {% endblock %}

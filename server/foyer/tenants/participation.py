@@ -1,0 +1,37 @@
+"""Who may hold a reply or a booking, and who may act for them."""
+
+from django.core.exceptions import PermissionDenied
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.http import Http404
+from django.utils.translation import gettext as _
+
+from foyer.tenants.models import Guardianship, Membership
+
+
+def list_participants() -> QuerySet[Membership]:
+    """Return the active members in their own right who have a user or a guardian."""
+    has_guardian = Exists(Guardianship.objects.filter(dependant_id=OuterRef("id")))
+    return Membership.objects.filter(
+        Q(user__isnull=False) | has_guardian,
+        status=Membership.Status.ACTIVE,
+        is_guardian_only=False,
+    )
+
+
+def build_access_filter(audience_relation: str) -> Q:
+    """Match rows whose `membership` is a participant in the audience of `audience_relation`."""
+    audience = f"{audience_relation}__audience_group_ids"
+    participant = list_participants().filter(id=OuterRef("membership_id"))
+    is_in_group = Exists(participant.filter(group_ids__overlap=OuterRef(audience)))
+    return (Q(**{audience: []}) & Exists(participant)) | is_in_group
+
+
+def require_participant(membership: Membership) -> None:
+    if membership.is_guardian_only or membership.status != Membership.Status.ACTIVE:
+        raise PermissionDenied(_("Only members can take part."))
+
+
+def require_acting_for(actor: Membership, membership: Membership) -> None:
+    """Raise Http404 unless `actor` is `membership` or one of its guardians."""
+    if actor != membership and not membership.guardian_links.filter(guardian=actor).exists():
+        raise Http404
