@@ -1,4 +1,5 @@
 import pytest
+from django.db.models import Model
 
 from foyer.console.tests.clients import create_console_client
 from foyer.tenants.encryption import load_tenant_cipher
@@ -11,6 +12,19 @@ from tests.clients import create_member_client
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture(autouse=True)
+def forbid_deferred_field_queries(monkeypatch):
+    """Fail when code reads a field that `only()` left out, which costs a query per row."""
+    refresh_from_db = Model.refresh_from_db
+
+    def refresh_loaded_fields(instance, using=None, fields=None, from_queryset=None):
+        if field_names := instance.get_deferred_fields().intersection(fields or ()):
+            pytest.fail(f"Add field_names={field_names} of {instance._meta.label} to only().")
+        refresh_from_db(instance, using, fields, from_queryset)
+
+    monkeypatch.setattr(Model, "refresh_from_db", refresh_loaded_fields)
 
 
 @pytest.fixture

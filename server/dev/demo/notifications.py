@@ -62,7 +62,7 @@ def list_entries(membership: Membership, now: datetime) -> Iterator[DemoEntry]:
     for visit in list_visible_visits(membership).filter(status=VisitStatus.ARRIVED)[:1]:
         title = f"{visit.visitor_name} has arrived"
         yield DemoEntry(Kind.VISIT_ARRIVED, visit, title, "Waiting at reception.")
-    for post in list_visible_posts(membership).order_by("-published_at")[:1]:
+    for post in list_visible_posts(membership, timezone.now()).order_by("-published_at")[:1]:
         yield DemoEntry(Kind.POST_PUBLISHED, post, post.title, post.excerpt)
     for task in list_visible_tasks(membership).filter(source=TaskSource.ASSIGNED)[:1]:
         yield DemoEntry(Kind.TASK_ASSIGNED, task, "New task for you", task.title)

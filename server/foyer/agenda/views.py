@@ -14,4 +14,4 @@ class AgendaView(TenantView):
 
     @extend_schema(operation_id="getAgenda", responses=AgendaResponse)
     def get(self, request: Request) -> Response:
-        return Response(get_agenda(self.membership.tenant, timezone.now()))
+        return Response(get_agenda(self.membership, timezone.now()))

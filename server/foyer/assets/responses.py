@@ -1,9 +1,7 @@
-from collections.abc import Mapping
 from datetime import date, datetime
-from typing import Any
 from uuid import UUID
 
-from foyer.assets.queries import ASSET_COLUMNS
+from foyer.assets.models import Asset
 from foyer.core.responses import ApiStruct, Page
 
 
@@ -20,5 +18,12 @@ class AssetPage(Page):
     results: list[AssetResponse]
 
 
-def build_asset_response(row: Mapping[str, Any]) -> AssetResponse:
-    return AssetResponse(**{column: row[column] for column in ASSET_COLUMNS})
+def build_asset_response(asset: Asset) -> AssetResponse:
+    return AssetResponse(
+        id=asset.id,
+        tag=asset.tag,
+        name=asset.name,
+        condition=asset.condition,
+        due_back=asset.due_back,
+        assigned_at=asset.assigned_at,
+    )

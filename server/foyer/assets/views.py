@@ -2,14 +2,14 @@ from datetime import date
 from uuid import UUID
 
 from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from foyer.assets.queries import list_asset_rows
+from foyer.assets.queries import list_visible_assets
 from foyer.assets.responses import AssetPage, AssetResponse, build_asset_response
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
@@ -21,9 +21,11 @@ class AssetListView(TenantView):
     def get(self, request: Request) -> Response:
         """List the member's assets by `dueBack`, those without one last."""
         # A cursor cannot hold a null position.
-        assets = list_asset_rows(self.membership).annotate(sort_date=Coalesce("due_back", date.max))
-        rows, next_url = paginate_rows(request, assets, ordering=("sort_date", "tag"))
-        return Response(AssetPage(results=list(map(build_asset_response, rows)), next=next_url))
+        assets = list_visible_assets(self.membership).annotate(
+            sort_date=Coalesce("due_back", date.max)
+        )
+        page, next_url = paginate_rows(request, assets, ordering=("sort_date", "tag"))
+        return Response(AssetPage(results=list(map(build_asset_response, page)), next=next_url))
 
 
 class AssetDetailView(TenantView):
@@ -31,5 +33,5 @@ class AssetDetailView(TenantView):
 
     @extend_schema(operation_id="getAsset", responses=AssetResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        row = get_row_or_404(list_asset_rows(self.membership), id=id)
-        return Response(build_asset_response(row))
+        asset = get_object_or_404(list_visible_assets(self.membership), id=id)
+        return Response(build_asset_response(asset))

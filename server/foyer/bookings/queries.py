@@ -1,19 +1,13 @@
-from typing import Any, NamedTuple
+from datetime import datetime
+from typing import NamedTuple
 
 from django.db.models import Q, QuerySet
 
 from foyer.bookings.models import Booking, BookingStatus, Resource
 from foyer.bookings.slots import Slot
-from foyer.core.expressions import NOW
-from foyer.core.queries import build_queryset_once
-from foyer.tenants.models import (
-    ACTIVE_MEMBERSHIP,
-    Membership,
-    Viewer,
-)
+from foyer.tenants.models import Membership
 
-RESOURCE_COLUMNS = (
-    "id",
+RESOURCE_FIELDS = (
     "type",
     "name",
     "description",
@@ -22,22 +16,15 @@ RESOURCE_COLUMNS = (
     "open_to",
     "capacity",
 )
-BOOKING_COLUMNS: tuple[str, ...] = (
-    "id",
+BOOKING_FIELDS = (
     "starts_at",
     "ends_at",
     "status",
-    "resource_id",
     "resource__name",
     "resource__type",
     "resource__description",
-    "resource__site_id",
-    "resource__site__name",
-    "resource__site__address",
-    "resource__site__lat",
-    "resource__site__lng",
+    "resource__site",
 )
-IS_UPCOMING = Q(status=BookingStatus.CONFIRMED, ends_at__gt=NOW)
 
 
 class SlotOccupancy(NamedTuple):
@@ -46,23 +33,34 @@ class SlotOccupancy(NamedTuple):
     has_own_booking: bool
 
 
-def list_visible_resources(membership: Viewer) -> QuerySet[Resource]:
+def list_visible_resources(membership: Membership) -> QuerySet[Resource]:
     """Resources have no audience, so every member of the tenant sees all of them."""
     return Resource.objects.all()
 
 
 def list_resource_summaries(membership: Membership) -> QuerySet[Resource]:
-    return list_visible_resources(membership).only(*RESOURCE_COLUMNS)
+    return list_visible_resources(membership).only(*RESOURCE_FIELDS)
 
 
-def list_visible_bookings(membership: Viewer) -> QuerySet[Booking]:
+def list_visible_bookings(membership: Membership) -> QuerySet[Booking]:
     return Booking.objects.filter(membership_id=membership.id)
 
 
-@build_queryset_once
-def list_booking_rows() -> QuerySet[Any, dict[str, Any]]:
-    """Return the member's bookings of every status, as BOOKING_COLUMNS."""
-    return list_visible_bookings(ACTIVE_MEMBERSHIP).values(*BOOKING_COLUMNS)
+def list_bookings_with_resource(membership: Membership) -> QuerySet[Booking]:
+    return list_visible_bookings(membership).select_related("resource__site").only(*BOOKING_FIELDS)
+
+
+def build_upcoming_filter(now: datetime) -> Q:
+    return Q(status=BookingStatus.CONFIRMED, ends_at__gt=now)
+
+
+def list_upcoming_bookings(membership: Membership, now: datetime) -> QuerySet[Booking]:
+    return list_bookings_with_resource(membership).filter(build_upcoming_filter(now))
+
+
+def list_past_bookings(membership: Membership, now: datetime) -> QuerySet[Booking]:
+    """Return the bookings that have ended or are cancelled."""
+    return list_bookings_with_resource(membership).exclude(build_upcoming_filter(now))
 
 
 def list_slot_occupancies(

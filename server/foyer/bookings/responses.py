@@ -1,16 +1,10 @@
-from collections.abc import Mapping
 from datetime import date, datetime
-from typing import Any
 from uuid import UUID
 
-from foyer.bookings.models import BookingStatus, Resource, ResourceType
+from foyer.bookings.models import Booking, BookingStatus, Resource, ResourceType
 from foyer.bookings.queries import SlotOccupancy
 from foyer.core.responses import ApiStruct, Page
-from foyer.locations.responses import (
-    RELATED_SITE_COLUMNS,
-    SiteResponse,
-    build_related_site_response,
-)
+from foyer.locations.responses import SiteResponse, build_site_response
 
 
 class ResourceResponse(ApiStruct):
@@ -90,18 +84,17 @@ def build_slot_response(occupancy: SlotOccupancy, local_now: datetime) -> SlotRe
     )
 
 
-def build_booking_response(row: Mapping[str, Any], now: datetime) -> BookingResponse:
-    """Build the response from a row of `queries.list_booking_rows`."""
-    site_row = {column: row[f"resource__{column}"] for column in RELATED_SITE_COLUMNS}
+def build_booking_response(booking: Booking, now: datetime) -> BookingResponse:
+    resource = booking.resource
     return BookingResponse(
-        id=row["id"],
-        resource_id=row["resource_id"],
-        resource_name=row["resource__name"],
-        resource_type=row["resource__type"],
-        resource_description=row["resource__description"],
-        site=build_related_site_response(site_row),
-        starts_at=row["starts_at"],
-        ends_at=row["ends_at"],
-        status=row["status"],
-        can_cancel=row["status"] == BookingStatus.CONFIRMED and now < row["starts_at"],
+        id=booking.id,
+        resource_id=resource.id,
+        resource_name=resource.name,
+        resource_type=ResourceType(resource.type),
+        resource_description=resource.description,
+        site=build_site_response(resource.site) if resource.site else None,
+        starts_at=booking.starts_at,
+        ends_at=booking.ends_at,
+        status=BookingStatus(booking.status),
+        can_cancel=booking.status == BookingStatus.CONFIRMED and now < booking.starts_at,
     )

@@ -9,8 +9,8 @@ from rest_framework.response import Response
 from foyer.bookings import queries, responses, serializers, services
 from foyer.bookings.slots import find_first_bookable_day, list_day_slots
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.core.validation import validate_body, validate_query
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
@@ -18,9 +18,9 @@ from foyer.tenants.views import TenantView
 RESOURCE_PAGE_SIZE = 100
 
 
-def render_booking(booking_id: UUID, status: int = 200) -> Response:
-    row = get_row_or_404(queries.list_booking_rows(), id=booking_id)
-    return Response(responses.build_booking_response(row, timezone.now()), status)
+def render_booking(membership: Membership, booking_id: UUID, status: int = 200) -> Response:
+    booking = get_object_or_404(queries.list_bookings_with_resource(membership), id=booking_id)
+    return Response(responses.build_booking_response(booking, timezone.now()), status)
 
 
 class ResourceListView(TenantView):
@@ -78,13 +78,14 @@ class BookingListView(TenantView):
     def get(self, request: Request) -> Response:
         """List the member's bookings. `past` also holds the cancelled ones."""
         now = timezone.now()
-        rows = queries.list_booking_rows()
-        is_upcoming = queries.IS_UPCOMING
         if validate_query(request, serializers.BookingQuerySerializer)["period"] == "upcoming":
-            page, next_url = paginate_rows(request, rows.filter(is_upcoming), ("starts_at", "id"))
+            bookings = queries.list_upcoming_bookings(self.membership, now)
+            ordering = ("starts_at", "id")
         else:
-            page, next_url = paginate_rows(request, rows.exclude(is_upcoming), ("-starts_at", "id"))
-        results = [responses.build_booking_response(row, now) for row in page]
+            bookings = queries.list_past_bookings(self.membership, now)
+            ordering = ("-starts_at", "id")
+        page, next_url = paginate_rows(request, bookings, ordering)
+        results = [responses.build_booking_response(booking, now) for booking in page]
         return Response(responses.BookingPage(results=results, next=next_url))
 
     @extend_schema(
@@ -99,7 +100,7 @@ class BookingListView(TenantView):
         """
         values = validate_body(request, serializers.BookingSerializer)
         booking = services.create_booking(self.membership, **values)
-        return render_booking(booking.id, status=201)
+        return render_booking(self.membership, booking.id, status=201)
 
 
 class BookingDetailView(TenantView):
@@ -107,7 +108,7 @@ class BookingDetailView(TenantView):
 
     @extend_schema(operation_id="getBooking", responses=responses.BookingResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        return render_booking(id)
+        return render_booking(self.membership, id)
 
 
 class BookingCancellationView(TenantView):
@@ -117,4 +118,4 @@ class BookingCancellationView(TenantView):
     def post(self, request: Request, id: UUID) -> Response:
         """Answer 409 `booking_started` from the booking's start."""
         services.cancel_own_booking(self.membership, id)
-        return render_booking(id)
+        return render_booking(self.membership, id)

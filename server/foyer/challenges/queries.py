@@ -1,63 +1,65 @@
-from typing import Any
-from uuid import UUID
+from typing import TYPE_CHECKING, Any, TypeAlias, TypedDict
 
 from django.db.models import Count, F, FilteredRelation, Q, QuerySet, Window
 from django.db.models.functions import Rank
 
 from foyer.accounts.models import User
 from foyer.challenges.models import Challenge, ChallengeEntry, ChallengeParticipant, EntrySource
-from foyer.core.queries import build_queryset_once
-from foyer.tenants.models import (
-    ACTIVE_MEMBERSHIP,
-    Membership,
-    Viewer,
-    build_audience_filter,
-    build_member_filter,
-)
+from foyer.tenants.models import Membership, build_audience_filter, build_member_filter
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.scope import activate_tenant
 
+if TYPE_CHECKING:
+    from django_stubs_ext import WithAnnotations
 
-def list_visible_challenges(membership: Viewer) -> QuerySet[Challenge]:
+
+class OwnParticipationAnnotations(TypedDict):
+    """Both values are None unless the member has joined."""
+
+    own_total: int | None
+    is_sync_enabled: bool | None
+
+
+class RankAnnotations(TypedDict):
+    rank: int
+    name: str
+
+
+ChallengeWithParticipation: TypeAlias = "WithAnnotations[Challenge, OwnParticipationAnnotations]"
+RankedParticipant: TypeAlias = "WithAnnotations[ChallengeParticipant, RankAnnotations]"
+
+
+def list_visible_challenges(membership: Membership) -> QuerySet[Challenge]:
     return Challenge.objects.filter(build_audience_filter(membership))
 
 
-@build_queryset_once
-def list_challenges_with_participation() -> QuerySet[Any]:
-    """Annotate `own_total` and `is_sync_enabled`, which are None unless the member has joined."""
-    is_own = Q(participants__membership_id=ACTIVE_MEMBERSHIP.id)
-    return list_visible_challenges(ACTIVE_MEMBERSHIP).annotate(
-        own_participant=FilteredRelation("participants", condition=is_own),
-        own_total=F("own_participant__total"),
-        is_sync_enabled=F("own_participant__is_sync_enabled"),
-    )
-
-
-@build_queryset_once
-def list_audience_participants(*audience_group_ids: UUID) -> QuerySet[ChallengeParticipant]:
-    # Few members are outside the audience of a large challenge, so this is cheaper than a join.
-    excluded_members = Membership.objects.exclude(build_member_filter(audience_group_ids))
-    return ChallengeParticipant.objects.exclude(membership__in=excluded_members)
-
-
-@build_queryset_once
-def list_ranked_rows(*audience_group_ids: UUID) -> QuerySet[Any, Any]:
-    return (
-        list_audience_participants(*audience_group_ids)
-        .annotate(rank=Window(Rank(), order_by="-total"))
-        .order_by("-total", "id")
-        .values("id", "rank", "total", "membership_id", "membership__name")
+def list_challenges_with_participation(
+    membership: Membership,
+) -> QuerySet[ChallengeWithParticipation]:
+    is_own = Q(participants__membership_id=membership.id)
+    own_participant = FilteredRelation("participants", condition=is_own)
+    challenges = list_visible_challenges(membership).alias(own_participant=own_participant)
+    return challenges.annotate(
+        own_total=F("own_participant__total"), is_sync_enabled=F("own_participant__is_sync_enabled")
     )
 
 
 def list_active_participants(challenge: Challenge) -> QuerySet[ChallengeParticipant]:
     """Return the participants who can still open the challenge, and so can still leave it."""
-    return list_audience_participants(*challenge.audience_group_ids).filter(challenge=challenge)
+    # Few members are outside the audience of a large challenge, so this is cheaper than a join.
+    excluded_members = Membership.objects.exclude(build_member_filter(challenge.audience_group_ids))
+    participants = ChallengeParticipant.objects.filter(challenge=challenge)
+    return participants.exclude(membership__in=excluded_members)
 
 
-def list_leaderboard_rows(challenge: Challenge) -> QuerySet[Any, Any]:
+def list_ranked_participants(challenge: Challenge) -> QuerySet[RankedParticipant]:
     """Return the active participants by descending total. Slice only: a filter changes `rank`."""
-    return list_ranked_rows(*challenge.audience_group_ids).filter(challenge=challenge)
+    return (
+        list_active_participants(challenge)
+        .only("total", "membership")
+        .annotate(rank=Window(Rank(), order_by="-total"), name=F("membership__name"))
+        .order_by("-total", "id")
+    )
 
 
 def count_participants(challenge: Challenge, total: int) -> dict[str, int]:
@@ -73,10 +75,10 @@ def build_counted_entry_filter(challenge: Challenge) -> Q:
     return Q(challenge_id=challenge.id, day__range=(challenge.starts_on, challenge.ends_on))
 
 
-@build_queryset_once
-def list_own_entry_rows() -> QuerySet[Any, Any]:
-    entries = ChallengeEntry.objects.filter(membership_id=ACTIVE_MEMBERSHIP.id)
-    return entries.order_by("-day").values_list("day", "value", "source")
+def list_counted_entries(membership: Membership, challenge: Challenge) -> QuerySet[ChallengeEntry]:
+    is_counted = build_counted_entry_filter(challenge)
+    entries = ChallengeEntry.objects.filter(is_counted, membership_id=membership.id)
+    return entries.only("day", "value", "source").order_by("-day")
 
 
 def list_synced_entries(membership: Membership) -> QuerySet[ChallengeEntry]:

@@ -1,10 +1,11 @@
-from collections.abc import Mapping
 from datetime import date
-from typing import Any
 from uuid import UUID
 
+from msgspec.structs import asdict
+
 from foyer.challenges import queries, rules
-from foyer.challenges.models import ChallengeMetric, EntrySource
+from foyer.challenges.models import ChallengeEntry, ChallengeMetric, EntrySource
+from foyer.challenges.queries import ChallengeWithParticipation, RankedParticipant
 from foyer.core.responses import ApiStruct, Page
 from foyer.tenants.models import Membership
 
@@ -80,54 +81,61 @@ def abbreviate_name(display_name: str) -> str:
     return f"{words[0]} {words[-1][0]}." if len(words) > 1 else display_name
 
 
-def build_leaderboard_row(row: Mapping[str, Any], membership: Membership) -> LeaderboardRowResponse:
+def build_leaderboard_row(
+    participant: RankedParticipant, membership: Membership
+) -> LeaderboardRowResponse:
     return LeaderboardRowResponse(
-        id=row["id"],
-        rank=row["rank"],
-        name=abbreviate_name(row["membership__name"]),
-        total=row["total"],
-        is_own=row["membership_id"] == membership.id,
+        id=participant.id,
+        rank=participant.rank,
+        name=abbreviate_name(participant.name),
+        total=participant.total,
+        is_own=participant.membership_id == membership.id,
     )
 
 
-def build_challenge_fields(challenge: Any, today: date) -> dict[str, Any]:
-    """Return ChallengeResponse's fields for a row of `list_challenges_with_participation`."""
-    return {
-        "id": challenge.id,
-        "title": challenge.title,
-        "description": challenge.description,
-        "metric": challenge.metric,
-        "unit": challenge.unit,
-        "starts_on": challenge.starts_on,
-        "ends_on": challenge.ends_on,
-        "is_finished": rules.is_finished(challenge, today),
-        "total": challenge.own_total,
-    }
+def build_entry_response(entry: ChallengeEntry) -> ChallengeEntryResponse:
+    return ChallengeEntryResponse(
+        day=entry.day, value=entry.value, source=EntrySource(entry.source)
+    )
+
+
+def build_challenge_response(
+    challenge: ChallengeWithParticipation, today: date
+) -> ChallengeResponse:
+    return ChallengeResponse(
+        id=challenge.id,
+        title=challenge.title,
+        description=challenge.description,
+        metric=ChallengeMetric(challenge.metric),
+        unit=challenge.unit,
+        starts_on=challenge.starts_on,
+        ends_on=challenge.ends_on,
+        is_finished=rules.is_finished(challenge, today),
+        total=challenge.own_total,
+    )
 
 
 def load_challenge_detail(
-    challenge: Any, membership: Membership, today: date
+    challenge: ChallengeWithParticipation, membership: Membership, today: date
 ) -> ChallengeDetailResponse:
-    """Query the standings for a row of `list_challenges_with_participation`."""
     is_joined = challenge.own_total is not None
     counts = queries.count_participants(challenge, challenge.own_total or 0)
     participation = None
     if is_joined:
-        leader_rows = queries.list_leaderboard_rows(challenge)[:LEADER_COUNT]
-        is_counted = queries.build_counted_entry_filter(challenge)
-        entry_rows = queries.list_own_entry_rows().filter(is_counted)
+        leaders = queries.list_ranked_participants(challenge)[:LEADER_COUNT]
+        entries = queries.list_counted_entries(membership, challenge)
         participation = ParticipationResponse(
             rank=counts["higher_count"] + 1,
             is_tied=counts["equal_count"] > 1,
-            leaders=[build_leaderboard_row(row, membership) for row in leader_rows],
-            entries=[ChallengeEntryResponse(*row) for row in entry_rows],
+            leaders=[build_leaderboard_row(leader, membership) for leader in leaders],
+            entries=[build_entry_response(entry) for entry in entries],
         )
     return ChallengeDetailResponse(
-        **build_challenge_fields(challenge, today),
+        **asdict(build_challenge_response(challenge, today)),
         participant_count=counts["participant_count"],
         max_daily_value=rules.MAX_DAILY_VALUES[challenge.metric],
         permitted_actions=rules.list_permitted_actions(
-            challenge, today, is_joined, challenge.is_sync_enabled
+            challenge, today, is_joined, bool(challenge.is_sync_enabled)
         ),
         participation=participation,
     )

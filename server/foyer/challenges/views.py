@@ -29,7 +29,7 @@ class ChallengeView(TenantView):
     module = Module.CHALLENGES
 
     def render_detail(self, challenge_id: UUID) -> Response:
-        challenges = queries.list_challenges_with_participation()
+        challenges = queries.list_challenges_with_participation(self.membership)
         challenge = get_object_or_404(challenges, id=challenge_id)
         today = services.get_today(self.membership)
         return Response(responses.load_challenge_detail(challenge, self.membership, today))
@@ -44,12 +44,9 @@ class ChallengeListView(ChallengeView):
     def get(self, request: Request) -> Response:
         """List challenges by descending last day, so finished ones come last."""
         today = services.get_today(self.membership)
-        challenges = queries.list_challenges_with_participation()
+        challenges = queries.list_challenges_with_participation(self.membership)
         page, next_url = paginate_rows(request, challenges, ordering=("-ends_on", "id"))
-        results = [
-            responses.ChallengeResponse(**responses.build_challenge_fields(challenge, today))
-            for challenge in page
-        ]
+        results = [responses.build_challenge_response(challenge, today) for challenge in page]
         return Response(responses.ChallengePage(results=results, next=next_url))
 
 
@@ -75,7 +72,7 @@ class LeaderboardView(ChallengeView):
             id=id,
             participants__membership_id=self.membership.id,
         )
-        rows = list(queries.list_leaderboard_rows(challenge)[offset : next_offset + 1])
+        rows = list(queries.list_ranked_participants(challenge)[offset : next_offset + 1])
         next_url = None
         if len(rows) > LEADERBOARD_PAGE_SIZE:
             rows.pop()

@@ -2,7 +2,6 @@ from collections.abc import Callable
 from typing import Any
 
 from django.db import models
-from django.utils import timezone
 
 
 class LazyValue(models.Expression):
@@ -21,7 +20,3 @@ class RowCount(models.Subquery):
 
     def __init__(self, rows: models.QuerySet[Any]) -> None:
         super().__init__(rows.values("id"), output_field=models.IntegerField())
-
-
-# The server's clock, which services also use. Django's `Now()` is the database's.
-NOW = LazyValue(timezone.now, models.DateTimeField())

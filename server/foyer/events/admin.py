@@ -8,6 +8,7 @@ from django.http import HttpRequest
 from django.template.defaultfilters import pluralize
 from django.template.response import TemplateResponse
 from django.urls import reverse
+from django.utils import timezone
 from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
@@ -34,7 +35,7 @@ class PeriodFilter(admin.SimpleListFilter):
 
     def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
         period = self.value()
-        return queryset.filter(build_event_filter(period)) if period else queryset
+        return queryset.filter(build_event_filter(period, timezone.now())) if period else queryset
 
 
 @admin.register(Event)

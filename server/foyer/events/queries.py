@@ -1,34 +1,47 @@
-from typing import Any
+from datetime import datetime
+from typing import TYPE_CHECKING, TypeAlias, TypedDict
 
-from django.db.models import FilteredRelation, Q, QuerySet, TextChoices
+from django.db.models import F, FilteredRelation, Q, QuerySet, TextChoices
 
 from foyer.accounts.models import User
-from foyer.core.expressions import NOW
-from foyer.core.queries import build_queryset_once
 from foyer.events.models import Event, RsvpStatus
-from foyer.locations.responses import RELATED_SITE_COLUMNS
-from foyer.tenants.models import ACTIVE_MEMBERSHIP, Membership, Viewer, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter
 from foyer.tenants.modules import Module
 from foyer.tenants.queries import list_user_memberships
 
-# A phone schedules 60; the rest leaves room for reminders that have fired before their event.
+if TYPE_CHECKING:
+    from django_stubs_ext import WithAnnotations
+
+# A phone schedules 60; the surplus covers reminders that have fired before their event.
 MAX_REMINDER_COUNT = 100
 
-EVENT_COLUMNS: tuple[str, ...] = (
-    "id",
+EVENT_FIELDS = (
     "title",
     "description",
     "starts_at",
     "ends_at",
+    "site",
     "capacity",
     "accepted_count",
     "waitlist_count",
     "cancelled_at",
-    "own_rsvp__status",
-    "own_rsvp__waitlist_position",
-    "own_rsvp__reminder_offset_min",
-    *RELATED_SITE_COLUMNS,
 )
+
+
+class OwnRsvpAnnotations(TypedDict):
+    """All values are None when the member has not replied."""
+
+    rsvp_status: RsvpStatus | None
+    waitlist_position: int | None
+    reminder_offset_min: int | None
+
+
+class ReminderAnnotations(TypedDict):
+    reminder_offset_min: int
+
+
+EventWithReminder: TypeAlias = "WithAnnotations[Event, ReminderAnnotations]"
+EventWithRsvp: TypeAlias = "WithAnnotations[Event, OwnRsvpAnnotations]"
 
 
 class EventFilter(TextChoices):
@@ -39,52 +52,74 @@ class EventFilter(TextChoices):
     PAST = "past"
 
 
-def list_visible_events(membership: Viewer) -> QuerySet[Event]:
+def list_visible_events(membership: Membership) -> QuerySet[Event]:
     return Event.objects.filter(build_audience_filter(membership))
 
 
-def list_events_with_own_rsvp() -> QuerySet[Any]:
-    own_rsvp = FilteredRelation("rsvps", condition=Q(rsvps__membership_id=ACTIVE_MEMBERSHIP.id))
-    return list_visible_events(ACTIVE_MEMBERSHIP).annotate(own_rsvp=own_rsvp)
+def join_own_rsvp(membership: Membership) -> QuerySet[Event]:
+    """Return the visible events, with the member's RSVP as the relation `own_rsvp`."""
+    own_rsvp = FilteredRelation("rsvps", condition=Q(rsvps__membership_id=membership.id))
+    return list_visible_events(membership).alias(own_rsvp=own_rsvp)
 
 
-def build_event_filter(event_filter: str) -> Q:
-    """Return the condition on `list_events_with_own_rsvp` for an EventFilter value."""
-    is_rsvp_open = Q(starts_at__gt=NOW, cancelled_at=None)
+def select_response_fields(events: QuerySet[Event]) -> QuerySet[EventWithRsvp]:
+    """Select what an EventResponse shows from a queryset of `join_own_rsvp`."""
+    return (
+        events.select_related("site")
+        .only(*EVENT_FIELDS)
+        .annotate(
+            rsvp_status=F("own_rsvp__status"),
+            waitlist_position=F("own_rsvp__waitlist_position"),
+            reminder_offset_min=F("own_rsvp__reminder_offset_min"),
+        )
+    )
+
+
+def list_events_with_rsvp(membership: Membership) -> QuerySet[EventWithRsvp]:
+    return select_response_fields(join_own_rsvp(membership))
+
+
+def build_event_filter(event_filter: str, now: datetime) -> Q:
+    """Return the condition on `join_own_rsvp` for an EventFilter value."""
+    is_rsvp_open = Q(starts_at__gt=now, cancelled_at=None)
     match event_filter:
         case EventFilter.GOING:
-            return Q(ends_at__gt=NOW, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
+            return Q(ends_at__gt=now, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
         case EventFilter.WAITLISTED:
             return is_rsvp_open & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
         case EventFilter.UNANSWERED:
             # Testing the join column lets PostgreSQL plan an anti-join.
             return is_rsvp_open & Q(own_rsvp__event_id=None)
         case EventFilter.PAST:
-            return Q(starts_at__lt=NOW, ends_at__lte=NOW)
+            return Q(starts_at__lt=now, ends_at__lte=now)
         case _:
-            return Q(ends_at__gt=NOW)
+            return Q(ends_at__gt=now)
 
 
-def select_event_rows(*conditions: Q) -> QuerySet[Any, dict[str, Any]]:
-    """Return visible events joined to their site and the member's RSVP, as EVENT_COLUMNS.
-
-    Pass conditions on `own_rsvp` here, because a later `filter()` would join it a second time.
-    """
-    return list_events_with_own_rsvp().filter(*conditions).values(*EVENT_COLUMNS)
-
-
-@build_queryset_once
-def list_event_rows() -> QuerySet[Any, dict[str, Any]]:
-    return select_event_rows()
+def list_filtered_events(
+    membership: Membership, event_filter: str, now: datetime
+) -> QuerySet[Event]:
+    events = join_own_rsvp(membership)
+    if event_filter == EventFilter.UNANSWERED and membership.is_guardian_only:
+        return events.none()
+    return events.filter(build_event_filter(event_filter, now))
 
 
-@build_queryset_once
-def list_filtered_event_rows(event_filter: str) -> QuerySet[Any, dict[str, Any]]:
-    return select_event_rows(build_event_filter(event_filter))
+def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Event]:
+    return list_filtered_events(membership, EventFilter.UNANSWERED, now)
 
 
-def list_unanswered_events() -> QuerySet[Any]:
-    return list_events_with_own_rsvp().filter(build_event_filter(EventFilter.UNANSWERED))
+def list_going_events(membership: Membership, now: datetime) -> QuerySet[EventWithRsvp]:
+    return select_response_fields(list_filtered_events(membership, EventFilter.GOING, now))
+
+
+def list_joined_events(membership: Membership, now: datetime) -> QuerySet[EventWithRsvp]:
+    """Return the events of the filters GOING and WAITLISTED."""
+    is_going = build_event_filter(EventFilter.GOING, now)
+    is_waitlisted = build_event_filter(EventFilter.WAITLISTED, now)
+    # Both conditions imply the bound on ends_at, which lets the index skip past events.
+    events = join_own_rsvp(membership).filter(is_going | is_waitlisted, ends_at__gt=now)
+    return select_response_fields(events)
 
 
 def list_event_memberships(user: User) -> QuerySet[Membership]:
@@ -94,12 +129,17 @@ def list_event_memberships(user: User) -> QuerySet[Membership]:
     )
 
 
-@build_queryset_once
-def list_reminder_rows() -> QuerySet[Any, dict[str, Any]]:
-    has_reminder = Q(
-        starts_at__gt=NOW,
+def list_reminder_events(membership: Membership, now: datetime) -> QuerySet[EventWithReminder]:
+    """Return the earliest future events that the member attends with a reminder."""
+    events = join_own_rsvp(membership).filter(
+        starts_at__gt=now,
         cancelled_at=None,
         own_rsvp__status=RsvpStatus.GOING,
         own_rsvp__reminder_offset_min__isnull=False,
     )
-    return select_event_rows(has_reminder).order_by("starts_at", "id")[:MAX_REMINDER_COUNT]
+    return (
+        events.select_related("site")
+        .only("tenant", "title", "starts_at", "site__name")
+        .annotate(reminder_offset_min=F("own_rsvp__reminder_offset_min"))
+        .order_by("starts_at", "id")[:MAX_REMINDER_COUNT]
+    )

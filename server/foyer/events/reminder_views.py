@@ -1,5 +1,6 @@
 """Reminder routes span all of the user's organisations, because a phone has one pending set."""
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -13,7 +14,6 @@ from foyer.events.responses import (
     build_reminder_response,
 )
 from foyer.events.serializers import ReminderPreferenceSerializer, ReminderReportSerializer
-from foyer.tenants.models import activate_membership
 from foyer.tenants.scope import activate_tenant
 
 
@@ -23,9 +23,9 @@ class ReminderListView(AccountView):
         """List each organisation's earliest events that the member attends with a reminder."""
         results = []
         for membership in queries.list_event_memberships(self.user):
-            with activate_membership(membership):
-                rows = queries.list_reminder_rows()
-                results += [build_reminder_response(row, membership.tenant_id) for row in rows]
+            with activate_tenant(membership.tenant_id):
+                events = queries.list_reminder_events(membership, timezone.now())
+                results += [build_reminder_response(event) for event in events]
         return Response(ReminderListResponse(results=results))
 
 

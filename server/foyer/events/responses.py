@@ -1,12 +1,12 @@
-from collections.abc import Mapping
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
 from foyer.events import rules
 from foyer.events.models import RsvpStatus
-from foyer.locations.responses import SiteResponse, build_related_site_response
+from foyer.events.queries import EventWithReminder, EventWithRsvp
+from foyer.locations.responses import SiteResponse, build_site_response
+from foyer.tenants.models import Membership
 
 
 class RsvpResponse(ApiStruct):
@@ -52,52 +52,49 @@ class ReminderPreferenceResponse(ApiStruct):
     default_offset_min: int | None
 
 
-def build_rsvp_response(row: Mapping[str, Any]) -> RsvpResponse | None:
-    if row["own_rsvp__status"] is None:
+def build_rsvp_response(event: EventWithRsvp) -> RsvpResponse | None:
+    if event.rsvp_status is None:
         return None
     return RsvpResponse(
-        status=row["own_rsvp__status"],
-        waitlist_position=row["own_rsvp__waitlist_position"],
-        reminder_offset_min=row["own_rsvp__reminder_offset_min"],
+        status=event.rsvp_status,
+        waitlist_position=event.waitlist_position,
+        reminder_offset_min=event.reminder_offset_min,
     )
 
 
-def build_event_response(row: Mapping[str, Any], now: datetime) -> EventResponse:
-    """Build the response from a row of `queries.list_event_rows`."""
-    remaining_capacity = rules.get_remaining_capacity(row["capacity"], row["accepted_count"])
+def build_event_response(
+    event: EventWithRsvp, membership: Membership, now: datetime
+) -> EventResponse:
+    remaining_capacity = rules.get_remaining_capacity(event.capacity, event.accepted_count)
+    is_rsvp_open = rules.is_rsvp_open(event.starts_at, event.cancelled_at, now)
     permitted_actions = []
-    if rules.is_rsvp_open(row["starts_at"], row["cancelled_at"], now):
+    if is_rsvp_open and not membership.is_guardian_only:
         permitted_actions = rules.list_permitted_actions(
-            row["own_rsvp__status"], is_full=remaining_capacity == 0
+            event.rsvp_status, is_full=remaining_capacity == 0
         )
     return EventResponse(
-        id=row["id"],
-        title=row["title"],
-        description=row["description"],
-        starts_at=row["starts_at"],
-        ends_at=row["ends_at"],
-        site=build_related_site_response(row),
-        capacity=row["capacity"],
-        accepted_count=row["accepted_count"],
+        id=event.id,
+        title=event.title,
+        description=event.description,
+        starts_at=event.starts_at,
+        ends_at=event.ends_at,
+        site=build_site_response(event.site) if event.site else None,
+        capacity=event.capacity,
+        accepted_count=event.accepted_count,
         remaining_capacity=remaining_capacity,
-        waitlist_count=row["waitlist_count"],
-        is_cancelled=row["cancelled_at"] is not None,
-        rsvp=build_rsvp_response(row),
+        waitlist_count=event.waitlist_count,
+        is_cancelled=event.cancelled_at is not None,
+        rsvp=build_rsvp_response(event),
         permitted_actions=permitted_actions,
     )
 
 
-def build_event_page(rows: list[Any], next_url: str | None, now: datetime) -> EventPage:
-    return EventPage(results=[build_event_response(row, now) for row in rows], next=next_url)
-
-
-def build_reminder_response(row: Mapping[str, Any], tenant_id: UUID) -> ReminderResponse:
-    """Build the response from a row of `queries.list_reminder_rows`."""
+def build_reminder_response(event: EventWithReminder) -> ReminderResponse:
     return ReminderResponse(
-        tenant_id=tenant_id,
-        event_id=row["id"],
-        title=row["title"],
-        starts_at=row["starts_at"],
-        site_name=row["site__name"],
-        reminder_offset_min=row["own_rsvp__reminder_offset_min"],
+        tenant_id=event.tenant_id,
+        event_id=event.id,
+        title=event.title,
+        starts_at=event.starts_at,
+        site_name=event.site.name if event.site else None,
+        reminder_offset_min=event.reminder_offset_min,
     )

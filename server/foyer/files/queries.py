@@ -1,23 +1,13 @@
-from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet, Subquery
 from django.db.models.expressions import RawSQL
 from django.http import Http404
 
-from foyer.core.queries import build_queryset_once
 from foyer.files.models import FileItem, Folder
-from foyer.tenants.models import ACTIVE_MEMBERSHIP, Viewer, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter
 
-FILE_COLUMNS: tuple[str, ...] = (
-    "id",
-    "folder_id",
-    "name",
-    "mime_type",
-    "size_bytes",
-    "version",
-    "updated_at",
-)
+FILE_FIELDS = ("folder", "name", "mime_type", "size_bytes", "version", "updated_at")
 
 # The ORM has no recursive queries. UNION drops repeated rows, so both end even on a cycle.
 SUBTREE_FOLDER_IDS_TEMPLATE = """(
@@ -45,7 +35,7 @@ class SubtreeFolderIds(Subquery):
     template = SUBTREE_FOLDER_IDS_TEMPLATE
 
 
-def build_hidden_folder_ids(membership: Viewer) -> Subquery:
+def build_hidden_folder_ids(membership: Membership) -> Subquery:
     """Select the folders whose own audience, or an ancestor's, excludes `membership`."""
     return SubtreeFolderIds(Folder.objects.exclude(build_audience_filter(membership)).values("id"))
 
@@ -55,19 +45,17 @@ def build_path_folder_ids(folder_id: UUID) -> RawSQL:
     return RawSQL(PATH_FOLDER_IDS_SQL, [folder_id])
 
 
-def list_visible_files(membership: Viewer) -> QuerySet[FileItem]:
+def list_visible_files(membership: Membership) -> QuerySet[FileItem]:
     is_in_hidden_folder = Q(folder_id__in=build_hidden_folder_ids(membership))
     return FileItem.objects.filter(build_audience_filter(membership), ~is_in_hidden_folder)
 
 
-@build_queryset_once
-def list_file_rows() -> QuerySet[Any, dict[str, Any]]:
-    return list_visible_files(ACTIVE_MEMBERSHIP).values(*FILE_COLUMNS)
+def list_file_summaries(membership: Membership) -> QuerySet[FileItem]:
+    return list_visible_files(membership).only(*FILE_FIELDS)
 
 
-@build_queryset_once
-def list_visible_folders() -> QuerySet[Folder]:
-    hidden_ids = build_hidden_folder_ids(ACTIVE_MEMBERSHIP)
+def list_visible_folders(membership: Membership) -> QuerySet[Folder]:
+    hidden_ids = build_hidden_folder_ids(membership)
     return Folder.objects.exclude(id__in=hidden_ids).only("name", "parent").order_by("name", "id")
 
 
@@ -90,12 +78,14 @@ def list_folder_paths() -> list[tuple[UUID, str]]:
     return sorted(paths, key=lambda entry: entry[1].casefold())
 
 
-def get_folder_context(folder_id: UUID | None) -> tuple[list[Folder], list[Folder]]:
+def get_folder_context(
+    membership: Membership, folder_id: UUID | None
+) -> tuple[list[Folder], list[Folder]]:
     """Return the path to `folder_id` (None: the top level) and its visible subfolders."""
     is_related = Q(parent_id=folder_id)
     if folder_id is not None:
         is_related |= Q(id__in=build_path_folder_ids(folder_id))
-    folders = list(list_visible_folders().filter(is_related))
+    folders = list(list_visible_folders(membership).filter(is_related))
     folders_by_id = {folder.id: folder for folder in folders}
     if folder_id is not None and folder_id not in folders_by_id:
         raise Http404

@@ -1,6 +1,5 @@
 from collections.abc import Iterable
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -43,8 +42,17 @@ def build_folder_responses(folders: Iterable[Folder]) -> list[FolderResponse]:
     return [FolderResponse(folder.id, folder.name) for folder in folders]
 
 
-def build_file_response(row: dict[str, Any]) -> FileItemResponse:
-    return FileItemResponse(**row, media_url=f"{settings.PUBLIC_URL}/files/{row['id']}/content")
+def build_file_response(file_item: FileItem) -> FileItemResponse:
+    return FileItemResponse(
+        id=file_item.id,
+        folder_id=file_item.folder_id,
+        name=file_item.name,
+        mime_type=file_item.mime_type,
+        size_bytes=file_item.size_bytes,
+        version=file_item.version,
+        updated_at=file_item.updated_at,
+        media_url=f"{settings.PUBLIC_URL}/files/{file_item.id}/content",
+    )
 
 
 def build_content_response(file_item: FileItem) -> StreamingHttpResponse:

@@ -8,7 +8,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.core.validation import validate_body, validate_query
 from foyer.files import queries
 from foyer.files.responses import (
@@ -34,14 +33,14 @@ class FileListView(TenantView):
     )
     def get(self, request: Request) -> Response:
         folder_id = validate_query(request, FolderQuerySerializer).get("folder_id")
-        path, subfolders = queries.get_folder_context(folder_id)
-        file_rows = queries.list_file_rows().filter(folder_id=folder_id)
-        rows, next_url = paginate_rows(request, file_rows, ordering=("name", "id"))
+        path, subfolders = queries.get_folder_context(self.membership, folder_id)
+        files = queries.list_file_summaries(self.membership).filter(folder_id=folder_id)
+        page, next_url = paginate_rows(request, files, ordering=("name", "id"))
         return Response(
             FolderPage(
                 path=build_folder_responses(path),
                 folders=build_folder_responses(subfolders),
-                results=[build_file_response(row) for row in rows],
+                results=list(map(build_file_response, page)),
                 next=next_url,
             )
         )
@@ -54,8 +53,8 @@ class FileLookupView(TenantView):
     def post(self, request: Request) -> Response:
         """Answer those of `ids` that the member can see. The app checks its offline copies here."""
         ids = validate_body(request, FileLookupSerializer)["ids"]
-        rows = queries.list_file_rows().filter(id__in=ids)
-        return Response(FileItemPage(results=[build_file_response(row) for row in rows], next=None))
+        files = queries.list_file_summaries(self.membership).filter(id__in=ids)
+        return Response(FileItemPage(results=list(map(build_file_response, files)), next=None))
 
 
 class FileDetailView(TenantView):
@@ -63,8 +62,8 @@ class FileDetailView(TenantView):
 
     @extend_schema(operation_id="getFile", responses=FileItemResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        row = get_row_or_404(queries.list_file_rows(), id=id)
-        return Response(build_file_response(row))
+        file_item = get_object_or_404(queries.list_file_summaries(self.membership), id=id)
+        return Response(build_file_response(file_item))
 
 
 class FileContentView(TenantView):

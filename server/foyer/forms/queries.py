@@ -5,7 +5,7 @@ from django.db.models import Func, JSONField, OuterRef, QuerySet
 from django.db.models.functions import JSONObject
 
 from foyer.forms.models import Form, FormField, Submission
-from foyer.tenants.models import Membership, Viewer, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter
 
 FORM_COLUMNS: tuple[str, ...] = ("id", "title", "description")
 FIELD_OBJECTS = FormField.objects.filter(form_id=OuterRef("id")).values(
@@ -15,7 +15,7 @@ FIELD_OBJECTS = FormField.objects.filter(form_id=OuterRef("id")).values(
 FIELD_ROWS = Func(ArraySubquery(FIELD_OBJECTS), function="to_jsonb", output_field=JSONField())
 
 
-def list_visible_forms(membership: Viewer) -> QuerySet[Form]:
+def list_visible_forms(membership: Membership) -> QuerySet[Form]:
     return Form.objects.filter(build_audience_filter(membership), is_open=True)
 
 

@@ -13,4 +13,4 @@ class HomeView(TenantView):
 
     @extend_schema(operation_id="getHome", responses=HomeResponse)
     def get(self, request: Request) -> Response:
-        return Response(get_home(self.membership.tenant, timezone.now()))
+        return Response(get_home(self.membership, timezone.now()))

@@ -1,33 +1,37 @@
-from typing import Any
+from typing import TYPE_CHECKING, TypeAlias, TypedDict
 
-from django.db.models import F, OuterRef, QuerySet
+from django.db.models import OuterRef, QuerySet
 
 from foyer.core.expressions import RowCount
-from foyer.core.queries import build_queryset_once
 from foyer.knowledge.models import Article, Category
-from foyer.tenants.models import (
-    ACTIVE_MEMBERSHIP,
-    Viewer,
-    build_audience_filter,
-)
+from foyer.tenants.models import Membership, build_audience_filter
 
-ARTICLE_COLUMNS: tuple[str, ...] = ("id", "title", "excerpt", "category_id")
+if TYPE_CHECKING:
+    from django_stubs_ext import WithAnnotations
+
+SUMMARY_FIELDS = ("title", "excerpt", "category__name")
 
 
-def list_visible_articles(membership: Viewer) -> QuerySet[Article]:
+class ArticleCountAnnotations(TypedDict):
+    article_count: int
+
+
+CategoryWithCount: TypeAlias = "WithAnnotations[Category, ArticleCountAnnotations]"
+
+
+def list_visible_articles(membership: Membership) -> QuerySet[Article]:
     return Article.objects.filter(build_audience_filter(membership))
 
 
-@build_queryset_once
-def list_category_rows() -> QuerySet[Any, Any]:
+def list_categories(membership: Membership) -> QuerySet[CategoryWithCount]:
     """Return every category with its `article_count`, which counts visible articles."""
-    articles = list_visible_articles(ACTIVE_MEMBERSHIP).filter(category_id=OuterRef("id"))
-    return Category.objects.values("id", "name", "order", article_count=RowCount(articles))
+    articles = list_visible_articles(membership).filter(category_id=OuterRef("id"))
+    return Category.objects.annotate(article_count=RowCount(articles))
 
 
-@build_queryset_once
-def list_article_rows(*extra_columns: str) -> QuerySet[Any, dict[str, Any]]:
-    """Return visible articles as ARTICLE_COLUMNS, `extra_columns` and `category_name`."""
-    return list_visible_articles(ACTIVE_MEMBERSHIP).values(
-        *ARTICLE_COLUMNS, *extra_columns, category_name=F("category__name")
-    )
+def list_article_summaries(membership: Membership) -> QuerySet[Article]:
+    return list_visible_articles(membership).select_related("category").only(*SUMMARY_FIELDS)
+
+
+def list_article_details(membership: Membership) -> QuerySet[Article]:
+    return list_article_summaries(membership).only(*SUMMARY_FIELDS, "body_html", "updated_at")

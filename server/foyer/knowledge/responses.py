@@ -1,7 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from msgspec.structs import asdict
+
 from foyer.core.responses import ApiStruct, Page
+from foyer.knowledge.models import Article
+from foyer.knowledge.queries import CategoryWithCount
+from foyer.richtext.markup import sign_image_sources
 
 
 class CategoryResponse(ApiStruct):
@@ -30,3 +35,30 @@ class ArticleResponse(ArticleSummaryResponse):
 
 class ArticlePage(Page):
     results: list[ArticleSummaryResponse]
+
+
+def build_category_response(category: CategoryWithCount) -> CategoryResponse:
+    return CategoryResponse(
+        id=category.id,
+        name=category.name,
+        order=category.order,
+        article_count=category.article_count,
+    )
+
+
+def build_article_summary(article: Article) -> ArticleSummaryResponse:
+    return ArticleSummaryResponse(
+        id=article.id,
+        title=article.title,
+        excerpt=article.excerpt,
+        category_id=article.category_id,
+        category_name=article.category.name,
+    )
+
+
+def build_article_response(article: Article) -> ArticleResponse:
+    return ArticleResponse(
+        **asdict(build_article_summary(article)),
+        body_html=sign_image_sources(article.body_html),
+        updated_at=article.updated_at,
+    )

@@ -1,21 +1,21 @@
 from uuid import UUID
 
 from django.http import Http404
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.knowledge import queries
 from foyer.knowledge.responses import (
     ArticlePage,
     ArticleResponse,
-    ArticleSummaryResponse,
     CategoryPage,
-    CategoryResponse,
+    build_article_response,
+    build_article_summary,
+    build_category_response,
 )
-from foyer.richtext.markup import sign_image_sources
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 
@@ -26,8 +26,10 @@ class CategoryListView(TenantView):
     @extend_schema(operation_id="listCategories", responses=CategoryPage)
     def get(self, request: Request) -> Response:
         """Answer, as one page, the categories in which the member can read an article."""
-        rows = queries.list_category_rows()
-        results = [CategoryResponse(**row) for row in rows if row["article_count"] > 0]
+        categories = queries.list_categories(self.membership)
+        results = [
+            build_category_response(category) for category in categories if category.article_count
+        ]
         return Response(CategoryPage(results=results, next=None))
 
 
@@ -39,11 +41,11 @@ class ArticleListView(TenantView):
     )
     def get(self, request: Request, id: UUID) -> Response:
         """Answer 404 for a category in which the member can read no article."""
-        article_rows = queries.list_article_rows().filter(category_id=id)
-        rows, next_url = paginate_rows(request, article_rows, ordering=("title", "id"))
-        if not rows and not article_rows.exists():
+        articles = queries.list_article_summaries(self.membership).filter(category_id=id)
+        page, next_url = paginate_rows(request, articles, ordering=("title", "id"))
+        if not page and not articles.exists():
             raise Http404
-        results = [ArticleSummaryResponse(**row) for row in rows]
+        results = [build_article_summary(article) for article in page]
         return Response(ArticlePage(results=results, next=next_url))
 
 
@@ -52,7 +54,5 @@ class ArticleDetailView(TenantView):
 
     @extend_schema(operation_id="getArticle", responses=ArticleResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        article_rows = queries.list_article_rows("body_html", "updated_at")
-        row = get_row_or_404(article_rows, id=id)
-        row["body_html"] = sign_image_sources(row["body_html"])
-        return Response(ArticleResponse(**row))
+        article = get_object_or_404(queries.list_article_details(self.membership), id=id)
+        return Response(build_article_response(article))

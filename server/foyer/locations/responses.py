@@ -1,11 +1,7 @@
-from collections.abc import Mapping
-from typing import Any
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
-
-# The `.values()` columns that build_related_site_response reads from a row with a `site`.
-RELATED_SITE_COLUMNS = ("site_id", "site__name", "site__address", "site__lat", "site__lng")
+from foyer.locations.models import Site
 
 
 class SiteResponse(ApiStruct):
@@ -20,13 +16,7 @@ class SitePage(Page):
     results: list[SiteResponse]
 
 
-def build_related_site_response(row: Mapping[str, Any]) -> SiteResponse | None:
-    if row["site_id"] is None:
-        return None
+def build_site_response(site: Site) -> SiteResponse:
     return SiteResponse(
-        id=row["site_id"],
-        name=row["site__name"],
-        address=row["site__address"],
-        lat=row["site__lat"],
-        lng=row["site__lng"],
+        id=site.id, name=site.name, address=site.address, lat=site.lat, lng=site.lng
     )

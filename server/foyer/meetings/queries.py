@@ -1,80 +1,99 @@
-from typing import Any
+from collections.abc import Sequence
+from datetime import datetime
+from typing import TYPE_CHECKING, TypeAlias, TypedDict
+from uuid import UUID
 
-from django.db.models import FilteredRelation, OuterRef, Q, QuerySet
+from django.db.models import F, FilteredRelation, OuterRef, Q, QuerySet
 
-from foyer.core.expressions import NOW
-from foyer.core.queries import build_queryset_once
-from foyer.locations.responses import RELATED_SITE_COLUMNS
-from foyer.meetings.models import LAST_TIME, Meeting, MeetingResponseStatus
+from foyer.meetings.models import LAST_TIME, ActionItem, Meeting, MeetingResponseStatus
 from foyer.meetings.rules import DEFAULT_MEETING_DURATION
 from foyer.tasks.queries import list_visible_tasks
-from foyer.tenants.models import (
-    ACTIVE_MEMBERSHIP,
-    Viewer,
-    build_audience_filter,
-)
+from foyer.tenants.models import Membership, build_audience_filter
 
-MEETING_COLUMNS: tuple[str, ...] = (
-    "id",
-    "title",
-    "starts_at",
-    "ends_at",
-    "agenda_items",
-    "cancelled_at",
-    "own_response__status",
-    *RELATED_SITE_COLUMNS,
-)
-ACTION_ITEM_COLUMNS: tuple[str, ...] = (
-    "action_items__id",
-    "action_items__text",
-    "action_items__assignee_id",
-    "action_items__assignee__name",
-)
-IS_UPCOMING = Q(ends_at__gt=NOW) | Q(ends_at=None, starts_at__gt=NOW - DEFAULT_MEETING_DURATION)
+if TYPE_CHECKING:
+    from django_stubs_ext import WithAnnotations
+
+MEETING_FIELDS = ("title", "starts_at", "ends_at", "site", "agenda_items", "cancelled_at")
 
 
-def list_visible_meetings(membership: Viewer) -> QuerySet[Meeting]:
+class OwnResponseAnnotations(TypedDict):
+    # None when the member has no MeetingResponse row.
+    response_status: MeetingResponseStatus | None
+
+
+class OwnTaskAnnotations(TypedDict):
+    # None when the member has no task for the action item.
+    is_task_done: bool | None
+
+
+MeetingWithResponse: TypeAlias = "WithAnnotations[Meeting, OwnResponseAnnotations]"
+ActionItemWithTask: TypeAlias = "WithAnnotations[ActionItem, OwnTaskAnnotations]"
+
+
+def list_visible_meetings(membership: Membership) -> QuerySet[Meeting]:
     return Meeting.objects.filter(build_audience_filter(membership))
 
 
-def list_meetings_with_own_response() -> QuerySet[Any]:
-    is_own = Q(responses__membership_id=ACTIVE_MEMBERSHIP.id)
+def join_own_response(membership: Membership) -> QuerySet[Meeting]:
+    """Return the visible meetings, with the member's reply as the relation `own_response`."""
+    is_own = Q(responses__membership_id=membership.id)
     own_response = FilteredRelation("responses", condition=is_own)
-    return list_visible_meetings(ACTIVE_MEMBERSHIP).annotate(own_response=own_response)
+    return list_visible_meetings(membership).alias(own_response=own_response)
 
 
-@build_queryset_once
-def list_meeting_rows(is_upcoming: bool) -> QuerySet[Any, dict[str, Any]]:
-    """Return visible meetings joined to their site and the member's reply, as MEETING_COLUMNS."""
-    rows = list_meetings_with_own_response().alias(last_time=LAST_TIME).values(*MEETING_COLUMNS)
-    # Each second condition is redundant, and lets the index scan skip the other period.
-    if is_upcoming:
-        return rows.filter(IS_UPCOMING, last_time__gt=NOW - DEFAULT_MEETING_DURATION)
-    return rows.filter(~IS_UPCOMING, starts_at__lt=NOW)
+def list_meetings_with_response(membership: Membership) -> QuerySet[MeetingWithResponse]:
+    meetings = join_own_response(membership).select_related("site").only(*MEETING_FIELDS)
+    return meetings.annotate(response_status=F("own_response__status"))
 
 
-def select_meeting_detail_rows(*conditions: Q) -> QuerySet[Any, dict[str, Any]]:
-    """Return one row per action item, or one for a meeting that has none.
+def build_upcoming_filter(now: datetime) -> Q:
+    """Match the meetings that have not ended."""
+    return Q(ends_at__gt=now) | Q(ends_at=None, starts_at__gt=now - DEFAULT_MEETING_DURATION)
 
-    `own_task_done` is None when the member has no task for the action item. Pass conditions on
-    `own_response` here, because a later `filter()` would join it a second time.
-    """
-    own_tasks = list_visible_tasks(ACTIVE_MEMBERSHIP).filter(source_id=OuterRef("action_items"))
-    return (
-        list_meetings_with_own_response()
-        .filter(*conditions)
-        .order_by("action_items__created_at")
-        .values(*MEETING_COLUMNS, *ACTION_ITEM_COLUMNS, own_task_done=own_tasks.values("done"))
+
+def list_upcoming_meetings(membership: Membership, now: datetime) -> QuerySet[MeetingWithResponse]:
+    meetings = list_meetings_with_response(membership).alias(last_time=LAST_TIME)
+    # The bound on last_time is redundant, and lets the index scan skip past meetings.
+    return meetings.filter(build_upcoming_filter(now), last_time__gt=now - DEFAULT_MEETING_DURATION)
+
+
+def list_past_meetings(membership: Membership, now: datetime) -> QuerySet[MeetingWithResponse]:
+    meetings = list_meetings_with_response(membership)
+    # The bound on starts_at is redundant, and lets the index scan skip future meetings.
+    return meetings.filter(~build_upcoming_filter(now), starts_at__lt=now)
+
+
+def list_confirmed_meetings(membership: Membership, now: datetime) -> QuerySet[MeetingWithResponse]:
+    return list_meetings_with_response(membership).filter(
+        build_upcoming_filter(now),
+        response_status=MeetingResponseStatus.CONFIRMED,
+        cancelled_at=None,
     )
 
 
-@build_queryset_once
-def list_meeting_detail_rows() -> QuerySet[Any, dict[str, Any]]:
-    return select_meeting_detail_rows()
-
-
-def list_unanswered_meetings() -> QuerySet[Any]:
+def list_unanswered_meetings(membership: Membership, now: datetime) -> QuerySet[Meeting]:
+    if membership.is_guardian_only:
+        return Meeting.objects.none()
     is_pending = Q(own_response__status=MeetingResponseStatus.PENDING)
-    return list_meetings_with_own_response().filter(
-        Q(own_response__status=None) | is_pending, starts_at__gt=NOW, cancelled_at=None
+    return join_own_response(membership).filter(
+        Q(own_response__status=None) | is_pending, starts_at__gt=now, cancelled_at=None
     )
+
+
+def load_action_items(
+    membership: Membership, meeting_ids: Sequence[UUID]
+) -> dict[UUID, list[ActionItemWithTask]]:
+    """Return the action items by meeting id. The caller checks that the meetings are visible."""
+    if not meeting_ids:
+        return {}
+    own_tasks = list_visible_tasks(membership).filter(source_id=OuterRef("id"))
+    action_items = (
+        ActionItem.objects.filter(meeting_id__in=meeting_ids)
+        .select_related("assignee")
+        .only("meeting", "text", "assignee__name")
+        .annotate(is_task_done=own_tasks.values("done"))
+    )
+    items_by_meeting_id: dict[UUID, list[ActionItemWithTask]] = {id: [] for id in meeting_ids}
+    for action_item in action_items:
+        items_by_meeting_id[action_item.meeting_id].append(action_item)
+    return items_by_meeting_id

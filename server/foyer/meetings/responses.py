@@ -1,11 +1,13 @@
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
+from msgspec.structs import asdict
+
 from foyer.core.responses import ApiStruct, Page
-from foyer.locations.responses import SiteResponse, build_related_site_response
+from foyer.locations.responses import SiteResponse, build_site_response
 from foyer.meetings.models import MeetingResponseStatus
+from foyer.meetings.queries import ActionItemWithTask, MeetingWithResponse
 from foyer.meetings.rules import is_reply_open
 
 
@@ -40,45 +42,35 @@ class MeetingPage(Page):
     results: list[MeetingSummaryResponse]
 
 
-def build_summary_values(row: Mapping[str, Any], now: datetime) -> dict[str, Any]:
-    return {
-        "id": row["id"],
-        "title": row["title"],
-        "starts_at": row["starts_at"],
-        "ends_at": row["ends_at"],
-        "site": build_related_site_response(row),
-        "agenda_items": row["agenda_items"],
-        "is_cancelled": row["cancelled_at"] is not None,
-        "is_reply_open": is_reply_open(row["starts_at"], row["cancelled_at"], now),
-        "response_status": row["own_response__status"] or MeetingResponseStatus.PENDING,
-    }
-
-
-def build_meeting_summary(row: Mapping[str, Any], now: datetime) -> MeetingSummaryResponse:
-    """Build the response from a row of `queries.list_meeting_rows`."""
-    return MeetingSummaryResponse(**build_summary_values(row, now))
-
-
-def build_action_item_response(row: Mapping[str, Any]) -> ActionItemResponse:
-    return ActionItemResponse(
-        id=row["action_items__id"],
-        text=row["action_items__text"],
-        assignee_id=row["action_items__assignee_id"],
-        assignee_name=row["action_items__assignee__name"],
-        is_in_tasks=row["own_task_done"] is not None,
-        is_done=row["own_task_done"] is True,
+def build_meeting_summary(meeting: MeetingWithResponse, now: datetime) -> MeetingSummaryResponse:
+    return MeetingSummaryResponse(
+        id=meeting.id,
+        title=meeting.title,
+        starts_at=meeting.starts_at,
+        ends_at=meeting.ends_at,
+        site=build_site_response(meeting.site) if meeting.site else None,
+        agenda_items=meeting.agenda_items,
+        is_cancelled=meeting.cancelled_at is not None,
+        is_reply_open=is_reply_open(meeting.starts_at, meeting.cancelled_at, now),
+        response_status=meeting.response_status or MeetingResponseStatus.PENDING,
     )
 
 
-def build_meeting_details(
-    rows: Iterable[Mapping[str, Any]], now: datetime
-) -> list[MeetingDetailResponse]:
-    """Build one response per meeting from rows of `queries.list_meeting_detail_rows`."""
-    meetings: dict[UUID, MeetingDetailResponse] = {}
-    for row in rows:
-        if row["id"] not in meetings:
-            values = build_summary_values(row, now)
-            meetings[row["id"]] = MeetingDetailResponse(**values, action_items=[])
-        if row["action_items__id"] is not None:
-            meetings[row["id"]].action_items.append(build_action_item_response(row))
-    return list(meetings.values())
+def build_action_item_response(action_item: ActionItemWithTask) -> ActionItemResponse:
+    return ActionItemResponse(
+        id=action_item.id,
+        text=action_item.text,
+        assignee_id=action_item.assignee_id,
+        assignee_name=action_item.assignee.name if action_item.assignee else None,
+        is_in_tasks=action_item.is_task_done is not None,
+        is_done=action_item.is_task_done is True,
+    )
+
+
+def build_meeting_detail(
+    meeting: MeetingWithResponse, action_items: Iterable[ActionItemWithTask], now: datetime
+) -> MeetingDetailResponse:
+    return MeetingDetailResponse(
+        **asdict(build_meeting_summary(meeting, now)),
+        action_items=list(map(build_action_item_response, action_items)),
+    )

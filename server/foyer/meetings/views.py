@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import Http404
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -12,21 +12,20 @@ from foyer.meetings import queries, services
 from foyer.meetings.responses import (
     MeetingDetailResponse,
     MeetingPage,
-    build_meeting_details,
+    build_meeting_detail,
     build_meeting_summary,
 )
 from foyer.meetings.serializers import MeetingListQuerySerializer, MeetingReplySerializer
 from foyer.tasks.responses import TaskResponse, build_task_response
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView, require_module
 
 
-def render_meeting(meeting_id: UUID) -> Response:
-    rows = queries.list_meeting_detail_rows().filter(id=meeting_id)
-    meetings = build_meeting_details(rows, timezone.now())
-    if not meetings:
-        raise Http404
-    return Response(meetings[0])
+def render_meeting(membership: Membership, meeting_id: UUID) -> Response:
+    meeting = get_object_or_404(queries.list_meetings_with_response(membership), id=meeting_id)
+    action_items = queries.load_action_items(membership, [meeting.id])[meeting.id]
+    return Response(build_meeting_detail(meeting, action_items, timezone.now()))
 
 
 class MeetingListView(TenantView):
@@ -40,10 +39,14 @@ class MeetingListView(TenantView):
     def get(self, request: Request) -> Response:
         """List upcoming meetings soonest first, or past meetings latest first."""
         now = timezone.now()
-        is_upcoming = validate_query(request, MeetingListQuerySerializer)["period"] == "upcoming"
-        ordering = ("starts_at", "id") if is_upcoming else ("-starts_at", "-id")
-        rows, next_url = paginate_rows(request, queries.list_meeting_rows(is_upcoming), ordering)
-        results = [build_meeting_summary(row, now) for row in rows]
+        if validate_query(request, MeetingListQuerySerializer)["period"] == "upcoming":
+            meetings = queries.list_upcoming_meetings(self.membership, now)
+            ordering = ("starts_at", "id")
+        else:
+            meetings = queries.list_past_meetings(self.membership, now)
+            ordering = ("-starts_at", "-id")
+        page, next_url = paginate_rows(request, meetings, ordering)
+        results = [build_meeting_summary(meeting, now) for meeting in page]
         return Response(MeetingPage(results=results, next=next_url))
 
 
@@ -52,7 +55,7 @@ class MeetingDetailView(TenantView):
 
     @extend_schema(operation_id="getMeeting", responses=MeetingDetailResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        return render_meeting(id)
+        return render_meeting(self.membership, id)
 
 
 class MeetingReplyView(TenantView):
@@ -67,7 +70,7 @@ class MeetingReplyView(TenantView):
         """Answer 409 `meeting_closed` once the meeting has started or is cancelled."""
         values = validate_body(request, MeetingReplySerializer)
         services.set_meeting_response(self.membership, id, **values)
-        return render_meeting(id)
+        return render_meeting(self.membership, id)
 
 
 class ActionItemTaskView(TenantView):

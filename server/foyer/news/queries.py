@@ -1,32 +1,45 @@
-from typing import Any
+from datetime import datetime
+from typing import TYPE_CHECKING, TypeAlias, TypedDict
 
 from django.db.models import FilteredRelation, Q, QuerySet
+from django.utils import timezone
 
-from foyer.core.expressions import NOW
-from foyer.core.queries import build_queryset_once
 from foyer.news.models import Post
-from foyer.tenants.models import ACTIVE_MEMBERSHIP, Viewer, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter
 
-POST_COLUMNS: tuple[str, ...] = ("id", "title", "excerpt", "published_at", "cover_image_id")
+if TYPE_CHECKING:
+    from django_stubs_ext import WithAnnotations
+
+SUMMARY_FIELDS = ("title", "excerpt", "published_at", "cover_image")
 # Testing the join column lets PostgreSQL plan an anti-join.
 IS_UNREAD = Q(own_read__post_id=None)
 
 
-def list_visible_posts(membership: Viewer) -> QuerySet[Post]:
-    return Post.objects.filter(build_audience_filter(membership), published_at__lte=NOW)
+class OwnReadAnnotations(TypedDict):
+    is_unread: bool
 
 
-def list_posts_with_own_read() -> QuerySet[Any]:
-    own_read = FilteredRelation("reads", condition=Q(reads__membership_id=ACTIVE_MEMBERSHIP.id))
-    return list_visible_posts(ACTIVE_MEMBERSHIP).annotate(own_read=own_read)
+PostWithReadState: TypeAlias = "WithAnnotations[Post, OwnReadAnnotations]"
 
 
-@build_queryset_once
-def list_unread_posts() -> QuerySet[Any]:
-    return list_posts_with_own_read().filter(IS_UNREAD)
+def list_visible_posts(membership: Membership, now: datetime | None = None) -> QuerySet[Post]:
+    now = now or timezone.now()
+    return Post.objects.filter(build_audience_filter(membership), published_at__lte=now)
 
 
-@build_queryset_once
-def list_post_rows(*extra_columns: str) -> QuerySet[Any, dict[str, Any]]:
-    """Return visible posts as POST_COLUMNS, `extra_columns` and `is_unread`."""
-    return list_posts_with_own_read().values(*POST_COLUMNS, *extra_columns, is_unread=IS_UNREAD)
+def join_own_read(membership: Membership, now: datetime) -> QuerySet[Post]:
+    """Return the visible posts, with the member's PostRead as the relation `own_read`."""
+    own_read = FilteredRelation("reads", condition=Q(reads__membership_id=membership.id))
+    return list_visible_posts(membership, now).alias(own_read=own_read)
+
+
+def list_unread_posts(membership: Membership, now: datetime) -> QuerySet[Post]:
+    return join_own_read(membership, now).filter(IS_UNREAD)
+
+
+def list_post_summaries(membership: Membership, now: datetime) -> QuerySet[PostWithReadState]:
+    return join_own_read(membership, now).only(*SUMMARY_FIELDS).annotate(is_unread=IS_UNREAD)
+
+
+def list_post_details(membership: Membership, now: datetime) -> QuerySet[PostWithReadState]:
+    return list_post_summaries(membership, now).only(*SUMMARY_FIELDS, "body_html")

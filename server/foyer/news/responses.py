@@ -1,8 +1,10 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
+from msgspec.structs import asdict
+
 from foyer.core.responses import ApiStruct, Page
+from foyer.news.queries import PostWithReadState
 from foyer.richtext.markup import sign_image_sources
 from foyer.storage.signed_images import build_signed_image_url
 
@@ -36,20 +38,17 @@ def build_cover_response(image_id: UUID | None) -> CoverImageResponse | None:
     return CoverImageResponse(image_id, build_signed_image_url(image_id)) if image_id else None
 
 
-def build_summary_fields(row: dict[str, Any]) -> dict[str, Any]:
-    return {
-        "id": row["id"],
-        "title": row["title"],
-        "excerpt": row["excerpt"],
-        "published_at": row["published_at"],
-        "cover_image": build_cover_response(row["cover_image_id"]),
-        "is_read": not row["is_unread"],
-    }
+def build_post_summary(post: PostWithReadState) -> PostSummaryResponse:
+    return PostSummaryResponse(
+        id=post.id,
+        title=post.title,
+        excerpt=post.excerpt,
+        published_at=post.published_at,
+        cover_image=build_cover_response(post.cover_image_id),
+        is_read=not post.is_unread,
+    )
 
 
-def build_post_summary(row: dict[str, Any]) -> PostSummaryResponse:
-    return PostSummaryResponse(**build_summary_fields(row))
-
-
-def build_post_response(row: dict[str, Any]) -> PostResponse:
-    return PostResponse(**build_summary_fields(row), body_html=sign_image_sources(row["body_html"]))
+def build_post_response(post: PostWithReadState) -> PostResponse:
+    body_html = sign_image_sources(post.body_html)
+    return PostResponse(**asdict(build_post_summary(post)), body_html=body_html)

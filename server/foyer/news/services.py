@@ -11,7 +11,7 @@ from foyer.news.models import Post, PostRead
 from foyer.news.queries import list_unread_posts, list_visible_posts
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
-from foyer.tenants.models import Membership, activate_membership
+from foyer.tenants.models import Membership
 
 
 def announce_post(post: Post) -> None:
@@ -59,10 +59,10 @@ def create_post_reads(membership: Membership, post_ids: Iterable[UUID]) -> None:
 
 
 def mark_post_read(membership: Membership, post_id: UUID) -> None:
-    get_object_or_404(list_visible_posts(membership).only("id"), id=post_id)
+    get_object_or_404(list_visible_posts(membership, timezone.now()).only("id"), id=post_id)
     create_post_reads(membership, [post_id])
 
 
 def mark_all_posts_read(membership: Membership) -> None:
-    with activate_membership(membership):
-        create_post_reads(membership, list_unread_posts().values_list("id", flat=True))
+    unread_posts = list_unread_posts(membership, timezone.now())
+    create_post_reads(membership, unread_posts.values_list("id", flat=True))

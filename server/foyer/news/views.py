@@ -1,11 +1,12 @@
 from uuid import UUID
 
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.news import queries, services
 from foyer.news.responses import PostPage, PostResponse, build_post_response, build_post_summary
 from foyer.tenants.modules import Module
@@ -17,10 +18,11 @@ class PostListView(TenantView):
 
     @extend_schema(operation_id="listPosts", parameters=[CURSOR_PARAMETER], responses=PostPage)
     def get(self, request: Request) -> Response:
-        post_rows = queries.list_post_rows()
-        rows, next_url = paginate_rows(request, post_rows, ordering=("-published_at", "-id"))
-        results = [build_post_summary(row) for row in rows]
-        unread_count = queries.list_unread_posts().count()
+        now = timezone.now()
+        posts = queries.list_post_summaries(self.membership, now)
+        page, next_url = paginate_rows(request, posts, ordering=("-published_at", "-id"))
+        results = [build_post_summary(post) for post in page]
+        unread_count = queries.list_unread_posts(self.membership, now).count()
         return Response(PostPage(results=results, next=next_url, unread_count=unread_count))
 
 
@@ -29,8 +31,8 @@ class PostDetailView(TenantView):
 
     @extend_schema(operation_id="getPost", responses=PostResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        row = get_row_or_404(queries.list_post_rows("body_html"), id=id)
-        return Response(build_post_response(row))
+        post = get_object_or_404(queries.list_post_details(self.membership, timezone.now()), id=id)
+        return Response(build_post_response(post))
 
 
 class PostReadView(TenantView):

@@ -1,36 +1,29 @@
 from collections.abc import Iterator
+from datetime import datetime
 from itertools import islice
 from typing import Any
 
 from django.contrib.postgres.search import SearchQuery
 from django.db.models import F, QuerySet
 
-from foyer.core.queries import build_queryset_once
 from foyer.core.text_search import build_prefix_query
 from foyer.search.highlighting import extract_snippet, highlight_text, list_prefixes
 from foyer.search.responses import SearchResponse, SearchResult
 from foyer.search.sources import SOURCES, ResultType, SearchSource
-from foyer.tenants.models import (
-    ACTIVE_MEMBERSHIP,
-    Tenant,
-)
+from foyer.tenants.models import Membership
 
 GROUP_LIMIT = 5
 SINGLE_TYPE_LIMIT = 50
 
 
-@build_queryset_once
-def list_source_rows(source: SearchSource) -> QuerySet[Any, dict[str, Any]]:
-    rows = source.list_visible_rows(ACTIVE_MEMBERSHIP).order_by(*source.ordering)
-    return rows.values("id", source.title_column, *source.detail_columns.values())
-
-
-def find_rows(source: SearchSource, query: SearchQuery, limit: int) -> Iterator[dict[str, Any]]:
+def find_rows(
+    source: SearchSource, visible_rows: QuerySet[Any], query: SearchQuery, limit: int
+) -> Iterator[dict[str, Any]]:
     """Yield up to `limit` title matches, then body matches, which also hold `body`.
 
     A common word matches far more bodies than titles, so that query runs only when it is reached.
     """
-    rows = list_source_rows(source)
+    rows = visible_rows.values("id", source.title_column, *source.detail_columns.values())
     title_matches = list(rows.filter(title_vector=query)[:limit])
     yield from title_matches
     if source.body_column:
@@ -56,7 +49,7 @@ def build_result(
 
 
 def search_content(
-    tenant: Tenant, text: str, result_type: ResultType | None = None
+    membership: Membership, now: datetime, text: str, result_type: ResultType | None = None
 ) -> SearchResponse:
     response = SearchResponse(results=[], truncated_types=[])
     query = build_prefix_query(text)
@@ -65,9 +58,9 @@ def search_content(
     prefixes = list_prefixes(text)
     limit = SINGLE_TYPE_LIMIT if result_type else GROUP_LIMIT
     for source in SOURCES:
-        if tenant.has_module(source.module) and result_type in (None, source.type):
+        if membership.tenant.has_module(source.module) and result_type in (None, source.type):
             # One extra row tells whether the group is truncated.
-            rows = find_rows(source, query, limit + 1)
+            rows = find_rows(source, source.list_rows(membership, now), query, limit + 1)
             response.results += [build_result(source, row, prefixes) for row in islice(rows, limit)]
             if next(rows, None):
                 response.truncated_types.append(source.type)

@@ -2,10 +2,10 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Any, Literal
 
-from django.db.models import Case, Expression, F, OrderBy, QuerySet, When
-from django.db.models.functions import Now
+from django.db.models import Case, F, QuerySet, When
 
 from foyer.bookings.queries import list_visible_resources
 from foyer.events.queries import list_visible_events
@@ -14,16 +14,11 @@ from foyer.forms.queries import list_visible_forms
 from foyer.knowledge.queries import list_visible_articles
 from foyer.meetings.queries import list_visible_meetings
 from foyer.news.queries import list_visible_posts
-from foyer.tenants.models import Viewer
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 ResultType = Literal["event", "meeting", "post", "article", "file", "form", "resource"]
 
-# Upcoming items, soonest first, then past items, latest first.
-UPCOMING_FIRST = (
-    Case(When(starts_at__gte=Now(), then=F("starts_at"))).asc(nulls_last=True),
-    "-starts_at",
-)
 SCHEDULE_COLUMNS = {
     "starts_at": "starts_at",
     "cancelled_at": "cancelled_at",
@@ -31,12 +26,12 @@ SCHEDULE_COLUMNS = {
 }
 
 
-@dataclass(frozen=True, eq=False)
+@dataclass(frozen=True)
 class SearchSource:
     type: ResultType
     module: Module
-    list_visible_rows: Callable[[Viewer], QuerySet[Any]]
-    ordering: tuple[str | Expression | OrderBy, ...]
+    # Takes the membership and the current time; returns the visible rows in result order.
+    list_rows: Callable[[Membership, datetime], QuerySet[Any]]
     title_column: str = "title"
     # The text that `full_vector` adds to the title. None when it adds nothing.
     body_column: str | None = None
@@ -44,60 +39,59 @@ class SearchSource:
     detail_columns: dict[str, str] = field(default_factory=dict)
 
 
+def order_upcoming_first(rows: QuerySet[Any], now: datetime) -> QuerySet[Any]:
+    """Order upcoming rows soonest first, then past rows latest first."""
+    upcoming_start = Case(When(starts_at__gte=now, then=F("starts_at")))
+    return rows.order_by(upcoming_start.asc(nulls_last=True), "-starts_at")
+
+
 SOURCES = [
     SearchSource(
         "event",
         Module.EVENTS,
-        list_visible_events,
-        ordering=UPCOMING_FIRST,
+        lambda membership, now: order_upcoming_first(list_visible_events(membership), now),
         body_column="description",
         detail_columns=SCHEDULE_COLUMNS,
     ),
     SearchSource(
         "meeting",
         Module.MEETINGS,
-        list_visible_meetings,
-        ordering=UPCOMING_FIRST,
+        lambda membership, now: order_upcoming_first(list_visible_meetings(membership), now),
         body_column="agenda_items",
         detail_columns=SCHEDULE_COLUMNS,
     ),
     SearchSource(
         "post",
         Module.NEWS,
-        list_visible_posts,
-        ordering=("-published_at",),
+        lambda membership, now: list_visible_posts(membership, now).order_by("-published_at"),
         body_column="body_text",
         detail_columns={"published_at": "published_at"},
     ),
     SearchSource(
         "article",
         Module.KNOWLEDGE,
-        list_visible_articles,
-        ordering=("title",),
+        lambda membership, now: list_visible_articles(membership).order_by("title"),
         body_column="body_text",
         detail_columns={"detail": "category__name"},
     ),
     SearchSource(
         "file",
         Module.FILES,
-        list_visible_files,
-        ordering=("-updated_at",),
+        lambda membership, now: list_visible_files(membership).order_by("-updated_at"),
         title_column="name",
         detail_columns={"size_bytes": "size_bytes"},
     ),
     SearchSource(
         "form",
         Module.FORMS,
-        list_visible_forms,
-        ordering=("title",),
+        lambda membership, now: list_visible_forms(membership).order_by("title"),
         body_column="description",
         detail_columns={"detail": "description"},
     ),
     SearchSource(
         "resource",
         Module.BOOKINGS,
-        list_visible_resources,
-        ordering=("name",),
+        lambda membership, now: list_visible_resources(membership).order_by("name"),
         title_column="name",
         body_column="description",
         detail_columns={"detail": "description"},

@@ -1,3 +1,4 @@
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -18,4 +19,4 @@ class SearchView(TenantView):
     def get(self, request: Request) -> Response:
         """Find visible content by word beginnings, grouped by type with title matches first."""
         parameters = validate_query(request, SearchQuerySerializer)
-        return Response(search_content(self.membership.tenant, **parameters))
+        return Response(search_content(self.membership, timezone.now(), **parameters))

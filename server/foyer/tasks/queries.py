@@ -1,24 +1,40 @@
-from datetime import timedelta
-from typing import Any
+from datetime import datetime, timedelta
 
 from django.db.models import Q, QuerySet
 
-from foyer.core.expressions import NOW
-from foyer.core.queries import build_queryset_once
 from foyer.tasks.models import Task
-from foyer.tasks.responses import TASK_COLUMNS
-from foyer.tenants.models import ACTIVE_MEMBERSHIP, Viewer
+from foyer.tenants.models import Membership
 
 DONE_TASK_VISIBILITY = timedelta(days=7)
+TASK_FIELDS = (
+    "title",
+    "due_at",
+    "due_on",
+    "source",
+    "source_id",
+    "source_title",
+    "done",
+    "completed_at",
+)
 
 
-def list_visible_tasks(membership: Viewer) -> QuerySet[Task]:
+def list_visible_tasks(membership: Membership) -> QuerySet[Task]:
     return Task.objects.filter(membership_id=membership.id, deleted_at=None)
 
 
-@build_queryset_once
-def list_task_rows() -> QuerySet[Any, dict[str, Any]]:
-    """Return open and recently completed tasks as TASK_COLUMNS, by due time with undated last."""
-    is_current = Q(completed_at=None) | Q(completed_at__gt=NOW - DONE_TASK_VISIBILITY)
-    tasks = list_visible_tasks(ACTIVE_MEMBERSHIP).filter(is_current)
-    return tasks.order_by("due_at", "created_at").values(*TASK_COLUMNS)
+def list_ordered_tasks(membership: Membership) -> QuerySet[Task]:
+    """Select what a TaskResponse shows, by due time with undated tasks last."""
+    return list_visible_tasks(membership).only(*TASK_FIELDS).order_by("due_at", "created_at")
+
+
+def list_current_tasks(membership: Membership, now: datetime) -> QuerySet[Task]:
+    """Return the open and the recently completed tasks."""
+    is_current = Q(completed_at=None) | Q(completed_at__gt=now - DONE_TASK_VISIBILITY)
+    return list_ordered_tasks(membership).filter(is_current)
+
+
+def list_open_tasks(membership: Membership, due_until: datetime) -> QuerySet[Task]:
+    # `done=False` implies `completed_at=None`, which lets the index skip completed tasks.
+    return list_ordered_tasks(membership).filter(
+        done=False, completed_at=None, due_at__lte=due_until
+    )

@@ -19,8 +19,15 @@ class TaskResponse(ApiStruct):
     completed_at: datetime | None
 
 
-TASK_COLUMNS: tuple[str, ...] = TaskResponse.__struct_fields__
-
-
 def build_task_response(task: Task) -> TaskResponse:
-    return TaskResponse(**{column: getattr(task, column) for column in TASK_COLUMNS})
+    return TaskResponse(
+        id=task.id,
+        title=task.title,
+        due_at=task.due_at,
+        due_on=task.due_on,
+        source=TaskSource(task.source),
+        source_id=task.source_id,
+        source_title=task.source_title,
+        done=task.done,
+        completed_at=task.completed_at,
+    )

@@ -10,11 +10,25 @@ from foyer.accounts.tokens import decode_token
 from foyer.core.errors import ApiError, ForbiddenError
 from foyer.tenants.models import Membership
 
+# What a view or service may read from the authenticated membership without another query.
+AUTHENTICATED_FIELDS = (
+    "name",
+    "role",
+    "status",
+    "is_guardian_only",
+    "group_ids",
+    "tenant__enabled_modules",
+    "tenant__time_zone",
+    "tenant__language",
+    "user__default_reminder_offset_min",
+)
+
 
 def authenticate_membership(device_session_id: UUID, tenant_id: UUID) -> Membership:
     """Check the device session, its user and their active membership in one query."""
+    memberships = Membership.unscoped.select_related("tenant", "user").only(*AUTHENTICATED_FIELDS)
     try:
-        return Membership.unscoped.select_related("tenant", "user").get(
+        return memberships.get(
             tenant_id=tenant_id,
             status=Membership.Status.ACTIVE,
             user__device_sessions=device_session_id,

@@ -12,8 +12,9 @@ from rest_framework.views import APIView
 from foyer.core.errors import ForbiddenError
 from foyer.core.views import PublicView
 from foyer.tenants.authentication import MembershipAuthentication
-from foyer.tenants.models import Membership, Tenant, activate_membership
+from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import Module
+from foyer.tenants.scope import activate_tenant
 
 
 def require_module(tenant: Tenant, module: Module) -> None:
@@ -22,7 +23,7 @@ def require_module(tenant: Tenant, module: Module) -> None:
 
 
 class TenantView(APIView):
-    """Checks the membership and `module`, then activates the membership for the handler.
+    """Checks the membership and `module`, then activates its tenant for the handler.
 
     Every subclass sets `module`; None declares a route that belongs to no module.
     """
@@ -43,7 +44,7 @@ class TenantView(APIView):
         super().initial(request, *args, **kwargs)
         if self.module is not None:
             require_module(self.membership.tenant, self.module)
-        self.exit_stack.enter_context(activate_membership(self.membership))
+        self.exit_stack.enter_context(activate_tenant(self.membership.tenant_id))
 
 
 class TenantLogoView(PublicView):

@@ -1,18 +1,18 @@
 from uuid import UUID
 
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.core.validation import validate_body, validate_query
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
 from foyer.visits import queries, services
-from foyer.visits.responses import VisitPage, VisitResponse
+from foyer.visits.responses import VisitPage, VisitResponse, build_visit_response
 from foyer.visits.serializers import (
     VisitCreateSerializer,
     VisitListQuerySerializer,
@@ -21,8 +21,8 @@ from foyer.visits.serializers import (
 
 
 def render_visit(membership: Membership, visit_id: UUID, status: int = 200) -> Response:
-    row = get_row_or_404(queries.list_visit_rows(membership), id=visit_id)
-    return Response(VisitResponse(**row), status)
+    visit = get_object_or_404(queries.list_visible_visits(membership), id=visit_id)
+    return Response(build_visit_response(visit), status)
 
 
 class VisitListView(TenantView):
@@ -37,13 +37,13 @@ class VisitListView(TenantView):
         """List the member's visits from today onwards, or their past visits, newest first."""
         period = validate_query(request, VisitListQuerySerializer)["period"]
         day_start = queries.get_day_start(self.membership.tenant, timezone.now())
-        visits = queries.list_visit_rows(self.membership)
+        visits = queries.list_visible_visits(self.membership)
         if period == "past":
             visits, ordering = visits.filter(occurs_at__lt=day_start), ("-occurs_at", "-id")
         else:
             visits, ordering = visits.filter(occurs_at__gte=day_start), ("occurs_at", "id")
-        rows, next_url = paginate_rows(request, visits, ordering)
-        return Response(VisitPage(results=[VisitResponse(**row) for row in rows], next=next_url))
+        page, next_url = paginate_rows(request, visits, ordering)
+        return Response(VisitPage(results=list(map(build_visit_response, page)), next=next_url))
 
     @extend_schema(
         operation_id="createVisit", request=VisitCreateSerializer, responses={201: VisitResponse}

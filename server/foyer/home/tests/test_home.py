@@ -10,10 +10,12 @@ from foyer.agenda.tests.items import (
     get_time,
 )
 from foyer.events.tests.factories import EventFactory
+from foyer.home.queries import MAX_BADGE_COUNT, count_badge_rows
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.news.tests.factories import PostFactory
 from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.services import notify_members
+from foyer.tenants.modules import Module
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 from foyer.visits.tests.factories import VisitFactory
 
@@ -101,6 +103,36 @@ def test_entries_do_not_need_tasks_module(member_client, membership, tenant):
     assert list_entry_ids(member_client) == [str(event.id)]
 
 
-def test_home_runs_six_queries(counted_items, member_client, django_assert_num_queries):
-    with django_assert_num_queries(6):
+def test_earlier_entry_of_later_module_displaces_third_event(member_client, membership):
+    events = [create_event(membership, get_time(days=days)) for days in (1, 3, 4, 5)]
+    task = create_task(membership, get_time(days=2))
+
+    assert list_entry_ids(member_client) == [str(item.id) for item in (events[0], task, events[1])]
+
+
+def test_badge_count_stops_at_maximum(member_client):
+    EventFactory.create_batch(MAX_BADGE_COUNT + 1)
+
+    assert get_home(member_client)["badgeCounts"]["events"] == MAX_BADGE_COUNT
+
+
+@pytest.mark.parametrize("module", [Module.EVENTS, Module.MEETINGS, Module.VISITS])
+def test_badge_count_uses_given_time(counted_items, membership, module):
+    assert count_badge_rows(membership, module, now=get_time(days=365)) == 0
+
+
+@pytest.mark.parametrize("module", [Module.EVENTS, Module.MEETINGS])
+def test_guardian_only_member_is_not_asked_to_reply(counted_items, module):
+    guardian = MembershipFactory(is_guardian_only=True)
+
+    assert count_badge_rows(guardian, module, get_time()) == 0
+
+
+@pytest.mark.parametrize("item_count", [1, 10])
+def test_query_count_is_constant(member_client, membership, django_assert_num_queries, item_count):
+    starts_at = get_time(days=1)
+    for create_item in [*ITEM_CREATORS.values()] * item_count:
+        create_item(membership, starts_at)
+
+    with django_assert_num_queries(11):
         member_client.get("/home")

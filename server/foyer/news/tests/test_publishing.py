@@ -52,7 +52,7 @@ def test_scheduled_post_becomes_visible_without_the_job(membership, time_machine
 
     move_past_publication(time_machine, post)
 
-    assert list_visible_posts(membership).get() == post
+    assert list_visible_posts(membership, timezone.now()).get() == post
 
 
 def test_scheduled_post_notifies_once_at_its_date(time_machine):

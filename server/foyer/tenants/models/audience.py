@@ -9,7 +9,6 @@ from django.db import models
 
 from foyer.tenants.models.membership import Group, Membership
 from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE, TenantModel
-from foyer.tenants.models.viewer import Viewer
 
 
 def validate_group_ids(group_ids: Sequence[UUID]) -> None:
@@ -42,7 +41,7 @@ def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
     return is_active & models.Q(group_ids__overlap=list(audience_group_ids))
 
 
-def build_audience_filter(membership: Viewer) -> models.Q:
+def build_audience_filter(membership: Membership) -> models.Q:
     """Match the rows shared with `membership`."""
     is_for_everyone = models.Q(audience_group_ids=[])
     return is_for_everyone | models.Q(audience_group_ids__overlap=membership.group_ids)

@@ -32,7 +32,7 @@ class KioskStartView(TenantView):
         """Exchange an administrator's tokens for a kiosk token. Their tokens stop working."""
         body = validate_body(request, serializers.KioskStartSerializer)
         device_session_id = decode_token(get_bearer_token(request)).device_session_id
-        device = services.start_kiosk(self.membership.user, device_session_id, **body)
+        device = services.start_kiosk(self.membership.get_user(), device_session_id, **body)
         response = KioskStartResponse(
             device_id=device.id,
             kiosk_token=issue_kiosk_token(device),

@@ -5,7 +5,6 @@ import pytest
 from django.db import connection
 
 from foyer.core.pagination import PAGE_SIZE
-from foyer.tenants.models import activate_membership
 from foyer.tenants.scope import activate_tenant
 from foyer.visits import jobs
 from foyer.visits.models import Visit
@@ -85,11 +84,10 @@ def test_list_runs_two_queries(member_client, django_assert_num_queries):
 
 
 @pytest.mark.usefixtures("visits_by_day")
-def test_expected_today_excludes_other_days_and_arrivals(membership):
+def test_expected_today_excludes_other_days_and_arrivals(membership, now):
     VisitFactory(host=membership, has_arrived=True)
 
-    with activate_membership(membership):
-        assert list_visits_expected_today().get().visitor_name == "Today"
+    assert list_visits_expected_today(membership, now).get().visitor_name == "Today"
 
 
 def test_next_url_returns_remaining_visits(member_client, membership, now):
