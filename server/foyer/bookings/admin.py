@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin, messages
 from django.db.models import QuerySet
@@ -8,6 +9,8 @@ from django.utils import timezone
 from foyer.bookings import services
 from foyer.bookings.models import Booking, Resource
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.core.writes import Values
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -29,11 +32,14 @@ class ResourceAdmin(TenantModelAdmin):
         ),
     ]
 
-    def save_model(self, request: HttpRequest, obj: Resource, form: Any, change: bool) -> None:
-        services.save_resource(obj)
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Resource:
+        return services.create_resource(values)
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_resource(row_id, changes)
 
     def delete_model(self, request: HttpRequest, obj: Resource) -> None:
-        services.delete_resource(obj)
+        services.delete_resource(obj.id)
 
 
 class BookingPeriodFilter(admin.SimpleListFilter):

@@ -1,19 +1,24 @@
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from foyer.bookings import notifications, queries
 from foyer.bookings.models import Booking, BookingStatus, Resource
 from foyer.bookings.slots import find_consecutive_slots
-from foyer.core.errors import ApiError, ConflictError
+from foyer.core.errors import ConflictError
+from foyer.core.writes import Values, lock_row, save_values
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
+from foyer.tenants.participation import list_participants, require_participant
 
 
 def publish_booking_update(booking: Booking) -> None:
@@ -26,11 +31,13 @@ def check_availability(
 ) -> None:
     """Raise unless the member can book the whole interval. The caller holds the resource's lock."""
     if starts_at <= timezone.now():
-        raise ApiError("slot_in_past", "This slot has already started.")
+        raise ValidationError(_("This slot has already started."), code="slot_in_past")
     zone = membership.tenant.zone_info
     slots = find_consecutive_slots(resource.opening_hours, starts_at, ends_at, zone)
     if not slots:
-        raise ApiError("slot_invalid", "These times do not match the slots on offer.")
+        raise ValidationError(
+            _("These times do not match the slots on offer."), code="slot_invalid"
+        )
     occupancies = queries.list_slot_occupancies(membership, resource, slots)
     if any(occupancy.has_own_booking for occupancy in occupancies):
         raise ConflictError("slot_already_booked", "You have already booked this slot.")
@@ -46,9 +53,9 @@ def create_booking(
     ends_at: datetime,
     client_id: UUID | None = None,
 ) -> Booking:
+    require_participant(membership)
     # Lock the resource row so concurrent requests cannot exceed capacity.
-    resources = queries.list_visible_resources(membership).select_for_update(no_key=True)
-    resource = get_object_or_404(resources, id=resource_id)
+    resource = lock_row(queries.list_visible_resources(membership), resource_id)
     own_bookings = queries.list_visible_bookings(membership)
     if client_id is None or not own_bookings.filter(id=client_id).exists():
         check_availability(membership, resource, starts_at, ends_at)
@@ -74,9 +81,9 @@ def cancel_upcoming_bookings(bookings: QuerySet[Booking]) -> list[Booking]:
         .select_for_update(of=["self"])
         .order_by("id")
     )
+    booking_ids = [booking.id for booking in upcoming_bookings]
+    Booking.objects.filter(id__in=booking_ids).update(status=BookingStatus.CANCELLED)
     for booking in upcoming_bookings:
-        booking.status = BookingStatus.CANCELLED
-        booking.save(update_fields=["status"])
         publish_booking_update(booking)
     return upcoming_bookings
 
@@ -89,11 +96,6 @@ def cancel_own_booking(membership: Membership, booking_id: UUID) -> None:
         raise ConflictError("booking_started", "This booking has started and cannot be cancelled.")
 
 
-def cancel_member_bookings(membership: Membership) -> None:
-    """Free the slots of a member who leaves the tenant."""
-    cancel_upcoming_bookings(queries.list_visible_bookings(membership))
-
-
 @transaction.atomic
 def cancel_bookings_as_admin(bookings: QuerySet[Booking]) -> int:
     """Cancel the upcoming ones of `bookings`, notify their members and return the count."""
@@ -104,16 +106,34 @@ def cancel_bookings_as_admin(bookings: QuerySet[Booking]) -> int:
 
 
 @transaction.atomic
-def save_resource(resource: Resource) -> None:
-    """Existing bookings stay confirmed when the hours, slot length or capacity change."""
-    resource.save()
-    publish_update(TargetType.RESOURCE, resource.id)
+def release_inaccessible_bookings(membership_ids: Collection[UUID]) -> None:
+    """Cancel the upcoming bookings of those who can no longer book, and tell the active ones."""
+    bookings = Booking.objects.filter(membership_id__in=membership_ids).exclude(
+        membership__in=list_participants().filter(id__in=membership_ids)
+    )
+    for booking in cancel_upcoming_bookings(bookings.select_related("membership")):
+        if booking.membership.status == Membership.Status.ACTIVE:
+            notifications.notify_booking_cancelled(booking)
 
 
 @transaction.atomic
-def delete_resource(resource: Resource) -> None:
-    # Lock the resource row so that no booking is created between the notifications and deletion.
-    locked_resource = Resource.objects.select_for_update().get(id=resource.id)
-    cancel_bookings_as_admin(locked_resource.bookings.all())
+def create_resource(values: Values) -> Resource:
+    resource = save_values(Resource(), values)
     publish_update(TargetType.RESOURCE, resource.id)
-    locked_resource.delete()
+    return resource
+
+
+@transaction.atomic
+def update_resource(resource_id: UUID, changes: Values) -> None:
+    """Existing bookings stay confirmed when the hours, slot length or capacity change."""
+    save_values(lock_row(Resource.objects.all(), resource_id), changes)
+    publish_update(TargetType.RESOURCE, resource_id)
+
+
+@transaction.atomic
+def delete_resource(resource_id: UUID) -> None:
+    # Lock the resource row so that no booking is created between the notifications and deletion.
+    resource = lock_row(Resource.objects.all(), resource_id)
+    cancel_bookings_as_admin(resource.bookings.all())
+    publish_update(TargetType.RESOURCE, resource_id)
+    resource.delete()

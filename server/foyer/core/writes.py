@@ -1,6 +1,6 @@
 """How services write a row: with the same model validation that an admin form runs."""
 
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from typing import Any, TypeVar
 from uuid import UUID
@@ -31,21 +31,29 @@ def attribute_errors_to(field_name: str) -> Iterator[None]:
         raise ValidationError({field_name: error}) from error
 
 
-def apply_values(row: UuidModel, values: Values) -> None:
-    """Assign `values` to the editable fields of `row` and validate it, without saving.
+def require_field_names(names: Iterable[str], allowed_names: Iterable[str]) -> None:
+    if other_names := set(names) - set(allowed_names):
+        raise ValidationError(dict.fromkeys(other_names, "This can’t be changed."))
+
+
+def assign_values(row: UuidModel, values: Values) -> None:
+    """Assign `values` to the editable fields of `row`, and validate each field by itself.
 
     Of a stored row's fields only those in `values` are validated, so that a value which an
     earlier release accepted does not block an unrelated change.
     """
     editable_names = {field.name for field in row._meta.fields if field.editable}
     assigned_names = {row._meta.get_field(key).name for key in values}
-    if read_only_names := assigned_names - editable_names:
-        raise ValidationError(dict.fromkeys(read_only_names, "This can’t be changed."))
+    require_field_names(assigned_names, editable_names)
     for key, value in values.items():
         setattr(row, key, value)
-
     validated_names = editable_names if row._state.adding else assigned_names
     row.clean_fields(exclude={field.name for field in row._meta.fields} - validated_names)
+
+
+def apply_values(row: UuidModel, values: Values) -> None:
+    """Assign `values` and run all of the model's validation, without saving."""
+    assign_values(row, values)
     row.clean()
     row.validate_constraints()
 

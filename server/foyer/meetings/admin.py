@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
@@ -8,9 +9,11 @@ from django.urls import reverse
 from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
+from foyer.core.writes import Values
 from foyer.meetings import services
 from foyer.meetings.admin_forms import MeetingForm
 from foyer.meetings.models import ActionItem, Meeting, MeetingResponse, MeetingResponseStatus
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -88,12 +91,14 @@ class MeetingAdmin(TenantModelAdmin):
         self.message_user(request, "The selected meetings are cancelled.")
         return None
 
-    def save_model(self, request: HttpRequest, obj: Meeting, form: Any, change: bool) -> None:
-        save_meeting = services.update_meeting if change else services.create_meeting
-        save_meeting(obj, should_notify=form.cleaned_data["notify_members"])
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Meeting:
+        return services.create_meeting(values, should_notify=options["notify_members"])
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_meeting(row_id, changes, should_notify=options["notify_members"])
 
     def delete_model(self, request: HttpRequest, obj: Meeting) -> None:
-        services.delete_meeting(obj)
+        services.delete_meeting(obj.id)
 
 
 @admin.register(MeetingResponse)

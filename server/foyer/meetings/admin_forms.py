@@ -4,10 +4,7 @@ from django import forms
 from django.contrib.postgres.forms import SimpleArrayField
 from unfold.contrib.forms.widgets import ArrayWidget
 
-from foyer.console.forms import NotifyMembersForm
-
-AGENDA_ITEM_MAX_LENGTH = 300
-MAX_AGENDA_ITEM_COUNT = 100
+from foyer.console.admin_forms import NotifyMembersForm
 
 
 class AgendaItemsField(SimpleArrayField):
@@ -24,9 +21,8 @@ class AgendaItemsWidget(ArrayWidget):
 
 class MeetingForm(NotifyMembersForm):
     agenda_items = AgendaItemsField(
-        forms.CharField(max_length=AGENDA_ITEM_MAX_LENGTH, required=False),
+        forms.CharField(required=False),
         label="Agenda",
-        max_length=MAX_AGENDA_ITEM_COUNT,
         required=False,
         widget=AgendaItemsWidget,
         error_messages={"item_invalid": "Item %(nth)s:"},

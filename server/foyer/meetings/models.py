@@ -1,14 +1,32 @@
+from typing import Any
+
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.db.models import F, Q
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from foyer.core.text_search import build_search_indexes, build_search_vector_field
+from foyer.core.validators import validate_text
 from foyer.locations.models import Site
 from foyer.tasks.models import TASK_TITLE_MAX_LENGTH
 from foyer.tenants.models import AudienceModel, Membership, TenantModel
 
 LAST_TIME = Coalesce("ends_at", "starts_at")
+AGENDA_ITEM_MAX_LENGTH = 300
+MAX_AGENDA_ITEM_COUNT = 100
+
+
+def validate_agenda_items(items: Any) -> None:
+    if not isinstance(items, list) or len(items) > MAX_AGENDA_ITEM_COUNT:
+        raise ValidationError(f"An agenda is a list of up to {MAX_AGENDA_ITEM_COUNT} items.")
+    for number, item in enumerate(items, start=1):
+        if not isinstance(item, str) or not item.strip():
+            raise ValidationError(f"Item {number} needs some text.")
+        try:
+            validate_text(item, AGENDA_ITEM_MAX_LENGTH)
+        except ValidationError as error:
+            raise ValidationError(f"Item {number}: {error.messages[0]}") from error
 
 
 class Meeting(AudienceModel):
@@ -38,6 +56,11 @@ class Meeting(AudienceModel):
 
     def __str__(self) -> str:
         return self.title
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        if field.name == "agenda_items":
+            validate_agenda_items(self.agenda_items)
 
 
 class MeetingResponseStatus(models.TextChoices):
@@ -80,7 +103,12 @@ class ActionItem(TenantModel):
     meeting = models.ForeignKey(Meeting, models.CASCADE, related_name="action_items")
     text = models.CharField(max_length=TASK_TITLE_MAX_LENGTH)
     assignee = models.ForeignKey(
-        Membership, models.SET_NULL, null=True, blank=True, related_name="action_items"
+        Membership,
+        models.SET_NULL,
+        null=True,
+        blank=True,
+        related_name="action_items",
+        limit_choices_to={"status": "active"},
     )
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 

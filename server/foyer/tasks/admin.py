@@ -1,14 +1,17 @@
 from datetime import date
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
 from foyer.console.base import TenantModelAdmin
+from foyer.core.writes import Values
 from foyer.tasks import services
 from foyer.tasks.admin_forms import TaskAssignmentForm, TaskForm
-from foyer.tasks.models import Task, TaskSource
+from foyer.tasks.models import IS_ASSIGNED, Task
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -27,7 +30,7 @@ class TaskAdmin(TenantModelAdmin):
     readonly_fields = ["membership", "done"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Task]:
-        return super().get_queryset(request).filter(source=TaskSource.ASSIGNED, deleted_at=None)
+        return super().get_queryset(request).filter(IS_ASSIGNED)
 
     def get_fields(self, request: HttpRequest, obj: Task | None = None) -> list[str]:
         other_fields = self.readonly_fields if obj else ["members", "groups"]
@@ -42,13 +45,13 @@ class TaskAdmin(TenantModelAdmin):
     def get_due(self, task: Task) -> date | None:
         return task.due_on or task.due_at
 
-    def save_model(self, request: HttpRequest, obj: Task, form: TaskForm, change: bool) -> None:
-        values = {"title": obj.title, **form.cleaned_data["due_values"]}
-        if change:
-            services.write_task_values(obj, **values)
-        else:
-            # The admin's log entry and success message refer to `obj`.
-            obj.id = services.assign_tasks(form.cleaned_data["assignees"], **values)[0].id
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Task:
+        membership_ids = [membership.id for membership in options["members"]]
+        task_values = {**values, **options["due_values"]}
+        return services.assign_tasks(task_values, membership_ids, options["groups"])[0]
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_assigned_task(row_id, {**changes, **options["due_values"]})
 
     def delete_model(self, request: HttpRequest, obj: Task) -> None:
-        services.withdraw_task(obj)
+        services.withdraw_task(obj.id)

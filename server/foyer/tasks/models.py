@@ -14,6 +14,10 @@ class TaskSource(models.TextChoices):
     ACTION_ITEM = "action_item"
 
 
+# The tasks that administrators see and change.
+IS_ASSIGNED = Q(source=TaskSource.ASSIGNED, deleted_at=None)
+
+
 class Task(TenantModel):
     membership = models.ForeignKey(
         Membership, models.CASCADE, related_name="tasks", db_index=False, verbose_name="member"
@@ -38,7 +42,7 @@ class Task(TenantModel):
             models.Index(fields=["membership", "completed_at"], name="task_by_completion"),
             models.Index(
                 fields=["tenant", "-created_at"],
-                condition=Q(source=TaskSource.ASSIGNED, deleted_at=None),
+                condition=IS_ASSIGNED,
                 name="task_assigned_by_creation",
             ),
             models.Index(

@@ -1,28 +1,41 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.shortcuts import get_object_or_404
+from django.db.models import Q
 from django.utils import timezone
 
+from foyer.core.writes import (
+    Values,
+    assign_values,
+    attribute_errors_to,
+    lock_row,
+    require_field_names,
+)
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tasks import notifications
-from foyer.tasks.models import Task, TaskSource
+from foyer.tasks.models import IS_ASSIGNED, Task, TaskSource
 from foyer.tasks.queries import list_visible_tasks
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models.membership import validate_group_ids
+from foyer.tenants.queries import get_active_tenant
 
 END_OF_DAY = time(23, 59, 59)
 DELETED_TASK_RETENTION = timedelta(hours=1)
+# Each assignee gets a task and a notification of their own within the request.
+MAX_ASSIGNEE_COUNT = 500
+CONTENT_FIELDS = ("title", "due_at", "due_on")
 
 
 def build_due_values(
     tenant: Tenant, due_at: datetime | None = None, due_on: date | None = None
 ) -> dict[str, Any]:
-    """Return both due columns for a moment (`due_at`), a whole day (`due_on`) or neither."""
+    """Return both due columns for a timestamp (`due_at`), a whole day (`due_on`) or neither."""
     if due_on is not None:
         due_at = datetime.combine(due_on, END_OF_DAY, tenant.zone_info)
     return {"due_at": due_at, "due_on": due_on}
@@ -41,19 +54,21 @@ def write_task_values(task: Task, **values: Any) -> Task:
     return task
 
 
-def lock_task(membership: Membership, task_id: UUID) -> Task:
-    return get_object_or_404(list_visible_tasks(membership).select_for_update(), id=task_id)
+def clean_task_values(task: Task, values: Values, tenant: Tenant) -> dict[str, Any]:
+    """Validate `values`. Either of `due_at` and `due_on` replaces the whole due date."""
+    assign_values(task, values)
+    cleaned_values = {name: getattr(task, name) for name in values}
+    if "due_at" in values or "due_on" in values:
+        due_at, due_on = cleaned_values.get("due_at"), cleaned_values.get("due_on")
+        cleaned_values |= build_due_values(tenant, due_at, due_on)
+    return cleaned_values
 
 
-def create_task(
-    membership: Membership, title: str, client_id: UUID | None = None, **due: Any
-) -> Task:
+def create_task(actor: Membership, values: Values, client_id: UUID | None = None) -> Task:
+    require_field_names(values, CONTENT_FIELDS)
+    values = clean_task_values(Task(membership=actor), values, actor.tenant)
     task, is_created = get_or_create_by_client_id(
-        list_visible_tasks(membership),
-        client_id,
-        membership=membership,
-        title=title,
-        **build_due_values(membership.tenant, **due),
+        list_visible_tasks(actor), client_id, membership=actor, **values
     )
     if is_created:
         publish_task_update(task)
@@ -61,25 +76,24 @@ def create_task(
 
 
 @transaction.atomic
-def update_task(membership: Membership, task_id: UUID, **changes: Any) -> Task:
-    """Apply `changes`. Either of `due_at` and `due_on` replaces the whole due date."""
-    task = lock_task(membership, task_id)
-    if "due_at" in changes or "due_on" in changes:
-        changes |= build_due_values(membership.tenant, changes.get("due_at"), changes.get("due_on"))
-    if changes.get("done", task.done) != task.done:
-        changes["completed_at"] = timezone.now() if changes["done"] else None
-    return write_task_values(task, **changes)
+def update_task(actor: Membership, task_id: UUID, changes: Values) -> Task:
+    require_field_names(changes, [*CONTENT_FIELDS, "done"])
+    task = lock_row(list_visible_tasks(actor), task_id)
+    was_done = task.done
+    values = clean_task_values(task, changes, actor.tenant)
+    if task.done != was_done:
+        values["completed_at"] = timezone.now() if task.done else None
+    return write_task_values(task, **values)
 
 
 @transaction.atomic
-def delete_task(membership: Membership, task_id: UUID) -> None:
-    write_task_values(lock_task(membership, task_id), deleted_at=timezone.now())
+def delete_task(actor: Membership, task_id: UUID) -> None:
+    write_task_values(lock_row(list_visible_tasks(actor), task_id), deleted_at=timezone.now())
 
 
 @transaction.atomic
-def restore_task(membership: Membership, task_id: UUID) -> Task:
-    own_tasks = Task.objects.filter(membership=membership).select_for_update()
-    return write_task_values(get_object_or_404(own_tasks, id=task_id), deleted_at=None)
+def restore_task(actor: Membership, task_id: UUID) -> Task:
+    return write_task_values(lock_row(actor.tasks.all(), task_id), deleted_at=None)
 
 
 @transaction.atomic
@@ -99,9 +113,34 @@ def get_or_create_action_item_task(
     return task
 
 
+def list_assignees(membership_ids: Sequence[UUID], group_ids: Sequence[UUID]) -> list[Membership]:
+    """Return each chosen member and each active member of the groups once."""
+    with attribute_errors_to("groups"):
+        validate_group_ids(group_ids)
+    members = Membership.objects.filter(
+        Q(id__in=membership_ids) | Q(group_ids__overlap=list(group_ids)),
+        status=Membership.Status.ACTIVE,
+    )
+    assignees = list(members[: MAX_ASSIGNEE_COUNT + 1])
+    if len(assignees) > MAX_ASSIGNEE_COUNT:
+        message = f"Assign to at most {MAX_ASSIGNEE_COUNT} members at a time."
+        raise ValidationError({"groups": message})
+    if set(membership_ids) - {assignee.id for assignee in assignees}:
+        raise ValidationError({"members": "Choose only members who have joined."})
+    if not assignees:
+        message = "Choose at least one member, or a group that has members."
+        raise ValidationError({"members": message})
+    return assignees
+
+
 @transaction.atomic
-def assign_tasks(memberships: Iterable[Membership], **values: Any) -> list[Task]:
-    """Give each membership its own task with `values`, and notify it."""
+def assign_tasks(
+    values: Values, membership_ids: Sequence[UUID], group_ids: Sequence[UUID] = ()
+) -> list[Task]:
+    """Give each assignee their own task with `values`, and notify them."""
+    require_field_names(values, CONTENT_FIELDS)
+    memberships = list_assignees(membership_ids, group_ids)
+    values = clean_task_values(Task(membership=memberships[0]), values, get_active_tenant())
     tasks = Task.objects.bulk_create(
         Task(membership=membership, source=TaskSource.ASSIGNED, **values)
         for membership in memberships
@@ -113,7 +152,15 @@ def assign_tasks(memberships: Iterable[Membership], **values: Any) -> list[Task]
 
 
 @transaction.atomic
-def withdraw_task(task: Task) -> None:
+def update_assigned_task(task_id: UUID, changes: Values) -> None:
+    require_field_names(changes, CONTENT_FIELDS)
+    task = lock_row(Task.objects.filter(IS_ASSIGNED), task_id)
+    write_task_values(task, **clean_task_values(task, changes, task.tenant))
+
+
+@transaction.atomic
+def withdraw_task(task_id: UUID) -> None:
+    task = lock_row(Task.objects.filter(IS_ASSIGNED), task_id)
     publish_task_update(task)
     task.delete()
 

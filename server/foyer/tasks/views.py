@@ -20,7 +20,9 @@ class TaskCreateView(TenantView):
     )
     def post(self, request: Request) -> Response:
         values = validate_body(request, TaskCreateSerializer)
-        return Response(build_task_response(services.create_task(self.membership, **values)), 201)
+        client_id = values.pop("client_id", None)
+        task = services.create_task(self.membership, values, client_id)
+        return Response(build_task_response(task), 201)
 
 
 class TaskDetailView(TenantView):
@@ -29,7 +31,7 @@ class TaskDetailView(TenantView):
     @extend_schema(operation_id="updateTask", request=TaskUpdateSerializer, responses=TaskResponse)
     def patch(self, request: Request, id: UUID) -> Response:
         changes = validate_body(request, TaskUpdateSerializer)
-        return Response(build_task_response(services.update_task(self.membership, id, **changes)))
+        return Response(build_task_response(services.update_task(self.membership, id, changes)))
 
     @extend_schema(operation_id="deleteTask", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:

@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from foyer.bookings.services import cancel_member_bookings
 from foyer.bookings.tests.factories import BookingFactory, ResourceFactory
 from foyer.bookings.tests.requests import post_booking
 from foyer.locations.tests.factories import SiteFactory
+from foyer.members.services import remove_membership
 
 
 def create_booking_in(minutes, membership, **values):
@@ -81,11 +81,11 @@ def test_cancelled_slot_can_be_booked_again(member_client):
     assert post_booking(member_client, resource).status_code == 201
 
 
-def test_cancel_member_bookings_keeps_past_bookings(membership):
+def test_membership_removal_keeps_past_bookings(membership):
     create_booking_in(-90, membership)
     create_booking_in(60, membership)
 
-    cancel_member_bookings(membership)
+    remove_membership(membership)
 
     statuses = membership.bookings.order_by("starts_at").values_list("status", flat=True)
     assert list(statuses) == ["confirmed", "cancelled"]

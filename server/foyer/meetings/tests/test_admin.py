@@ -138,7 +138,7 @@ def test_deleting_upcoming_meeting_notifies_as_cancelled(console_client, meeting
 def test_update_keeps_concurrent_cancellation(meeting):
     cancel_meeting(meeting.id)
 
-    update_meeting(meeting, should_notify=False)
+    update_meeting(meeting.id, {"title": "Renamed"})
 
     assert Meeting.objects.get().cancelled_at is not None
 

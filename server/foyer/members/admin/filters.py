@@ -4,7 +4,7 @@ from django.contrib import admin
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 
-from foyer.console.forms import list_group_choices
+from foyer.console.admin_forms import list_group_choices
 from foyer.members.models import Invitation
 from foyer.tenants.models import Membership
 

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.contrib import admin
 from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
@@ -5,15 +7,14 @@ from django.urls import reverse
 from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
-from foyer.members.forms import GroupForm
+from foyer.core.writes import Values
+from foyer.members.groups import create_group, delete_group, update_group
 from foyer.tenants.models import Group, Membership
-from foyer.tenants.services import delete_group
 
 
 @admin.register(Group)
 class GroupAdmin(TenantModelAdmin):
     module = None
-    form = GroupForm
     fields = ["name"]
     list_display = ["name", "render_members_link"]
     search_fields = ["name"]
@@ -30,5 +31,11 @@ class GroupAdmin(TenantModelAdmin):
         member_count = group.member_count  # type: ignore[attr-defined]
         return format_html('<a class="console-link" href="{}">{}</a>', url, member_count)
 
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Group:
+        return create_group(values)
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        update_group(row_id, changes)
+
     def delete_model(self, request: HttpRequest, obj: Group) -> None:
-        delete_group(obj)
+        delete_group(obj.id)

@@ -16,14 +16,16 @@ from unfold.decorators import display
 from foyer.console.base import TenantModelAdmin
 from foyer.console.exports import ExportMixin
 from foyer.console.site import redirect_back
+from foyer.core.writes import Values
 from foyer.members import services
 from foyer.members.admin.filters import GroupFilter, StatusFilter
-from foyer.members.forms import InvitationForm, MembershipForm
+from foyer.members.admin_forms import InvitationForm, MembershipForm
+from foyer.members.groups import add_to_group, remove_from_group
 from foyer.members.importing.views import preview_member_list, upload_member_list
+from foyer.members.invitations import Invitee, invite_member, resend_invitations
 from foyer.members.models import Invitation
 from foyer.members.queries import list_current_members
 from foyer.tenants.models import Group, Membership
-from foyer.tenants.services import add_to_group, remove_from_group
 
 GROUP_ACTION_LABELS = {add_to_group: "Add to group", remove_from_group: "Take out of group"}
 
@@ -42,7 +44,7 @@ def describe_invitation(invitation: Invitation | None) -> str:
 
 @admin.action(description="Resend invitation", permissions=["change"])
 def resend_selected(model_admin: Any, request: HttpRequest, queryset: QuerySet) -> None:
-    if count := services.resend_invitations(queryset):
+    if count := resend_invitations(queryset):
         messages.success(request, f"Sending {count:,} invitation{pluralize(count)}.")
     else:
         messages.info(request, "Everyone you chose has already joined.")
@@ -57,7 +59,7 @@ def resend_invitation(request: HttpRequest, model_admin: Any, id: UUID) -> HttpR
 def run_group_action(
     change_groups: Any, group: Group, model_admin: Any, request: HttpRequest, queryset: QuerySet
 ) -> None:
-    count = change_groups(queryset, group)
+    count = change_groups(queryset, group.id)
     messages.success(request, f"Changed the groups of {count:,} member{pluralize(count)}.")
 
 
@@ -113,21 +115,18 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     def get_fields(self, request: HttpRequest, obj: Membership | None = None) -> list[str]:
         if obj is None:
             return ["email", "name", "role", "group_ids"]
-        name_field = "get_name" if obj.status == Membership.Status.ACTIVE else "name"
+        name_field = "name" if "name" in services.list_editable_fields(obj) else "get_name"
         return ["get_email", name_field, "role", "group_ids"]
 
     def get_form(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
         form_class = MembershipForm if obj else InvitationForm
         return super().get_form(request, obj, form=form_class, **kwargs)
 
-    def save_model(self, request: HttpRequest, obj: Membership, form: Any, change: bool) -> None:
-        if change:
-            services.update_membership(obj, form.changed_data)
-            return
-        email = form.cleaned_data["email"]
-        invitee = services.Invitee(email, obj.name, obj.role, obj.group_ids)
-        obj.id = services.invite_member(invitee).id
-        obj.refresh_from_db()
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Membership:
+        return invite_member(Invitee(options["email"], **values))
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_membership(row_id, changes)
 
     def delete_model(self, request: HttpRequest, obj: Membership) -> None:
         services.remove_membership(obj)

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import QuerySet
@@ -7,12 +8,13 @@ from django.shortcuts import redirect
 from django.utils.html import format_html
 
 from foyer.console.access import get_administrator
-from foyer.console.base import OperatorModelAdmin, ReadOnlyMixin, TenantModelAdmin
-from foyer.members.forms import OrganisationSettingsForm
+from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
+from foyer.console.permissions import ReadOnlyMixin
+from foyer.core.writes import Values
+from foyer.members.admin_forms import OrganisationSettingsForm
 from foyer.members.models import OrganisationSettings
-from foyer.notifications.live import publish_tenant_change
-from foyer.tenants.models import Tenant
-from foyer.tenants.services import remove_tenant_logo, set_tenant_logo
+from foyer.members.organisations import update_active_tenant
+from foyer.tenants.models import Membership, Tenant
 
 
 @admin.register(Tenant)
@@ -49,11 +51,7 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
         tenant_id = get_administrator(request).tenant_id
         return redirect("admin:members_organisationsettings_change", tenant_id)
 
-    def save_model(self, request: HttpRequest, obj: Tenant, form: Any, change: bool) -> None:
-        # A full save could undo a concurrent rotation of `wrapped_data_key`.
-        obj.save(update_fields=OrganisationSettingsForm.Meta.fields)
-        if logo_file := form.cleaned_data["logo_file"]:
-            set_tenant_logo(obj, logo_file)
-        elif form.cleaned_data["remove_logo"]:
-            remove_tenant_logo(obj)
-        publish_tenant_change()
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        update_active_tenant(
+            changes, logo_file=options["logo_file"], should_remove_logo=options["remove_logo"]
+        )

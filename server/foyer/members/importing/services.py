@@ -2,13 +2,17 @@
 
 from dataclasses import dataclass
 
+from django.core.exceptions import ValidationError
+from django.core.files import File
 from django.db import transaction
 
 from foyer.members.importing.parsing import MemberEntry, Options, RowError, parse_member_list
+from foyer.members.importing.tables import MAX_FILE_BYTES
+from foyer.members.invitations import Invitee, invite_new_members
 from foyer.members.models import MemberImport
-from foyer.members.services import Invitee, invite_new_members, lock_memberships
 from foyer.tenants.encryption import decrypt_bytes, encrypt_bytes, get_tenant_cipher
 from foyer.tenants.models import Group, Membership
+from foyer.tenants.services import lock_active_tenant
 
 
 @dataclass(frozen=True)
@@ -20,8 +24,16 @@ class ImportPlan:
     ignored_labels: list[str]
 
 
-def store_member_import(content: bytes) -> MemberImport:
-    encrypted_content = encrypt_bytes(get_tenant_cipher(), content)
+def validate_member_list_size(file: File) -> None:
+    if not file.size:
+        raise ValidationError("This file is empty.")
+    if file.size > MAX_FILE_BYTES:
+        raise ValidationError("This file is larger than 5 MB. Split it into smaller files.")
+
+
+def store_member_import(file: File) -> MemberImport:
+    validate_member_list_size(file)
+    encrypted_content = encrypt_bytes(get_tenant_cipher(), file.read())
     return MemberImport.objects.create(encrypted_content=encrypted_content)
 
 
@@ -58,7 +70,7 @@ def plan_import(member_import: MemberImport, options: Options) -> ImportPlan:
 @transaction.atomic
 def apply_import(member_import: MemberImport, options: Options) -> int:
     """Invite the new addresses and return their count. Existing members are left unchanged."""
-    lock_memberships()
+    lock_active_tenant()
     plan = plan_import(member_import, options)
     Group.objects.bulk_create(Group(name=name) for name in plan.new_group_names)
     group_ids = {group.name.casefold(): group.id for group in Group.objects.all()}

@@ -8,7 +8,7 @@ from django.template.defaultfilters import pluralize
 from django.template.response import TemplateResponse
 from unfold.admin import ModelAdmin
 
-from foyer.members.forms import MemberListUploadForm
+from foyer.members.admin_forms import MemberListUploadForm
 from foyer.members.importing.services import (
     ImportPlan,
     apply_import,
@@ -37,7 +37,7 @@ def upload_member_list(request: HttpRequest, model_admin: ModelAdmin) -> HttpRes
         form = MemberListUploadForm(request.POST, request.FILES)
     if not form.is_valid():
         return render_step(request, model_admin, "members/import_upload.html", form=form)
-    member_import = store_member_import(form.cleaned_data["file"].read())
+    member_import = store_member_import(form.cleaned_data["file"])
     return redirect("admin:member_import_preview", member_import.id)
 
 

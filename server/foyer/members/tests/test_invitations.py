@@ -12,8 +12,9 @@ from foyer.accounts.models import User
 from foyer.authentication.invitations import accept_invitations, get_invited_email
 from foyer.members import delivery, jobs
 from foyer.members.branding import select_text_color
+from foyer.members.invitations import Invitee, invite_member
 from foyer.members.models import Invitation
-from foyer.members.services import Invitee, invite_member, remove_membership
+from foyer.members.services import remove_membership
 from foyer.members.tests.factories import InvitationFactory
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import activate_tenant

@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime
 import pytest
 
 from foyer.notifications.models import NotificationRecord
-from foyer.tasks import admin_forms
+from foyer.tasks import services
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.scope import activate_tenant
@@ -75,7 +75,7 @@ def test_assigning_rejects_member_of_other_tenant(assign_task):
 
 
 def test_assigning_rejects_too_many_assignees(assign_task, monkeypatch):
-    monkeypatch.setattr(admin_forms, "MAX_ASSIGNEE_COUNT", 1)
+    monkeypatch.setattr(services, "MAX_ASSIGNEE_COUNT", 1)
     group = GroupFactory()
     MembershipFactory(group_ids=[group.id])
 

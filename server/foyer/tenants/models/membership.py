@@ -1,13 +1,16 @@
+from collections.abc import Sequence
 from typing import ClassVar
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils import timezone
 
 from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
 from foyer.core.text_search import WordVector
-from foyer.tenants.models.scoped import TenantModel
+from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE, TenantModel
 
 GROUP_NAME_MAX_LENGTH = 100
 
@@ -23,6 +26,17 @@ class Group(TenantModel):
 
     def __str__(self) -> str:
         return self.name
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        other_groups = Group.objects.exclude(id=self.id)
+        if field.name == "name" and other_groups.filter(name__iexact=self.name.strip()).exists():
+            raise ValidationError("A group with this name already exists.")
+
+
+def validate_group_ids(group_ids: Sequence[UUID]) -> None:
+    if Group.objects.filter(id__in=group_ids).count() < len(set(group_ids)):
+        raise ValidationError(INVALID_CHOICE_MESSAGE, code="invalid_choice")
 
 
 class Membership(TenantModel):
@@ -77,6 +91,11 @@ class Membership(TenantModel):
 
     def __str__(self) -> str:
         return self.name or self.email
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        if field.name == "group_ids":
+            validate_group_ids(self.group_ids)
 
     @property
     def email(self) -> str:

@@ -1,4 +1,5 @@
 import uuid
+from functools import cache
 from pathlib import PurePosixPath
 from zoneinfo import ZoneInfo, available_timezones
 
@@ -22,8 +23,13 @@ class Language(models.TextChoices):
     SPANISH = "es"
 
 
+@cache
+def list_time_zone_names() -> list[str]:
+    return sorted(available_timezones() - {"localtime"})
+
+
 def validate_time_zone(name: str) -> None:
-    if name not in available_timezones():
+    if name not in list_time_zone_names():
         raise ValidationError("Enter a time zone such as Europe/London.")
 
 
@@ -60,6 +66,10 @@ class Tenant(UuidModel):
 
     def __str__(self) -> str:
         return self.name
+
+    def clean(self) -> None:
+        # The name is part of an e-mail subject, which cannot hold a line break.
+        self.name = " ".join(self.name.split())
 
     @property
     def zone_info(self) -> ZoneInfo:

@@ -4,8 +4,9 @@ from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
+from foyer.members.invitations import Invitee
 from foyer.members.management.arguments import parse_email
-from foyer.members.services import Invitee, create_tenant
+from foyer.members.organisations import create_tenant
 from foyer.tenants.models import Membership
 
 

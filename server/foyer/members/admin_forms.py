@@ -1,21 +1,15 @@
-from functools import cache
-from zoneinfo import available_timezones
-
 from django import forms
-from django.core.files.uploadedfile import UploadedFile
 from unfold import widgets
 
-from foyer.console.forms import GroupIdsField
-from foyer.members.importing.tables import MAX_FILE_BYTES
-from foyer.tenants.models import Group, Membership, Tenant
+from foyer.console.admin_forms import GroupIdsField
+from foyer.members.importing.services import validate_member_list_size
+from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models.tenant import list_time_zone_names
 from foyer.tenants.modules import Module
 
 
-@cache
 def list_time_zone_choices() -> list[tuple[str, str]]:
-    return [
-        (name, name.replace("_", " ")) for name in sorted(available_timezones() - {"localtime"})
-    ]
+    return [(name, name.replace("_", " ")) for name in list_time_zone_names()]
 
 
 class OrganisationSettingsForm(forms.ModelForm):
@@ -44,18 +38,6 @@ class OrganisationSettingsForm(forms.ModelForm):
         fields = ["name", "primary_color", "time_zone", "enabled_modules"]
         widgets = {"primary_color": widgets.UnfoldAdminColorInputWidget}
 
-    def clean_name(self) -> str:
-        # The name is part of an e-mail subject, which cannot hold a line break.
-        return " ".join(self.cleaned_data["name"].split())
-
-
-class GroupForm(forms.ModelForm):
-    def clean_name(self) -> str:
-        name = self.cleaned_data["name"]
-        if Group.objects.filter(name__iexact=name).exclude(id=self.instance.id).exists():
-            raise forms.ValidationError("A group with this name already exists.")
-        return name
-
 
 class MembershipForm(forms.ModelForm):
     group_ids = GroupIdsField(label="Groups")
@@ -73,11 +55,6 @@ class InvitationForm(MembershipForm):
         help_text="Saving sends an invitation to this address.",
         widget=widgets.UnfoldAdminEmailInputWidget,
     )
-
-
-def validate_member_list_size(file: UploadedFile) -> None:
-    if (file.size or 0) > MAX_FILE_BYTES:
-        raise forms.ValidationError("This file is larger than 5 MB. Split it into smaller files.")
 
 
 class MemberListUploadForm(forms.Form):

@@ -1,0 +1,102 @@
+"""Adding members by their e-mail address."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from django.core.exceptions import ValidationError
+from django.db import transaction
+from django.db.models import QuerySet
+
+from foyer.accounts.models import User, normalize_email
+from foyer.core.writes import (
+    attribute_errors_to,
+    save_values,
+)
+from foyer.members.jobs import send_tenant_invitations
+from foyer.members.models import Invitation
+from foyer.tenants.models import Membership
+from foyer.tenants.scope import get_active_tenant_id
+from foyer.tenants.services import lock_active_tenant
+
+INSERT_BATCH_SIZE = 2000
+
+
+@dataclass(frozen=True)
+class Invitee:
+    email: str
+    name: str = ""
+    role: str = Membership.Role.MEMBER
+    group_ids: list[UUID] = field(default_factory=list)
+
+
+def start_delivery() -> None:
+    """Send the queue after commit. The periodic scan sends it if the broker is down."""
+    tenant_id = str(get_active_tenant_id())
+    transaction.on_commit(lambda: send_tenant_invitations.delay(tenant_id), robust=True)
+
+
+def queue_invitations(membership_ids: Iterable[UUID]) -> int:
+    """Queue an e-mail per membership, replacing the state of an earlier one."""
+    invitations = Invitation.objects.bulk_create(
+        (Invitation(membership_id=membership_id) for membership_id in membership_ids),
+        batch_size=INSERT_BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["membership"],
+        update_fields=["status", "due_at", "failed_attempt_count"],
+    )
+    start_delivery()
+    return len(invitations)
+
+
+@transaction.atomic
+def resend_invitations(memberships: QuerySet[Membership]) -> int:
+    """Queue a new invitation for those of `memberships` who have not joined; return the count."""
+    invited_memberships = memberships.filter(status=Membership.Status.INVITED, user__isnull=False)
+    return queue_invitations(invited_memberships.values_list("id", flat=True))
+
+
+@transaction.atomic
+def invite_new_members(invitees: Iterable[Invitee]) -> int:
+    """Invite the addresses that have no membership of any status, and return their count."""
+    lock_active_tenant()
+    invitees_by_email = {normalize_email(invitee.email): invitee for invitee in invitees}
+    member_emails = Membership.objects.values_list("user__email", flat=True)
+    # Sorted, so that two tenants importing the same addresses cannot deadlock.
+    emails = sorted(invitees_by_email.keys() - set(member_emails))
+    User.objects.bulk_create(
+        [User(email=email) for email in emails], INSERT_BATCH_SIZE, ignore_conflicts=True
+    )
+    memberships = [
+        Membership(
+            user_id=user_id,
+            name=invitees_by_email[email].name,
+            role=invitees_by_email[email].role,
+            group_ids=invitees_by_email[email].group_ids,
+        )
+        for email, user_id in User.objects.filter(email__in=emails).values_list("email", "id")
+    ]
+    Membership.objects.bulk_create(memberships)
+    return queue_invitations(membership.id for membership in memberships)
+
+
+@transaction.atomic
+def invite_member(invitee: Invitee) -> Membership:
+    """Invite one address. Unlike an import, this also brings back a removed member."""
+    email = normalize_email(invitee.email)
+    with attribute_errors_to("email"):
+        User._meta.get_field("email").clean(email, None)
+    lock_active_tenant()
+    user, _ = User.objects.get_or_create(email=email)
+    membership, is_created = Membership.objects.get_or_create(user=user)
+    if not is_created and membership.status != Membership.Status.REMOVED:
+        raise ValidationError({"email": f"{email} is already on the member list."})
+    values = {
+        "status": Membership.Status.INVITED,
+        "name": invitee.name or membership.name,
+        "role": invitee.role,
+        "group_ids": invitee.group_ids,
+    }
+    save_values(membership, values)
+    queue_invitations([membership.id])
+    return membership
