@@ -5,16 +5,22 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('meetings', '0002_speed_indexes'),
-        ('tenants', '0005_guardianship_and_language'),
+        ("meetings", "0002_speed_indexes"),
+        ("tenants", "0005_guardianship_and_language"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='actionitem',
-            name='assignee',
-            field=models.ForeignKey(blank=True, limit_choices_to={'status': 'active'}, null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='action_items', to='tenants.membership'),
+            model_name="actionitem",
+            name="assignee",
+            field=models.ForeignKey(
+                blank=True,
+                limit_choices_to={"status": "active"},
+                null=True,
+                on_delete=django.db.models.deletion.SET_NULL,
+                related_name="action_items",
+                to="tenants.membership",
+            ),
         ),
     ]
