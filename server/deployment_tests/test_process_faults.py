@@ -16,8 +16,7 @@ from deployment_tests.support import (
     wait_for_deliveries,
 )
 from foyer.events.tests.factories import EventFactory
-from foyer.news.services import save_post
-from foyer.news.tests.factories import PostFactory
+from foyer.news.services import create_post
 from stack.processes import wait_until
 
 
@@ -35,7 +34,7 @@ def test_worker_killed_during_fan_out_delivers_every_push(stack, tenant):
     stack.relay.is_failing = True
     stack.relay.failure_gate.clear()
     stack.relay.failed_request_count = 0
-    save_post(PostFactory.build(), should_notify=True)
+    create_post({"title": "River closed", "body_html": "<p>Body</p>"}, should_notify=True)
     wait_until(lambda: stack.relay.failed_request_count, "a worker inside a relay request")
 
     with stop_temporarily(stack.worker):

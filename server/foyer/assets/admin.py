@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import Q, QuerySet
@@ -8,6 +9,8 @@ from django.utils import timezone
 from foyer.assets import services
 from foyer.assets.models import Asset
 from foyer.console.base import TenantModelAdmin
+from foyer.core.writes import Values
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -37,15 +40,19 @@ class AssetAdmin(TenantModelAdmin):
     search_fields = ["tag", "name", "assignee__name"]
     actions = ["return_assets"]
 
-    def save_model(self, request: HttpRequest, obj: Asset, form: Any, change: bool) -> None:
-        services.save_asset(obj)
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Asset:
+        return services.create_asset(values)
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_asset(row_id, changes)
 
     def delete_model(self, request: HttpRequest, obj: Asset) -> None:
-        services.delete_asset(obj)
+        services.delete_asset(obj.id)
 
     @admin.action(description="Mark selected as returned", permissions=["change"])
     def return_assets(self, request: HttpRequest, queryset: QuerySet[Asset]) -> None:
-        for asset in queryset:
-            services.return_asset(asset)
+        # A fixed lock order prevents a deadlock between two bulk returns.
+        for asset in queryset.order_by("id"):
+            services.return_asset(asset.id)
             self.log_change(request, asset, "Marked as returned.")
         self.message_user(request, "The selected assets are available again.")

@@ -8,7 +8,12 @@ class Asset(TenantModel):
     name = models.CharField(max_length=200)
     condition = models.CharField(max_length=200, blank=True)
     assignee = models.ForeignKey(
-        Membership, models.SET_NULL, null=True, blank=True, related_name="assets"
+        Membership,
+        models.SET_NULL,
+        null=True,
+        blank=True,
+        related_name="assets",
+        limit_choices_to={"status": "active"},
     )
     due_back = models.DateField(null=True, blank=True)
     # Both fields change only in services.py, under this row's lock.

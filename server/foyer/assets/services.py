@@ -1,10 +1,12 @@
 from datetime import timedelta
+from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
 from foyer.assets import notifications
 from foyer.assets.models import Asset
+from foyer.core.writes import Values, apply_values, delete_row, lock_row, save_row, save_values
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership, Tenant
@@ -14,40 +16,50 @@ DUE_NOTIFICATION_PERIOD = timedelta(days=3)
 DUE_NOTIFICATION_HOURS = range(9, 21)
 
 
-def publish_asset_update(asset: Asset) -> None:
-    if asset.assignee_id is not None:
-        publish_update(TargetType.ASSET, asset.id, [asset.assignee_id])
+def publish_asset_update(asset_id: UUID, assignee_id: UUID | None) -> None:
+    if assignee_id is not None:
+        publish_update(TargetType.ASSET, asset_id, [assignee_id])
+
+
+def record_assignment(asset: Asset) -> None:
+    """Date the change of `asset.assignee` and notify the new assignee, if there is one."""
+    asset.assigned_at = timezone.now() if asset.assignee_id else None
+    asset.is_due_notified = False
+    asset.save(update_fields=["assigned_at", "is_due_notified"])
+    publish_asset_update(asset.id, asset.assignee_id)
+    notifications.notify_asset_assigned(asset)
 
 
 @transaction.atomic
-def save_asset(asset: Asset) -> None:
-    """Save `asset` and notify a new assignee. A new assignee or date gets its own reminder."""
-    stored_asset = Asset.objects.select_for_update().filter(id=asset.id).first() or Asset()
-    is_reassigned = asset.assignee_id != stored_asset.assignee_id
-    if is_reassigned:
-        asset.assigned_at = timezone.now() if asset.assignee_id else None
+def create_asset(values: Values) -> Asset:
+    asset = save_values(Asset(), values)
+    record_assignment(asset)
+    return asset
+
+
+@transaction.atomic
+def update_asset(asset_id: UUID, changes: Values) -> None:
+    """A new `assignee` or `due_back` gets its own due notification."""
+    asset = lock_row(Asset.objects.all(), asset_id)
+    previous_assignee_id, previous_due_back = asset.assignee_id, asset.due_back
+    apply_values(asset, changes)
+    if asset.due_back != previous_due_back:
         asset.is_due_notified = False
-    else:
-        has_same_date = asset.due_back == stored_asset.due_back
-        asset.assigned_at = stored_asset.assigned_at
-        asset.is_due_notified = stored_asset.is_due_notified and has_same_date
-    asset.save()
-    publish_asset_update(asset)
-    if is_reassigned:
-        publish_asset_update(stored_asset)
-        notifications.notify_asset_assigned(asset)
+    save_row(asset)
+    publish_asset_update(asset_id, previous_assignee_id)
+    if asset.assignee_id != previous_assignee_id:
+        record_assignment(asset)
 
 
-def return_asset(asset: Asset) -> None:
-    asset.assignee = None
-    asset.due_back = None
-    save_asset(asset)
+def return_asset(asset_id: UUID) -> None:
+    update_asset(asset_id, {"assignee": None, "due_back": None})
 
 
 @transaction.atomic
-def delete_asset(asset: Asset) -> None:
-    publish_asset_update(asset)
-    asset.delete()
+def delete_asset(asset_id: UUID) -> None:
+    asset = lock_row(Asset.objects.all(), asset_id)
+    delete_row(asset)
+    publish_asset_update(asset_id, asset.assignee_id)
 
 
 @transaction.atomic

@@ -1,14 +1,16 @@
 """Participants and entries have no admin: administrators see no member's totals or values."""
 
-from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.http import HttpRequest
 
 from foyer.challenges import queries, services
 from foyer.challenges.models import Challenge
+from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import TenantModelAdmin
-from foyer.console.forms import NotifyMembersForm
+from foyer.core.writes import Values
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -39,12 +41,14 @@ class ChallengeAdmin(TenantModelAdmin):
         return [*self.fields, "count_participants"] if obj else self.fields
 
     def get_readonly_fields(self, request: HttpRequest, obj: Challenge | None = None) -> list[str]:
-        # Stored values are in the metric's unit, so the metric is fixed once there are any.
         has_entries = obj is not None and obj.entries.exists()
         return ["count_participants", "metric"] if has_entries else ["count_participants"]
 
-    def save_model(self, request: HttpRequest, obj: Challenge, form: Any, change: bool) -> None:
-        services.save_challenge(obj, should_notify=form.cleaned_data["notify_members"])
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Challenge:
+        return services.create_challenge(values, should_notify=options["notify_members"])
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_challenge(row_id, changes, should_notify=options["notify_members"])
 
     def delete_model(self, request: HttpRequest, obj: Challenge) -> None:
-        services.delete_challenge(obj)
+        services.delete_challenge(obj.id)

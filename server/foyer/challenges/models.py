@@ -1,3 +1,4 @@
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.db.models import F, Q
 
@@ -40,6 +41,12 @@ class Challenge(AudienceModel):
 
     def __str__(self) -> str:
         return self.title
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        # Entries are in the unit of the stored metric.
+        if field.name == "metric" and self.entries.exclude(challenge__metric=self.metric).exists():
+            raise ValidationError("This can’t be changed once members have logged activity.")
 
 
 class ChallengeParticipant(TenantModel):

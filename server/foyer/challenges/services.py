@@ -2,12 +2,13 @@ from collections.abc import Collection, Mapping
 from datetime import date, timedelta
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import OuterRef, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from rest_framework.exceptions import ValidationError
+from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.challenges import notifications, queries, rules
@@ -18,7 +19,8 @@ from foyer.challenges.models import (
     ChallengeParticipant,
     EntrySource,
 )
-from foyer.core.errors import ApiError, ConflictError
+from foyer.core.errors import ConflictError
+from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
@@ -60,7 +62,7 @@ def join_challenge(membership: Membership, challenge_id: UUID) -> None:
     challenges = queries.list_visible_challenges(membership).select_for_update(no_key=True)
     challenge = get_object_or_404(challenges, id=challenge_id)
     if rules.is_finished(challenge, get_today(membership)):
-        raise ConflictError("challenge_finished", "This challenge has finished.")
+        raise ConflictError("challenge_finished", _("This challenge has finished."))
     challenge.participants.get_or_create(membership=membership)
     publish_update(TargetType.CHALLENGE, challenge.id)
 
@@ -81,20 +83,26 @@ def lock_participant(membership: Membership, challenge_id: UUID) -> ChallengePar
     # Read after taking the lock, so that the dates include a concurrent change.
     challenge = get_object_or_404(queries.list_visible_challenges(membership), id=challenge_id)
     if participant is None:
-        raise ConflictError("challenge_not_joined", "Join this challenge first.")
+        raise ConflictError("challenge_not_joined", _("Join this challenge first."))
     if rules.is_closed(challenge, get_today(membership)):
-        raise ConflictError("challenge_finished", "This challenge has finished.")
+        raise ConflictError("challenge_finished", _("This challenge has finished."))
     participant.challenge = challenge
     return participant
 
 
 def validate_entry(challenge: Challenge, day: date, value: int, today: date) -> None:
     if not challenge.starts_on <= day <= min(challenge.ends_on, today):
-        raise ApiError("day_out_of_range", "Choose a day of the challenge, up to today.")
+        raise ValidationError(
+            _("Choose a day of the challenge, up to today."), code="day_out_of_range"
+        )
     max_value = rules.MAX_DAILY_VALUES[challenge.metric]
     if value > max_value:
-        unit = " metres" if challenge.metric == ChallengeMetric.DISTANCE else ""
-        raise ValidationError({"value": f"The limit for one day is {max_value:,}{unit}."})
+        if challenge.metric == ChallengeMetric.DISTANCE:
+            message = _("The limit for one day is %(limit)s metres.")
+        else:
+            message = _("The limit for one day is %(limit)s.")
+        limit = f"{max_value:,}"
+        raise ValidationError({"value": message % {"limit": limit}})
 
 
 @transaction.atomic
@@ -107,11 +115,11 @@ def set_manual_entry(
 ) -> None:
     participant = lock_participant(membership, challenge_id)
     if participant.is_sync_enabled:
-        raise ConflictError("sync_enabled", "Turn sync off to enter values manually.")
+        raise ConflictError("sync_enabled", _("Turn sync off to enter values manually."))
     validate_entry(participant.challenge, day, value, get_today(membership, utc_offset_min))
     entries = list_participant_entries(participant)
     if entries.filter(day=day, source=EntrySource.HEALTH_CONNECT).exists():
-        raise ConflictError("day_already_synced", "This day already has a synced value.")
+        raise ConflictError("day_already_synced", _("This day already has a synced value."))
     participant.challenge.entries.update_or_create(
         membership=membership, day=day, defaults={"value": value}
     )
@@ -140,7 +148,7 @@ def sync_daily_totals(
     participant = lock_participant(membership, challenge_id)
     challenge = participant.challenge
     if challenge.metric == ChallengeMetric.CUSTOM:
-        raise ConflictError("sync_unsupported", "This challenge takes manual entries only.")
+        raise ConflictError("sync_unsupported", _("This challenge takes manual entries only."))
     today = get_today(membership, utc_offset_min)
     for day, value in values_by_day.items():
         validate_entry(challenge, day, value, today)
@@ -187,23 +195,32 @@ def delete_health_data(user: User) -> None:
 
 
 @transaction.atomic
-def save_challenge(challenge: Challenge, should_notify: bool) -> None:
-    previous = Challenge.objects.select_for_update(no_key=True).filter(id=challenge.id).first()
-    challenge.save()
-    if previous and (
-        previous.starts_on != challenge.starts_on or previous.ends_on != challenge.ends_on
-    ):
-        participants = challenge.participants.order_by("id")
-        # Evaluating the queryset takes the row locks.
-        list(participants.select_for_update().values("id"))
-        recompute_totals(challenge, participants)
-    else:
-        publish_update(TargetType.CHALLENGE, challenge.id)
+def create_challenge(values: Values, *, should_notify: bool = False) -> Challenge:
+    challenge = save_values(Challenge(), values)
+    publish_update(TargetType.CHALLENGE, challenge.id)
     if should_notify:
-        notifications.notify_challenge_published(challenge, is_update=previous is not None)
+        notifications.notify_challenge_published(challenge, is_update=False)
+    return challenge
 
 
 @transaction.atomic
-def delete_challenge(challenge: Challenge) -> None:
-    publish_update(TargetType.CHALLENGE, challenge.id)
-    challenge.delete()
+def update_challenge(challenge_id: UUID, changes: Values, *, should_notify: bool = False) -> None:
+    challenge = lock_row(Challenge.objects.all(), challenge_id)
+    participants = challenge.participants.order_by("id")
+    affects_entries = not changes.keys().isdisjoint({"metric", "starts_on", "ends_on"})
+    if affects_entries:
+        # Evaluating the queryset takes the row locks, so that no entry is written meanwhile.
+        list(participants.select_for_update().values("id"))
+    save_values(challenge, changes)
+    if affects_entries:
+        recompute_totals(challenge, participants)
+    else:
+        publish_update(TargetType.CHALLENGE, challenge_id)
+    if should_notify:
+        notifications.notify_challenge_published(challenge, is_update=True)
+
+
+@transaction.atomic
+def delete_challenge(challenge_id: UUID) -> None:
+    delete_row(lock_row(Challenge.objects.all(), challenge_id))
+    publish_update(TargetType.CHALLENGE, challenge_id)

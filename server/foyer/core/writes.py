@@ -7,9 +7,10 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import IntegrityError, transaction
-from django.db.models import QuerySet
+from django.db.models import QuerySet, RestrictedError
 from django.shortcuts import get_object_or_404
 
+from foyer.core.errors import ConflictError
 from foyer.core.models import UuidModel
 
 # Keyed by field name. Child rows are a list of Values under their relation's name.
@@ -73,6 +74,14 @@ def save_values(row: RowT, values: Values) -> RowT:
     """Apply `values` and save every column. `row` is new, or comes from `lock_row`."""
     apply_values(row, values)
     return save_row(row)
+
+
+def delete_row(row: UuidModel) -> None:
+    """Delete `row`, or raise `in_use` while a RESTRICT foreign key points at it."""
+    try:
+        row.delete()
+    except RestrictedError as error:
+        raise ConflictError("in_use", f"“{row}” is still in use.") from error
 
 
 def replace_child_rows(parent: UuidModel, relation_name: str, rows: Sequence[Values]) -> list[Any]:

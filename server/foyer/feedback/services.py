@@ -1,9 +1,10 @@
 from io import BytesIO
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import QuerySet
-from rest_framework.exceptions import ValidationError
+from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.feedback import queries
@@ -23,7 +24,7 @@ def move_screenshot(membership: Membership, upload_id: UUID, feedback: Feedback)
     """Re-encrypt the upload under the feedback's key, and leave no copy with the tenant."""
     [upload] = attach_uploads(membership, {SCREENSHOT_FIELD_NAME: upload_id}, feedback.id).values()
     if not upload.is_image:
-        raise ValidationError({SCREENSHOT_FIELD_NAME: "Choose a picture."})
+        raise ValidationError({SCREENSHOT_FIELD_NAME: _("Choose a picture.")})
     content = read_file(get_tenant_cipher(), upload.storage_key)
     feedback.screenshot_key = save_file(feedback.get_cipher(), BytesIO(content))
     feedback.save(update_fields=["screenshot_key"])

@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django import forms
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.http import HttpRequest, StreamingHttpResponse
@@ -9,14 +8,14 @@ from django.shortcuts import get_object_or_404
 from django.template.defaultfilters import filesizeformat
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
-from unfold.widgets import UnfoldAdminFileFieldWidget
 
 from foyer.console.base import TenantModelAdmin
-from foyer.console.forms import NotifyMembersForm
+from foyer.core.writes import Values
 from foyer.files import queries, services
+from foyer.files.admin_forms import FileItemForm
 from foyer.files.models import FileItem, Folder
 from foyer.files.responses import build_content_response
-from foyer.storage.forms import MAX_FILE_MEGABYTES, BoundedFileField
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 TOP_LEVEL_LABEL = "Top level"
@@ -48,27 +47,14 @@ class FolderAdmin(FolderTreeAdmin):
             field.help_text += " A folder’s audience covers everything in it."
         return field
 
-    def save_model(
-        self, request: HttpRequest, obj: Folder, form: forms.ModelForm, change: bool
-    ) -> None:
-        services.save_folder(obj)
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Folder:
+        return services.create_folder(values)
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_folder(row_id, changes)
 
     def delete_model(self, request: HttpRequest, obj: Folder) -> None:
-        services.delete_folder(obj)
-
-
-class FileItemForm(NotifyMembersForm):
-    content = BoundedFileField(
-        label="File", help_text=f"Up to {MAX_FILE_MEGABYTES} MB.", widget=UnfoldAdminFileFieldWidget
-    )
-
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        super().__init__(*args, **kwargs)
-        self.fields["name"].required = False
-        self.fields["name"].help_text = "Leave this empty to use the file’s own name."
-        if self.instance.storage_key:
-            self.fields["content"].required = False
-            self.fields["content"].label = "Replace with"
+        services.delete_folder(obj.id)
 
 
 @admin.register(FileItem)
@@ -94,12 +80,15 @@ class FileItemAdmin(FolderTreeAdmin):
             raise PermissionDenied
         return build_content_response(get_object_or_404(FileItem, id=object_id))
 
-    def save_model(
-        self, request: HttpRequest, obj: FileItem, form: FileItemForm, change: bool
-    ) -> None:
-        services.save_file_item(
-            obj, form.cleaned_data["content"], should_notify=form.cleaned_data["notify_members"]
+    def create_row(self, actor: Membership, values: Values, options: Values) -> FileItem:
+        return services.create_file_item(
+            values, content=options["content"], should_notify=options["notify_members"]
+        )
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_file_item(
+            row_id, changes, content=options["content"], should_notify=options["notify_members"]
         )
 
     def delete_model(self, request: HttpRequest, obj: FileItem) -> None:
-        services.delete_file_item(obj)
+        services.delete_file_item(obj.id)

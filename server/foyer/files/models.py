@@ -1,3 +1,4 @@
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.db.models import F, Func, Q, Value
 from django.utils import timezone
@@ -31,6 +32,14 @@ class Folder(AudienceModel):
 
     def __str__(self) -> str:
         return self.name
+
+    def clean(self) -> None:
+        parent_ids = dict(Folder.objects.values_list("id", "parent_id"))
+        ancestor_id = self.parent_id
+        while ancestor_id is not None:
+            if ancestor_id == self.id:
+                raise ValidationError({"parent": FOLDER_CYCLE_MESSAGE})
+            ancestor_id = parent_ids.get(ancestor_id)
 
 
 class FileItem(AudienceModel):

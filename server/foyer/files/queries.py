@@ -91,8 +91,3 @@ def get_folder_context(
         raise Http404
     subfolders = [folder for folder in folders if folder.parent_id == folder_id]
     return trace_folder_path(folders_by_id, folder_id), subfolders
-
-
-def is_folder_within(folder_id: UUID, ancestor_id: UUID) -> bool:
-    """Return whether `folder_id` is `ancestor_id` or one of its descendants."""
-    return Folder.objects.filter(id=ancestor_id, id__in=build_path_folder_ids(folder_id)).exists()

@@ -6,17 +6,24 @@ from django.core.files import File
 from django.db import transaction
 from django.utils import timezone
 
-from foyer.core.errors import ConflictError
+from foyer.core.writes import (
+    Values,
+    apply_values,
+    attribute_errors_to,
+    delete_row,
+    lock_row,
+    save_row,
+    save_values,
+)
 from foyer.files import notifications
-from foyer.files.models import FOLDER_CYCLE_MESSAGE, FileItem, Folder
-from foyer.files.queries import is_folder_within
+from foyer.files.models import FileItem, Folder
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
 from foyer.storage.services import delete_files_on_commit, save_file
+from foyer.storage.validators import validate_file_size
 from foyer.tenants.encryption import get_tenant_cipher
 
-CONTENT_COLUMNS = ["storage_key", "mime_type", "size_bytes", "version", "updated_at"]
 # Python before 3.14 knows these only where the system has /etc/mime.types.
 OFFICE_MIME_TYPES = {
     ".docx": "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
@@ -41,29 +48,35 @@ def build_file_name(name: str, previous_extension: str, extension: str) -> str:
     return sanitize_file_name(name + extension)
 
 
-def check_folder_parent(folder_id: UUID, parent_id: UUID | None) -> None:
-    if parent_id is not None and is_folder_within(parent_id, folder_id):
-        raise ConflictError("folder_cycle", FOLDER_CYCLE_MESSAGE)
+def publish_folder_update(folder_id: UUID) -> None:
+    # A file update makes the app reload its folders and recheck its offline copies.
+    publish_update(TargetType.FILE, folder_id)
 
 
 @transaction.atomic
-def save_folder(folder: Folder) -> None:
+def create_folder(values: Values) -> Folder:
+    folder = save_values(Folder(), values)
+    publish_folder_update(folder.id)
+    return folder
+
+
+@transaction.atomic
+def update_folder(folder_id: UUID, changes: Values) -> None:
     # Lock the tree, so that two concurrent moves cannot form a cycle.
     list(Folder.objects.select_for_update(no_key=True).order_by("id").values_list("id"))
-    check_folder_parent(folder.id, folder.parent_id)
-    folder.save()
-    # A file update makes the app reload its folders and recheck its offline copies.
-    publish_update(TargetType.FILE, folder.id)
+    save_values(lock_row(Folder.objects.all(), folder_id), changes)
+    publish_folder_update(folder_id)
 
 
 @transaction.atomic
-def delete_folder(folder: Folder) -> None:
-    """Delete an empty folder."""
-    publish_update(TargetType.FILE, folder.id)
-    folder.delete()
+def delete_folder(folder_id: UUID) -> None:
+    delete_row(lock_row(Folder.objects.all(), folder_id))
+    publish_folder_update(folder_id)
 
 
 def store_content(file_item: FileItem, content: File) -> None:
+    with attribute_errors_to("content"):
+        validate_file_size(content)
     if file_item.storage_key:
         delete_files_on_commit([file_item.storage_key])
         file_item.version += 1
@@ -73,29 +86,46 @@ def store_content(file_item: FileItem, content: File) -> None:
     file_item.updated_at = timezone.now()
 
 
-@transaction.atomic
-def save_file_item(file_item: FileItem, content: File | None, *, should_notify: bool) -> None:
-    """Create or change `file_item`. `content` is None to keep the stored content."""
-    stored_item = FileItem.objects.select_for_update(no_key=True).filter(id=file_item.id).first()
-    previous_name = stored_item.name if stored_item else ""
-    if stored_item:
-        # A concurrent replacement has deleted the content that `file_item` was loaded with.
-        file_item.refresh_from_db(fields=CONTENT_COLUMNS)
-    content_name = previous_name if content is None else str(content.name)
-    file_item.name = build_file_name(
-        file_item.name or content_name, get_extension(previous_name), get_extension(content_name)
-    )
-    if content is not None:
-        store_content(file_item, content)
-    file_item.save()
+def apply_file_values(file_item: FileItem, values: Values, content_name: str) -> None:
+    """Validate `values`. The name defaults to `content_name` and always takes its extension."""
+    previous_extension = get_extension(file_item.name)
+    name = values.get("name", file_item.name) or sanitize_file_name(content_name)
+    apply_values(file_item, {**values, "name": name})
+    file_item.name = build_file_name(name, previous_extension, get_extension(content_name))
+
+
+def announce_file_item(file_item: FileItem, should_notify: bool) -> None:
     if should_notify:
         notifications.notify_file_published(file_item)
     publish_update(TargetType.FILE, file_item.id)
 
 
 @transaction.atomic
-def delete_file_item(file_item: FileItem) -> None:
-    stored_items = FileItem.objects.select_for_update().filter(id=file_item.id)
-    delete_files_on_commit(stored_items.values_list("storage_key", flat=True))
-    publish_update(TargetType.FILE, file_item.id)
-    file_item.delete()
+def create_file_item(values: Values, *, content: File, should_notify: bool = False) -> FileItem:
+    file_item = FileItem()
+    apply_file_values(file_item, values, str(content.name))
+    store_content(file_item, content)
+    save_row(file_item)
+    announce_file_item(file_item, should_notify)
+    return file_item
+
+
+@transaction.atomic
+def update_file_item(
+    file_id: UUID, changes: Values, *, content: File | None = None, should_notify: bool = False
+) -> None:
+    """With `content=None`, the stored content stays."""
+    file_item = lock_row(FileItem.objects.all(), file_id)
+    apply_file_values(file_item, changes, file_item.name if content is None else str(content.name))
+    if content is not None:
+        store_content(file_item, content)
+    save_row(file_item)
+    announce_file_item(file_item, should_notify)
+
+
+@transaction.atomic
+def delete_file_item(file_id: UUID) -> None:
+    file_item = lock_row(FileItem.objects.all(), file_id)
+    delete_row(file_item)
+    delete_files_on_commit([file_item.storage_key])
+    publish_update(TargetType.FILE, file_id)

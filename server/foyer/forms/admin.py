@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
@@ -10,13 +9,15 @@ from django.template.loader import render_to_string
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
+from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
 from foyer.console.exports import ExportColumns
-from foyer.console.forms import NotifyMembersForm
+from foyer.core.writes import Values
 from foyer.forms import services
-from foyer.forms.admin_forms import FormFieldForm, list_ordered_fields
+from foyer.forms.admin_forms import FormFieldForm
 from foyer.forms.exports import build_answer_columns
 from foyer.forms.models import MAX_FIELD_COUNT, Form, FormField, Submission
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.uploads.queries import list_attached_uploads
 from foyer.uploads.responses import build_upload_download
@@ -30,9 +31,6 @@ class FormFieldInline(TenantTabularInline):
     hide_title = True
     ordering_field = "position"
     hide_ordering_field = True
-
-    def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
-        return super().get_formset(request, obj, validate_min=True, validate_max=True, **kwargs)
 
 
 @admin.register(Form)
@@ -51,14 +49,14 @@ class FormAdmin(TenantModelAdmin):
         url = reverse("admin:forms_submission_changelist", query={"form__id__exact": form.id})
         return format_html('<a class="text-link" href="{}">Read and export</a>', url)
 
-    def save_model(self, request: HttpRequest, obj: Form, form: Any, change: bool) -> None:
-        services.save_form(obj, should_notify=form.cleaned_data["notify_members"])
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Form:
+        return services.create_form(values, should_notify=options["notify_members"])
 
-    def save_formset(self, request: HttpRequest, form: Any, formset: Any, change: bool) -> None:
-        services.set_form_fields(form.instance, list_ordered_fields(formset))
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_form(row_id, changes, should_notify=options["notify_members"])
 
     def delete_model(self, request: HttpRequest, obj: Form) -> None:
-        services.delete_form(obj)
+        services.delete_form(obj.id)
 
 
 @admin.register(Submission)

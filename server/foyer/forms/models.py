@@ -1,6 +1,8 @@
 import secrets
 
 from django.contrib.postgres.fields import ArrayField
+from django.core.exceptions import ValidationError
+from django.core.validators import ProhibitNullCharactersValidator
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -10,6 +12,7 @@ from foyer.tenants.fields import EncryptedJsonField
 from foyer.tenants.models import AudienceModel, Membership, TenantModel
 
 MAX_FIELD_COUNT = 100
+MAX_OPTION_COUNT = 50
 
 
 def generate_field_key() -> str:
@@ -45,6 +48,14 @@ class FieldKind(models.TextChoices):
 ATTACHMENT_KINDS = (FieldKind.PHOTO, FieldKind.DOCUMENT)
 
 
+def validate_options(options: list[str]) -> None:
+    if len(options) > MAX_OPTION_COUNT:
+        raise ValidationError(f"A choice can have up to {MAX_OPTION_COUNT} options.")
+    if len({option.strip() for option in options} - {""}) < len(options):
+        raise ValidationError("Each option needs its own text.")
+    ProhibitNullCharactersValidator()("".join(options))
+
+
 class FormField(TenantModel):
     form = models.ForeignKey(Form, models.CASCADE, related_name="fields", db_index=False)
     # Independent of the label, so that a draft keeps its answer when the label is edited.
@@ -69,6 +80,15 @@ class FormField(TenantModel):
 
     def __str__(self) -> str:
         return self.label
+
+    def validate_field(self, field: models.Field) -> None:
+        super().validate_field(field)
+        if field.name == "options":
+            validate_options(self.options)
+
+    def clean(self) -> None:
+        if self.options and self.kind != FieldKind.CHOICE:
+            raise ValidationError({"options": "Set the kind to Choice, or clear these options."})
 
 
 class SubmissionStatus(models.TextChoices):

@@ -2,6 +2,7 @@ import math
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+from django.core.exceptions import ValidationError
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateField
@@ -49,11 +50,12 @@ def validate_answers(
     given_answers = {key: value for key, value in answers.items() if not is_blank(value)}
     # Ignoring an unknown key would lose its answer.
     if given_answers.keys() - {field_row["key"] for field_row in field_rows}:
-        raise serializers.ValidationError({"answers": "An answer matches no question."})
+        raise ValidationError({"answers": "An answer matches no question."})
     serializer: serializers.Serializer = serializers.Serializer(data=given_answers)
     for field_row in field_rows:
         serializer.fields[field_row["key"]] = build_answer_field(field_row)
-    serializer.is_valid(raise_exception=True)
+    if not serializer.is_valid():
+        raise ValidationError(serializer.errors)
     return serializer.validated_data
 
 

@@ -3,13 +3,15 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
-from rest_framework.exceptions import ValidationError
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.queries import get_row_or_404
+from foyer.core.writes import Values, delete_row, lock_row, replace_child_rows, save_values
 from foyer.forms import notifications, queries
-from foyer.forms.models import FieldKind, Form, FormField, Submission
+from foyer.forms.models import MAX_FIELD_COUNT, FieldKind, Form, Submission
 from foyer.forms.serializers import validate_answers
 from foyer.forms.versions import compute_form_version
 from foyer.notifications.kinds import TargetType
@@ -28,7 +30,7 @@ def check_photo_uploads(
 ) -> None:
     photo_keys = {row["key"] for row in field_rows if row["kind"] == FieldKind.PHOTO}
     errors = {
-        key: "Choose a photo."
+        key: _("Choose a photo.")
         for key, upload in uploads.items()
         if key in photo_keys and not upload.is_image
     }
@@ -61,7 +63,7 @@ def submit_form(
     form_row = get_row_or_404(queries.list_form_rows(membership), id=form_id)
     field_rows = form_row["field_rows"]
     if form_version not in (None, compute_form_version(field_rows)):
-        raise ConflictError("form_changed", "This form has changed. Check your answers.")
+        raise ConflictError("form_changed", _("This form has changed. Check your answers."))
     values = validate_answers(field_rows, answers)
     upload_ids = {key: value for key, value in values.items() if isinstance(value, UUID)}
     uploads = attach_uploads(membership, upload_ids, submission.id)
@@ -75,26 +77,53 @@ def submit_form(
     return submission
 
 
-@transaction.atomic
-def save_form(form: Form, *, should_notify: bool = False) -> None:
-    form.save()
-    publish_update(TargetType.FORM, form.id)
+def renumber_positions(rows: Sequence[Values]) -> list[Values]:
+    """Return `rows` with positions from 0. Those without a `position` follow the others."""
+    copies = [dict(row) for row in rows]
+    positioned_rows = [row for row in copies if row.get("position") is not None]
+    appended_rows = [row for row in copies if row.get("position") is None]
+    positioned_rows.sort(key=lambda row: row["position"])
+    for position, row in enumerate(positioned_rows + appended_rows):
+        row["position"] = position
+    return list(copies)
+
+
+def replace_form_fields(form: Form, rows: Sequence[Values]) -> None:
+    if not 1 <= len(rows) <= MAX_FIELD_COUNT:
+        raise ValidationError({"fields": f"A form has from 1 to {MAX_FIELD_COUNT} questions."})
+    replace_child_rows(form, "fields", renumber_positions(rows))
+
+
+def announce_form(form: Form, should_notify: bool) -> None:
     if should_notify and form.is_open:
         notifications.notify_form_published(form)
-
-
-@transaction.atomic
-def delete_form(form: Form) -> None:
-    """Delete the form and its fields. Its submissions stay."""
     publish_update(TargetType.FORM, form.id)
-    form.delete()
 
 
 @transaction.atomic
-def set_form_fields(form: Form, fields: Sequence[FormField]) -> None:
-    """Make `fields`, in this order, the form's only fields."""
-    form.fields.exclude(id__in=[field.id for field in fields]).delete()
-    for position, field in enumerate(fields):
-        field.form = form
-        field.position = position
-        field.save()
+def create_form(values: Values, *, should_notify: bool = False) -> Form:
+    """`values["fields"]` lists the values of each FormField."""
+    form_values = dict(values)
+    field_rows = form_values.pop("fields", [])
+    form = save_values(Form(), form_values)
+    replace_form_fields(form, field_rows)
+    announce_form(form, should_notify)
+    return form
+
+
+@transaction.atomic
+def update_form(form_id: UUID, changes: Values, *, should_notify: bool = False) -> None:
+    """`changes["fields"]`, if present, lists every FormField that the form keeps or gains."""
+    form_changes = dict(changes)
+    field_rows = form_changes.pop("fields", None)
+    form = save_values(lock_row(Form.objects.all(), form_id), form_changes)
+    if field_rows is not None:
+        replace_form_fields(form, field_rows)
+    announce_form(form, should_notify)
+
+
+@transaction.atomic
+def delete_form(form_id: UUID) -> None:
+    """Delete the form and its fields. Its submissions stay."""
+    delete_row(lock_row(Form.objects.all(), form_id))
+    publish_update(TargetType.FORM, form_id)

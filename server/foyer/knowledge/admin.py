@@ -1,12 +1,15 @@
-from django import forms
+from uuid import UUID
+
 from django.contrib import admin
 from django.http import HttpRequest
 
+from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import TenantModelAdmin
-from foyer.console.forms import NotifyMembersForm
+from foyer.core.writes import Values
 from foyer.knowledge import services
 from foyer.knowledge.models import Article, Category
 from foyer.richtext.admin import RichTextAdmin
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -18,10 +21,14 @@ class CategoryAdmin(TenantModelAdmin):
     list_editable = ["order"]
     search_fields = ["name"]
 
-    def save_model(
-        self, request: HttpRequest, obj: Category, form: forms.ModelForm, change: bool
-    ) -> None:
-        services.save_category(obj)
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Category:
+        return services.create_category(values)
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_category(row_id, changes)
+
+    def delete_model(self, request: HttpRequest, obj: Category) -> None:
+        services.delete_category(obj.id)
 
 
 @admin.register(Article)
@@ -34,10 +41,11 @@ class ArticleAdmin(RichTextAdmin):
     list_select_related = ["category"]
     ordering = ["title", "id"]
 
-    def save_model(
-        self, request: HttpRequest, obj: Article, form: forms.ModelForm, change: bool
-    ) -> None:
-        services.save_article(obj, should_notify=form.cleaned_data["notify_members"])
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Article:
+        return services.create_article(values, should_notify=options["notify_members"])
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_article(row_id, changes, should_notify=options["notify_members"])
 
     def delete_model(self, request: HttpRequest, obj: Article) -> None:
-        services.delete_article(obj)
+        services.delete_article(obj.id)

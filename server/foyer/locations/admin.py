@@ -1,11 +1,13 @@
-from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.http import HttpRequest
 
 from foyer.console.base import TenantModelAdmin
+from foyer.core.writes import Values
 from foyer.locations import services
 from foyer.locations.models import Site
+from foyer.tenants.models import Membership
 
 COORDINATES_HELP = (
     "Directions lead to this point. In a maps app, right-click or long-press the entrance to see "
@@ -25,8 +27,11 @@ class SiteAdmin(TenantModelAdmin):
         ("Position", {"fields": [("lat", "lng")], "description": COORDINATES_HELP}),
     ]
 
-    def save_model(self, request: HttpRequest, obj: Site, form: Any, change: bool) -> None:
-        services.save_site(obj)
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Site:
+        return services.create_site(values)
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_site(row_id, changes)
 
     def delete_model(self, request: HttpRequest, obj: Site) -> None:
-        services.delete_site(obj)
+        services.delete_site(obj.id)

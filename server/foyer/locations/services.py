@@ -1,17 +1,27 @@
+from uuid import UUID
+
 from django.db import transaction
 
+from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.locations.models import Site
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 
 
 @transaction.atomic
-def save_site(site: Site) -> None:
-    site.save()
+def create_site(values: Values) -> Site:
+    site = save_values(Site(), values)
     publish_update(TargetType.SITE, site.id)
+    return site
 
 
 @transaction.atomic
-def delete_site(site: Site) -> None:
-    publish_update(TargetType.SITE, site.id)
-    site.delete()
+def update_site(site_id: UUID, changes: Values) -> None:
+    save_values(lock_row(Site.objects.all(), site_id), changes)
+    publish_update(TargetType.SITE, site_id)
+
+
+@transaction.atomic
+def delete_site(site_id: UUID) -> None:
+    delete_row(lock_row(Site.objects.all(), site_id))
+    publish_update(TargetType.SITE, site_id)

@@ -4,13 +4,17 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
+from foyer.core.writes import Values, apply_values, delete_row, lock_row, save_row
 from foyer.news import notifications
 from foyer.news.models import Post, PostRead
 from foyer.news.queries import list_unread_posts, list_visible_posts
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
+from foyer.storage.images import NormalizedImage
+from foyer.storage.signed_images import store_image
 from foyer.tenants.models import Membership
 
 
@@ -23,17 +27,48 @@ def announce_post(post: Post) -> None:
     post.save(update_fields=["is_scheduled", "is_notification_pending"])
 
 
-@transaction.atomic
-def save_post(post: Post, *, should_notify: bool) -> None:
-    """Create or change `post`. With a future date, `announce_due_posts` announces it."""
+def publish_post(post: Post) -> None:
+    """Save the validated `post`. With a future date, `announce_due_posts` announces it."""
     post.is_scheduled = post.published_at > timezone.now()
-    post.is_notification_pending = should_notify
-    post.save()
+    save_row(post)
     if post.is_scheduled:
         # Moving the date forward withdraws a post that was visible.
         publish_update(TargetType.POST, post.id)
     else:
         announce_post(post)
+
+
+@transaction.atomic
+def create_post(
+    values: Values, *, cover: NormalizedImage | None = None, should_notify: bool = False
+) -> Post:
+    post = Post(is_notification_pending=should_notify)
+    apply_values(post, values)
+    if cover:
+        post.cover_image = store_image(cover)
+    publish_post(post)
+    return post
+
+
+@transaction.atomic
+def update_post(
+    post_id: UUID,
+    changes: Values,
+    *,
+    cover: NormalizedImage | None = None,
+    should_remove_cover: bool = False,
+    should_notify: bool | None = None,
+) -> None:
+    """With `should_notify=None`, a scheduled post keeps its pending notification."""
+    post = lock_row(Post.objects.all(), post_id)
+    apply_values(post, changes)
+    if cover:
+        post.cover_image = store_image(cover)
+    elif should_remove_cover:
+        post.cover_image = None
+    if should_notify is not None:
+        post.is_notification_pending = should_notify
+    publish_post(post)
 
 
 @transaction.atomic
@@ -44,9 +79,9 @@ def announce_due_posts() -> None:
 
 
 @transaction.atomic
-def delete_post(post: Post) -> None:
-    publish_update(TargetType.POST, post.id)
-    post.delete()
+def delete_post(post_id: UUID) -> None:
+    delete_row(lock_row(Post.objects.all(), post_id))
+    publish_update(TargetType.POST, post_id)
 
 
 def create_post_reads(membership: Membership, post_ids: Iterable[UUID]) -> None:
@@ -55,7 +90,7 @@ def create_post_reads(membership: Membership, post_ids: Iterable[UUID]) -> None:
         PostRead.objects.bulk_create(reads, ignore_conflicts=True)
     except IntegrityError as error:
         # A post was deleted between the query for `post_ids` and the insert.
-        raise ConflictError("post_deleted", "The news has just changed. Try again.") from error
+        raise ConflictError("post_deleted", _("The news has just changed. Try again.")) from error
 
 
 def mark_post_read(membership: Membership, post_id: UUID) -> None:

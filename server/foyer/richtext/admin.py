@@ -7,13 +7,13 @@ from django.urls import URLPattern, path, reverse
 from django.views.decorators.http import require_POST
 
 from foyer.console.base import TenantModelAdmin
-from foyer.richtext.forms import PictureUploadForm, RichTextField, RichTextWidget
+from foyer.richtext.admin_forms import ImageUploadForm, RichTextField, RichTextWidget
 from foyer.storage.services import StorageError
 from foyer.storage.signed_images import build_signed_image_url, store_image
 
 
 class RichTextAdmin(TenantModelAdmin):
-    """Edits a RichTextModel's body in the editor, and receives the editor's pictures."""
+    """Edits a RichTextModel's body in the editor, and receives the editor's images."""
 
     search_fields = ["title"]
 
@@ -37,7 +37,7 @@ class RichTextAdmin(TenantModelAdmin):
     def upload_image(self, request: HttpRequest) -> JsonResponse:
         if not self.has_change_permission(request):
             raise PermissionDenied
-        form = PictureUploadForm(files=request.FILES)
+        form = ImageUploadForm(files=request.FILES)
         if not form.is_valid():
             return JsonResponse({"detail": form.errors["file"][0]}, status=400)
         try:

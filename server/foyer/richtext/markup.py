@@ -1,4 +1,4 @@
-"""The HTML of posts and articles. Stored HTML refers to a picture as `src="image:<id>"`."""
+"""The HTML of posts and articles. Stored HTML refers to an image as `src="image:<id>"`."""
 
 import re
 from html.parser import HTMLParser

@@ -9,7 +9,7 @@ from foyer.richtext.models import RichTextModel
 from foyer.storage.models import StoredImage
 from foyer.storage.services import delete_files_on_commit
 
-# The editor uploads a picture before its document is saved.
+# The editor uploads an image before its document is saved.
 UNUSED_IMAGE_RETENTION = timedelta(days=7)
 
 

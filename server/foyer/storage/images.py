@@ -1,14 +1,14 @@
-"""Converts an uploaded picture to an upright JPEG of bounded size, without metadata."""
+"""Converts an uploaded image to an upright JPEG of bounded size, without metadata."""
 
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
-
-from foyer.core.errors import ApiError
 
 register_heif_opener()
 
@@ -25,13 +25,9 @@ DEFAULT_MAX_PIXEL_COUNT = 13_000_000
 # Half of a phone's 4,032 pixels is just under 2,048, and needs a quarter of the memory.
 MIN_DRAFT_FRACTION = 0.95
 
-# One thread decodes every picture. The allocator keeps freed memory per thread, so decoding on
+# One thread decodes every image. The allocator keeps freed memory per thread, so decoding on
 # the request threads would multiply a process's peak by their number.
 DECODER = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
-
-
-class ImageError(ApiError):
-    """`code` is `image_invalid` or `image_too_large`."""
 
 
 @dataclass(frozen=True)
@@ -80,15 +76,18 @@ def convert_to_jpeg(source: Image.Image, max_dimension: int) -> NormalizedImage:
 def normalize_image(
     content: IO[bytes], max_dimension: int = DEFAULT_MAX_DIMENSION
 ) -> NormalizedImage:
-    """Return `content` as a JPEG with no side above `max_dimension`, or raise ImageError."""
+    """Return `content` as a JPEG with no side above `max_dimension`.
+
+    Raises ValidationError with the code `image_invalid` or `image_too_large`.
+    """
     content.seek(0)
     try:
         with Image.open(content, formats=INPUT_FORMATS) as source:
             return DECODER.submit(convert_to_jpeg, source, max_dimension).result()
     except Image.DecompressionBombError as error:
-        detail = "That picture has too many pixels. Choose a smaller one."
-        raise ImageError("image_too_large", detail) from error
+        message = _("That picture has too many pixels. Choose a smaller one.")
+        raise ValidationError(message, code="image_too_large") from error
     # Pillow's decoders raise many unrelated exception types for malformed input.
     except Exception as error:
-        detail = "That file can’t be read as a picture. Use a JPEG, PNG, HEIC, WebP or GIF."
-        raise ImageError("image_invalid", detail) from error
+        message = _("That file can’t be read as a picture. Use a JPEG, PNG, HEIC, WebP or GIF.")
+        raise ValidationError(message, code="image_invalid") from error

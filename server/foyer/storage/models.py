@@ -5,7 +5,7 @@ from foyer.tenants.models import TenantModel
 
 
 class StoredImage(TenantModel):
-    """A JPEG that an administrator published: a cover, or a picture in rich text."""
+    """A JPEG that an administrator published: a cover, or an image in rich text."""
 
     storage_key = models.CharField(max_length=100)
     width = models.PositiveIntegerField()

@@ -5,12 +5,14 @@ from pathlib import PurePosixPath
 from typing import IO
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import QuerySet
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError, PayloadTooLargeError
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
-from foyer.storage.images import IMAGE_MIME_TYPE, ImageError, normalize_image
+from foyer.storage.images import IMAGE_MIME_TYPE, normalize_image
 from foyer.storage.services import delete_files, delete_files_on_commit, save_file
 from foyer.tenants.encryption import get_tenant_cipher
 from foyer.tenants.models import Membership
@@ -29,7 +31,7 @@ PHOTO_MIME_TYPES = {
 
 class FileTooLargeError(PayloadTooLargeError):
     def __init__(self) -> None:
-        super().__init__("file_too_large", "Files can be up to 20 MB.")
+        super().__init__("file_too_large", _("Files can be up to 20 MB."))
 
 
 def normalize_file(content: IO[bytes], file_name: str) -> tuple[IO[bytes], str, str]:
@@ -37,7 +39,7 @@ def normalize_file(content: IO[bytes], file_name: str) -> tuple[IO[bytes], str, 
     name = sanitize_file_name(file_name)
     try:
         image = normalize_image(content)
-    except ImageError as error:
+    except ValidationError as error:
         mime_type = mimetypes.guess_type(name)[0] or BINARY_MIME_TYPE
         # A photo that was not converted could still hold its location.
         if error.code == "image_too_large" or mime_type in PHOTO_MIME_TYPES:
@@ -79,7 +81,7 @@ def attach_uploads(
         .order_by("id")
         .in_bulk(upload_ids.values())
     )
-    detail = "The file has expired. Upload it again."
+    detail = _("The file has expired. Upload it again.")
     field_errors = {
         field_name: [detail]
         for field_name, upload_id in upload_ids.items()

@@ -1,12 +1,16 @@
 from operator import attrgetter
 from typing import Any
+from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.core.writes import Values
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
+from foyer.visits.kiosk.services import revoke_kiosk_device, update_kiosk_device
 from foyer.visits.models import KioskDevice, Visit
 
 
@@ -45,6 +49,12 @@ class KioskDeviceAdmin(TenantModelAdmin):
     def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         """A kiosk is created in the app, on the device that receives its token."""
         return False
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        update_kiosk_device(row_id, changes)
+
+    def delete_model(self, request: HttpRequest, obj: KioskDevice) -> None:
+        revoke_kiosk_device(obj.id)
 
     @admin.action(description="Revoke selected kiosks", permissions=["delete"])
     def revoke_devices(self, request: HttpRequest, queryset: QuerySet[KioskDevice]) -> None:

@@ -1,19 +1,19 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
+from django.core.exceptions import PermissionDenied, ValidationError
 from django.db import transaction
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from rest_framework.exceptions import ValidationError
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
+from foyer.core.writes import Values, apply_values, lock_row, save_values
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
 from foyer.visits.models import OPEN_STATUSES, Visit, VisitStatus
-from foyer.visits.queries import get_day_start, list_visible_visits
+from foyer.visits.queries import get_day_start, list_hosts, list_visible_visits
 
 
 def publish_visit_update(visit: Visit) -> None:
@@ -22,33 +22,34 @@ def publish_visit_update(visit: Visit) -> None:
 
 def validate_expected_at(tenant: Tenant, expected_at: datetime | None) -> None:
     if expected_at is not None and expected_at < get_day_start(tenant, timezone.now()):
-        raise ValidationError({"expectedAt": "Choose today or a later day."})
-
-
-def lock_visit(host: Membership, visit_id: UUID) -> Visit:
-    return get_object_or_404(list_visible_visits(host).select_for_update(), id=visit_id)
+        raise ValidationError({"expectedAt": _("Choose today or a later day.")})
 
 
 def lock_expected_visit(host: Membership, visit_id: UUID) -> Visit:
-    visit = lock_visit(host, visit_id)
+    visit = lock_row(list_visible_visits(host), visit_id)
     if visit.status != VisitStatus.EXPECTED:
-        raise ConflictError("visit_not_expected", "This visit can no longer be changed.")
+        raise ConflictError("visit_not_expected", _("This visit can no longer be changed."))
     return visit
 
 
 @transaction.atomic
-def create_visit(host: Membership, client_id: UUID | None = None, **values: Any) -> Visit:
+def create_visit(host: Membership, values: Values, client_id: UUID | None = None) -> Visit:
+    if not list_hosts().filter(id=host.id).exists():
+        raise PermissionDenied(_("Only members can receive visitors."))
+    apply_values(Visit(host=host), values)
     validate_expected_at(host.tenant, values.get("expected_at"))
-    visit, _ = get_or_create_by_client_id(list_visible_visits(host), client_id, host=host, **values)
+    visit, _is_created = get_or_create_by_client_id(
+        list_visible_visits(host), client_id, host=host, **values
+    )
     publish_visit_update(visit)
     return visit
 
 
 @transaction.atomic
-def update_visit(host: Membership, visit_id: UUID, **values: Any) -> None:
+def update_visit(host: Membership, visit_id: UUID, changes: Values) -> None:
     visit = lock_expected_visit(host, visit_id)
-    validate_expected_at(host.tenant, values.get("expected_at"))
-    Visit.objects.filter(id=visit.id).update(**values)
+    validate_expected_at(host.tenant, changes.get("expected_at"))
+    save_values(visit, changes)
     publish_visit_update(visit)
 
 
@@ -61,9 +62,9 @@ def cancel_visit(host: Membership, visit_id: UUID) -> None:
 
 @transaction.atomic
 def record_departure(host: Membership, visit_id: UUID) -> None:
-    visit = lock_visit(host, visit_id)
+    visit = lock_row(list_visible_visits(host), visit_id)
     if visit.status == VisitStatus.EXPECTED:
-        raise ConflictError("visit_not_arrived", "This guest has not arrived yet.")
+        raise ConflictError("visit_not_arrived", _("This guest has not arrived yet."))
     if visit.status == VisitStatus.ARRIVED:
         visit.status = VisitStatus.LEFT
         visit.left_at = timezone.now()

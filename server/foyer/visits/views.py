@@ -50,7 +50,8 @@ class VisitListView(TenantView):
     )
     def post(self, request: Request) -> Response:
         body = validate_body(request, VisitCreateSerializer)
-        visit = services.create_visit(self.membership, **body)
+        client_id = body.pop("client_id", None)
+        visit = services.create_visit(self.membership, body, client_id)
         return render_visit(self.membership, visit.id, status=201)
 
 
@@ -64,7 +65,7 @@ class VisitDetailView(TenantView):
     @extend_schema(operation_id="updateVisit", request=VisitSerializer, responses=VisitResponse)
     def patch(self, request: Request, id: UUID) -> Response:
         """Answer 409 `visit_not_expected` once the guest has arrived."""
-        services.update_visit(self.membership, id, **validate_body(request, VisitSerializer))
+        services.update_visit(self.membership, id, validate_body(request, VisitSerializer))
         return render_visit(self.membership, id)
 
     @extend_schema(operation_id="cancelVisit", responses={204: None})

@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime
 import pytest
 
 from foyer.assets import jobs
-from foyer.assets.services import save_asset
+from foyer.assets.services import create_asset, update_asset
 from foyer.assets.tests.factories import AssetFactory
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.scope import activate_tenant
@@ -32,24 +32,22 @@ def list_recipients(kind):
 
 
 def test_assignment_notifies_once(membership):
-    asset = AssetFactory.build(assignee=membership)
-    save_asset(asset)
+    asset = create_asset({"tag": "A-1", "name": "Radio", "assignee": membership})
 
-    asset.condition = "Scratched"
-    save_asset(asset)
+    update_asset(asset.id, {"condition": "Scratched", "assignee": membership})
 
     assert list_recipients("asset_assigned") == [membership]
 
 
 def test_reassignment_notifies_only_new_assignee(due_asset):
-    due_asset.assignee = MembershipFactory()
+    assignee = MembershipFactory()
 
-    save_asset(due_asset)
+    update_asset(due_asset.id, {"assignee": assignee})
 
-    assert list_recipients("asset_assigned") == [due_asset.assignee]
+    assert list_recipients("asset_assigned") == [assignee]
 
 
-def test_due_notice_is_sent_once(due_asset):
+def test_due_notification_is_sent_once(due_asset):
     run_due_job()
     run_due_job()
 
@@ -57,26 +55,25 @@ def test_due_notice_is_sent_once(due_asset):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_jobs_send_one_due_notice(due_asset):
+def test_concurrent_jobs_send_one_due_notification(due_asset):
     map_concurrently(lambda _: run_due_job(), range(4))
 
     assert list_recipients("asset_due") == [due_asset.assignee]
 
 
-def test_saving_stale_instance_does_not_repeat_due_notice(due_asset):
+def test_unchanged_due_back_does_not_repeat_due_notification(due_asset):
     run_due_job()
 
-    save_asset(due_asset)
+    update_asset(due_asset.id, {"due_back": due_asset.due_back})
     run_due_job()
 
     assert len(list_recipients("asset_due")) == 1
 
 
-def test_changed_due_back_gets_new_notice(due_asset):
+def test_changed_due_back_gets_new_notification(due_asset):
     run_due_job()
 
-    due_asset.due_back = date(2030, 1, 11)
-    save_asset(due_asset)
+    update_asset(due_asset.id, {"due_back": date(2030, 1, 11)})
     run_due_job()
 
     assert len(list_recipients("asset_due")) == 2

@@ -79,6 +79,14 @@ def test_change_reorders_deletes_and_appends_rows(console_client):
     assert [field.label for field in form.fields.all()] == [third.label, first.label, "Which boat?"]
 
 
+def test_deleting_last_question_is_refused(console_client):
+    field = FormFieldFactory()
+
+    response = post_form(console_client, [build_row(field, DELETE="on")], field.form)
+
+    assert "A form has from 1 to 100 questions." in response.text
+
+
 def test_editing_label_keeps_key(console_client):
     field = FormFieldFactory()
 

@@ -142,7 +142,7 @@ def test_concurrent_retries_create_one_submission(membership):
 def test_retry_succeeds_after_form_is_deleted(member_client):
     form, client_id = create_form(), uuid4()
     submit_answer(member_client, form, "Heron", id=client_id)
-    services.delete_form(Submission.objects.get().form)
+    services.delete_form(Submission.objects.get().form_id)
 
     response = submit_answer(member_client, form, "Heron", id=client_id)
 

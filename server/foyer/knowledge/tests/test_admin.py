@@ -10,6 +10,15 @@ def test_category_is_created(console_client):
     assert Category.objects.get(name="Policies").order == 3
 
 
+def test_category_is_reordered_in_the_list(console_client):
+    row = {"form-0-id": CategoryFactory().id, "form-0-order": 7}
+    formset = {"form-TOTAL_FORMS": 1, "form-INITIAL_FORMS": 1, "_save": "Save"}
+
+    console_client.post("/admin/knowledge/category/", formset | row)
+
+    assert Category.objects.get().order == 7
+
+
 def test_category_with_articles_cannot_be_deleted(console_client):
     category = ArticleFactory().category
 

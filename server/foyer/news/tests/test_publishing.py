@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from foyer.news.jobs import announce_due_posts
 from foyer.news.queries import list_visible_posts
-from foyer.news.services import save_post
+from foyer.news.services import create_post, update_post
 from foyer.news.tests.factories import PostFactory
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.scope import activate_tenant
@@ -14,11 +14,12 @@ from tests.concurrency import map_concurrently
 
 pytestmark = pytest.mark.usefixtures("membership")
 
+POST_VALUES = {"title": "River closed", "body_html": "<p>Strong stream.</p>"}
+
 
 def schedule_post(should_notify=True):
-    post = PostFactory.build(published_at=timezone.now() + timedelta(days=1))
-    save_post(post, should_notify=should_notify)
-    return post
+    values = POST_VALUES | {"published_at": timezone.now() + timedelta(days=1)}
+    return create_post(values, should_notify=should_notify)
 
 
 def run_job():
@@ -34,7 +35,7 @@ def test_publishing_notifies_only_the_audience():
     group = GroupFactory()
     group_member = MembershipFactory(group_ids=[group.id])
 
-    save_post(PostFactory.build(audience_group_ids=[group.id]), should_notify=True)
+    create_post(POST_VALUES | {"audience_group_ids": [group.id]}, should_notify=True)
 
     assert NotificationRecord.objects.get().membership == group_member
 
@@ -63,6 +64,16 @@ def test_scheduled_post_notifies_once_at_its_date(time_machine):
     run_job()
 
     assert NotificationRecord.objects.get().target_id == post.id
+
+
+def test_edit_keeps_pending_notification(time_machine):
+    post = schedule_post()
+    update_post(post.id, {"title": "River open"})
+    move_past_publication(time_machine, post)
+
+    run_job()
+
+    assert NotificationRecord.objects.count() == 1
 
 
 def test_scheduled_post_without_should_notify_notifies_nobody(time_machine):

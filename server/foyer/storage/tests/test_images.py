@@ -1,9 +1,10 @@
 from io import BytesIO
 
 import pytest
+from django.core.exceptions import ValidationError
 from PIL import ExifTags, Image
 
-from foyer.storage.images import ImageError, normalize_image
+from foyer.storage.images import normalize_image
 from foyer.storage.tests.factories import build_image_file
 
 ROTATED_CLOCKWISE = 6
@@ -57,7 +58,7 @@ def test_transparent_pixels_become_white():
 
 
 def test_excessive_pixel_count_is_refused():
-    with pytest.raises(ImageError, match="image_too_large"):
+    with pytest.raises(ValidationError, match="too many pixels"):
         normalize_image(build_image_file((5000, 5000), mode="1", color=0))
 
 
@@ -65,5 +66,5 @@ def test_excessive_pixel_count_is_refused():
     "content", [b"", b"<svg></svg>", build_image_file((400, 300)).read()[:120]], ids=len
 )
 def test_unreadable_content_is_refused(content):
-    with pytest.raises(ImageError, match="image_invalid"):
+    with pytest.raises(ValidationError, match="can’t be read"):
         normalize_image(BytesIO(content))

@@ -3,10 +3,12 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from foyer.accounts.models import DeviceSession, User
 from foyer.core.errors import ConflictError, ForbiddenError
 from foyer.core.words import fold_word, split_words
+from foyer.core.writes import Values, lock_row, save_values
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
 from foyer.visits import notifications
@@ -20,7 +22,9 @@ def require_administrator(user: User) -> Membership:
         user=user, role=Membership.Role.ADMIN, status=Membership.Status.ACTIVE
     ).first()
     if administrator is None:
-        raise ForbiddenError("kiosk_admin_required", "Only an administrator can switch the kiosk.")
+        raise ForbiddenError(
+            "kiosk_admin_required", _("Only an administrator can switch the kiosk.")
+        )
     return administrator
 
 
@@ -29,12 +33,21 @@ def start_kiosk(user: User, device_session_id: UUID, name: str) -> KioskDevice:
     """Replace the administrator's device session, and its push token, with a kiosk device."""
     administrator = require_administrator(user)
     DeviceSession.objects.filter(id=device_session_id).delete()
-    return KioskDevice.objects.create(name=name, created_by=administrator)
+    return save_values(KioskDevice(), {"name": name, "created_by": administrator})
+
+
+@transaction.atomic
+def update_kiosk_device(device_id: UUID, changes: Values) -> None:
+    save_values(lock_row(KioskDevice.objects.all(), device_id), changes)
+
+
+def revoke_kiosk_device(device_id: UUID) -> None:
+    KioskDevice.objects.filter(id=device_id).delete()
 
 
 def exit_kiosk(user: User, device_id: UUID) -> None:
     require_administrator(user)
-    KioskDevice.objects.filter(id=device_id).delete()
+    revoke_kiosk_device(device_id)
 
 
 def normalize_visitor_name(name: str) -> str:
@@ -46,7 +59,7 @@ def lock_host(host_id: UUID) -> Membership:
     hosts = list_hosts().select_related("tenant").select_for_update(no_key=True, of=["self"])
     host = hosts.filter(id=host_id).first()
     if host is None:
-        raise ConflictError("host_unavailable", "That person can no longer receive visitors.")
+        raise ConflictError("host_unavailable", _("That person can no longer receive visitors."))
     return host
 
 
@@ -76,7 +89,7 @@ def register_arrival(
     now = timezone.now()
     visit = lock_matching_visit(host, visitor_name, now)
     if visit is None:
-        visit, _ = get_or_create_by_client_id(
+        visit, _is_created = get_or_create_by_client_id(
             list_visible_visits(host), client_id, host=host, visitor_name=visitor_name
         )
     if visit.status != VisitStatus.EXPECTED:

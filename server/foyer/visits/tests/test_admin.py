@@ -1,6 +1,7 @@
 import pytest
 
 from foyer.console.tests.clients import read_csv_rows, read_xlsx_sheet
+from foyer.visits.models import KioskDevice
 from foyer.visits.tests.factories import VisitFactory
 
 VISITS_URL = "/admin/visits/visit/"
@@ -42,3 +43,9 @@ def test_revoked_kiosk_token_is_refused(console_client, kiosk_device, kiosk_clie
     )
 
     assert kiosk_client.get("/kiosk/hosts?q=al").status_code == 401
+
+
+def test_kiosk_is_renamed(console_client, kiosk_device):
+    console_client.post(f"{DEVICES_URL}{kiosk_device.id}/change/", {"name": "Side door"})
+
+    assert KioskDevice.objects.get().name == "Side door"
