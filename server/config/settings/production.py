@@ -15,7 +15,10 @@ MIN_SECRET_KEY_LENGTH = 50
 def get_required_variable(name: str) -> str:
     value = env.str(name, default="")
     if not value:
-        raise ImproperlyConfigured(f"Set the {name} environment variable; see .env.example.")
+        raise ImproperlyConfigured(
+            f"Set the {name} environment variable; see .env.example. "
+            "For development, set DJANGO_SETTINGS_MODULE=dev.settings instead."
+        )
     return value
 
 
