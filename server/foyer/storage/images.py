@@ -59,7 +59,7 @@ def convert_to_jpeg(source: Image.Image, max_dimension: int) -> NormalizedImage:
         raise Image.DecompressionBombError(f"pixel_count={pixel_count} format={source.format}")
     scale = min(1, MIN_DRAFT_FRACTION * max_dimension / max(source.size))
     source.draft("RGB", (max(1, int(source.width * scale)), max(1, int(source.height * scale))))
-    # A colour profile identifies nobody, and wide-gamut photos look dull without it.
+    # A colour profile holds no personal data, and wide-gamut photos look dull without it.
     icc_profile = source.info.get("icc_profile") if source.mode in {"RGB", "RGBA"} else None
 
     image = flatten_transparency(source)

@@ -7,13 +7,15 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
-from foyer.core.writes import Values, apply_values, lock_row, save_values
+from foyer.core.writes import Values, apply_values, lock_row, require_field_names, save_values
 from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
 from foyer.visits.models import OPEN_STATUSES, Visit, VisitStatus
 from foyer.visits.queries import get_day_start, list_hosts, list_visible_visits
+
+HOST_EDITABLE_FIELDS = ("visitor_name", "company", "expected_at")
 
 
 def publish_visit_update(visit: Visit) -> None:
@@ -36,6 +38,7 @@ def lock_expected_visit(host: Membership, visit_id: UUID) -> Visit:
 def create_visit(host: Membership, values: Values, client_id: UUID | None = None) -> Visit:
     if not list_hosts().filter(id=host.id).exists():
         raise PermissionDenied(_("Only members can receive visitors."))
+    require_field_names(values, HOST_EDITABLE_FIELDS)
     apply_values(Visit(host=host), values)
     validate_expected_at(host.tenant, values.get("expected_at"))
     visit, _is_created = get_or_create_by_client_id(
@@ -48,6 +51,7 @@ def create_visit(host: Membership, values: Values, client_id: UUID | None = None
 @transaction.atomic
 def update_visit(host: Membership, visit_id: UUID, changes: Values) -> None:
     visit = lock_expected_visit(host, visit_id)
+    require_field_names(changes, HOST_EDITABLE_FIELDS)
     validate_expected_at(host.tenant, changes.get("expected_at"))
     save_values(visit, changes)
     publish_visit_update(visit)

@@ -28,10 +28,11 @@ def test_notify_members_reaches_only_the_audience(console_client):
     assert NotificationRecord.objects.get().membership_id == group_member.id
 
 
-def test_save_without_notify_members_sends_nothing(console_client):
+def test_save_without_notify_members_has_no_recipients(console_client):
     console_client.post(f"{LIST_PATH}add/", CHALLENGE_FORM)
 
-    assert (Challenge.objects.count(), NotificationRecord.objects.count()) == (1, 0)
+    assert Challenge.objects.exists()
+    assert not NotificationRecord.objects.exists()
 
 
 def test_last_day_before_first_day_is_rejected(console_client):

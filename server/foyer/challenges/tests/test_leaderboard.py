@@ -28,7 +28,15 @@ def test_own_rank_is_reported_below_the_leaders(member_client, challenge):
 
     participation = get_detail(member_client, challenge)["participation"]
 
-    assert (participation["rank"], participation["isTied"]) == (LEADER_COUNT + 3, True)
+    assert participation["rank"] == LEADER_COUNT + 3
+
+
+def test_own_tie_is_reported_below_the_leaders(member_client, challenge):
+    create_participants(challenge, [10] * (LEADER_COUNT + 2) + [0])
+
+    participation = get_detail(member_client, challenge)["participation"]
+
+    assert participation["isTied"] is True
 
 
 def test_tie_continues_on_the_next_page(member_client, challenge):
@@ -40,13 +48,28 @@ def test_tie_continues_on_the_next_page(member_client, challenge):
     assert [row["rank"] for row in second_page["results"]] == [1, LEADERBOARD_PAGE_SIZE + 2]
 
 
-def test_removed_member_is_neither_listed_nor_counted(member_client, challenge):
+def test_removed_member_is_not_listed(member_client, challenge):
     ChallengeParticipantFactory(challenge=challenge, total=90, membership__status="removed")
 
     detail = get_detail(member_client, challenge)
 
     assert [row["isOwn"] for row in detail["participation"]["leaders"]] == [True]
-    assert (detail["participation"]["rank"], detail["participantCount"]) == (1, 1)
+
+
+def test_removed_member_does_not_affect_rank(member_client, challenge):
+    ChallengeParticipantFactory(challenge=challenge, total=90, membership__status="removed")
+
+    detail = get_detail(member_client, challenge)
+
+    assert detail["participation"]["rank"] == 1
+
+
+def test_removed_member_is_not_counted(member_client, challenge):
+    ChallengeParticipantFactory(challenge=challenge, total=90, membership__status="removed")
+
+    detail = get_detail(member_client, challenge)
+
+    assert detail["participantCount"] == 1
 
 
 def test_member_outside_the_audience_is_not_counted(member_client, membership, challenge):

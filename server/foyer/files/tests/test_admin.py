@@ -52,13 +52,28 @@ def test_rename_keeps_extension(console_client, typed_name, expected_name):
     assert FileItem.objects.values_list("name", "version").get() == (expected_name, 1)
 
 
-def test_replacement_changes_content_extension_and_version(console_client):
+def test_replacement_changes_content(console_client):
     upload = build_upload("new.png", b"new")
 
     submit_file(console_client, FileItemFactory(), name="Map.pdf", content=upload)
 
-    assert FileItem.objects.values_list("name", "version").get() == ("Map.png", 2)
     assert read_stored_content() == b"new"
+
+
+def test_replacement_changes_extension(console_client):
+    upload = build_upload("new.png", b"new")
+
+    submit_file(console_client, FileItemFactory(), name="Map.pdf", content=upload)
+
+    assert FileItem.objects.get().name == "Map.png"
+
+
+def test_replacement_increases_version(console_client):
+    upload = build_upload("new.png", b"new")
+
+    submit_file(console_client, FileItemFactory(), name="Map.pdf", content=upload)
+
+    assert FileItem.objects.get().version == 2
 
 
 def test_replacement_deletes_previous_content(

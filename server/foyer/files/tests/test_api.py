@@ -6,14 +6,24 @@ def list_names(items):
     return [item["name"] for item in items]
 
 
-def test_top_level_lists_only_its_own_entries(member_client):
+def test_top_level_lists_only_its_own_folders(member_client):
     folder = FolderFactory(name="Racing")
     FileItemFactory(folder=FolderFactory(parent=folder))
     FileItemFactory(name="Rules.pdf")
 
     page = member_client.get("/files").json()
 
-    assert (list_names(page["folders"]), list_names(page["results"])) == (["Racing"], ["Rules.pdf"])
+    assert list_names(page["folders"]) == ["Racing"]
+
+
+def test_top_level_lists_only_its_own_files(member_client):
+    folder = FolderFactory(name="Racing")
+    FileItemFactory(folder=FolderFactory(parent=folder))
+    FileItemFactory(name="Rules.pdf")
+
+    page = member_client.get("/files").json()
+
+    assert list_names(page["results"]) == ["Rules.pdf"]
 
 
 def test_path_runs_from_top_level_to_folder(member_client):

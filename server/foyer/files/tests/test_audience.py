@@ -50,10 +50,16 @@ def test_hidden_file_download_returns_404(member_client, hidden_file):
     assert member_client.get(f"/files/{hidden_file.id}/content").status_code == 404
 
 
-def test_hidden_file_and_its_folder_are_not_listed(member_client, hidden_file):
+def test_hidden_file_is_not_listed(member_client, hidden_file):
     page = member_client.get("/files").json()
 
-    assert (page["folders"], page["results"]) == ([], [])
+    assert page["results"] == []
+
+
+def test_folder_of_hidden_file_is_not_listed(member_client, hidden_file):
+    page = member_client.get("/files").json()
+
+    assert page["folders"] == []
 
 
 def test_hidden_file_is_absent_from_lookup(member_client, hidden_file):

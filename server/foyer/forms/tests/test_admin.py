@@ -104,10 +104,11 @@ def test_notify_members_reaches_only_audience(console_client):
     assert NotificationRecord.objects.get().membership == expected_membership
 
 
-def test_form_without_notify_members_notifies_nobody(console_client):
+def test_form_without_notify_members_has_no_recipients(console_client):
     post_form(console_client, [TEXT_ROW])
 
-    assert (Form.objects.count(), NotificationRecord.objects.count()) == (1, 0)
+    assert Form.objects.exists()
+    assert not NotificationRecord.objects.exists()
 
 
 def test_deleting_form_keeps_submissions(console_client):

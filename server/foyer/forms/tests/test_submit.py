@@ -197,10 +197,17 @@ def test_only_expired_upload_is_named(membership, member_client):
     assert get_field_error_summary(response) == ("upload_expired", ["expired"])
 
 
-def test_photo_field_refuses_document_and_leaves_it_unattached(membership, member_client):
+def test_photo_field_refuses_document(membership, member_client):
     url = get_upload_url(UploadFactory(membership=membership))
 
     response = submit_answer(member_client, create_form("photo"), url)
 
     assert get_field_error_summary(response) == ("validation_failed", ["answer"])
+
+
+def test_refused_upload_stays_unattached(membership, member_client):
+    url = get_upload_url(UploadFactory(membership=membership))
+
+    submit_answer(member_client, create_form("photo"), url)
+
     assert Upload.objects.get().parent_id is None

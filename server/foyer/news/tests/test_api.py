@@ -85,12 +85,20 @@ def test_reading_one_of_three_posts_leaves_two_unread(member_client):
     assert get_unread_count(member_client) == 2
 
 
-def test_repeated_read_keeps_one_row(member_client, membership):
+def test_repeated_read_returns_204(member_client, membership):
     post = PostReadFactory(membership=membership).post
 
     response = member_client.post(f"/posts/{post.id}/read")
 
-    assert (response.status_code, PostRead.objects.count()) == (204, 1)
+    assert response.status_code == 204
+
+
+def test_repeated_read_keeps_one_row(member_client, membership):
+    post = PostReadFactory(membership=membership).post
+
+    member_client.post(f"/posts/{post.id}/read")
+
+    assert PostRead.objects.count() == 1
 
 
 def test_read_by_other_member_leaves_post_unread(member_client):

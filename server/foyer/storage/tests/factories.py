@@ -13,7 +13,7 @@ from foyer.tenants.encryption import get_tenant_cipher
 def build_image_file(size=(40, 30), image_format="PNG", mode="RGB", color="teal", **save_options):
     content = BytesIO()
     Image.new(mode, size, color).save(content, image_format, **save_options)
-    return SimpleUploadedFile(f"picture.{image_format.lower()}", content.getvalue())
+    return SimpleUploadedFile(f"image.{image_format.lower()}", content.getvalue())
 
 
 def save_content(row):

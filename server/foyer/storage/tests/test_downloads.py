@@ -14,10 +14,16 @@ def build_response(file_name="Rules.pdf", mime_type="application/pdf"):
     return build_download_response(CIPHER, storage_key, file_name, mime_type)
 
 
-def test_response_streams_plaintext_with_its_length():
+def test_response_streams_plaintext():
     response = build_response()
 
-    assert (response.getvalue(), response["Content-Length"]) == (b"content", "7")
+    assert response.getvalue() == b"content"
+
+
+def test_content_length_is_that_of_the_plaintext():
+    response = build_response()
+
+    assert response["Content-Length"] == "7"
 
 
 def test_response_forbids_sniffing():

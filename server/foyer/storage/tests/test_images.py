@@ -20,7 +20,14 @@ def build_exif(tag, value):
 def test_supported_format_becomes_jpeg(image_format):
     image = Image.open(normalize_image(build_image_file((64, 48), image_format)).content)
 
-    assert (image.format, image.size) == ("JPEG", (64, 48))
+    assert image.format == "JPEG"
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF", "WEBP", "GIF"])
+def test_small_image_keeps_its_size(image_format):
+    image = Image.open(normalize_image(build_image_file((64, 48), image_format)).content)
+
+    assert image.size == (64, 48)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])

@@ -50,10 +50,8 @@ def test_size_limits(member_client, size_bytes, expected_status):
     assert response.status_code == expected_status
 
 
-def test_21_mb_request_is_refused_without_reading_body(member_client):
-    body = BytesIO(bytes(21 * 1024 * 1024))
-
-    response = member_client.request(
+def post_raw_body(client, body):
+    return client.request(
         REQUEST_METHOD="POST",
         PATH_INFO="/uploads",
         CONTENT_TYPE="multipart/form-data; boundary=boundary",
@@ -61,7 +59,17 @@ def test_21_mb_request_is_refused_without_reading_body(member_client):
         **{"wsgi.input": body},
     )
 
-    assert (response.status_code, body.tell()) == (413, 0)
+
+def test_21_mb_request_returns_413(member_client):
+    assert post_raw_body(member_client, BytesIO(bytes(21 * 1024 * 1024))).status_code == 413
+
+
+def test_body_of_21_mb_request_is_not_read(member_client):
+    body = BytesIO(bytes(21 * 1024 * 1024))
+
+    post_raw_body(member_client, body)
+
+    assert body.tell() == 0
 
 
 def test_missing_file_returns_field_error(member_client):

@@ -10,9 +10,9 @@ from tests.clients import ApiClient
 @pytest.fixture(autouse=True)
 def now(time_machine):
     """Noon in the tenant's zone, Europe/London, during summer time."""
-    moment = datetime(2030, 7, 10, 11, tzinfo=UTC)
-    time_machine.move_to(moment, tick=False)
-    return moment
+    timestamp = datetime(2030, 7, 10, 11, tzinfo=UTC)
+    time_machine.move_to(timestamp, tick=False)
+    return timestamp
 
 
 @pytest.fixture

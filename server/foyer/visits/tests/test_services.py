@@ -27,6 +27,13 @@ def test_update_visit_refuses_long_company(membership):
         services.update_visit(membership, VisitFactory(host=membership).id, {"company": "x" * 101})
 
 
+def test_update_visit_refuses_new_host(membership):
+    visit = VisitFactory(host=membership)
+
+    with pytest.raises(ValidationError, match="host"):
+        services.update_visit(membership, visit.id, {"host": MembershipFactory()})
+
+
 def test_update_kiosk_device_refuses_blank_name():
     with pytest.raises(ValidationError, match="name"):
         update_kiosk_device(KioskDeviceFactory().id, {"name": ""})

@@ -136,6 +136,12 @@ def test_change_after_arrival_returns_409(member_client, membership, method):
     assert (response.status_code, response.json()["code"]) == (409, "visit_not_expected")
 
 
+def test_departure_sets_status_left(member_client, membership):
+    visit = VisitFactory(host=membership, has_arrived=True)
+
+    assert member_client.post(f"/visits/{visit.id}/departure").json()["status"] == "left"
+
+
 def test_repeated_departure_keeps_first_left_at(member_client, membership, time_machine):
     path = f"/visits/{VisitFactory(host=membership, has_arrived=True).id}/departure"
     member_client.post(path)
@@ -143,7 +149,7 @@ def test_repeated_departure_keeps_first_left_at(member_client, membership, time_
 
     visit = member_client.post(path).json()
 
-    assert (visit["status"], visit["leftAt"]) == ("left", "2030-07-10T11:00:00Z")
+    assert visit["leftAt"] == "2030-07-10T11:00:00Z"
 
 
 def test_departure_before_arrival_returns_409(member_client, membership):

@@ -131,7 +131,7 @@ function initializeEditor(editorElement) {
   enableTables(container, editorElement);
 }
 
-// A picture's file name and size are not shown to members, so the editor omits them too.
+// An image's file name and size are not shown to members, so the editor omits them too.
 Trix.config.attachments.preview = { caption: { name: false, size: false } };
 
 for (const editorElement of document.querySelectorAll('.rich-text-editor trix-editor')) {
