@@ -36,6 +36,9 @@ class ServiceWriteMixin(ModelAdmin):
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         raise NotImplementedError
 
+    def delete_model(self, request: HttpRequest, obj: Any) -> None:
+        raise NotImplementedError
+
     def delete_queryset(self, request: HttpRequest, queryset: QuerySet) -> None:
         # A fixed lock order prevents a deadlock between two bulk deletions.
         for row in queryset.order_by("pk"):
@@ -55,8 +58,6 @@ class ServiceWriteMixin(ModelAdmin):
         """Do nothing: `save_related`, which Django calls next, also has the inline rows."""
 
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
-        if type(self).update_row is ServiceWriteMixin.update_row:
-            return super().save_related(request, form, formsets, change)
         form_input = FormInput(form, formsets)
         try:
             self.write_form(get_administrator(request), form_input)

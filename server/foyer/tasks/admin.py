@@ -15,6 +15,10 @@ from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
+def read_due_values(options: Values) -> Values:
+    return {"due_at": options["due_at"]} if "due_at" in options else {"due_on": options["due_date"]}
+
+
 @admin.register(Task)
 class TaskAdmin(TenantModelAdmin):
     """Assigned tasks only. Tasks that members make or take from a meeting are private."""
@@ -47,11 +51,11 @@ class TaskAdmin(TenantModelAdmin):
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Task:
         membership_ids = [membership.id for membership in options["members"]]
-        task_values = {**values, **options["due_values"]}
+        task_values = {**values, **read_due_values(options)}
         return services.assign_tasks(task_values, membership_ids, options["groups"])[0]
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
-        services.update_assigned_task(row_id, {**changes, **options["due_values"]})
+        services.update_assigned_task(row_id, {**changes, **read_due_values(options)})
 
     def delete_model(self, request: HttpRequest, obj: Task) -> None:
         services.withdraw_task(obj.id)

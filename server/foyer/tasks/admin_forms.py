@@ -15,7 +15,7 @@ from foyer.tenants.models import Membership
 
 
 class TaskForm(forms.ModelForm):
-    """Cleans `due_date` and `due_time` to `due_values`, which holds `due_on` or `due_at`."""
+    """Combines `due_date` and `due_time`, when both are given, into `due_at`."""
 
     title = forms.CharField(
         max_length=TASK_TITLE_MAX_LENGTH, widget=widgets.UnfoldAdminTextInputWidget
@@ -45,10 +45,10 @@ class TaskForm(forms.ModelForm):
         super().clean()
         due_date, due_time = self.cleaned_data.get("due_date"), self.cleaned_data.get("due_time")
         if due_time is None:
-            self.cleaned_data["due_values"] = {"due_on": due_date}
-        elif due_date is not None:
+            return
+        if due_date is not None:
             due_at = from_current_timezone(datetime.combine(due_date, due_time))
-            self.cleaned_data["due_values"] = {"due_at": due_at}
+            self.cleaned_data["due_at"] = due_at
         elif not self.has_error("due_date"):
             self.add_error("due_date", "A time needs a date.")
 

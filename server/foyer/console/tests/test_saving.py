@@ -4,6 +4,7 @@ import pytest
 from django.core.exceptions import PermissionDenied, ValidationError
 from django.http import Http404
 
+from foyer.console.tests.form_values import build_inline_fields
 from foyer.core.errors import ConflictError
 from foyer.meetings.admin import MeetingAdmin
 from foyer.meetings.admin_forms import MeetingForm
@@ -20,16 +21,8 @@ FIELDS = {
 }
 
 
-def build_inline_fields(*rows):
-    fields = {
-        f"action_items-{index}-{name}": value
-        for index, row in enumerate(rows)
-        for name, value in row.items()
-    }
-    return fields | {
-        "action_items-TOTAL_FORMS": len(rows),
-        "action_items-INITIAL_FORMS": sum("id" in row for row in rows),
-    }
+def build_item_fields(*rows):
+    return build_inline_fields("action_items", *rows)
 
 
 def post_with_service_error(client, error, **fields):
@@ -86,7 +79,7 @@ def test_field_error_is_attached_to_its_field(console_client):
 
 def test_inline_error_index_skips_empty_rows(console_client):
     error = ValidationError({"action_items.0.text": "Taken."})
-    fields = build_inline_fields({}, {"text": "Book the marquee"})
+    fields = build_item_fields({}, {"text": "Book the marquee"})
 
     response = post_with_service_error(console_client, error, **fields)
 
@@ -119,7 +112,7 @@ def test_save_and_continue_opens_row_that_service_created(console_client):
 def test_changed_inline_row_keeps_its_id(console_client):
     item = ActionItemFactory()
 
-    post_change(console_client, item.meeting, **build_inline_fields({"id": item.id, "text": "New"}))
+    post_change(console_client, item.meeting, **build_item_fields({"id": item.id, "text": "New"}))
 
     assert ActionItem.objects.get(text="New") == item
 
@@ -128,7 +121,7 @@ def test_inline_row_marked_for_deletion_is_deleted(console_client):
     item = ActionItemFactory()
     row = {"id": item.id, "text": item.text, "DELETE": "on"}
 
-    post_change(console_client, item.meeting, **build_inline_fields(row))
+    post_change(console_client, item.meeting, **build_item_fields(row))
 
     assert not ActionItem.objects.exists()
 
@@ -136,6 +129,6 @@ def test_inline_row_marked_for_deletion_is_deleted(console_client):
 def test_inline_row_added_after_page_was_opened_is_kept(console_client):
     item = ActionItemFactory()
 
-    post_change(console_client, item.meeting, **build_inline_fields({"text": "New"}))
+    post_change(console_client, item.meeting, **build_item_fields({"text": "New"}))
 
     assert {row.text for row in ActionItem.objects.all()} == {item.text, "New"}

@@ -4,16 +4,10 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
-from django.core.exceptions import ValidationError
 from django.db import models
 
-from foyer.tenants.models.membership import Group, Membership
-from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE, TenantModel
-
-
-def validate_group_ids(group_ids: Sequence[UUID]) -> None:
-    if Group.objects.filter(id__in=group_ids).count() < len(set(group_ids)):
-        raise ValidationError(INVALID_CHOICE_MESSAGE, code="invalid_choice")
+from foyer.tenants.models.membership import Membership, validate_group_ids
+from foyer.tenants.models.scoped import TenantModel
 
 
 class AudienceModel(TenantModel):

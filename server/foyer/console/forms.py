@@ -1,1 +1,0 @@
-from foyer.console.admin_forms import *  # noqa: F403
