@@ -4,14 +4,15 @@ import re
 import textwrap
 from datetime import timedelta
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.crypto import get_random_string
+from django.utils.translation import gettext
 
 from foyer.accounts.models import User
 from foyer.authentication.hashing import hash_secret
-from foyer.core.errors import ApiError
 from foyer.tenants.models import Membership
 from foyer.tenants.services import rename_user
 
@@ -44,7 +45,9 @@ def get_invited_email(invite_code: str) -> str:
         .first()
     )
     if email is None:
-        raise ApiError("invite_code_invalid", "That invite code is not valid or has expired.")
+        raise ValidationError(
+            gettext("That invite code is not valid or has expired."), code="invite_code_invalid"
+        )
     return email
 
 

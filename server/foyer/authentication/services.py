@@ -4,17 +4,19 @@ import string
 from datetime import timedelta
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import connection, transaction
 from django.db.models import QuerySet, Sum
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, get_random_string
+from django.utils.translation import gettext
 
 from foyer.accounts.models import User, normalize_email
 from foyer.authentication.hashing import hash_secret
 from foyer.authentication.invitations import accept_invitations
 from foyer.authentication.mail import build_sign_in_message, send_messages
 from foyer.authentication.models import SignInCode
-from foyer.core.errors import ApiError, RateLimitError, UnavailableError
+from foyer.core.errors import RateLimitError, UnavailableError
 from foyer.tenants.queries import list_user_memberships
 
 CODE_LENGTH = 6
@@ -95,7 +97,9 @@ def get_usable_code(sign_in_id: UUID) -> SignInCode:
         failed_attempt_count__lt=MAX_FAILURES_PER_CODE,
     ).first()
     if sign_in_code is None:
-        raise ApiError("code_expired", "That code has expired. Ask for a new one.")
+        raise ValidationError(
+            gettext("That code has expired. Ask for a new one."), code="code_expired"
+        )
     return sign_in_code
 
 
@@ -115,7 +119,7 @@ def verify_sign_in(sign_in_id: UUID, code: str) -> User:
         sign_in_code.failed_attempt_count += 1
         sign_in_code.save(update_fields=["failed_attempt_count"])
     # Raised outside the transaction, so that the failed attempt is committed.
-    raise ApiError("code_incorrect", "That code is not right.")
+    raise ValidationError(gettext("That code is not right."), code="code_incorrect")
 
 
 def delete_expired_codes() -> None:

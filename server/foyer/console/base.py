@@ -6,7 +6,7 @@ from typing import Any, ClassVar
 
 from django.http import HttpRequest, HttpResponse
 from django.urls import URLPattern
-from unfold.admin import ModelAdmin, StackedInline, TabularInline
+from unfold.admin import StackedInline, TabularInline
 
 from foyer.console.access import get_access
 from foyer.console.confirmations import ConfirmationMixin
@@ -18,10 +18,7 @@ from foyer.console.saving import ServiceWriteMixin
 from foyer.tenants.modules import Module
 
 
-# ServiceWriteMixin comes last, so that it receives the context that Unfold adds to a form's page.
-class ConsoleModelAdmin(
-    AccessMixin, ConfirmationMixin, HistoryMixin, ModelAdmin, ServiceWriteMixin
-):
+class ConsoleModelAdmin(AccessMixin, ConfirmationMixin, HistoryMixin, ServiceWriteMixin):
     """The behaviour that tenant and operator admins share."""
 
     list_per_page = 50

@@ -44,7 +44,9 @@ class FormInput:
         row = self.form.instance
         names = [field.name for field in row._meta.fields if field.editable]
         values = read_attributes(row, [name for name in names if name in self.form.fields])
-        return values | {formset.prefix: read_inline_rows(formset) for formset in self.formsets}
+        for formset in self.formsets:
+            values[str(formset.prefix)] = read_inline_rows(formset)
+        return values
 
     @property
     def changes(self) -> dict[str, Any]:

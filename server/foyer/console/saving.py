@@ -3,11 +3,12 @@
 from typing import Any
 from uuid import UUID
 
-from django.contrib.admin import ModelAdmin, helpers
+from django.contrib.admin import helpers
 from django.contrib.admin.options import IS_POPUP_VAR, TO_FIELD_VAR
 from django.core.exceptions import ValidationError
 from django.db.models import Model, QuerySet
 from django.http import HttpRequest, HttpResponse
+from unfold.admin import ModelAdmin
 
 from foyer.console.access import get_administrator
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error

@@ -8,8 +8,6 @@ from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
 
-from foyer.core.errors import ApiError
-
 PAGE_SIZE = 30
 CURSOR_PARAMETER = OpenApiParameter("cursor", str, description="The cursor in a page's `next`.")
 
@@ -30,5 +28,7 @@ def paginate_rows(
     try:
         rows = paginator.paginate_queryset(queryset, request) or []
     except (NotFound, ValidationError, ValueError, DataError) as error:
-        raise ApiError("cursor_invalid", "The cursor is not valid for this list.") from error
+        raise ValidationError(
+            "The cursor is not valid for this list.", code="cursor_invalid"
+        ) from error
     return rows, paginator.get_next_link()

@@ -10,8 +10,9 @@ from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 from django.utils.text import Truncator
 
-from foyer.console.base import OperatorModelAdmin, ReadOnlyMixin, TenantModelAdmin
+from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
 from foyer.console.exports import ExportColumns, ExportMixin
+from foyer.console.permissions import ReadOnlyMixin
 from foyer.feedback import queries
 from foyer.feedback.models import AppMakerFeedback, Feedback
 from foyer.feedback.responses import build_screenshot_download

@@ -10,7 +10,8 @@ from django.db.models import Model
 from foyer.console.admin_forms import GroupIdsField
 from foyer.console.tests.crawling import create_row
 from foyer.knowledge.tests.factories import CategoryFactory
-from foyer.storage.forms import MAX_FILE_MEGABYTES
+from foyer.richtext.admin_forms import NormalizedImageField
+from foyer.storage.validators import MAX_FILE_MEGABYTES
 from foyer.tenants.models import Group, Membership
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
@@ -61,6 +62,7 @@ def build_valid_fields(model):
         "tasks.Task": {"title": "Return the radio", "members": [MembershipFactory().id]},
         "tenants.Group": {"name": "Coaches"},
         "tenants.Membership": {"email": "hana@example.org", "role": "member"},
+        "visits.KioskDevice": {"name": "Reception"},
     }[model._meta.label]
 
 
@@ -93,6 +95,9 @@ def list_edge_values(field):
             return [None, -1, 0, 1000, 10**12]
         case SimpleArrayField():
             return [["a\0"], ["a" * 1000], ["a"] * 1000]
+        case NormalizedImageField():
+            # Its service takes a NormalizedImage, which only a valid image can produce.
+            return []
         case forms.FileField():
             contents = [b"", b"Text", bytes((MAX_FILE_MEGABYTES + 1) * 2**20)]
             return [SimpleUploadedFile("file.png", content) for content in contents]

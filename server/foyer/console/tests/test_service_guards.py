@@ -67,11 +67,14 @@ def is_refused_by_form(field, value):
 def build_service_arguments(form_input, field=None, value=None):
     """Return the `values` and `options` of `form_input`, with `value` for the bound `field`."""
     values, options = form_input.values, form_input.options
-    if field is not None and field.form.prefix:
-        relation_name = field.form.prefix.removesuffix("-0")
-        values[relation_name][0][field.name] = value
-    elif field is not None:
-        (values if field.name in values else options)[field.name] = value
+    if field is not None:
+        if field.form.prefix:
+            target = values[field.form.prefix.removesuffix("-0")][0]
+        else:
+            target = values if field.name in values else options
+        # A text area can stand for a list, with one item per line.
+        is_line = isinstance(value, str) and isinstance(target[field.name], list)
+        target[field.name] = [value] if is_line else value
     for option in options.values():
         if isinstance(option, File):
             option.seek(0)

@@ -102,7 +102,8 @@ def test_save_keeps_count_of_rsvp_made_after_event_was_loaded(console_client, ev
     console_client.post(f"{EVENTS_URL}{event.id}/change/", FORM_DATA | {"capacity": 1})
 
     event.refresh_from_db()
-    assert (event.title, event.accepted_count, event.waitlist_count) == ("Circuits", 1, 1)
+    assert event.title == "Circuits"
+    assert (event.accepted_count, event.waitlist_count) == (1, 1)
 
 
 def test_cancel_action_asks_first(console_client, event):

@@ -41,8 +41,8 @@ def scan_at(time_machine, monkeypatch):
     notify_members = Mock(wraps=notifications.notify_members)
     monkeypatch.setattr(notifications, "notify_members", notify_members)
 
-    def run_scan(moment):
-        time_machine.move_to(moment, tick=False)
+    def run_scan(timestamp):
+        time_machine.move_to(timestamp, tick=False)
         notify_members.reset_mock()
         with activate_tenant(None):
             send_due_reminders()

@@ -27,7 +27,7 @@ def list_invited_names():
     return sorted(Membership.objects.filter(status="invited").values_list("name", flat=True))
 
 
-def test_preview_invites_nobody(console_client):
+def test_preview_creates_no_membership(console_client):
     response = console_client.get(upload_file(console_client).url)
 
     assert "Invite 2 members" in response.text
@@ -47,7 +47,7 @@ def test_import_sends_invitations(console_client, mailoutbox, django_capture_on_
     assert {message.to[0] for message in mailoutbox} == {"ben@example.org", "hana@example.org"}
 
 
-def test_second_import_adds_and_invites_nobody(console_client):
+def test_second_import_changes_nothing(console_client):
     run_import(console_client)
     Invitation.objects.update(status="sent")
 

@@ -17,11 +17,18 @@ def task(membership):
     return TaskFactory(membership=membership, source=TaskSource.ASSIGNED)
 
 
-def test_create_stores_open_task_with_source_self(member_client, membership):
+def test_create_trims_title(member_client, membership):
     member_client.post("/tasks", {"title": "  Pay race entry "})
 
-    task = membership.tasks.get()
-    assert (task.title, task.source, task.done) == ("Pay race entry", "self", False)
+    assert membership.tasks.get().title == "Pay race entry"
+
+
+def test_created_task_has_source_self(member_client):
+    assert member_client.post("/tasks", {"title": "Pay race entry"}).json()["source"] == "self"
+
+
+def test_created_task_is_open(member_client):
+    assert member_client.post("/tasks", {"title": "Pay race entry"}).json()["done"] is False
 
 
 def test_create_with_repeated_id_stores_one_task(member_client):
@@ -29,7 +36,8 @@ def test_create_with_repeated_id_stores_one_task(member_client):
 
     status_codes = [member_client.post("/tasks", body).status_code for _ in range(2)]
 
-    assert (status_codes, Task.objects.count()) == ([201, 201], 1)
+    assert status_codes == [201, 201]
+    assert Task.objects.count() == 1
 
 
 @pytest.mark.parametrize(
