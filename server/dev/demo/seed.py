@@ -57,5 +57,5 @@ def seed_demo(organisation_keys: list[str], email_tag: str = "") -> DemoSummary:
             seed_content(organisation)
         summary.tenant_ids[key] = organisation.tenant.id
         for account_key, membership in organisation.accounts.items():
-            summary.emails[account_key] = membership.user.email
+            summary.emails[account_key] = membership.email
     return summary

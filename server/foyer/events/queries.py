@@ -131,15 +131,11 @@ def list_event_memberships(user: User) -> QuerySet[Membership]:
 
 def list_reminder_events(membership: Membership, now: datetime) -> QuerySet[EventWithReminder]:
     """Return the earliest future events that the member attends with a reminder."""
-    events = join_own_rsvp(membership).filter(
-        starts_at__gt=now,
-        cancelled_at=None,
-        own_rsvp__status=RsvpStatus.GOING,
-        own_rsvp__reminder_offset_min__isnull=False,
-    )
     return (
-        events.select_related("site")
+        list_filtered_events(membership, EventFilter.GOING, now)
+        .select_related("site")
         .only("tenant", "title", "starts_at", "site__name")
         .annotate(reminder_offset_min=F("own_rsvp__reminder_offset_min"))
+        .filter(starts_at__gt=now, reminder_offset_min__isnull=False)
         .order_by("starts_at", "id")[:MAX_REMINDER_COUNT]
     )

@@ -17,7 +17,7 @@ def list_app_maker_feedback() -> QuerySet[AppMakerFeedback]:
 def list_own_feedback(membership: Membership) -> QuerySet[Feedback]:
     """Return what the member sent to this organisation or to the app maker."""
     has_recipient = Q(tenant_id=membership.tenant_id) | Q(tenant=None)
-    return Feedback.objects.filter(has_recipient, user_id=membership.user_id)
+    return Feedback.objects.filter(has_recipient, user=membership.get_user())
 
 
 def list_user_feedback(user: User) -> QuerySet[Feedback]:

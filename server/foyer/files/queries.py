@@ -54,6 +54,11 @@ def list_file_summaries(membership: Membership) -> QuerySet[FileItem]:
     return list_visible_files(membership).only(*FILE_FIELDS)
 
 
+def list_folder_files(membership: Membership, folder_id: UUID | None) -> QuerySet[FileItem]:
+    """Return the visible files in `folder_id` (None: the top level)."""
+    return list_file_summaries(membership).filter(folder=folder_id)
+
+
 def list_visible_folders(membership: Membership) -> QuerySet[Folder]:
     hidden_ids = build_hidden_folder_ids(membership)
     return Folder.objects.exclude(id__in=hidden_ids).only("name", "parent").order_by("name", "id")

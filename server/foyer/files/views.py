@@ -34,7 +34,7 @@ class FileListView(TenantView):
     def get(self, request: Request) -> Response:
         folder_id = validate_query(request, FolderQuerySerializer).get("folder_id")
         path, subfolders = queries.get_folder_context(self.membership, folder_id)
-        files = queries.list_file_summaries(self.membership).filter(folder_id=folder_id)
+        files = queries.list_folder_files(self.membership, folder_id)
         page, next_url = paginate_rows(request, files, ordering=("name", "id"))
         return Response(
             FolderPage(

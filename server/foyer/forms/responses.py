@@ -1,10 +1,10 @@
-from collections.abc import Mapping
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
+from msgspec.structs import asdict
+
 from foyer.core.responses import ApiStruct, Page
-from foyer.forms.models import FieldKind, Submission, SubmissionStatus
+from foyer.forms.models import FieldKind, Form, FormField, Submission, SubmissionStatus
 from foyer.forms.versions import compute_form_version
 from foyer.uploads.responses import UploadResponse, build_upload_response
 
@@ -50,14 +50,33 @@ class SubmissionResponse(SubmissionSummary):
     attachment_urls: list[str]
 
 
-def build_form_response(row: Mapping[str, Any]) -> FormResponse:
-    """Build the response from a row of `queries.list_form_rows`."""
+def build_field_response(field: FormField) -> FormFieldResponse:
+    return FormFieldResponse(
+        key=field.key,
+        label=field.label,
+        kind=FieldKind(field.kind),
+        required=field.required,
+        options=field.options,
+    )
+
+
+def build_form_response(form: Form, fields: list[FormField]) -> FormResponse:
     return FormResponse(
-        id=row["id"],
-        title=row["title"],
-        description=row["description"],
-        version=compute_form_version(row["field_rows"]),
-        fields=[FormFieldResponse(**field_row) for field_row in row["field_rows"]],
+        id=form.id,
+        title=form.title,
+        description=form.description,
+        version=compute_form_version(fields),
+        fields=list(map(build_field_response, fields)),
+    )
+
+
+def build_submission_summary(submission: Submission) -> SubmissionSummary:
+    return SubmissionSummary(
+        id=submission.id,
+        form_id=submission.form_id,
+        form_title=submission.form_title,
+        status=SubmissionStatus(submission.status),
+        submitted_at=submission.submitted_at,
     )
 
 
@@ -68,11 +87,7 @@ def build_submission_response(submission: Submission) -> SubmissionResponse:
         if isinstance(value, dict)
     }
     return SubmissionResponse(
-        id=submission.id,
-        form_id=submission.form_id,
-        form_title=submission.form_title,
-        status=SubmissionStatus(submission.status),
-        submitted_at=submission.submitted_at,
+        **asdict(build_submission_summary(submission)),
         questions=[QuestionResponse(**question) for question in submission.questions],
         answers=submission.answers | attachments,
         attachment_urls=[attachment.url for attachment in attachments.values()],

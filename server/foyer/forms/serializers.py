@@ -6,7 +6,7 @@ from django.core.exceptions import ValidationError
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateField
-from foyer.forms.models import FieldKind
+from foyer.forms.models import FieldKind, FormField
 from foyer.uploads.serializers import UploadUrlField
 
 MAX_TEXT_LENGTH = 5000
@@ -24,9 +24,9 @@ class NumberAnswerField(serializers.Field):
         return data
 
 
-def build_answer_field(field_row: Mapping[str, Any]) -> serializers.Field:
-    required = field_row["required"]
-    match field_row["kind"]:
+def build_answer_field(field: FormField) -> serializers.Field:
+    required = field.required
+    match field.kind:
         case FieldKind.TEXT:
             return serializers.CharField(required=required, max_length=MAX_TEXT_LENGTH)
         case FieldKind.NUMBER:
@@ -34,7 +34,7 @@ def build_answer_field(field_row: Mapping[str, Any]) -> serializers.Field:
         case FieldKind.DATE:
             return BoundedDateField(required=required)
         case FieldKind.CHOICE:
-            return serializers.ChoiceField(field_row["options"], required=required)
+            return serializers.ChoiceField(field.options, required=required)
         case _:
             return UploadUrlField(required=required)
 
@@ -43,17 +43,15 @@ def is_blank(value: Any) -> bool:
     return value is None or (isinstance(value, str) and not value.strip())
 
 
-def validate_answers(
-    field_rows: Sequence[Mapping[str, Any]], answers: Mapping[str, Any]
-) -> dict[str, Any]:
+def validate_answers(fields: Sequence[FormField], answers: Mapping[str, Any]) -> dict[str, Any]:
     """Return the non-blank answers by field key, or raise with an error per invalid key."""
     given_answers = {key: value for key, value in answers.items() if not is_blank(value)}
     # Ignoring an unknown key would lose its answer.
-    if given_answers.keys() - {field_row["key"] for field_row in field_rows}:
+    if given_answers.keys() - {field.key for field in fields}:
         raise ValidationError({"answers": "An answer matches no question."})
     serializer: serializers.Serializer = serializers.Serializer(data=given_answers)
-    for field_row in field_rows:
-        serializer.fields[field_row["key"]] = build_answer_field(field_row)
+    for field in fields:
+        serializer.fields[field.key] = build_answer_field(field)
     if not serializer.is_valid():
         raise ValidationError(serializer.errors)
     return serializer.validated_data

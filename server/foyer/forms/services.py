@@ -5,13 +5,13 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
+from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
-from foyer.core.queries import get_row_or_404
 from foyer.core.writes import Values, delete_row, lock_row, replace_child_rows, save_values
 from foyer.forms import notifications, queries
-from foyer.forms.models import MAX_FIELD_COUNT, FieldKind, Form, Submission
+from foyer.forms.models import MAX_FIELD_COUNT, FieldKind, Form, FormField, Submission
 from foyer.forms.serializers import validate_answers
 from foyer.forms.versions import compute_form_version
 from foyer.notifications.kinds import TargetType
@@ -22,13 +22,9 @@ from foyer.uploads.models import Upload
 from foyer.uploads.responses import describe_upload
 from foyer.uploads.services import attach_uploads
 
-QUESTION_PROPERTIES = ("key", "label", "kind")
 
-
-def check_photo_uploads(
-    field_rows: Sequence[Mapping[str, Any]], uploads: Mapping[str, Upload]
-) -> None:
-    photo_keys = {row["key"] for row in field_rows if row["kind"] == FieldKind.PHOTO}
+def check_photo_uploads(fields: Sequence[FormField], uploads: Mapping[str, Upload]) -> None:
+    photo_keys = {field.key for field in fields if field.kind == FieldKind.PHOTO}
     errors = {
         key: _("Choose a photo.")
         for key, upload in uploads.items()
@@ -60,18 +56,20 @@ def submit_form(
     if not is_created:
         return submission
 
-    form_row = get_row_or_404(queries.list_form_rows(membership), id=form_id)
-    field_rows = form_row["field_rows"]
-    if form_version not in (None, compute_form_version(field_rows)):
+    form = get_object_or_404(queries.list_form_summaries(membership), id=form_id)
+    fields = list(form.fields.all())
+    if form_version not in (None, compute_form_version(fields)):
         raise ConflictError("form_changed", _("This form has changed. Check your answers."))
-    values = validate_answers(field_rows, answers)
+    values = validate_answers(fields, answers)
     upload_ids = {key: value for key, value in values.items() if isinstance(value, UUID)}
     uploads = attach_uploads(membership, upload_ids, submission.id)
-    check_photo_uploads(field_rows, uploads)
+    check_photo_uploads(fields, uploads)
 
     submission.form_id = form_id
-    submission.form_title = form_row["title"]
-    submission.questions = [{name: row[name] for name in QUESTION_PROPERTIES} for row in field_rows]
+    submission.form_title = form.title
+    submission.questions = [
+        {"key": field.key, "label": field.label, "kind": field.kind} for field in fields
+    ]
     submission.answers = {key: serialize_answer(value) for key, value in (values | uploads).items()}
     submission.save()
     return submission
@@ -104,9 +102,9 @@ def announce_form(form: Form, should_notify: bool) -> None:
 def create_form(values: Values, *, should_notify: bool = False) -> Form:
     """`values["fields"]` lists the values of each FormField."""
     form_values = dict(values)
-    field_rows = form_values.pop("fields", [])
+    fields = form_values.pop("fields", [])
     form = save_values(Form(), form_values)
-    replace_form_fields(form, field_rows)
+    replace_form_fields(form, fields)
     announce_form(form, should_notify)
     return form
 
@@ -115,10 +113,10 @@ def create_form(values: Values, *, should_notify: bool = False) -> Form:
 def update_form(form_id: UUID, changes: Values, *, should_notify: bool = False) -> None:
     """`changes["fields"]`, if present, lists every FormField that the form keeps or gains."""
     form_changes = dict(changes)
-    field_rows = form_changes.pop("fields", None)
+    fields = form_changes.pop("fields", None)
     form = save_values(lock_row(Form.objects.all(), form_id), form_changes)
-    if field_rows is not None:
-        replace_form_fields(form, field_rows)
+    if fields is not None:
+        replace_form_fields(form, fields)
     announce_form(form, should_notify)
 
 

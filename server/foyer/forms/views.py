@@ -6,7 +6,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.core.queries import get_row_or_404
 from foyer.core.validation import validate_body
 from foyer.forms import queries, services
 from foyer.forms.responses import (
@@ -14,9 +13,9 @@ from foyer.forms.responses import (
     FormResponse,
     SubmissionPage,
     SubmissionResponse,
-    SubmissionSummary,
     build_form_response,
     build_submission_response,
+    build_submission_summary,
 )
 from foyer.forms.serializers import SubmissionSerializer
 from foyer.tenants.modules import Module
@@ -29,9 +28,11 @@ class FormListView(TenantView):
     @extend_schema(operation_id="listForms", parameters=[CURSOR_PARAMETER], responses=FormPage)
     def get(self, request: Request) -> Response:
         """Each form comes with its fields, so that a cached list can be filled in offline."""
-        form_rows = queries.list_form_rows(self.membership)
-        rows, next_url = paginate_rows(request, form_rows, ordering=("title", "id"))
-        return Response(FormPage(results=list(map(build_form_response, rows)), next=next_url))
+        forms = queries.list_form_summaries(self.membership)
+        page, next_url = paginate_rows(request, forms, ordering=("title", "id"))
+        fields_by_form_id = queries.load_form_fields([form.id for form in page])
+        results = [build_form_response(form, fields_by_form_id[form.id]) for form in page]
+        return Response(FormPage(results=results, next=next_url))
 
 
 class FormDetailView(TenantView):
@@ -39,8 +40,8 @@ class FormDetailView(TenantView):
 
     @extend_schema(operation_id="getForm", responses=FormResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        row = get_row_or_404(queries.list_form_rows(self.membership), id=id)
-        return Response(build_form_response(row))
+        form = get_object_or_404(queries.list_form_summaries(self.membership), id=id)
+        return Response(build_form_response(form, list(form.fields.all())))
 
 
 class FormSubmissionView(TenantView):
@@ -63,11 +64,9 @@ class SubmissionListView(TenantView):
         operation_id="listSubmissions", parameters=[CURSOR_PARAMETER], responses=SubmissionPage
     )
     def get(self, request: Request) -> Response:
-        summary_rows = queries.list_own_submissions(self.membership).values(
-            "id", "form_id", "form_title", "status", "submitted_at"
-        )
-        rows, next_url = paginate_rows(request, summary_rows, ordering=("-submitted_at", "-id"))
-        results = [SubmissionSummary(**row) for row in rows]
+        submissions = queries.list_submission_summaries(self.membership)
+        page, next_url = paginate_rows(request, submissions, ordering=("-submitted_at", "-id"))
+        results = [build_submission_summary(submission) for submission in page]
         return Response(SubmissionPage(results=results, next=next_url))
 
 

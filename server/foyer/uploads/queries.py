@@ -1,16 +1,17 @@
+from datetime import datetime
+
 from django.db.models import Q, QuerySet
-from django.utils import timezone
 
 from foyer.tenants.models import Membership
 from foyer.uploads.models import UNATTACHED_LIFETIME, Upload
 
 
-def build_pending_filter(membership: Membership) -> Q:
+def build_pending_filter(membership: Membership, now: datetime) -> Q:
     """Match the member's uploads that are neither attached nor expired."""
     return Q(
         membership_id=membership.id,
         parent_id=None,
-        created_at__gt=timezone.now() - UNATTACHED_LIFETIME,
+        created_at__gt=now - UNATTACHED_LIFETIME,
     )
 
 
@@ -18,15 +19,13 @@ def list_attached_uploads() -> QuerySet[Upload]:
     return Upload.objects.exclude(parent_id=None)
 
 
-def list_visible_uploads(membership: Membership) -> QuerySet[Upload]:
+def list_visible_uploads(membership: Membership, now: datetime) -> QuerySet[Upload]:
     """Return the member's own uploads and, for an administrator, all that have been sent."""
     is_sent = Q(parent_id__isnull=False)
     if membership.role != Membership.Role.ADMIN:
         is_sent &= Q(membership_id=membership.id)
-    return Upload.objects.filter(is_sent | build_pending_filter(membership))
+    return Upload.objects.filter(is_sent | build_pending_filter(membership, now))
 
 
-def list_expired_uploads() -> QuerySet[Upload]:
-    return Upload.objects.filter(
-        parent_id=None, created_at__lte=timezone.now() - UNATTACHED_LIFETIME
-    )
+def list_expired_uploads(now: datetime) -> QuerySet[Upload]:
+    return Upload.objects.filter(parent_id=None, created_at__lte=now - UNATTACHED_LIFETIME)

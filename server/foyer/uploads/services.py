@@ -8,6 +8,7 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import QuerySet
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError, PayloadTooLargeError
@@ -76,7 +77,7 @@ def attach_uploads(
     already attached or another member's raises `upload_expired`, which names its field.
     """
     uploads = (
-        Upload.objects.filter(build_pending_filter(membership))
+        Upload.objects.filter(build_pending_filter(membership, timezone.now()))
         .select_for_update()
         .order_by("id")
         .in_bulk(upload_ids.values())

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.http import StreamingHttpResponse
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
@@ -52,5 +53,7 @@ class UploadContentView(TenantView):
 
     @extend_schema(operation_id="downloadUpload", responses={(200, "*/*"): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID) -> StreamingHttpResponse:
-        upload = get_object_or_404(queries.list_visible_uploads(self.membership), id=id)
+        upload = get_object_or_404(
+            queries.list_visible_uploads(self.membership, timezone.now()), id=id
+        )
         return responses.build_upload_download(upload)

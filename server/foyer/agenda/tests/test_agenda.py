@@ -2,6 +2,7 @@ from itertools import cycle, islice
 
 import pytest
 
+from foyer.agenda.queries import get_agenda
 from foyer.agenda.tests.items import (
     ITEM_CREATORS,
     SCHEDULED_ITEM_CREATORS,
@@ -168,3 +169,17 @@ def test_waitlisted_event_count_excludes_started_events(member_client, membershi
     create_event(membership, get_time(minutes=-5), status="waitlisted")
 
     assert member_client.get("/agenda").json()["waitlistedEventCount"] == 1
+
+
+def test_agenda_can_be_read_for_membership_without_user(tenant):
+    dependant = MembershipFactory(user=None)
+    event = create_event(dependant, get_time(days=1))
+
+    assert [entry.id for entry in get_agenda(dependant, get_time()).results] == [event.id]
+
+
+@pytest.mark.parametrize("module", SCHEDULED_ITEM_CREATORS)
+def test_agenda_uses_given_time(membership, module):
+    ITEM_CREATORS[module](membership, get_time(days=1))
+
+    assert get_agenda(membership, now=get_time(days=2)).results == []

@@ -6,7 +6,8 @@ from django.utils import timezone
 from foyer.core.pagination import PAGE_SIZE
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.locations.tests.factories import SiteFactory
-from foyer.tenants.tests.factories import GroupFactory
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from tests.clients import create_member_client
 
 FEBRUARY_URL = "/events/calendar?endsAfter=2040-02-01T00:00Z&startsBefore=2040-03-01T00:00Z"
 
@@ -92,3 +93,20 @@ def test_full_event_permits_only_join_waitlist(member_client):
     [event] = member_client.get("/events").json()["results"]
 
     assert event["permittedActions"] == ["join_waitlist"]
+
+
+@pytest.fixture
+def guardian_client(tenant):
+    return create_member_client(MembershipFactory(is_guardian_only=True))
+
+
+def test_guardian_only_member_sees_event_shared_with_everyone(guardian_client):
+    EventFactory(title="Regatta")
+
+    assert list_titles(guardian_client, "/events") == ["Regatta"]
+
+
+def test_guardian_only_member_has_no_permitted_actions(guardian_client):
+    event = guardian_client.get(f"/events/{EventFactory().id}").json()
+
+    assert event["permittedActions"] == []

@@ -50,3 +50,10 @@ def test_member_of_other_tenant_is_excluded(kiosk_client):
 def test_search_runs_two_queries(kiosk_client, django_assert_num_queries):
     with django_assert_num_queries(2):
         search_hosts(kiosk_client, "member")
+
+
+@pytest.mark.parametrize("values", [{"is_guardian_only": True}, {"user": None}], ids=str)
+def test_member_who_cannot_host_is_not_found(kiosk_client, values):
+    MembershipFactory(name="Hana Müller", **values)
+
+    assert search_hosts(kiosk_client, "Hana") == []
