@@ -9,7 +9,14 @@ from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
-from foyer.core.writes import Values, delete_row, lock_row, replace_child_rows, save_values
+from foyer.core.writes import (
+    Values,
+    attribute_errors_to,
+    delete_row,
+    lock_row,
+    replace_child_rows,
+    save_values,
+)
 from foyer.forms import notifications, queries
 from foyer.forms.models import MAX_FIELD_COUNT, FieldKind, Form, FormField, Submission
 from foyer.forms.serializers import validate_answers
@@ -80,6 +87,9 @@ def renumber_positions(rows: Sequence[Values]) -> list[Values]:
     copies = [dict(row) for row in rows]
     positioned_rows = [row for row in copies if row.get("position") is not None]
     appended_rows = [row for row in copies if row.get("position") is None]
+    with attribute_errors_to("fields"):
+        for row in positioned_rows:
+            row["position"] = FormField._meta.get_field("position").clean(row["position"], None)
     positioned_rows.sort(key=lambda row: row["position"])
     for position, row in enumerate(positioned_rows + appended_rows):
         row["position"] = position
