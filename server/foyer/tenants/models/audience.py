@@ -37,5 +37,6 @@ def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
 
 def build_audience_filter(membership: Membership) -> models.Q:
     """Match the rows shared with `membership`."""
-    is_for_everyone = models.Q(audience_group_ids=[])
-    return is_for_everyone | models.Q(audience_group_ids__overlap=membership.group_ids)
+    # A Value is one SQL parameter; Django compiles a list as an expression per element.
+    group_ids = models.Value(membership.group_ids, ArrayField(models.UUIDField()))
+    return models.Q(audience_group_ids=[]) | models.Q(audience_group_ids__overlap=group_ids)
