@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("foyer.challenges.urls")),
     path("", include("foyer.console.urls")),
     path("", include("foyer.core.urls")),
+    path("", include("foyer.delivery.urls")),
     path("", include("foyer.events.urls")),
     path("", include("foyer.feedback.urls")),
     path("", include("foyer.files.urls")),

@@ -11,6 +11,7 @@ from foyer.accounts.models import DeviceSession
 from foyer.accounts.tokens import issue_tokens
 from foyer.events.models import Event
 from foyer.events.tests.factories import EventFactory
+from foyer.mail.models import OutgoingMail
 from foyer.notifications.models import PendingDelivery, PushToken
 from foyer.tenants.tests.factories import MembershipFactory
 from stack.processes import wait_until
@@ -93,6 +94,7 @@ def create_full_event(stack):
 
 def wait_for_deliveries():
     wait_until(lambda: not PendingDelivery.objects.exists(), "an empty delivery outbox")
+    wait_until(lambda: not OutgoingMail.objects.exists(), "an empty mail queue")
 
 
 def sign_in_by_email(stack, email):

@@ -1,13 +1,14 @@
 """SMTP, storage or the relay fails: the caller gets a clear error, or the work is retried."""
 
 from deployment_tests.support import Member, create_full_event, get_http_client, wait_for_deliveries
+from foyer.mail.models import OutgoingMail
 from foyer.notifications.models import PendingDelivery
 from foyer.uploads.models import Upload
 from stack.processes import wait_until
 
 
-def wait_for_failed_delivery():
-    wait_until(PendingDelivery.objects.filter(failure_count__gt=0).exists, "a failed delivery")
+def wait_for_failure(queue_model):
+    wait_until(queue_model.objects.filter(failure_count__gt=0).exists, "a failed delivery")
 
 
 def test_sign_in_during_smtp_failure_returns_mail_unavailable(stack):
@@ -24,7 +25,7 @@ def test_promotion_email_is_sent_once_after_smtp_recovers(stack, tenant):
     user.push_tokens.all().delete()
     stack.smtp.is_failing = True
     full_event.cancel_attendance().raise_for_status()
-    wait_for_failed_delivery()
+    wait_for_failure(OutgoingMail)
 
     stack.smtp.is_failing = False
 
@@ -37,7 +38,7 @@ def test_promotion_is_pushed_once_after_relay_recovers(stack, tenant):
     member = full_event.waitlisted_member
     stack.relay.is_failing = True
     full_event.cancel_attendance().raise_for_status()
-    wait_for_failed_delivery()
+    wait_for_failure(PendingDelivery)
 
     stack.relay.is_failing = False
 

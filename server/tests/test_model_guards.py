@@ -12,6 +12,7 @@ GLOBAL_MODEL_LABELS = {
     "accounts.User",
     "authentication.SignInCode",
     "feedback.Feedback",
+    "mail.OutgoingMail",
     "notifications.PushToken",
     "privacy.DeletionRequest",
     "tenants.PlatformKey",

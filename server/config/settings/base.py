@@ -33,6 +33,7 @@ INSTALLED_APPS = [
     "foyer.accounts",
     "foyer.tenants",
     "foyer.storage",
+    "foyer.mail",
     "foyer.notifications",
     "foyer.uploads",
     "foyer.authentication",
@@ -52,6 +53,7 @@ INSTALLED_APPS = [
     "foyer.feedback",
     "foyer.agenda",
     "foyer.members",
+    "foyer.delivery",
     "foyer.home",
     "foyer.search",
     "foyer.privacy",
@@ -75,7 +77,9 @@ APPEND_SLASH = False
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 LANGUAGE_CODE = "en-gb"
-USE_I18N = False
+# Members read these languages. Each but English needs a catalogue in LOCALE_PATHS.
+LANGUAGES = [("en", "English")]
+LOCALE_PATHS = [BASE_DIR / "locale"]
 TIME_ZONE = "UTC"
 
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres:///foyer_dev")}

@@ -2,44 +2,40 @@
 
 from collections.abc import Iterator
 from datetime import datetime, timedelta
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from django.utils import timezone
 
 from dev.demo.organisations import DemoOrganisation
+from foyer.assets.notifications import ASSET_ASSIGNED, AssetParameters
 from foyer.assets.queries import list_visible_assets
+from foyer.events import notifications as events
 from foyer.events.models import RsvpStatus
-from foyer.events.notifications import format_time_and_site
 from foyer.events.queries import list_visible_events
+from foyer.files.notifications import FILE_PUBLISHED, FileParameters
 from foyer.files.queries import list_visible_files
+from foyer.meetings import notifications as meetings
 from foyer.meetings.queries import list_visible_meetings
+from foyer.news.notifications import POST_PUBLISHED, PostParameters
 from foyer.news.queries import list_visible_posts
-from foyer.notifications.kinds import NotificationKind as Kind
-from foyer.notifications.models import NotificationRecord
+from foyer.notifications.kinds import NotificationKind, Parameters
+from foyer.notifications.services import build_notification
 from foyer.tasks.models import TaskSource
+from foyer.tasks.notifications import TASK_ASSIGNED, TaskParameters
 from foyer.tasks.queries import list_visible_tasks
 from foyer.tenants.models import Membership, TenantModel
 from foyer.visits.models import VisitStatus
+from foyer.visits.notifications import VISIT_ARRIVED, VisitParameters
 from foyer.visits.queries import list_visible_visits
 
-AGE_BY_KIND = {
-    Kind.EVENT_PROMOTED: timedelta(minutes=8),
-    Kind.VISIT_ARRIVED: timedelta(minutes=25),
-    Kind.POST_PUBLISHED: timedelta(hours=2),
-    Kind.EVENT_MOVED: timedelta(days=1),
-    Kind.TASK_ASSIGNED: timedelta(days=4),
-    Kind.MEETING_PUBLISHED: timedelta(days=5),
-    Kind.FILE_PUBLISHED: timedelta(days=9),
-    Kind.ASSET_ASSIGNED: timedelta(days=21),
-}
 MIN_READ_AGE = timedelta(days=1)
 
 
 class DemoEntry(NamedTuple):
-    kind: Kind
+    age: timedelta
+    kind: NotificationKind[Any]
     target: TenantModel
-    title: str
-    body: str
+    parameters: Parameters
 
 
 def list_event_entries(membership: Membership, now: datetime) -> Iterator[DemoEntry]:
@@ -50,44 +46,40 @@ def list_event_entries(membership: Membership, now: datetime) -> Iterator[DemoEn
         .order_by("starts_at")
     )
     for event in going_events.exclude(capacity=None)[:1]:
-        body = "A place came free and it’s yours."
-        yield DemoEntry(Kind.EVENT_PROMOTED, event, f"You’re in: {event.title}", body)
+        age = timedelta(minutes=8)
+        yield DemoEntry(age, events.EVENT_PROMOTED, event, events.build_parameters(event))
     for event in going_events[1:2]:
-        body = f"Now {format_time_and_site(event)}"
-        yield DemoEntry(Kind.EVENT_MOVED, event, f"{event.title} has moved", body)
+        age = timedelta(days=1)
+        yield DemoEntry(age, events.EVENT_MOVED, event, events.build_parameters(event))
 
 
 def list_entries(membership: Membership, now: datetime) -> Iterator[DemoEntry]:
     yield from list_event_entries(membership, now)
     for visit in list_visible_visits(membership).filter(status=VisitStatus.ARRIVED)[:1]:
-        title = f"{visit.visitor_name} has arrived"
-        yield DemoEntry(Kind.VISIT_ARRIVED, visit, title, "Waiting at reception.")
-    for post in list_visible_posts(membership, timezone.now()).order_by("-published_at")[:1]:
-        yield DemoEntry(Kind.POST_PUBLISHED, post, post.title, post.excerpt)
+        visit_parameters = VisitParameters(visit.visitor_name, "Reception", visit.company)
+        yield DemoEntry(timedelta(minutes=25), VISIT_ARRIVED, visit, visit_parameters)
+    for post in list_visible_posts(membership, now).order_by("-published_at")[:1]:
+        post_parameters = PostParameters(post.title, post.excerpt)
+        yield DemoEntry(timedelta(hours=2), POST_PUBLISHED, post, post_parameters)
     for task in list_visible_tasks(membership).filter(source=TaskSource.ASSIGNED)[:1]:
-        yield DemoEntry(Kind.TASK_ASSIGNED, task, "New task for you", task.title)
-    meetings = list_visible_meetings(membership).filter(starts_at__gt=now).order_by("starts_at")
-    for meeting in meetings[:1]:
-        yield DemoEntry(Kind.MEETING_PUBLISHED, meeting, meeting.title, "Can you make it?")
+        yield DemoEntry(timedelta(days=4), TASK_ASSIGNED, task, TaskParameters(task.title))
+    upcoming_meetings = list_visible_meetings(membership).filter(starts_at__gt=now)
+    for meeting in upcoming_meetings.order_by("starts_at")[:1]:
+        meeting_parameters = meetings.build_parameters(meeting)
+        yield DemoEntry(timedelta(days=5), meetings.MEETING_PUBLISHED, meeting, meeting_parameters)
     for file in list_visible_files(membership).order_by("name")[:1]:
-        yield DemoEntry(Kind.FILE_PUBLISHED, file, file.name, "A file was shared with you.")
+        yield DemoEntry(timedelta(days=9), FILE_PUBLISHED, file, FileParameters(file.name))
     for asset in list_visible_assets(membership).order_by("tag")[:1]:
-        yield DemoEntry(Kind.ASSET_ASSIGNED, asset, f"Assigned to you: {asset.name}", asset.tag)
+        asset_parameters = AssetParameters(asset.name, asset.tag, asset.due_back)
+        yield DemoEntry(timedelta(days=21), ASSET_ASSIGNED, asset, asset_parameters)
 
 
 def seed_notifications(organisation: DemoOrganisation) -> None:
     now = timezone.now()
-    NotificationRecord.objects.bulk_create(
-        NotificationRecord(
-            membership=membership,
-            kind=entry.kind,
-            title=entry.title,
-            body=entry.body,
-            target_type=entry.kind.target_type,
-            target_id=entry.target.id,
-            read=AGE_BY_KIND[entry.kind] >= MIN_READ_AGE,
-            sent_at=now - AGE_BY_KIND[entry.kind],
-        )
-        for membership in organisation.accounts.values()
-        for entry in list_entries(membership, now)
-    )
+    for membership in organisation.accounts.values():
+        # Oldest first, because the bell is ordered by notification id.
+        for entry in sorted(list_entries(membership, now), key=lambda entry: -entry.age):
+            notification = build_notification(entry.kind, entry.target.id, entry.parameters)
+            notification.sent_at = now - entry.age
+            notification.save()
+            notification.records.create(membership=membership, read=entry.age >= MIN_READ_AGE)

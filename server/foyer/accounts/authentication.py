@@ -3,7 +3,9 @@ from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 
 from foyer.accounts.models import DeviceSession, User
+from foyer.accounts.services import update_client_locale
 from foyer.accounts.tokens import decode_token
+from foyer.core.locales import read_client_locale
 
 
 def get_bearer_token(request: Request) -> str:
@@ -19,4 +21,5 @@ class AccessTokenAuthentication(BaseAuthentication):
         session = DeviceSession.objects.select_related("user").filter(id=session_id).first()
         if session is None:
             raise AuthenticationFailed
+        update_client_locale(session.id, session.client_locale, read_client_locale(request))
         return session.user, session

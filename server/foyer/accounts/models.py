@@ -5,6 +5,7 @@ from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
 
+from foyer.core.locales import LANGUAGE_TAG_MAX_LENGTH, ClientLocale
 from foyer.core.models import UuidModel
 
 DISPLAY_NAME_MAX_LENGTH = 100
@@ -54,3 +55,10 @@ class DeviceSession(UuidModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="device_sessions")
     created_at = models.DateTimeField(default=timezone.now)
     refreshed_at = models.DateTimeField(default=timezone.now)
+    # What the device last reported. Text that is sent to it without a request uses these.
+    language_tag = models.CharField(max_length=LANGUAGE_TAG_MAX_LENGTH, blank=True, default="")
+    time_zone = models.CharField(max_length=64, blank=True, default="")
+
+    @property
+    def client_locale(self) -> ClientLocale:
+        return ClientLocale(self.language_tag, self.time_zone)

@@ -7,6 +7,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from foyer.accounts.models import DeviceSession, User
 from foyer.accounts.tokens import TokenPair, decode_token, issue_tokens
+from foyer.core.locales import ClientLocale
 
 
 def create_device_session(user: User) -> TokenPair:
@@ -19,6 +20,15 @@ def refresh_device_session(refresh_token: str) -> TokenPair:
     if not DeviceSession.objects.filter(id=session_id).update(refreshed_at=timezone.now()):
         raise AuthenticationFailed
     return issue_tokens(session_id)
+
+
+def update_client_locale(session_id: UUID, stored: ClientLocale, reported: ClientLocale) -> None:
+    """Write the values of `reported` that are present and differ from `stored`."""
+    language_tag = reported.language_tag or stored.language_tag
+    time_zone = reported.time_zone or stored.time_zone
+    if ClientLocale(language_tag, time_zone) != stored:
+        sessions = DeviceSession.objects.filter(id=session_id)
+        sessions.update(language_tag=language_tag, time_zone=time_zone)
 
 
 def revoke_device_session(refresh_token: str) -> UUID:

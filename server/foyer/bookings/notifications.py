@@ -1,18 +1,44 @@
-from django.utils import dateformat
+from datetime import datetime
+
+from django.utils.translation import gettext as _
 
 from foyer.bookings.models import Booking
-from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.kinds import (
+    Message,
+    NotificationKind,
+    Parameters,
+    PreferenceGroup,
+    TargetType,
+)
 from foyer.notifications.services import notify_members
-from foyer.tenants.queries import get_active_tenant
+from foyer.tenants.formatting import Formatter
+from foyer.tenants.models import Membership
+
+
+class BookingParameters(Parameters, frozen=True):
+    resource_name: str
+    starts_at: datetime
+
+
+def render_cancelled(booking: BookingParameters, formatter: Formatter) -> Message:
+    start = formatter.format_period(booking.starts_at)
+    return Message(
+        _("Booking cancelled: %(resource)s") % {"resource": booking.resource_name},
+        _("An administrator cancelled your booking for %(start)s.") % {"start": start},
+    )
+
+
+BOOKING_CANCELLED = NotificationKind(
+    name="booking_cancelled",
+    target_type=TargetType.BOOKING,
+    group=PreferenceGroup.PLANS,
+    parameters_type=BookingParameters,
+    render=render_cancelled,
+    is_cancellation=True,
+)
 
 
 def notify_booking_cancelled(booking: Booking) -> None:
-    zone = get_active_tenant().zone_info
-    start_text = dateformat.format(booking.starts_at.astimezone(zone), r"D j M \a\t H:i")
-    notify_members(
-        [booking.membership_id],
-        kind=NotificationKind.BOOKING_CANCELLED,
-        target_id=booking.id,
-        title=f"Booking cancelled: {booking.resource.name}",
-        body=f"An administrator cancelled your booking for {start_text}.",
-    )
+    members = Membership.objects.filter(id=booking.membership_id)
+    parameters = BookingParameters(booking.resource.name, booking.starts_at)
+    notify_members(members, BOOKING_CANCELLED, booking.id, parameters)

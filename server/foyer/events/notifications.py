@@ -1,93 +1,149 @@
-"""The recipients and text of each notification about an event."""
-
 from collections.abc import Iterable
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.utils import dateformat
+from django.db.models import QuerySet
+from django.utils.translation import gettext as _
 
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event
-from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.kinds import (
+    Message,
+    NotificationKind,
+    Parameters,
+    PreferenceGroup,
+    TargetType,
+    join_details,
+)
 from foyer.notifications.services import notify_members
+from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
 
-DAY_AND_TIME_FORMAT = "D j M, H:i"
+
+class EventParameters(Parameters, frozen=True):
+    title: str
+    starts_at: datetime
+    ends_at: datetime
+    site_name: str = ""
+    is_weekly: bool = False
+    # The member's reply was cancelled, and the event was not.
+    is_removal: bool = False
 
 
-def format_time_and_site(event: Event) -> str:
-    """Return the day, the times in the tenant's zone and the site, with no relative words."""
-    starts_at = event.starts_at.astimezone(event.tenant.zone_info)
-    ends_at = event.ends_at.astimezone(event.tenant.zone_info)
-    start_text = dateformat.format(starts_at, DAY_AND_TIME_FORMAT)
-    is_same_day = ends_at.date() == starts_at.date()
-    end_text = dateformat.format(ends_at, "H:i" if is_same_day else DAY_AND_TIME_FORMAT)
-    site_text = f" · {event.site.name}" if event.site else ""
-    return f"{start_text}–{end_text}{site_text}"
+def build_parameters(event: Event, **flags: bool) -> EventParameters:
+    site_name = event.site.name if event.site else ""
+    return EventParameters(event.title, event.starts_at, event.ends_at, site_name, **flags)
 
 
-def list_active_membership_ids(event: Event) -> list[UUID]:
-    rsvps = event.rsvps.filter(
-        status__in=ACTIVE_RSVP_STATUSES, membership__in=event.list_audience_memberships()
+def build_message(title: str, body: str, event: EventParameters, formatter: Formatter) -> Message:
+    """Fill in the templates `title` and `body`, and add the site."""
+    period = formatter.format_period(event.starts_at, event.ends_at)
+    return Message(
+        title % {"event": event.title}, join_details(body % {"period": period}, event.site_name)
     )
-    return list(rsvps.values_list("membership_id", flat=True))
+
+
+def render_published(event: EventParameters, formatter: Formatter) -> Message:
+    body = _("Weekly from %(period)s") if event.is_weekly else "%(period)s"
+    return build_message(_("New event: %(event)s"), body, event, formatter)
+
+
+def render_promoted(event: EventParameters, formatter: Formatter) -> Message:
+    title = _("You’re in: %(event)s") % {"event": event.title}
+    return Message(title, _("A place came free and it’s yours."))
+
+
+def render_moved(event: EventParameters, formatter: Formatter) -> Message:
+    return build_message(_("%(event)s has moved"), _("Now %(period)s"), event, formatter)
+
+
+def render_cancelled(event: EventParameters, formatter: Formatter) -> Message:
+    if event.is_removal:
+        title = _("You’re off the list: %(event)s") % {"event": event.title}
+        return Message(title, _("An administrator cancelled your reply."))
+    body = _("It was planned for %(period)s")
+    return build_message(_("Cancelled: %(event)s"), body, event, formatter)
+
+
+def render_reminder(event: EventParameters, formatter: Formatter) -> Message:
+    return build_message(_("Reminder: %(event)s"), "%(period)s", event, formatter)
+
+
+EVENT_PUBLISHED = NotificationKind(
+    name="event_published",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=EventParameters,
+    render=render_published,
+)
+EVENT_PROMOTED = NotificationKind(
+    name="event_promoted",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.PLANS,
+    parameters_type=EventParameters,
+    render=render_promoted,
+    is_urgent=True,
+)
+EVENT_MOVED = NotificationKind(
+    name="event_moved",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.PLANS,
+    parameters_type=EventParameters,
+    render=render_moved,
+    is_urgent=True,
+    invalidates_reminders=True,
+)
+EVENT_CANCELLED = NotificationKind(
+    name="event_cancelled",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.PLANS,
+    parameters_type=EventParameters,
+    render=render_cancelled,
+    is_urgent=True,
+    is_cancellation=True,
+    invalidates_reminders=True,
+)
+EVENT_REMINDER = NotificationKind(
+    name="event_reminder",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.PLANS,
+    parameters_type=EventParameters,
+    render=render_reminder,
+    is_urgent=True,
+    expiry=timedelta(days=1),
+    ios_category="eventReminder",
+)
+
+
+def list_attending_members(event: Event) -> QuerySet[Membership]:
+    active_rsvps = event.rsvps.filter(status__in=ACTIVE_RSVP_STATUSES)
+    return event.list_audience_memberships().filter(id__in=active_rsvps.values("membership_id"))
 
 
 def notify_event_published(event: Event, is_weekly: bool) -> None:
-    notify_members(
-        event.list_audience_memberships().values_list("id", flat=True),
-        kind=NotificationKind.EVENT_PUBLISHED,
-        target_id=event.id,
-        title=f"New event: {event.title}",
-        body=("Weekly from " if is_weekly else "") + format_time_and_site(event),
-    )
+    members = event.list_audience_memberships().filter(is_guardian_only=False)
+    notify_members(members, EVENT_PUBLISHED, event.id, build_parameters(event, is_weekly=is_weekly))
 
 
 def notify_event_promoted(event: Event, membership_ids: Iterable[UUID]) -> None:
-    notify_members(
-        membership_ids,
-        kind=NotificationKind.EVENT_PROMOTED,
-        target_id=event.id,
-        title=f"You’re in: {event.title}",
-        body="A place came free and it’s yours.",
-    )
+    members = Membership.objects.filter(id__in=membership_ids)
+    notify_members(members, EVENT_PROMOTED, event.id, build_parameters(event))
 
 
 def notify_event_moved(event: Event) -> None:
-    notify_members(
-        list_active_membership_ids(event),
-        kind=NotificationKind.EVENT_MOVED,
-        target_id=event.id,
-        title=f"{event.title} has moved",
-        body=f"Now {format_time_and_site(event)}",
-    )
+    notify_members(list_attending_members(event), EVENT_MOVED, event.id, build_parameters(event))
 
 
 def notify_event_cancelled(event: Event) -> None:
-    notify_members(
-        list_active_membership_ids(event),
-        kind=NotificationKind.EVENT_CANCELLED,
-        target_id=event.id,
-        title=f"Cancelled: {event.title}",
-        body=f"It was planned for {format_time_and_site(event)}",
-    )
+    members = list_attending_members(event)
+    notify_members(members, EVENT_CANCELLED, event.id, build_parameters(event))
 
 
 def notify_attendees_removed(event: Event, membership_ids: Iterable[UUID]) -> None:
     members = Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
-    notify_members(
-        members.values_list("id", flat=True),
-        kind=NotificationKind.EVENT_CANCELLED,
-        target_id=event.id,
-        title=f"You’re off the list: {event.title}",
-        body="An administrator cancelled your reply.",
-    )
+    notify_members(members, EVENT_CANCELLED, event.id, build_parameters(event, is_removal=True))
 
 
 def notify_reminder_due(event: Event, membership_ids: Iterable[UUID], should_deliver: bool) -> None:
-    notify_members(
-        membership_ids,
-        kind=NotificationKind.EVENT_REMINDER,
-        target_id=event.id,
-        title=f"Reminder: {event.title}",
-        body=format_time_and_site(event),
-        should_deliver=should_deliver,
-    )
+    members = Membership.objects.filter(id__in=membership_ids)
+    parameters = build_parameters(event)
+    notify_members(members, EVENT_REMINDER, event.id, parameters, should_deliver=should_deliver)

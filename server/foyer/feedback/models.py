@@ -5,12 +5,7 @@ from django.utils import timezone
 
 from foyer.accounts.models import User
 from foyer.core.models import UuidModel
-from foyer.tenants.encryption import (
-    decrypt_bytes,
-    encrypt_bytes,
-    get_platform_cipher,
-    load_tenant_cipher,
-)
+from foyer.tenants.encryption import decrypt_bytes, encrypt_bytes, load_cipher
 from foyer.tenants.models import Tenant
 
 
@@ -30,15 +25,11 @@ class Feedback(UuidModel):
     app_version = models.CharField(max_length=100, blank=True)
     platform = models.CharField(max_length=100, blank=True)
     created_at = models.DateTimeField("sent", default=timezone.now)
-    is_email_pending = models.BooleanField(default=False)
 
     class Meta:
         verbose_name_plural = "feedback"
         indexes = [
             models.Index(fields=["tenant", "-created_at", "-id"], name="feedback_by_time"),
-            models.Index(
-                fields=["tenant"], condition=Q(is_email_pending=True), name="feedback_email_pending"
-            ),
         ]
         constraints = [
             models.CheckConstraint(
@@ -53,7 +44,7 @@ class Feedback(UuidModel):
 
     def get_cipher(self) -> AESGCM:
         """Return the cipher of the message and the screenshot."""
-        return load_tenant_cipher(self.tenant_id) if self.tenant_id else get_platform_cipher()
+        return load_cipher(self.tenant_id)
 
     @property
     def message(self) -> str:

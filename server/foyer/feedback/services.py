@@ -8,8 +8,9 @@ from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.feedback import queries
-from foyer.feedback.jobs import email_tenant_feedback
+from foyer.feedback.mail import FEEDBACK_MAIL
 from foyer.feedback.models import Feedback, FeedbackChannel
+from foyer.mail.services import enqueue_mail
 from foyer.storage.services import delete_files_on_commit, read_file, save_file
 from foyer.tenants.encryption import get_tenant_cipher
 from foyer.tenants.idempotency import get_or_create_by_client_id
@@ -52,15 +53,13 @@ def create_feedback(
         message=message,
         app_version=app_version,
         platform=platform,
-        is_email_pending=is_for_organisation,
     )
     if not is_created:
         return feedback
     if screenshot_id:
         move_screenshot(membership, screenshot_id, feedback)
     if is_for_organisation:
-        tenant_id = str(membership.tenant_id)
-        transaction.on_commit(lambda: email_tenant_feedback.delay(tenant_id), robust=True)
+        enqueue_mail(FEEDBACK_MAIL, feedback.tenant_id, [{"feedback_id": str(feedback.id)}])
     return feedback
 
 

@@ -1,18 +1,41 @@
+from django.utils.translation import gettext as _
+
 from foyer.files.models import FileItem
-from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.kinds import (
+    Message,
+    NotificationKind,
+    Parameters,
+    PreferenceGroup,
+    TargetType,
+)
 from foyer.notifications.services import notify_members
+from foyer.tenants.formatting import Formatter
+
+
+class FileParameters(Parameters, frozen=True):
+    name: str
+    is_update: bool = False
+
+
+def render_published(file: FileParameters, formatter: Formatter) -> Message:
+    body = _("This file was updated.") if file.is_update else _("A file was shared with you.")
+    return Message(file.name, body)
+
+
+FILE_PUBLISHED = NotificationKind(
+    name="file_published",
+    target_type=TargetType.FILE,
+    group=PreferenceGroup.CONTENT,
+    parameters_type=FileParameters,
+    render=render_published,
+)
 
 
 def notify_file_published(file_item: FileItem) -> None:
-    memberships = file_item.list_audience_memberships()
+    members = file_item.list_audience_memberships()
     folder = file_item.folder
     while folder is not None:
-        memberships &= folder.list_audience_memberships()
+        members &= folder.list_audience_memberships()
         folder = folder.parent
-    notify_members(
-        memberships.values_list("id", flat=True),
-        kind=NotificationKind.FILE_PUBLISHED,
-        target_id=file_item.id,
-        title=file_item.name,
-        body="A file was shared with you." if file_item.version == 1 else "This file was updated.",
-    )
+    parameters = FileParameters(file_item.name, is_update=file_item.version > 1)
+    notify_members(members, FILE_PUBLISHED, file_item.id, parameters)

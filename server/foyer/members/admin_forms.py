@@ -2,9 +2,9 @@ from django import forms
 from unfold import widgets
 
 from foyer.console.admin_forms import GroupIdsField
+from foyer.core.locales import list_time_zone_names
 from foyer.members.importing.services import validate_member_list_size
 from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.models.tenant import list_time_zone_names
 from foyer.tenants.modules import Module
 
 

@@ -13,7 +13,8 @@ from foyer.core.writes import (
     attribute_errors_to,
     save_values,
 )
-from foyer.members.jobs import send_tenant_invitations
+from foyer.mail.services import enqueue_mail
+from foyer.members.mail import INVITATION_MAIL
 from foyer.members.models import Invitation
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import get_active_tenant_id
@@ -30,12 +31,6 @@ class Invitee:
     group_ids: list[UUID] = field(default_factory=list)
 
 
-def start_delivery() -> None:
-    """Send the queue after commit. The periodic scan sends it if the broker is down."""
-    tenant_id = str(get_active_tenant_id())
-    transaction.on_commit(lambda: send_tenant_invitations.delay(tenant_id), robust=True)
-
-
 def queue_invitations(membership_ids: Iterable[UUID]) -> int:
     """Queue an e-mail per membership, replacing the state of an earlier one."""
     invitations = Invitation.objects.bulk_create(
@@ -43,9 +38,10 @@ def queue_invitations(membership_ids: Iterable[UUID]) -> int:
         batch_size=INSERT_BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["membership"],
-        update_fields=["status", "due_at", "failed_attempt_count"],
+        update_fields=["status"],
     )
-    start_delivery()
+    parameter_sets = ({"membership_id": str(row.membership_id)} for row in invitations)
+    enqueue_mail(INVITATION_MAIL, get_active_tenant_id(), parameter_sets)
     return len(invitations)
 
 

@@ -23,18 +23,7 @@ class Invitation(TenantModel):
 
     membership = models.OneToOneField(Membership, models.CASCADE, related_name="invitation")
     status = models.CharField(max_length=10, choices=Status.choices, default=Status.QUEUED)
-    due_at = models.DateTimeField(default=timezone.now)
     sent_at = models.DateTimeField(null=True, blank=True)
-    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
-
-    class Meta:
-        indexes = [
-            models.Index(
-                fields=["tenant", "due_at"],
-                condition=models.Q(status="queued"),
-                name="invitation_queue",
-            )
-        ]
 
 
 class MemberImport(TenantModel):

@@ -76,6 +76,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         if not tenant_ids:
             await self.close_once(CLOSE_MEMBERSHIPS_CHANGED)
             return
+        self.device_session_id = str(claims.device_session_id)
         self.membership_ids = {str(membership_id) for membership_id in tenant_ids}
         await self.join_groups(claims.device_session_id, tenant_ids)
         lifetime_seconds = (claims.expires_at - timezone.now()).total_seconds()
@@ -129,19 +130,17 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.send_json(frame)
 
     def is_recipient(self, message: dict[str, Any]) -> bool:
-        return "recipients" not in message or bool(
-            self.membership_ids & message["recipients"].keys()
+        return "recipients" not in message or not self.membership_ids.isdisjoint(
+            message["recipients"]
         )
 
     async def forward_frame(self, message: dict[str, Any]) -> None:
         if self.is_recipient(message):
             await self.send_frame(message["frame"])
 
-    async def forward_notification(self, message: dict[str, Any]) -> None:
-        for membership_id in self.membership_ids & message["recipients"].keys():
-            record_id = message["recipients"][membership_id]
-            payload = {**message["payload"], "id": record_id, "membershipId": membership_id}
-            await self.send_frame({"event": "notification", "notification": payload})
+    async def forward_session_frame(self, message: dict[str, Any]) -> None:
+        if encoded_frame := message["frames"].get(self.device_session_id):
+            await self.send_frame(msgspec.json.decode(encoded_frame))
 
     async def close_membership(self, message: dict[str, Any]) -> None:
         if self.is_recipient(message):

@@ -1,5 +1,15 @@
+"""What defines a kind of notification. Each domain's notifications.py holds its definitions."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+from enum import Flag, StrEnum, auto
+from typing import Generic, NamedTuple, TypeVar
+
+import msgspec
 from django.db import models
 
+from foyer.tenants.formatting import Formatter
 from foyer.tenants.modules import Module
 
 
@@ -38,54 +48,58 @@ MODULE_BY_TARGET_TYPE = {
 }
 
 
-class NotificationKind(models.TextChoices):
-    EVENT_PUBLISHED = "event_published"
-    EVENT_PROMOTED = "event_promoted"
-    EVENT_MOVED = "event_moved"
-    EVENT_CANCELLED = "event_cancelled"
-    EVENT_REMINDER = "event_reminder"
-    MEETING_PUBLISHED = "meeting_published"
-    MEETING_MOVED = "meeting_moved"
-    MEETING_CANCELLED = "meeting_cancelled"
-    TASK_ASSIGNED = "task_assigned"
-    BOOKING_CANCELLED = "booking_cancelled"
-    POST_PUBLISHED = "post_published"
-    ARTICLE_PUBLISHED = "article_published"
-    FILE_PUBLISHED = "file_published"
-    FORM_PUBLISHED = "form_published"
-    ASSET_ASSIGNED = "asset_assigned"
-    ASSET_DUE = "asset_due"
-    VISIT_ARRIVED = "visit_arrived"
-    CHALLENGE_PUBLISHED = "challenge_published"
+class PreferenceGroup(StrEnum):
+    PLANS = "plans"
+    REQUESTS = "requests"
+    VISITORS = "visitors"
+    CONTENT = "content"
 
-    @property
-    def target_type(self) -> TargetType:
-        """Every value has the form <target type>_<occurrence>."""
-        return TargetType(self.value.partition("_")[0])
+
+class RecipientRule(Flag):
+    """Who is notified on behalf of a member whom a notification concerns."""
+
+    MEMBER = auto()
+    GUARDIANS = auto()
+    BOTH = MEMBER | GUARDIANS
+
+
+class Parameters(msgspec.Struct, frozen=True, omit_defaults=True):
+    """The facts of a message. They are stored, so a field that is added needs a default."""
+
+
+class Message(NamedTuple):
+    title: str
+    body: str
+
+
+ParametersT = TypeVar("ParametersT", bound=Parameters)
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationKind(Generic[ParametersT]):
+    # Stored in rows and sent to the app.
+    name: str
+    target_type: TargetType
+    group: PreferenceGroup
+    parameters_type: type[ParametersT]
+    # Runs with the reader's language active, and runs no query.
+    render: Callable[[ParametersT, Formatter], Message]
+    # An urgent notification is sent first, and by e-mail to a member whom no push reaches.
+    is_urgent: bool = False
+    # How long a failed push or e-mail is retried.
+    expiry: timedelta = timedelta(days=3)
+    recipient_rule: RecipientRule = RecipientRule.BOTH
+    # A cancellation is delivered even if its target is deleted or hidden.
+    is_cancellation: bool = False
+    # The push also starts a closed app, because a local reminder may be stale.
+    invalidates_reminders: bool = False
+    # The app registers these categories, which add action buttons.
+    ios_category: str = ""
 
     @property
     def module(self) -> Module:
         return MODULE_BY_TARGET_TYPE[self.target_type]
 
 
-# These go by e-mail to a member whom no push reaches.
-TIME_CRITICAL_KINDS = frozenset(
-    {
-        NotificationKind.EVENT_PROMOTED,
-        NotificationKind.EVENT_MOVED,
-        NotificationKind.EVENT_CANCELLED,
-        NotificationKind.EVENT_REMINDER,
-        NotificationKind.VISIT_ARRIVED,
-    }
-)
-CANCELLATION_KINDS = frozenset(
-    {
-        NotificationKind.EVENT_CANCELLED,
-        NotificationKind.MEETING_CANCELLED,
-        NotificationKind.BOOKING_CANCELLED,
-    }
-)
-# These are visible to one member. Visibility of the other types depends only on groups.
-PERSONAL_TARGET_TYPES = frozenset(
-    {TargetType.TASK, TargetType.BOOKING, TargetType.ASSET, TargetType.VISIT}
-)
+def join_details(*details: str) -> str:
+    return " · ".join(filter(None, details))

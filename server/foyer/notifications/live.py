@@ -1,7 +1,7 @@
 """Messages to open sockets. Updates carry a type and an id; the app refetches through the API."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -32,13 +32,12 @@ def get_session_group(device_session_id: UUID) -> str:
 
 
 def build_member_messages(
-    tenant_id: UUID, message: dict[str, Any], recipients: Mapping[UUID, str | None]
+    tenant_id: UUID, message: dict[str, Any], membership_ids: Iterable[UUID]
 ) -> GroupMessages:
-    """Address `message` to `recipients`, which maps each membership id to its record id, if any."""
-    recipients_by_group: dict[str, dict[str, str | None]] = defaultdict(dict)
-    for membership_id, record_id in recipients.items():
-        group_name = get_shard_group(tenant_id, membership_id)
-        recipients_by_group[group_name][str(membership_id)] = record_id
+    """Return a copy of `message` for each shard, addressed to its part of `membership_ids`."""
+    recipients_by_group = defaultdict(list)
+    for membership_id in membership_ids:
+        recipients_by_group[get_shard_group(tenant_id, membership_id)].append(str(membership_id))
     return {
         group_name: {**message, "recipients": group_recipients}
         for group_name, group_recipients in recipients_by_group.items()
@@ -55,7 +54,7 @@ def publish_frame(frame: Frame, membership_ids: Iterable[UUID] | None) -> None:
     if membership_ids is None:
         send_on_commit({get_tenant_group(tenant_id): message})
     else:
-        send_on_commit(build_member_messages(tenant_id, message, dict.fromkeys(membership_ids)))
+        send_on_commit(build_member_messages(tenant_id, message, membership_ids))
 
 
 def publish_update(
@@ -79,7 +78,7 @@ def publish_tenant_change() -> None:
 def close_member_sockets(membership: Membership) -> None:
     """After commit, close every socket that serves `membership`. Needs no scope."""
     message = {"type": "close_membership"}
-    send_on_commit(build_member_messages(membership.tenant_id, message, {membership.id: None}))
+    send_on_commit(build_member_messages(membership.tenant_id, message, [membership.id]))
 
 
 def close_session_sockets(device_session_id: UUID) -> None:

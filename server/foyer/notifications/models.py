@@ -4,30 +4,44 @@ from django.utils import timezone
 
 from foyer.accounts.models import DeviceSession, User
 from foyer.core.models import UuidModel
-from foyer.notifications.kinds import NotificationKind, TargetType
-from foyer.tenants.fields import EncryptedTextField
+from foyer.tenants.fields import EncryptedJsonField
 from foyer.tenants.models import Membership, TenantModel
 
+KIND_MAX_LENGTH = 64
 PUSH_TOKEN_MAX_LENGTH = 1024
 
 
+class Notification(TenantModel):
+    """One fact, rendered for each reader. Kinds have no `choices`, so they need no migration."""
+
+    # Sequential, so that an index of the records alone orders a member's bell by time.
+    id = models.BigAutoField(primary_key=True)  # type: ignore[assignment]
+    kind = models.CharField(max_length=KIND_MAX_LENGTH, default="")
+    target_type = models.CharField(max_length=32, default="")
+    target_id = models.UUIDField(db_index=True)
+    parameters = EncryptedJsonField(null=True, default=None)
+    # `title` and `body` of a row that was stored without `parameters`. They are shown unchanged.
+    stored_message = EncryptedJsonField(null=True, default=None)
+    is_urgent = models.BooleanField(default=False)
+    sent_at = models.DateTimeField(default=timezone.now)
+
+
 class NotificationRecord(TenantModel):
+    """A notification in one member's bell. Delete through `delete_records`."""
+
+    notification = models.ForeignKey(Notification, models.CASCADE, related_name="records")
     membership = models.ForeignKey(
         Membership, models.CASCADE, related_name="notifications", db_index=False
     )
-    kind = models.CharField(max_length=32, choices=NotificationKind.choices, blank=True)
-    title = EncryptedTextField()
-    body = EncryptedTextField(blank=True)
-    target_type = models.CharField(max_length=20, choices=TargetType.choices)
-    target_id = models.UUIDField()
+    # Empty when the notification concerns only `membership`.
+    concerned_membership_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     read = models.BooleanField(default=False)
-    sent_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
         indexes = [
-            models.Index(fields=["membership", "-sent_at", "-id"], name="notification_newest"),
+            models.Index(fields=["membership", "-notification"], name="notification_newest"),
             models.Index(
-                fields=["membership", "tenant", "target_type"],
+                fields=["membership", "tenant", "notification"],
                 condition=models.Q(read=False),
                 name="notification_unread",
             ),
@@ -35,20 +49,18 @@ class NotificationRecord(TenantModel):
 
 
 class PendingDelivery(TenantModel):
-    """An outbox row: records of one `notify_members` call that still have to go by `route`."""
+    """An outbox row: records of one notification that still have to go by `route`."""
 
     class Route(models.TextChoices):
         SOCKET = "socket"
         PUSH = "push"
-        EMAIL = "email"
 
+    notification = models.ForeignKey(Notification, models.CASCADE, related_name="+")
     route = models.CharField(max_length=10, choices=Route.choices, default=Route.SOCKET)
-    kind = models.CharField(max_length=32, choices=NotificationKind.choices)
     record_ids = ArrayField(models.UUIDField())
     # A retry skips the PushTokens that the relay has accepted.
     accepted_token_ids = ArrayField(models.UUIDField(), default=list)
     failure_count = models.PositiveIntegerField(default=0)
-    created_at = models.DateTimeField(default=timezone.now)
     due_at = models.DateTimeField(default=timezone.now)
 
 
@@ -58,7 +70,7 @@ class MutedKind(TenantModel):
     membership = models.ForeignKey(
         Membership, models.CASCADE, related_name="muted_kinds", db_index=False
     )
-    kind = models.CharField(max_length=32, choices=NotificationKind.choices)
+    kind = models.CharField(max_length=KIND_MAX_LENGTH)
 
     class Meta:
         constraints = [

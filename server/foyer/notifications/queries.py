@@ -2,16 +2,11 @@ from collections import Counter, defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, QuerySet
 
-from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE, TIME_CRITICAL_KINDS, NotificationKind
-from foyer.notifications.models import MutedKind, NotificationRecord
-from foyer.notifications.responses import NotificationPreferenceResponse
-from foyer.tenants.models import (
-    Membership,
-    Tenant,
-    Viewer,
-)
+from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE
+from foyer.notifications.models import NotificationRecord
+from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.queries import list_active_user_memberships
 from foyer.tenants.scope import activate_tenant
 
@@ -24,7 +19,9 @@ def list_module_notifications(enabled_modules: Collection[str]) -> QuerySet[Noti
         if module not in enabled_modules
     ]
     records = NotificationRecord.objects.all()
-    return records.exclude(target_type__in=disabled_types) if disabled_types else records
+    if not disabled_types:
+        return records
+    return records.exclude(notification__target_type__in=disabled_types)
 
 
 def list_notifications(membership: Membership) -> QuerySet[NotificationRecord]:
@@ -32,13 +29,8 @@ def list_notifications(membership: Membership) -> QuerySet[NotificationRecord]:
     return records.filter(membership_id=membership.id)
 
 
-def build_unread_filter(membership: Viewer) -> Q:
-    return Q(membership_id=membership.id, read=False)
-
-
 def list_unread_notifications(membership: Membership) -> QuerySet[NotificationRecord]:
-    records = list_module_notifications(membership.tenant.enabled_modules)
-    return records.filter(build_unread_filter(membership))
+    return list_notifications(membership).filter(read=False)
 
 
 def count_unread_notifications(membership: Membership) -> int:
@@ -62,18 +54,3 @@ def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:
             for membership_id, unread_count in unread_counts:
                 totals[user_id_by_membership[membership_id]] += unread_count
     return totals
-
-
-def list_preferences(membership: Membership) -> list[NotificationPreferenceResponse]:
-    muted_kinds = set(
-        MutedKind.objects.filter(membership=membership).values_list("kind", flat=True)
-    )
-    return [
-        NotificationPreferenceResponse(
-            kind=kind.value,
-            is_time_critical=kind in TIME_CRITICAL_KINDS,
-            is_enabled=kind not in muted_kinds,
-        )
-        for kind in NotificationKind
-        if membership.tenant.has_module(kind.module)
-    ]

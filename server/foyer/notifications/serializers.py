@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateTimeField
-from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.models import PUSH_TOKEN_MAX_LENGTH, PushToken
 
 
@@ -9,11 +8,6 @@ class ReadAllSerializer(serializers.Serializer):
     sentUntil = BoundedDateTimeField(
         source="sent_until", required=False, help_text="Later records stay unread."
     )
-
-
-class NotificationPreferenceSerializer(serializers.Serializer):
-    kind = serializers.ChoiceField(NotificationKind.choices)
-    isEnabled = serializers.BooleanField(source="is_enabled")
 
 
 class PushTokenSerializer(serializers.Serializer):

@@ -1,62 +1,129 @@
-from collections.abc import Iterable
+from collections.abc import Mapping
 from datetime import datetime
+from itertools import chain
 from uuid import UUID
 
+import msgspec
 from django.conf import settings
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import F, Func, Q, QuerySet, Value
 from django.http import Http404
-from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 
 from foyer.accounts.models import DeviceSession
-from foyer.notifications import jobs
-from foyer.notifications.kinds import NotificationKind
+from foyer.core.job_queue import enqueue_job_on_commit
+from foyer.notifications.kinds import NotificationKind, ParametersT
 from foyer.notifications.live import publish_bell_change
-from foyer.notifications.models import MutedKind, NotificationRecord, PendingDelivery, PushToken
+from foyer.notifications.models import (
+    MutedKind,
+    Notification,
+    NotificationRecord,
+    PendingDelivery,
+    PushToken,
+)
 from foyer.notifications.queries import list_notifications
+from foyer.notifications.recipients import Recipients, map_recipients, split_recipients
 from foyer.tenants.models import Membership
+from foyer.tenants.scope import get_active_tenant_id
+
+DELIVERY_JOB_NAME = "foyer.delivery.jobs.deliver_notifications"
+BADGE_JOB_NAME = "foyer.delivery.jobs.update_badges"
+
+
+def build_notification(
+    kind: NotificationKind[ParametersT], target_id: UUID, parameters: ParametersT
+) -> Notification:
+    return Notification(
+        kind=kind.name,
+        target_type=kind.target_type.value,
+        target_id=target_id,
+        parameters=msgspec.to_builtins(parameters),
+        is_urgent=kind.is_urgent,
+    )
 
 
 def notify_members(
-    membership_ids: Iterable[UUID],
-    *,
-    kind: NotificationKind,
+    members: QuerySet[Membership],
+    kind: NotificationKind[ParametersT],
     target_id: UUID,
-    title: str,
-    body: str,
+    parameters: ParametersT,
+    *,
     should_deliver: bool = True,
 ) -> None:
-    """Write one NotificationRecord per membership in the caller's transaction.
+    """Write one notification that concerns `members`, in the caller's transaction.
 
-    A job delivers them after commit. With `should_deliver=False` only the bell changes.
+    A job delivers it after commit. With `should_deliver=False` only the bell changes.
     """
-    recipient_ids = set(membership_ids)
-    if not recipient_ids:
-        return
-    values = {
-        "kind": kind.value,
-        "title": title,
-        "body": body,
-        "target_type": kind.target_type.value,
-        "target_id": target_id,
-        "sent_at": timezone.now(),
-    }
-    with transaction.atomic(savepoint=False):
-        records = NotificationRecord.objects.bulk_create(
-            NotificationRecord(membership_id=membership_id, **values)
-            for membership_id in recipient_ids
+    recipients = map_recipients(members, kind.recipient_rule)
+    if recipients:
+        notification = build_notification(kind, target_id, parameters)
+        save_notifications([(notification, recipients)], should_deliver)
+
+
+def notify_individually(
+    kind: NotificationKind[ParametersT], targets: Mapping[UUID, tuple[UUID, ParametersT]]
+) -> None:
+    """Write one notification per membership id in `targets`, with its target id and parameters."""
+    all_recipients = map_recipients(Membership.objects.filter(id__in=targets), kind.recipient_rule)
+    entries = [
+        (build_notification(kind, *targets[membership_id]), recipients)
+        for membership_id, recipients in split_recipients(all_recipients).items()
+    ]
+    save_notifications(entries, should_deliver=True)
+
+
+@transaction.atomic(savepoint=False)
+def save_notifications(
+    entries: list[tuple[Notification, Recipients]], should_deliver: bool
+) -> None:
+    Notification.objects.bulk_create(notification for notification, _ in entries)
+    record_lists = [build_records(notification, recipients) for notification, recipients in entries]
+    records = NotificationRecord.objects.bulk_create(chain.from_iterable(record_lists))
+    publish_bell_change(record.membership_id for record in records)
+    if should_deliver:
+        PendingDelivery.objects.bulk_create(map(build_delivery, record_lists))
+        enqueue_job_on_commit(DELIVERY_JOB_NAME, str(get_active_tenant_id()))
+
+
+def build_records(notification: Notification, recipients: Recipients) -> list[NotificationRecord]:
+    return [
+        NotificationRecord(
+            notification_id=notification.id,
+            membership_id=membership_id,
+            concerned_membership_ids=concerned_ids,
         )
-        publish_bell_change(recipient_ids)
-        if should_deliver:
-            enqueue_delivery(kind, [record.id for record in records])
+        for membership_id, concerned_ids in recipients.items()
+    ]
 
 
-def enqueue_delivery(kind: NotificationKind, record_ids: list[UUID]) -> None:
-    delivery = PendingDelivery.objects.create(kind=kind, record_ids=record_ids)
-    # If the broker is down, enqueue_due_deliveries finds the row later.
-    transaction.on_commit(
-        lambda: jobs.deliver_notifications.delay(str(delivery.tenant_id)), robust=True
+def build_delivery(records: list[NotificationRecord]) -> PendingDelivery:
+    record_ids = [record.id for record in records]
+    return PendingDelivery(notification_id=records[0].notification_id, record_ids=record_ids)
+
+
+@transaction.atomic
+def delete_records(records: QuerySet[NotificationRecord]) -> None:
+    """Delete `records`, and each notification that has no other record."""
+    # Lock the notifications, so that of two concurrent deletions the later sees no record left.
+    notifications = Notification.objects.filter(id__in=records.values("notification_id"))
+    locked_notifications = notifications.order_by("id").select_for_update(no_key=True)
+    notification_ids = list(locked_notifications.values_list("id", flat=True))
+    records.delete()
+    Notification.objects.filter(id__in=notification_ids, records=None).delete()
+
+
+@transaction.atomic
+def delete_member_notifications(membership: Membership) -> None:
+    """Delete the member's records, and every mention of them in their guardians' records."""
+    delete_records(
+        NotificationRecord.objects.filter(
+            Q(membership=membership) | Q(concerned_membership_ids=[membership.id])
+        )
+    )
+    NotificationRecord.objects.filter(concerned_membership_ids__contains=[membership.id]).update(
+        concerned_membership_ids=Func(
+            F("concerned_membership_ids"), Value(membership.id), function="array_remove"
+        )
     )
 
 
@@ -66,9 +133,7 @@ def mark_records_read(membership: Membership, records: QuerySet[NotificationReco
     if changed_count:
         publish_bell_change([membership.id])
     if changed_count and settings.PUSH_RELAY_URL:
-        transaction.on_commit(
-            lambda: jobs.update_badges.delay(str(membership.user_id)), robust=True
-        )
+        enqueue_job_on_commit(BADGE_JOB_NAME, str(membership.user_id))
     return changed_count
 
 
@@ -82,7 +147,7 @@ def mark_all_notifications_read(membership: Membership, sent_until: datetime | N
     """`sent_until` keeps unread the records that arrived after the app drew its list."""
     records = list_notifications(membership)
     if sent_until is not None:
-        records = records.filter(sent_at__lte=sent_until)
+        records = records.filter(notification__sent_at__lte=sent_until)
     mark_records_read(membership, records)
 
 

@@ -4,8 +4,6 @@ from foyer.notifications import views
 
 urlpatterns = [
     path("me/push-token", views.PushTokenView.as_view()),
-    path("notifications", views.NotificationListView.as_view()),
-    path("notifications/preferences", views.NotificationPreferencesView.as_view()),
     path("notifications/read-all", views.NotificationReadAllView.as_view()),
     path("notifications/<uuid:id>/read", views.NotificationReadView.as_view()),
 ]

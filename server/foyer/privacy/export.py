@@ -9,6 +9,9 @@ import msgspec
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
 from foyer.accounts.models import User
+from foyer.accounts.queries import get_latest_client_locale
+from foyer.core.locales import ClientLocale
+from foyer.delivery.rendering import render_records
 from foyer.feedback.models import Feedback
 from foyer.feedback.queries import list_user_feedback
 from foyer.privacy.export_sections import EXPORT_SECTIONS
@@ -27,6 +30,16 @@ def add_stored_file(archive: ZipFile, cipher: AESGCM, storage_key: str, path: st
     return path
 
 
+def export_notifications(membership: Membership) -> list[dict[str, Any]]:
+    records = list(membership.notifications.select_related("notification").order_by("notification"))
+    # Without the reader's zone the text names its own, which a file that is kept needs.
+    client_locale = ClientLocale(get_latest_client_locale(membership.get_user()).language_tag)
+    return [
+        {**message._asdict(), "read": record.read, "sent_at": record.notification.sent_at}
+        for record, message in render_records(records, client_locale, membership.tenant)
+    ]
+
+
 def export_membership(archive: ZipFile, membership: Membership) -> dict[str, Any]:
     with activate_tenant(membership.tenant_id):
         return {
@@ -37,6 +50,7 @@ def export_membership(archive: ZipFile, membership: Membership) -> dict[str, Any
             "invited_at": membership.created_at,
             "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],
             **{name: section.list_rows(membership) for name, section in EXPORT_SECTIONS.items()},
+            "notifications": export_notifications(membership),
             "uploads": [
                 add_stored_file(
                     archive,
@@ -73,7 +87,11 @@ def build_export_archive(user: User) -> IO[bytes]:
             "email": user.email,
             "name": user.display_name,
             "default_reminder_offset_min": user.default_reminder_offset_min,
-            "devices": list(user.device_sessions.values("created_at", "refreshed_at")),
+            "devices": list(
+                user.device_sessions.values(
+                    "created_at", "refreshed_at", "language_tag", "time_zone"
+                )
+            ),
             "push_registrations": list(user.push_tokens.values("platform")),
             "deletion_requests": list(
                 list_pending_requests(user).values("tenant__name", "requested_at")

@@ -10,7 +10,7 @@ from foyer.events.models import Rsvp
 from foyer.forms.models import Submission
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
-from foyer.notifications.models import MutedKind, NotificationRecord
+from foyer.notifications.models import MutedKind
 from foyer.tasks.models import Task
 from foyer.tenants.models import Guardianship, Membership, TenantModel
 from foyer.visits.models import Visit
@@ -53,6 +53,5 @@ EXPORT_SECTIONS = {
     "challenge_entries": ExportSection(
         ChallengeEntry, ("challenge__title", "day", "value", "source")
     ),
-    "notifications": ExportSection(NotificationRecord, ("title", "body", "read", "sent_at")),
     "muted_notifications": ExportSection(MutedKind, ("kind",)),
 }

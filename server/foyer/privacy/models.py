@@ -25,8 +25,6 @@ class DeletionRequest(UuidModel):
     status = models.CharField(
         max_length=10, choices=DeletionStatus.choices, default=DeletionStatus.PENDING
     )
-    # Held only from completion until SMTP accepts the confirmation.
-    confirmation_email = models.EmailField(blank=True)
 
     class Meta:
         constraints = [

@@ -2,20 +2,25 @@
 
 from uuid import UUID
 
-from django.core.mail import send_mail
 from django.db import transaction
 from django.db.models import QuerySet
 from django.http import Http404
+from django.utils import translation
+from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
+from foyer.accounts.queries import get_latest_client_locale
 from foyer.authentication.models import SignInCode
 from foyer.feedback.queries import list_user_feedback
 from foyer.feedback.services import delete_feedback, delete_user_feedback
+from foyer.mail.services import enqueue_text_mail
 from foyer.members.services import check_not_last_administrator, end_membership
+from foyer.notifications.services import delete_member_notifications
 from foyer.privacy import queries
 from foyer.privacy.models import DeletionRequest, DeletionStatus
+from foyer.tenants.formatting import select_language
 from foyer.tenants.idempotency import get_or_create_by_client_id
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.scope import activate_tenant
 from foyer.uploads.services import delete_member_uploads
@@ -64,6 +69,7 @@ def erase_membership(membership: Membership) -> None:
     with activate_tenant(membership.tenant_id):
         end_membership(membership)
         delete_member_uploads(membership)
+        delete_member_notifications(membership)
         if membership.user:
             delete_user_feedback(membership.user, membership.tenant_id)
         # Cascades to the other tables; tests/test_relations.py lists them.
@@ -76,6 +82,16 @@ def erase_account(user: User) -> None:
     user.delete()
 
 
+def enqueue_confirmation(user: User, tenant: Tenant | None) -> None:
+    with translation.override(select_language(get_latest_client_locale(user).language_tag)):
+        if tenant is None:
+            body = _("As you asked, your Foyer account and all its data have been deleted.")
+        else:
+            template = _("As you asked, your membership and data at %(name)s have been deleted.")
+            body = template % {"name": tenant.name}
+        enqueue_text_mail(user.email, _("Your data has been deleted"), body + "\n")
+
+
 @transaction.atomic
 def complete_deletion(request_id: UUID) -> None:
     """Erase the data of a due request. A request that was cancelled or completed is skipped."""
@@ -83,26 +99,11 @@ def complete_deletion(request_id: UUID) -> None:
     if request is None or request.user is None:
         return
     user = request.user
+    enqueue_confirmation(user, request.tenant)
     for membership in list_affected_memberships(user, request.tenant_id):
         erase_membership(membership)
     request.status = DeletionStatus.DONE
-    request.confirmation_email = user.email
     request.user = None
     request.save()
     if request.tenant_id is None:
         erase_account(user)
-
-
-@transaction.atomic
-def send_confirmation(request_id: UUID) -> None:
-    """E-mail the confirmation and forget the address. After an SMTP error the address stays."""
-    request = DeletionRequest.objects.select_for_update().filter(id=request_id).first()
-    if request is None or not request.confirmation_email:
-        return
-    if request.tenant is None:
-        body = "As you asked, your Foyer account and all its data have been deleted.\n"
-    else:
-        body = f"As you asked, your membership and data at {request.tenant} have been deleted.\n"
-    send_mail("Your data has been deleted", body, None, [request.confirmation_email])
-    request.confirmation_email = ""
-    request.save(update_fields=["confirmation_email"])

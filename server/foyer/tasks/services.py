@@ -145,8 +145,8 @@ def assign_tasks(
         Task(membership=membership, source=TaskSource.ASSIGNED, **values)
         for membership in memberships
     )
+    notifications.notify_tasks_assigned(tasks)
     for task in tasks:
-        notifications.notify_task_assigned(task)
         publish_task_update(task)
     return tasks
 

@@ -1,13 +1,16 @@
 from uuid import UUID
 
+from django.db.models import F
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from foyer.accounts.authentication import get_bearer_token
 from foyer.accounts.models import DeviceSession, User
+from foyer.accounts.services import update_client_locale
 from foyer.accounts.tokens import decode_token
 from foyer.core.errors import ApiError, ForbiddenError
+from foyer.core.locales import ClientLocale, read_client_locale
 from foyer.tenants.models import Membership
 
 # What a view or service may read from the authenticated membership without another query.
@@ -24,21 +27,30 @@ AUTHENTICATED_FIELDS = (
 )
 
 
-def authenticate_membership(device_session_id: UUID, tenant_id: UUID) -> Membership:
+def authenticate_membership(
+    device_session_id: UUID, tenant_id: UUID, client_locale: ClientLocale
+) -> Membership:
     """Check the device session, its user and their active membership in one query."""
-    memberships = Membership.unscoped.select_related("tenant", "user").only(*AUTHENTICATED_FIELDS)
-    try:
-        return memberships.get(
-            tenant_id=tenant_id,
-            status=Membership.Status.ACTIVE,
-            user__device_sessions=device_session_id,
+    memberships = (
+        Membership.unscoped.select_related("tenant", "user")
+        .only(*AUTHENTICATED_FIELDS)
+        .filter(user__device_sessions=device_session_id)
+        .annotate(
+            device_language_tag=F("user__device_sessions__language_tag"),
+            device_time_zone=F("user__device_sessions__time_zone"),
         )
+    )
+    try:
+        membership = memberships.get(tenant_id=tenant_id, status=Membership.Status.ACTIVE)
     except Membership.DoesNotExist:
         if not DeviceSession.objects.filter(id=device_session_id).exists():
             raise AuthenticationFailed from None
         raise ForbiddenError(
             "membership_removed", "You are no longer a member of this organisation."
         ) from None
+    stored_locale = ClientLocale(membership.device_language_tag, membership.device_time_zone)
+    update_client_locale(device_session_id, stored_locale, client_locale)
+    return membership
 
 
 class MembershipAuthentication(BaseAuthentication):
@@ -48,5 +60,6 @@ class MembershipAuthentication(BaseAuthentication):
             tenant_id = UUID(request.META.get("HTTP_X_TENANT_ID", ""))
         except ValueError:
             raise ApiError("tenant_required", "The X-Tenant-Id header must be a UUID.") from None
-        membership = authenticate_membership(claims.device_session_id, tenant_id)
+        client_locale = read_client_locale(request)
+        membership = authenticate_membership(claims.device_session_id, tenant_id, client_locale)
         return membership.get_user(), membership

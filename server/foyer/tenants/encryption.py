@@ -34,6 +34,11 @@ def get_platform_cipher() -> AESGCM:
     return AESGCM(get_master_cipher().decrypt(platform_key.wrapped_data_key))
 
 
+def load_cipher(tenant_id: UUID | None) -> AESGCM:
+    """Return the cipher of a row that belongs to `tenant_id`, or to no tenant."""
+    return load_tenant_cipher(tenant_id) if tenant_id else get_platform_cipher()
+
+
 def encrypt_bytes(cipher: AESGCM, plaintext: bytes, associated_data: bytes = b"") -> bytes:
     nonce = os.urandom(NONCE_LENGTH)
     return FORMAT_VERSION + nonce + cipher.encrypt(nonce, plaintext, associated_data)

@@ -6,7 +6,7 @@ from datetime import timedelta
 import pytest
 from django.core import mail
 
-from foyer.notifications.tests.relay import MockRelay
+from foyer.delivery.tests.relay import MockRelay
 from tests.clients import ApiClient
 from tests.upgrade.clients import create_token_client
 from tests.upgrade.released import CREDENTIALS, IDS, RESPONSES

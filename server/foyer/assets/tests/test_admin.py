@@ -2,7 +2,7 @@ import pytest
 
 from foyer.assets.models import Asset
 from foyer.assets.tests.factories import AssetFactory
-from foyer.notifications.models import NotificationRecord
+from foyer.delivery.tests.entries import list_bell_entries
 
 LIST_URL = "/admin/assets/asset/"
 
@@ -14,7 +14,7 @@ def test_assigning_and_saving_again_notifies_once(console_client, membership):
     response = console_client.post(f"{LIST_URL}{Asset.objects.get().id}/change/", form)
 
     assert response.status_code == 302
-    assert list(NotificationRecord.objects.values_list("membership", "title", "body")) == [
+    assert [(entry.membership.id, entry.title, entry.body) for entry in list_bell_entries()] == [
         (membership.id, "Assigned to you: Radio", "A-1 · Due back Monday 14 January")
     ]
 

@@ -27,7 +27,7 @@ def run_due_job():
 
 
 def list_recipients(kind):
-    records = NotificationRecord.objects.filter(kind=kind).order_by("sent_at")
+    records = NotificationRecord.objects.filter(notification__kind=kind).order_by("notification")
     return [record.membership for record in records]
 
 

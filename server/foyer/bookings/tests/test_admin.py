@@ -4,6 +4,7 @@ from django.utils import timezone
 from foyer.bookings.models import Resource
 from foyer.bookings.tests.factories import BookingFactory
 from foyer.console.tests.clients import list_messages, read_csv_rows
+from foyer.delivery.tests.entries import get_bell_entry
 
 RESOURCE_FORM = {
     "name": "Boardroom",
@@ -58,7 +59,7 @@ def test_repeated_cancel_action_notifies_once_with_local_time(console_client):
     post_cancel_action(console_client, booking)
     post_cancel_action(console_client, booking)
 
-    assert booking.membership.notifications.get().body.endswith("for Mon 1 Jul at 10:00.")
+    assert get_bell_entry(membership=booking.membership).body.endswith("for Mon 1 Jul, 10:00.")
 
 
 def test_cancel_action_reports_started_booking(console_client):
@@ -72,7 +73,7 @@ def test_resource_deletion_notifies_members_with_upcoming_bookings(console_clien
 
     console_client.post(f"/admin/bookings/resource/{booking.resource_id}/delete/", {"post": "yes"})
 
-    assert booking.membership.notifications.get().title == "Booking cancelled: Boardroom"
+    assert get_bell_entry(membership=booking.membership).title == "Booking cancelled: Boardroom"
 
 
 def test_export_names_resource_and_member(console_client):

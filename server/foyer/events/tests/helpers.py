@@ -26,4 +26,6 @@ def get_waitlist(event):
 
 
 def list_recipients(kind):
-    return [record.membership for record in NotificationRecord.objects.filter(kind=kind)]
+    return [
+        record.membership for record in NotificationRecord.objects.filter(notification__kind=kind)
+    ]

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 from django.utils import timezone
 
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.events.models import Event
 from foyer.events.services import cancel_event, create_event, delete_event, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory, RsvpFactory
@@ -42,7 +43,7 @@ def test_site_change_names_site_and_tenant_local_time(event):
 
     update_event(event.id, {"site": SiteFactory(name="Clubhouse")})
 
-    assert NotificationRecord.objects.get().body == "Now Thu 5 Jul, 18:00–19:00 · Clubhouse"
+    assert get_bell_entry().body == "Now Thu 5 Jul, 18:00–19:00 · Clubhouse"
 
 
 def test_other_edits_have_no_recipients(event, active_members):

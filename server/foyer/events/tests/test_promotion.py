@@ -1,6 +1,7 @@
 import pytest
 
 from foyer.core.errors import ConflictError
+from foyer.delivery.tests.relay import MockRelay
 from foyer.events.services import remove_attendee, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory
 from foyer.events.tests.helpers import (
@@ -11,7 +12,6 @@ from foyer.events.tests.helpers import (
 )
 from foyer.members.services import remove_membership
 from foyer.notifications.tests.factories import PushTokenFactory
-from foyer.notifications.tests.relay import MockRelay
 from foyer.tenants.tests.factories import GroupFactory
 
 pytestmark = pytest.mark.usefixtures("tenant")

@@ -3,11 +3,14 @@ from uuid import uuid4
 
 import pytest
 from django.core.files.storage import default_storage
+from django.utils import timezone
 from kombu.exceptions import OperationalError
 
-from foyer.feedback import jobs, queries, services
+from foyer.delivery import jobs
+from foyer.feedback import queries, services
 from foyer.feedback.models import Feedback
 from foyer.feedback.tests.factories import AppMakerFeedbackFactory, FeedbackFactory
+from foyer.mail.models import OutgoingMail
 from foyer.storage.services import read_file
 from foyer.tenants.encryption import decrypt_bytes, get_platform_cipher, get_tenant_cipher
 from foyer.tenants.models import Membership
@@ -107,18 +110,19 @@ def test_line_break_in_name_stays_out_of_subject(send_feedback, membership, mail
 @pytest.mark.parametrize(
     ("target", "error"),
     [
-        ("foyer.feedback.jobs.email_tenant_feedback.delay", OperationalError),
-        ("django.core.mail.EmailMessage.send", ConnectionRefusedError),
+        ("foyer.delivery.jobs.send_outgoing_mail.apply_async", OperationalError),
+        ("django.core.mail.backends.locmem.EmailBackend.open", ConnectionRefusedError),
     ],
 )
 def test_scan_sends_email_once_after_outage(send_feedback, mailoutbox, target, error):
     with patch(target, side_effect=error):
         assert send_feedback().status_code == 201
     assert mailoutbox == []
+    OutgoingMail.objects.update(due_at=timezone.now())
 
     with activate_tenant(None):
-        jobs.email_pending_feedback()
-        jobs.email_pending_feedback()
+        jobs.send_outgoing_mail()
+        jobs.send_outgoing_mail()
 
     assert len(mailoutbox) == 1
 

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from foyer.agenda.tests.items import (
@@ -13,8 +11,7 @@ from foyer.events.tests.factories import EventFactory
 from foyer.home.queries import MAX_BADGE_COUNT, count_badge_rows
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.news.tests.factories import PostFactory
-from foyer.notifications.kinds import NotificationKind
-from foyer.notifications.services import notify_members
+from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.tenants.modules import Module
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 from foyer.visits.tests.factories import VisitFactory
@@ -61,13 +58,8 @@ def test_meeting_badge_counts_only_meetings_awaiting_reply(member_client, member
 
 
 def test_unread_notification_count_is_per_member(member_client, membership):
-    notify_members(
-        [membership.id, MembershipFactory().id],
-        kind=NotificationKind.POST_PUBLISHED,
-        target_id=uuid4(),
-        title="Title",
-        body="",
-    )
+    NotificationRecordFactory(membership=membership)
+    NotificationRecordFactory()
 
     assert get_home(member_client)["unreadNotificationCount"] == 1
 

@@ -1,6 +1,6 @@
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.knowledge.models import Article, Category
 from foyer.knowledge.tests.factories import ArticleFactory, CategoryFactory
-from foyer.notifications.models import NotificationRecord
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 
 
@@ -42,7 +42,7 @@ def test_new_article_notifies_its_audience(console_client):
         },
     )
 
-    record = NotificationRecord.objects.get()
+    record = get_bell_entry()
     assert (record.membership, record.target_id) == (group_member, Article.objects.get().id)
 
 

@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from foyer.console.tests.clients import read_csv_rows
+from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
 from foyer.locations.tests.factories import SiteFactory
 from foyer.meetings.models import ActionItem, Meeting
 from foyer.meetings.services import cancel_meeting, update_meeting
@@ -37,7 +38,7 @@ def run_action(client, action, meeting):
 
 
 def list_notification_kinds(membership):
-    return [record.kind for record in NotificationRecord.objects.filter(membership=membership)]
+    return [entry.kind for entry in list_bell_entries(membership=membership)]
 
 
 def test_start_is_entered_in_tenant_zone(console_client):
@@ -78,7 +79,8 @@ def test_new_meeting_notifies_only_its_audience(console_client):
 
     submit_form(console_client, audience_group_ids=[group.id], notify_members="on")
 
-    assert NotificationRecord.objects.values_list("membership_id", "title", "body").get() == (
+    entry = get_bell_entry()
+    assert (entry.membership.id, entry.title, entry.body) == (
         group_member.id,
         "New meeting: Committee meeting",
         "Wed 4 Jul, 19:00",

@@ -6,26 +6,29 @@ from unittest.mock import patch
 import pytest
 from django.core import mail
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
 from foyer.accounts.models import User
 from foyer.authentication.invitations import accept_invitations, get_invited_email
-from foyer.members import delivery, jobs
+from foyer.delivery.jobs import send_outgoing_mail
+from foyer.mail.models import DEFAULT_MAIL_EXPIRY
 from foyer.members.branding import select_text_color
-from foyer.members.invitations import Invitee, invite_member
+from foyer.members.invitations import Invitee, invite_member, queue_invitations
 from foyer.members.models import Invitation
 from foyer.members.services import remove_membership
 from foyer.members.tests.factories import InvitationFactory
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import activate_tenant
-from tests.concurrency import map_concurrently
 
 MAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
 
 
 def run_scan():
     with activate_tenant(None):
-        jobs.send_due_invitations()
+        send_outgoing_mail()
+
+
+def queue_invitation():
+    return invite_member(Invitee("hana@example.org")).invitation
 
 
 def run_failing_scan(error, method_name="send_messages"):
@@ -51,7 +54,7 @@ def test_invitation_is_sent_after_commit(tenant, django_capture_on_commit_callba
 def test_invitation_carries_name_and_color_of_tenant(tenant):
     tenant.name, tenant.primary_color = "Oars & <Boats>", "#123456"
     tenant.save()
-    InvitationFactory()
+    queue_invitation()
 
     run_scan()
 
@@ -66,21 +69,9 @@ def test_button_text_contrasts_with_tenant_color(color, expected):
     assert select_text_color(color) == expected
 
 
-def test_scan_sends_invitation_after_broker_failure(tenant, django_capture_on_commit_callbacks):
-    with (
-        patch.object(jobs.send_tenant_invitations, "delay", side_effect=OperationalError),
-        django_capture_on_commit_callbacks(execute=True),
-    ):
-        invite_member(Invitee("hana@example.org"))
-
-    run_scan()
-
-    assert [message.to for message in mail.outbox] == [["hana@example.org"]]
-
-
 @pytest.mark.parametrize("method_name", ["open", "send_messages"])
 def test_scan_retries_after_smtp_failure(method_name, tenant, time_machine):
-    InvitationFactory()
+    queue_invitation()
     run_failing_scan(SMTPServerDisconnected(), method_name)
     time_machine.move_to(timezone.now() + timedelta(minutes=2))
 
@@ -90,28 +81,28 @@ def test_scan_retries_after_smtp_failure(method_name, tenant, time_machine):
 
 
 def test_rejected_address_is_listed_as_not_delivered(console_client):
-    email = InvitationFactory().membership.user.email
+    email = queue_invitation().membership.user.email
 
     run_failing_scan(SMTPRecipientsRefused({email: (550, b"No such user")}))
 
     assert email in console_client.get("/admin/tenants/membership/?status=failed").text
 
 
-def test_invitation_fails_after_last_attempt(tenant):
-    InvitationFactory(failed_attempt_count=delivery.MAX_ATTEMPT_COUNT - 1)
+def test_invitation_fails_after_its_retries_expire(tenant, time_machine):
+    queue_invitation()
+    time_machine.move_to(timezone.now() + DEFAULT_MAIL_EXPIRY)
 
     run_failing_scan(SMTPServerDisconnected())
 
     assert Invitation.objects.get().status == "failed"
 
 
-@pytest.mark.django_db(transaction=True)
-def test_concurrent_scans_send_each_invitation_once(tenant):
-    InvitationFactory.create_batch(8)
+def test_invitation_queued_twice_is_sent_once(tenant):
+    queue_invitations([queue_invitation().membership_id])
 
-    map_concurrently(lambda _: run_scan(), range(3))
+    run_scan()
 
-    assert len(mail.outbox) == 8
+    assert len(mail.outbox) == 1
 
 
 def test_resend_sends_valid_code(console_client):
@@ -124,7 +115,7 @@ def test_resend_sends_valid_code(console_client):
 
 
 def test_failed_resend_keeps_previous_code_valid(console_client):
-    invitation = InvitationFactory()
+    invitation = queue_invitation()
     run_scan()
 
     resend_invitation(console_client, invitation)
@@ -134,7 +125,7 @@ def test_failed_resend_keeps_previous_code_valid(console_client):
 
 
 def test_removal_cancels_queued_invitation(tenant):
-    remove_membership(InvitationFactory().membership)
+    remove_membership(queue_invitation().membership)
 
     run_scan()
 

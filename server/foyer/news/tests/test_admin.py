@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.news.models import Post
 from foyer.news.tests.factories import PostFactory, PostReadFactory
 from foyer.notifications.models import NotificationRecord
@@ -30,7 +31,7 @@ def get_form(response):
 def test_notify_members_sends_title_and_excerpt(console_client):
     submit_post(console_client, notify_members="on")
 
-    record = NotificationRecord.objects.get()
+    record = get_bell_entry()
     assert (record.title, record.body) == ("River closed", "Strong stream.")
 
 

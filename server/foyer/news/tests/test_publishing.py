@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.news.jobs import announce_due_posts
 from foyer.news.queries import list_visible_posts
 from foyer.news.services import create_post, update_post
@@ -37,7 +38,7 @@ def test_publishing_notifies_only_the_audience():
 
     create_post(POST_VALUES | {"audience_group_ids": [group.id]}, should_notify=True)
 
-    assert NotificationRecord.objects.get().membership == group_member
+    assert get_bell_entry().membership == group_member
 
 
 def test_scheduled_post_notifies_nobody_before_its_date():
@@ -63,7 +64,7 @@ def test_scheduled_post_notifies_once_at_its_date(time_machine):
     run_job()
     run_job()
 
-    assert NotificationRecord.objects.get().target_id == post.id
+    assert get_bell_entry().target_id == post.id
 
 
 def test_edit_keeps_pending_notification(time_machine):

@@ -4,30 +4,46 @@ import factory
 from factory.django import DjangoModelFactory
 
 from foyer.accounts.models import DeviceSession
-from foyer.notifications.kinds import NotificationKind
-from foyer.notifications.models import MutedKind, NotificationRecord, PendingDelivery, PushToken
+from foyer.events.notifications import EVENT_CANCELLED, EVENT_PROMOTED
+from foyer.notifications.models import (
+    MutedKind,
+    Notification,
+    NotificationRecord,
+    PendingDelivery,
+    PushToken,
+)
 from foyer.tenants.tests.factories import MembershipFactory, UserFactory
+
+
+class NotificationFactory(DjangoModelFactory):
+    class Meta:
+        model = Notification
+
+    kind = EVENT_CANCELLED.name
+    target_type = EVENT_CANCELLED.target_type
+    target_id = factory.LazyFunction(uuid4)
+    parameters = {
+        "title": "Regatta",
+        "starts_at": "2029-07-05T17:00:00Z",
+        "ends_at": "2029-07-05T18:00:00Z",
+    }
 
 
 class NotificationRecordFactory(DjangoModelFactory):
     class Meta:
         model = NotificationRecord
 
+    notification = factory.SubFactory(NotificationFactory)
     membership = factory.SubFactory(MembershipFactory)
-    kind = NotificationKind.EVENT_PROMOTED
-    title = factory.Sequence(lambda index: f"Notification {index}")
-    body = "A place came free and it’s yours."
-    target_type = factory.LazyAttribute(lambda record: record.kind.target_type)
-    target_id = factory.LazyFunction(uuid4)
 
 
 class PendingDeliveryFactory(DjangoModelFactory):
     class Meta:
         model = PendingDelivery
 
-    kind = NotificationKind.EVENT_CANCELLED
+    notification = factory.SubFactory(NotificationFactory)
     record_ids = factory.LazyAttribute(
-        lambda delivery: [NotificationRecordFactory(kind=delivery.kind).id]
+        lambda delivery: [NotificationRecordFactory(notification=delivery.notification).id]
     )
 
 
@@ -36,7 +52,7 @@ class MutedKindFactory(DjangoModelFactory):
         model = MutedKind
 
     membership = factory.SubFactory(MembershipFactory)
-    kind = NotificationKind.EVENT_PROMOTED
+    kind = EVENT_PROMOTED.name
 
 
 class PushTokenFactory(DjangoModelFactory):

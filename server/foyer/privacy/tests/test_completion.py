@@ -6,9 +6,13 @@ import pytest
 from django.utils import timezone
 
 from foyer.accounts.models import User
+from foyer.delivery.jobs import send_outgoing_mail
 from foyer.events.services import set_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.feedback.services import create_feedback
+from foyer.mail.models import OutgoingMail
+from foyer.notifications.models import Notification
+from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.privacy.jobs import complete_due_deletions
 from foyer.privacy.models import GRACE_PERIOD, DeletionRequest
 from foyer.privacy.tests.factories import DeletionRequestFactory
@@ -98,11 +102,14 @@ def test_deletion_promotes_waitlisted_member(tenant, membership):
 
 
 def test_confirmation_is_sent_once_after_smtp_recovers(membership, mailoutbox):
-    with mock.patch("foyer.privacy.services.send_mail", side_effect=ConnectionRefusedError):
+    with mock.patch(
+        "django.core.mail.backends.locmem.EmailBackend.open", side_effect=ConnectionRefusedError
+    ):
         delete_data(membership.user)
+    OutgoingMail.objects.update(due_at=timezone.now())
 
     run_job()
-    run_job()
+    send_outgoing_mail()
 
     assert [message.to for message in mailoutbox] == [[membership.user.email]]
 
@@ -110,8 +117,12 @@ def test_confirmation_is_sent_once_after_smtp_recovers(membership, mailoutbox):
 def test_completed_request_identifies_nobody(membership):
     delete_data(membership.user)
 
-    assert DeletionRequest.objects.values_list("status", "user", "confirmation_email").get() == (
-        "done",
-        None,
-        "",
-    )
+    assert DeletionRequest.objects.get(status="done").user is None
+
+
+def test_deletion_removes_notification_that_only_the_member_had(tenant, membership):
+    NotificationRecordFactory(membership=membership)
+
+    delete_data(membership.user, tenant)
+
+    assert not Notification.objects.exists()

@@ -3,6 +3,7 @@ from io import BytesIO
 from zipfile import ZipFile
 
 from foyer.feedback.services import create_feedback
+from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.uploads.services import create_upload
 
@@ -37,3 +38,11 @@ def test_export_lists_app_maker_feedback(membership, member_client):
     create_feedback(membership, "app_maker", "An idea")
 
     assert download_data(member_client)["feedback"][0]["message"] == "An idea"
+
+
+def test_export_lists_rendered_notifications(membership, member_client):
+    NotificationRecordFactory(membership=membership)
+
+    [exported_membership] = download_data(member_client)["memberships"]
+
+    assert exported_membership["notifications"][0]["title"] == "Cancelled: Regatta"

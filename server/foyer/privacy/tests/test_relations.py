@@ -35,6 +35,7 @@ EXPECTED_DELETION_RULES = {
 }
 LABELS_WITHOUT_EXPORT_SECTION = {
     "members.Invitation",  # Delivery state only.
+    "notifications.NotificationRecord",  # Exported as rendered text.
     "uploads.Upload",  # Exported as files.
     "visits.KioskDevice",  # The organisation's device.
 }

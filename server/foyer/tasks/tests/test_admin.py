@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from foyer.notifications.models import NotificationRecord
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.tasks import services
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.tests.factories import TaskFactory
@@ -27,7 +27,7 @@ def test_assigning_notifies_member(assign_task, membership):
     assign_task()
 
     task = membership.tasks.get(source=TaskSource.ASSIGNED)
-    record = NotificationRecord.objects.get(membership=membership)
+    record = get_bell_entry(membership=membership)
     assert (record.kind, record.target_id, record.body) == ("task_assigned", task.id, task.title)
 
 

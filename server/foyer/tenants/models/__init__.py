@@ -3,8 +3,6 @@ from foyer.tenants.models.membership import Group, Guardianship, Membership
 from foyer.tenants.models.scoped import TenantManager, TenantModel
 from foyer.tenants.models.tenant import Language, PlatformKey, Tenant
 
-Viewer = Membership
-
 __all__ = [
     "AudienceModel",
     "Group",

@@ -1,7 +1,6 @@
 import uuid
-from functools import cache
 from pathlib import PurePosixPath
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import ZoneInfo
 
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
@@ -9,6 +8,7 @@ from django.core.exceptions import ValidationError
 from django.core.validators import RegexValidator
 from django.db import models
 
+from foyer.core.locales import list_time_zone_names
 from foyer.core.models import UuidModel
 from foyer.tenants.master_key import generate_wrapped_data_key
 from foyer.tenants.modules import Module, list_module_keys
@@ -21,11 +21,6 @@ class Language(models.TextChoices):
     GERMAN = "de"
     FRENCH = "fr"
     SPANISH = "es"
-
-
-@cache
-def list_time_zone_names() -> list[str]:
-    return sorted(available_timezones() - {"localtime"})
 
 
 def validate_time_zone(name: str) -> None:

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
@@ -31,7 +32,7 @@ def test_unregistered_visitor_becomes_walk_in(confirm_arrival, now):
 def test_host_without_device_gets_notification_record(confirm_arrival, membership):
     confirm_arrival()
 
-    record = NotificationRecord.objects.get(membership=membership)
+    record = get_bell_entry(membership=membership)
     assert (record.title, record.target_id) == ("Sam Reed has arrived", Visit.objects.get().id)
 
 
@@ -97,7 +98,7 @@ def test_second_visit_of_day_arrives_while_first_is_open(confirm_arrival, member
 
     confirm_arrival()
 
-    assert NotificationRecord.objects.get().target_id == second_visit.id
+    assert get_bell_entry().target_id == second_visit.id
 
 
 def test_return_after_departure_creates_new_visit(confirm_arrival, membership):

@@ -1,14 +1,23 @@
 {% extends "members/branded_page.html" %}
+{% load i18n %}
 
 {% block introduction %}
-  Hello{% if name %} {{ name }}{% endif %}, you’re invited to the members’ app. Open this e-mail on your phone to join.
+  {% if name %}
+    {% blocktranslate %}Hello {{ name }}, you’re invited to the members’ app.{% endblocktranslate %}
+  {% else %}
+    {% translate "Hello, you’re invited to the members’ app." %}
+  {% endif %}
+  {% translate "Open this e-mail on your phone to join." %}
 {% endblock %}
 
 {% block button_url %}{{ invite_url }}{% endblock %}
 
 {% block footer %}
-  <p>The code works for {{ lifetime_days }} days. You can always sign in with {{ email }} instead.</p>
+  <p>
+    {% blocktranslate count days=lifetime_days %}The code works for {{ days }} day.{% plural %}The code works for {{ days }} days.{% endblocktranslate %}
+    {% blocktranslate %}You can always sign in with {{ email }} instead.{% endblocktranslate %}
+  </p>
   {% if is_administrator %}
-    <p>You are an administrator. Invite members and publish at <a href="{{ console_url }}">{{ console_url }}</a></p>
+    <p>{% blocktranslate %}You are an administrator. Invite members and publish at <a href="{{ console_url }}">{{ console_url }}</a>{% endblocktranslate %}</p>
   {% endif %}
 {% endblock %}

@@ -1,0 +1,58 @@
+from datetime import datetime
+from uuid import UUID
+
+from foyer.core.responses import ApiStruct, Page
+from foyer.notifications.kinds import Message, PreferenceGroup
+from foyer.notifications.models import NotificationRecord
+
+
+class NotificationResponse(ApiStruct):
+    """`kind` and `targetType` are open sets: an app must accept values that it does not know.
+
+    `concernedMembershipIds` is empty when the notification concerns only the reader.
+    """
+
+    id: UUID
+    tenant_id: UUID
+    kind: str
+    title: str
+    body: str
+    target_type: str
+    target_id: UUID
+    read: bool
+    sent_at: datetime
+    concerned_membership_ids: list[UUID] = []
+
+
+class NotificationPage(Page):
+    results: list[NotificationResponse]
+    unread_count: int
+
+
+class NotificationPreferenceResponse(ApiStruct):
+    kind: str
+    group: PreferenceGroup
+    is_time_critical: bool
+    is_enabled: bool
+
+
+class NotificationPreferencePage(Page):
+    results: list[NotificationPreferenceResponse]
+
+
+def build_notification_response(
+    record: NotificationRecord, message: Message
+) -> NotificationResponse:
+    notification = record.notification
+    return NotificationResponse(
+        id=record.id,
+        tenant_id=record.tenant_id,
+        kind=notification.kind,
+        title=message.title,
+        body=message.body,
+        target_type=notification.target_type,
+        target_id=notification.target_id,
+        read=record.read,
+        sent_at=notification.sent_at,
+        concerned_membership_ids=record.concerned_membership_ids,
+    )

@@ -1,0 +1,112 @@
+from importlib import import_module
+
+import pytest
+from django.conf import settings
+from django.utils import timezone
+
+from foyer.core.locales import ClientLocale
+from foyer.delivery.kinds import DOMAINS, KINDS
+from foyer.delivery.rendering import render_message
+from foyer.delivery.visibility import VISIBILITY_QUERIES
+from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE, TargetType
+from foyer.notifications.models import Notification
+from foyer.tenants.formatting import activate_locale
+from foyer.tenants.models import Tenant
+
+MEETING = {"title": "AGM", "starts_at": "2029-07-05T17:00:00Z", "site_name": "Hall"}
+EVENT = {**MEETING, "title": "Regatta", "ends_at": "2029-07-05T18:00:00Z"}
+ASSET = {"name": "Radio", "tag": "A-1"}
+VISIT = {"visitor_name": "Ida", "kiosk_name": "Reception"}
+START = "Thu 5 Jul, 18:00 · Hall"
+PERIOD = "Thu 5 Jul, 18:00–19:00 · Hall"
+
+# Databases hold parameters in these forms, so change only the expected text of a row.
+STORED_EXAMPLES = [
+    ("event_published", EVENT, ("New event: Regatta", PERIOD)),
+    (
+        "event_published",
+        {**EVENT, "is_weekly": True},
+        ("New event: Regatta", f"Weekly from {PERIOD}"),
+    ),
+    ("event_promoted", EVENT, ("You’re in: Regatta", "A place came free and it’s yours.")),
+    ("event_moved", EVENT, ("Regatta has moved", f"Now {PERIOD}")),
+    ("event_cancelled", EVENT, ("Cancelled: Regatta", f"It was planned for {PERIOD}")),
+    (
+        "event_cancelled",
+        {**EVENT, "is_removal": True},
+        ("You’re off the list: Regatta", "An administrator cancelled your reply."),
+    ),
+    ("event_reminder", EVENT, ("Reminder: Regatta", PERIOD)),
+    ("meeting_published", MEETING, ("New meeting: AGM", START)),
+    ("meeting_moved", MEETING, ("Moved: AGM", START)),
+    ("meeting_cancelled", MEETING, ("Cancelled: AGM", START)),
+    ("task_assigned", {"title": "Sweep"}, ("New task for you", "Sweep")),
+    (
+        "booking_cancelled",
+        {"resource_name": "Desk", "starts_at": "2029-07-05T17:00:00Z"},
+        (
+            "Booking cancelled: Desk",
+            "An administrator cancelled your booking for Thu 5 Jul, 18:00.",
+        ),
+    ),
+    ("post_published", {"title": "News", "excerpt": "We won."}, ("News", "We won.")),
+    ("article_published", {"title": "Rules", "excerpt": "Be kind."}, ("Rules", "Be kind.")),
+    ("file_published", {"name": "Map.pdf"}, ("Map.pdf", "A file was shared with you.")),
+    (
+        "file_published",
+        {"name": "Map.pdf", "is_update": True},
+        ("Map.pdf", "This file was updated."),
+    ),
+    ("form_published", {"title": "Consent"}, ("Consent", "A form is ready for you to fill in.")),
+    ("asset_assigned", ASSET, ("Assigned to you: Radio", "A-1 · No return date")),
+    (
+        "asset_due",
+        {**ASSET, "due_back": "2029-07-05"},
+        ("Remember to return: Radio", "A-1 · Due back Thursday 5 July"),
+    ),
+    ("visit_arrived", VISIT, ("Ida has arrived", "Checked in at Reception.")),
+    (
+        "visit_arrived",
+        {**VISIT, "company": "Acme"},
+        ("Ida has arrived", "From Acme · Checked in at Reception."),
+    ),
+    (
+        "challenge_published",
+        {"title": "Steps"},
+        ("New challenge: Steps", "See the details and join in."),
+    ),
+    (
+        "challenge_published",
+        {"title": "Steps", "is_update": True},
+        ("Challenge updated: Steps", "See the details and join in."),
+    ),
+]
+
+
+@pytest.mark.parametrize(("kind_name", "parameters", "expected_message"), STORED_EXAMPLES)
+def test_stored_parameters_render(kind_name, parameters, expected_message):
+    notification = Notification(kind=kind_name, parameters=parameters)
+
+    with activate_locale(ClientLocale("en-GB", "Europe/London"), Tenant()) as formatter:
+        assert render_message(notification, [], formatter) == expected_message
+
+
+def test_every_kind_has_a_stored_example():
+    assert {kind_name for kind_name, _, _ in STORED_EXAMPLES} == set(KINDS)
+
+
+def test_every_domain_with_notifications_is_listed():
+    paths = settings.BASE_DIR.glob("foyer/*/notifications.py")
+
+    modules = {import_module(f"foyer.{path.parent.name}.notifications") for path in paths}
+
+    assert modules == set(DOMAINS)
+
+
+def test_every_target_type_has_module():
+    assert set(MODULE_BY_TARGET_TYPE) == set(TargetType)
+
+
+@pytest.mark.parametrize("target_type", sorted({kind.target_type for kind in KINDS.values()}))
+def test_target_type_has_visibility_query(target_type, membership):
+    assert list(VISIBILITY_QUERIES[target_type](membership, timezone.now())) == []

@@ -1,0 +1,1 @@
+"""The queue of all e-mail but sign-in codes. foyer.delivery sends it."""

@@ -1,1 +1,0 @@
-"""Sends NotificationRecords after commit: over sockets first, then by push or e-mail."""
