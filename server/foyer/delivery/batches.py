@@ -9,7 +9,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from foyer.core.locales import ClientLocale
-from foyer.delivery.kinds import KINDS
+from foyer.delivery.domains import KINDS
 from foyer.delivery.rendering import load_concerned_names, render_message
 from foyer.delivery.visibility import list_members_with_access
 from foyer.notifications.frames import NotificationPayload

@@ -6,7 +6,7 @@ from django.utils.translation import gettext as _
 from foyer.accounts.models import User
 from foyer.accounts.queries import get_latest_client_locale
 from foyer.delivery.batches import Batch, Recipient, load_batch
-from foyer.delivery.kinds import get_expiry_time
+from foyer.delivery.domains import get_expiry_time
 from foyer.delivery.rendering import render_message
 from foyer.mail.kinds import MailKind, MailParameters
 from foyer.mail.services import enqueue_mail

@@ -9,7 +9,7 @@ from django.db.models import Case, QuerySet, When
 from django.utils import timezone
 
 from foyer.delivery.batches import Batch, load_batch
-from foyer.delivery.kinds import get_expiry_time
+from foyer.delivery.domains import get_expiry_time
 from foyer.delivery.push import send_pushes
 from foyer.delivery.retries import schedule_retry
 from foyer.delivery.sockets import send_to_sockets

@@ -1,4 +1,4 @@
-from foyer.delivery.kinds import KINDS
+from foyer.delivery.domains import KINDS
 from foyer.delivery.responses import NotificationPreferenceResponse
 from foyer.notifications.models import MutedKind
 from foyer.tenants.models import Membership

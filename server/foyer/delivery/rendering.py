@@ -7,7 +7,7 @@ import msgspec
 from django.utils.translation import gettext as _
 
 from foyer.core.locales import ClientLocale
-from foyer.delivery.kinds import KINDS
+from foyer.delivery.domains import KINDS
 from foyer.notifications.kinds import Message, PreferenceGroup, join_details
 from foyer.notifications.models import Notification, NotificationRecord
 from foyer.tenants.formatting import Formatter, activate_locale

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from foyer.delivery.kinds import KINDS
+from foyer.delivery.domains import KINDS
 
 
 class NotificationPreferenceSerializer(serializers.Serializer):

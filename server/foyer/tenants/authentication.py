@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db.models import F
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
@@ -9,7 +10,7 @@ from foyer.accounts.authentication import get_bearer_token
 from foyer.accounts.models import DeviceSession, User
 from foyer.accounts.services import update_client_locale
 from foyer.accounts.tokens import decode_token
-from foyer.core.errors import ApiError, ForbiddenError
+from foyer.core.errors import ForbiddenError
 from foyer.core.locales import ClientLocale, read_client_locale
 from foyer.tenants.models import Membership
 
@@ -59,7 +60,9 @@ class MembershipAuthentication(BaseAuthentication):
         try:
             tenant_id = UUID(request.META.get("HTTP_X_TENANT_ID", ""))
         except ValueError:
-            raise ApiError("tenant_required", "The X-Tenant-Id header must be a UUID.") from None
+            raise ValidationError(
+                "The X-Tenant-Id header must be a UUID.", code="tenant_required"
+            ) from None
         client_locale = read_client_locale(request)
         membership = authenticate_membership(claims.device_session_id, tenant_id, client_locale)
         return membership.get_user(), membership

@@ -5,9 +5,8 @@ from django.conf import settings
 from django.utils import timezone
 
 from foyer.core.locales import ClientLocale
-from foyer.delivery.kinds import DOMAINS, KINDS
+from foyer.delivery.domains import DOMAINS, KINDS
 from foyer.delivery.rendering import render_message
-from foyer.delivery.visibility import VISIBILITY_QUERIES
 from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE, TargetType
 from foyer.notifications.models import Notification
 from foyer.tenants.formatting import activate_locale
@@ -100,7 +99,7 @@ def test_every_domain_with_notifications_is_listed():
 
     modules = {import_module(f"foyer.{path.parent.name}.notifications") for path in paths}
 
-    assert modules == set(DOMAINS)
+    assert modules == {domain.notifications for domain in DOMAINS.values()}
 
 
 def test_every_target_type_has_module():
@@ -109,4 +108,4 @@ def test_every_target_type_has_module():
 
 @pytest.mark.parametrize("target_type", sorted({kind.target_type for kind in KINDS.values()}))
 def test_target_type_has_visibility_query(target_type, membership):
-    assert list(VISIBILITY_QUERIES[target_type](membership, timezone.now())) == []
+    assert list(DOMAINS[target_type].list_visible_rows(membership, timezone.now())) == []

@@ -1,4 +1,4 @@
-from foyer.delivery.kinds import KINDS
+from foyer.delivery.domains import KINDS
 from foyer.tenants.modules import Module
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory

@@ -1,0 +1,77 @@
+"""The domains that send notifications, and all of their kinds."""
+
+from collections.abc import Callable
+from datetime import datetime
+from types import ModuleType
+from typing import Any, NamedTuple
+
+from django.db.models import QuerySet
+
+from foyer.assets import notifications as assets
+from foyer.assets.queries import list_visible_assets
+from foyer.bookings import notifications as bookings
+from foyer.bookings.queries import list_visible_bookings
+from foyer.challenges import notifications as challenges
+from foyer.challenges.queries import list_visible_challenges
+from foyer.events import notifications as events
+from foyer.events.queries import list_visible_events
+from foyer.files import notifications as files
+from foyer.files.queries import list_visible_files
+from foyer.forms import notifications as forms
+from foyer.forms.queries import list_visible_forms
+from foyer.knowledge import notifications as knowledge
+from foyer.knowledge.queries import list_visible_articles
+from foyer.meetings import notifications as meetings
+from foyer.meetings.queries import list_visible_meetings
+from foyer.news import notifications as news
+from foyer.news.queries import list_visible_posts
+from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.models import Notification
+from foyer.tasks import notifications as tasks
+from foyer.tasks.queries import list_visible_tasks
+from foyer.tenants.models import Membership
+from foyer.visits import notifications as visits
+from foyer.visits.queries import list_visible_visits
+
+
+class Domain(NamedTuple):
+    # The domain's notifications.py, which defines its kinds.
+    notifications: ModuleType
+    list_visible_rows: Callable[[Membership, datetime], QuerySet[Any]]
+    # Visibility of a personal target depends on the member; of any other, only on their groups.
+    is_personal: bool = False
+
+
+# By target type, in the order of the app's notification settings.
+DOMAINS: dict[str, Domain] = {
+    TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member)),
+    TargetType.MEETING: Domain(meetings, lambda member, now: list_visible_meetings(member)),
+    TargetType.TASK: Domain(
+        tasks, lambda member, now: list_visible_tasks(member), is_personal=True
+    ),
+    TargetType.BOOKING: Domain(
+        bookings, lambda member, now: list_visible_bookings(member), is_personal=True
+    ),
+    TargetType.POST: Domain(news, list_visible_posts),
+    TargetType.ARTICLE: Domain(knowledge, lambda member, now: list_visible_articles(member)),
+    TargetType.FILE: Domain(files, lambda member, now: list_visible_files(member)),
+    TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member)),
+    TargetType.ASSET: Domain(
+        assets, lambda member, now: list_visible_assets(member), is_personal=True
+    ),
+    TargetType.VISIT: Domain(
+        visits, lambda member, now: list_visible_visits(member), is_personal=True
+    ),
+    TargetType.CHALLENGE: Domain(challenges, lambda member, now: list_visible_challenges(member)),
+}
+
+KINDS: dict[str, NotificationKind[Any]] = {
+    value.name: value
+    for domain in DOMAINS.values()
+    for value in vars(domain.notifications).values()
+    if isinstance(value, NotificationKind)
+}
+
+
+def get_expiry_time(notification: Notification) -> datetime:
+    return notification.sent_at + KINDS[notification.kind].expiry
