@@ -2,7 +2,6 @@ from datetime import datetime
 from typing import TYPE_CHECKING, TypeAlias, TypedDict
 
 from django.db.models import FilteredRelation, Q, QuerySet
-from django.utils import timezone
 
 from foyer.news.models import Post
 from foyer.tenants.models import Membership, build_audience_filter
@@ -22,8 +21,7 @@ class OwnReadAnnotations(TypedDict):
 PostWithReadState: TypeAlias = "WithAnnotations[Post, OwnReadAnnotations]"
 
 
-def list_visible_posts(membership: Membership, now: datetime | None = None) -> QuerySet[Post]:
-    now = now or timezone.now()
+def list_visible_posts(membership: Membership, now: datetime) -> QuerySet[Post]:
     return Post.objects.filter(build_audience_filter(membership), published_at__lte=now)
 
 

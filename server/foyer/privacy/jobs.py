@@ -1,6 +1,7 @@
 import logging
 
 from celery import shared_task
+from django.utils import timezone
 
 from foyer.privacy.queries import list_due_requests
 from foyer.privacy.services import complete_deletion
@@ -10,7 +11,7 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def complete_due_deletions() -> None:
-    for request_id in list_due_requests().values_list("id", flat=True):
+    for request_id in list_due_requests(timezone.now()).values_list("id", flat=True):
         try:
             complete_deletion(request_id)
         except Exception:

@@ -1,5 +1,6 @@
+from datetime import datetime
+
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from foyer.accounts.models import User
 from foyer.privacy.models import GRACE_PERIOD, DeletionRequest, DeletionStatus
@@ -10,7 +11,7 @@ def list_pending_requests(user: User) -> QuerySet[DeletionRequest]:
     return requests.select_related("tenant").order_by("requested_at")
 
 
-def list_due_requests() -> QuerySet[DeletionRequest]:
+def list_due_requests(now: datetime) -> QuerySet[DeletionRequest]:
     return DeletionRequest.objects.filter(
-        status=DeletionStatus.PENDING, requested_at__lte=timezone.now() - GRACE_PERIOD
+        status=DeletionStatus.PENDING, requested_at__lte=now - GRACE_PERIOD
     )

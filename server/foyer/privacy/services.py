@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.http import Http404
-from django.utils import translation
+from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
@@ -95,7 +95,9 @@ def enqueue_confirmation(user: User, tenant: Tenant | None) -> None:
 @transaction.atomic
 def complete_deletion(request_id: UUID) -> None:
     """Erase the data of a due request. A request that was cancelled or completed is skipped."""
-    request = queries.list_due_requests().select_for_update().filter(id=request_id).first()
+    request = (
+        queries.list_due_requests(timezone.now()).select_for_update().filter(id=request_id).first()
+    )
     if request is None or request.user is None:
         return
     user = request.user
