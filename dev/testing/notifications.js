@@ -1,3 +1,4 @@
+import { BROADCAST_SPREAD_MS } from '@/lib/queries/updates';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -12,6 +13,12 @@ export async function runAndSettle(action) {
     await action();
   });
   await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Sends `frames` through the socket, and waits out the longest delay of their refetches. */
+export async function emitFrames({ socketConnector }, ...frames) {
+  await runAndSettle(() => frames.forEach(socketConnector.emitFrame));
+  await advanceTime(BROADCAST_SPREAD_MS);
 }
 
 /** `renderApp`, resolved once the first screen has loaded. */

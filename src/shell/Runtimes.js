@@ -1,4 +1,5 @@
 import { ReminderRuntime } from '@/features/events/reminders/ReminderRuntime';
+import { RsvpSummaryRuntime } from '@/features/events/RsvpSummaryRuntime';
 import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
 
@@ -22,6 +23,7 @@ export function MembershipRuntimes() {
   return (
     <>
       <LiveUpdates />
+      <RsvpSummaryRuntime />
       <MembershipNotifications />
       <FileCacheRuntime />
     </>

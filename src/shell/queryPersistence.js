@@ -3,8 +3,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { STORED_QUERIES_KEY } from '@/lib/queries/storedQueries';
 
-// Increment when a cached response's shape changes incompatibly; older caches are refetched.
-const CACHE_FORMAT_VERSION = '1';
+// Increment when a query's key or data changes incompatibly; older caches are refetched.
+const CACHE_FORMAT_VERSION = '2';
 // Android cannot read back an AsyncStorage entry above 2 MB. A character takes at most four
 // bytes once encoded as UTF-8 and then Base64.
 export const MAX_CACHE_LENGTH = 450_000;
@@ -34,7 +34,7 @@ export function serializeBoundedCache(persistedClient) {
   return JSON.stringify({ ...persistedClient, clientState: { queries, mutations: [] } });
 }
 
-/** Persists every query with data to `storage`, except those with `meta.isTransient`. */
+/** Persists every query with data to `storage`, except those with `meta.isTransient` or `isLocal`. */
 export function createPersistOptions(storage) {
   return {
     persister: createAsyncStoragePersister({
@@ -46,7 +46,7 @@ export function createPersistOptions(storage) {
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) =>
-        getAvailableData(state) !== undefined && !meta?.isTransient,
+        getAvailableData(state) !== undefined && !meta?.isTransient && !meta?.isLocal,
     },
   };
 }

@@ -14,7 +14,7 @@ export function LocalAttachment({ attachment, children }) {
     queryFn: () => fileStore.getUri(path),
     enabled: mimeType.startsWith('image/'),
     staleTime: 'static',
-    meta: { isTransient: true },
+    meta: { isLocal: true },
   });
   return (
     <AttachmentPreview

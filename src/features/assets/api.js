@@ -1,12 +1,10 @@
-import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queries/queryKeys';
-
-const LIST_KEY = [...queryKeys.assets, 'list'];
+import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
+import { getListKey } from '@/lib/queries/queryKeys';
 
 export function useAssetsQuery() {
-  return useListQuery(LIST_KEY, '/assets');
+  return useListQuery(getListKey('asset'), '/assets');
 }
 
 export function useAssetQuery(id) {
-  return useDetailQuery(queryKeys.assets, '/assets/{id}', id, { listKey: LIST_KEY });
+  return useDetailQuery('asset', '/assets/{id}', id, { startsFromList: true });
 }

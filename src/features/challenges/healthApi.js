@@ -2,34 +2,43 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { useScreenQuery } from '@/lib/queries/hooks';
 import { removeStoredQueries } from '@/lib/queries/storedQueries';
-import { useSession } from '@/lib/session/hooks';
+import { useApi, useSession } from '@/lib/session/hooks';
 import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
-import { getUtcOffsetMin, HEALTH_DATA_KEY, useSendChange } from './api';
+import { getUtcOffsetMin, useSaveChange } from './api';
 import { readPermittedTotals } from './healthSync';
 
 export function useHealthDataQuery() {
   const { accountApi } = useSession();
-  return useQuery({ queryKey: HEALTH_DATA_KEY, queryFn: () => accountApi.get('/me/health-data') });
+  return useScreenQuery({
+    queryKey: ['challenge', 'healthData'],
+    queryFn: () => accountApi.get('/me/health-data'),
+    // It covers every organisation, so the updates of this one cannot keep it current.
+    staleTime: 0,
+  });
 }
 
 /** Returns `healthSource`'s status. It is read again when the member returns from the store. */
 export function useHealthStatus() {
   const { healthSource } = useServices();
   return useQuery({
-    queryKey: [...queryKeys.challenges, 'healthStatus'],
+    queryKey: ['healthStatus'],
     queryFn: () => healthSource.getStatus(),
     staleTime: 0,
-    meta: { isTransient: true },
+    meta: { isLocal: true },
   }).data;
 }
 
 export function useDisableSyncMutation(id) {
-  const sendChange = useSendChange(id);
-  return useApiMutation({ mutationFn: () => sendChange('delete', '/challenges/{id}/sync') });
+  const api = useApi();
+  const saveChange = useSaveChange(id);
+  const params = { path: { id } };
+  return useApiMutation({
+    mutationFn: () => saveChange(api.delete('/challenges/{id}/sync', { params })),
+  });
 }
 
 /**
@@ -38,12 +47,14 @@ export function useDisableSyncMutation(id) {
  */
 export function useSyncMutation({ id, metric, maxDailyValue }) {
   const { healthSource } = useServices();
-  const sendChange = useSendChange(id);
+  const api = useApi();
+  const saveChange = useSaveChange(id);
+  const params = { path: { id } };
   return useApiMutation({
     async mutationFn({ days, replacedDays }) {
       const totals = await readPermittedTotals(healthSource, metric, days);
       if (totals === null) {
-        await sendChange('delete', '/challenges/{id}/sync');
+        await saveChange(api.delete('/challenges/{id}/sync', { params }));
         return { isDenied: true };
       }
       // The server refuses an impossible value, which would block every other day too.
@@ -56,7 +67,7 @@ export function useSyncMutation({ id, metric, maxDailyValue }) {
         replacedDays: replacedDays.filter((day) => !excessiveDays.includes(day)),
         utcOffsetMin: getUtcOffsetMin(),
       };
-      await sendChange('put', '/challenges/{id}/sync', { body });
+      await saveChange(api.put('/challenges/{id}/sync', { params, body }));
       return { syncedCount: dailyTotals.length, excessiveDays };
     },
   });
@@ -64,7 +75,7 @@ export function useSyncMutation({ id, metric, maxDailyValue }) {
 
 /** Leaves no synced value in any organisation's cache, even when a refetch fails. */
 async function purgeCachedChallenges(session, queryClient) {
-  const queryKey = queryKeys.challenges;
+  const queryKey = ['challenge'];
   await removeStoredQueries(session, queryKey);
   await queryClient.invalidateQueries({ queryKey });
   await queryClient.resetQueries({ queryKey, predicate: ({ state }) => state.isInvalidated });

@@ -1,16 +1,21 @@
 import { addMonths } from 'date-fns/addMonths';
 import { useEffect } from 'react';
 
-import { updatePagedItems } from '@/lib/api/pagination';
-import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { getDetailKey, queryKeys } from '@/lib/queries/queryKeys';
+import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
+import { getDetailsKey, getListKey } from '@/lib/queries/queryKeys';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['EventResponse']} Event */
 
-const LISTS_KEY = [...queryKeys.events, 'list'];
+/** The queries that hold the same events whatever the member replies. */
+export const UNFILTERED_EVENT_KEYS = [
+  getDetailsKey('event'),
+  getListKey('event', 'all'),
+  getListKey('event', 'past'),
+  getListKey('event', 'month'),
+];
 
 export function useEventsQuery(filter) {
-  return useListQuery([...LISTS_KEY, filter], '/events', { query: { filter } });
+  return useListQuery(getListKey('event', filter), '/events', { query: { filter } });
 }
 
 /** Loads every event that overlaps the month beginning at `monthStart`. */
@@ -19,7 +24,9 @@ export function useMonthEventsQuery(monthStart) {
     endsAfter: monthStart.toISOString(),
     startsBefore: addMonths(monthStart, 1).toISOString(),
   };
-  const query = useListQuery([...LISTS_KEY, period], '/events/calendar', { query: period });
+  const query = useListQuery(getListKey('event', 'month', period), '/events/calendar', {
+    query: period,
+  });
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) fetchNextPage();
@@ -28,11 +35,5 @@ export function useMonthEventsQuery(monthStart) {
 }
 
 export function useEventQuery(id) {
-  return useDetailQuery(queryKeys.events, '/events/{id}', id, { listKey: LISTS_KEY });
-}
-
-/** Writes `event` to its detail and to every list that holds it. */
-export function setCachedEvent(queryClient, event) {
-  queryClient.setQueryData(getDetailKey(queryKeys.events, event.id), event);
-  updatePagedItems(queryClient, LISTS_KEY, (item) => (item.id === event.id ? event : item));
+  return useDetailQuery('event', '/events/{id}', id, { startsFromList: true });
 }

@@ -44,15 +44,30 @@ export function needsConfirmation(event, action) {
   return action === 'leave_waitlist' || (isReleasingCapacity && event.waitlistCount > 0);
 }
 
-/** Returns the event to show while `request` is pending, or null for a claim on capacity. */
+/** Returns the event to show while `request` is pending. A claim on capacity changes nothing yet. */
 export function predictEvent(event, request) {
   if (request.status === event.rsvp?.status) {
     return { ...event, rsvp: { ...event.rsvp, ...request } };
   }
   const rsvp = { waitlistPosition: null, reminderOffsetMin: null, ...request };
   if (hasActiveRsvp({ rsvp })) {
-    return event.capacity === null ? { ...event, rsvp, permittedActions: ['decline'] } : null;
+    return event.capacity === null ? { ...event, rsvp, permittedActions: ['decline'] } : event;
   }
   const nextAction = event.waitlistCount > 0 ? 'join_waitlist' : 'attend';
   return { ...event, rsvp, permittedActions: [nextAction] };
+}
+
+/**
+ * Returns `event` with the counts and actions of `summary`, unless `event` is at least as new.
+ *
+ * @param {import('./api').Event} event
+ * @param {import('@/lib/api/schema').components['schemas']['RsvpSummary']} [summary]
+ */
+export function applyRsvpSummary(event, summary) {
+  if (!summary || summary.rsvpVersion <= event.rsvpVersion) return event;
+  const { permittedActionsByStatus, ...values } = summary;
+  // The summary is the same for the whole audience, which includes guardians who cannot reply.
+  if (event.permittedActions.length === 0) return { ...event, ...values };
+  const permittedActions = permittedActionsByStatus[event.rsvp?.status ?? 'unanswered'];
+  return { ...event, ...values, permittedActions };
 }

@@ -4,63 +4,52 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useNotificationPermission } from '@/lib/device/notificationPermission';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
-import { useMembership } from '@/lib/session/hooks';
+import { invalidateTarget } from '@/lib/queries/invalidation';
+import { buildItemPatches } from '@/lib/queries/patches';
+import { useMembership, useSession } from '@/lib/session/hooks';
 import { triggerLightHaptic } from '@/lib/ui/haptics';
 import { showErrorToast, showToast } from '@/lib/ui/toast';
 
-import { setCachedEvent } from './api';
+import { UNFILTERED_EVENT_KEYS } from './api';
 import { useReminderSync } from './reminders/reminderSync';
 import { buildRsvpRequest, hasActiveRsvp, predictEvent } from './rsvp';
 
-const AFFECTED_KEYS = [queryKeys.events, queryKeys.agenda, queryKeys.home];
-
-/** A refetch that began before the change would overwrite it. A first load must finish. */
-function cancelRefetches(queryClient) {
-  return queryClient.cancelQueries({
-    queryKey: queryKeys.events,
-    predicate: (query) => query.state.data !== undefined,
-  });
-}
-
-/** `mutate` takes `{status, reminderOffsetMin?}`. `onSaved` receives the server's event. */
+/**
+ * `mutate` takes `{status, reminderOffsetMin?}`. `onSaved` receives the server's event.
+ *
+ * @param {import('./api').Event} event
+ * @param {{onSaved?: (savedEvent: import('./api').Event) => void}} [options]
+ */
 export function useRsvpMutation(event, { onSaved } = {}) {
   const { t } = useTranslation();
   const { api, tenant } = useMembership();
+  const { updates } = useSession();
   const queryClient = useQueryClient();
   const reminderSync = useReminderSync();
   const { offerPermission } = useNotificationPermission();
-  const mutationKey = ['rsvp', event.id];
-  const isLatestRequest = () => queryClient.isMutating({ mutationKey }) === 1;
+  const { id } = event;
 
   const mutation = useApiMutation({
-    mutationKey,
+    // A new key detaches a pending request when a recycled row passes another event.
+    mutationKey: ['rsvp', id],
     // A scope sends quick successive changes in order.
-    scope: { id: event.id },
+    scope: { id },
     meta: { hasOwnErrorDisplay: true },
-    mutationFn: (body) =>
-      api.put('/events/{id}/rsvp', { params: { path: { id: event.id } }, body }),
-    async onMutate(request) {
-      triggerLightHaptic();
-      const predictedEvent = predictEvent(event, request);
-      if (!predictedEvent) return null;
-      await cancelRefetches(queryClient);
-      setCachedEvent(queryClient, predictedEvent);
-      return event;
-    },
+    mutationFn: (body) => api.put('/events/{id}/rsvp', { params: { path: { id } }, body }),
+    listPatches: (request, savedEvent) =>
+      buildItemPatches('event', id, () => savedEvent ?? predictEvent(event, request)),
+    onMutate: triggerLightHaptic,
     onSuccess(savedEvent) {
-      if (isLatestRequest()) setCachedEvent(queryClient, savedEvent);
+      updates.acknowledgeVersion(id, savedEvent.rsvpVersion);
+      invalidateTarget(queryClient, 'event', id, { patchedKeys: UNFILTERED_EVENT_KEYS });
       reminderSync.applyRsvp(tenant.id, savedEvent);
       if (hasActiveRsvp(savedEvent)) offerPermission();
       onSaved?.(savedEvent);
     },
-    onError(error, request, previousEvent) {
-      if (previousEvent) setCachedEvent(queryClient, previousEvent);
+    onError(error) {
+      invalidateTarget(queryClient, 'event', id);
       if (error.code === 'event_full') offerWaitlist(error);
       else showErrorToast(error);
-    },
-    onSettled() {
-      if (isLatestRequest()) invalidateQueryKeys(queryClient, AFFECTED_KEYS);
     },
   });
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { isModuleEnabled } from '@/lib/navigation/modules';
-import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/queries/updates';
+import { FULL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useIsOffline, useSession, useTenant } from '@/lib/session/hooks';
 
 import { useFileCache } from './cache/useFileCache';
@@ -30,7 +30,7 @@ export function FileCacheRuntime() {
 
   useEffect(
     () =>
-      subscribeToUpdateBatches(session, async (updates) => {
+      session.updates.subscribeToBatches(async (updates) => {
         const isAffected = updates.some(
           ({ tenantId, type }) => tenantId === tenant.id && RELEVANT_UPDATE_TYPES.includes(type),
         );

@@ -1,26 +1,24 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
+import { getListKey } from '@/lib/queries/queryKeys';
 import { useServices } from '@/services/ServicesContext';
 
 import { findEntry } from './cache/cacheEntries';
 import { useFileCache, useFileCacheState } from './cache/useFileCache';
 
-const FOLDER_LIST_KEY = [...queryKeys.files, 'list'];
-
 /** `folderId` is undefined for the top level. */
 export function useFolderQuery(folderId) {
-  return useListQuery([...FOLDER_LIST_KEY, folderId ?? null], '/files', { query: { folderId } });
+  return useListQuery(getListKey('file', folderId ?? null), '/files', { query: { folderId } });
 }
 
 /** Returns the query of the file's details, and `file`, which the offline copy can also supply. */
 export function useFileDetails(id) {
   const fileCache = useFileCache();
   const cachedFile = useFileCacheState(({ entries }) => findEntry(entries, id)?.file);
-  const query = useDetailQuery(queryKeys.files, '/files/{id}', id, {
-    listKey: FOLDER_LIST_KEY,
+  const query = useDetailQuery('file', '/files/{id}', id, {
+    startsFromList: true,
     refetchOnMount: 'always',
   });
   const isUnavailable = query.error?.status === 404;
@@ -46,6 +44,6 @@ export function useLocalCopyQuery(file) {
     // The copy can be evicted once its screen has closed.
     gcTime: 0,
     refetchOnWindowFocus: false,
-    meta: { isTransient: true },
+    meta: { isLocal: true },
   });
 }

@@ -1,18 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
-
-import { cacheEntryDetails } from '@/lib/queries/agenda';
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { cacheEntryDetails, isKnownEntry } from '@/lib/queries/agenda';
+import { useScreenQuery } from '@/lib/queries/hooks';
+import { HOME_KEY } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 export function useHomeQuery() {
   const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.home,
+  return useScreenQuery({
+    queryKey: HOME_KEY,
     async queryFn({ client }) {
       const requestedAt = Date.now();
       const home = await api.get('/home');
-      cacheEntryDetails(client, home.entries, requestedAt);
-      return home;
+      const entries = home.entries.filter(isKnownEntry);
+      cacheEntryDetails(client, entries, requestedAt);
+      return { ...home, entries };
     },
   });
 }

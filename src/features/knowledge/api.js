@@ -1,30 +1,29 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { useDetailQuery, useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queries/queryKeys';
-import { useApi } from '@/lib/session/hooks';
+import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
+import { findListItem } from '@/lib/queries/pagination';
+import { getListKey } from '@/lib/queries/queryKeys';
 
-const CATEGORY_LIST_KEY = [...queryKeys.knowledge, 'categories'];
-
+/** The key is an article list's, because a category counts its articles. */
 export function useCategoriesQuery() {
-  const api = useApi();
-  return useQuery({ queryKey: CATEGORY_LIST_KEY, queryFn: () => api.get('/categories') });
+  return useListQuery(getListKey('article', 'categories'), '/categories');
 }
 
-/** Returns the category from the cached list, to title its screen before its articles load. */
+/**
+ * Returns the category from the cached list, to title its screen before its articles load.
+ *
+ * @returns {import('@/lib/api/schema').components['schemas']['CategoryResponse'] | undefined}
+ */
 export function useCachedCategory(id) {
-  const categories = useQueryClient().getQueryData(CATEGORY_LIST_KEY)?.results;
-  return categories?.find((category) => category.id === id);
+  return findListItem(useQueryClient(), 'article', id);
 }
 
 export function useArticlesQuery(categoryId) {
-  return useListQuery(
-    [...queryKeys.knowledge, 'articles', categoryId],
-    '/categories/{id}/articles',
-    { path: { id: categoryId } },
-  );
+  return useListQuery(getListKey('article', categoryId), '/categories/{id}/articles', {
+    path: { id: categoryId },
+  });
 }
 
 export function useArticleQuery(id) {
-  return useDetailQuery(queryKeys.knowledge, '/articles/{id}', id);
+  return useDetailQuery('article', '/articles/{id}', id);
 }

@@ -1,6 +1,6 @@
-import { useListQuery } from '@/lib/api/queries';
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { useListQuery } from '@/lib/queries/hooks';
+import { getListKey } from '@/lib/queries/queryKeys';
 
 export function useSitesQuery() {
-  return useListQuery(queryKeys.locations, '/sites');
+  return useListQuery(getListKey('site'), '/sites');
 }

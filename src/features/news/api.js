@@ -1,71 +1,50 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { findPagedItem } from '@/lib/api/pagination';
-import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
+import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
+import { invalidateTarget } from '@/lib/queries/invalidation';
+import { findListItem, mapPages } from '@/lib/queries/pagination';
+import { buildItemPatches, buildTypePatches } from '@/lib/queries/patches';
+import { getDetailsKey, getListKey, HOME_KEY } from '@/lib/queries/queryKeys';
 import { useApi, useIsOffline } from '@/lib/session/hooks';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['PostResponse']} Post */
 
-const POST_LIST_KEY = [...queryKeys.news, 'list'];
-const UNREAD_COUNT_KEYS = [POST_LIST_KEY, queryKeys.home];
-
 export function usePostsQuery() {
-  return useListQuery(POST_LIST_KEY, '/posts');
+  return useListQuery(getListKey('post'), '/posts');
 }
 
 export function usePostQuery(id) {
-  return useDetailQuery(queryKeys.news, '/posts/{id}', id);
+  return useDetailQuery('post', '/posts/{id}', id);
 }
 
-/** Marks `postId`, or every post when it is undefined, as read in the list and on Home. */
-function markCachedPostsRead(queryClient, postId) {
-  const lowerCount = (unreadCount) => (postId ? Math.max(unreadCount - 1, 0) : 0);
-  const updatePage = (page) => ({
-    ...page,
-    unreadCount: lowerCount(page.unreadCount),
-    results: page.results.map((post) =>
-      !postId || post.id === postId ? { ...post, isRead: true } : post,
-    ),
-  });
-  queryClient.setQueryData(
-    POST_LIST_KEY,
-    (list) => list && { ...list, pages: list.pages.map(updatePage) },
-  );
-  queryClient.setQueryData(queryKeys.home, (home) => {
-    if (!home?.badgeCounts.news) return undefined;
-    return {
-      ...home,
-      badgeCounts: { ...home.badgeCounts, news: lowerCount(home.badgeCounts.news) },
-    };
-  });
+function markRead(post) {
+  return { ...post, isRead: true };
 }
 
-function useOptimisticReadOptions() {
-  const queryClient = useQueryClient();
-  return {
-    async onMutate(postId) {
-      await Promise.all(
-        UNREAD_COUNT_KEYS.map((queryKey) => queryClient.cancelQueries({ queryKey })),
-      );
-      const snapshots = UNREAD_COUNT_KEYS.map((key) => [key, queryClient.getQueryData(key)]);
-      markCachedPostsRead(queryClient, postId);
-      return snapshots;
-    },
-    onError(error, postId, snapshots) {
-      for (const [queryKey, data] of snapshots) queryClient.setQueryData(queryKey, data);
-    },
-    onSettled: () => invalidateQueryKeys(queryClient, [queryKeys.news, queryKeys.home]),
-  };
+/** Returns the patches that map the unread count of the list and of Home. */
+function buildCountPatches(updateCount) {
+  const updatePage = (page) => ({ ...page, unreadCount: updateCount(page.unreadCount) });
+  const updateHome = (home) => ({
+    ...home,
+    badgeCounts: { ...home.badgeCounts, news: updateCount(home.badgeCounts.news) },
+  });
+  return [
+    { queryKey: getListKey('post'), updateData: (list) => mapPages(list, updatePage) },
+    { queryKey: HOME_KEY, updateData: updateHome },
+  ];
 }
 
 export function useMarkAllReadMutation() {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: () => api.post('/posts/read-all'),
-    ...useOptimisticReadOptions(),
+    listPatches: () => [...buildTypePatches('post', markRead), ...buildCountPatches(() => 0)],
+    onSettled() {
+      invalidateTarget(queryClient, 'post', null);
+    },
   });
 }
 
@@ -79,13 +58,19 @@ export function useMarkPostRead(id, post) {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const markedId = useRef(null);
-  const { mutate } = useMutation({
+  const { mutate } = useApiMutation({
     mutationFn: (postId) => api.post('/posts/{id}/read', { params: { path: { id: postId } } }),
     // The member asked for nothing, so a failure only leaves the post unread.
     meta: { hasOwnErrorDisplay: true },
-    ...useOptimisticReadOptions(),
+    listPatches: (postId) => [
+      ...buildItemPatches('post', postId, markRead),
+      ...buildCountPatches((unreadCount) => Math.max(unreadCount - 1, 0)),
+    ],
+    onSettled(response, error, postId) {
+      invalidateTarget(queryClient, 'post', postId, { patchedKeys: [getDetailsKey('post')] });
+    },
   });
-  const isUnread = (findPagedItem(queryClient, POST_LIST_KEY, id) ?? post)?.isRead === false;
+  const isUnread = (findListItem(queryClient, 'post', id) ?? post)?.isRead === false;
 
   useEffect(() => {
     if (!isUnread || isOffline || markedId.current === id) return;

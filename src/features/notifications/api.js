@@ -1,18 +1,17 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { usePagedQuery } from '@/lib/api/pagination';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
+import { usePagedQuery, useScreenQuery } from '@/lib/queries/hooks';
+import { mapPages, mergePages } from '@/lib/queries/pagination';
+import { getListKey, HOME_KEY } from '@/lib/queries/queryKeys';
+import { BELL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useApi, useMembership, useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['NotificationResponse']} Notification */
 
-const LIST_KEY = [...queryKeys.notifications, 'list'];
-const PREFERENCES_KEY = [...queryKeys.notifications, 'preferences'];
-
-/** The queries that show the unread count. The account holds it too. */
-export const BELL_QUERY_KEYS = [LIST_KEY, queryKeys.home];
+const LIST_KEY = getListKey(BELL_UPDATE_TYPE);
+const PREFERENCES_KEY = ['notificationPreferences'];
 
 export function useNotificationsQuery() {
   const { api, membershipId } = useMembership();
@@ -25,85 +24,75 @@ export function useNotificationsQuery() {
     // A different count means that a live update was missed, so Home and the badge are stale.
     if (page.unreadCount !== membership?.unreadCount) {
       session.syncWithServer();
-      invalidateQueryKeys(queryClient, [queryKeys.home]);
+      queryClient.invalidateQueries({ queryKey: HOME_KEY });
     }
     return page;
   }
 
-  return usePagedQuery({ queryKey: LIST_KEY, fetchPage });
+  return usePagedQuery(LIST_KEY, fetchPage);
 }
 
-function markPagesRead({ pages, pageParams }, isAffected, unreadCount) {
-  const markRead = (item) => (isAffected(item) && !item.read ? { ...item, read: true } : item);
-  return {
-    pageParams,
-    pages: pages.map((page) => ({ ...page, unreadCount, results: page.results.map(markRead) })),
-  };
+/** Marks record `id` as read, or every record when `id` is undefined. */
+function markListRead(list, id) {
+  const { results, unreadCount } = mergePages(list);
+  if (results.find((item) => item.id === id)?.read) return list;
+  return mapPages(list, (page) => ({
+    ...page,
+    unreadCount: id ? Math.max(unreadCount - 1, 0) : 0,
+    results: page.results.map((item) => (!id || item.id === id ? { ...item, read: true } : item)),
+  }));
 }
 
 /** `mutate` takes `{id}` for one record, or `{sentUntil}` for all records up to that time. */
 export function useMarkReadMutation(options) {
-  const { api, membershipId } = useMembership();
+  const { api, membershipId, tenant } = useMembership();
   const { pushGateway } = useServices();
   const session = useSession();
-  const queryClient = useQueryClient();
   return useApiMutation({
     ...options,
     mutationFn: ({ id, sentUntil }) =>
       id
         ? api.post('/notifications/{id}/read', { params: { path: { id } } })
         : api.post('/notifications/read-all', { body: { sentUntil } }),
-    async onMutate({ id }) {
-      const isAffected = (item) => !id || item.id === id;
+    listPatches: ({ id }) => [{ queryKey: LIST_KEY, updateData: (list) => markListRead(list, id) }],
+    onMutate({ id }) {
       pushGateway.dismissNotifications(
-        (item) => item.membershipId === membershipId && isAffected(item),
+        (item) => item.membershipId === membershipId && (!id || item.id === id),
       );
-      const previousData = queryClient.getQueryData(LIST_KEY);
-      if (!previousData) return undefined;
-      await queryClient.cancelQueries({ queryKey: LIST_KEY });
-      const unreadCount = id ? Math.max(previousData.pages[0].unreadCount - 1, 0) : 0;
-      queryClient.setQueryData(LIST_KEY, markPagesRead(previousData, isAffected, unreadCount));
-      return previousData;
     },
-    onError: (error, variables, previousData) => queryClient.setQueryData(LIST_KEY, previousData),
-    onSettled() {
-      invalidateQueryKeys(queryClient, BELL_QUERY_KEYS);
-      session.syncWithServer();
-    },
+    // An update also reaches the account's counts, and shares a batch with the server's own frame.
+    onSettled: () =>
+      session.updates.emit({ tenantId: tenant.id, type: BELL_UPDATE_TYPE, id: null }),
   });
 }
 
 export function usePreferencesQuery() {
   const api = useApi();
-  return useQuery({
+  return useScreenQuery({
     queryKey: PREFERENCES_KEY,
     queryFn: () => api.get('/notifications/preferences'),
   });
+}
+
+function applyPreference(page, { kind, isEnabled }) {
+  const results = page.results.map((item) => (item.kind === kind ? { ...item, isEnabled } : item));
+  return { ...page, results };
 }
 
 /** `mutate` takes `{kind, isEnabled}`. */
 export function usePreferenceMutation() {
   const api = useApi();
   const queryClient = useQueryClient();
-
-  function setCachedPreference(kind, isEnabled) {
-    queryClient.setQueryData(PREFERENCES_KEY, (page) => ({
-      ...page,
-      results: page.results.map((item) => (item.kind === kind ? { ...item, isEnabled } : item)),
-    }));
-  }
-
   return useApiMutation({
     // The scope sends quick toggles in order.
     scope: { id: 'notificationPreferences' },
     mutationFn: (body) => api.put('/notifications/preferences', { body }),
-    async onMutate({ kind, isEnabled }) {
-      await queryClient.cancelQueries({ queryKey: PREFERENCES_KEY });
-      setCachedPreference(kind, isEnabled);
-    },
-    onError(error, { kind, isEnabled }) {
-      setCachedPreference(kind, !isEnabled);
-      invalidateQueryKeys(queryClient, [PREFERENCES_KEY]);
+    listPatches: (body) => [
+      { queryKey: PREFERENCES_KEY, updateData: (page) => applyPreference(page, body) },
+    ],
+    // A request that times out may still have been applied.
+    onError() {
+      queryClient.invalidateQueries({ queryKey: PREFERENCES_KEY });
     },
   });
 }

@@ -67,8 +67,14 @@ it('renders "No longer available." for a deleted target', async () => {
   expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
 });
 
+it('skips an entry of an unknown kind', async () => {
+  await renderBell([notification, buildNotification({ kind: 'poll_opened' })]);
+
+  expect(screen.getAllByText(notification.title)).toHaveLength(1);
+});
+
 it('stays on the list for an unknown targetType', async () => {
-  await renderBell([buildNotification({ kind: 'poll_opened', targetType: 'poll' })]);
+  await renderBell([buildNotification({ targetType: 'poll' })]);
 
   await pressButton(/You’re in/);
 

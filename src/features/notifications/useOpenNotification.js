@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isModuleEnabled } from '@/lib/navigation/modules';
+import { isModuleEnabled, findTarget } from '@/lib/navigation/modules';
 import { navigateTo } from '@/lib/navigation/navigation';
-import { findTarget } from '@/lib/queries/targets';
 import { useSession, useTenant } from '@/lib/session/hooks';
 import { showToast } from '@/lib/ui/toast';
 

@@ -1,15 +1,17 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { downloadAuthorizedFile } from '@/lib/files/downloads';
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { useScreenQuery } from '@/lib/queries/hooks';
 import { useMembership, useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
+const DELETION_REQUESTS_KEY = ['deletionRequests'];
+
 export function useDeletionRequestsQuery() {
   const { accountApi } = useSession();
-  return useQuery({
-    queryKey: queryKeys.privacy,
+  return useScreenQuery({
+    queryKey: DELETION_REQUESTS_KEY,
     queryFn: () => accountApi.get('/me/deletion-requests'),
   });
 }
@@ -18,7 +20,7 @@ function useDeletionMutation(options) {
   const queryClient = useQueryClient();
   return useApiMutation({
     ...options,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.privacy }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DELETION_REQUESTS_KEY }),
   });
 }
 

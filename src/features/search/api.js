@@ -1,13 +1,13 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { useScreenQuery } from '@/lib/queries/hooks';
 import { useApi } from '@/lib/session/hooks';
 
 /** Each `text` has its own query key, so a late response cannot replace a newer one. */
 export function useSearchQuery(text, type) {
   const api = useApi();
-  return useQuery({
-    queryKey: [...queryKeys.search, text, type],
+  return useScreenQuery({
+    queryKey: ['search', text, type],
     // The previous results stay on screen while typing, so the data names its own request.
     queryFn: async () => ({
       text,

@@ -1,43 +1,34 @@
-import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { cacheEntryDetails } from '@/lib/queries/agenda';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
+import { cacheEntryDetails, isKnownEntry } from '@/lib/queries/agenda';
+import { useScreenQuery } from '@/lib/queries/hooks';
+import { invalidateTarget } from '@/lib/queries/invalidation';
+import { AGENDA_KEY } from '@/lib/queries/queryKeys';
 import { useApi } from '@/lib/session/hooks';
 
 import { applyTaskChange } from './taskChanges';
 
-const TASK_MUTATION_NAME = 'changeTask';
+/** @import { TaskChange } from './taskChanges' */
 
 export function useAgendaQuery() {
   const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.agenda,
+  return useScreenQuery({
+    queryKey: AGENDA_KEY,
     async queryFn({ client }) {
       const requestedAt = Date.now();
       const { results, distantTasks, waitlistedEventCount } = await api.get('/agenda');
-      cacheEntryDetails(client, results, requestedAt);
-      return { entries: [...results, ...distantTasks], waitlistedEventCount };
+      const knownResults = results.filter(isKnownEntry);
+      cacheEntryDetails(client, knownResults, requestedAt);
+      return { entries: [...knownResults, ...distantTasks], waitlistedEventCount };
     },
   });
 }
 
 /**
- * Returns `storedEntries` with every unconfirmed task change applied. The cache holds only
- * confirmed data, so a refetch cannot revert a pending change and a failure needs no rollback.
+ * @param {import('@/lib/api/createApiClient').ApiClient} api
+ * @param {TaskChange} change
  */
-export function useOptimisticEntries(storedEntries) {
-  const pendingChanges = useMutationState({
-    filters: { mutationKey: [TASK_MUTATION_NAME], status: 'pending' },
-    select: (mutation) => mutation.state.variables,
-  });
-  return useMemo(
-    () => pendingChanges.reduce(applyTaskChange, storedEntries ?? []),
-    [pendingChanges, storedEntries],
-  );
-}
-
 function sendTaskChange(api, { operation, task, body }) {
   const params = { path: { id: task.id } };
   if (operation === 'create') return api.post('/tasks', { body });
@@ -46,24 +37,24 @@ function sendTaskChange(api, { operation, task, body }) {
   return api.delete('/tasks/{id}', { params });
 }
 
-/** `mutate` takes a {@link import('./taskChanges').TaskChange}. */
+/** @param {TaskChange} change */
+function listTaskPatches({ operation, task }, savedTask) {
+  const change = { operation, task: savedTask ?? task };
+  const updateData = (agenda) => ({ ...agenda, entries: applyTaskChange(agenda.entries, change) });
+  return [{ queryKey: AGENDA_KEY, updateData }];
+}
+
+/** `mutate` takes a {@link TaskChange}. */
 export function useTaskMutation() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationKey: [TASK_MUTATION_NAME],
     // Mutations of one scope run in order, so that Undo cannot overtake its deletion.
-    scope: { id: TASK_MUTATION_NAME },
+    scope: { id: 'tasks' },
     mutationFn: (change) => sendTaskChange(api, change),
-    onSuccess(savedTask, { operation, task }) {
-      const change = { operation, task: savedTask ?? task };
-      queryClient.setQueryData(
-        queryKeys.agenda,
-        (agenda) => agenda && { ...agenda, entries: applyTaskChange(agenda.entries, change) },
-      );
-    },
-    onSettled() {
-      invalidateQueryKeys(queryClient, [queryKeys.agenda, queryKeys.meetings, queryKeys.home]);
+    listPatches: listTaskPatches,
+    onSettled(savedTask, error, { task }) {
+      invalidateTarget(queryClient, 'task', task.id);
     },
   });
 }

@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { ApiError } from '@/lib/api/ApiError';
+import { AGENDA_KEY } from '@/lib/queries/queryKeys';
 import { showErrorToast } from '@/lib/ui/toast';
 
 /**
@@ -13,7 +15,9 @@ export function useSelectedTask(query) {
   const { taskId } = useLocalSearchParams();
   const selectTask = useCallback((id) => navigation.setParams({ taskId: id }), [navigation]);
   const isSelected = (entry) => entry.type === 'task' && entry.id === taskId;
-  const selectedTask = query.data?.entries.find(isSelected)?.detail;
+  // The editor takes the confirmed task, because a failed save must not reset its form.
+  const confirmedAgenda = useQueryClient().getQueryData(AGENDA_KEY);
+  const selectedTask = confirmedAgenda?.entries.find(isSelected)?.detail;
 
   // A newly assigned task can be missing from the cache, so only a refetch proves it is gone.
   const resolveMissingTask = useEffectEvent(async () => {

@@ -1,35 +1,35 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useDetailQuery, useListQuery } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { getDetailKey, invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
+import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
+import { invalidateTarget } from '@/lib/queries/invalidation';
+import { getDetailKey, getDetailsKey, getListKey } from '@/lib/queries/queryKeys';
 import { useApi, useSession } from '@/lib/session/hooks';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['VisitResponse']} Visit */
 
 export const NAME_MAX_LENGTH = 100;
-const LIST_KEY = [...queryKeys.visits, 'list'];
 
 /** @param {'upcoming' | 'past'} period */
 export function useVisitsQuery(period) {
-  return useListQuery([...LIST_KEY, period], '/visits', { query: { period } });
+  return useListQuery(getListKey('visit', period), '/visits', { query: { period } });
 }
 
 export function useVisitQuery(id) {
-  return useDetailQuery(queryKeys.visits, '/visits/{id}', id, { listKey: LIST_KEY });
+  return useDetailQuery('visit', '/visits/{id}', id, { startsFromList: true });
 }
 
+/** @param {(variables: {id: string}) => Promise<Visit | undefined>} mutationFn */
 function useVisitMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
-    /** @param {Visit | undefined} visit */
-    onSuccess(visit) {
-      if (visit) queryClient.setQueryData(getDetailKey(queryKeys.visits, visit.id), visit);
-      invalidateQueryKeys(queryClient, [LIST_KEY, queryKeys.home]);
+    onSuccess(visit, { id }) {
+      if (visit) queryClient.setQueryData(getDetailKey('visit', visit.id), visit);
+      invalidateTarget(queryClient, 'visit', id, { patchedKeys: [getDetailsKey('visit')] });
     },
-    onError() {
-      invalidateQueryKeys(queryClient, [queryKeys.visits]);
+    onError(error, { id }) {
+      invalidateTarget(queryClient, 'visit', id);
     },
   });
 }
@@ -48,12 +48,14 @@ export function useUpdateVisitMutation() {
 
 export function useCancelVisitMutation() {
   const api = useApi();
-  return useVisitMutation((id) => api.delete('/visits/{id}', { params: { path: { id } } }));
+  return useVisitMutation(({ id }) => api.delete('/visits/{id}', { params: { path: { id } } }));
 }
 
 export function useDepartureMutation() {
   const api = useApi();
-  return useVisitMutation((id) => api.post('/visits/{id}/departure', { params: { path: { id } } }));
+  return useVisitMutation(({ id }) =>
+    api.post('/visits/{id}/departure', { params: { path: { id } } }),
+  );
 }
 
 export function useStartKioskMutation() {

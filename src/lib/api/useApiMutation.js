@@ -1,17 +1,47 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { ApiError } from './ApiError';
+import { commitPatches } from '../queries/patches';
 import { useSession } from '../session/hooks';
 import { showErrorToast } from '../ui/toast';
+
+/** @import { UseMutationOptions, UseMutationResult } from '@tanstack/react-query' */
+/** @import { Patch } from '../queries/patches' */
 
 /**
  * `useMutation` for a change on the server. Offline, `mutate` explains and does nothing.
  * A failure shows a toast, unless `meta.hasOwnErrorDisplay` is true.
+ *
+ * `listPatches(variables)` gives the changes that screens show while the request is pending.
+ * After a success it is called again with the `response`, and those changes go into the cache.
+ *
+ * @template Data, Variables
+ * @param {UseMutationOptions<Data, ApiError, Variables>
+ *   & {listPatches?: (variables: Variables, response?: Data) => Patch[]}} options
+ * @returns {Pick<UseMutationResult<Data, ApiError, Variables>,
+ *   'mutate' | 'isPending' | 'variables' | 'error' | 'reset'>}
  */
-export function useApiMutation(options) {
+export function useApiMutation({ listPatches = () => [], onMutate, onSuccess, ...options }) {
   const { connection } = useSession();
-  const { mutate: startMutation, isPending, variables, error, reset } = useMutation(options);
+  const queryClient = useQueryClient();
+  const mutation = useMutation({
+    ...options,
+    onMutate(variables) {
+      onMutate?.(variables);
+      return { patches: listPatches(variables) };
+    },
+    onSuccess(response, variables) {
+      const patches = listPatches(variables, response);
+      commitPatches(queryClient, patches);
+      // A request in flight may predate the change, and its response would revert it.
+      for (const { queryKey } of patches) {
+        queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+      }
+      return onSuccess?.(response, variables);
+    },
+  });
+  const { mutate: startMutation, isPending, variables, error, reset } = mutation;
   const mutate = useCallback(
     (...args) => {
       if (connection.isOffline()) showErrorToast(new ApiError('offline'));

@@ -1,10 +1,16 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { getDetailKey, queryKeys } from './queryKeys';
-import { findTarget } from './targets';
+import { getDetailKey } from './queryKeys';
 import { toDate } from '../time/dates';
 
 /** @typedef {import('../api/schema').components['schemas']['AgendaResponse']['results'][0]} AgendaEntry */
+
+const ENTRY_TYPES = ['event', 'meeting', 'booking', 'task'];
+
+/** A newer server can send types that this version of the app cannot draw. */
+export function isKnownEntry({ type }) {
+  return ENTRY_TYPES.includes(type);
+}
 
 /**
  * Returns when `entry` starts or is due, or null for an undated task. A task without a time is
@@ -38,7 +44,7 @@ function getAnsweredAt(queryState) {
 export function cacheEntryDetails(queryClient, entries, requestedAt) {
   for (const { type, id, detail } of entries) {
     if (type === 'task') continue;
-    const queryKey = getDetailKey(queryKeys[findTarget(type).moduleKey], id);
+    const queryKey = getDetailKey(type, id);
     if (getAnsweredAt(queryClient.getQueryState(queryKey)) > requestedAt) continue;
     queryClient.setQueryData(queryKey, detail, { updatedAt: requestedAt });
   }

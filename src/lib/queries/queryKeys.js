@@ -1,31 +1,19 @@
-/**
- * The root key of each feature's queries. A feature appends to its own root, and invalidates
- * another feature's data by that feature's root.
- */
-export const queryKeys = {
-  agenda: ['agenda'],
-  assets: ['assets'],
-  bookings: ['bookings'],
-  challenges: ['challenges'],
-  events: ['events'],
-  files: ['files'],
-  forms: ['forms'],
-  home: ['home'],
-  knowledge: ['knowledge'],
-  locations: ['locations'],
-  meetings: ['meetings'],
-  news: ['news'],
-  notifications: ['notifications'],
-  privacy: ['privacy'],
-  search: ['search'],
-  visits: ['visits'],
-};
+// A target's keys start with its type, so invalidation and patches find them without a registry.
 
-/** The key of one item's detail. The agenda fills these, so that its items open offline. */
-export function getDetailKey(rootKey, id) {
-  return [...rootKey, 'detail', id];
+export const AGENDA_KEY = ['agenda'];
+export const HOME_KEY = ['home'];
+
+/** The key of a paged list of `type`. Without `parameters`, the prefix of all such lists. */
+export function getListKey(type, ...parameters) {
+  return [type, 'list', ...parameters];
 }
 
-export function invalidateQueryKeys(queryClient, keys) {
-  return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+/** The prefix of every detail key of `type`. */
+export function getDetailsKey(type) {
+  return [type, 'detail'];
+}
+
+/** The key of one item's detail. The agenda fills these, so that its items open offline. */
+export function getDetailKey(type, id) {
+  return [...getDetailsKey(type), id];
 }

@@ -6,7 +6,11 @@ const PENDING_REVOCATIONS_KEY = 'pendingRevocations';
 // Keeps the stored value below expo-secure-store's limit of about 2,048 bytes.
 const MAX_PENDING_REVOCATIONS = 5;
 
-/** Holds the device's tokens. Calls `onExpire` when the server rejects the refresh token. */
+/**
+ * Holds the device's tokens. Calls `onExpire` when the server rejects the refresh token.
+ *
+ * @param {{publicApi: import('../api/createApiClient').ApiClient}} options
+ */
 export function createCredentials({ secureStorage, publicApi, onExpire }) {
   const storage = createJsonStorage(secureStorage);
   // One object per sign-in, so that a late response cannot affect the next sign-in.

@@ -3,7 +3,11 @@ import { createJsonStorage } from '../data/jsonStorage';
 
 const KIOSK_KEY = 'kiosk';
 
-/** Owns the session's `kiosk` state: null, or `{deviceId, kioskToken, tenant, isRevoked?}`. */
+/**
+ * Owns the session's `kiosk` state: null, or `{deviceId, kioskToken, tenant, isRevoked?}`.
+ *
+ * @param {{publicApi: import('../api/createApiClient').ApiClient}} options
+ */
 export function createKioskMode({ services, store, connection, publicApi, signIn, signOut }) {
   const storage = createJsonStorage(services.secureStorage);
 

@@ -9,6 +9,7 @@ import { createApiClient } from '../api/createApiClient';
 import { createConnection } from '../api/createConnection';
 import { createEmitter } from '../data/createEmitter';
 import { createJsonStorage } from '../data/jsonStorage';
+import { createUpdateStream } from '../queries/updates';
 
 const SESSION_KEY = 'session';
 const SIGNED_OUT_STATE = { isSignedIn: false, account: null, activeTenantId: null };
@@ -130,8 +131,9 @@ export function createSession(services) {
   return {
     store,
     connection,
-    /** Emits `{tenantId, type, id}` for each live update or push; `type` is a target type. */
-    updates: createEmitter(),
+    updates: createUpdateStream(services),
+    /** Emits `{id, summary}` when anyone's reply changes the counts of event `id`. */
+    rsvpSummaries: createEmitter(),
     publicApi,
     accountApi,
     createTenantApi,

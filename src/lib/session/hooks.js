@@ -3,8 +3,22 @@ import { useStore } from 'zustand';
 
 import { selectIsOffline } from '../api/createConnection';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+/** @typedef {ReturnType<typeof import('./createSession').createSession>} Session */
+
+/**
+ * @typedef {object} ActiveMembership
+ * @property {Schemas['UserResponse']} user
+ * @property {Schemas['TenantResponse']} tenant
+ * @property {string} membershipId
+ * @property {Schemas['MembershipResponse']['role']} role
+ * @property {import('../api/createApiClient').ApiClient} api
+ * @property {ReturnType<typeof import('../data/jsonStorage').createJsonStorage>} storage
+ */
+
+/** @type {import('react').Context<Session>} */
 export const SessionContext = createContext(null);
-/** `{user, tenant, membershipId, role, api, storage}` of the active membership. */
+/** @type {import('react').Context<ActiveMembership>} */
 export const MembershipContext = createContext(null);
 
 export function useSession() {

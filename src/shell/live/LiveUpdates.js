@@ -1,23 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { BELL_QUERY_KEYS } from '@/features/notifications/api';
-import { invalidateQueryKeys, queryKeys } from '@/lib/queries/queryKeys';
-import { findTarget } from '@/lib/queries/targets';
-import {
-  BELL_UPDATE_TYPE,
-  FULL_UPDATE_TYPE,
-  subscribeToUpdateBatches,
-} from '@/lib/queries/updates';
+import { applyUpdates } from '@/lib/queries/invalidation';
 import { useSession, useTenant } from '@/lib/session/hooks';
 
-function listStaleQueryKeys({ type }) {
-  if (type === FULL_UPDATE_TYPE) return Object.values(queryKeys);
-  if (type === BELL_UPDATE_TYPE) return BELL_QUERY_KEYS;
-  return findTarget(type)?.queryNames.map((name) => queryKeys[name]) ?? [];
-}
-
-/** Refetches the active organisation's data when `session.updates` reports a change to it. */
+/** Refreshes the active organisation's data when `session.updates` reports a change to it. */
 export function LiveUpdates() {
   const session = useSession();
   const queryClient = useQueryClient();
@@ -25,14 +12,23 @@ export function LiveUpdates() {
 
   useEffect(
     () =>
-      subscribeToUpdateBatches(session, (updates) => {
-        const staleKeys = updates
-          .filter(({ tenantId }) => tenantId === activeTenantId)
-          .flatMap(listStaleQueryKeys);
-        return invalidateQueryKeys(queryClient, [...new Set(staleKeys)]);
+      session.updates.subscribeToBatches((updates) => {
+        const tenantUpdates = updates.filter(({ tenantId }) => tenantId === activeTenantId);
+        return applyUpdates(queryClient, tenantUpdates);
       }),
     [session, queryClient, activeTenantId],
   );
+
+  // Updates are missed in the background and offline. The focused screen refetches by itself.
+  useEffect(() => {
+    const markAllStale = () => queryClient.invalidateQueries({ refetchType: 'none' });
+    const unsubscribeFromFocus = focusManager.subscribe(markAllStale);
+    const unsubscribeFromNetwork = onlineManager.subscribe(markAllStale);
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromNetwork();
+    };
+  }, [queryClient]);
 
   return null;
 }

@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { RECONNECTION_SPREAD_MS } from '@/lib/queries/updates';
 
 import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildEvent, buildEventPage } from '../../../dev/fixtures/events';
 import { buildHome } from '../../../dev/fixtures/home';
 import { generateId } from '../../../dev/fixtures/ids';
-import { mockAppState, renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import {
+  emitFrames,
+  mockAppState,
+  renderSettledApp,
+  runAndSettle,
+} from '../../../dev/testing/notifications';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 const setAppState = mockAppState();
@@ -30,25 +38,25 @@ describe('a list on screen', () => {
       .mockReset()
       .mockReturnValue(buildEventPage([buildEvent({ title: 'Changed' })]));
     backend.setReply('GET /events', fetchChangedPage);
-    return services.socketConnector;
+    return services;
   }
 
   it('refetches once for a burst of updates', async () => {
-    const connector = await renderStaleList();
+    const services = await renderStaleList();
     const frames = Array.from({ length: 20 }, () => buildUpdateFrame(activeMembership));
 
-    await runAndSettle(() => frames.forEach(connector.emitFrame));
+    await emitFrames(services, ...frames);
 
     expect(screen.getByText('Changed')).toBeOnTheScreen();
     expect(fetchChangedPage).toHaveBeenCalledTimes(1);
   });
 
   it('does not restart a refetch that is in flight', async () => {
-    const connector = await renderStaleList();
+    const services = await renderStaleList();
     fetchChangedPage.mockReturnValue(new Promise(() => {}));
 
-    await runAndSettle(() => connector.emitFrame(buildUpdateFrame(activeMembership)));
-    await runAndSettle(() => connector.emitFrame(buildUpdateFrame(activeMembership)));
+    await emitFrames(services, buildUpdateFrame(activeMembership));
+    await emitFrames(services, buildUpdateFrame(activeMembership));
 
     expect(fetchChangedPage).toHaveBeenCalledTimes(1);
   });
@@ -56,20 +64,52 @@ describe('a list on screen', () => {
   it.each([
     ['another tenant', buildUpdateFrame(otherMembership)],
     ['an unknown type', buildUpdateFrame(activeMembership, 'poll')],
-  ])('ignores an update for %s', async (_, frame) => {
-    const connector = await renderStaleList();
+    ['an unknown event', { ...buildUpdateFrame(activeMembership), event: 'typing' }],
+  ])('ignores a frame of %s', async (_, frame) => {
+    const services = await renderStaleList();
 
-    await runAndSettle(() => connector.emitFrame(frame));
+    await emitFrames(services, frame);
 
     expect(fetchChangedPage).not.toHaveBeenCalled();
   });
 
+  it('sends no request while another screen has the focus', async () => {
+    const services = await renderStaleList();
+    await runAndSettle(() => router.navigate('/profile'));
+
+    await emitFrames(services, buildUpdateFrame(activeMembership));
+
+    expect(fetchChangedPage).not.toHaveBeenCalled();
+  });
+
+  it('refetches on regaining the focus after an update', async () => {
+    const services = await renderStaleList();
+    await runAndSettle(() => router.navigate('/profile'));
+    await emitFrames(services, buildUpdateFrame(activeMembership));
+
+    await runAndSettle(() => router.navigate('/events'));
+
+    expect(screen.getByText('Changed')).toBeOnTheScreen();
+  });
+
+  it('refetches on regaining the focus after the app was in the background', async () => {
+    await renderStaleList();
+    await runAndSettle(() => router.navigate('/profile'));
+    await setAppState('background');
+    await setAppState('active');
+
+    await runAndSettle(() => router.navigate('/events'));
+
+    expect(screen.getByText('Changed')).toBeOnTheScreen();
+  });
+
   it('refetches after the socket reconnects', async () => {
-    const connector = await renderStaleList();
-    connector.emitClose();
+    const services = await renderStaleList();
+    services.socketConnector.emitClose();
     await advanceTime(1000);
 
-    await runAndSettle(() => connector.emitFrame({ event: 'ready' }));
+    await emitFrames(services, { event: 'ready' });
+    await advanceTime(RECONNECTION_SPREAD_MS);
 
     expect(screen.getByText('Changed')).toBeOnTheScreen();
   });
@@ -114,7 +154,7 @@ describe('three unread, two read on another device', () => {
     const services = await renderStaleHome();
     const frame = { event: 'bell', tenantId: activeMembership.tenantId };
 
-    await runAndSettle(() => services.socketConnector.emitFrame(frame));
+    await emitFrames(services, frame);
 
     expectOneUnread(services);
   });
@@ -125,9 +165,7 @@ it('removes the tab of a disabled module after a tenant frame', async () => {
   const tenant = { ...activeMembership.tenant, enabledModules: ['tasks'] };
   backend.setReply('GET /me', { ...account, memberships: [{ ...activeMembership, tenant }] });
 
-  await runAndSettle(() =>
-    services.socketConnector.emitFrame({ event: 'tenant', tenantId: tenant.id }),
-  );
+  await emitFrames(services, { event: 'tenant', tenantId: tenant.id });
 
   expect(screen.queryByRole('tab', { name: 'Events' })).toBeNull();
 });

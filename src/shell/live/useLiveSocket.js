@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE } from '@/lib/queries/updates';
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, RECONNECTION_SPREAD_MS } from '@/lib/queries/updates';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { selectMembershipsKey } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
@@ -17,6 +17,16 @@ function useIsInBackground() {
   return appState === 'background';
 }
 
+function routeUpdateFrame(session, { tenantId, type, id, rsvpSummary, rsvpVersion }) {
+  if (rsvpSummary) {
+    session.rsvpSummaries.emit({ id, summary: rsvpSummary });
+  } else if (rsvpVersion !== undefined) {
+    session.updates.emit({ tenantId, type, id, isPersonal: true, version: rsvpVersion });
+  } else {
+    session.updates.emitWithJitter({ tenantId, type, id });
+  }
+}
+
 /** Feeds `session.updates` from a socket that is open while the app is online and in front. */
 export function useLiveSocket(onNotification) {
   const services = useServices();
@@ -26,11 +36,14 @@ export function useLiveSocket(onNotification) {
   // The server subscribes a socket to the memberships that are active when it connects.
   const membershipsKey = useSessionState(selectMembershipsKey);
 
-  const handleFrame = useEffectEvent(({ event, tenantId, type, id, notification }) => {
-    if (event === 'update') session.updates.emit({ tenantId, type, id });
-    if (event === 'bell') session.updates.emit({ tenantId, type: BELL_UPDATE_TYPE, id: null });
-    if (event === 'tenant') session.updates.emit({ tenantId, type: FULL_UPDATE_TYPE, id: null });
-    if (event === 'notification') onNotification(notification);
+  // A frame with any other `event` comes from a newer server, and is skipped.
+  const handleFrame = useEffectEvent((frame) => {
+    const { event, tenantId } = frame;
+    const { emitWithJitter } = session.updates;
+    if (event === 'update') routeUpdateFrame(session, frame);
+    if (event === 'bell') emitWithJitter({ tenantId, type: BELL_UPDATE_TYPE, id: null });
+    if (event === 'tenant') emitWithJitter({ tenantId, type: FULL_UPDATE_TYPE, id: null });
+    if (event === 'notification') onNotification(frame.notification);
   });
 
   useEffect(() => {
@@ -41,7 +54,8 @@ export function useLiveSocket(onNotification) {
       onFrame: (frame) => handleFrame(frame),
       onReconnect() {
         for (const { tenantId } of session.listMemberships()) {
-          session.updates.emit({ tenantId, type: FULL_UPDATE_TYPE, id: null });
+          const update = { tenantId, type: FULL_UPDATE_TYPE, id: null };
+          session.updates.emitWithJitter(update, RECONNECTION_SPREAD_MS);
         }
       },
     });

@@ -1,11 +1,7 @@
 import { useEffect } from 'react';
 
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
-import {
-  BELL_UPDATE_TYPE,
-  FULL_UPDATE_TYPE,
-  subscribeToUpdateBatches,
-} from '@/lib/queries/updates';
+import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useSession, useSessionState } from '@/lib/session/hooks';
 import { selectMembershipsKey } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
@@ -28,7 +24,7 @@ export function useAppBadge() {
 
   useEffect(
     () =>
-      subscribeToUpdateBatches(session, async (updates) => {
+      session.updates.subscribeToBatches(async (updates) => {
         if (updates.some(canChangeUnreadCount)) await session.syncWithServer();
       }),
     [session],

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { isKnownKind } from '@/features/notifications/kinds';
 import { BELL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
@@ -16,14 +17,20 @@ export function useIncomingNotifications() {
 
   const receiveNotification = useCallback(
     (notification) => {
-      const { id, membershipId, tenantId, targetType, targetId } = notification;
+      const { id, kind, membershipId, tenantId, targetType, targetId } = notification;
       const state = session.store.getState();
       // Delivery is at least once, and a push can still arrive for an account that signed out.
       if (receivedIds.has(id) || !findMembership(state, membershipId)) return;
       receivedIds.add(id);
-      session.updates.emit({ tenantId, type: targetType, id: targetId });
-      session.updates.emit({ tenantId, type: BELL_UPDATE_TYPE, id: null });
-      if (selectCanOpenNotifications(state)) setLatestNotification(notification);
+      session.updates.emitWithJitter({
+        tenantId,
+        type: targetType,
+        id: targetId,
+        isPersonal: true,
+      });
+      session.updates.emitWithJitter({ tenantId, type: BELL_UPDATE_TYPE, id: null });
+      if (isKnownKind(kind) && selectCanOpenNotifications(state))
+        setLatestNotification(notification);
     },
     [session, receivedIds],
   );

@@ -6,7 +6,11 @@ import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
-/** Sends the device token now and on each rotation. Returns the function that stops. */
+/**
+ * Sends the device token now and on each rotation. Returns the function that stops.
+ *
+ * @param {import('@/lib/api/createApiClient').ApiClient} accountApi
+ */
 function startTokenSync(pushGateway, accountApi) {
   let isStopped = false;
   let sentToken = null;
@@ -28,8 +32,8 @@ function startTokenSync(pushGateway, accountApi) {
 
 /**
  * Keeps the device's token on the server while notifications are permitted, and off it when they
- * are denied, so that urgent ones go by e-mail. A failed call is repeated on the next return to
- * the foreground or to the network.
+ * are denied, so that urgent ones go by e-mail. Each return to the foreground or to the network
+ * repeats the call, which retries a failure and reports a changed language or time zone.
  */
 export function usePushRegistration() {
   const { pushGateway } = useServices();

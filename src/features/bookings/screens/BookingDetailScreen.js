@@ -37,7 +37,7 @@ function CancelButton({ booking }) {
       }}
       requiresConnection
       isPending={cancellation.isPending}
-      onConfirm={() => cancellation.mutate(booking.id, { onSuccess })}
+      onConfirm={() => cancellation.mutate(booking, { onSuccess })}
     />
   );
 }

@@ -3,15 +3,23 @@ import { useEffect } from 'react';
 import { useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { isModuleEnabled } from '@/lib/navigation/modules';
-import { FULL_UPDATE_TYPE, subscribeToUpdateBatches } from '@/lib/queries/updates';
+import { FULL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships } from '@/lib/session/selectors';
+import { useServices } from '@/services/ServicesContext';
 
 import { useReminderSync } from './reminderSync';
 
-const RELEVANT_UPDATE_TYPES = ['event', 'site', FULL_UPDATE_TYPE];
-// Every member's RSVP is a live update, so a burst of them is batched into one request.
 export const UPDATE_BATCH_MS = 2000;
+
+/** @param {import('@/lib/queries/updates').Update} update */
+function canChangeReminders({ type, id, isPersonal }, pendingReminders) {
+  if (type === 'event') {
+    return isPersonal || pendingReminders.some(({ data }) => data.targetId === id);
+  }
+  if (type === 'site') return pendingReminders.length > 0;
+  return type === FULL_UPDATE_TYPE;
+}
 
 /** Changes when an organisation with events is joined, left or renamed. */
 function selectTenantsKey({ account }) {
@@ -24,6 +32,7 @@ function selectTenantsKey({ account }) {
 /** Reconciles the phone's reminders whenever they may have become stale. */
 export function ReminderRuntime() {
   const session = useSession();
+  const { reminderScheduler } = useServices();
   const { syncReminders } = useReminderSync();
   const { status: permissionStatus } = useNotificationPermission();
   const tenantsKey = useSessionState(selectTenantsKey);
@@ -36,10 +45,13 @@ export function ReminderRuntime() {
   }, [syncReminders, tenantsKey, permissionStatus, isOffline]);
 
   useEffect(() => {
-    const handleUpdates = (updates) =>
-      updates.some(({ type }) => RELEVANT_UPDATE_TYPES.includes(type)) && syncReminders();
-    return subscribeToUpdateBatches(session, handleUpdates, UPDATE_BATCH_MS);
-  }, [session, syncReminders]);
+    async function handleUpdates(updates) {
+      const pendingReminders = await reminderScheduler.listReminders();
+      const isAffected = updates.some((update) => canChangeReminders(update, pendingReminders));
+      if (isAffected) await syncReminders();
+    }
+    return session.updates.subscribeToBatches(handleUpdates, UPDATE_BATCH_MS);
+  }, [session, reminderScheduler, syncReminders]);
 
   return null;
 }

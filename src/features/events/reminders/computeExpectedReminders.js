@@ -5,7 +5,7 @@ import { formatShortDay, formatTime, toDate } from '@/lib/time/dates';
 import { getRemindAt } from './offsets';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-const MAX_SCHEDULED_REMINDERS = 60;
+export const MAX_SCHEDULED_REMINDERS = 60;
 
 /**
  * @typedef {object} Reminder

@@ -1,14 +1,12 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { queryKeys } from '@/lib/queries/queryKeys';
+import { useScreenQuery } from '@/lib/queries/hooks';
 import { useSession } from '@/lib/session/hooks';
 
-const PREFERENCE_KEY = [...queryKeys.events, 'reminderPreference'];
+const PREFERENCE_KEY = ['reminderPreference'];
 
 export function useReminderPreferenceQuery() {
   const { accountApi } = useSession();
-  return useQuery({
+  return useScreenQuery({
     queryKey: PREFERENCE_KEY,
     queryFn: () => accountApi.get('/me/reminder-preference'),
   });
@@ -17,10 +15,9 @@ export function useReminderPreferenceQuery() {
 /** `mutate` takes `{defaultOffsetMin}`. */
 export function useReminderPreferenceMutation() {
   const { accountApi } = useSession();
-  const queryClient = useQueryClient();
   return useApiMutation({
     scope: { id: 'reminderPreference' },
     mutationFn: (body) => accountApi.put('/me/reminder-preference', { body }),
-    onSuccess: (preference) => queryClient.setQueryData(PREFERENCE_KEY, preference),
+    listPatches: (preference) => [{ queryKey: PREFERENCE_KEY, updateData: () => preference }],
   });
 }

@@ -3,7 +3,11 @@ import { ApiError } from '@/lib/api/ApiError';
 import { useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
-import { computeExpectedReminders, getReminderId } from './computeExpectedReminders';
+import {
+  computeExpectedReminders,
+  getReminderId,
+  MAX_SCHEDULED_REMINDERS,
+} from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
 
 const syncsBySession = new WeakMap();
@@ -15,6 +19,7 @@ function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
   return [{ tenantId, eventId: id, title, startsAt, siteName: site?.name, reminderOffsetMin }];
 }
 
+/** @param {import('@/lib/session/hooks').Session} session */
 function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
   let queue = Promise.resolve();
   let queuedSync = null;
@@ -79,15 +84,17 @@ function createReminderSync(session, { reminderScheduler, pushGateway, crashRepo
     return queuedSync;
   }
 
-  /** Applies the response to an RSVP directly, because the connection may drop after it. */
+  /** Applies the response to an RSVP, without fetching the other reminders again. */
   function applyRsvp(tenantId, event) {
-    enqueueTask(async () => {
+    return enqueueTask(async () => {
       const reminderId = getReminderId(tenantId, event.id);
       const pendingReminders = await reminderScheduler.listReminders();
       const otherReminders = pendingReminders.filter(({ id }) => id !== reminderId);
       await scheduleSources(listEventSources(tenantId, event), otherReminders);
+      // At the limit, only the server's list tells which reminder enters or leaves the set.
+      if (pendingReminders.length >= MAX_SCHEDULED_REMINDERS) await fetchAndSchedule();
+      else await reportPendingReminders();
     });
-    return enqueueTask(fetchAndSchedule);
   }
 
   return { syncReminders, applyRsvp };

@@ -9,7 +9,12 @@ import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 
 const account = buildAccount();
 const source = buildReminderSource(account.memberships[0]);
-const eventUpdate = { tenantId: source.tenantId, type: 'event', id: source.eventId };
+const eventUpdate = {
+  tenantId: source.tenantId,
+  type: 'event',
+  id: source.eventId,
+  isPersonal: true,
+};
 
 async function renderSettings(options) {
   const setAppState = mockAppState();
@@ -30,7 +35,7 @@ async function renderSettings(options) {
 }
 
 it.each([
-  ['a live update', ({ session }) => act(() => session.updates.emit(eventUpdate))],
+  ['an update of the member’s RSVP', ({ session }) => act(() => session.updates.emit(eventUpdate))],
   ['a return to the foreground', ({ setAppState }) => setAppState('active')],
 ])('reconciles after %s', async (description, emitTrigger) => {
   const app = await renderSettings();
@@ -40,6 +45,18 @@ it.each([
   await advanceTime(UPDATE_BATCH_MS + 50);
 
   expect(await app.services.reminderScheduler.listReminders()).toHaveLength(1);
+});
+
+it('reconciles after an edit of an event with a pending reminder', async () => {
+  const { session, services, backend, setAppState } = await renderSettings();
+  backend.setReply('GET /me/reminders', { results: [source] });
+  await setAppState('active');
+  backend.setReply('GET /me/reminders', { results: [{ ...source, title: 'Renamed' }] });
+
+  act(() => session.updates.emit({ ...eventUpdate, isPersonal: false }));
+  await advanceTime(UPDATE_BATCH_MS + 50);
+
+  expect(await services.reminderScheduler.listReminders()).toMatchObject([{ title: 'Renamed' }]);
 });
 
 it('batches a burst of live updates into one request', async () => {

@@ -22,7 +22,7 @@ import {
 function DefaultOffsetSection({ preference }) {
   const { t } = useTranslation();
   const save = useReminderPreferenceMutation();
-  const { defaultOffsetMin } = save.isPending ? save.variables : preference;
+  const { defaultOffsetMin } = preference;
   const subtitle =
     defaultOffsetMin === null
       ? t('reminders.off')

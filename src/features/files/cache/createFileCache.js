@@ -11,6 +11,8 @@ const INDEX_FORMAT_VERSION = 1;
 /**
  * One membership's offline files. `store` holds `entries`, the most recently used first, and
  * `progressById`, the completed fraction of each running download.
+ *
+ * @param {{api: import('@/lib/api/createApiClient').ApiClient}} options
  */
 export function createFileCache({ services, connection, api, storage, membershipId }) {
   const { fileStore } = services;

@@ -28,7 +28,7 @@ export function SubmittedAttachment({ attachment }) {
     },
     enabled: isPhoto,
     staleTime: 'static',
-    meta: { isTransient: true },
+    meta: { isLocal: true },
   });
 
   useEffect(

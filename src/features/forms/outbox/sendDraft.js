@@ -13,6 +13,7 @@ function sumSizes(attachments) {
  * Uploads the attachments of `draft` that have no URL, then submits it. Each URL is stored as it
  * arrives, so a later attempt continues where this one stopped. Resolves with the submission.
  *
+ * @param {{session: import('@/lib/session/hooks').Session}} context
  * @param {(progress: {sentBytes: number, totalBytes: number}) => void} onProgress
  */
 export async function sendDraft({ services, session, draftStore }, draft, onProgress) {

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { IconCircle, IconLabel, StatusPill, Text, Touchable } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/locale/text';
+import { findTarget } from '@/lib/navigation/modules';
 import { getEntryTime } from '@/lib/queries/agenda';
-import { findTarget } from '@/lib/queries/targets';
 import { formatRelativeDay, formatTime } from '@/lib/time/dates';
 
 function formatEntryTime(entry, now) {

@@ -18,7 +18,7 @@ function formatAssignee({ assigneeId, assigneeName }, membershipId) {
 function TaskControl({ meetingId, item }) {
   const { t } = useTranslation();
   const addition = useAddToTasksMutation(meetingId, item.id);
-  if (item.isInTasks || addition.isPending) {
+  if (item.isInTasks) {
     const label = t(item.isDone ? 'common.done' : 'meetings.inTasks');
     return <StatusPill label={label} icon="check" tone="success" />;
   }

@@ -13,11 +13,10 @@ const REPLIES = [
 export function ReplyButtons({ meeting, size }) {
   const { t } = useTranslation();
   const reply = useMeetingReplyMutation(meeting.id);
-  const currentStatus = reply.isPending ? reply.variables : meeting.responseStatus;
 
   function renderButton({ status, icon, tone, selectedTone }) {
-    const isSelected = status === currentStatus;
-    const unselectedTone = currentStatus === 'pending' ? tone : 'muted';
+    const isSelected = status === meeting.responseStatus;
+    const unselectedTone = meeting.responseStatus === 'pending' ? tone : 'muted';
     const label = t(isSelected ? `meetings.status.${status}` : `meetings.reply.${status}`);
     return (
       <Button

@@ -10,6 +10,7 @@ import { useNow } from '@/lib/time/useNow';
 import { useMarkReadMutation, useNotificationsQuery } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
 import { formatAge, getSectionKey } from '../formatting';
+import { isKnownKind } from '../kinds';
 import { useOpenNotification } from '../useOpenNotification';
 
 function NotificationsHeader({ page }) {
@@ -39,13 +40,12 @@ export function NotificationsScreen() {
   const query = useNotificationsQuery();
   const openNotification = useOpenNotification();
   const notifications = query.data?.results;
-  const sections = useMemo(
-    () =>
-      groupItems(notifications ?? [], ({ sentAt }) => getSectionKey(sentAt, now)).map(
-        (section) => ({ ...section, title: t(`notifications.sections.${section.key}`) }),
-      ),
-    [notifications, now, t],
-  );
+  const sections = useMemo(() => {
+    const knownNotifications = notifications?.filter(({ kind }) => isKnownKind(kind)) ?? [];
+    return groupItems(knownNotifications, ({ sentAt }) => getSectionKey(sentAt, now)).map(
+      (section) => ({ ...section, title: t(`notifications.sections.${section.key}`) }),
+    );
+  }, [notifications, now, t]);
 
   return (
     <Screen query={query} header={<NotificationsHeader page={query.data} />}>

@@ -4,7 +4,7 @@ import { Text as NativeText, View } from 'react-native';
 import { DateTile } from '@/components/DateTile';
 import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
 import { formatFileSize, joinDetails } from '@/lib/locale/text';
-import { findTarget } from '@/lib/queries/targets';
+import { findTarget } from '@/lib/navigation/modules';
 import { formatShortDay, formatTime } from '@/lib/time/dates';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/typography';

@@ -5,8 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Button, QueryList, SectionHeading, Text } from '@/components/ui';
 import { groupItems } from '@/lib/data/collections';
-import { isModuleEnabled } from '@/lib/navigation/modules';
-import { findTarget } from '@/lib/queries/targets';
+import { isModuleEnabled, findTarget } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
 import { useDebouncedValue } from '@/lib/ui/useDebouncedValue';
 

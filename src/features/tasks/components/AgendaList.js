@@ -9,7 +9,6 @@ import { useNow } from '@/lib/time/useNow';
 import { ScheduledRow } from './ScheduledRow';
 import { TaskRow } from './TaskRow';
 import { WaitlistLink } from './WaitlistLink';
-import { useOptimisticEntries } from '../api';
 import { AGENDA_DAY_COUNT, groupAgendaEntries } from '../grouping';
 
 const DISTANT_TASKS_TOGGLE = { id: 'toggle' };
@@ -25,9 +24,9 @@ export function AgendaList({ ref, query, pinnedTaskIds, onAdd, ...taskHandlers }
   const now = useNow();
   const { weekStartsOn } = getLocaleSettings();
   const [isExpanded, setIsExpanded] = useState(false);
-  const entries = useOptimisticEntries(query.data?.entries);
+  const entries = query.data?.entries;
   const { today, thisWeek, later, distant } = useMemo(
-    () => groupAgendaEntries(entries, now, { weekStartsOn, pinnedTaskIds }),
+    () => groupAgendaEntries(entries ?? [], now, { weekStartsOn, pinnedTaskIds }),
     [entries, now, weekStartsOn, pinnedTaskIds],
   );
   const sections = [

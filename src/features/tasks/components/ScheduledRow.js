@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { ListRow } from '@/components/ui';
-import { findTarget } from '@/lib/queries/targets';
+import { findTarget } from '@/lib/navigation/modules';
 
 import { formatScheduledDetails } from '../formatting';
 

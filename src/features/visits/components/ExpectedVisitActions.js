@@ -19,12 +19,15 @@ export function ExpectedVisitActions({ visit: { id, visitorName, company, occurs
   const closeSheet = () => setIsEditing(false);
 
   function cancelVisit() {
-    cancellation.mutate(id, {
-      onSuccess() {
-        navigateBack();
-        showToast(t('visits.cancel.done'), { icon: 'check' });
+    cancellation.mutate(
+      { id },
+      {
+        onSuccess() {
+          navigateBack();
+          showToast(t('visits.cancel.done'), { icon: 'check' });
+        },
       },
-    });
+    );
   }
 
   return (

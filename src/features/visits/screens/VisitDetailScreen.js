@@ -18,7 +18,7 @@ function DepartureButton({ visit }) {
       label={t('visits.departure.action')}
       requiresConnection
       isPending={departure.isPending}
-      onPress={() => departure.mutate(visit.id)}
+      onPress={() => departure.mutate(visit)}
     />
   );
 }
