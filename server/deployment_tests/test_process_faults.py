@@ -52,7 +52,8 @@ def test_promotion_during_redis_outage_is_pushed_after_restart(stack, tenant):
         full_event.cancel_attendance().raise_for_status()
 
     wait_for_deliveries()
-    assert (member.count_records(), member.count_pushes()) == (1, 1)
+    assert member.count_records() == 1
+    assert member.count_pushes() == 1
 
 
 def test_open_websocket_receives_updates_after_redis_restart(stack, tenant):
@@ -88,7 +89,8 @@ def test_promotion_after_dropped_database_connections_is_pushed_once(stack, tena
     full_event.cancel_attendance().raise_for_status()
 
     wait_for_deliveries()
-    assert (member.count_records(), member.count_pushes()) == (1, 1)
+    assert member.count_records() == 1
+    assert member.count_pushes() == 1
 
 
 def test_http_worker_killed_during_rsvp_burst_keeps_acknowledged_rsvps(stack, tenant):

@@ -43,7 +43,8 @@ def test_promotion_is_pushed_once_after_relay_recovers(stack, tenant):
     stack.relay.is_failing = False
 
     wait_for_deliveries()
-    assert (member.count_records(), member.count_pushes()) == (1, 1)
+    assert member.count_records() == 1
+    assert member.count_pushes() == 1
 
 
 def test_upload_during_storage_failure_returns_storage_unavailable(stack, tenant):

@@ -18,7 +18,7 @@ class DeletionStatus(models.TextChoices):
 class DeletionRequest(UuidModel):
     """Deletes the user's data in `tenant`, or the whole account when `tenant` is None."""
 
-    # Cleared on completion, so that a finished request identifies nobody.
+    # Cleared on completion, so that a finished request identifies no user.
     user = models.ForeignKey(User, models.CASCADE, null=True, related_name="deletion_requests")
     tenant = models.ForeignKey(Tenant, models.CASCADE, null=True, related_name="+")
     requested_at = models.DateTimeField(default=timezone.now)

@@ -54,13 +54,16 @@ def request_deletion(
     pending_requests = queries.list_pending_requests(user).filter(tenant=tenant_id)
     if pending_request := pending_requests.first():
         return pending_request
-    return get_or_create_by_client_id(pending_requests, client_id, user=user, tenant_id=tenant_id)[
-        0
-    ]
+    request, _is_created = get_or_create_by_client_id(
+        pending_requests, client_id, user=user, tenant_id=tenant_id
+    )
+    return request
 
 
 def cancel_deletion(user: User, request_id: UUID) -> None:
-    deleted_count, _ = queries.list_pending_requests(user).filter(id=request_id).delete()
+    deleted_count, _counts_by_model = (
+        queries.list_pending_requests(user).filter(id=request_id).delete()
+    )
     if deleted_count == 0:
         raise Http404
 

@@ -35,10 +35,15 @@ def test_notify_members_sends_title_and_excerpt(console_client):
     assert (record.title, record.body) == ("River closed", "Strong stream.")
 
 
-def test_edit_updates_search_text_without_notifying(console_client):
+def test_edit_updates_search_text(console_client):
     submit_post(console_client, PostFactory())
 
     assert Post.objects.get().body_text == "Strong stream."
+
+
+def test_edit_has_no_recipients(console_client):
+    submit_post(console_client, PostFactory())
+
     assert not NotificationRecord.objects.exists()
 
 
@@ -90,7 +95,7 @@ def test_storage_failure_keeps_typed_text(console_client, media_root):
 @pytest.mark.parametrize(
     "source", ["https://example.org/a.png", "", f"image:{uuid4()}"], ids=["web", "none", "unknown"]
 )
-def test_picture_that_cannot_be_shown_is_a_field_error(console_client, source):
+def test_image_that_cannot_be_shown_is_a_field_error(console_client, source):
     response = submit_post(console_client, body_html=f'<p>Text</p><img src="{source}">')
 
     assert "picture button" in get_form(response).errors["body_html"][0]
@@ -102,7 +107,7 @@ def test_body_without_content_is_required(console_client):
     assert get_form(response).has_error("body_html", "required")
 
 
-def test_uploaded_picture_is_saved_as_reference(console_client):
+def test_uploaded_image_is_saved_as_reference(console_client):
     url = console_client.post(UPLOAD_URL, {"file": build_image_file()}).json()["url"]
 
     submit_post(console_client, body_html=f'<img src="{url}">')
@@ -110,7 +115,7 @@ def test_uploaded_picture_is_saved_as_reference(console_client):
     assert Post.objects.get().body_html == f'<img src="image:{StoredImage.objects.get().id}">'
 
 
-def test_upload_of_non_picture_returns_400(console_client):
+def test_upload_of_non_image_returns_400(console_client):
     response = console_client.post(UPLOAD_URL, {"file": SimpleUploadedFile("a.svg", b"<svg/>")})
 
     assert response.status_code == 400

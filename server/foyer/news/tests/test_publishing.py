@@ -41,7 +41,7 @@ def test_publishing_notifies_only_the_audience():
     assert get_bell_entry().membership == group_member
 
 
-def test_scheduled_post_notifies_nobody_before_its_date():
+def test_scheduled_post_has_no_recipients_before_its_date():
     schedule_post()
 
     run_job()
@@ -77,7 +77,7 @@ def test_edit_keeps_pending_notification(time_machine):
     assert NotificationRecord.objects.count() == 1
 
 
-def test_scheduled_post_without_should_notify_notifies_nobody(time_machine):
+def test_scheduled_post_without_should_notify_has_no_recipients(time_machine):
     move_past_publication(time_machine, schedule_post(should_notify=False))
 
     run_job()

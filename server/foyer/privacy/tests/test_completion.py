@@ -114,7 +114,7 @@ def test_confirmation_is_sent_once_after_smtp_recovers(membership, mailoutbox):
     assert [message.to for message in mailoutbox] == [[membership.user.email]]
 
 
-def test_completed_request_identifies_nobody(membership):
+def test_completed_request_has_no_user(membership):
     delete_data(membership.user)
 
     assert DeletionRequest.objects.get(status="done").user is None

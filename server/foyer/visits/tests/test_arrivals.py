@@ -81,14 +81,30 @@ def test_second_confirmation_keeps_first_arrival(confirm_arrival, now, time_mach
 
     confirm_arrival()
 
-    assert (Visit.objects.get().arrived_at, NotificationRecord.objects.count()) == (now, 1)
+    assert Visit.objects.get().arrived_at == now
+
+
+def test_second_confirmation_does_not_notify_again(confirm_arrival, now, time_machine):
+    confirm_arrival()
+    time_machine.shift(timedelta(minutes=5))
+
+    confirm_arrival()
+
+    assert NotificationRecord.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_confirmations_store_one_visit(confirm_arrival):
+    map_concurrently(lambda _: confirm_arrival(), range(6))
+
+    assert Visit.objects.count() == 1
 
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_confirmations_notify_once(confirm_arrival):
     map_concurrently(lambda _: confirm_arrival(), range(6))
 
-    assert (Visit.objects.count(), NotificationRecord.objects.count()) == (1, 1)
+    assert NotificationRecord.objects.count() == 1
 
 
 def test_second_visit_of_day_arrives_while_first_is_open(confirm_arrival, membership, now):
