@@ -19,6 +19,8 @@ class Event(AudienceModel):
     # Both counts change only in waitlist.py, under this row's lock.
     accepted_count = models.PositiveIntegerField(default=0, editable=False)
     waitlist_count = models.PositiveIntegerField(default=0, editable=False)
+    # Rises with every change to an RSVP, so that apps can order frames and responses.
+    rsvp_version = models.PositiveIntegerField(default=0, editable=False)
     cancelled_at = models.DateTimeField(null=True, blank=True, editable=False)
     title_vector = build_search_vector_field("title")
     full_vector = build_search_vector_field("title", "description")

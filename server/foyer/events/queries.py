@@ -24,6 +24,7 @@ EVENT_FIELDS = (
     "capacity",
     "accepted_count",
     "waitlist_count",
+    "rsvp_version",
     "cancelled_at",
 )
 

@@ -28,6 +28,7 @@ class EventResponse(ApiStruct):
     waitlist_count: int
     is_cancelled: bool
     rsvp: RsvpResponse | None
+    rsvp_version: int
     permitted_actions: list[rules.EventAction]
 
 
@@ -85,6 +86,7 @@ def build_event_response(
         waitlist_count=event.waitlist_count,
         is_cancelled=event.cancelled_at is not None,
         rsvp=build_rsvp_response(event),
+        rsvp_version=event.rsvp_version,
         permitted_actions=permitted_actions,
     )
 

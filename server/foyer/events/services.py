@@ -63,10 +63,8 @@ def set_rsvp(
 
     if status != rsvp.status:
         waitlist.change_rsvp_status(event, rsvp, status)
-        publish_update(TargetType.EVENT, event.id)
     elif status in ACTIVE_RSVP_STATUSES and rsvp.reminder_offset_min != previous_offset_min:
-        rsvp.save(update_fields=["reminder_offset_min", "updated_at"])
-        publish_update(TargetType.EVENT, event.id, [membership.id])
+        waitlist.save_reminder_offset(event, rsvp)
 
 
 @transaction.atomic
@@ -79,7 +77,6 @@ def remove_attendee(event_id: UUID, membership_id: UUID) -> bool:
         return False
     waitlist.change_rsvp_status(event, rsvp, RsvpStatus.CANCELLED)
     notifications.notify_attendees_removed(event, [membership_id])
-    publish_update(TargetType.EVENT, event.id)
     return True
 
 

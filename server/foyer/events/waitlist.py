@@ -1,21 +1,29 @@
-"""Keeps an event's counts and waitlist positions consistent. Callers hold the event's lock."""
+"""Keeps an event's counts and positions consistent and published. Callers hold its lock."""
+
+from uuid import UUID
 
 from django.db.models import F, QuerySet
 from django.utils import timezone
 
-from foyer.events import notifications
+from foyer.events import live, notifications
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.rules import get_remaining_capacity
 from foyer.tenants.participation import build_access_filter
 
-COUNT_FIELDS = ("accepted_count", "waitlist_count")
+COUNT_FIELDS = ("accepted_count", "waitlist_count", "rsvp_version")
 UPDATE_BATCH_SIZE = 1000
 
 
+def record_rsvp_change(event: Event, membership_ids: list[UUID]) -> None:
+    """Raise the version and tell the members. The caller saves the event's COUNT_FIELDS."""
+    event.rsvp_version += 1
+    live.publish_own_rsvp_change(event, membership_ids)
+
+
 def shift_waitlist_positions(event: Event, after_position: int, offset: int) -> None:
-    event.rsvps.filter(waitlist_position__gt=after_position).update(
-        waitlist_position=F("waitlist_position") - offset
-    )
+    shifted_rsvps = event.rsvps.filter(waitlist_position__gt=after_position)
+    live.publish_position_change(event, shifted_rsvps.values_list("membership_id", flat=True))
+    shifted_rsvps.update(waitlist_position=F("waitlist_position") - offset)
     event.waitlist_count -= offset
 
 
@@ -36,6 +44,13 @@ def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
     else:
         rsvp.reminder_offset_min = None
     rsvp.save()
+    record_rsvp_change(event, [rsvp.membership_id])
+
+
+def save_reminder_offset(event: Event, rsvp: Rsvp) -> None:
+    rsvp.save(update_fields=["reminder_offset_min", "updated_at"])
+    record_rsvp_change(event, [rsvp.membership_id])
+    event.save(update_fields=COUNT_FIELDS)
 
 
 def list_inaccessible_rsvps() -> QuerySet[Rsvp]:
@@ -51,6 +66,7 @@ def renumber_waitlist(event: Event) -> None:
         rsvp.waitlist_position = position
     Rsvp.objects.bulk_update(rsvps, ["waitlist_position"], batch_size=UPDATE_BATCH_SIZE)
     event.waitlist_count = len(rsvps)
+    live.publish_position_change(event, [rsvp.membership_id for rsvp in rsvps])
 
 
 def cancel_inaccessible_rsvps(event: Event) -> None:
@@ -67,6 +83,7 @@ def cancel_inaccessible_rsvps(event: Event) -> None:
     )
     event.accepted_count = event.rsvps.filter(status=RsvpStatus.GOING).count()
     renumber_waitlist(event)
+    record_rsvp_change(event, membership_ids)
     notifications.notify_attendees_removed(event, membership_ids)
 
 
@@ -80,9 +97,9 @@ def promote_waitlisted_rsvps(event: Event) -> None:
     remaining_capacity = get_remaining_capacity(event.capacity, event.accepted_count)
     last_position = event.waitlist_count if remaining_capacity is None else remaining_capacity
     promoted_rsvps = event.rsvps.filter(waitlist_position__lte=last_position)
-    notifications.notify_event_promoted(
-        event, list(promoted_rsvps.values_list("membership_id", flat=True))
-    )
+    membership_ids = list(promoted_rsvps.values_list("membership_id", flat=True))
+    record_rsvp_change(event, membership_ids)
+    notifications.notify_event_promoted(event, membership_ids)
     promoted_count = promoted_rsvps.update(
         status=RsvpStatus.GOING, waitlist_position=None, updated_at=timezone.now()
     )
@@ -105,3 +122,4 @@ def change_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
         reconcile_rsvps(event)
     else:
         event.save(update_fields=COUNT_FIELDS)
+    live.publish_rsvp_summary(event)

@@ -1,13 +1,13 @@
 from typing import Any
 
 from foyer.core.openapi import REFERENCE_TEMPLATE, build_struct_schemas
-from foyer.notifications.frames import AuthenticationFrame, Frame, SyncRequestPayload
+from foyer.notifications.frames import AuthenticationFrame, Frame, SyncRequestPayload, UpdateFrame
 
 
 def add_frame_schemas(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
     """Add socket frames and push payloads, which no operation refers to, as components."""
     schemas = result["components"]["schemas"]
-    frame_types = Frame.__subclasses__()
+    frame_types = [*Frame.__subclasses__(), *UpdateFrame.__subclasses__()]
     for struct_type in [*frame_types, AuthenticationFrame, SyncRequestPayload]:
         schemas.update(build_struct_schemas(struct_type))
     schemas["ServerFrame"] = {

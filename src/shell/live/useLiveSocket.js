@@ -8,6 +8,8 @@ import { useServices } from '@/services/ServicesContext';
 
 import { startLiveSocket } from './liveSocket';
 
+/** @typedef {import('@/lib/api/schema').components['schemas']} Schemas */
+
 function useIsInBackground() {
   const [appState, setAppState] = useState(() => AppState.currentState);
   useEffect(() => {
@@ -17,11 +19,16 @@ function useIsInBackground() {
   return appState === 'background';
 }
 
-function routeUpdateFrame(session, { tenantId, type, id, rsvpSummary, rsvpVersion }) {
-  if (rsvpSummary) {
-    session.rsvpSummaries.emit({ id, summary: rsvpSummary });
-  } else if (rsvpVersion !== undefined) {
-    session.updates.emit({ tenantId, type, id, isPersonal: true, version: rsvpVersion });
+/**
+ * @param {import('@/lib/session/hooks').Session} session
+ * @param {Schemas['UpdateFrame' | 'RsvpSummaryFrame' | 'OwnRsvpFrame']} frame
+ */
+function routeUpdateFrame(session, frame) {
+  const { tenantId, type, id } = frame;
+  if ('rsvpSummary' in frame) {
+    session.rsvpSummaries.emit({ id, summary: frame.rsvpSummary });
+  } else if ('rsvpVersion' in frame) {
+    session.updates.emit({ tenantId, type, id, isPersonal: true, version: frame.rsvpVersion });
   } else {
     session.updates.emitWithJitter({ tenantId, type, id });
   }
@@ -37,7 +44,7 @@ export function useLiveSocket(onNotification) {
   const membershipsKey = useSessionState(selectMembershipsKey);
 
   // A frame with any other `event` comes from a newer server, and is skipped.
-  const handleFrame = useEffectEvent((frame) => {
+  const handleFrame = useEffectEvent((/** @type {Schemas['ServerFrame']} */ frame) => {
     const { event, tenantId } = frame;
     const { emitWithJitter } = session.updates;
     if (event === 'update') routeUpdateFrame(session, frame);

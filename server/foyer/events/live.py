@@ -1,0 +1,69 @@
+"""The frames that follow an RSVP. They spare the audience's apps from refetching the event."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from foyer.core.responses import ApiStruct
+from foyer.events import rules
+from foyer.events.models import Event, RsvpStatus
+from foyer.notifications.frames import UpdateFrame
+from foyer.notifications.kinds import TargetType
+from foyer.notifications.live import publish_frame, publish_update
+
+
+class RsvpSummary(ApiStruct):
+    """The keys of `permittedActionsByStatus` are the RSVP statuses and `unanswered`."""
+
+    rsvp_version: int
+    accepted_count: int
+    remaining_capacity: int | None
+    waitlist_count: int
+    permitted_actions_by_status: dict[str, list[rules.EventAction]]
+
+
+class RsvpSummaryFrame(UpdateFrame):
+    """A member replied. The summary replaces the values of an event with a lower `rsvpVersion`."""
+
+    rsvp_summary: RsvpSummary
+
+
+class OwnRsvpFrame(UpdateFrame):
+    """The recipient's own RSVP changed in `rsvpVersion`."""
+
+    rsvp_version: int
+
+
+def build_rsvp_summary(event: Event) -> RsvpSummary:
+    """Summarise an event whose RSVP is open."""
+    remaining_capacity = rules.get_remaining_capacity(event.capacity, event.accepted_count)
+    return RsvpSummary(
+        rsvp_version=event.rsvp_version,
+        accepted_count=event.accepted_count,
+        remaining_capacity=remaining_capacity,
+        waitlist_count=event.waitlist_count,
+        permitted_actions_by_status={
+            status or "unanswered": rules.list_permitted_actions(status, remaining_capacity == 0)
+            for status in [None, *RsvpStatus.values]
+        },
+    )
+
+
+def publish_rsvp_summary(event: Event) -> None:
+    """After commit, send the event's counts to its audience."""
+    audience_ids = None
+    if event.audience_group_ids:
+        audience_ids = event.list_audience_memberships().values_list("id", flat=True)
+    summary = build_rsvp_summary(event)
+    frame = RsvpSummaryFrame(event.tenant_id, TargetType.EVENT.value, event.id, summary)
+    publish_frame(frame, audience_ids)
+
+
+def publish_own_rsvp_change(event: Event, membership_ids: Iterable[UUID]) -> None:
+    """After commit, tell the devices of `membership_ids` to refetch the event and their plans."""
+    frame = OwnRsvpFrame(event.tenant_id, TargetType.EVENT.value, event.id, event.rsvp_version)
+    publish_frame(frame, membership_ids)
+
+
+def publish_position_change(event: Event, membership_ids: Iterable[UUID]) -> None:
+    """After commit, tell the members who moved up the waitlist to refetch the event."""
+    publish_update(TargetType.EVENT, event.id, membership_ids)
