@@ -7,9 +7,9 @@ from django.utils import timezone
 from foyer.assets import notifications
 from foyer.assets.models import Asset
 from foyer.core.writes import Values, apply_values, delete_row, lock_row, save_row, save_values
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.modules import TargetType
 
 DUE_NOTIFICATION_PERIOD = timedelta(days=3)
 # Local hours in which due notifications are sent, so that none arrives at night.

@@ -3,16 +3,11 @@ from datetime import datetime
 from django.utils.translation import gettext as _
 
 from foyer.bookings.models import Booking
-from foyer.notifications.kinds import (
-    Message,
-    NotificationKind,
-    Parameters,
-    PreferenceGroup,
-    TargetType,
-)
+from foyer.notifications.kinds import Message, NotificationKind, Parameters, PreferenceGroup
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 
 
 class BookingParameters(Parameters, frozen=True):

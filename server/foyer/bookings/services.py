@@ -14,10 +14,10 @@ from foyer.bookings.models import Booking, BookingStatus, Resource
 from foyer.bookings.slots import find_consecutive_slots
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, lock_row, save_values
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.participation import list_participants, require_participant
 
 

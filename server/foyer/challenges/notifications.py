@@ -7,10 +7,10 @@ from foyer.notifications.kinds import (
     Parameters,
     PreferenceGroup,
     RecipientRule,
-    TargetType,
 )
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
+from foyer.tenants.modules import TargetType
 
 
 class ChallengeParameters(Parameters, frozen=True):

@@ -21,9 +21,9 @@ from foyer.challenges.models import (
 )
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, delete_row, lock_row, save_values
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.scope import activate_tenant
 

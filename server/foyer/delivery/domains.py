@@ -25,11 +25,12 @@ from foyer.meetings import notifications as meetings
 from foyer.meetings.queries import list_visible_meetings
 from foyer.news import notifications as news
 from foyer.news.queries import list_visible_posts
-from foyer.notifications.kinds import NotificationKind, TargetType
+from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.models import Notification
 from foyer.tasks import notifications as tasks
 from foyer.tasks.queries import list_visible_tasks
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.visits import notifications as visits
 from foyer.visits.queries import list_visible_visits
 

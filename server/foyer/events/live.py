@@ -7,8 +7,8 @@ from foyer.core.responses import ApiStruct
 from foyer.events import rules
 from foyer.events.models import Event, RsvpStatus
 from foyer.notifications.frames import UpdateFrame
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_frame, publish_update
+from foyer.tenants.modules import TargetType
 
 
 class RsvpSummary(ApiStruct):

@@ -11,12 +11,12 @@ from foyer.notifications.kinds import (
     NotificationKind,
     Parameters,
     PreferenceGroup,
-    TargetType,
     join_details,
 )
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 
 
 class EventParameters(Parameters, frozen=True):

@@ -14,9 +14,9 @@ from foyer.events import notifications, rules, waitlist
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.queries import list_visible_events
 from foyer.events.recurrence import list_weekly_repeats
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.participation import require_acting_for, require_participant
 
 REPEATED_FIELDS = ("title", "description", "site", "capacity", "audience_group_ids")

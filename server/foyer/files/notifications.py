@@ -1,15 +1,10 @@
 from django.utils.translation import gettext as _
 
 from foyer.files.models import FileItem
-from foyer.notifications.kinds import (
-    Message,
-    NotificationKind,
-    Parameters,
-    PreferenceGroup,
-    TargetType,
-)
+from foyer.notifications.kinds import Message, NotificationKind, Parameters, PreferenceGroup
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
+from foyer.tenants.modules import TargetType
 
 
 class FileParameters(Parameters, frozen=True):

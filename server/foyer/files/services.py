@@ -17,12 +17,12 @@ from foyer.core.writes import (
 )
 from foyer.files import notifications
 from foyer.files.models import FileItem, Folder
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
 from foyer.storage.services import delete_files_on_commit, save_file
 from foyer.storage.validators import validate_file_size
 from foyer.tenants.encryption import get_tenant_cipher
+from foyer.tenants.modules import TargetType
 
 # Python before 3.14 knows these only where the system has /etc/mime.types.
 OFFICE_MIME_TYPES = {

@@ -1,14 +1,9 @@
 from django.utils.translation import gettext as _
 
 from foyer.forms.models import Form
-from foyer.notifications.kinds import (
-    Message,
-    NotificationKind,
-    Parameters,
-    PreferenceGroup,
-    TargetType,
-)
+from foyer.notifications.kinds import Message, NotificationKind, Parameters, PreferenceGroup
 from foyer.notifications.services import notify_members
+from foyer.tenants.modules import TargetType
 
 
 class FormParameters(Parameters, frozen=True):

@@ -21,10 +21,10 @@ from foyer.forms import notifications, queries
 from foyer.forms.models import MAX_FIELD_COUNT, FieldKind, Form, FormField, Submission
 from foyer.forms.serializers import validate_answers
 from foyer.forms.versions import compute_form_version
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.uploads.models import Upload
 from foyer.uploads.responses import describe_upload
 from foyer.uploads.services import attach_uploads

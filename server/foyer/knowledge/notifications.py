@@ -1,12 +1,7 @@
 from foyer.knowledge.models import Article
-from foyer.notifications.kinds import (
-    Message,
-    NotificationKind,
-    Parameters,
-    PreferenceGroup,
-    TargetType,
-)
+from foyer.notifications.kinds import Message, NotificationKind, Parameters, PreferenceGroup
 from foyer.notifications.services import notify_members
+from foyer.tenants.modules import TargetType
 
 
 class ArticleParameters(Parameters, frozen=True):

@@ -6,8 +6,8 @@ from django.utils import timezone
 from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.knowledge import notifications
 from foyer.knowledge.models import Article, Category
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
+from foyer.tenants.modules import TargetType
 
 
 def publish_category_update(category_id: UUID) -> None:

@@ -4,8 +4,8 @@ from django.db import transaction
 
 from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.locations.models import Site
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
+from foyer.tenants.modules import TargetType
 
 
 @transaction.atomic

@@ -10,11 +10,11 @@ from foyer.notifications.kinds import (
     NotificationKind,
     Parameters,
     PreferenceGroup,
-    TargetType,
     join_details,
 )
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
+from foyer.tenants.modules import TargetType
 
 
 class MeetingParameters(Parameters, frozen=True):

@@ -12,11 +12,11 @@ from foyer.meetings import notifications
 from foyer.meetings.models import ActionItem, Meeting, MeetingResponse
 from foyer.meetings.queries import list_visible_meetings
 from foyer.meetings.rules import is_reply_open
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tasks.models import Task
 from foyer.tasks.services import get_or_create_action_item_task
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.participation import build_access_filter, require_participant
 
 

@@ -1,12 +1,7 @@
 from foyer.news.models import Post
-from foyer.notifications.kinds import (
-    Message,
-    NotificationKind,
-    Parameters,
-    PreferenceGroup,
-    TargetType,
-)
+from foyer.notifications.kinds import Message, NotificationKind, Parameters, PreferenceGroup
 from foyer.notifications.services import notify_members
+from foyer.tenants.modules import TargetType
 
 
 class PostParameters(Parameters, frozen=True):

@@ -11,11 +11,11 @@ from foyer.core.writes import Values, apply_values, delete_row, lock_row, save_r
 from foyer.news import notifications
 from foyer.news.models import Post, PostRead
 from foyer.news.queries import list_unread_posts, list_visible_posts
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.storage.images import NormalizedImage
 from foyer.storage.signed_images import store_image
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 
 
 def announce_post(post: Post) -> None:

@@ -9,9 +9,9 @@ import msgspec
 from django.db import transaction
 
 from foyer.notifications.frames import BellFrame, Frame, TenantFrame, UpdateFrame
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.publisher import GroupMessages, send_to_groups
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.scope import get_active_tenant_id
 
 # A group per member costs a broadcast one Redis command per member, and one group per tenant

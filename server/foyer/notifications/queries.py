@@ -4,9 +4,9 @@ from uuid import UUID
 
 from django.db.models import Count, QuerySet
 
-from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.modules import MODULE_BY_TARGET_TYPE
 from foyer.tenants.queries import list_active_user_memberships
 from foyer.tenants.scope import activate_tenant
 

@@ -6,10 +6,10 @@ from foyer.notifications.kinds import (
     Parameters,
     PreferenceGroup,
     RecipientRule,
-    TargetType,
 )
 from foyer.notifications.services import notify_individually
 from foyer.tasks.models import Task
+from foyer.tenants.modules import TargetType
 
 
 class TaskParameters(Parameters, frozen=True):

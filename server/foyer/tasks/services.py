@@ -15,7 +15,6 @@ from foyer.core.writes import (
     lock_row,
     require_field_names,
 )
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tasks import notifications
 from foyer.tasks.models import IS_ASSIGNED, Task, TaskSource
@@ -23,6 +22,7 @@ from foyer.tasks.queries import list_visible_tasks
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.models.membership import validate_group_ids
+from foyer.tenants.modules import TargetType
 from foyer.tenants.queries import get_active_tenant
 
 END_OF_DAY = time(23, 59, 59)

@@ -16,5 +16,40 @@ class Module(models.TextChoices):
     CHALLENGES = "challenges", "Competitions"
 
 
+class TargetType(models.TextChoices):
+    """What a notification, live update or search result refers to."""
+
+    EVENT = "event"
+    MEETING = "meeting"
+    TASK = "task"
+    BOOKING = "booking"
+    RESOURCE = "resource"
+    POST = "post"
+    ARTICLE = "article"
+    FILE = "file"
+    FORM = "form"
+    ASSET = "asset"
+    VISIT = "visit"
+    SITE = "site"
+    CHALLENGE = "challenge"
+
+
+MODULE_BY_TARGET_TYPE = {
+    TargetType.EVENT: Module.EVENTS,
+    TargetType.MEETING: Module.MEETINGS,
+    TargetType.TASK: Module.TASKS,
+    TargetType.BOOKING: Module.BOOKINGS,
+    TargetType.RESOURCE: Module.BOOKINGS,
+    TargetType.POST: Module.NEWS,
+    TargetType.ARTICLE: Module.KNOWLEDGE,
+    TargetType.FILE: Module.FILES,
+    TargetType.FORM: Module.FORMS,
+    TargetType.ASSET: Module.ASSETS,
+    TargetType.VISIT: Module.VISITS,
+    TargetType.SITE: Module.LOCATIONS,
+    TargetType.CHALLENGE: Module.CHALLENGES,
+}
+
+
 def list_module_keys() -> list[str]:
     return list(Module.values)

@@ -8,12 +8,12 @@ from foyer.notifications.kinds import (
     Parameters,
     PreferenceGroup,
     RecipientRule,
-    TargetType,
     join_details,
 )
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.visits.models import KioskDevice, Visit
 
 

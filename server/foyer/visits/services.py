@@ -8,10 +8,10 @@ from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, apply_values, lock_row, require_field_names, save_values
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.modules import TargetType
 from foyer.visits.models import OPEN_STATUSES, Visit, VisitStatus
 from foyer.visits.queries import get_day_start, list_hosts, list_visible_visits
 

@@ -7,10 +7,10 @@ from django.utils import timezone
 from foyer.core.locales import ClientLocale
 from foyer.delivery.domains import DOMAINS, KINDS
 from foyer.delivery.rendering import render_message
-from foyer.notifications.kinds import MODULE_BY_TARGET_TYPE, TargetType
 from foyer.notifications.models import Notification
 from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Tenant
+from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
 
 MEETING = {"title": "AGM", "starts_at": "2029-07-05T17:00:00Z", "site_name": "Hall"}
 EVENT = {**MEETING, "title": "Regatta", "ends_at": "2029-07-05T18:00:00Z"}

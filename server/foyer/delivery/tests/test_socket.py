@@ -13,11 +13,11 @@ from foyer.events.notifications import (
     EVENT_MOVED,
 )
 from foyer.notifications import consumers
-from foyer.notifications.kinds import TargetType
 from foyer.notifications.live import close_member_sockets, publish_update
 from foyer.notifications.services import mark_all_notifications_read
 from foyer.notifications.tests.factories import MutedKindFactory, NotificationRecordFactory
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
 from tests.clients import ApiClient
