@@ -5,7 +5,7 @@ from django.utils import timezone
 from foyer.accounts.models import DeviceSession, User
 from foyer.core.models import UuidModel
 from foyer.tenants.fields import EncryptedJsonField
-from foyer.tenants.models import Membership, TenantModel
+from foyer.tenants.models import Membership, Tenant, TenantModel
 
 KIND_MAX_LENGTH = 64
 PUSH_TOKEN_MAX_LENGTH = 1024
@@ -29,7 +29,14 @@ class Notification(TenantModel):
 class NotificationRecord(TenantModel):
     """A notification in one member's bell. Delete through `delete_records`."""
 
-    notification = models.ForeignKey(Notification, models.CASCADE, related_name="records")
+    # A record is inserted in its notification's transaction, which checks the tenant. Checking
+    # these two keys again for each record would take a quarter of a broadcast's time.
+    tenant = models.ForeignKey(
+        Tenant, models.CASCADE, related_name="+", editable=False, db_constraint=False
+    )
+    notification = models.ForeignKey(
+        Notification, models.CASCADE, related_name="records", db_constraint=False
+    )
     membership = models.ForeignKey(
         Membership, models.CASCADE, related_name="notifications", db_index=False
     )

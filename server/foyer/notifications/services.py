@@ -12,6 +12,7 @@ from rest_framework.exceptions import AuthenticationFailed
 
 from foyer.accounts.models import DeviceSession
 from foyer.core.job_queue import enqueue_job_on_commit
+from foyer.notifications.fan_out import insert_records
 from foyer.notifications.kinds import NotificationKind, ParametersT
 from foyer.notifications.live import publish_bell_change
 from foyer.notifications.models import (
@@ -77,28 +78,14 @@ def save_notifications(
     entries: list[tuple[Notification, Recipients]], should_deliver: bool
 ) -> None:
     Notification.objects.bulk_create(notification for notification, _ in entries)
-    record_lists = [build_records(notification, recipients) for notification, recipients in entries]
-    records = NotificationRecord.objects.bulk_create(chain.from_iterable(record_lists))
-    publish_bell_change(record.membership_id for record in records)
+    record_ids_by_notification = insert_records(entries)
+    publish_bell_change(chain.from_iterable(recipients for _, recipients in entries))
     if should_deliver:
-        PendingDelivery.objects.bulk_create(map(build_delivery, record_lists))
-        enqueue_job_on_commit(DELIVERY_JOB_NAME, str(get_active_tenant_id()))
-
-
-def build_records(notification: Notification, recipients: Recipients) -> list[NotificationRecord]:
-    return [
-        NotificationRecord(
-            notification_id=notification.id,
-            membership_id=membership_id,
-            concerned_membership_ids=concerned_ids,
+        PendingDelivery.objects.bulk_create(
+            PendingDelivery(notification_id=notification_id, record_ids=record_ids)
+            for notification_id, record_ids in record_ids_by_notification.items()
         )
-        for membership_id, concerned_ids in recipients.items()
-    ]
-
-
-def build_delivery(records: list[NotificationRecord]) -> PendingDelivery:
-    record_ids = [record.id for record in records]
-    return PendingDelivery(notification_id=records[0].notification_id, record_ids=record_ids)
+        enqueue_job_on_commit(DELIVERY_JOB_NAME, str(get_active_tenant_id()))
 
 
 @transaction.atomic
