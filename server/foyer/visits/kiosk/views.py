@@ -36,7 +36,7 @@ class KioskStartView(TenantView):
         response = KioskStartResponse(
             device_id=device.id,
             kiosk_token=issue_kiosk_token(device),
-            tenant=build_tenant_response(self.membership.tenant),
+            tenant=build_tenant_response(device.tenant),
         )
         return Response(response, status=201)
 
