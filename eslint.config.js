@@ -109,4 +109,18 @@ module.exports = defineConfig([
     files: ['**/*.test.js', 'dev/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
+  {
+    files: ['src/**/*.test.js'],
+    ignores: ['src/services/native/**', '**/*.platform.test.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Platform'],
+          message: 'Name the file *.platform.test.js, so that Jest also runs it as iOS.',
+        },
+      ],
+    },
+  },
 ]);

@@ -8,12 +8,19 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+// Android runs every test. iOS repeats those whose result can depend on the platform.
+const PLATFORM_TESTS = [
+  '<rootDir>/src/services/native/**/*.test.js',
+  '<rootDir>/plugins/**/*.test.js',
+  '**/*.platform.test.js',
+];
+
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
-    testMatch: ['**/*.test.js'],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
@@ -29,4 +36,7 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: [createProject('android', ['**/*.test.js']), createProject('ios', PLATFORM_TESTS)],
+  testTimeout: 180_000,
+};
