@@ -13,6 +13,7 @@ module.exports = defineConfig({
   workers: 2,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  globalSetup: './e2e/support/globalSetup.mjs',
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },

@@ -12,6 +12,7 @@ import {
   runServerCommand,
   SERVER_DIRECTORY,
 } from './environment.mjs';
+import { buildPreview, fetchOnceListening } from './readiness.mjs';
 
 function findLanAddress() {
   const networkInterface = Object.values(os.networkInterfaces())
@@ -34,6 +35,7 @@ const APP_PORT = process.env.APP_PORT ?? '8081';
 const accounts = JSON.parse(readFileSync(new URL('../accounts.json', import.meta.url)));
 const host = options.phone ? (process.env.LAN_ADDRESS ?? findLanAddress()) : '127.0.0.1';
 const apiUrl = `http://${host}:${API_PORT}`;
+const appUrl = `http://${options.phone ? host : 'localhost'}:${APP_PORT}`;
 
 runServerCommand([
   'python',
@@ -41,15 +43,6 @@ runServerCommand([
   'prepare_database',
   ...(options.recreate ? ['--recreate'] : []),
 ]);
-
-console.log(`
-App      http://${options.phone ? host : 'localhost'}:${APP_PORT}
-Server   ${apiUrl}
-Console  ${apiUrl}/admin
-
-Demo logins (the code is printed here):
-${accounts.map(({ email, description }) => `  ${email.padEnd(20)}${description}`).join('\n')}
-`);
 
 const asgiModule = options['no-scheduler'] ? 'config.asgi' : 'dev.asgi';
 const server = {
@@ -68,6 +61,25 @@ const browserApp = {
 };
 const app = { name: 'app', cwd: ROOT_DIRECTORY, ...(options.phone ? phoneApp : browserApp) };
 
+async function announceWhenReady() {
+  await Promise.all([
+    fetchOnceListening(`${apiUrl}/health`),
+    options.phone ? fetchOnceListening(`${appUrl}/status`) : buildPreview(appUrl),
+  ]);
+  console.log(`
+Foyer is ready.
+
+App      ${appUrl}
+Server   ${apiUrl}
+Console  ${apiUrl}/admin
+
+Demo logins (the code is printed here):
+${accounts.map(({ email, description }) => `  ${email.padEnd(20)}${description}`).join('\n')}
+`);
+}
+
 concurrently([server, app], { killOthersOn: ['failure', 'success'] }).result.catch(() => {
   process.exitCode = 1;
 });
+// Both processes keep running after a failed build, and reload once its cause is fixed.
+announceWhenReady().catch((error) => console.error(error.message));

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { API_URL } from '../support/addresses';
 import { CONSOLE_VIEWPORT, signInToConsole, uploadMemberList } from '../support/console';
-import { test } from '../support/fixtures';
+import { getButton, getVisibleText, test } from '../support/fixtures';
 
 const MEMBERS_PATH = '/admin/tenants/membership/';
 const MEMBER_LIST = [
@@ -14,40 +14,52 @@ const MEMBER_LIST = [
 
 test.use({ viewport: CONSOLE_VIEWPORT, organisations: 'club choir' });
 
-async function capturePage(page, name, path) {
-  if (path) await page.goto(API_URL + path);
-  await page.waitForLoadState('networkidle');
+/** Takes the screenshot once the locator `content` is visible and the page's assets have loaded. */
+async function capturePage(page, name, content) {
+  await content.waitFor();
+  await page.waitForLoadState('load');
   await page.screenshot({ path: `screenshots/console-${name}.png`, animations: 'disabled' });
 }
 
 test('console sign-in, start page and settings', async ({ page, demo }) => {
-  await capturePage(page, 'sign-in', '/admin');
+  await page.goto(`${API_URL}/admin`);
+  await capturePage(page, 'sign-in', page.getByLabel('E-mail address'));
   await signInToConsole(page, demo.emails.lena);
-  await capturePage(page, 'start');
-  await capturePage(page, 'settings', '/admin/members/organisationsettings/');
-  await capturePage(page, 'groups', '/admin/tenants/group/');
+  await capturePage(page, 'start', page.getByRole('heading', { name: 'Add something' }));
+  await page.goto(`${API_URL}/admin/members/organisationsettings/`);
+  await capturePage(page, 'settings', page.getByLabel('Colour'));
+  await page.goto(`${API_URL}/admin/tenants/group/`);
+  await capturePage(page, 'groups', page.getByRole('table'));
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.goto(`${API_URL}/admin/`);
   await page.getByRole('button', { name: 'Switch organisation' }).click();
-  await capturePage(page, 'switch');
+  await capturePage(page, 'switch', getVisibleText(page, /Choir/).last());
 });
 
 test('console members and import', async ({ page, demo }) => {
+  const inviteButton = page.getByRole('button', { name: 'Invite 2 members' });
+  const memberLink = page.getByRole('link', { name: 'Anna Jäger' });
   await signInToConsole(page, demo.emails.lena, `${MEMBERS_PATH}add/`);
-  await capturePage(page, 'member-form');
-  await capturePage(page, 'import', `${MEMBERS_PATH}import/`);
+  await capturePage(page, 'member-form', getButton(page, 'Save'));
+  await page.goto(`${API_URL}${MEMBERS_PATH}import/`);
+  await capturePage(page, 'import', getButton(page, 'Preview'));
   await uploadMemberList(page, Buffer.from(MEMBER_LIST, 'latin1'));
-  await capturePage(page, 'import-encoding');
-  await page.getByRole('button', { name: 'Preview' }).click();
-  await capturePage(page, 'import-preview');
-  await page.getByRole('button', { name: 'Invite 2 members' }).click();
-  await capturePage(page, 'members');
-  await page.getByRole('link', { name: 'Anna Jäger' }).click();
+  await capturePage(
+    page,
+    'import-encoding',
+    page.getByLabel('Western European (Excel on Windows)'),
+  );
+  await getButton(page, 'Preview').click();
+  await capturePage(page, 'import-preview', inviteButton);
+  await inviteButton.click();
+  await capturePage(page, 'members', memberLink);
+  await memberLink.click();
   await page.getByRole('link', { name: 'Delete' }).click();
-  await capturePage(page, 'member-removal');
+  await capturePage(page, 'member-removal', page.getByRole('heading', { name: /\?$/, level: 2 }));
 });
 
 test('invitation page', async ({ page, demo }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  await capturePage(page, 'invite', `/invite?organisation=${demo.tenantIds.choir}#ABCD-EFGH-JKMN`);
+  await page.goto(`${API_URL}/invite?organisation=${demo.tenantIds.choir}#ABCD-EFGH-JKMN`);
+  await capturePage(page, 'invite', page.getByRole('link', { name: 'Open the app' }));
 });

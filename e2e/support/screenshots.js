@@ -37,7 +37,11 @@ async function waitForAnimations(page) {
   // On a slow machine a sheet is still moving by then.
   for (const sheet of await page.getByRole('dialog').elementHandles()) {
     // A closing sheet rejects when it leaves the document.
-    await Promise.allSettled([sheet.waitForElementState('stable')]);
+    try {
+      await sheet.waitForElementState('stable');
+    } catch (error) {
+      if (await sheet.evaluate((element) => element.isConnected)) throw error;
+    }
   }
 }
 
