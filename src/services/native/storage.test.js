@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setItemAsync } from 'expo-secure-store';
 
 import { createCacheStorage } from './cacheStorage';
 import { createSecureStorage } from './secureStorage';
@@ -57,4 +58,26 @@ it('applies a removal after an unfinished earlier write', async () => {
   ]);
 
   expect(await storage.getItem('membership.1.draft')).toBeNull();
+});
+
+it('runs an operation after the previous one failed', async () => {
+  const storage = createCacheStorage(createSecureStorage());
+  await storage.setItem('draft', 'first');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await expect(storage.setItem('draft', 'second')).rejects.toThrow('ENOSPC');
+
+  expect(await storage.getItem('draft')).toBe('first');
+});
+
+// Phones hold these key names and this ciphertext layout, so never edit them.
+it('decrypts a value that version 1.0.0 stored', async () => {
+  await setItemAsync('cacheEncryptionKey', 'BwcHBwcHBwcHBwcHBwcHBwcHBwcHBwcHBwcHBwcHBwc=');
+  await AsyncStorage.setItem('installed:cacheEncryptionKey', 'true');
+  await AsyncStorage.setItem(
+    'cache:draft',
+    '7dR5FGufjFvUf7kLxpHX9dYh8cjXy5TjiRQ1Lm6CHwmiXU7zBpph1g==',
+  );
+
+  expect(await createCacheStorage(createSecureStorage()).getItem('draft')).toBe('Müller 🚣');
 });
