@@ -4,12 +4,16 @@ import { randomUUID } from 'node:crypto';
 import { API_URL, APP_URL } from './support/addresses';
 import { CONSOLE_VIEWPORT, signInToConsole, uploadMemberList } from './support/console';
 import { expect, getVisibleText, test } from './support/fixtures';
-import { enterCode } from './support/signIn';
-import { listMail, requestJson } from '../dev/demoSignIn';
+import { enterCode, inviteToNewTenant } from './support/signIn';
+import { listMail } from '../dev/demoSignIn';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 test.use({ viewport: CONSOLE_VIEWPORT });
+
+function generateEmail() {
+  return `${randomUUID()}@example.org`;
+}
 
 function formatFutureDate(dayOffset) {
   return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
@@ -22,69 +26,121 @@ function buildMemberList(domain) {
   return Buffer.from(lines.join('\r\n'), 'latin1');
 }
 
-test('a volunteer takes a new organisation to a member seeing its event', async ({ page }) => {
-  const domain = `${randomUUID()}.example.org`;
-  const volunteerEmail = `volunteer@${domain}`;
-  const memberEmail = `hana@${domain}`;
-  const openStep = async (name) => {
-    await page.goto(`${API_URL}/admin`);
-    await page.getByRole('link', { name }).click();
-  };
-  const saveForm = () => page.getByRole('button', { name: 'Save', exact: true }).click();
+async function openSetupStep(page, name) {
+  await page.goto(`${API_URL}/admin`);
+  await page.getByRole('link', { name }).click();
+}
 
-  await test.step('create the organisation and sign in', async () => {
-    const body = { name: 'Canal Club', adminEmail: volunteerEmail };
-    await requestJson(`${API_URL}/dev/tenants`, { body });
-    await signInToConsole(page, volunteerEmail);
-  });
+function saveForm(page) {
+  return page.getByRole('button', { name: 'Save', exact: true }).click();
+}
 
-  await test.step('set the colour and time zone', async () => {
-    await openStep('Open settings');
-    await page.getByLabel('Colour').fill('#4338ca');
-    await page.locator('select[name=time_zone]').selectOption('Europe/London');
-    await saveForm();
-    await expect(page.getByText('was changed successfully')).toBeVisible();
-  });
+async function saveSettings(page) {
+  await openSetupStep(page, 'Open settings');
+  await page.getByLabel('Colour').fill('#4338ca');
+  await page.locator('select[name=time_zone]').selectOption('Europe/London');
+  await saveForm(page);
+}
 
-  await test.step('import 400 members', async () => {
-    await openStep('Import members');
-    await uploadMemberList(page, buildMemberList(domain));
-    await page.getByLabel('Western European (Excel on Windows)').check();
-    await page.getByRole('button', { name: 'Preview' }).click();
-    await expect(page.getByRole('cell', { name: 'Hana Müller' })).toBeVisible();
-    await page.getByRole('button', { name: 'Invite 400 members' }).click();
-    await expect(page.getByText('Added 400 members.')).toBeVisible();
-  });
+async function previewMemberList(page) {
+  await openSetupStep(page, 'Import members');
+  await uploadMemberList(page, buildMemberList(`${randomUUID()}.example.org`));
+  await page.getByLabel('Western European (Excel on Windows)').check();
+  await page.getByRole('button', { name: 'Preview' }).click();
+}
 
-  await test.step('resend one invitation', async () => {
-    const memberRow = page.getByRole('row').filter({ hasText: memberEmail });
-    await memberRow.getByRole('button', { name: 'Resend' }).click();
-    await expect(page.getByText('Sending 1 invitation.')).toBeVisible();
-  });
+/** Invites one member, and returns their address. */
+async function inviteMember(page) {
+  const email = generateEmail();
+  await openSetupStep(page, 'Import members');
+  await uploadMemberList(page, Buffer.from(`Name,Email\nHana Novak,${email}`));
+  await page.getByRole('button', { name: 'Invite 1 member' }).click();
+  await page.getByText('Added 1 member.').waitFor();
+  return email;
+}
 
-  await test.step('publish a season of events', async () => {
-    await openStep('Publish an event');
-    await page.getByLabel('Title').fill('Club night');
-    await page.locator('[name=starts_at_0]').fill(formatFutureDate(3));
-    await page.locator('[name=starts_at_1]').fill('19:00');
-    await page.locator('[name=ends_at_0]').fill(formatFutureDate(3));
-    await page.locator('[name=ends_at_1]').fill('21:00');
-    await page.getByLabel('Repeat weekly until').fill(formatFutureDate(3 + 29 * 7));
-    await saveForm();
-    await expect(page.getByText('Created 30 weekly events.')).toBeVisible();
-  });
+async function fillEventForm(page) {
+  await openSetupStep(page, 'Publish an event');
+  await page.getByLabel('Title').fill('Club night');
+  await page.locator('[name=starts_at_0]').fill(formatFutureDate(3));
+  await page.locator('[name=starts_at_1]').fill('19:00');
+  await page.locator('[name=ends_at_0]').fill(formatFutureDate(3));
+  await page.locator('[name=ends_at_1]').fill('21:00');
+}
 
-  await test.step('the member follows the invitation and sees the event', async () => {
-    const [invitation] = await listMail(API_URL, memberEmail);
-    await page.setViewportSize({ width: 390, height: 844 });
-    await page.goto(invitation.body.match(/http\S+\/invite\S+/)[0]);
-    const appLink = await page.getByRole('link', { name: 'Open the app' }).getAttribute('href');
-    await page.goto(appLink.replace('foyer://', `${APP_URL}/`));
-    await page.getByRole('button', { name: 'Continue' }).click();
-    await page.getByLabel('Six-digit code').waitFor();
-    await enterCode(page, memberEmail);
-    await page.getByRole('tab', { name: 'Events' }).click();
-    await expect(page.getByRole('button', { name: 'Attend: Club night' }).first()).toBeVisible();
-    await expect(getVisibleText(page, /19:00/).first()).toBeVisible();
-  });
+async function signInFromInvitation(page, email) {
+  const [invitation] = await listMail(API_URL, email);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(invitation.body.match(/http\S+\/invite\S+/)[0]);
+  const appLink = await page.getByRole('link', { name: 'Open the app' }).getAttribute('href');
+  await page.goto(appLink.replace('foyer://', `${APP_URL}/`));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Six-digit code').waitFor();
+  await enterCode(page, email);
+}
+
+test.beforeEach('sign in as the administrator of a new organisation', async ({ page }) => {
+  const email = generateEmail();
+  await inviteToNewTenant(email, 'Canal Club');
+  await signInToConsole(page, email);
+});
+
+test('the colour and time zone are saved', async ({ page }) => {
+  await saveSettings(page);
+
+  await expect(page.getByText('was changed successfully')).toBeVisible();
+});
+
+test('the import preview decodes a list saved by Excel on Windows', async ({ page }) => {
+  await previewMemberList(page);
+
+  await expect(page.getByRole('cell', { name: 'Hana Müller' })).toBeVisible();
+});
+
+test('an import invites 400 members', async ({ page }) => {
+  await previewMemberList(page);
+
+  await page.getByRole('button', { name: 'Invite 400 members' }).click();
+
+  await expect(page.getByText('Added 400 members.')).toBeVisible();
+});
+
+test('Resend mails the invitation again', async ({ page }) => {
+  const email = await inviteMember(page);
+
+  const memberRow = page.getByRole('row').filter({ hasText: email });
+  await memberRow.getByRole('button', { name: 'Resend' }).click();
+
+  await expect.poll(() => listMail(API_URL, email)).toHaveLength(2);
+});
+
+test('a weekly repeat publishes a season of events', async ({ page }) => {
+  await fillEventForm(page);
+  await page.getByLabel('Repeat weekly until').fill(formatFutureDate(3 + 29 * 7));
+
+  await saveForm(page);
+
+  await expect(page.getByText('Created 30 weekly events.')).toBeVisible();
+});
+
+test('the link in an invitation signs the member in to the organisation', async ({ page }) => {
+  const email = await inviteMember(page);
+
+  await signInFromInvitation(page, email);
+
+  await page.getByRole('tab', { name: 'Events' }).waitFor();
+  await expect(getVisibleText(page, 'Canal Club')).toBeVisible();
+});
+
+test('a new member sees a published event at its local time', async ({ page }) => {
+  await saveSettings(page);
+  const email = await inviteMember(page);
+  await fillEventForm(page);
+  await saveForm(page);
+  await signInFromInvitation(page, email);
+
+  await page.getByRole('tab', { name: 'Events' }).click();
+
+  await page.getByRole('button', { name: 'Attend: Club night' }).waitFor();
+  await expect(getVisibleText(page, /19:00/).first()).toBeVisible();
 });

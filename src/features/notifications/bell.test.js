@@ -41,12 +41,19 @@ it('labels only unread entries as unread', async () => {
   expect(screen.getAllByLabelText(/^Unread/)).toHaveLength(1);
 });
 
-it('marks a tapped entry read and opens its target', async () => {
+it('marks a tapped entry read', async () => {
   const { backend } = await renderBell([notification]);
 
   await pressButton(/You’re in/);
 
   expect(backend.listRequests(READ_OPERATION)[0].pathname).toContain(notification.id);
+});
+
+it('opens the target of a tapped entry', async () => {
+  await renderBell([notification]);
+
+  await pressButton(/You’re in/);
+
   expect(screen).toHavePathname(`/events/${notification.targetId}`);
 });
 

@@ -61,14 +61,21 @@ it('ends kiosk mode when an administrator signs in', async () => {
   expect(getPhase()).toBe('loadingAccount');
 });
 
-it('stays in kiosk mode and revokes the tokens when another member signs in', async () => {
-  services.backend.setReply('POST /me/kiosk-exit', buildErrorReply(403, 'kiosk_admin_required'));
-  await session.kioskMode.enterKiosk(kiosk);
+describe('when a member who is no administrator signs in', () => {
+  beforeEach(async () => {
+    const code = 'kiosk_admin_required';
+    services.backend.setReply('POST /me/kiosk-exit', buildErrorReply(403, code));
+    await session.kioskMode.enterKiosk(kiosk);
+    await expect(session.signIn(NEW_TOKENS)).rejects.toMatchObject({ code });
+  });
 
-  await expect(session.signIn(NEW_TOKENS)).rejects.toMatchObject({ code: 'kiosk_admin_required' });
+  it('stays in kiosk mode', () => {
+    expect(getPhase()).toBe('kiosk');
+  });
 
-  expect(getPhase()).toBe('kiosk');
-  expect(services.backend.listRequests('POST /auth/sign-out').at(-1).body).toEqual({
-    refreshToken: NEW_TOKENS.refreshToken,
+  it('revokes the new tokens', () => {
+    expect(services.backend.listRequests('POST /auth/sign-out').at(-1).body).toEqual({
+      refreshToken: NEW_TOKENS.refreshToken,
+    });
   });
 });

@@ -46,7 +46,7 @@ it.each([
       replies: { 'GET /events': requireNewToken, 'POST /auth/refresh': reply },
     });
 
-    await Promise.allSettled([api.get('/events')]);
+    await expect(api.get('/events')).rejects.toThrow('API request failed');
 
     expect(session.store.getState().isSignedIn).toBe(expectedIsSignedIn);
   },
@@ -62,7 +62,7 @@ describe('after a membership_removed response', () => {
     session = context.session;
     await session.getMembershipStorage(club.id).setItem('draft', 'club data');
     await session.getMembershipStorage(choir.id).setItem('draft', 'choir data');
-    await Promise.allSettled([context.api.get('/events')]);
+    await expect(context.api.get('/events')).rejects.toThrow('membership_removed');
   });
 
   it('keeps only the other membership', () => {

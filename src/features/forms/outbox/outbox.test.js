@@ -161,9 +161,14 @@ describe('attempts', () => {
     expect(screen.getByText('Submitted')).toBeOnTheScreen();
   });
 
-  it('fails after three attempts, and stays failed across a restart', async () => {
-    const app = await submitWithReply(SERVER_ERROR);
+  it('fails after three attempts', async () => {
+    await submitWithReply(SERVER_ERROR);
+
     expect(screen.getByText('Failed')).toBeOnTheScreen();
+  });
+
+  it('makes no fourth attempt after a restart', async () => {
+    const app = await submitWithReply(SERVER_ERROR);
 
     await app.restartApp('/');
     await advanceTime(TOTAL_RETRY_DELAY_MS);
@@ -191,10 +196,15 @@ describe('attempts', () => {
     expect(bodies[3].id).not.toBe(bodies[0].id);
   });
 
-  it('fails at once and keeps the answers when the form is gone', async () => {
+  it('does not retry when the form is gone', async () => {
     const app = await submitWithReply(buildErrorReply(404, 'not_found'));
 
     expect(app.listSubmitBodies()).toHaveLength(1);
+  });
+
+  it('keeps the answers when the form is gone', async () => {
+    await submitWithReply(buildErrorReply(404, 'not_found'));
+
     expect(screen.getByText('Heron')).toBeOnTheScreen();
   });
 
