@@ -7,7 +7,7 @@ import { mountDevPanel } from './panel/mountDevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
 
 const services = createBrowserServices();
-const session = registerApp(services);
+const { session } = registerApp(services);
 mountDevPanel({ services, session });
 
 // A multiline TextInput grows with its text on a phone.

@@ -1,7 +1,7 @@
-import { useFontFaceStyle } from '@/services/useFontFaceStyle';
+import { useFontFaceStyle } from '@/services/fontFaces';
 import { Asset } from 'expo-asset';
 
-async function loadFontUrl(fontModule) {
+export async function loadFontUrl(fontModule) {
   const blob = await (await window.fetch(Asset.fromModule(fontModule).uri)).blob();
   return new Promise((resolve) => {
     const reader = new FileReader();
@@ -12,7 +12,7 @@ async function loadFontUrl(fontModule) {
 
 /** Shows `html` in a frame whose sandbox runs no scripts. */
 export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
-  const fontFaceStyle = useFontFaceStyle(fonts, loadFontUrl);
+  const fontFaceStyle = useFontFaceStyle(fonts);
   if (fontFaceStyle === null) return null;
 
   function handleClick(event) {

@@ -1,10 +1,11 @@
+import { createFontFaceCache } from '@/services/fontFaces';
 import { TextInput } from 'react-native';
 
 import { createStandIns } from './createStandIns';
 import { DateTimePicker } from './DateTimePicker';
 import { createFileStore } from './fileStore';
 import { createFileUploader } from './fileUploader';
-import { HtmlView } from './HtmlView';
+import { HtmlView, loadFontUrl } from './HtmlView';
 import { createLocaleSource } from './localeSource';
 import { createMediaPicker } from './mediaPicker';
 import { PdfView } from './PdfView';
@@ -21,6 +22,7 @@ export function createBrowserServices() {
     secureStorage: createBrowserStorage('secure:'),
     cacheStorage: createBrowserStorage('cache:'),
     localeSource: createLocaleSource(navigator.language),
+    fontFaceCache: createFontFaceCache(loadFontUrl),
     fileStore: createFileStore(),
     fileUploader: createFileUploader(),
     mediaPicker: createMediaPicker(),

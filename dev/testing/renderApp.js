@@ -1,5 +1,5 @@
-import { createSession } from '@/lib/session/createSession';
 import { AppProviders } from '@/shell/AppProviders';
+import { createApp } from '@/shell/createApp';
 import { act, renderRouter } from 'expo-router/testing-library';
 
 import { createTestServices } from './createTestServices';
@@ -15,14 +15,10 @@ export function advanceTime(durationMs) {
  */
 export function renderApp({ url = '/', services: existingServices, ...serviceOptions } = {}) {
   const services = existingServices ?? createTestServices(serviceOptions);
-  const session = createSession(services);
+  const app = createApp(services);
   const { unmount } = renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }) => (
-      <AppProviders services={services} session={session}>
-        {children}
-      </AppProviders>
-    ),
+    wrapper: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
   });
-  return { services, session, backend: services.backend, unmount };
+  return { ...app, backend: services.backend, unmount };
 }

@@ -1,14 +1,21 @@
 import { I18nextProvider } from 'react-i18next';
 
+import { ReminderSyncContext } from '@/features/events/reminders/reminderSync';
 import { i18n } from '@/i18n';
+import { DraftStoreContext } from '@/lib/drafts/hooks';
 import { SessionContext } from '@/lib/session/hooks';
 import { ServicesContext } from '@/services/ServicesContext';
 
-export function AppProviders({ services, session, children }) {
+/** `app` comes from createApp. */
+export function AppProviders({ app, children }) {
   return (
-    <ServicesContext value={services}>
-      <SessionContext value={session}>
-        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    <ServicesContext value={app.services}>
+      <SessionContext value={app.session}>
+        <DraftStoreContext value={app.draftStore}>
+          <ReminderSyncContext value={app.reminderSync}>
+            <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+          </ReminderSyncContext>
+        </DraftStoreContext>
       </SessionContext>
     </ServicesContext>
   );

@@ -11,16 +11,16 @@ import { TransientProviders } from './TransientProviders';
 const SIGN_IN_STEP_TIMEOUT_MS = 180_000;
 
 export function KioskLayout() {
-  const { screenWakeLock } = useServices();
+  const { screenWakeLock, crashReporter } = useServices();
   const kiosk = useSessionState((state) => state.kiosk);
   const pathname = usePathname();
 
   useEffect(() => {
-    screenWakeLock.acquireLock();
+    screenWakeLock.acquireLock().catch(crashReporter.recordError);
     return () => {
-      screenWakeLock.releaseLock();
+      screenWakeLock.releaseLock().catch(crashReporter.recordError);
     };
-  }, [screenWakeLock]);
+  }, [screenWakeLock, crashReporter]);
 
   useEffect(() => {
     if (!pathname.startsWith('/kiosk/')) return undefined;

@@ -6,9 +6,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { registerReminderTasks } from '@/features/events/reminders/reminderSync';
 import { setLocaleSource } from '@/lib/locale/locale';
-import { createSession } from '@/lib/session/createSession';
 
 import { AppProviders } from './AppProviders';
+import { createApp } from './createApp';
 
 const routes = require.context('../../app', true, /\.js$/);
 
@@ -16,12 +16,12 @@ const routes = require.context('../../app', true, /\.js$/);
 export function registerApp(services) {
   preventAutoHideAsync();
   setLocaleSource(services.localeSource);
-  const session = createSession(services);
-  registerReminderTasks(session, services);
+  const app = createApp(services);
+  registerReminderTasks(app.reminderSync, services);
   registerRootComponent(() => (
-    <AppProviders services={services} session={session}>
+    <AppProviders app={app}>
       <ExpoRoot context={routes} />
     </AppProviders>
   ));
-  return session;
+  return app;
 }

@@ -1,10 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { createSession } from '@/lib/session/createSession';
-
 import { AppProviders } from './AppProviders';
 import { CrashScreen } from './CrashScreen';
+import { createApp } from './createApp';
 import { buildAccount, buildMembership, buildTenant } from '../../dev/fixtures/account';
 import { buildEventPage } from '../../dev/fixtures/events';
 import { generateId } from '../../dev/fixtures/ids';
@@ -50,7 +49,7 @@ it('reports the error that reaches the error boundary', () => {
   const services = createTestServices({ crashReporter: { recordError: jest.fn() } });
 
   render(
-    <AppProviders services={services} session={createSession(services)}>
+    <AppProviders app={createApp(services)}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <CrashScreen error={error} />
       </SafeAreaInsetsContext>

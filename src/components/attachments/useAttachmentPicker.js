@@ -18,14 +18,25 @@ export function useAttachmentPicker(pickerId, onPick) {
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const isPickingRef = useRef(false);
 
-  // The marker only serves recovery, so a failed write must not stop the picker.
-  const markOpenPicker = (id) => Promise.allSettled([storage.writeValue(OPEN_PICKER_KEY, id)]);
+  async function markOpenPicker(id) {
+    try {
+      await storage.writeValue(OPEN_PICKER_KEY, id);
+    } catch (writeError) {
+      // The marker only serves recovery, so the picker opens without it.
+      services.crashReporter.recordError(writeError);
+    }
+  }
 
   async function attachFile(file) {
     const sizeError = getFileSizeError(file);
     setError(sizeError);
     if (!sizeError) onPick(await storePickedFile(services, membershipId, file));
-    await Promise.allSettled([services.mediaPicker.releaseFile(file.uri)]);
+    try {
+      await services.mediaPicker.releaseFile(file.uri);
+    } catch (releaseError) {
+      // The pick has succeeded, and the system purges the picker's copy later.
+      services.crashReporter.recordError(releaseError);
+    }
   }
 
   /** `openPicker` receives the media picker and calls one of its methods. */

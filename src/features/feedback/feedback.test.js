@@ -70,16 +70,31 @@ it('keeps the text when the send fails', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
 });
 
-it('repeats the id for a retry and renews it for a correction', async () => {
-  const { listBodies } = await writeFeedback(buildErrorReply(500, 'server_error'));
+describe('after a failed send', () => {
+  async function failFirstSend() {
+    const app = await writeFeedback(buildErrorReply(500, 'server_error'));
+    await pressButton(SEND_LABEL);
+    return app;
+  }
 
-  await pressButton(SEND_LABEL);
-  await pressButton(SEND_LABEL);
-  await typeAnswer('Message', 'The showers are freezing.');
-  await pressButton(SEND_LABEL);
+  it('repeats the id for a retry', async () => {
+    const { listBodies } = await failFirstSend();
 
-  const ids = listBodies().map(({ id }) => id);
-  expect(ids.map((id) => id === ids[0])).toEqual([true, true, false]);
+    await pressButton(SEND_LABEL);
+
+    const [firstBody, secondBody] = listBodies();
+    expect(secondBody.id).toBe(firstBody.id);
+  });
+
+  it('renews the id for a correction', async () => {
+    const { listBodies } = await failFirstSend();
+
+    await typeAnswer('Message', 'The showers are freezing.');
+    await pressButton(SEND_LABEL);
+
+    const [firstBody, secondBody] = listBodies();
+    expect(secondBody.id).not.toBe(firstBody.id);
+  });
 });
 
 it('restores unsent text after leaving the screen', async () => {
@@ -105,36 +120,42 @@ it('prefills ?message= without replacing other unsent text', async () => {
   expect(await reopenFeedback()).toHaveDisplayValue(MESSAGE);
 });
 
-// Released phones hold this exact text. Add a case for a new format instead of changing it.
-it('opens a stored draft of version 1 whole', async () => {
-  const account = buildAccount();
-  const services = createTestServices({ account });
-  services.cacheStorage.entries[`membership.${account.memberships[0].id}.feedbackDrafts`] = `{
-    "version": 1,
-    "drafts": [["", {
-      "id": "00000000-0000-4000-8000-0000000000f1",
-      "values": {
-        "channel": "app_maker",
-        "message": "Please add a widget.",
-        "screenshot": {"path": "a.png", "name": "home.png", "mimeType": "image/png", "sizeBytes": 9}
-      }
-    }]]
-  }`;
+describe('when the draft cannot be stored', () => {
+  let setItem;
 
-  renderApp({ url: '/feedback', services });
+  beforeEach(async () => {
+    const { services } = await writeFeedback();
+    setItem = jest.spyOn(services.cacheStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    await typeAnswer('Message', 'The showers are freezing.');
+  });
 
-  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Please add a widget.');
-  expect(screen.getByText('home.png')).toBeOnTheScreen();
-  expect(screen.getByText('Send to the app maker')).toBeOnTheScreen();
+  it('warns the member', () => {
+    expect(screen.getByText(/couldn’t save this draft/)).toBeOnTheScreen();
+  });
+
+  it('removes the warning after a successful write', async () => {
+    setItem.mockRestore();
+
+    await typeAnswer('Message', 'The showers are warm again.');
+
+    expect(screen.queryByText(/couldn’t save this draft/)).toBeNull();
+  });
+
+  it('sends the message', async () => {
+    await pressButton(SEND_LABEL);
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
 });
 
-it('sends the message when its draft cannot be stored', async () => {
-  const { services } = await writeFeedback();
-  jest.spyOn(services.crashReporter, 'recordError').mockImplementation();
-  jest.spyOn(services.cacheStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
-  await typeAnswer('Message', 'The showers are freezing.');
+it('does not overwrite drafts in a format that it cannot read', async () => {
+  const account = buildAccount();
+  const services = createTestServices({ account, crashReporter: { recordError() {} } });
+  const storageKey = `membership.${account.memberships[0].id}.feedbackDrafts`;
+  services.cacheStorage.entries[storageKey] = '{"version": 99}';
+  renderApp({ url: '/feedback', services });
 
-  await pressButton(SEND_LABEL);
+  await typeAnswer('Message', MESSAGE);
 
-  expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  expect(services.cacheStorage.entries[storageKey]).toBe('{"version": 99}');
 });

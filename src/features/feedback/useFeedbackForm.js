@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useMembership } from '@/lib/session/hooks';
@@ -6,6 +6,14 @@ import { useServices } from '@/services/ServicesContext';
 
 const STORAGE_KEY = 'feedbackDrafts';
 const FORMAT_VERSION = 1;
+
+async function readDrafts(storage) {
+  const stored = await storage.readValue(STORAGE_KEY);
+  if (stored && stored.version !== FORMAT_VERSION) {
+    throw new Error(`Unsupported feedback drafts format: version=${stored.version}`);
+  }
+  return new Map(stored?.drafts);
+}
 
 /**
  * The feedback form, stored as it is edited so that leaving the screen loses nothing. There is
@@ -15,12 +23,30 @@ export function useFeedbackForm(prefilledMessage) {
   const { storage } = useMembership();
   const { crashReporter, fileStore, generateUuid } = useServices();
   const draftsRef = useRef(new Map());
+  const [hasReadError, setHasReadError] = useState(false);
+  const [hasWriteError, setHasWriteError] = useState(false);
 
   async function loadValues() {
-    const [{ value: stored }] = await Promise.allSettled([storage.readValue(STORAGE_KEY)]);
-    if (stored?.version === FORMAT_VERSION) draftsRef.current = new Map(stored.drafts);
+    try {
+      draftsRef.current = await readDrafts(storage);
+    } catch (error) {
+      crashReporter.recordError(error);
+      setHasReadError(true);
+    }
     const initialValues = { channel: 'organisation', message: prefilledMessage, screenshot: null };
     return draftsRef.current.get(prefilledMessage)?.values ?? initialValues;
+  }
+
+  async function writeDrafts() {
+    // Writing after a failed read would replace the stored drafts.
+    if (hasReadError) return;
+    try {
+      const drafts = [...draftsRef.current];
+      await storage.writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts });
+      setHasWriteError(false);
+    } catch {
+      setHasWriteError(true);
+    }
   }
 
   /**
@@ -35,10 +61,7 @@ export function useFeedbackForm(prefilledMessage) {
     const id = generateUuid();
     if (values) drafts.set(prefilledMessage, { id, values: { ...values } });
     else drafts.delete(prefilledMessage);
-    // With a full disk the text stays on screen and can still be sent.
-    storage
-      .writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts: [...drafts] })
-      .catch(crashReporter.recordError);
+    writeDrafts();
     const previousPath = previous?.values.screenshot?.path;
     if (previousPath && previousPath !== values?.screenshot?.path) {
       fileStore.deleteFile(previousPath);
@@ -54,5 +77,5 @@ export function useFeedbackForm(prefilledMessage) {
     [subscribe],
   );
 
-  return { form, saveValues };
+  return { form, saveValues, isDraftUnsaved: hasReadError || hasWriteError };
 }

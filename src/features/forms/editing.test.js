@@ -160,6 +160,17 @@ describe('drafts', () => {
     expect(screen.getByText(/couldn’t save this draft/)).toBeOnTheScreen();
   });
 
+  it('does not call a queued submission saved when its write failed', async () => {
+    const { services } = await renderForm([boatField]);
+    await typeAnswer('Boat', 'Heron');
+    act(() => services.networkMonitor.setConnected(false));
+    jest.spyOn(services.cacheStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText(/^Keep the app open/)).toBeOnTheScreen();
+  });
+
   it('deletes a discarded draft', async () => {
     const app = await renderForm([boatField]);
     await typeAnswer('Boat', 'Heron');

@@ -151,9 +151,9 @@ it('consumes hardwareBackPress', async () => {
   const addEventListener = jest.fn(() => ({ remove() {} }));
   await renderKiosk({ backHandler: { addEventListener } });
 
-  const [eventName, handleEvent] = addEventListener.mock.lastCall;
+  const listeners = Object.fromEntries(addEventListener.mock.calls);
 
-  expect([eventName, handleEvent()]).toEqual(['hardwareBackPress', true]);
+  expect(listeners.hardwareBackPress()).toBe(true);
 });
 
 it('holds the screen wake lock only in kiosk mode', async () => {
@@ -173,4 +173,14 @@ it('returns to the form from an abandoned exit screen', async () => {
   await advanceTime(180_000);
 
   expect(screen.queryByLabelText('Administrator’s e-mail address')).toBeNull();
+});
+
+it('reports a wake lock that cannot be acquired', async () => {
+  const error = new Error('The activity has been destroyed.');
+  const screenWakeLock = { acquireLock: () => Promise.reject(error), releaseLock: async () => {} };
+  const crashReporter = { recordError: jest.fn() };
+
+  await renderKiosk({ screenWakeLock, crashReporter });
+
+  expect(crashReporter.recordError).toHaveBeenCalledWith(error);
 });

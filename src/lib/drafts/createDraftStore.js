@@ -7,14 +7,15 @@ const FORMAT_VERSION = 1;
 
 /**
  * The unsent forms of every membership on this device. Each change is written to the storage of
- * the draft's `membershipId`, and the methods resolve once it is.
+ * the draft's `membershipId`, and the methods resolve once that write has ended.
  */
-export function createDraftStore(session) {
+export function createDraftStore(session, { crashReporter }) {
   const store = createStore(() => ({
     drafts: [],
     /** 'loading', 'loaded' or 'failed', by membership id. */
     loadStatuses: {},
-    hasWriteError: false,
+    /** The error of the latest write, or null, by membership id. */
+    writeErrors: {},
   }));
   const queuedWrites = new Map();
   let lastWrite = Promise.resolve();
@@ -32,6 +33,12 @@ export function createDraftStore(session) {
     }));
   }
 
+  function setWriteError(membershipId, error) {
+    store.setState(({ writeErrors }) => ({
+      writeErrors: { ...writeErrors, [membershipId]: error },
+    }));
+  }
+
   async function readDrafts(membershipId) {
     const stored = await getStorage(membershipId).readValue(STORAGE_KEY);
     if (stored && stored.version !== FORMAT_VERSION) {
@@ -42,10 +49,15 @@ export function createDraftStore(session) {
 
   async function loadDrafts(membershipId) {
     setLoadStatus(membershipId, 'loading');
-    const [result] = await Promise.allSettled([readDrafts(membershipId)]);
+    let drafts;
+    try {
+      drafts = await readDrafts(membershipId);
+    } catch (error) {
+      crashReporter.recordError(error);
+    }
     // The membership may have ended during the read.
     if (getLoadStatus(membershipId) !== 'loading') return;
-    setLoadStatus(membershipId, result.value ? 'loaded' : 'failed', result.value);
+    setLoadStatus(membershipId, drafts ? 'loaded' : 'failed', drafts);
   }
 
   async function writeDrafts(membershipId) {
@@ -53,10 +65,12 @@ export function createDraftStore(session) {
     // Writing before a successful read would replace the stored drafts.
     if (getLoadStatus(membershipId) !== 'loaded') return;
     const drafts = listDrafts().filter((draft) => draft.membershipId === membershipId);
-    const [result] = await Promise.allSettled([
-      getStorage(membershipId).writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts }),
-    ]);
-    store.setState({ hasWriteError: result.status === 'rejected' });
+    try {
+      await getStorage(membershipId).writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts });
+      setWriteError(membershipId, null);
+    } catch (error) {
+      setWriteError(membershipId, error);
+    }
   }
 
   /** Changes made during a write share the next one, so fast typing builds no backlog. */

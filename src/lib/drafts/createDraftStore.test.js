@@ -9,11 +9,11 @@ const storageKey = `membership.${membershipId}.drafts`;
 const draft = { id: 'draft-1', membershipId };
 
 async function loadDraftStore(storedValue) {
-  const services = createTestServices({ account });
+  const services = createTestServices({ account, crashReporter: { recordError() {} } });
   services.cacheStorage.entries[storageKey] = JSON.stringify(storedValue);
   const session = createSession(services);
   await session.restoreSession();
-  const draftStore = createDraftStore(session);
+  const draftStore = createDraftStore(session, services);
   await new Promise(setImmediate);
   return { session, draftStore, cacheStorage: services.cacheStorage };
 }

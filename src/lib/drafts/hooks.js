@@ -1,19 +1,12 @@
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { createDraftStore } from './createDraftStore';
-import { useSession } from '../session/hooks';
+import { useMembership } from '../session/hooks';
 
-const draftStoresBySession = new WeakMap();
-
-function getDraftStore(session) {
-  if (!draftStoresBySession.has(session)) {
-    draftStoresBySession.set(session, createDraftStore(session));
-  }
-  return draftStoresBySession.get(session);
-}
+export const DraftStoreContext = createContext(null);
 
 export function useDraftStore() {
-  return getDraftStore(useSession());
+  return use(DraftStoreContext);
 }
 
 export function useDraftState(selector) {
@@ -23,4 +16,10 @@ export function useDraftState(selector) {
 /** Counts the drafts that signing out would delete, in every organisation. */
 export function useUnsentDraftCount() {
   return useDraftState((state) => state.drafts.length);
+}
+
+/** True while the active membership's drafts hold changes that could not be stored. */
+export function useHasDraftWriteError() {
+  const { membershipId } = useMembership();
+  return useDraftState((state) => Boolean(state.writeErrors[membershipId]));
 }

@@ -3,13 +3,13 @@ import { File } from 'expo-file-system';
 import { useReducer } from 'react';
 import { WebView } from 'react-native-webview';
 
-import { useFontFaceStyle } from '../useFontFaceStyle';
+import { useFontFaceStyle } from '../fontFaces';
 
 // The library passes a URL outside this list to Linking.openURL without asking the app.
 const ALL_ORIGINS = ['*'];
 const DOCUMENT_URL = 'about:blank';
 
-async function loadFontUrl(fontModule) {
+export async function loadFontUrl(fontModule) {
   const { localUri } = await Asset.fromModule(fontModule).downloadAsync();
   return `data:font/ttf;base64,${await new File(localUri).base64()}`;
 }
@@ -20,7 +20,7 @@ async function loadFontUrl(fontModule) {
  * @param {{family: string, weight: number, source: number}[]} props.fonts A constant array.
  */
 export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
-  const fontFaceStyle = useFontFaceStyle(fonts, loadFontUrl);
+  const fontFaceStyle = useFontFaceStyle(fonts);
   // The system can end a web view's process in the background, which leaves the view blank.
   const [restartCount, restartWebView] = useReducer((count) => count + 1, 0);
   if (fontFaceStyle === null) return null;

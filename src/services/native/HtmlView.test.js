@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 
-import { HtmlView } from './HtmlView';
+import { HtmlView, loadFontUrl } from './HtmlView';
+import { createFontFaceCache } from '../fontFaces';
+import { ServicesContext } from '../ServicesContext';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-asset', () => ({
@@ -13,7 +15,11 @@ jest.mock('expo-file-system', () => ({
 
 async function renderWebViewProps(onPressLink) {
   const fonts = [{ family: 'Manrope', weight: 500, source: 1 }];
-  render(<HtmlView html="<head></head>" fonts={fonts} label="Post" onPressLink={onPressLink} />);
+  render(
+    <ServicesContext value={{ fontFaceCache: createFontFaceCache(loadFontUrl) }}>
+      <HtmlView html="<head></head>" fonts={fonts} label="Post" onPressLink={onPressLink} />
+    </ServicesContext>,
+  );
   return (await screen.findByLabelText('Post')).props;
 }
 

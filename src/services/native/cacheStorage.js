@@ -27,12 +27,13 @@ export function createCacheStorage(secureStorage) {
 
   // Encryption is asynchronous; without ordering, an earlier write could undo a later removal.
   function enqueueOperation(operation) {
-    const result = lastOperation.then(async () => {
+    async function runOperation() {
       encryptionKey ??= await loadEncryptionKey(secureStorage);
       return operation();
-    });
-    lastOperation = Promise.allSettled([result]);
-    return result;
+    }
+    // The previous operation's error goes to its own caller, and does not stop the queue.
+    lastOperation = lastOperation.then(runOperation, runOperation);
+    return lastOperation;
   }
 
   async function readValue(key) {

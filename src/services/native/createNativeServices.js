@@ -12,7 +12,7 @@ import { createDeviceCalendar } from './deviceCalendar';
 import { createFileStore } from './fileStore';
 import { createFileUploader } from './fileUploader';
 import { createHealthSource } from './healthSource';
-import { HtmlView } from './HtmlView';
+import { HtmlView, loadFontUrl } from './HtmlView';
 import { createImageCache } from './imageCache';
 import { createLinkOpener } from './linkOpener';
 import { createLocaleSource } from './localeSource';
@@ -24,6 +24,7 @@ import { createReminderScheduler } from './reminderScheduler';
 import { createScreenWakeLock } from './screenWakeLock';
 import { createSecureStorage } from './secureStorage';
 import { SiteMap } from './SiteMap';
+import { createFontFaceCache } from '../fontFaces';
 
 export function createNativeServices() {
   const apiUrl = resolveApiUrl();
@@ -45,6 +46,7 @@ export function createNativeServices() {
     healthSource: createHealthSource(),
     screenWakeLock: createScreenWakeLock(),
     linkOpener: createLinkOpener(),
+    fontFaceCache: createFontFaceCache(loadFontUrl),
     fileStore: createFileStore(),
     fileUploader: createFileUploader(),
     mediaPicker: createMediaPicker(),

@@ -2,10 +2,10 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 const LOCK_TAG = 'foyer';
 
-/** Neither method rejects: on Android the library does when the activity has been destroyed. */
+/** On Android, both methods reject when the activity has been destroyed. */
 export function createScreenWakeLock() {
   return {
-    acquireLock: () => Promise.allSettled([activateKeepAwakeAsync(LOCK_TAG)]),
-    releaseLock: () => Promise.allSettled([deactivateKeepAwake(LOCK_TAG)]),
+    acquireLock: () => activateKeepAwakeAsync(LOCK_TAG),
+    releaseLock: () => deactivateKeepAwake(LOCK_TAG),
   };
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@/lib/api/ApiError';
+import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
 
 export const CLOSE_NOT_AUTHENTICATED = 4401;
 export const CLOSE_MEMBERSHIPS_CHANGED = 4403;
@@ -74,7 +75,11 @@ export function startLiveSocket({ services, session, onFrame, onReconnect }) {
   }
 
   async function connectWithRetry() {
-    await Promise.allSettled([session.accountApi.runAuthorized(runConnection)]);
+    try {
+      await session.accountApi.runAuthorized(runConnection);
+    } catch (error) {
+      recordUnexpectedError(services.crashReporter, error);
+    }
     if (isStopped) return;
     retryTimeoutId = setTimeout(connectWithRetry, getRetryDelay(failureCount));
     failureCount += 1;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { listChannels } from '@/features/notifications/kinds';
+import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
 import { permissionStore, useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
@@ -11,15 +12,19 @@ import { useServices } from '@/services/ServicesContext';
  *
  * @param {import('@/lib/api/createApiClient').ApiClient} accountApi
  */
-function startTokenSync(pushGateway, accountApi) {
+function startTokenSync({ pushGateway, crashReporter }, accountApi) {
   let isStopped = false;
   let sentToken = null;
 
-  function sendToken(deviceToken) {
+  async function sendToken(deviceToken) {
     // Fetching the token also reports it as a change.
     if (isStopped || !deviceToken || deviceToken.token === sentToken) return;
     sentToken = deviceToken.token;
-    Promise.allSettled([accountApi.put('/me/push-token', { body: deviceToken })]);
+    try {
+      await accountApi.put('/me/push-token', { body: deviceToken });
+    } catch (error) {
+      recordUnexpectedError(crashReporter, error);
+    }
   }
 
   const unsubscribe = pushGateway.onTokenChange(sendToken);
@@ -30,13 +35,23 @@ function startTokenSync(pushGateway, accountApi) {
   };
 }
 
+/** @param {import('@/lib/api/createApiClient').ApiClient} accountApi */
+async function deleteToken({ crashReporter }, accountApi) {
+  try {
+    await accountApi.delete('/me/push-token');
+  } catch (error) {
+    recordUnexpectedError(crashReporter, error);
+  }
+}
+
 /**
  * Keeps the device's token on the server while notifications are permitted, and off it when they
  * are denied, so that urgent ones go by e-mail. Each return to the foreground or to the network
  * repeats the call, which retries a failure and reports a changed language or time zone.
  */
 export function usePushRegistration() {
-  const { pushGateway } = useServices();
+  const services = useServices();
+  const { pushGateway } = services;
   const { accountApi } = useSession();
   const { status, refreshStatus } = useNotificationPermission();
   const userId = useSessionState((state) => state.account?.user.id);
@@ -55,9 +70,9 @@ export function usePushRegistration() {
 
   useEffect(() => {
     if (!userId || isOffline) return undefined;
-    if (status === 'granted') return startTokenSync(pushGateway, accountApi);
+    if (status === 'granted') return startTokenSync(services, accountApi);
     // Android can report a revoked permission as 'undetermined'.
-    if (status !== null) Promise.allSettled([accountApi.delete('/me/push-token')]);
+    if (status !== null) deleteToken(services, accountApi);
     return undefined;
-  }, [pushGateway, accountApi, userId, isOffline, status, foregroundCount]);
+  }, [services, accountApi, userId, isOffline, status, foregroundCount]);
 }

@@ -1,7 +1,7 @@
+import { createContext, use } from 'react';
+
 import { i18n } from '@/i18n';
-import { ApiError } from '@/lib/api/ApiError';
-import { useSession } from '@/lib/session/hooks';
-import { useServices } from '@/services/ServicesContext';
+import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
 
 import {
   computeExpectedReminders,
@@ -10,7 +10,8 @@ import {
 } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
 
-const syncsBySession = new WeakMap();
+/** The screens and the background tasks share one instance, and so one queue. */
+export const ReminderSyncContext = createContext(null);
 
 /** Returns what GET /me/reminders lists for `event`: one source or none. */
 function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
@@ -20,7 +21,7 @@ function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
 }
 
 /** @param {import('@/lib/session/hooks').Session} session */
-function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
+export function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
   let queue = Promise.resolve();
   let queuedSync = null;
   let isConfigured = false;
@@ -31,7 +32,7 @@ function createReminderSync(session, { reminderScheduler, pushGateway, crashRepo
     queue = queue.then(runTask).then(
       () => true,
       (error) => {
-        if (!(error instanceof ApiError)) crashReporter.recordError(error);
+        recordUnexpectedError(crashReporter, error);
         return false;
       },
     );
@@ -100,22 +101,12 @@ function createReminderSync(session, { reminderScheduler, pushGateway, crashRepo
   return { syncReminders, applyRsvp };
 }
 
-/** The screens and the background task share one instance, and so one queue, per session. */
-export function getReminderSync(session, services) {
-  if (!syncsBySession.has(session)) {
-    syncsBySession.set(session, createReminderSync(session, services));
-  }
-  return syncsBySession.get(session);
-}
-
 export function useReminderSync() {
-  return getReminderSync(useSession(), useServices());
+  return use(ReminderSyncContext);
 }
 
 /** Call this from the entry point: the system looks a task up before anything renders. */
-export function registerReminderTasks(session, services) {
-  const { backgroundTasks, crashReporter } = services;
-  const { syncReminders } = getReminderSync(session, services);
+export function registerReminderTasks({ syncReminders }, { backgroundTasks, crashReporter }) {
   return Promise.all([
     backgroundTasks.registerPeriodicTask('syncRemindersPeriodically', syncReminders),
     backgroundTasks.registerPushTask('syncRemindersOnPush', syncReminders),

@@ -4,7 +4,7 @@ import { createSession } from '@/lib/session/createSession';
 
 import { computeExpectedReminders } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
-import { getReminderSync, registerReminderTasks } from './reminderSync';
+import { createReminderSync, registerReminderTasks } from './reminderSync';
 import { buildAccount, buildMembership } from '../../../../dev/fixtures/account';
 import { buildEvent, buildGoingEvent, buildReminderSource } from '../../../../dev/fixtures/events';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
@@ -28,7 +28,7 @@ beforeEach(() => {
   });
   session = createSession(services);
   scheduler = services.reminderScheduler;
-  reminderSync = getReminderSync(session, services);
+  reminderSync = createReminderSync(session, services);
 });
 
 function syncSources(results) {
@@ -55,14 +55,24 @@ it('schedules at startsAt minus the offset for every organisation', async () => 
   expect(await listPendingTimes()).toEqual([CLUB_TIME, CHOIR_TIME]);
 });
 
-it('names the organisation, absolute start and site, and targets the event', async () => {
+it('names the organisation, absolute start and site', async () => {
   await syncSources([{ ...clubSource, startsAt: new Date(2040, 0, 12, 18).toISOString() }]);
 
   const [reminder] = await scheduler.listReminders();
   expect(reminder).toMatchObject({
     title: 'Winter erg session',
     body: expect.stringMatching(/^Riverside Rowing Club · Thu,? 12 Jan at 18:00 · Boathouse gym$/),
-    data: { membershipId: club.id, targetType: 'event', targetId: clubSource.eventId },
+  });
+});
+
+it('targets the event in its membership', async () => {
+  await syncSources([clubSource]);
+
+  const [{ data }] = await scheduler.listReminders();
+  expect(data).toMatchObject({
+    membershipId: club.id,
+    targetType: 'event',
+    targetId: clubSource.eventId,
   });
 });
 
@@ -177,7 +187,7 @@ it.each([
 
 it('schedules from the background task without a rendered app', async () => {
   services.backend.setReply(GET_REMINDERS, { results: [clubSource] });
-  await registerReminderTasks(session, services);
+  await registerReminderTasks(reminderSync, services);
 
   await services.backgroundTasks.runTasks();
 

@@ -58,7 +58,7 @@ function Confirmation({ header, channel }) {
 export function FeedbackScreen() {
   const { t } = useTranslation();
   const { message = '' } = useLocalSearchParams();
-  const { form, saveValues } = useFeedbackForm(String(message));
+  const { form, saveValues, isDraftUnsaved } = useFeedbackForm(String(message));
   const [sentChannel, setSentChannel] = useState(null);
   const mutation = useSendFeedbackMutation({
     onSuccess({ channel }) {
@@ -78,7 +78,12 @@ export function FeedbackScreen() {
   return (
     <Screen
       header={header}
-      footer={<SendButton control={form.control} mutation={mutation} onPress={sendFeedback} />}
+      footer={
+        <>
+          {isDraftUnsaved && <AlertCard tone="danger" message={t('feedback.draftNotSaved')} />}
+          <SendButton control={form.control} mutation={mutation} onPress={sendFeedback} />
+        </>
+      }
     >
       <ScrollContent>
         <View className="gap-4" style={{ pointerEvents: mutation.isPending ? 'none' : 'auto' }}>

@@ -74,11 +74,21 @@ export function createFileCache({ services, connection, api, storage, membership
     throw new ApiError('download_incomplete');
   }
 
+  async function downloadAfter(olderDownload, file) {
+    try {
+      await olderDownload.result;
+    } catch (error) {
+      // A cancellation applies to queued downloads too. Other errors concern the older version.
+      if (error.code === 'cancelled') throw error;
+    }
+    return downloadFile(file);
+  }
+
   /** Runs one download per file at a time. Callers that ask for the same version share it. */
   function downloadFile(file) {
     const running = downloadsById.get(file.id);
     if (running?.version >= file.version) return running.result;
-    if (running) return Promise.allSettled([running.result]).then(() => downloadFile(file));
+    if (running) return downloadAfter(running, file);
 
     const controller = new AbortController();
     const result = runDownload(file, controller.signal).finally(() => {

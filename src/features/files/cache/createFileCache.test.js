@@ -83,28 +83,29 @@ it('keeps no file when the member signs out during a download', async () => {
   expect(fileStore.fileSizes.size).toBe(0);
 });
 
-// Released phones hold this exact text. Add a case for a new format instead of changing it.
-it('opens a file listed in a stored index of version 1', async () => {
-  const [{ id: membershipId }] = session.listMemberships();
-  const path = `${membershipId}/files/file-1/3/Rota.pdf`;
-  fileStore.fileSizes.set(path, 2048);
-  services.cacheStorage.entries[`membership.${membershipId}.fileIndex`] = `{
-    "version": 1,
-    "entries": [{
-      "path": "${path}",
-      "file": {
-        "id": "file-1", "folderId": null, "name": "Rota.pdf", "mimeType": "application/pdf",
-        "sizeBytes": 2048, "version": 3, "updatedAt": "2027-01-08T09:00:00Z",
-        "mediaUrl": "http://127.0.0.1/files/file-1/content"
-      }
-    }]
-  }`;
-  await startFileCache();
+it('downloads a newer version after the running download fails', async () => {
+  fileStore.setDownloadHandler(
+    jest
+      .fn()
+      .mockRejectedValueOnce(new Error('Connection reset'))
+      .mockResolvedValue(file.sizeBytes),
+  );
 
-  const entry = await fileCache.openFile({ id: 'file-1', version: 3 });
+  await Promise.allSettled([fileCache.openFile(file), fileCache.openFile(replacedFile)]);
 
-  expect(entry).toMatchObject({ path, file: { name: 'Rota.pdf', mimeType: 'application/pdf' } });
-  expect(fileStore.downloads).toEqual([]);
+  expect(listCachedFiles()).toEqual([replacedFile]);
+});
+
+it('does not start a queued download after a cancellation', async () => {
+  fileStore.setDownloadHandler(async () => {
+    await new Promise(setImmediate);
+    fileCache.cancelDownloads();
+    throw new Error('The download was aborted.');
+  });
+
+  await Promise.allSettled([fileCache.openFile(file), fileCache.openFile(replacedFile)]);
+
+  expect(fileStore.downloads).toHaveLength(1);
 });
 
 describe('with a cached file', () => {

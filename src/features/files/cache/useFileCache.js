@@ -1,3 +1,4 @@
+import { createContext, use, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useMembership, useSession } from '@/lib/session/hooks';
@@ -5,19 +6,21 @@ import { useServices } from '@/services/ServicesContext';
 
 import { createFileCache } from './createFileCache';
 
-// A membership's API client lives as long as the membership is the active one.
-const fileCachesByApi = new WeakMap();
+const FileCacheContext = createContext(null);
 
-function getFileCache(options) {
-  if (!fileCachesByApi.has(options.api)) fileCachesByApi.set(options.api, createFileCache(options));
-  return fileCachesByApi.get(options.api);
-}
-
-export function useFileCache() {
+/** Owns the file cache of the MembershipProvider around it, and lives as long. */
+export function FileCacheProvider({ children }) {
   const services = useServices();
   const { connection } = useSession();
   const { api, storage, membershipId } = useMembership();
-  return getFileCache({ services, connection, api, storage, membershipId });
+  const [fileCache] = useState(() =>
+    createFileCache({ services, connection, api, storage, membershipId }),
+  );
+  return <FileCacheContext value={fileCache}>{children}</FileCacheContext>;
+}
+
+export function useFileCache() {
+  return use(FileCacheContext);
 }
 
 export function useFileCacheState(selector) {

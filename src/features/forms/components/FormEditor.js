@@ -14,7 +14,7 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useDraftState } from '@/lib/drafts/hooks';
+import { useHasDraftWriteError } from '@/lib/drafts/hooks';
 import { joinDetails } from '@/lib/locale/text';
 
 import { AnswerList } from './AnswerList';
@@ -26,7 +26,7 @@ import { describeFieldChange, listOrphanedAnswers } from '../formChanges';
 
 function SaveStatus() {
   const { t } = useTranslation();
-  const hasWriteError = useDraftState((state) => state.hasWriteError);
+  const hasWriteError = useHasDraftWriteError();
   return (
     <Text variant="caption" color={hasWriteError ? 'danger' : 'textMuted'} className="text-center">
       {t(hasWriteError ? 'forms.draftNotSaved' : 'forms.draftSaved')}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AlertCard } from '@/components/AlertCard';
 import { Button, ProgressBar, Screen, ScreenHeader, ScrollContent, Text } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessages';
-import { useDraftStore } from '@/lib/drafts/hooks';
+import { useDraftStore, useHasDraftWriteError } from '@/lib/drafts/hooks';
 import { formatFileSize } from '@/lib/locale/text';
 import { navigateBack } from '@/lib/navigation/navigation';
 import { useIsOffline } from '@/lib/session/hooks';
@@ -38,7 +39,9 @@ export function QueuedSubmission({ draft }) {
   const isOffline = useIsOffline();
   const status = useSubmissionStatus(draft);
   const isUploading = status === 'uploading';
-  const message = t(`forms.statusMessages.${status}`, {
+  const hasWriteError = useHasDraftWriteError();
+  const messageKey = status === 'waiting' && hasWriteError ? 'unsaved' : status;
+  const message = t(`forms.statusMessages.${messageKey}`, {
     context: isOffline ? 'offline' : undefined,
     reason: getErrorMessage({ code: draft.errorCode }),
   });
@@ -51,16 +54,19 @@ export function QueuedSubmission({ draft }) {
     <Screen
       header={<ScreenHeader>{!isUploading && <DiscardDraftButton draft={draft} />}</ScreenHeader>}
       footer={
-        <View className="flex-row gap-2">
-          <Button
-            label={t('forms.edit')}
-            tone="muted"
-            className="flex-1"
-            isDisabled={isUploading}
-            onPress={() => updateDraft(draft, { status: 'editing', errorCode: null })}
-          />
-          <Button className="flex-1" {...mainAction} />
-        </View>
+        <>
+          {hasWriteError && <AlertCard tone="danger" message={t('forms.draftNotSaved')} />}
+          <View className="flex-row gap-2">
+            <Button
+              label={t('forms.edit')}
+              tone="muted"
+              className="flex-1"
+              isDisabled={isUploading}
+              onPress={() => updateDraft(draft, { status: 'editing', errorCode: null })}
+            />
+            <Button className="flex-1" {...mainAction} />
+          </View>
+        </>
       }
     >
       <ScrollContent>
