@@ -17,7 +17,7 @@ from foyer.events.recurrence import list_weekly_repeats
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
-from foyer.tenants.participation import require_acting_for, require_participant
+from foyer.tenants.participation import lock_participant, require_acting_for
 
 REPEATED_FIELDS = ("title", "description", "site", "capacity", "audience_group_ids")
 
@@ -43,8 +43,8 @@ def set_rsvp(
 
     An unset `reminder_offset_min` keeps an active RSVP's offset, or applies the actor's default.
     """
+    lock_participant(membership)
     require_acting_for(actor, membership)
-    require_participant(membership)
     event = lock_row(list_visible_events(membership), event_id)
     require_open_rsvp(event)
     # Read after the lock: a join in the locking query would see the RSVP from before the wait.

@@ -1,5 +1,8 @@
 """Who may hold a reply or a booking, and who may act for them."""
 
+from collections.abc import Collection
+from uuid import UUID
+
 from django.core.exceptions import PermissionDenied
 from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.http import Http404
@@ -29,6 +32,25 @@ def build_access_filter(audience_relation: str) -> Q:
 def require_participant(membership: Membership) -> None:
     if membership.is_guardian_only or membership.status != Membership.Status.ACTIVE:
         raise PermissionDenied(_("Only members can take part."))
+
+
+def lock_participant(membership: Membership) -> None:
+    """Lock `membership` until commit and reload its groups, or raise PermissionDenied.
+
+    Call it first in every write that takes capacity. A concurrent change of access then either
+    commits first and is seen here, or waits and releases what was written.
+    """
+    participants = list_participants().filter(id=membership.id).select_for_update(no_key=True)
+    try:
+        membership.group_ids = participants.values_list("group_ids", flat=True).get()
+    except Membership.DoesNotExist:
+        raise PermissionDenied(_("Only members can take part.")) from None
+
+
+def lock_memberships(membership_ids: Collection[UUID]) -> None:
+    """Wait for the writes that hold `lock_participant`. Call it before locking any event."""
+    memberships = Membership.objects.filter(id__in=membership_ids).order_by("id")
+    list(memberships.select_for_update(no_key=True).values_list("id"))
 
 
 def require_acting_for(actor: Membership, membership: Membership) -> None:
