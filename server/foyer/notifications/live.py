@@ -1,4 +1,4 @@
-"""Messages to open sockets. Updates carry a type and an id; the app refetches through the API."""
+"""Messages to open sockets."""
 
 from collections import defaultdict
 from collections.abc import Iterable

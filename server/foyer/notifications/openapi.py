@@ -8,7 +8,8 @@ def add_frame_schemas(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
     """Add socket frames and push payloads, which no operation refers to, as components."""
     schemas = result["components"]["schemas"]
     frame_types = [*Frame.__subclasses__(), *UpdateFrame.__subclasses__()]
-    for struct_type in [*frame_types, AuthenticationFrame, SyncRequestPayload]:
+    struct_types: list[type] = [*frame_types, AuthenticationFrame, SyncRequestPayload]
+    for struct_type in struct_types:
         schemas.update(build_struct_schemas(struct_type))
     schemas["ServerFrame"] = {
         "description": "Any frame that the WebSocket at /live sends.",

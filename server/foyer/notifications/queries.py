@@ -1,5 +1,6 @@
 from collections import Counter, defaultdict
 from collections.abc import Collection
+from typing import cast
 from uuid import UUID
 
 from django.db.models import Count, QuerySet
@@ -41,7 +42,7 @@ def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:
     """Return each user's unread total over all their organisations. Needs no scope."""
     user_ids_by_tenant: dict[Tenant, dict[UUID, UUID]] = defaultdict(dict)
     for membership in list_active_user_memberships(user_ids):
-        user_ids_by_tenant[membership.tenant][membership.id] = membership.user_id
+        user_ids_by_tenant[membership.tenant][membership.id] = cast(UUID, membership.user_id)
     totals: Counter[UUID] = Counter()
     for tenant, user_id_by_membership in user_ids_by_tenant.items():
         unread_counts = (
