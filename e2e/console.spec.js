@@ -49,13 +49,13 @@ async function previewMemberList(page) {
   await page.getByRole('button', { name: 'Preview' }).click();
 }
 
-/** Invites one member, and returns their address. */
+/** Invites one member, and returns their address once the invitation has arrived. */
 async function inviteMember(page) {
   const email = generateEmail();
   await openSetupStep(page, 'Import members');
   await uploadMemberList(page, Buffer.from(`Name,Email\nHana Novak,${email}`));
   await page.getByRole('button', { name: 'Invite 1 member' }).click();
-  await page.getByText('Added 1 member.').waitFor();
+  await expect.poll(() => listMail(API_URL, email)).toHaveLength(1);
   return email;
 }
 
