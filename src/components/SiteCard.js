@@ -5,7 +5,6 @@ import { openDirections } from '@/lib/navigation/directions';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
 
-import { MapPlaceholder } from './MapPlaceholder';
 import { Button, Text } from './ui';
 
 /** @param {{site: import('@/lib/api/schema').components['schemas']['SiteResponse']}} props */
@@ -15,15 +14,13 @@ export function SiteCard({ site }) {
   const palette = usePalette();
   return (
     <View className="rounded-card bg-surface p-2">
-      <View aria-hidden className="h-32 overflow-hidden rounded-field bg-surface-muted">
-        <SiteMap
-          lat={site.lat}
-          lng={site.lng}
-          pinColor={palette.primary}
-          fallback={<MapPlaceholder />}
-        />
-      </View>
-      <View className="flex-row flex-wrap items-center justify-end gap-2 px-2 pb-1 pt-2.5">
+      <SiteMap
+        lat={site.lat}
+        lng={site.lng}
+        pinColor={palette.primary}
+        className="h-32 overflow-hidden rounded-field bg-surface-muted"
+      />
+      <View className="flex-row flex-wrap items-center justify-end gap-2 p-2">
         <View className="grow basis-28 gap-0.5">
           <Text variant="rowTitle">{site.name}</Text>
           <Text selectable variant="caption" color="textMuted">

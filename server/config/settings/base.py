@@ -53,6 +53,7 @@ INSTALLED_APPS = [
     "foyer.feedback",
     "foyer.agenda",
     "foyer.members",
+    "foyer.sites",
     "foyer.delivery",
     "foyer.home",
     "foyer.search",

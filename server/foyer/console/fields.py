@@ -1,9 +1,30 @@
+from datetime import UTC, datetime
 from typing import Any
 
+from django import forms
+from django.core.exceptions import ValidationError
+from django.db import models
 from django.http import HttpRequest
+from django.utils import timezone
 
 from foyer.console.admin_forms import GroupIdsField
+from foyer.core.validators import validate_year
 from foyer.tenants.models import Membership
+
+
+class LocalDateTimeField(forms.SplitDateTimeField):
+    """Reads a time that a clock change repeats as its first occurrence; Django refuses it."""
+
+    def compress(self, data_list: Any) -> datetime | None:
+        if not data_list or None in data_list:
+            return super().compress(data_list)
+        day, time = data_list
+        validate_year(day)
+        zone = timezone.get_current_timezone()
+        timestamp = datetime.combine(day, time, zone).astimezone(UTC)
+        if timestamp.astimezone(zone).time() != time:
+            raise ValidationError("The clocks skip this time on that day. Choose another.")
+        return timestamp
 
 
 class TenantFieldsMixin:
@@ -22,6 +43,8 @@ class TenantFieldsMixin:
             return GroupIdsField(
                 label="Audience", help_text="With no group ticked, every member can see this."
             )
+        if isinstance(db_field, models.DateTimeField):
+            kwargs.setdefault("form_class", LocalDateTimeField)
         is_member_field = db_field.related_model is Membership
         if is_member_field:
             members = Membership.objects.filter(status=Membership.Status.ACTIVE)

@@ -22,7 +22,7 @@ from foyer.tenants.modules import Module
 from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 MOVE_HELP = "Changing the time or the site notifies everyone who is going or on the waitlist."
-CANCELLATION_WARNING = "Everyone who is going or on the waitlist is told. This can’t be undone."
+CANCELLATION_WARNING = "Everyone who hasn’t declined is told. This can’t be undone."
 REMOVAL_WARNING = "They are told, and their places go to the waitlist. This can’t be undone."
 
 

@@ -60,6 +60,10 @@ class Rsvp(TenantModel):
     status = models.CharField(max_length=10, choices=RsvpStatus.choices)
     waitlist_position = models.PositiveIntegerField(null=True, blank=True)
     reminder_offset_min = models.PositiveSmallIntegerField(null=True, blank=True)
+    # The member's default offset, while it is too late for it. A postponement applies it.
+    missed_reminder_offset_min = models.PositiveSmallIntegerField(
+        null=True, default=None, editable=False
+    )
     # The reminder time that is already in the bell. A new start or offset gives a new time.
     reminded_for = models.DateTimeField(null=True, blank=True, editable=False)
     updated_at = models.DateTimeField(auto_now=True)

@@ -1,11 +1,14 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
-from foyer.events.models import ACTIVE_RSVP_STATUSES, Event
+from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, RsvpStatus
 from foyer.notifications.kinds import (
     Message,
     NotificationKind,
@@ -18,6 +21,9 @@ from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
 
+# This close to the start, a change is also urgent for members who are not attending.
+SHORT_NOTICE = timedelta(hours=48)
+
 
 class EventParameters(Parameters, frozen=True):
     title: str
@@ -27,11 +33,13 @@ class EventParameters(Parameters, frozen=True):
     is_weekly: bool = False
     # The member's reply was cancelled, and the event was not.
     is_removal: bool = False
+    # The site moved to this address, and the event is the member's next one there.
+    site_address: str = ""
 
 
-def build_parameters(event: Event, **flags: bool) -> EventParameters:
+def build_parameters(event: Event, **details: Any) -> EventParameters:
     site_name = event.site.name if event.site else ""
-    return EventParameters(event.title, event.starts_at, event.ends_at, site_name, **flags)
+    return EventParameters(event.title, event.starts_at, event.ends_at, site_name, **details)
 
 
 def build_message(title: str, body: str, event: EventParameters, formatter: Formatter) -> Message:
@@ -48,18 +56,22 @@ def render_published(event: EventParameters, formatter: Formatter) -> Message:
 
 
 def render_promoted(event: EventParameters, formatter: Formatter) -> Message:
-    title = _("You’re in: %(event)s") % {"event": event.title}
-    return Message(title, _("A place came free and it’s yours."))
+    body = _("A place came free for %(period)s")
+    return build_message(_("You’re in: %(event)s"), body, event, formatter)
 
 
 def render_moved(event: EventParameters, formatter: Formatter) -> Message:
+    if event.site_address:
+        title = _("%(site)s has a new address") % {"site": event.site_name}
+        period = formatter.format_period(event.starts_at)
+        return Message(title, join_details(event.site_address, event.title, period))
     return build_message(_("%(event)s has moved"), _("Now %(period)s"), event, formatter)
 
 
 def render_cancelled(event: EventParameters, formatter: Formatter) -> Message:
     if event.is_removal:
-        title = _("You’re off the list: %(event)s") % {"event": event.title}
-        return Message(title, _("An administrator cancelled your reply."))
+        body = _("An administrator cancelled your reply for %(period)s")
+        return build_message(_("You’re off the list: %(event)s"), body, event, formatter)
     body = _("It was planned for %(period)s")
     return build_message(_("Cancelled: %(event)s"), body, event, formatter)
 
@@ -114,13 +126,27 @@ EVENT_REMINDER = NotificationKind(
 )
 
 
-def list_attending_members(event: Event) -> QuerySet[Membership]:
-    active_rsvps = event.rsvps.filter(status__in=ACTIVE_RSVP_STATUSES)
-    return event.list_audience_memberships().filter(id__in=active_rsvps.values("membership_id"))
+def list_invited_members(event: Event) -> QuerySet[Membership]:
+    return event.list_audience_memberships().filter(is_guardian_only=False)
+
+
+def list_attendee_ids(event: Event) -> set[UUID]:
+    rsvps = event.rsvps.filter(status__in=ACTIVE_RSVP_STATUSES)
+    return set(rsvps.values_list("membership_id", flat=True))
+
+
+def notify_change(
+    kind: NotificationKind[EventParameters], event: Event, members: QuerySet[Membership]
+) -> None:
+    """The change is urgent for attendees, and at short notice for all `members`."""
+    attendee_ids, parameters = list_attendee_ids(event), build_parameters(event)
+    notify_members(members.filter(id__in=attendee_ids), kind, event.id, parameters)
+    other_kind = replace(kind, is_urgent=event.starts_at - timezone.now() <= SHORT_NOTICE)
+    notify_members(members.exclude(id__in=attendee_ids), other_kind, event.id, parameters)
 
 
 def notify_event_published(event: Event, is_weekly: bool) -> None:
-    members = event.list_audience_memberships().filter(is_guardian_only=False)
+    members = list_invited_members(event)
     notify_members(members, EVENT_PUBLISHED, event.id, build_parameters(event, is_weekly=is_weekly))
 
 
@@ -129,13 +155,28 @@ def notify_event_promoted(event: Event, membership_ids: Iterable[UUID]) -> None:
     notify_members(members, EVENT_PROMOTED, event.id, build_parameters(event))
 
 
-def notify_event_moved(event: Event) -> None:
-    notify_members(list_attending_members(event), EVENT_MOVED, event.id, build_parameters(event))
+def notify_event_moved(event: Event, previous_start: datetime) -> None:
+    """Another day concerns the whole audience; any other move only the attendees."""
+    members, zone = list_invited_members(event), event.tenant.zone_info
+    if timezone.localdate(event.starts_at, zone) == timezone.localdate(previous_start, zone):
+        members = members.filter(id__in=list_attendee_ids(event))
+    notify_change(EVENT_MOVED, event, members)
+
+
+def notify_site_moved(events: Sequence[Event]) -> None:
+    notified_ids: set[UUID] = set()
+    for event in events:
+        membership_ids = list_attendee_ids(event) - notified_ids
+        notified_ids |= membership_ids
+        parameters = build_parameters(event, site_address=event.site and event.site.address)
+        members = Membership.objects.filter(id__in=membership_ids)
+        notify_members(members, EVENT_MOVED, event.id, parameters)
 
 
 def notify_event_cancelled(event: Event) -> None:
-    members = list_attending_members(event)
-    notify_members(members, EVENT_CANCELLED, event.id, build_parameters(event))
+    declined_rsvps = event.rsvps.filter(status=RsvpStatus.NOT_GOING)
+    members = list_invited_members(event).exclude(id__in=declined_rsvps.values("membership_id"))
+    notify_change(EVENT_CANCELLED, event, members)
 
 
 def notify_attendees_removed(event: Event, membership_ids: Iterable[UUID]) -> None:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Literal
 
 from foyer.core.errors import ConflictError
-from foyer.events.models import REMINDER_OFFSETS_MIN, RsvpStatus
+from foyer.events.models import REMINDER_OFFSETS_MIN, Rsvp, RsvpStatus
 
 EventAction = Literal["attend", "decline", "join_waitlist", "leave_waitlist"]
 
@@ -53,3 +53,11 @@ def choose_default_offset(default_offset_min: int | None, time_to_start: timedel
         if offset_min <= default_offset_min and timedelta(minutes=offset_min) < time_to_start
     ]
     return max(offsets_min, default=None)
+
+
+def apply_default_offset(
+    rsvp: Rsvp, default_offset_min: int | None, time_to_start: timedelta
+) -> None:
+    rsvp.reminder_offset_min = choose_default_offset(default_offset_min, time_to_start)
+    is_missed = rsvp.reminder_offset_min != default_offset_min
+    rsvp.missed_reminder_offset_min = default_offset_min if is_missed else None

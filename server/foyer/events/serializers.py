@@ -26,14 +26,17 @@ class ReminderOffsetField(serializers.IntegerField):
         return offset_min
 
 
-class RsvpSerializer(serializers.Serializer):
-    status = serializers.ChoiceField(RsvpStatus.values)
+class RsvpDetailsSerializer(serializers.Serializer):
     reminderOffsetMin = ReminderOffsetField(
         source="reminder_offset_min",
         allow_null=True,
         required=False,
         help_text="15, 60, 1440 or null. Omit it to keep the offset or apply the member's default.",
     )
+
+
+class RsvpSerializer(RsvpDetailsSerializer):
+    status = serializers.ChoiceField(RsvpStatus.values)
 
 
 class ReminderPreferenceSerializer(serializers.Serializer):

@@ -14,6 +14,7 @@ from foyer.events import notifications, rules, waitlist
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.queries import list_visible_events
 from foyer.events.recurrence import list_weekly_repeats
+from foyer.locations.models import Site
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
@@ -55,16 +56,32 @@ def set_rsvp(
 
     previous_offset_min = rsvp.reminder_offset_min
     if reminder_offset_min != "unset":
-        rsvp.reminder_offset_min = reminder_offset_min
+        rsvp.reminder_offset_min, rsvp.missed_reminder_offset_min = reminder_offset_min, None
     elif rsvp.status not in ACTIVE_RSVP_STATUSES:
-        rsvp.reminder_offset_min = rules.choose_default_offset(
-            actor.get_user().default_reminder_offset_min, event.starts_at - timezone.now()
-        )
+        default_offset_min = actor.get_user().default_reminder_offset_min
+        rules.apply_default_offset(rsvp, default_offset_min, event.starts_at - timezone.now())
 
     if status != rsvp.status:
         waitlist.change_rsvp_status(event, rsvp, status)
     elif status in ACTIVE_RSVP_STATUSES and rsvp.reminder_offset_min != previous_offset_min:
-        waitlist.save_reminder_offset(event, rsvp)
+        waitlist.save_rsvp_details(event, rsvp)
+
+
+@transaction.atomic
+def update_rsvp(
+    actor: Membership,
+    membership: Membership,
+    event_id: UUID,
+    reminder_offset_min: int | Literal["unset"] | None = "unset",
+) -> None:
+    """Change the reminder of a going or waitlisted RSVP, and never its status."""
+    require_acting_for(actor, membership)
+    event = lock_row(list_visible_events(membership), event_id)
+    require_open_rsvp(event)
+    rsvp = event.rsvps.filter(membership=membership, status__in=ACTIVE_RSVP_STATUSES).first()
+    if rsvp and reminder_offset_min != "unset":
+        rsvp.reminder_offset_min, rsvp.missed_reminder_offset_min = reminder_offset_min, None
+        waitlist.save_rsvp_details(event, rsvp)
 
 
 @transaction.atomic
@@ -124,13 +141,16 @@ def update_event(event_id: UUID, changes: Values) -> None:
     event = lock_row(Event.objects.all(), event_id)
     was_upcoming_or_running = is_upcoming_or_running(event)
     previous_time_and_site = (event.starts_at, event.ends_at, event.site_id)
+    previous_start = event.starts_at
     save_values(event, changes)
     if rules.is_rsvp_open(event.starts_at, event.cancelled_at, timezone.now()):
         waitlist.reconcile_rsvps(event)
+        if event.starts_at > previous_start:
+            waitlist.restore_missed_reminders(event)
 
     has_moved = (event.starts_at, event.ends_at, event.site_id) != previous_time_and_site
     if has_moved and (was_upcoming_or_running or is_upcoming_or_running(event)):
-        notifications.notify_event_moved(event)
+        notifications.notify_event_moved(event, previous_start)
     publish_update(TargetType.EVENT, event.id)
 
 
@@ -153,3 +173,9 @@ def delete_event(event_id: UUID) -> None:
     if not cancel_event(event_id):
         publish_update(TargetType.EVENT, event_id)
     Event.objects.filter(id=event_id).delete()
+
+
+def announce_site_move(site: Site) -> None:
+    """Tell each attendee of the site's events that are not over, once."""
+    events = site.events.filter(ends_at__gt=timezone.now(), cancelled_at=None)
+    notifications.notify_site_moved(list(events.order_by("starts_at")))

@@ -13,6 +13,7 @@ from foyer.events.responses import EventPage, EventResponse, build_event_respons
 from foyer.events.serializers import (
     EventCalendarQuerySerializer,
     EventListQuerySerializer,
+    RsvpDetailsSerializer,
     RsvpSerializer,
 )
 from foyer.tenants.models import Membership
@@ -84,5 +85,15 @@ class RsvpView(TenantView):
         """Answer 409 `event_full` or `rsvp_closed` when the status cannot be set."""
         services.set_rsvp(
             self.membership, self.membership, id, **validate_body(request, RsvpSerializer)
+        )
+        return render_event(self.membership, id)
+
+    @extend_schema(
+        operation_id="updateRsvp", request=RsvpDetailsSerializer, responses=EventResponse
+    )
+    def patch(self, request: Request, id: UUID) -> Response:
+        """Change a reply's details and leave its status as it is."""
+        services.update_rsvp(
+            self.membership, self.membership, id, **validate_body(request, RsvpDetailsSerializer)
         )
         return render_event(self.membership, id)

@@ -10,7 +10,7 @@ export function formatAvailability(event, state) {
   const { acceptedCount, remainingCapacity, waitlistCount } = event;
   if (state === 'cancelled') return null;
   if (!isRsvpOpen(state)) return i18n.t('events.signedUp', { count: acceptedCount });
-  if (remainingCapacity === null) return i18n.t('events.openToAll');
+  if (remainingCapacity === null) return i18n.t('events.going', { acceptedCount });
   if (remainingCapacity > 0)
     return i18n.t('events.remainingCapacity', { count: remainingCapacity });
   return joinDetails(
@@ -24,7 +24,6 @@ export function formatAttendance({ capacity, acceptedCount, remainingCapacity, w
   const isWithinCapacity = capacity !== null && acceptedCount <= capacity;
   return joinDetails(
     i18n.t(isWithinCapacity ? 'events.goingOf' : 'events.going', { acceptedCount, capacity }),
-    capacity === null && i18n.t('events.openToAll'),
     remainingCapacity > 0 && i18n.t('events.remainingCapacity', { count: remainingCapacity }),
     waitlistCount > 0 && i18n.t('events.onWaitlist', { count: waitlistCount }),
   );

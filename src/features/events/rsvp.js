@@ -38,22 +38,31 @@ export function buildRsvpRequest(action) {
   return { status: STATUS_BY_ACTION[action] };
 }
 
-/** An action needs confirmation when it releases capacity or a waitlist position. */
+/** True after the capacity was lowered below the number of members going. */
+export function isOverCapacity({ capacity, acceptedCount }) {
+  return capacity !== null && acceptedCount > capacity;
+}
+
+function isFullAfterRelease(event) {
+  return event.waitlistCount > 0 || isOverCapacity(event);
+}
+
+/** An action needs confirmation when the member cannot regain what it releases. */
 export function needsConfirmation(event, action) {
   const isReleasingCapacity = action === 'decline' && event.rsvp?.status === 'going';
-  return action === 'leave_waitlist' || (isReleasingCapacity && event.waitlistCount > 0);
+  return action === 'leave_waitlist' || (isReleasingCapacity && isFullAfterRelease(event));
 }
 
 /** Returns the event to show while `request` is pending. A claim on capacity changes nothing yet. */
 export function predictEvent(event, request) {
-  if (request.status === event.rsvp?.status) {
+  if (!request.status || request.status === event.rsvp?.status) {
     return { ...event, rsvp: { ...event.rsvp, ...request } };
   }
   const rsvp = { waitlistPosition: null, reminderOffsetMin: null, ...request };
   if (hasActiveRsvp({ rsvp })) {
     return event.capacity === null ? { ...event, rsvp, permittedActions: ['decline'] } : event;
   }
-  const nextAction = event.waitlistCount > 0 ? 'join_waitlist' : 'attend';
+  const nextAction = isFullAfterRelease(event) ? 'join_waitlist' : 'attend';
   return { ...event, rsvp, permittedActions: [nextAction] };
 }
 

@@ -15,7 +15,8 @@ import { useReminderSync } from './reminders/reminderSync';
 import { buildRsvpRequest, hasActiveRsvp, predictEvent } from './rsvp';
 
 /**
- * `mutate` takes `{status, reminderOffsetMin?}`. `onSaved` receives the server's event.
+ * `mutate` takes `{status}`, or `{reminderOffsetMin}`, which leaves the server's status as it is.
+ * `onSaved` receives the server's event.
  *
  * @param {import('./api').Event} event
  * @param {{onSaved?: (savedEvent: import('./api').Event) => void}} [options]
@@ -35,7 +36,10 @@ export function useRsvpMutation(event, { onSaved } = {}) {
     // A scope sends quick successive changes in order.
     scope: { id },
     meta: { hasOwnErrorDisplay: true },
-    mutationFn: (body) => api.put('/events/{id}/rsvp', { params: { path: { id } }, body }),
+    mutationFn(body) {
+      const sendRequest = body.status ? api.put : api.patch;
+      return sendRequest('/events/{id}/rsvp', { params: { path: { id } }, body });
+    },
     listPatches: (request, savedEvent) =>
       buildItemPatches('event', id, () => savedEvent ?? predictEvent(event, request)),
     onMutate: triggerLightHaptic,

@@ -4,14 +4,14 @@ import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 const SPAN_DEGREES = 0.004;
 
-/** A static map that fills its parent. Without a maps key it renders `fallback`. */
-export function SiteMap({ lat, lng, pinColor, fallback }) {
+/** A static map whose size `className` sets. Without a maps key it renders nothing. */
+export function SiteMap({ lat, lng, pinColor, className }) {
   // Mounting a Google map without a key crashes the app.
-  if (!Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]) return fallback;
+  if (!Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]) return null;
   const coordinate = { latitude: lat, longitude: lng };
   return (
     // liteMode exists only on Android, so touches are blocked to keep the map static on iOS.
-    <View style={{ flex: 1, pointerEvents: 'none' }}>
+    <View aria-hidden className={className} style={{ pointerEvents: 'none' }}>
       <MapView
         // initialRegion is read once, and a recycled list row changes the coordinates.
         key={`${lat},${lng}`}

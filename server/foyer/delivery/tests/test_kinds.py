@@ -22,18 +22,13 @@ PERIOD = "Thu 5 Jul, 18:00–19:00 · Hall"
 # Databases hold parameters in these forms, so change only the expected text of a row.
 STORED_EXAMPLES = [
     ("event_published", EVENT, ("New event: Regatta", PERIOD)),
-    (
-        "event_published",
-        {**EVENT, "is_weekly": True},
-        ("New event: Regatta", f"Weekly from {PERIOD}"),
-    ),
-    ("event_promoted", EVENT, ("You’re in: Regatta", "A place came free and it’s yours.")),
+    ("event_promoted", EVENT, ("You’re in: Regatta", f"A place came free for {PERIOD}")),
     ("event_moved", EVENT, ("Regatta has moved", f"Now {PERIOD}")),
     ("event_cancelled", EVENT, ("Cancelled: Regatta", f"It was planned for {PERIOD}")),
     (
         "event_cancelled",
         {**EVENT, "is_removal": True},
-        ("You’re off the list: Regatta", "An administrator cancelled your reply."),
+        ("You’re off the list: Regatta", f"An administrator cancelled your reply for {PERIOD}"),
     ),
     ("event_reminder", EVENT, ("Reminder: Regatta", PERIOD)),
     ("meeting_published", MEETING, ("New meeting: AGM", START)),

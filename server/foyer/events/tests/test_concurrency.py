@@ -13,6 +13,8 @@ from foyer.events.tests.helpers import (
     list_recipients,
     put_rsvp,
 )
+from foyer.members.services import remove_membership
+from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory
 from tests.clients import create_member_client
 from tests.concurrency import map_concurrently
@@ -71,3 +73,14 @@ def test_overlapping_scans_send_one_reminder(time_machine):
     map_concurrently(call, [send_due_reminders] * 4)
 
     assert list_recipients("event_reminder") == attendees
+
+
+def test_removal_during_reply_leaves_no_attendee(tenant):
+    event = EventFactory()
+
+    for membership in MembershipFactory.create_batch(15):
+        send_reply = partial(put_rsvp, create_member_client(membership), event, "going")
+        remove_member = partial(activate_tenant(tenant.id)(remove_membership), membership)
+        map_concurrently(call, [send_reply, remove_member])
+
+    assert get_going_members(event) == set()

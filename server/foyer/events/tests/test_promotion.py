@@ -1,4 +1,6 @@
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from foyer.core.errors import ConflictError
 from foyer.delivery.tests.relay import MockRelay
@@ -76,6 +78,18 @@ def test_removing_capacity_promotes_whole_waitlist():
     update_event(event.id, {"capacity": None})
 
     assert get_going_members(event) == set(members)
+
+
+def count_promotion_queries(waitlist_count):
+    event = EventFactory(capacity=0)
+    add_attendees(event, waitlist_count)
+    with CaptureQueriesContext(connection) as queries:
+        update_event(event.id, {"capacity": waitlist_count - 1})
+    return len(queries)
+
+
+def test_promotion_query_count_does_not_grow_with_waitlist():
+    assert count_promotion_queries(12) == count_promotion_queries(2)
 
 
 def create_overbooked_event():

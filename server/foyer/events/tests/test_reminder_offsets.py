@@ -60,3 +60,46 @@ def test_invalid_offset_returns_field_error(member_client, offset_min):
     response = put_rsvp(member_client, EventFactory(), "going", reminderOffsetMin=offset_min)
 
     assert list(response.json()["fieldErrors"]) == ["reminderOffsetMin"]
+
+
+def patch_offset(client, event, offset_min):
+    return client.patch(f"/events/{event.id}/rsvp", {"reminderOffsetMin": offset_min})
+
+
+def test_patch_changes_offset(member_client):
+    event = EventFactory()
+    put_rsvp(member_client, event, "going")
+
+    assert get_offset(patch_offset(member_client, event, 15)) == 15
+
+
+def test_patch_after_decline_on_another_device_keeps_status(member_client):
+    event = EventFactory()
+    put_rsvp(member_client, event, "not_going")
+
+    assert patch_offset(member_client, event, 15).json()["rsvp"]["status"] == "not_going"
+
+
+def postpone_event(event):
+    delay = timedelta(days=1)
+    update_event(event.id, {"starts_at": event.starts_at + delay, "ends_at": event.ends_at + delay})
+
+
+@pytest.mark.parametrize("minutes_to_start", [10, 30])
+def test_postponement_applies_default_that_had_passed(member_client, minutes_to_start):
+    event = EventFactory(starts_at=timezone.now() + timedelta(minutes=minutes_to_start))
+    put_rsvp(member_client, event, "going")
+
+    postpone_event(event)
+
+    assert get_offset(member_client.get(f"/events/{event.id}")) == 60
+
+
+def test_postponement_keeps_reminder_that_member_turned_off(member_client):
+    event = EventFactory(starts_at=timezone.now() + timedelta(minutes=30))
+    put_rsvp(member_client, event, "going")
+    patch_offset(member_client, event, None)
+
+    postpone_event(event)
+
+    assert get_offset(member_client.get(f"/events/{event.id}")) is None

@@ -20,7 +20,7 @@ def test_attend_query_count(member_client, django_assert_num_queries):
     event = EventFactory(capacity=3)
 
     # Authentication, savepoint, lock, RSVP, insert, counts, release and the response.
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(9):
         put_rsvp(member_client, event, "going")
 
 

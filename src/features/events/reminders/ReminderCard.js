@@ -37,7 +37,7 @@ export function ReminderCard({ event, now }) {
         subtitle={formatSubtitle()}
         options={options}
         offsetMin={reminderOffsetMin}
-        onChange={(offsetMin) => rsvp.mutate({ status, reminderOffsetMin: offsetMin })}
+        onChange={(offsetMin) => rsvp.mutate({ reminderOffsetMin: offsetMin })}
       />
       {reminderOffsetMin !== null && <PermissionWarning />}
     </>

@@ -5,8 +5,8 @@ from django.http import HttpRequest
 
 from foyer.console.base import TenantModelAdmin
 from foyer.core.writes import Values
-from foyer.locations import services
 from foyer.locations.models import Site
+from foyer.sites import services
 from foyer.tenants.models import Membership
 
 COORDINATES_HELP = (

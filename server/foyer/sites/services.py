@@ -1,8 +1,11 @@
+"""Writes to sites. They are above the domains, because a new address changes members' plans."""
+
 from uuid import UUID
 
 from django.db import transaction
 
 from foyer.core.writes import Values, delete_row, lock_row, save_values
+from foyer.events import services as events
 from foyer.locations.models import Site
 from foyer.notifications.live import publish_update
 from foyer.tenants.modules import TargetType
@@ -17,7 +20,11 @@ def create_site(values: Values) -> Site:
 
 @transaction.atomic
 def update_site(site_id: UUID, changes: Values) -> None:
-    save_values(lock_row(Site.objects.all(), site_id), changes)
+    site = lock_row(Site.objects.all(), site_id)
+    previous_address = site.address
+    save_values(site, changes)
+    if site.address != previous_address:
+        events.announce_site_move(site)
     publish_update(TargetType.SITE, site_id)
 
 

@@ -3,8 +3,8 @@ from django.core.exceptions import ValidationError
 
 from foyer.core.errors import ConflictError
 from foyer.events.tests.factories import EventFactory
-from foyer.locations import services
 from foyer.locations.tests.factories import SiteFactory
+from foyer.sites import services
 
 pytestmark = pytest.mark.usefixtures("tenant")
 
