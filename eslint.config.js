@@ -72,6 +72,11 @@ module.exports = defineConfig([
         'date-fns',
         '@expo/vector-icons',
         '@expo-google-fonts/manrope',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useMutation'],
+          message: 'A double tap would send twice; use useApiMutation or useDeduplicatedMutation.',
+        },
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
       'no-restricted-properties': [

@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-
+import { useDeduplicatedMutation } from '@/lib/api/useDeduplicatedMutation';
 import { useSession } from '@/lib/session/hooks';
 
 import { parseIdentifier } from './identifier';
 
 export function useStartSignInMutation() {
   const { publicApi } = useSession();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: (identifier) =>
       publicApi.post('/auth/start', { body: parseIdentifier(identifier) }),
     meta: { hasOwnErrorDisplay: true },
@@ -15,7 +14,7 @@ export function useStartSignInMutation() {
 
 export function useVerifyCodeMutation() {
   const { publicApi, signIn } = useSession();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: async (body) => signIn(await publicApi.post('/auth/verify', { body })),
     meta: { hasOwnErrorDisplay: true },
   });
@@ -23,7 +22,10 @@ export function useVerifyCodeMutation() {
 
 export function useLoadAccountMutation() {
   const { refreshAccount } = useSession();
-  return useMutation({ mutationFn: refreshAccount, meta: { hasOwnErrorDisplay: true } });
+  return useDeduplicatedMutation({
+    mutationFn: refreshAccount,
+    meta: { hasOwnErrorDisplay: true },
+  });
 }
 
 /** True when the same request may succeed if repeated: no response, or a server fault. */

@@ -1,16 +1,18 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { ApiError } from './ApiError';
+import { useDeduplicatedMutation } from './useDeduplicatedMutation';
 import { commitPatches } from '../queries/patches';
 import { useSession } from '../session/hooks';
 import { showErrorToast } from '../ui/toast';
 
-/** @import { UseMutationOptions, UseMutationResult } from '@tanstack/react-query' */
+/** @import { UseMutationOptions } from '@tanstack/react-query' */
+/** @import { DeduplicatedMutation } from './useDeduplicatedMutation' */
 /** @import { Patch } from '../queries/patches' */
 
 /**
- * `useMutation` for a change on the server. Offline, `mutate` explains and does nothing.
+ * `useDeduplicatedMutation` for a change on the server. Offline, `mutate` only explains.
  * A failure shows a toast, unless `meta.hasOwnErrorDisplay` is true.
  *
  * `listPatches(variables)` gives the changes that screens show while the request is pending.
@@ -19,13 +21,12 @@ import { showErrorToast } from '../ui/toast';
  * @template Data, Variables
  * @param {UseMutationOptions<Data, ApiError, Variables>
  *   & {listPatches?: (variables: Variables, response?: Data) => Patch[]}} options
- * @returns {Pick<UseMutationResult<Data, ApiError, Variables>,
- *   'mutate' | 'isPending' | 'variables' | 'error' | 'reset'>}
+ * @returns {DeduplicatedMutation<Data, Variables>}
  */
 export function useApiMutation({ listPatches = () => [], onMutate, onSuccess, ...options }) {
   const { connection } = useSession();
   const queryClient = useQueryClient();
-  const mutation = useMutation({
+  const mutation = useDeduplicatedMutation({
     ...options,
     onMutate(variables) {
       onMutate?.(variables);
@@ -41,7 +42,7 @@ export function useApiMutation({ listPatches = () => [], onMutate, onSuccess, ..
       return onSuccess?.(response, variables);
     },
   });
-  const { mutate: startMutation, isPending, variables, error, reset } = mutation;
+  const { mutate: startMutation } = mutation;
   const mutate = useCallback(
     (...args) => {
       if (connection.isOffline()) showErrorToast(new ApiError('offline'));
@@ -49,5 +50,5 @@ export function useApiMutation({ listPatches = () => [], onMutate, onSuccess, ..
     },
     [connection, startMutation],
   );
-  return { mutate, isPending, variables, error, reset };
+  return { ...mutation, mutate };
 }

@@ -24,8 +24,6 @@ export function IdentifierForm({
   };
 
   const submitForm = handleSubmit(({ identifier }) => {
-    // The keyboard's return key can submit while the button is disabled.
-    if (startSignIn.isPending) return;
     startSignIn.mutate(identifier, {
       onSuccess: (signIn) =>
         router.navigate({ pathname: codePathname, params: { ...signIn, identifier } }),

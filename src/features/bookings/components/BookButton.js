@@ -23,7 +23,7 @@ function openBooking({ id, resourceName }) {
   router.replace(`/bookings/${id}`);
 }
 
-/** `draft` is the body of `POST /bookings`, or null while no slot is selected. */
+/** `draft` is the body of `POST /bookings` without its id, or null while no slot is selected. */
 export function BookButton({ draft, slots }) {
   const { t } = useTranslation();
   const creation = useCreateBookingMutation();
@@ -45,7 +45,9 @@ export function BookButton({ draft, slots }) {
         label={formatLabel(range)}
         requiresConnection
         isPending={creation.isPending}
-        onPress={() => creation.mutate(draft, { onSuccess: openBooking })}
+        onPress={() =>
+          creation.mutate({ ...draft, id: creation.getClientId(draft) }, { onSuccess: openBooking })
+        }
       />
     </>
   );

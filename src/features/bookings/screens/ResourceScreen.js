@@ -16,7 +16,6 @@ import { joinDetails } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 import { useNow } from '@/lib/time/useNow';
-import { useServices } from '@/services/ServicesContext';
 
 import { useSlotsQuery } from '../api';
 import { BookButton } from '../components/BookButton';
@@ -36,7 +35,6 @@ function TenantZoneNote({ slot }) {
 
 export function ResourceScreen() {
   const { t } = useTranslation();
-  const { generateUuid } = useServices();
   const { id: resourceId } = useLocalSearchParams();
   const now = useNow();
   // Undefined selects the first bookable day, so both queries share one request.
@@ -49,8 +47,7 @@ export function ResourceScreen() {
 
   function handleToggle(slot) {
     const range = toggleSlot(bookableDraft, slot);
-    // The id belongs to the selection, so a retry after a lost response books nothing twice.
-    setDraft(range && { id: generateUuid(), resourceId, ...range });
+    setDraft(range && { resourceId, ...range });
   }
 
   return (

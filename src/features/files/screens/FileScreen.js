@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import {
   ScrollContent,
   Text,
 } from '@/components/ui';
+import { useDeduplicatedMutation } from '@/lib/api/useDeduplicatedMutation';
 import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
@@ -30,15 +30,13 @@ const PREVIEW_COMPONENTS = { pdf: PdfPreview, image: ZoomableImage };
 function useShareFile(localCopy) {
   const { t } = useTranslation();
   const { fileStore } = useServices();
-  const { mutate, isPending } = useMutation({
+  // Android rejects a second share sheet while one is open.
+  const { mutate } = useDeduplicatedMutation({
     mutationFn: () => fileStore.shareFile(localCopy.path, { mimeType: localCopy.file.mimeType }),
     onError: () => showToast(t('files.shareFailed')),
     meta: { hasOwnErrorDisplay: true },
   });
-  return function shareFile() {
-    // Android rejects a second share sheet while one is open.
-    if (!isPending) mutate();
-  };
+  return () => mutate();
 }
 
 function PreviewHeader({ file, onShare }) {

@@ -6,7 +6,6 @@ import { Button, Sheet } from '@/components/ui';
 import { getLocaleSettings } from '@/lib/locale/locale';
 import { getEntryTime } from '@/lib/queries/agenda';
 import { showToast } from '@/lib/ui/toast';
-import { useServices } from '@/services/ServicesContext';
 
 import { TaskFields } from './TaskFields';
 import { useTaskMutation } from '../api';
@@ -17,7 +16,6 @@ import { buildFormValues, buildTaskValues } from '../taskForm';
 /** The form outlives the sheet, so a dismissed draft is still there when the sheet reopens. */
 export function NewTaskSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
-  const { generateUuid } = useServices();
   const mutation = useTaskMutation();
   const { control, handleSubmit, reset } = useForm({ defaultValues: buildFormValues() });
 
@@ -32,14 +30,8 @@ export function NewTaskSheet({ isOpen, onClose }) {
   }
 
   const submitForm = handleSubmit((formValues) => {
-    // The keyboard's return key can submit while the button is disabled.
-    if (mutation.isPending) return;
     const values = buildTaskValues(formValues);
-    const failedTask = mutation.error && mutation.variables.task;
-    // A retry sends the same id, so a lost response cannot duplicate the task.
-    const isRetry =
-      failedTask && Object.keys(values).every((key) => values[key] === failedTask[key]);
-    const id = isRetry ? failedTask.id : generateUuid();
+    const id = mutation.getClientId(values);
     mutation.mutate(buildCreation(id, values), { onSuccess: handleCreated });
   });
 

@@ -1,36 +1,35 @@
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import { showToast } from '@/lib/ui/toast';
-import { useServices } from '@/services/ServicesContext';
 
 import { useCreateVisitMutation } from '../api';
 import { VisitFormSheet } from './VisitFormSheet';
 
-function buildBlankVisit(id) {
+function buildBlankVisit() {
   const expectedAt = roundToNearestMinutes(new Date(), { nearestTo: 30, roundingMethod: 'ceil' });
-  return { id, visitorName: '', company: '', expectedAt };
+  return { visitorName: '', company: '', expectedAt };
 }
 
 export function AddVisitButton({ onAdded }) {
   const { t } = useTranslation();
-  const { generateUuid } = useServices();
   const creation = useCreateVisitMutation();
   const [isOpen, setIsOpen] = useState(false);
   const [blankVisit, setBlankVisit] = useState(null);
-  // One id per guest: it keeps the form's text after a dismissal, and makes a retry idempotent.
-  const unsavedIdRef = useRef(null);
+  const [savedCount, setSavedCount] = useState(0);
+  const [formKey, setFormKey] = useState(0);
 
   function openSheet() {
-    unsavedIdRef.current ??= generateUuid();
-    setBlankVisit(buildBlankVisit(unsavedIdRef.current));
+    // The form keeps its text after a dismissal, and is empty after a save.
+    setFormKey(savedCount);
+    setBlankVisit(buildBlankVisit());
     setIsOpen(true);
   }
 
   function handleSaved({ visitorName }) {
-    unsavedIdRef.current = null;
+    setSavedCount((count) => count + 1);
     setIsOpen(false);
     showToast(t('visits.form.saved', { name: visitorName }), { icon: 'check' });
     onAdded();
@@ -41,7 +40,7 @@ export function AddVisitButton({ onAdded }) {
       <Button label={t('visits.add')} icon="user-plus" onPress={openSheet} />
       {blankVisit && (
         <VisitFormSheet
-          key={blankVisit.id}
+          key={formKey}
           isOpen={isOpen}
           title={t('visits.add')}
           message={t('visits.form.addMessage')}

@@ -24,12 +24,10 @@ export function VisitFormSheet({ defaultValues, mutation, submitLabel, onSaved, 
     autoComplete: 'off',
   };
 
-  const submitForm = handleSubmit((values) =>
-    mutation.mutate(
-      { ...values, expectedAt: values.expectedAt.toISOString() },
-      { onSuccess: onSaved },
-    ),
-  );
+  const submitForm = handleSubmit(({ id, ...values }) => {
+    const body = { ...values, expectedAt: values.expectedAt.toISOString() };
+    mutation.mutate({ ...body, id: id ?? mutation.getClientId(body) }, { onSuccess: onSaved });
+  });
 
   return (
     <Sheet {...sheetProps}>
