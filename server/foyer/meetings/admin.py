@@ -82,13 +82,16 @@ class MeetingAdmin(TenantModelAdmin):
             request,
             meetings,
             title="Cancel meetings",
-            message="Everyone who can see them will be told. This cannot be undone.",
+            message="Everyone invited who hasn’t declined is told. This cannot be undone.",
             submit_label="Cancel and tell members",
         ):
             return confirmation
-        for meeting_id in meetings.order_by("id").values_list("id", flat=True):
-            services.cancel_meeting(meeting_id)
-        self.message_user(request, "The selected meetings are cancelled.")
+        meeting_ids = meetings.order_by("id").values_list("id", flat=True)
+        cancelled_count = sum(map(services.cancel_meeting, meeting_ids))
+        message = f"Cancelled {cancelled_count} of {len(meeting_ids)}."
+        if cancelled_count < len(meeting_ids):
+            message += " The others were over or already cancelled."
+        self.message_user(request, message)
         return None
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Meeting:

@@ -2,25 +2,11 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from msgspec.structs import asdict
-
 from foyer.core.responses import ApiStruct, Page
 from foyer.locations.responses import SiteResponse, build_site_response
 from foyer.meetings.models import MeetingResponseStatus
 from foyer.meetings.queries import ActionItemWithTask, MeetingWithResponse
 from foyer.meetings.rules import is_reply_open
-
-
-class MeetingSummaryResponse(ApiStruct):
-    id: UUID
-    title: str
-    starts_at: datetime
-    ends_at: datetime | None
-    site: SiteResponse | None
-    agenda_items: list[str]
-    is_cancelled: bool
-    is_reply_open: bool
-    response_status: MeetingResponseStatus
 
 
 class ActionItemResponse(ApiStruct):
@@ -34,26 +20,23 @@ class ActionItemResponse(ApiStruct):
     is_done: bool
 
 
-class MeetingDetailResponse(MeetingSummaryResponse):
+class MeetingDetailResponse(ApiStruct):
+    id: UUID
+    title: str
+    starts_at: datetime
+    ends_at: datetime | None
+    site: SiteResponse | None
+    agenda_items: list[str]
+    is_cancelled: bool
+    is_reply_open: bool
+    response_status: MeetingResponseStatus
     action_items: list[ActionItemResponse]
 
 
 class MeetingPage(Page):
-    results: list[MeetingSummaryResponse]
+    """Each meeting is whole, so that it opens offline from a cached list."""
 
-
-def build_meeting_summary(meeting: MeetingWithResponse, now: datetime) -> MeetingSummaryResponse:
-    return MeetingSummaryResponse(
-        id=meeting.id,
-        title=meeting.title,
-        starts_at=meeting.starts_at,
-        ends_at=meeting.ends_at,
-        site=build_site_response(meeting.site) if meeting.site else None,
-        agenda_items=meeting.agenda_items,
-        is_cancelled=meeting.cancelled_at is not None,
-        is_reply_open=is_reply_open(meeting.starts_at, meeting.cancelled_at, now),
-        response_status=meeting.response_status or MeetingResponseStatus.PENDING,
-    )
+    results: list[MeetingDetailResponse]
 
 
 def build_action_item_response(action_item: ActionItemWithTask) -> ActionItemResponse:
@@ -71,6 +54,14 @@ def build_meeting_detail(
     meeting: MeetingWithResponse, action_items: Iterable[ActionItemWithTask], now: datetime
 ) -> MeetingDetailResponse:
     return MeetingDetailResponse(
-        **asdict(build_meeting_summary(meeting, now)),
+        id=meeting.id,
+        title=meeting.title,
+        starts_at=meeting.starts_at,
+        ends_at=meeting.ends_at,
+        site=build_site_response(meeting.site) if meeting.site else None,
+        agenda_items=meeting.agenda_items,
+        is_cancelled=meeting.cancelled_at is not None,
+        is_reply_open=is_reply_open(meeting.starts_at, meeting.cancelled_at, now),
+        response_status=meeting.response_status or MeetingResponseStatus.PENDING,
         action_items=list(map(build_action_item_response, action_items)),
     )

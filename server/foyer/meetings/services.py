@@ -1,32 +1,38 @@
+from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
-from foyer.core.writes import Values, lock_row, replace_child_rows, save_values
+from foyer.core.writes import Values, lock_row, save_values
+from foyer.locations.models import Site
 from foyer.meetings import notifications
-from foyer.meetings.models import ActionItem, Meeting, MeetingResponse
-from foyer.meetings.queries import list_visible_meetings
-from foyer.meetings.rules import is_reply_open
+from foyer.meetings.action_items import rename_task_sources, replace_action_items
+from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
+from foyer.meetings.queries import build_upcoming_filter, list_visible_meetings
+from foyer.meetings.rules import get_effective_end, is_reply_open
 from foyer.notifications.live import publish_update
-from foyer.tasks.models import Task
-from foyer.tasks.services import get_or_create_action_item_task
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
-from foyer.tenants.participation import build_access_filter, require_participant
+from foyer.tenants.participation import build_access_filter, lock_participant
 
 
+def is_upcoming_or_running(meeting: Meeting) -> bool:
+    effective_end = get_effective_end(meeting.starts_at, meeting.ends_at)
+    return meeting.cancelled_at is None and timezone.now() < effective_end
+
+
+@transaction.atomic
 def set_meeting_response(membership: Membership, meeting_id: UUID, status: str) -> None:
-    require_participant(membership)
+    lock_participant(membership)
     meetings = list_visible_meetings(membership).only("starts_at", "cancelled_at")
-    meeting = get_object_or_404(meetings, id=meeting_id)
+    meeting = lock_row(meetings, meeting_id)
     if not is_reply_open(meeting.starts_at, meeting.cancelled_at, timezone.now()):
-        raise ConflictError("meeting_closed", "Replies to this meeting have closed.")
-    # One upsert, so that simultaneous replies need no lock.
+        raise ConflictError("meeting_closed", _("Replies to this meeting have closed."))
     MeetingResponse.objects.bulk_create(
         [MeetingResponse(meeting=meeting, membership=membership, status=status)],
         update_conflicts=True,
@@ -36,18 +42,22 @@ def set_meeting_response(membership: Membership, meeting_id: UUID, status: str) 
     publish_update(TargetType.MEETING, meeting.id, [membership.id])
 
 
-def add_action_item_to_tasks(membership: Membership, action_item_id: UUID) -> Task:
-    visible_items = ActionItem.objects.filter(meeting__in=list_visible_meetings(membership))
-    item = get_object_or_404(visible_items.select_related("meeting"), id=action_item_id)
-    return get_or_create_action_item_task(membership, item.id, item.text, item.meeting.title)
-
-
 def delete_inaccessible_responses(responses: QuerySet[MeetingResponse]) -> None:
-    """Delete those of `responses` to open meetings that their member can no longer attend."""
-    open_responses = responses.filter(
+    """Delete those of `responses` to open meetings that their member can no longer attend.
+
+    Members who had confirmed are notified.
+    """
+    inaccessible_responses = responses.filter(
         meeting__starts_at__gt=timezone.now(), meeting__cancelled_at=None
-    )
-    open_responses.exclude(build_access_filter("meeting")).delete()
+    ).exclude(build_access_filter("meeting"))
+    confirmations = inaccessible_responses.filter(status=MeetingResponseStatus.CONFIRMED)
+    member_ids_by_meeting_id = defaultdict(list)
+    for meeting_id, membership_id in confirmations.values_list("meeting_id", "membership_id"):
+        member_ids_by_meeting_id[meeting_id].append(membership_id)
+    inaccessible_responses.delete()
+    for meeting in Meeting.objects.filter(id__in=member_ids_by_meeting_id).select_related("site"):
+        notifications.notify_attendees_removed(meeting, member_ids_by_meeting_id[meeting.id])
+        publish_update(TargetType.MEETING, meeting.id, member_ids_by_meeting_id[meeting.id])
 
 
 def release_inaccessible_responses(membership_ids: Collection[UUID]) -> None:
@@ -60,7 +70,7 @@ def write_meeting(meeting: Meeting, values: Values) -> None:
     action_items = field_values.pop("action_items", None)
     save_values(meeting, field_values)
     if action_items is not None:
-        replace_child_rows(meeting, "action_items", action_items)
+        replace_action_items(meeting, action_items)
     publish_update(TargetType.MEETING, meeting.id)
 
 
@@ -68,7 +78,7 @@ def write_meeting(meeting: Meeting, values: Values) -> None:
 def create_meeting(values: Values, *, should_notify: bool = False) -> Meeting:
     meeting = Meeting()
     write_meeting(meeting, values)
-    if should_notify:
+    if should_notify and is_upcoming_or_running(meeting):
         notifications.notify_meeting_published(meeting)
     return meeting
 
@@ -78,24 +88,30 @@ def update_meeting(meeting_id: UUID, changes: Values, *, should_notify: bool = F
     """A new time or site always notifies; `should_notify` announces the meeting again."""
     meeting = lock_row(Meeting.objects.all(), meeting_id)
     previous_time_and_site = (meeting.starts_at, meeting.ends_at, meeting.site_id)
+    previous_start, was_upcoming_or_running = meeting.starts_at, is_upcoming_or_running(meeting)
     write_meeting(meeting, changes)
     delete_inaccessible_responses(meeting.responses.all())
-    if meeting.cancelled_at is not None:
-        return
-    if (meeting.starts_at, meeting.ends_at, meeting.site_id) != previous_time_and_site:
-        notifications.notify_meeting_moved(meeting)
-    elif should_notify:
+    if "title" in changes:
+        rename_task_sources(meeting)
+
+    has_moved = (meeting.starts_at, meeting.ends_at, meeting.site_id) != previous_time_and_site
+    if has_moved and (was_upcoming_or_running or is_upcoming_or_running(meeting)):
+        notifications.notify_meeting_moved(meeting, previous_start)
+    elif should_notify and is_upcoming_or_running(meeting):
         notifications.notify_meeting_published(meeting)
 
 
 @transaction.atomic
-def cancel_meeting(meeting_id: UUID) -> None:
+def cancel_meeting(meeting_id: UUID) -> bool:
+    """Return False, and change nothing, when the meeting is over or already cancelled."""
     meeting = lock_row(Meeting.objects.all(), meeting_id)
-    if meeting.cancelled_at is None:
-        meeting.cancelled_at = timezone.now()
-        meeting.save(update_fields=["cancelled_at"])
-        notifications.notify_meeting_cancelled(meeting)
     publish_update(TargetType.MEETING, meeting.id)
+    if not is_upcoming_or_running(meeting):
+        return False
+    meeting.cancelled_at = timezone.now()
+    meeting.save(update_fields=["cancelled_at"])
+    notifications.notify_meeting_cancelled(meeting)
+    return True
 
 
 @transaction.atomic
@@ -103,3 +119,8 @@ def delete_meeting(meeting_id: UUID) -> None:
     """Cancel first, so that an upcoming meeting never disappears without a notification."""
     cancel_meeting(meeting_id)
     Meeting.objects.filter(id=meeting_id).delete()
+
+
+def announce_site_move(site: Site) -> None:
+    meetings = site.meetings.filter(build_upcoming_filter(timezone.now()), cancelled_at=None)
+    notifications.notify_site_moved(site, meetings.order_by("starts_at"))

@@ -9,11 +9,11 @@ from rest_framework.response import Response
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.validation import validate_body, validate_query
 from foyer.meetings import queries, services
+from foyer.meetings.action_items import add_action_item_to_tasks
 from foyer.meetings.responses import (
     MeetingDetailResponse,
     MeetingPage,
     build_meeting_detail,
-    build_meeting_summary,
 )
 from foyer.meetings.serializers import MeetingListQuerySerializer, MeetingReplySerializer
 from foyer.tasks.responses import TaskResponse, build_task_response
@@ -46,7 +46,8 @@ class MeetingListView(TenantView):
             meetings = queries.list_past_meetings(self.membership, now)
             ordering = ("-starts_at", "-id")
         page, next_url = paginate_rows(request, meetings, ordering)
-        results = [build_meeting_summary(meeting, now) for meeting in page]
+        action_items = queries.load_action_items(self.membership, [meeting.id for meeting in page])
+        results = [build_meeting_detail(meeting, action_items[meeting.id], now) for meeting in page]
         return Response(MeetingPage(results=results, next=next_url))
 
 
@@ -78,7 +79,10 @@ class ActionItemTaskView(TenantView):
 
     @extend_schema(operation_id="addActionItemToTasks", request=None, responses={201: TaskResponse})
     def post(self, request: Request, id: UUID) -> Response:
-        """Answer the member's one task for this action item, however often it is called."""
+        """Answer the member's one task for this action item, however often it is called.
+
+        Answer 409 `meeting_cancelled` for an item of a cancelled meeting.
+        """
         require_module(self.membership.tenant, Module.TASKS)
-        task = services.add_action_item_to_tasks(self.membership, id)
+        task = add_action_item_to_tasks(self.membership, id)
         return Response(build_task_response(task), 201)

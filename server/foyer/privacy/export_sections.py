@@ -38,7 +38,17 @@ EXPORT_SECTIONS = {
     ),
     "action_items": ExportSection(ActionItem, ("meeting__title", "text"), "assignee"),
     "tasks": ExportSection(
-        Task, ("title", "due_at", "due_on", "source", "done", "completed_at", "deleted_at")
+        Task,
+        (
+            "title",
+            "assigned_title",
+            "due_at",
+            "due_on",
+            "source",
+            "done",
+            "completed_at",
+            "deleted_at",
+        ),
     ),
     "bookings": ExportSection(Booking, ("resource__name", "starts_at", "ends_at", "status")),
     "posts_read": ExportSection(PostRead, ("post__title", "read_at")),

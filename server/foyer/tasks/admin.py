@@ -3,7 +3,8 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
+from django.db.models.functions import Coalesce
 from django.http import HttpRequest
 
 from foyer.console.base import TenantModelAdmin
@@ -19,19 +20,36 @@ def read_due_values(options: Values) -> Values:
     return {"due_at": options["due_at"]} if "due_at" in options else {"due_on": options["due_date"]}
 
 
+class TaskStatusFilter(admin.SimpleListFilter):
+    title = "status"
+    parameter_name = "status"
+    conditions = {
+        "open": Q(done=False, deleted_at=None),
+        "done": Q(done=True),
+        "removed": Q(deleted_at__isnull=False),
+    }
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+        return [("open", "To do"), ("done", "Done"), ("removed", "Removed")]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[Task]) -> QuerySet[Task]:
+        return queryset.filter(self.conditions.get(self.value() or "", Q()))
+
+
 @admin.register(Task)
 class TaskAdmin(TenantModelAdmin):
     """Assigned tasks only. Tasks that members make or take from a meeting are private."""
 
     module = Module.TASKS
-    list_display = ["title", "membership", "get_due", "done"]
-    list_filter = ["done"]
+    list_display = ["get_title", "membership", "get_due", "get_status"]
+    list_filter = [TaskStatusFilter]
     list_select_related = ["membership__user"]
     search_fields = ["membership__name", "membership__user__email"]
     search_help_text = "Search by member"
-    sortable_by = ["get_due", "done"]
+    sortable_by = ["get_due", "get_status"]
     ordering = ["-created_at"]
-    readonly_fields = ["membership", "done"]
+    readonly_fields = ["membership", "get_status"]
+    deletion_warning = "Members who still have the task to do are told that it is withdrawn."
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Task]:
         return super().get_queryset(request).filter(IS_ASSIGNED)
@@ -45,9 +63,19 @@ class TaskAdmin(TenantModelAdmin):
             request, obj, form=TaskForm if obj else TaskAssignmentForm, **kwargs
         )
 
-    @admin.display(description="Due", ordering="due_at")
+    @admin.display(description="Title")
+    def get_title(self, task: Task) -> str:
+        return task.assignment.title
+
+    @admin.display(description="Due", ordering=Coalesce("assigned_due_at", "due_at"))
     def get_due(self, task: Task) -> date | None:
-        return task.due_on or task.due_at
+        return task.assignment.due_on or task.assignment.due_at
+
+    @admin.display(description="Status", ordering="done")
+    def get_status(self, task: Task) -> str:
+        if task.deleted_at:
+            return "Done · Removed by the member" if task.done else "Removed by the member"
+        return "Done" if task.done else "To do"
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Task:
         membership_ids = [membership.id for membership in options["members"]]

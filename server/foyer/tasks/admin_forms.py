@@ -35,10 +35,12 @@ class TaskForm(forms.ModelForm):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        if self.instance.due_on:
-            self.initial["due_date"] = self.instance.due_on
-        elif self.instance.due_at:
-            due_at = timezone.localtime(self.instance.due_at)
+        assignment = self.instance.assignment
+        self.initial["title"] = assignment.title
+        if assignment.due_on:
+            self.initial["due_date"] = assignment.due_on
+        elif assignment.due_at:
+            due_at = timezone.localtime(assignment.due_at)
             self.initial.update(due_date=due_at.date(), due_time=due_at.time())
 
     def clean(self) -> None:

@@ -1,3 +1,6 @@
+from datetime import date, datetime
+from typing import NamedTuple
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -14,8 +17,16 @@ class TaskSource(models.TextChoices):
     ACTION_ITEM = "action_item"
 
 
-# The tasks that administrators see and change.
-IS_ASSIGNED = Q(source=TaskSource.ASSIGNED, deleted_at=None)
+# The tasks that administrators see and change, also after the member has deleted them.
+IS_ASSIGNED = Q(source=TaskSource.ASSIGNED)
+
+
+class Assignment(NamedTuple):
+    """An assigned task as the administrator wrote it."""
+
+    title: str
+    due_at: datetime | None
+    due_on: date | None
 
 
 class Task(TenantModel):
@@ -31,10 +42,15 @@ class Task(TenantModel):
     # The id of the action item and the title of its meeting. The task outlives both.
     source_id = models.UUIDField(null=True, blank=True)
     source_title = EncryptedTextField(blank=True, default="")
+    # Set when an assigned task is first edited. Read them through `assignment`.
+    assigned_title = EncryptedTextField(blank=True, default="", editable=False)
+    assigned_due_at = models.DateTimeField(null=True, blank=True, editable=False)
+    assigned_due_on = models.DateField(null=True, blank=True, editable=False)
     done = models.BooleanField(default=False)
     completed_at = models.DateTimeField(null=True, blank=True)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
     # A deleted task keeps its row until a job purges it, so that Undo restores every field.
+    # An assigned task is not purged.
     deleted_at = models.DateTimeField(null=True, blank=True, editable=False)
 
     class Meta:
@@ -62,4 +78,10 @@ class Task(TenantModel):
         ]
 
     def __str__(self) -> str:
-        return self.title
+        return self.assignment.title
+
+    @property
+    def assignment(self) -> Assignment:
+        if not self.assigned_title:
+            return Assignment(self.title, self.due_at, self.due_on)
+        return Assignment(self.assigned_title, self.assigned_due_at, self.assigned_due_on)

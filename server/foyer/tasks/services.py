@@ -5,9 +5,11 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
+from foyer.core.errors import ConflictError
 from foyer.core.writes import (
     Values,
     assign_values,
@@ -17,18 +19,21 @@ from foyer.core.writes import (
 )
 from foyer.notifications.live import publish_update
 from foyer.tasks import notifications
-from foyer.tasks.models import IS_ASSIGNED, Task, TaskSource
-from foyer.tasks.queries import list_visible_tasks
+from foyer.tasks.models import IS_ASSIGNED, Assignment, Task, TaskSource
+from foyer.tasks.queries import list_current_tasks, list_visible_tasks
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.models.membership import validate_group_ids
 from foyer.tenants.modules import TargetType
+from foyer.tenants.participation import lock_memberships
 from foyer.tenants.queries import get_active_tenant
 
 END_OF_DAY = time(23, 59, 59)
 DELETED_TASK_RETENTION = timedelta(hours=1)
 # Each assignee gets a task and a notification of their own within the request.
 MAX_ASSIGNEE_COUNT = 500
+# Open and recently completed tasks of one member. The agenda returns them all.
+MAX_CURRENT_TASK_COUNT = 2000
 CONTENT_FIELDS = ("title", "due_at", "due_on")
 
 
@@ -54,6 +59,16 @@ def write_task_values(task: Task, **values: Any) -> Task:
     return task
 
 
+def overwrite_tasks(tasks: QuerySet[Task], **values: str) -> None:
+    tasks.update(**values)
+    for task in tasks.only("membership"):
+        publish_task_update(task)
+
+
+def build_assignment_values(assignment: Assignment) -> dict[str, Any]:
+    return {f"assigned_{name}": value for name, value in assignment._asdict().items()}
+
+
 def clean_task_values(task: Task, values: Values, tenant: Tenant) -> dict[str, Any]:
     """Validate `values`. Either of `due_at` and `due_on` replaces the whole due date."""
     assign_values(task, values)
@@ -64,6 +79,14 @@ def clean_task_values(task: Task, values: Values, tenant: Tenant) -> dict[str, A
     return cleaned_values
 
 
+def enforce_task_limit(membership: Membership) -> None:
+    """Call after the insert, in its transaction."""
+    lock_memberships([membership.id])
+    if list_current_tasks(membership, timezone.now()).count() > MAX_CURRENT_TASK_COUNT:
+        raise ConflictError("task_limit_reached", _("Your list is full. Delete some tasks first."))
+
+
+@transaction.atomic
 def create_task(actor: Membership, values: Values, client_id: UUID | None = None) -> Task:
     require_field_names(values, CONTENT_FIELDS)
     values = clean_task_values(Task(membership=actor), values, actor.tenant)
@@ -71,6 +94,7 @@ def create_task(actor: Membership, values: Values, client_id: UUID | None = None
         list_visible_tasks(actor), client_id, membership=actor, **values
     )
     if is_created:
+        enforce_task_limit(actor)
         publish_task_update(task)
     return task
 
@@ -79,8 +103,10 @@ def create_task(actor: Membership, values: Values, client_id: UUID | None = None
 def update_task(actor: Membership, task_id: UUID, changes: Values) -> Task:
     require_field_names(changes, [*CONTENT_FIELDS, "done"])
     task = lock_row(list_visible_tasks(actor), task_id)
-    was_done = task.done
+    was_done, assignment = task.done, task.assignment
     values = clean_task_values(task, changes, actor.tenant)
+    if task.source == TaskSource.ASSIGNED and values.keys() & CONTENT_FIELDS:
+        values |= build_assignment_values(assignment)
     if task.done != was_done:
         values["completed_at"] = timezone.now() if task.done else None
     return write_task_values(task, **values)
@@ -100,16 +126,15 @@ def restore_task(actor: Membership, task_id: UUID) -> Task:
 def get_or_create_action_item_task(
     membership: Membership, action_item_id: UUID, title: str, source_title: str
 ) -> Task:
-    """Return the member's one task for `action_item_id`, reopened if they had deleted it."""
-    task, is_created = Task.objects.select_for_update().get_or_create(
+    """Return the member's one task for `action_item_id`. A deleted one is replaced."""
+    membership.tasks.filter(source_id=action_item_id, deleted_at__isnull=False).delete()
+    task, is_created = Task.objects.get_or_create(
         membership=membership,
         source_id=action_item_id,
         defaults={"source": TaskSource.ACTION_ITEM, "title": title, "source_title": source_title},
     )
     if is_created:
         publish_task_update(task)
-    elif task.deleted_at is not None:
-        write_task_values(task, deleted_at=None, done=False, completed_at=None)
     return task
 
 
@@ -145,7 +170,7 @@ def assign_tasks(
         Task(membership=membership, source=TaskSource.ASSIGNED, **values)
         for membership in memberships
     )
-    notifications.notify_tasks_assigned(tasks)
+    notifications.notify_assignees(notifications.TASK_ASSIGNED, tasks)
     for task in tasks:
         publish_task_update(task)
     return tasks
@@ -153,17 +178,30 @@ def assign_tasks(
 
 @transaction.atomic
 def update_assigned_task(task_id: UUID, changes: Values) -> None:
+    """A changed title or due date replaces the member's own edit of it, and no other edit."""
     require_field_names(changes, CONTENT_FIELDS)
     task = lock_row(Task.objects.filter(IS_ASSIGNED), task_id)
-    write_task_values(task, **clean_task_values(task, changes, task.tenant))
+    previous = task.assignment
+    assignment = previous._replace(**clean_task_values(task, changes, task.tenant))
+    if assignment == previous:
+        return
+    values = build_assignment_values(assignment)
+    if assignment.title != previous.title:
+        values["title"] = assignment.title
+    if (assignment.due_at, assignment.due_on) != (previous.due_at, previous.due_on):
+        values |= {"due_at": assignment.due_at, "due_on": assignment.due_on}
+    write_task_values(task, **values)
+    notifications.notify_assignees(notifications.TASK_CHANGED, [task])
 
 
 @transaction.atomic
 def withdraw_task(task_id: UUID) -> None:
     task = lock_row(Task.objects.filter(IS_ASSIGNED), task_id)
+    notifications.notify_assignees(notifications.TASK_WITHDRAWN, [task])
     publish_task_update(task)
     task.delete()
 
 
 def purge_deleted_tasks(tenant: Tenant) -> None:
-    Task.objects.filter(deleted_at__lt=timezone.now() - DELETED_TASK_RETENTION).delete()
+    deleted_tasks = Task.objects.filter(deleted_at__lt=timezone.now() - DELETED_TASK_RETENTION)
+    deleted_tasks.exclude(IS_ASSIGNED).delete()

@@ -15,7 +15,6 @@ export function useMeetingsQuery(period) {
   return useListQuery(getListKey('meeting', period), '/meetings', { query: { period } });
 }
 
-/** Until the detail arrives, `data` can be the list's row, which has no `actionItems`. */
 export function useMeetingQuery(id) {
   return useDetailQuery('meeting', '/meetings/{id}', id, { startsFromList: true });
 }
@@ -52,6 +51,6 @@ export function useAddToTasksMutation(meetingId, actionItemId) {
   return useMeetingMutation(meetingId, {
     mutationFn: () =>
       api.post('/action-items/{id}/task', { params: { path: { id: actionItemId } } }),
-    updateMeeting: (meeting) => ({ ...meeting, actionItems: meeting.actionItems?.map(markItem) }),
+    updateMeeting: (meeting) => ({ ...meeting, actionItems: meeting.actionItems.map(markItem) }),
   });
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
-import { buildActionItem, buildMeeting, buildMeetingSummary } from '../../../dev/fixtures/meetings';
+import { buildActionItem, buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -62,9 +62,24 @@ it('omits Add to my tasks when the tasks module is disabled', async () => {
   expect(screen.queryByText('Add to my tasks')).toBeNull();
 });
 
+it('omits Add to my tasks from a cancelled meeting', async () => {
+  await renderMeeting({ overrides: { isCancelled: true, isReplyOpen: false } });
+
+  expect(screen.queryByText('Add to my tasks')).toBeNull();
+});
+
+it('names the last day of a three-day meeting', async () => {
+  const period = { startsAt: '2040-01-11T12:00:00Z', endsAt: '2040-01-13T12:00:00Z' };
+
+  await renderMeeting({ overrides: period });
+
+  expect(screen.getByText(/11 Jan.* – .*13 Jan/)).toBeOnTheScreen();
+});
+
 describe('the list', () => {
   const replies = {
-    'GET /meetings': ({ query }) => buildPage([buildMeetingSummary({ title: query.period })]),
+    'GET /meetings': ({ query }) =>
+      buildPage([buildMeeting({ title: query.period, actionItems: [buildActionItem()] })]),
   };
 
   it('loads past meetings under Past', async () => {
@@ -75,13 +90,13 @@ describe('the list', () => {
     expect(await screen.findByText('past')).toBeOnTheScreen();
   });
 
-  it('opens the agenda of a listed meeting offline', async () => {
+  it('opens the action items of a listed meeting offline', async () => {
     const { services } = renderApp({ url: '/meetings', replies });
     const row = await screen.findByText('upcoming');
     act(() => services.networkMonitor.setConnected(false));
 
     fireEvent.press(row);
 
-    expect(await screen.findByText('Spring regatta budget')).toBeOnTheScreen();
+    expect(await screen.findByText('Book the marquee')).toBeOnTheScreen();
   });
 });

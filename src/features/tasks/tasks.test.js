@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import * as formatting from './formatting';
 import { buildTaskEntry } from './taskChanges';
@@ -7,6 +8,7 @@ import { generateId } from '../../../dev/fixtures/ids';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { emitFrames } from '../../../dev/testing/notifications';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 // Jest has no layout. Without these sizes, the list would mount every row instead of a screenful.
@@ -202,6 +204,28 @@ describe('a link to a task', () => {
     await renderTasks({ url: `/tasks?taskId=${task.id}` });
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue(task.title);
+  });
+
+  it('shows the saved title after edits were discarded', async () => {
+    await renderTasks({ url: `/tasks?taskId=${task.id}` });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Discarded');
+    act(() => router.setParams({ taskId: undefined }));
+    await advanceTime(500);
+
+    act(() => router.setParams({ taskId: task.id }));
+    await advanceTime(500);
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(task.title);
+  });
+
+  it('explains that a cached task is gone after the refetch', async () => {
+    const { backend, services, session } = await renderTasks({ url: `/tasks?taskId=${task.id}` });
+    const tenantId = session.store.getState().activeTenantId;
+    backend.setReply('GET /agenda', buildTaskAgenda([]));
+
+    await emitFrames(services, { event: 'update', tenantId, type: 'task', id: task.id });
+
+    expect(await screen.findByText('No longer available.')).toBeOnTheScreen();
   });
 
   it('explains that a deleted task is gone', async () => {

@@ -21,15 +21,15 @@ export function useSelectedTask(query) {
 
   // A newly assigned task can be missing from the cache, so only a refetch proves it is gone.
   const resolveMissingTask = useEffectEvent(async () => {
-    if (selectedTask) return;
     const { data, error } = await query.refetch();
     if (data?.entries.some(isSelected)) return;
     showErrorToast(error ?? new ApiError('not_found'));
     selectTask(undefined);
   });
+  const missingTaskId = selectedTask ? undefined : taskId;
   useEffect(() => {
-    if (taskId) resolveMissingTask();
-  }, [taskId]);
+    if (missingTaskId) resolveMissingTask();
+  }, [missingTaskId]);
 
   return [selectedTask, selectTask];
 }

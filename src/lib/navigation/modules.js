@@ -1,4 +1,4 @@
-import { AGENDA_KEY, getDetailsKey, HOME_KEY } from '../queries/queryKeys';
+import { AGENDA_KEY, getDetailsKey, getListKey, HOME_KEY } from '../queries/queryKeys';
 
 /**
  * @typedef {object} Target What a notification, search result, agenda row or update refers to.
@@ -34,7 +34,7 @@ export const MODULES = [
         type: 'task',
         getPath: (id) => `/tasks?taskId=${id}`,
         // A meeting's action items show the state of their tasks.
-        dependentKeys: [...PLAN_KEYS, getDetailsKey('meeting')],
+        dependentKeys: [...PLAN_KEYS, getDetailsKey('meeting'), getListKey('meeting')],
       },
     ],
   },

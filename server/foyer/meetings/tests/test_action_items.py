@@ -1,5 +1,8 @@
 import pytest
+from django.core.exceptions import ValidationError
 
+from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
+from foyer.meetings.services import cancel_meeting, update_meeting
 from foyer.meetings.tests.factories import ActionItemFactory, MeetingFactory
 from foyer.tasks.models import Task
 from foyer.tasks.queries import list_visible_tasks
@@ -90,3 +93,94 @@ def test_add_requires_tasks_module(member_client, tenant, action_item):
     tenant.save()
 
     assert add_to_tasks(member_client, action_item).json()["code"] == "module_disabled"
+
+
+def test_add_after_delete_drops_earlier_edits(member_client, action_item):
+    path = f"/tasks/{add_to_tasks(member_client, action_item).json()['id']}"
+    member_client.patch(path, {"title": "Renamed", "dueOn": "2030-03-05"})
+    member_client.delete(path)
+
+    task = add_to_tasks(member_client, action_item).json()
+
+    assert (task["title"], task["dueOn"]) == ("Book the marquee", None)
+
+
+def test_add_from_cancelled_meeting_is_refused(member_client, action_item):
+    cancel_meeting(action_item.meeting_id)
+
+    assert add_to_tasks(member_client, action_item).json()["code"] == "meeting_cancelled"
+
+
+def update_item(item, **changes):
+    update_meeting(item.meeting_id, {"action_items": [{"id": item.id, **changes}]})
+
+
+def test_assignment_notifies_assignee(membership, action_item):
+    update_item(action_item, assignee=membership)
+
+    entry = get_bell_entry(membership=membership)
+    assert (entry.title, entry.body) == (
+        "New action item for you",
+        "Book the marquee · Committee meeting",
+    )
+
+
+def test_reassignment_notifies_previous_assignee(membership):
+    update_item(ActionItemFactory(assignee=membership), assignee=MembershipFactory())
+
+    assert get_bell_entry(membership=membership).title == "Action item withdrawn"
+
+
+def test_deletion_notifies_assignee(membership):
+    update_meeting(ActionItemFactory(assignee=membership).meeting_id, {"action_items": []})
+
+    assert get_bell_entry(membership=membership).title == "Action item withdrawn"
+
+
+def test_unchanged_item_sends_no_notification(membership):
+    item = ActionItemFactory(assignee=membership)
+
+    update_item(item, text=item.text, assignee=membership)
+
+    assert list_bell_entries() == []
+
+
+def test_assignee_outside_audience_is_refused(membership):
+    item = ActionItemFactory(meeting__audience_group_ids=[GroupFactory().id])
+
+    with pytest.raises(ValidationError, match=r"action_items\.0\.assignee"):
+        update_item(item, assignee=membership)
+
+
+def test_correction_reaches_task(member_client, action_item):
+    add_to_tasks(member_client, action_item)
+
+    update_item(action_item, text="Book two marquees")
+
+    assert Task.objects.get().title == "Book two marquees"
+
+
+def test_correction_notifies_assignee_and_task_owners(member_client, membership):
+    item = ActionItemFactory(assignee=MembershipFactory())
+    add_to_tasks(member_client, item)
+
+    update_item(item, text="Book two marquees")
+
+    assert {entry.membership for entry in list_bell_entries()} == {membership, item.assignee}
+
+
+def test_correction_skips_task_of_former_audience_member(member_client, action_item):
+    add_to_tasks(member_client, action_item)
+    update_meeting(action_item.meeting_id, {"audience_group_ids": [GroupFactory().id]})
+
+    update_item(action_item, text="Confidential")
+
+    assert Task.objects.get().title == "Book the marquee"
+
+
+def test_meeting_title_reaches_task(member_client, action_item):
+    add_to_tasks(member_client, action_item)
+
+    update_meeting(action_item.meeting_id, {"title": "Board meeting"})
+
+    assert Task.objects.get().source_title == "Board meeting"

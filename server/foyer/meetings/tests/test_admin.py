@@ -162,3 +162,11 @@ def test_export_holds_replies_of_one_meeting(console_client, meeting, membership
 
     _, *rows = read_csv_rows(response)
     assert [row[3:5] for row in rows] == [[membership.user.email, "Confirmed"]]
+
+
+def test_start_in_year_9999_is_a_field_error(console_client):
+    values = FORM_VALUES | {"starts_at_0": "9999-12-31", "starts_at_1": "23:30"}
+
+    response = console_client.post(f"{LIST_PATH}add/", values)
+
+    assert list(response.context["adminform"].form.errors) == ["starts_at"]

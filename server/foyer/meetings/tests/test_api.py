@@ -57,11 +57,17 @@ def test_meeting_of_other_group_returns_404(member_client, method, suffix):
     assert response.status_code == 404
 
 
-def test_list_runs_two_queries(member_client, django_assert_num_queries):
-    MeetingFactory.create_batch(5, site=SiteFactory())
+def test_list_runs_three_queries(member_client, django_assert_num_queries):
+    ActionItemFactory.create_batch(5, meeting__site=SiteFactory())
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(3):
         member_client.get("/meetings")
+
+
+def test_list_row_equals_detail(member_client):
+    detail = member_client.get(f"/meetings/{ActionItemFactory().meeting_id}").json()
+
+    assert member_client.get("/meetings").json()["results"] == [detail]
 
 
 def test_detail_runs_three_queries(member_client, membership, django_assert_num_queries):

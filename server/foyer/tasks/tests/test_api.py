@@ -5,7 +5,7 @@ import pytest
 from django.db import connection
 from django.utils import timezone
 
-from foyer.tasks import jobs
+from foyer.tasks import jobs, services
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.queries import list_visible_tasks
 from foyer.tasks.tests.factories import TaskFactory
@@ -137,3 +137,10 @@ def test_purge_deletes_only_tasks_past_retention(task):
         jobs.purge_deleted_tasks()
 
     assert set(Task.objects.all()) == {task, recently_deleted}
+
+
+def test_create_past_limit_is_refused(member_client, task, monkeypatch):
+    monkeypatch.setattr(services, "MAX_CURRENT_TASK_COUNT", 1)
+
+    assert member_client.post("/tasks", {"title": "Task"}).json()["code"] == "task_limit_reached"
+    assert Task.objects.get() == task

@@ -15,13 +15,14 @@ function formatAssignee({ assigneeId, assigneeName }, membershipId) {
   return i18n.t('meetings.assignee.other', { name: assigneeName });
 }
 
-function TaskControl({ meetingId, item }) {
+function TaskControl({ meeting, item }) {
   const { t } = useTranslation();
-  const addition = useAddToTasksMutation(meetingId, item.id);
+  const addition = useAddToTasksMutation(meeting.id, item.id);
   if (item.isInTasks) {
     const label = t(item.isDone ? 'common.done' : 'meetings.inTasks');
     return <StatusPill label={label} icon="check" tone="success" />;
   }
+  if (meeting.isCancelled) return null;
   return (
     <Button
       requiresConnection
@@ -35,7 +36,7 @@ function TaskControl({ meetingId, item }) {
   );
 }
 
-export function ActionItemRow({ meetingId, item }) {
+export function ActionItemRow({ meeting, item }) {
   const { tenant, membershipId } = useMembership();
   return (
     <View className="min-h-[68px] flex-row flex-wrap content-center items-center gap-2 px-4 py-3">
@@ -45,7 +46,7 @@ export function ActionItemRow({ meetingId, item }) {
           {formatAssignee(item, membershipId)}
         </Text>
       </View>
-      {isModuleEnabled(tenant, 'tasks') && <TaskControl meetingId={meetingId} item={item} />}
+      {isModuleEnabled(tenant, 'tasks') && <TaskControl meeting={meeting} item={item} />}
     </View>
   );
 }

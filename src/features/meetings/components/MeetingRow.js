@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { joinDetails } from '@/lib/locale/text';
-import { formatRelativeDay, formatTimeRange } from '@/lib/time/dates';
+import { formatPeriod } from '@/lib/time/periods';
 
 import { MeetingStatusPill } from './MeetingStatusPill';
 import { ReplyButtons } from './ReplyButtons';
@@ -13,7 +12,7 @@ import { getMeetingStatus } from '../status';
 
 /** A meeting's card. One that awaits a reply offers Confirm and Decline in place. */
 export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
-  const { id, title, startsAt, endsAt, site } = meeting;
+  const { id, title, startsAt, site } = meeting;
   return (
     <View className="rounded-card bg-surface">
       <Touchable
@@ -24,7 +23,7 @@ export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails(formatRelativeDay(startsAt, now), formatTimeRange(startsAt, endsAt))}
+            {formatPeriod(meeting, now)}
           </Text>
           {site && (
             <Text variant="caption" color="textMuted">

@@ -8,7 +8,7 @@ import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { joinDetails } from '@/lib/locale/text';
-import { formatRelativeDay, formatTimeRange } from '@/lib/time/dates';
+import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
 
 import { useMeetingQuery } from '../api';
@@ -18,10 +18,8 @@ import { ReplyButtons } from '../components/ReplyButtons';
 import { getMeetingStatus, isReplyOpen } from '../status';
 
 function MeetingHeadline({ meeting, now }) {
-  const { title, startsAt, endsAt, site } = meeting;
-  const day = formatRelativeDay(startsAt, now);
-  const eyebrow = joinDetails(day, formatTimeRange(startsAt, endsAt), site?.name);
-  return <Headline eyebrow={eyebrow} title={title} />;
+  const eyebrow = joinDetails(formatPeriod(meeting, now), meeting.site?.name);
+  return <Headline eyebrow={eyebrow} title={meeting.title} />;
 }
 
 function RepliesClosedCard({ meeting, now }) {
@@ -58,7 +56,7 @@ export function MeetingDetailScreen() {
             <TenantTimeLabel period={meeting} />
             {!canReply && <RepliesClosedCard meeting={meeting} now={now} />}
             <AgendaSection agendaItems={agendaItems} />
-            <ActionItemsSection query={query} />
+            <ActionItemsSection meeting={meeting} />
             {site && (
               <Section title={t('meetings.where')}>
                 <SiteCard site={site} />

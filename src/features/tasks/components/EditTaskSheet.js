@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -15,7 +15,10 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
   const { t } = useTranslation();
   const mutation = useTaskMutation();
   const values = useMemo(() => buildFormValues(task), [task]);
-  const { control, handleSubmit } = useForm({ values });
+  const { control, handleSubmit, reset } = useForm({ values });
+  useEffect(() => {
+    if (isOpen) reset();
+  }, [isOpen, reset]);
 
   function closeSheet() {
     Keyboard.dismiss();
@@ -56,7 +59,7 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
   );
 }
 
-/** Open while there is a `task`. Unsaved edits are kept until a different task is opened. */
+/** Open while there is a `task`. Closing it discards unsaved edits. */
 export function EditTaskSheet({ task, ...props }) {
   const [lastTask, setLastTask] = useState(task);
   if (task && task !== lastTask) setLastTask(task);
