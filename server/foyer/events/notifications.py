@@ -1,5 +1,4 @@
 from collections.abc import Iterable, Sequence
-from dataclasses import replace
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -16,13 +15,11 @@ from foyer.notifications.kinds import (
     PreferenceGroup,
     join_details,
 )
+from foyer.notifications.plan_changes import notify_plan_change
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
-
-# This close to the start, a change is also urgent for members who are not attending.
-SHORT_NOTICE = timedelta(hours=48)
 
 
 class EventParameters(Parameters, frozen=True):
@@ -138,11 +135,14 @@ def list_attendee_ids(event: Event) -> set[UUID]:
 def notify_change(
     kind: NotificationKind[EventParameters], event: Event, members: QuerySet[Membership]
 ) -> None:
-    """The change is urgent for attendees, and at short notice for all `members`."""
-    attendee_ids, parameters = list_attendee_ids(event), build_parameters(event)
-    notify_members(members.filter(id__in=attendee_ids), kind, event.id, parameters)
-    other_kind = replace(kind, is_urgent=event.starts_at - timezone.now() <= SHORT_NOTICE)
-    notify_members(members.exclude(id__in=attendee_ids), other_kind, event.id, parameters)
+    notify_plan_change(
+        members,
+        kind,
+        event.id,
+        build_parameters(event),
+        attendee_ids=list_attendee_ids(event),
+        starts_at=event.starts_at,
+    )
 
 
 def notify_event_published(event: Event, is_weekly: bool) -> None:

@@ -7,6 +7,7 @@ from django.db import transaction
 from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.events import services as events
 from foyer.locations.models import Site
+from foyer.meetings import services as meetings
 from foyer.notifications.live import publish_update
 from foyer.tenants.modules import TargetType
 
@@ -25,6 +26,7 @@ def update_site(site_id: UUID, changes: Values) -> None:
     save_values(site, changes)
     if site.address != previous_address:
         events.announce_site_move(site)
+        meetings.announce_site_move(site)
     publish_update(TargetType.SITE, site_id)
 
 

@@ -3,15 +3,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import { groupItems } from '@/lib/data/collections';
 import { toDate, toDayKey } from '@/lib/time/dates';
-
-/** An event that ends at midnight does not occupy the following day. */
-function getLastDayKey(event) {
-  return toDayKey(toDate(event.endsAt) - 1);
-}
-
-export function isMultiDay(event) {
-  return toDayKey(event.startsAt) !== getLastDayKey(event);
-}
+import { getLastDayKey } from '@/lib/time/periods';
 
 /** Returns list sections by start day. An event that is running through today is under today. */
 export function groupEventsByDay(events, todayKey) {

@@ -1,8 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatOrdinal, joinDetails } from '@/lib/locale/text';
-import { formatRelativeDay, formatShortDay, formatTime, formatTimeRange } from '@/lib/time/dates';
 
-import { isMultiDay } from './eventDays';
 import { isRsvpOpen } from './rsvp';
 
 /** '2 places left', 'Full · 3 waiting' or, once replies have closed, '12 signed up'. */
@@ -27,21 +25,6 @@ export function formatAttendance({ capacity, acceptedCount, remainingCapacity, w
     remainingCapacity > 0 && i18n.t('events.remainingCapacity', { count: remainingCapacity }),
     waitlistCount > 0 && i18n.t('events.onWaitlist', { count: waitlistCount }),
   );
-}
-
-/** '18:00–19:30', or both days and times for a multi-day event. */
-export function formatEventTimes(event) {
-  const timestamps = [event.startsAt, event.endsAt];
-  if (!isMultiDay(event)) return formatTimeRange(...timestamps);
-  return timestamps
-    .map((timestamp) => `${formatShortDay(timestamp)} ${formatTime(timestamp)}`)
-    .join(' – ');
-}
-
-/** 'Today · 18:00–19:30'. */
-export function formatEventPeriod(event, now) {
-  const day = !isMultiDay(event) && formatRelativeDay(event.startsAt, now);
-  return joinDetails(day, formatEventTimes(event));
 }
 
 /** '1st', or null when the member is not waitlisted. */

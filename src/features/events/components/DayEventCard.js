@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
+import { formatPeriodTimes } from '@/lib/time/periods';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 
-import { formatAvailability, formatEventTimes } from '../formatting';
+import { formatAvailability } from '../formatting';
 import { getEventState, isRsvpOpen } from '../rsvp';
 import { DetailLine } from './DetailLine';
 import { EventPill } from './EventPill';
@@ -26,7 +27,7 @@ export function DayEventCard({ event, now, onOpen }) {
           </Text>
           {(!isOpen || state === 'waitlisted') && <EventPill event={event} state={state} />}
         </View>
-        <DetailLine text={joinDetails(formatEventTimes(event), event.site?.name, availability)} />
+        <DetailLine text={joinDetails(formatPeriodTimes(event), event.site?.name, availability)} />
         <DetailLine text={formatTenantTime(event, timeZone)} />
       </Touchable>
       {isOpen && <RsvpActions event={event} size="small" />}

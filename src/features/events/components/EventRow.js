@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
 import { formatShortDay, formatTime } from '@/lib/time/dates';
+import { isMultiDay } from '@/lib/time/periods';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { OneTapRsvpButton } from './OneTapRsvpButton';
-import { isMultiDay } from '../eventDays';
 import { formatAvailability } from '../formatting';
 import { DetailLine } from './DetailLine';
 import { EventPill } from './EventPill';

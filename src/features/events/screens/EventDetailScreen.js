@@ -7,13 +7,13 @@ import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatOrdinal } from '@/lib/locale/text';
+import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
 
 import { useEventQuery } from '../api';
 import { LinkedAction } from '../components/LinkedAction';
 import { RsvpActions } from '../components/RsvpActions';
 import { StatusCard } from '../components/StatusCard';
-import { formatEventPeriod } from '../formatting';
 import { ReminderCard } from '../reminders/ReminderCard';
 import { getEventState, isRsvpOpen } from '../rsvp';
 
@@ -21,7 +21,7 @@ function EventDetails({ event, state, now }) {
   const { t } = useTranslation();
   return (
     <>
-      <Headline eyebrow={formatEventPeriod(event, now)} title={event.title} />
+      <Headline eyebrow={formatPeriod(event, now)} title={event.title} />
       <TenantTimeLabel period={event} />
       <StatusCard event={event} state={state} />
       {(state === 'going' || state === 'waitlisted') && <ReminderCard event={event} now={now} />}
