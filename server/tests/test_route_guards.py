@@ -13,10 +13,12 @@ PUBLIC_ROUTES = {
     "auth/sign-out",
     "auth/start",
     "auth/verify",
+    "delete-data",
     "health",
     "health/ready",
     "images/<str:token>",
     "invite",
+    "privacy",
     "tenants/<uuid:id>/logo",
 }
 # First path segments of routes that need a token and no membership.

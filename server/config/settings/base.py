@@ -8,6 +8,7 @@ import environ
 
 from config.settings.console import *  # noqa: F403
 from config.settings.notifications import *  # noqa: F403
+from config.settings.public import *  # noqa: F403
 from config.settings.schedule import *  # noqa: F403
 from config.settings.storage import *  # noqa: F403
 

@@ -84,7 +84,9 @@ def build_membership(email: str, name: str, email_tag: str) -> Membership:
     if email_tag:
         email = email.replace("@", f"+{email_tag}@")
     user, _ = User.objects.get_or_create(email=email, defaults={"display_name": name})
-    return Membership(user=user, name=user.display_name, status=Membership.Status.ACTIVE)
+    return Membership(
+        user=user, email=email, name=user.display_name, status=Membership.Status.ACTIVE
+    )
 
 
 def seed_members(organisation: DemoOrganisation, email_tag: str) -> None:

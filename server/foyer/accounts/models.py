@@ -7,12 +7,18 @@ from django.utils import timezone
 
 from foyer.core.locales import LANGUAGE_TAG_MAX_LENGTH, ClientLocale
 from foyer.core.models import UuidModel
+from foyer.core.text import has_visible_text
 
 DISPLAY_NAME_MAX_LENGTH = 100
 
 
 def normalize_email(email: str) -> str:
     return email.strip().lower()
+
+
+def normalize_name(name: str) -> str:
+    """Collapse white space. A name with no visible character becomes empty."""
+    return " ".join(name.split()) if has_visible_text(name) else ""
 
 
 class User(UuidModel, AbstractBaseUser):

@@ -2,24 +2,42 @@ from uuid import UUID
 
 from django.conf import settings
 from django.utils import timezone
+from django.utils.translation import gettext as _
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from foyer.accounts.models import DeviceSession, User
 from foyer.accounts.tokens import TokenPair, decode_token, issue_tokens
+from foyer.core.errors import ApiError
 from foyer.core.locales import ClientLocale
 
 
+class AccountDeletedError(ApiError):
+    status_code = 401
+
+    def __init__(self) -> None:
+        super().__init__("account_deleted", _("This account has been deleted."))
+
+
+def lock_user(user: User) -> None:
+    """Reload `user` and serialise changes to the account until commit. Lock before any tenant."""
+    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+
+
 def create_device_session(user: User) -> TokenPair:
-    return issue_tokens(DeviceSession.objects.create(user=user).id)
+    return issue_tokens(DeviceSession.objects.create(user=user).id, user.id)
 
 
 def refresh_device_session(refresh_token: str) -> TokenPair:
     """Issue new tokens. `refresh_token` stays valid, so parallel or repeated calls succeed."""
-    session_id = decode_token(refresh_token, RefreshToken).device_session_id
-    if not DeviceSession.objects.filter(id=session_id).update(refreshed_at=timezone.now()):
-        raise AuthenticationFailed
-    return issue_tokens(session_id)
+    claims = decode_token(refresh_token, RefreshToken)
+    sessions = DeviceSession.objects.filter(id=claims.device_session_id)
+    if session := sessions.first():
+        sessions.update(refreshed_at=timezone.now())
+        return issue_tokens(session.id, session.user_id)
+    if claims.user_id and not User.objects.filter(id=claims.user_id).exists():
+        raise AccountDeletedError
+    raise AuthenticationFailed
 
 
 def update_client_locale(session_id: UUID, stored: ClientLocale, reported: ClientLocale) -> None:

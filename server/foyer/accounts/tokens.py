@@ -20,11 +20,15 @@ class TokenPair(ApiStruct):
 class TokenClaims:
     device_session_id: UUID
     expires_at: datetime
+    user_id: UUID | None
 
 
-def issue_tokens(device_session_id: UUID) -> TokenPair:
+def issue_tokens(device_session_id: UUID, user_id: UUID | None = None) -> TokenPair:
+    """With `user_id`, a refused refresh can tell that the account was deleted."""
     refresh_token = RefreshToken()
     refresh_token["sid"] = str(device_session_id)
+    if user_id:
+        refresh_token["uid"] = str(user_id)
     return TokenPair(access_token=str(refresh_token.access_token), refresh_token=str(refresh_token))
 
 
@@ -34,4 +38,5 @@ def decode_token(encoded_token: str, token_class: type[Token] = AccessToken) -> 
         token = token_class(encoded_token)  # type: ignore[arg-type]
     except TokenError as error:
         raise AuthenticationFailed from error
-    return TokenClaims(UUID(token["sid"]), datetime.fromtimestamp(token["exp"], UTC))
+    user_id = UUID(token["uid"]) if "uid" in token else None
+    return TokenClaims(UUID(token["sid"]), datetime.fromtimestamp(token["exp"], UTC), user_id)

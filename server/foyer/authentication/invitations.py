@@ -3,17 +3,23 @@
 import re
 import textwrap
 from datetime import timedelta
+from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q
 from django.utils import timezone
 from django.utils.crypto import get_random_string
-from django.utils.translation import gettext
+from django.utils.translation import gettext as _
 
-from foyer.accounts.models import User
+from foyer.accounts.models import User, normalize_name
+from foyer.accounts.services import lock_user
 from foyer.authentication.hashing import hash_secret
-from foyer.tenants.models import Membership
+from foyer.core.writes import lock_row
+from foyer.mail.services import enqueue_text_mail
+from foyer.tenants.formatting import activate_user_language
+from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.services import rename_user
 
 # Omits 0, 1, I, L and O, which are easily confused.
@@ -35,32 +41,45 @@ def issue_invite_code(membership: Membership) -> str:
     return "-".join(textwrap.wrap(invite_code, 4))
 
 
-def get_invited_email(invite_code: str) -> str:
-    email = (
+def get_invited_membership(invite_code: str) -> Membership:
+    membership = (
         Membership.unscoped.exclude(status=Membership.Status.REMOVED)
         .filter(
             invite_code_hash=hash_invite_code(invite_code), invite_expires_at__gt=timezone.now()
         )
-        .values_list("user__email", flat=True)
         .first()
     )
-    if email is None:
+    if membership is None:
         raise ValidationError(
-            gettext("That invite code is not valid or has expired."), code="invite_code_invalid"
+            _("That invite code is not valid or has expired."), code="invite_code_invalid"
         )
-    return email
+    return membership
+
+
+def cancel_conflicting_deletions(user: User, tenant: Tenant) -> None:
+    """Cancel the pending deletions that would erase the user's membership of `tenant`."""
+    requests = user.deletion_requests.filter(Q(tenant=tenant) | Q(tenant=None))
+    if not requests.exists():
+        return
+    requests.delete()
+    with activate_user_language(user):
+        body = _("You joined %(name)s, so we cancelled your request to delete your data.\n")
+        enqueue_text_mail(user.email, _("Your data stays"), body % {"name": tenant.name})
 
 
 @transaction.atomic
-def accept_invitations(user: User, memberships: QuerySet[Membership]) -> None:
-    """Activate the invited ones of `user`'s `memberships` and copy the account's name to them.
+def accept_invitation(user: User, membership_id: UUID) -> None:
+    """Activate the membership and copy the account's name and address to it. Idempotent.
 
     A user without a name takes the name on the invitation.
     """
-    # Lock the user row so that a concurrent rename cannot miss the activated memberships.
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
-    invitations = memberships.filter(status=Membership.Status.INVITED)
-    name = user.display_name or invitations.exclude(name="").values_list("name", flat=True).first()
-    accepted_count = invitations.update(status=Membership.Status.ACTIVE)
-    if accepted_count and name:
+    # Lock the user row so that a concurrent rename or deletion cannot miss the membership.
+    lock_user(user)
+    memberships = list_user_memberships(user).exclude(status=Membership.Status.REMOVED)
+    membership = lock_row(memberships, membership_id)
+    if membership.status == Membership.Status.ACTIVE:
+        return
+    memberships.filter(id=membership_id).update(status=Membership.Status.ACTIVE, email=user.email)
+    if name := normalize_name(user.display_name) or normalize_name(membership.name):
         rename_user(user, name)
+    cancel_conflicting_deletions(user, membership.tenant)

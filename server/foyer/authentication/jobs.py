@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from foyer.accounts.services import delete_expired_device_sessions
-from foyer.authentication.services import delete_expired_codes
+from foyer.authentication.codes import delete_expired_codes
 
 
 @shared_task

@@ -1,19 +1,32 @@
 import logging
 
+from django.conf import settings
 from django.core import mail
+from django.utils.translation import gettext_lazy as _
 
+from foyer.authentication.models import CodePurpose
 from foyer.core.errors import UnavailableError
 
 logger = logging.getLogger(__name__)
 
+SUBJECTS = {
+    CodePurpose.SIGN_IN: _("Your %(app)s sign-in code"),
+    CodePurpose.EMAIL_CHANGE: _("Confirm your new address for %(app)s"),
+    CodePurpose.DELETION: _("Your code for deleting data from %(app)s"),
+}
+INTRODUCTIONS = {
+    CodePurpose.SIGN_IN: _("Your sign-in code is %(code)s"),
+    CodePurpose.EMAIL_CHANGE: _("To use this address from now on, enter the code %(code)s"),
+    CodePurpose.DELETION: _("To request or cancel a deletion, enter the code %(code)s"),
+}
 
-def build_sign_in_message(email: str, code: str) -> mail.EmailMessage:
+
+def build_code_message(purpose: CodePurpose, email: str, code: str) -> mail.EmailMessage:
+    introduction = INTRODUCTIONS[purpose] % {"code": code}
+    conditions = _("It works once, for ten minutes. If you didn’t ask for it, ignore this e-mail.")
     return mail.EmailMessage(
-        subject="Your Foyer sign-in code",
-        body=(
-            f"Your sign-in code is {code}\n\n"
-            "It works once, for ten minutes. If you didn’t ask for it, ignore this e-mail.\n"
-        ),
+        subject=SUBJECTS[purpose] % {"app": settings.APP_NAME},
+        body=f"{introduction}\n\n{conditions}\n",
         to=[email],
     )
 

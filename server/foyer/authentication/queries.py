@@ -33,8 +33,10 @@ def get_account(user: User, requested_tenant_id: str) -> AccountResponse:
         if membership.status == "active"
     }
     first_tenant = next(iter(active_tenants.values()), None)
+    deletion = user.deletion_requests.order_by("requested_at").first()
     return AccountResponse(
         user=UserResponse(id=user.id, email=user.email, display_name=user.display_name),
         tenant=active_tenants.get(requested_tenant_id, first_tenant),
         memberships=memberships,
+        deletion_due_at=deletion.completes_at if deletion else None,
     )

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -7,6 +8,11 @@ from foyer.tenants.responses import TenantResponse
 
 class SignInStartResponse(ApiStruct):
     sign_in_id: UUID
+    email_hint: str
+
+
+class InviteCodeResponse(ApiStruct):
+    is_own: bool
     email_hint: str
 
 
@@ -29,3 +35,5 @@ class AccountResponse(ApiStruct):
     user: UserResponse
     tenant: TenantResponse | None
     memberships: list[MembershipResponse]
+    # When the earliest pending deletion request is due.
+    deletion_due_at: datetime | None

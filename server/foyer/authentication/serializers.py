@@ -18,6 +18,15 @@ class SignInStartSerializer(serializers.Serializer):
 class SignInVerifySerializer(serializers.Serializer):
     signInId = serializers.UUIDField(source="sign_in_id")
     code = serializers.CharField(max_length=32)
+    shouldAcceptInvitation = serializers.BooleanField(
+        source="should_accept_invitation",
+        required=False,
+        help_text="False leaves every invitation pending, for a sign-in that may yet be refused.",
+    )
+
+
+class InviteCodeSerializer(serializers.Serializer):
+    inviteCode = serializers.CharField(source="invite_code", max_length=64)
 
 
 class RefreshTokenSerializer(serializers.Serializer):

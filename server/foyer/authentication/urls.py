@@ -8,5 +8,6 @@ urlpatterns = [
     path("auth/refresh", views.TokenRefreshView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
     path("me", views.ProfileView.as_view()),
+    path("me/invite-code-lookup", views.InviteCodeLookupView.as_view()),
     path("me/memberships/<uuid:id>/accept", views.InvitationAcceptView.as_view()),
 ]

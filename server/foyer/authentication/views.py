@@ -1,23 +1,23 @@
 from uuid import UUID
 
-from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 
 from foyer.accounts import services as account_services
 from foyer.accounts.models import normalize_email
 from foyer.accounts.tokens import TokenPair
 from foyer.accounts.views import AccountView
 from foyer.authentication import invitations, queries, serializers, services
+from foyer.authentication.clients import get_client_key
+from foyer.authentication.codes import send_code
 from foyer.authentication.mail import mask_email
-from foyer.authentication.responses import AccountResponse, SignInStartResponse
+from foyer.authentication.models import CodePurpose
+from foyer.authentication.responses import AccountResponse, InviteCodeResponse, SignInStartResponse
 from foyer.core.validation import validate_body
 from foyer.core.views import PublicView
 from foyer.notifications.live import close_session_sockets
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.services import rename_user
 
 
@@ -30,11 +30,13 @@ class SignInStartView(PublicView):
     def post(self, request: Request) -> Response:
         body = validate_body(request, serializers.SignInStartSerializer)
         if "invite_code" in body:
-            email = invitations.get_invited_email(body["invite_code"])
+            membership = invitations.get_invited_membership(body["invite_code"])
+            email, membership_id = membership.get_user().email, membership.id
             email_hint = mask_email(email)
         else:
-            email = email_hint = normalize_email(body["email"])
-        sign_in_id = services.start_sign_in(email, BaseThrottle().get_ident(request))
+            email, membership_id = normalize_email(body["email"]), None
+            email_hint = email
+        sign_in_id = send_code(CodePurpose.SIGN_IN, email, get_client_key(request), membership_id)
         return Response(SignInStartResponse(sign_in_id=sign_in_id, email_hint=email_hint))
 
 
@@ -43,7 +45,10 @@ class SignInVerifyView(PublicView):
         operation_id="verifySignIn", request=serializers.SignInVerifySerializer, responses=TokenPair
     )
     def post(self, request: Request) -> Response:
-        user = services.verify_sign_in(**validate_body(request, serializers.SignInVerifySerializer))
+        """Also accepts the invitation whose code started the sign-in, or a first and only one."""
+        body = validate_body(request, serializers.SignInVerifySerializer)
+        roles = Membership.Role.values if body.get("should_accept_invitation", True) else []
+        user = services.verify_sign_in(body["sign_in_id"], body["code"], accepted_roles=roles)
         return Response(account_services.create_device_session(user))
 
 
@@ -91,8 +96,21 @@ class ProfileView(AccountView):
 class InvitationAcceptView(AccountView):
     @extend_schema(operation_id="acceptInvitation", request=None, responses=AccountResponse)
     def post(self, request: Request, id: UUID) -> Response:
-        memberships = list_user_memberships(self.user).filter(id=id)
-        if not memberships.exclude(status=Membership.Status.REMOVED).exists():
-            raise Http404
-        invitations.accept_invitations(self.user, memberships)
+        """Also cancels a pending deletion of the account or of this membership."""
+        invitations.accept_invitation(self.user, id)
         return render_account(self)
+
+
+class InviteCodeLookupView(AccountView):
+    @extend_schema(
+        operation_id="lookUpInviteCode",
+        request=serializers.InviteCodeSerializer,
+        responses=InviteCodeResponse,
+    )
+    def post(self, request: Request) -> Response:
+        """Tell whom a code was issued to. It changes nothing; POST keeps the code out of logs."""
+        body = validate_body(request, serializers.InviteCodeSerializer)
+        membership = invitations.get_invited_membership(**body)
+        email_hint = mask_email(membership.get_user().email)
+        is_own = membership.user_id == self.user.id
+        return Response(InviteCodeResponse(is_own=is_own, email_hint=email_hint))

@@ -14,13 +14,17 @@ from django.views.decorators.cache import never_cache
 from django.views.decorators.debug import sensitive_post_parameters
 from django.views.decorators.http import require_POST
 from django.views.generic import FormView
-from rest_framework.throttling import BaseThrottle
 
-from foyer.authentication.services import start_sign_in, verify_sign_in
+from foyer.authentication.clients import get_client_key
+from foyer.authentication.codes import send_code
+from foyer.authentication.models import CodePurpose
+from foyer.authentication.services import verify_sign_in
 from foyer.console.access import get_access, load_access
 from foyer.console.admin_forms import CodeForm, EmailForm
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
+from foyer.console.invitations import list_administrator_invitations
 from foyer.console.middleware import select_tenant
+from foyer.tenants.models import Membership
 
 SIGN_IN_SESSION_KEY = "sign_in"
 NOT_ADMINISTRATOR_MESSAGE = (
@@ -57,8 +61,7 @@ class EmailView(SignInStepView):
         return super().get(request, *args, **kwargs)
 
     def submit_step(self, email: str) -> HttpResponse:
-        client_address = BaseThrottle().get_ident(self.request)  # type: ignore[arg-type]
-        sign_in_id = start_sign_in(email, client_address)
+        sign_in_id = send_code(CodePurpose.SIGN_IN, email, get_client_key(self.request))
         self.request.session[SIGN_IN_SESSION_KEY] = {"id": str(sign_in_id), "email": email}
         return redirect(reverse("admin:login_code", query={"next": self.get_success_url()}))
 
@@ -76,12 +79,14 @@ class CodeView(SignInStepView):
         return super().get_context_data(email=self.sign_in["email"], **kwargs)
 
     def submit_step(self, code: str) -> HttpResponse:
-        user = verify_sign_in(UUID(self.sign_in["id"]), code)
-        if not load_access(user).is_allowed:
+        # Accepting an administrator's invitation grants access, so a refused sign-in accepts none.
+        user = verify_sign_in(UUID(self.sign_in["id"]), code, [Membership.Role.ADMIN])
+        has_invitations = list_administrator_invitations(user).exists()
+        if not has_invitations and not load_access(user).is_allowed:
             raise PermissionDenied(NOT_ADMINISTRATOR_MESSAGE)
         del self.request.session[SIGN_IN_SESSION_KEY]
         auth.login(self.request, user)
-        return redirect(self.get_success_url())
+        return redirect("console_invitations" if has_invitations else self.get_success_url())
 
 
 @require_POST

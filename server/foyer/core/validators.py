@@ -8,6 +8,8 @@ from django.core.validators import MaxLengthValidator, ProhibitNullCharactersVal
 from django.db import models
 from django.utils.translation import gettext as _
 
+from foyer.core.text import has_visible_text
+
 # The range that is safe for date arithmetic and time zone conversion.
 MIN_YEAR = 1900
 MAX_YEAR = 2200
@@ -27,7 +29,7 @@ def validate_text(value: str, max_length: int | None) -> None:
 
 def validate_column_value(field: models.Field, value: Any) -> None:
     """Apply the rules that Django leaves to form fields, and the range of years."""
-    is_blank_text = isinstance(value, str) and not value.strip()
+    is_blank_text = isinstance(value, str) and not has_visible_text(value)
     if (is_blank_text and not field.blank) or (value is None and not field.null):
         raise ValidationError(field.error_messages["blank"], code="blank")
     if isinstance(value, str):

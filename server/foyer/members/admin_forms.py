@@ -1,10 +1,12 @@
+from typing import Any
+
 from django import forms
 from unfold import widgets
 
 from foyer.console.admin_forms import GroupIdsField
 from foyer.core.locales import list_time_zone_names
 from foyer.members.importing.services import validate_member_list_size
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import Language, Membership, Tenant
 from foyer.tenants.modules import Module
 
 
@@ -25,6 +27,13 @@ class OrganisationSettingsForm(forms.ModelForm):
         help_text="You enter and read every time here in this zone.",
         widget=widgets.UnfoldAdminSelect2Widget,
     )
+    # Optional, so that a request without the field keeps the stored language.
+    language = forms.ChoiceField(
+        choices=Language.choices,
+        required=False,
+        help_text="Used for invitations, and for members whose own language isn’t known.",
+        widget=widgets.UnfoldAdminSelectWidget,
+    )
     enabled_modules = forms.MultipleChoiceField(
         label="Modules",
         choices=Module.choices,
@@ -35,7 +44,7 @@ class OrganisationSettingsForm(forms.ModelForm):
 
     class Meta:
         model = Tenant
-        fields = ["name", "primary_color", "time_zone", "enabled_modules"]
+        fields = ["name", "primary_color", "time_zone", "language", "enabled_modules"]
         widgets = {"primary_color": widgets.UnfoldAdminColorInputWidget}
 
 
@@ -45,16 +54,15 @@ class MembershipForm(forms.ModelForm):
     class Meta:
         model = Membership
         fields = ["name", "role", "group_ids"]
-        help_texts = {"role": "Administrators can sign in here and change everything."}
+        help_texts = {
+            "email": "Saving a new address sends it an invitation. Any earlier code stops working.",
+            "role": "Administrators can sign in here and change everything.",
+        }
 
-
-class InvitationForm(MembershipForm):
-    email = forms.EmailField(
-        label="E-mail address",
-        max_length=254,
-        help_text="Saving sends an invitation to this address.",
-        widget=widgets.UnfoldAdminEmailInputWidget,
-    )
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if "email" in self.fields:
+            self.fields["email"].required = True
 
 
 class MemberListUploadForm(forms.Form):

@@ -8,7 +8,7 @@ from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import QuerySet
 
-from foyer.accounts.models import User, normalize_email
+from foyer.accounts.models import User, normalize_email, normalize_name
 from foyer.core.writes import (
     attribute_errors_to,
     save_values,
@@ -16,6 +16,7 @@ from foyer.core.writes import (
 from foyer.mail.services import enqueue_mail
 from foyer.members.mail import INVITATION_MAIL
 from foyer.members.models import Invitation
+from foyer.members.queries import map_statuses_by_email
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import get_active_tenant_id
 from foyer.tenants.services import lock_active_tenant
@@ -57,16 +58,16 @@ def invite_new_members(invitees: Iterable[Invitee]) -> int:
     """Invite the addresses that have no membership of any status, and return their count."""
     lock_active_tenant()
     invitees_by_email = {normalize_email(invitee.email): invitee for invitee in invitees}
-    member_emails = Membership.objects.values_list("user__email", flat=True)
     # Sorted, so that two tenants importing the same addresses cannot deadlock.
-    emails = sorted(invitees_by_email.keys() - set(member_emails))
+    emails = sorted(invitees_by_email.keys() - map_statuses_by_email().keys())
     User.objects.bulk_create(
         [User(email=email) for email in emails], INSERT_BATCH_SIZE, ignore_conflicts=True
     )
     memberships = [
         Membership(
             user_id=user_id,
-            name=invitees_by_email[email].name,
+            email=email,
+            name=normalize_name(invitees_by_email[email].name),
             role=invitees_by_email[email].role,
             group_ids=invitees_by_email[email].group_ids,
         )
@@ -76,19 +77,41 @@ def invite_new_members(invitees: Iterable[Invitee]) -> int:
     return queue_invitations(membership.id for membership in memberships)
 
 
+def clean_email(email: str) -> str:
+    with attribute_errors_to("email"):
+        return User._meta.get_field("email").clean(normalize_email(email), None)
+
+
+def check_not_listed(email: str) -> None:
+    if Membership.objects.filter(email=email).exclude(status=Membership.Status.REMOVED).exists():
+        raise ValidationError({"email": f"{email} is already on the member list."})
+
+
+def correct_invited_address(membership: Membership, email: str) -> None:
+    """Point the locked, unaccepted `membership` at the account of `email`, and invite that."""
+    email = clean_email(email)
+    if email == membership.email:
+        return
+    check_not_listed(email)
+    user, _ = User.objects.get_or_create(email=email)
+    if Membership.objects.filter(user=user).exclude(id=membership.id).exists():
+        raise ValidationError({"email": f"{email} was invited before. Use “Add member”."})
+    membership.user, membership.email, membership.invite_code_hash = user, email, ""
+    membership.save(update_fields=["user", "email", "invite_code_hash"])
+    queue_invitations([membership.id])
+
+
 @transaction.atomic
 def invite_member(invitee: Invitee) -> Membership:
     """Invite one address. Unlike an import, this also brings back a removed member."""
-    email = normalize_email(invitee.email)
-    with attribute_errors_to("email"):
-        User._meta.get_field("email").clean(email, None)
+    email = clean_email(invitee.email)
     lock_active_tenant()
+    check_not_listed(email)
     user, _ = User.objects.get_or_create(email=email)
-    membership, is_created = Membership.objects.get_or_create(user=user)
-    if not is_created and membership.status != Membership.Status.REMOVED:
-        raise ValidationError({"email": f"{email} is already on the member list."})
+    membership, _ = Membership.objects.get_or_create(user=user)
     values = {
         "status": Membership.Status.INVITED,
+        "email": email,
         "name": invitee.name or membership.name,
         "role": invitee.role,
         "group_ids": invitee.group_ids,

@@ -11,31 +11,33 @@ from django.utils.translation import gettext as _
 from foyer.authentication.invitations import INVITE_CODE_LIFETIME, issue_invite_code
 from foyer.core.locales import ClientLocale
 from foyer.mail.kinds import MailKind, MailParameters
-from foyer.members.branding import build_branding_context
+from foyer.mail.services import enqueue_text_mail
 from foyer.members.models import Invitation
+from foyer.tenants.branding import build_branding_context
 from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.queries import get_active_tenant
+from foyer.tenants.queries import get_active_tenant, list_active_administrators
 
 
 def build_invitation_message(tenant: Tenant, membership: Membership) -> mail.EmailMessage:
     invite_code = issue_invite_code(membership)
+    email = membership.get_user().email
     # Browsers do not send the fragment, so the code reaches no server or proxy log.
     invite_path = reverse("invite", query={"organisation": str(tenant.id)}, fragment=invite_code)
     context = {
         **build_branding_context(tenant),
         "name": membership.name,
-        "email": membership.email,
+        "email": email,
         "invite_code": invite_code,
         "lifetime_days": INVITE_CODE_LIFETIME.days,
         "invite_url": settings.PUBLIC_URL + invite_path,
         "is_administrator": membership.role == Membership.Role.ADMIN,
-        "console_url": settings.PUBLIC_URL + reverse("admin:index"),
+        "console_url": settings.PUBLIC_URL + reverse("console_invitations"),
     }
     message = mail.EmailMultiAlternatives(
         subject=_("You’re invited to join %(organisation)s") % {"organisation": tenant.name},
         body=render_to_string("members/invitation_email.txt", context),
-        to=[membership.email],
+        to=[email],
     )
     message.attach_alternative(
         render_to_string("members/invitation_email.html", context), "text/html"
@@ -71,3 +73,11 @@ INVITATION_MAIL = MailKind(
     record_failure=mark_invitation_failed,
     is_bulk=True,
 )
+
+
+def enqueue_decline_messages(tenant: Tenant, membership: Membership) -> None:
+    """Tell the administrators, in English as in the console, why the person left their list."""
+    subject = f"An invitation to {tenant.name} was declined"
+    body = f"{membership.email} declined your invitation and is no longer on the member list.\n"
+    for email in list_active_administrators().values_list("email", flat=True):
+        enqueue_text_mail(email, subject, body)

@@ -15,7 +15,18 @@ def list_current_members() -> QuerySet[Membership]:
     )
     return (
         Membership.objects.exclude(status=Membership.Status.REMOVED)
-        .select_related("user", "invitation")
+        .select_related("invitation")
         .annotate(group_names=ArraySubquery(groups.order_by("name").values("name")))
-        .order_by("name", "user__email")
+        .order_by("name", "email")
     )
+
+
+def map_statuses_by_email() -> dict[str, str]:
+    """Map each address that has a membership to its status, for skipping it in an import."""
+    memberships = Membership.objects.exclude(user=None).order_by("created_at")
+    # The two addresses differ if the account's changed while the membership was not active.
+    return {
+        email: status
+        for status, *emails in memberships.values_list("status", "email", "user__email")
+        for email in emails
+    }

@@ -5,7 +5,10 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q, QuerySet
+from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 
+from foyer.accounts.models import User
 from foyer.bookings.services import release_inaccessible_bookings
 from foyer.core.errors import ConflictError
 from foyer.core.writes import (
@@ -16,9 +19,14 @@ from foyer.core.writes import (
 )
 from foyer.events.services import release_inaccessible_rsvps
 from foyer.meetings.services import release_inaccessible_responses
+from foyer.members.invitations import correct_invited_address
+from foyer.members.mail import enqueue_decline_messages
 from foyer.members.models import Invitation
 from foyer.notifications.live import close_member_sockets
 from foyer.tenants.models import Guardianship, Membership
+from foyer.tenants.participation import lock_memberships
+from foyer.tenants.queries import list_active_administrators, list_user_memberships
+from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
 
 ACCESS_FIELDS = ("role", "group_ids", "is_guardian_only")
@@ -26,29 +34,33 @@ ACCESS_FIELDS = ("role", "group_ids", "is_guardian_only")
 
 def release_inaccessible_rows(membership_ids: Collection[UUID]) -> None:
     """Free what these members can no longer use. Every loss of a member's access ends here."""
+    lock_memberships(membership_ids)
     release_inaccessible_rsvps(membership_ids)
     release_inaccessible_responses(membership_ids)
     release_inaccessible_bookings(membership_ids)
 
 
-def check_not_last_administrator(membership: Membership) -> None:
-    """Call inside the transaction that removes or demotes `membership`."""
+def check_administrator_remains(memberships: QuerySet[Membership]) -> None:
+    """Call inside the transaction that removes or demotes `memberships`."""
     lock_active_tenant()
-    administrator_ids = Membership.objects.filter(
-        role=Membership.Role.ADMIN, status=Membership.Status.ACTIVE
-    ).values_list("id", flat=True)
-    if list(administrator_ids) == [membership.id]:
+    administrators = list_active_administrators()
+    administrator = administrators.first()
+    if administrator and not administrators.exclude(id__in=memberships.values("id")).exists():
         raise ConflictError(
             "last_administrator",
-            f"{membership} is the last administrator. "
+            f"{administrator} is the last administrator. "
             "First make another member who has joined an administrator.",
         )
 
 
 def list_editable_fields(membership: Membership) -> list[str]:
-    """The name of a member who has joined with an account is theirs to change."""
-    has_joined = membership.status == Membership.Status.ACTIVE and membership.user_id is not None
-    return [*ACCESS_FIELDS] if has_joined else [*ACCESS_FIELDS, "name"]
+    """The name and address of a member who has joined with an account are theirs to change."""
+    if membership.user_id is None:
+        return [*ACCESS_FIELDS, "name"]
+    if membership.status == Membership.Status.ACTIVE:
+        return [*ACCESS_FIELDS]
+    # Another address would give a former member's history to another person.
+    return [*ACCESS_FIELDS, "name"] if membership.has_left else [*ACCESS_FIELDS, "name", "email"]
 
 
 @transaction.atomic
@@ -58,8 +70,11 @@ def update_membership(membership_id: UUID, changes: Values) -> None:
     membership = lock_row(current_members, membership_id)
     require_field_names(changes, list_editable_fields(membership))
     if changes.get("role") == Membership.Role.MEMBER:
-        check_not_last_administrator(membership)
-    save_values(membership, changes)
+        check_administrator_remains(current_members.filter(id=membership_id))
+    values = dict(changes)
+    if "email" in values:
+        correct_invited_address(membership, values.pop("email"))
+    save_values(membership, values)
     release_inaccessible_rows([membership.id])
 
 
@@ -73,22 +88,49 @@ def delete_guardianships(guardianships: QuerySet[Guardianship]) -> None:
 
 
 @transaction.atomic
-def end_membership(membership: Membership) -> None:
-    """End the membership. Its row stays, so past submissions and visits keep their author."""
+def end_memberships(memberships: QuerySet[Membership]) -> None:
+    """End the memberships. Their rows stay, so past submissions and visits keep their author."""
     lock_active_tenant()
-    membership.status = Membership.Status.REMOVED
-    membership.role = Membership.Role.MEMBER
-    membership.group_ids = []
-    membership.invite_code_hash = ""
-    membership.save(update_fields=["status", "role", "group_ids", "invite_code_hash"])
-    Invitation.objects.filter(membership=membership).delete()
-    release_inaccessible_rows([membership.id])
-    is_linked = Q(guardian=membership) | Q(dependant=membership)
-    delete_guardianships(Guardianship.objects.filter(is_linked))
-    close_member_sockets(membership)
+    membership_ids = list(memberships.values_list("id", flat=True))
+    lock_memberships(membership_ids)
+    rows = Membership.objects.filter(id__in=membership_ids)
+    rows.filter(status=Membership.Status.ACTIVE).update(has_left=True)
+    rows.update(
+        status=Membership.Status.REMOVED,
+        role=Membership.Role.MEMBER,
+        group_ids=[],
+        invite_code_hash="",
+    )
+    Invitation.objects.filter(membership_id__in=membership_ids).delete()
+    guardianships = Guardianship.objects.filter(
+        Q(guardian_id__in=membership_ids) | Q(dependant_id__in=membership_ids)
+    )
+    dependant_ids = list(guardianships.values_list("dependant_id", flat=True))
+    guardianships.delete()
+    # One call locks every membership before any event, which prevents a deadlock with an RSVP.
+    release_inaccessible_rows({*membership_ids, *dependant_ids})
+    close_member_sockets(membership_ids)
 
 
 @transaction.atomic
+def remove_memberships(memberships: QuerySet[Membership]) -> None:
+    check_administrator_remains(memberships)
+    end_memberships(memberships)
+
+
 def remove_membership(membership: Membership) -> None:
-    check_not_last_administrator(membership)
-    end_membership(membership)
+    remove_memberships(Membership.objects.filter(id=membership.id))
+
+
+def decline_invitation(user: User, membership_id: UUID) -> None:
+    """End an invited membership of `user` and tell its administrators. Idempotent."""
+    tenant = get_object_or_404(list_user_memberships(user), id=membership_id).tenant
+    with activate_tenant(tenant.id), transaction.atomic():
+        lock_active_tenant()
+        memberships = Membership.objects.filter(user=user)
+        membership = lock_row(memberships, membership_id)
+        if membership.status == Membership.Status.ACTIVE:
+            raise ConflictError("already_joined", _("You have already accepted this invitation."))
+        if membership.status == Membership.Status.INVITED:
+            end_memberships(memberships)
+            enqueue_decline_messages(tenant, membership)

@@ -10,7 +10,6 @@ from django.db import transaction
 
 from foyer.notifications.frames import BellFrame, Frame, TenantFrame, UpdateFrame
 from foyer.notifications.publisher import GroupMessages, send_to_groups
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
 from foyer.tenants.scope import get_active_tenant_id
 
@@ -75,10 +74,10 @@ def publish_tenant_change() -> None:
     publish_frame(TenantFrame(get_active_tenant_id()), membership_ids=None)
 
 
-def close_member_sockets(membership: Membership) -> None:
-    """After commit, close every socket that serves `membership`. Needs no scope."""
+def close_member_sockets(membership_ids: Iterable[UUID]) -> None:
+    """After commit, close every socket that serves one of `membership_ids`."""
     message = {"type": "close_membership"}
-    send_on_commit(build_member_messages(membership.tenant_id, message, [membership.id]))
+    send_on_commit(build_member_messages(get_active_tenant_id(), message, membership_ids))
 
 
 def close_session_sockets(device_session_id: UUID) -> None:

@@ -1,12 +1,13 @@
 """A user's data as a ZIP archive: data.json and the files that they uploaded."""
 
+from collections.abc import Iterator
 from contextlib import closing
-from tempfile import TemporaryFile
-from typing import IO, Any
-from zipfile import ZIP_DEFLATED, ZipFile
+from typing import Any
+from zipfile import ZIP_DEFLATED
 
 import msgspec
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+from zipstream import ZipStream  # type: ignore[import-untyped]
 
 from foyer.accounts.models import User
 from foyer.accounts.queries import get_latest_client_locale
@@ -24,9 +25,14 @@ from foyer.tenants.scope import activate_tenant
 from foyer.uploads.models import Upload
 
 
-def add_stored_file(archive: ZipFile, cipher: AESGCM, storage_key: str, path: str) -> str:
-    with closing(open_file(cipher, storage_key)) as chunks, archive.open(path, "w") as entry:
-        entry.writelines(chunks)
+def read_chunks(cipher: AESGCM, storage_key: str) -> Iterator[bytes]:
+    with closing(open_file(cipher, storage_key)) as chunks:
+        yield from chunks
+
+
+def add_stored_file(archive: ZipStream, cipher: AESGCM, storage_key: str, path: str) -> str:
+    """The file is opened only when the archive's stream reaches it."""
+    archive.add(read_chunks(cipher, storage_key), path)
     return path
 
 
@@ -40,13 +46,14 @@ def export_notifications(membership: Membership) -> list[dict[str, Any]]:
     ]
 
 
-def export_membership(archive: ZipFile, membership: Membership) -> dict[str, Any]:
+def export_membership(archive: ZipStream, membership: Membership) -> dict[str, Any]:
     with activate_tenant(membership.tenant_id):
         return {
             "organisation": membership.tenant.name,
             "role": membership.role,
             "status": membership.status,
             "name": membership.name,
+            "email": membership.email,
             "invited_at": membership.created_at,
             "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],
             **{name: section.list_rows(membership) for name, section in EXPORT_SECTIONS.items()},
@@ -63,7 +70,7 @@ def export_membership(archive: ZipFile, membership: Membership) -> dict[str, Any
         }
 
 
-def export_feedback(archive: ZipFile, feedback: Feedback) -> dict[str, Any]:
+def export_feedback(archive: ZipStream, feedback: Feedback) -> dict[str, Any]:
     screenshot_path = None
     if feedback.screenshot_key:
         screenshot_path = add_stored_file(
@@ -79,30 +86,25 @@ def export_feedback(archive: ZipFile, feedback: Feedback) -> dict[str, Any]:
     }
 
 
-def build_export_archive(user: User) -> IO[bytes]:
-    """Return the archive as a temporary file, which closing deletes."""
-    output = TemporaryFile()  # noqa: SIM115
-    with ZipFile(output, "w") as archive:
-        data = {
-            "email": user.email,
-            "name": user.display_name,
-            "default_reminder_offset_min": user.default_reminder_offset_min,
-            "devices": list(
-                user.device_sessions.values(
-                    "created_at", "refreshed_at", "language_tag", "time_zone"
-                )
-            ),
-            "push_registrations": list(user.push_tokens.values("platform")),
-            "deletion_requests": list(
-                list_pending_requests(user).values("tenant__name", "requested_at")
-            ),
-            "memberships": [
-                export_membership(archive, membership) for membership in list_user_memberships(user)
-            ],
-            "feedback": [
-                export_feedback(archive, feedback) for feedback in list_user_feedback(user)
-            ],
-        }
-        archive.writestr("data.json", msgspec.json.format(msgspec.json.encode(data)), ZIP_DEFLATED)
-    output.seek(0)
-    return output
+def build_export_archive(user: User) -> ZipStream:
+    """Run every query now, and return an iterable of the archive's bytes."""
+    archive = ZipStream()
+    data = {
+        "email": user.email,
+        "name": user.display_name,
+        "default_reminder_offset_min": user.default_reminder_offset_min,
+        "devices": list(
+            user.device_sessions.values("created_at", "refreshed_at", "language_tag", "time_zone")
+        ),
+        "push_registrations": list(user.push_tokens.values("platform")),
+        "deletion_requests": list(
+            list_pending_requests(user).values("tenant__name", "requested_at")
+        ),
+        "memberships": [
+            export_membership(archive, membership) for membership in list_user_memberships(user)
+        ],
+        "feedback": [export_feedback(archive, feedback) for feedback in list_user_feedback(user)],
+    }
+    content = msgspec.json.format(msgspec.json.encode(data))
+    archive.add(content, "data.json", compress_type=ZIP_DEFLATED)
+    return archive

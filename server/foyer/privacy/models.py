@@ -25,6 +25,8 @@ class DeletionRequest(UuidModel):
     status = models.CharField(
         max_length=10, choices=DeletionStatus.choices, default=DeletionStatus.PENDING
     )
+    # True if the request became due while the user was an organisation's last administrator.
+    is_postponed = models.BooleanField(default=False)
 
     class Meta:
         constraints = [

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
 from foyer.privacy.models import DeletionRequest, DeletionStatus
+from foyer.tenants.responses import TenantResponse
 
 
 class DeletionResponse(ApiStruct):
@@ -12,10 +13,13 @@ class DeletionResponse(ApiStruct):
     status: DeletionStatus
     requested_at: datetime
     completes_at: datetime
+    is_postponed: bool
 
 
 class DeletionPage(Page):
     results: list[DeletionResponse]
+    # Organisations that the user has left and that still hold their data.
+    former_tenants: list[TenantResponse]
 
 
 def build_deletion_response(request: DeletionRequest) -> DeletionResponse:
@@ -26,4 +30,5 @@ def build_deletion_response(request: DeletionRequest) -> DeletionResponse:
         status=DeletionStatus(request.status),
         requested_at=request.requested_at,
         completes_at=request.completes_at,
+        is_postponed=request.is_postponed,
     )

@@ -3,26 +3,26 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.http import Http404
-from django.utils import timezone, translation
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
-from foyer.accounts.queries import get_latest_client_locale
+from foyer.accounts.services import lock_user
 from foyer.authentication.models import SignInCode
-from foyer.feedback.queries import list_user_feedback
+from foyer.core.errors import ConflictError
+from foyer.feedback.models import Feedback
 from foyer.feedback.services import delete_feedback, delete_user_feedback
-from foyer.mail.services import enqueue_text_mail
-from foyer.members.services import check_not_last_administrator, end_membership
+from foyer.members.services import end_memberships
 from foyer.notifications.services import delete_member_notifications
-from foyer.privacy import queries
+from foyer.privacy import mail, queries
 from foyer.privacy.models import DeletionRequest, DeletionStatus
-from foyer.tenants.formatting import select_language
 from foyer.tenants.idempotency import get_or_create_by_client_id
-from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.models import Membership
+from foyer.tenants.queries import list_active_administrators, list_user_memberships
 from foyer.tenants.scope import activate_tenant
+from foyer.tenants.services import lock_active_tenant
 from foyer.uploads.services import delete_member_uploads
 
 
@@ -31,12 +31,24 @@ def list_affected_memberships(user: User, tenant_id: UUID | None) -> QuerySet[Me
     return memberships if tenant_id is None else memberships.filter(tenant_id=tenant_id)
 
 
-def check_can_leave(membership: Membership) -> None:
-    """Raise `last_administrator` if other active members would be left without one."""
+def is_sole_administrator(membership: Membership, *, should_exclude_leavers: bool) -> bool:
+    """Lock the tenant and tell whether its other active members depend on this administrator.
+
+    With `should_exclude_leavers`, an administrator whose deletion is pending is no successor.
+    """
     with activate_tenant(membership.tenant_id):
-        other_members = Membership.objects.filter(status=Membership.Status.ACTIVE)
-        if other_members.exclude(id=membership.id).exists():
-            check_not_last_administrator(membership)
+        lock_active_tenant()
+        administrators = list_active_administrators()
+        if not administrators.contains(membership):
+            return False
+        successors = administrators.exclude(id=membership.id)
+        if should_exclude_leavers:
+            requests = DeletionRequest.objects.filter(
+                Q(tenant=membership.tenant_id) | Q(tenant=None), status=DeletionStatus.PENDING
+            )
+            successors = successors.exclude(user__in=requests.values("user"))
+        active_members = Membership.objects.filter(status=Membership.Status.ACTIVE)
+        return active_members.exclude(id=membership.id).exists() and not successors.exists()
 
 
 @transaction.atomic
@@ -45,18 +57,23 @@ def request_deletion(
 ) -> DeletionRequest:
     """Return the pending request for `tenant_id` (None: the account), creating it if needed."""
     # Lock the user row so concurrent calls find each other's request.
-    User.objects.select_for_update(no_key=True).filter(id=user.id).first()
+    lock_user(user)
+    pending_requests = queries.list_pending_requests(user).filter(tenant=tenant_id)
+    if pending_request := pending_requests.first():
+        return pending_request
     memberships = list_affected_memberships(user, tenant_id)
     if tenant_id is not None and not memberships:
         raise Http404
     for membership in memberships:
-        check_can_leave(membership)
-    pending_requests = queries.list_pending_requests(user).filter(tenant=tenant_id)
-    if pending_request := pending_requests.first():
-        return pending_request
+        if is_sole_administrator(membership, should_exclude_leavers=True):
+            detail = _(
+                "%(name)s would have no administrator. Make another member an administrator first."
+            )
+            raise ConflictError("last_administrator", detail % {"name": membership.tenant.name})
     request, _is_created = get_or_create_by_client_id(
         pending_requests, client_id, user=user, tenant_id=tenant_id
     )
+    mail.enqueue_request_confirmation(user, request.tenant)
     return request
 
 
@@ -70,7 +87,7 @@ def cancel_deletion(user: User, request_id: UUID) -> None:
 
 def erase_membership(membership: Membership) -> None:
     with activate_tenant(membership.tenant_id):
-        end_membership(membership)
+        end_memberships(Membership.objects.filter(id=membership.id))
         delete_member_uploads(membership)
         delete_member_notifications(membership)
         if membership.user:
@@ -79,36 +96,42 @@ def erase_membership(membership: Membership) -> None:
         membership.delete()
 
 
-def erase_account(user: User) -> None:
-    delete_feedback(list_user_feedback(user))
-    SignInCode.objects.filter(email=user.email).delete()
-    user.delete()
+def erase_accounts(users: QuerySet[User]) -> None:
+    """Delete `users`, who have no membership left."""
+    delete_feedback(Feedback.objects.filter(user__in=users))
+    SignInCode.objects.filter(email__in=users.values("email")).delete()
+    users.delete()
 
 
-def enqueue_confirmation(user: User, tenant: Tenant | None) -> None:
-    with translation.override(select_language(get_latest_client_locale(user).language_tag)):
-        if tenant is None:
-            body = _("As you asked, your Foyer account and all its data have been deleted.")
-        else:
-            template = _("As you asked, your membership and data at %(name)s have been deleted.")
-            body = template % {"name": tenant.name}
-        enqueue_text_mail(user.email, _("Your data has been deleted"), body + "\n")
+def postpone_deletion(request: DeletionRequest, membership: Membership) -> None:
+    """Keep `request` pending until the tenant of `membership` has another administrator."""
+    if not request.is_postponed:
+        request.is_postponed = True
+        request.save(update_fields=["is_postponed"])
+        mail.enqueue_postponement(membership.get_user(), membership.tenant)
 
 
 @transaction.atomic
 def complete_deletion(request_id: UUID) -> None:
     """Erase the data of a due request. A request that was cancelled or completed is skipped."""
+    # Lock the user before the request, as accepting an invitation does.
+    users = User.objects.select_for_update(of=["self"], no_key=True)
+    user = users.filter(deletion_requests=request_id).first()
     request = (
         queries.list_due_requests(timezone.now()).select_for_update().filter(id=request_id).first()
     )
-    if request is None or request.user is None:
+    if user is None or request is None:
         return
-    user = request.user
-    enqueue_confirmation(user, request.tenant)
-    for membership in list_affected_memberships(user, request.tenant_id):
+    memberships = list_affected_memberships(user, request.tenant_id)
+    for membership in memberships:
+        if is_sole_administrator(membership, should_exclude_leavers=False):
+            postpone_deletion(request, membership)
+            return
+    mail.enqueue_completion(user, request.tenant)
+    for membership in memberships:
         erase_membership(membership)
     request.status = DeletionStatus.DONE
     request.user = None
     request.save()
     if request.tenant_id is None:
-        erase_account(user)
+        erase_accounts(User.objects.filter(id=user.id))

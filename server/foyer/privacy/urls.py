@@ -1,8 +1,10 @@
 from django.urls import path
 
-from foyer.privacy import views
+from foyer.privacy import pages, views
 
 urlpatterns = [
+    path("privacy", pages.PolicyPage.as_view(), name="privacy"),
+    path("delete-data", pages.DeletionPage.as_view(), name="delete_data"),
     path("me/deletion-requests", views.DeletionListView.as_view()),
     path("me/deletion-requests/<uuid:id>", views.DeletionDetailView.as_view()),
     path("me/export", views.ExportView.as_view()),

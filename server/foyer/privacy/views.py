@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -12,13 +12,18 @@ from foyer.privacy import queries, services
 from foyer.privacy.export import build_export_archive
 from foyer.privacy.responses import DeletionPage, DeletionResponse, build_deletion_response
 from foyer.privacy.serializers import DeletionSerializer
+from foyer.tenants.responses import build_tenant_response
 
 
 class DeletionListView(AccountView):
     @extend_schema(operation_id="listDeletionRequests", responses=DeletionPage)
     def get(self, request: Request) -> Response:
         results = list(map(build_deletion_response, queries.list_pending_requests(self.user)))
-        return Response(DeletionPage(results=results, next=None))
+        former_tenants = [
+            build_tenant_response(membership.tenant)
+            for membership in queries.list_former_memberships(self.user)
+        ]
+        return Response(DeletionPage(results=results, next=None, former_tenants=former_tenants))
 
     @extend_schema(
         operation_id="requestDeletion",
@@ -44,11 +49,12 @@ class ExportView(AccountView):
     @extend_schema(
         operation_id="exportData", responses={(200, "application/zip"): OpenApiTypes.BINARY}
     )
-    def get(self, request: Request) -> FileResponse:
-        return FileResponse(
+    def get(self, request: Request) -> StreamingHttpResponse:
+        return StreamingHttpResponse(
             build_export_archive(self.user),
-            as_attachment=True,
-            filename="my-data.zip",
             content_type="application/zip",
-            headers={"Cache-Control": "private, no-store"},
+            headers={
+                "Cache-Control": "private, no-store",
+                "Content-Disposition": 'attachment; filename="my-data.zip"',
+            },
         )

@@ -13,6 +13,8 @@ from django.conf import settings
 from django.utils import translation
 from django.utils.translation import gettext as _
 
+from foyer.accounts.models import User
+from foyer.accounts.queries import get_latest_client_locale
 from foyer.core.locales import ClientLocale
 from foyer.tenants.models import Tenant
 
@@ -107,3 +109,8 @@ def activate_locale(client_locale: ClientLocale, tenant: Tenant) -> Iterator[For
             zone=ZoneInfo(client_locale.time_zone or tenant.time_zone),
             should_name_zone=not client_locale.time_zone,
         )
+
+
+def activate_user_language(user: User) -> translation.override:
+    """Set gettext's language for text about an account, which belongs to no tenant."""
+    return translation.override(select_language(get_latest_client_locale(user).language_tag))

@@ -17,6 +17,14 @@ def list_user_memberships(user: User) -> QuerySet[Membership]:
     return Membership.unscoped.filter(user=user).select_related("tenant").order_by("created_at")
 
 
+def list_user_invitations(user: User) -> QuerySet[Membership]:
+    return list_user_memberships(user).filter(status=Membership.Status.INVITED)
+
+
+def list_active_administrators() -> QuerySet[Membership]:
+    return Membership.objects.filter(role=Membership.Role.ADMIN, status=Membership.Status.ACTIVE)
+
+
 def list_active_user_memberships(user_ids: Iterable[UUID]) -> QuerySet[Membership]:
     """Return the active memberships of `user_ids` in every tenant. Needs no scope."""
     memberships = Membership.unscoped.filter(user_id__in=user_ids, status=Membership.Status.ACTIVE)

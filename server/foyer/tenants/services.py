@@ -4,9 +4,10 @@ from typing import IO
 from django.core.exceptions import ValidationError
 from django.core.files.base import ContentFile
 from django.db import transaction
+from django.utils.translation import gettext as _
 from PIL import Image, ImageOps
 
-from foyer.accounts.models import User
+from foyer.accounts.models import User, normalize_name
 from foyer.core.writes import lock_row
 from foyer.tenants.models import Tenant
 from foyer.tenants.queries import list_active_user_memberships
@@ -53,7 +54,10 @@ def remove_tenant_logo(tenant: Tenant) -> None:
 @transaction.atomic
 def rename_user(user: User, display_name: str) -> None:
     """Rename the account and its active memberships. Other tenants do not learn the name."""
-    user.display_name = " ".join(display_name.split())
+    name = normalize_name(display_name)
+    if not name:
+        raise ValidationError({"displayName": _("Enter your name.")})
+    user.display_name = name
     user.save(update_fields=["display_name"])
     list_active_user_memberships([user.id]).update(name=user.display_name)
 

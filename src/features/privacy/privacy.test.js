@@ -6,7 +6,7 @@ import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const replies = {
-  'GET /me/deletion-requests': buildPage([]),
+  'GET /me/deletion-requests': { ...buildPage([]), formerTenants: [] },
   'POST /me/deletion-requests': buildErrorReply(409, 'last_administrator'),
 };
 

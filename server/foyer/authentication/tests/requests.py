@@ -5,13 +5,13 @@ from django.core import mail
 from tests.clients import ApiClient
 
 
-def post_start(**body):
-    return ApiClient().post("/auth/start", body)
+def post_start(ip_address="127.0.0.1", **body):
+    return ApiClient().post("/auth/start", body, REMOTE_ADDR=ip_address)
 
 
-def request_code(**body):
+def request_code(ip_address="127.0.0.1", **body):
     """Start a sign-in and return the body that verifies it."""
-    sign_in_id = post_start(**body).json()["signInId"]
+    sign_in_id = post_start(ip_address, **body).json()["signInId"]
     return {"signInId": sign_in_id, "code": re.search(r"\d{6}", mail.outbox[-1].body)[0]}
 
 

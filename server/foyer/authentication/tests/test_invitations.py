@@ -57,3 +57,17 @@ def test_accept_removed_membership_returns_404(tenant):
     response = create_member_client(membership).post(f"/me/memberships/{membership.id}/accept")
 
     assert response.status_code == 404
+
+
+def test_lookup_reports_code_of_other_address(invitation, member_client):
+    body = {"inviteCode": issue_invite_code(invitation)}
+
+    response = member_client.post("/me/invite-code-lookup", body)
+
+    assert response.json() == {"isOwn": False, "emailHint": "i•••@example.org"}
+
+
+def test_lookup_recognises_own_code(invitation):
+    body = {"inviteCode": issue_invite_code(invitation)}
+
+    assert create_member_client(invitation).post("/me/invite-code-lookup", body).json()["isOwn"]

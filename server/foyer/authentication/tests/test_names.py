@@ -5,6 +5,7 @@ import pytest
 from foyer.authentication.tests.requests import obtain_tokens
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
+from tests.clients import create_member_client
 
 
 @pytest.mark.parametrize(
@@ -33,3 +34,18 @@ def test_rename_reaches_only_active_memberships(member_client, membership, statu
 
     other_membership.refresh_from_db()
     assert other_membership.name == expected_name
+
+
+def test_accept_response_has_name_of_invitation(tenant):
+    invitation = MembershipFactory(status="invited", name="Hana Müller", user__display_name="")
+
+    response = create_member_client(invitation).post(f"/me/memberships/{invitation.id}/accept")
+
+    assert response.json()["user"]["displayName"] == "Hana Müller"
+
+
+@pytest.mark.parametrize("name", ["\u200b", "\u2060 \u200d", "\u3164", "\u2800", "\ufe0f"])
+def test_invisible_name_is_rejected(member_client, name):
+    response = member_client.put("/me", {"displayName": name})
+
+    assert response.json()["fieldErrors"] == {"displayName": ["Enter your name."]}

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from foyer.accounts.models import User
 from foyer.authentication.tests.requests import get_account, obtain_tokens
 from tests.clients import ApiClient
 
@@ -52,3 +53,11 @@ def test_sign_out_keeps_other_device_signed_in(tokens):
     post_refresh_token("/auth/sign-out", tokens)
 
     assert get_account(other_tokens).status_code == 200
+
+
+def test_refresh_after_account_deletion_names_the_cause(tokens):
+    User.objects.all().delete()
+
+    response = post_refresh_token("/auth/refresh", tokens)
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")

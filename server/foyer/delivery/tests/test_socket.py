@@ -230,13 +230,13 @@ async def test_sign_out_closes_socket(tokens, socket):
 
 
 async def test_close_member_sockets_closes_socket(membership, socket):
-    await run_in_tenant(None, close_member_sockets, membership)
+    await run_in_tenant(membership.tenant_id, close_member_sockets, [membership.id])
 
     assert await receive_close_code(socket) == consumers.CLOSE_MEMBERSHIPS_CHANGED
 
 
 async def test_close_member_sockets_keeps_other_members_socket(single_shard, tenant, socket):
-    await run_in_tenant(tenant.id, lambda: close_member_sockets(MembershipFactory()))
+    await run_in_tenant(tenant.id, lambda: close_member_sockets([MembershipFactory().id]))
 
     assert await drain_frames(socket, tenant) == []
 

@@ -19,7 +19,7 @@ from foyer.console.site import redirect_back
 from foyer.core.writes import Values
 from foyer.members import services
 from foyer.members.admin.filters import GroupFilter, StatusFilter
-from foyer.members.admin_forms import InvitationForm, MembershipForm
+from foyer.members.admin_forms import MembershipForm
 from foyer.members.groups import add_to_group, remove_from_group
 from foyer.members.importing.views import preview_member_list, upload_member_list
 from foyer.members.invitations import Invitee, invite_member, resend_invitations
@@ -66,6 +66,7 @@ def run_group_action(
 @admin.register(Membership)
 class MembershipAdmin(ExportMixin, TenantModelAdmin):
     module = None
+    form = MembershipForm
     list_display = [
         "get_name",
         "get_email",
@@ -76,7 +77,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     ]
     list_filter = [StatusFilter, "role", GroupFilter]
     list_before_template = "members/list_buttons.html"
-    search_fields = ["name__unaccent", "user__email"]
+    search_fields = ["name__unaccent", "email"]
     readonly_fields = ["get_name", "get_email"]
     actions = [resend_selected, *ExportMixin.actions]
     deletion_warning = (
@@ -115,15 +116,13 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     def get_fields(self, request: HttpRequest, obj: Membership | None = None) -> list[str]:
         if obj is None:
             return ["email", "name", "role", "group_ids"]
-        name_field = "name" if "name" in services.list_editable_fields(obj) else "get_name"
-        return ["get_email", name_field, "role", "group_ids"]
-
-    def get_form(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
-        form_class = MembershipForm if obj else InvitationForm
-        return super().get_form(request, obj, form=form_class, **kwargs)
+        editable_names = services.list_editable_fields(obj)
+        email_field = "email" if "email" in editable_names else "get_email"
+        name_field = "name" if "name" in editable_names else "get_name"
+        return [email_field, name_field, "role", "group_ids"]
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Membership:
-        return invite_member(Invitee(options["email"], **values))
+        return invite_member(Invitee(**values))
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_membership(row_id, changes)
@@ -131,11 +130,14 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     def delete_model(self, request: HttpRequest, obj: Membership) -> None:
         services.remove_membership(obj)
 
+    def delete_queryset(self, request: HttpRequest, queryset: QuerySet) -> None:
+        services.remove_memberships(queryset)
+
     @display(description="Name", ordering="name")
     def get_name(self, membership: Membership) -> str:
         return str(membership)
 
-    @display(description="E-mail address", ordering="user__email")
+    @display(description="E-mail address", ordering="email")
     def get_email(self, membership: Membership) -> str:
         return membership.email
 

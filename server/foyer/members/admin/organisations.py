@@ -20,7 +20,7 @@ from foyer.tenants.models import Membership, Tenant
 @admin.register(Tenant)
 class TenantListAdmin(ReadOnlyMixin, OperatorModelAdmin):
     list_display = ["name", "time_zone", "id"]
-    fields = ["id", "name", "primary_color", "time_zone", "enabled_modules"]
+    fields = ["id", "name", "primary_color", "time_zone", "language", "enabled_modules"]
     search_fields = ["name"]
     ordering = ["name"]
 
@@ -41,7 +41,15 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
 
     def get_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
         logo_fields = ["render_logo", "remove_logo"] if obj and obj.logo else []
-        return ["name", *logo_fields, "logo_file", "primary_color", "time_zone", "enabled_modules"]
+        return [
+            "name",
+            *logo_fields,
+            "logo_file",
+            "primary_color",
+            "time_zone",
+            "language",
+            "enabled_modules",
+        ]
 
     @admin.display(description="Logo")
     def render_logo(self, tenant: Tenant) -> str:

@@ -10,6 +10,7 @@ from foyer.members.importing.parsing import MemberEntry, Options, RowError, pars
 from foyer.members.importing.tables import MAX_FILE_BYTES
 from foyer.members.invitations import Invitee, invite_new_members
 from foyer.members.models import MemberImport
+from foyer.members.queries import map_statuses_by_email
 from foyer.tenants.encryption import decrypt_bytes, encrypt_bytes, get_tenant_cipher
 from foyer.tenants.models import Group, Membership
 from foyer.tenants.services import lock_active_tenant
@@ -50,7 +51,7 @@ def list_new_group_names(entries: list[MemberEntry]) -> list[str]:
 def plan_import(member_import: MemberImport, options: Options) -> ImportPlan:
     content = decrypt_bytes(get_tenant_cipher(), bytes(member_import.encrypted_content))
     member_list = parse_member_list(content, options)
-    statuses = dict(Membership.objects.values_list("user__email", "status"))
+    statuses = map_statuses_by_email()
     entries = member_list.entries.values()
     new_entries = [entry for entry in entries if entry.email not in statuses]
     removal_errors = [

@@ -11,6 +11,7 @@ from typing import Any, NamedTuple
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
+from openpyxl.utils import get_column_letter
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_UNZIPPED_BYTES = 60 * 1024 * 1024
@@ -18,6 +19,8 @@ MAX_ROW_COUNT = 20_000
 # The header is among this many non-empty rows.
 HEADER_SEARCH_ROW_COUNT = 50
 XLSX_ROW_LIMIT = 1_048_576
+# Across all sheets. It includes the empty cells that openpyxl adds before a row's last cell.
+MAX_XLSX_CELL_COUNT = 2_000_000
 
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -134,9 +137,7 @@ def read_xlsx_tables(content: bytes) -> list[Table]:
             if sum(entry.file_size for entry in archive.infolist()) > MAX_UNZIPPED_BYTES:
                 raise ImportFileError("This workbook is too large. Save the member list as CSV.")
         workbook = load_workbook(BytesIO(content), read_only=True, data_only=True)
-        return [
-            read_sheet(sheet) for sheet in workbook.worksheets if sheet.sheet_state == "visible"
-        ]
+        return read_sheets(sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible")
     except ImportFileError:
         raise
     except Exception as error:
@@ -144,7 +145,20 @@ def read_xlsx_tables(content: bytes) -> list[Table]:
         raise ImportFileError(UNREADABLE_MESSAGE) from error
 
 
-def read_sheet(sheet: Any) -> Table:
-    # Some programs store incorrect dimensions, which would hide rows.
-    sheet.reset_dimensions()
-    return Table(collect_rows(islice(sheet.values, XLSX_ROW_LIMIT)), sheet.title)
+def read_sheets(sheets: Iterable[Any]) -> list[Table]:
+    cell_count = 0
+
+    def iterate_records(sheet: Any) -> Iterator[tuple]:
+        nonlocal cell_count
+        # Some programs store incorrect dimensions, which would hide rows.
+        sheet.reset_dimensions()
+        for record in islice(sheet.values, XLSX_ROW_LIMIT):
+            cell_count += len(record)
+            if cell_count > MAX_XLSX_CELL_COUNT:
+                raise ImportFileError(
+                    f"This workbook has too many cells: the sheet “{sheet.title}” reaches column "
+                    f"{get_column_letter(len(record))}. Copy the member list into a new file."
+                )
+            yield record
+
+    return [Table(collect_rows(iterate_records(sheet)), sheet.title) for sheet in sheets]

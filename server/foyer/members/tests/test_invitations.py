@@ -5,17 +5,18 @@ from unittest.mock import patch
 
 import pytest
 from django.core import mail
+from django.test import Client
 from django.utils import timezone
 
 from foyer.accounts.models import User
-from foyer.authentication.invitations import accept_invitations, get_invited_email
+from foyer.authentication.invitations import accept_invitation, get_invited_membership
 from foyer.delivery.jobs import send_outgoing_mail
 from foyer.mail.models import DEFAULT_MAIL_EXPIRY
-from foyer.members.branding import select_text_color
 from foyer.members.invitations import Invitee, invite_member, queue_invitations
 from foyer.members.models import Invitation
 from foyer.members.services import remove_membership
 from foyer.members.tests.factories import InvitationFactory
+from foyer.tenants.branding import select_text_color
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import activate_tenant
 
@@ -48,7 +49,7 @@ def test_invitation_is_sent_after_commit(tenant, django_capture_on_commit_callba
     with django_capture_on_commit_callbacks(execute=True):
         invite_member(Invitee("hana@example.org"))
 
-    assert get_invited_email(read_invite_code()) == "hana@example.org"
+    assert get_invited_membership(read_invite_code()).email == "hana@example.org"
 
 
 def test_invitation_carries_name_and_color_of_tenant(tenant):
@@ -111,7 +112,7 @@ def test_resend_sends_valid_code(console_client):
     resend_invitation(console_client, invitation)
     run_scan()
 
-    assert get_invited_email(read_invite_code()) == invitation.membership.user.email
+    assert get_invited_membership(read_invite_code()).email == invitation.membership.user.email
 
 
 def test_failed_resend_keeps_previous_code_valid(console_client):
@@ -121,7 +122,7 @@ def test_failed_resend_keeps_previous_code_valid(console_client):
     resend_invitation(console_client, invitation)
     run_failing_scan(SMTPServerDisconnected())
 
-    assert get_invited_email(read_invite_code()) == invitation.membership.user.email
+    assert get_invited_membership(read_invite_code()).email == invitation.membership.user.email
 
 
 def test_removal_cancels_queued_invitation(tenant):
@@ -137,7 +138,7 @@ def test_joining_fills_only_empty_display_name(own_name, expected, tenant):
     user = User.objects.create(email="hana@example.org", display_name=own_name)
     invite_member(Invitee(user.email, "Hana Müller"))
 
-    accept_invitations(user, Membership.objects.all())
+    accept_invitation(user, Membership.objects.get().id)
 
     assert User.objects.get().display_name == expected
 
@@ -151,3 +152,41 @@ def test_invite_page_is_public_and_branded(client, tenant):
 
 def test_invite_page_accepts_malformed_organisation(client, db):
     assert "Join Foyer" in client.get("/invite", {"organisation": "x"}).text
+
+
+def test_invisible_invitee_name_is_stored_as_empty(tenant):
+    assert invite_member(Invitee("hana@example.org", "\u200b")).name == ""
+
+
+def read_invitation_text():
+    queue_invitation()
+    run_scan()
+    return mail.outbox[0].body
+
+
+def read_invitation_html():
+    read_invitation_text()
+    return mail.outbox[0].alternatives[0].content
+
+
+def read_invite_page():
+    return Client().get("/invite").text
+
+
+@pytest.mark.parametrize(
+    "read_text", [read_invitation_text, read_invitation_html, read_invite_page]
+)
+@pytest.mark.usefixtures("tenant")
+class TestAppDownload:
+    def test_names_the_app(self, read_text, settings):
+        settings.APP_NAME = "Clubhouse"
+
+        assert "the Clubhouse app" in read_text()
+
+    def test_links_only_configured_stores(self, read_text, settings):
+        settings.APP_STORE_URL, settings.GOOGLE_PLAY_URL = "", "https://play.example.org/foyer"
+
+        text = read_text()
+
+        assert "https://play.example.org/foyer" in text
+        assert "App Store" not in text

@@ -15,6 +15,7 @@ SETTINGS = {
     "name": "Canal Club",
     "primary_color": "#112233",
     "time_zone": "Europe/Berlin",
+    "language": "de",
     "enabled_modules": ["events", "news"],
 }
 

@@ -174,3 +174,23 @@ def test_arbitrary_rows_do_not_change_earlier_entries(text):
     with suppress(ImportFileError):
         entries = parse_member_list(f"{CLEAN_TEXT}{text}".encode(), {}).entries
         assert entries["hana@example.org"].name == "Hana Müller"
+
+
+def build_xlsx_with_last_column(row_count):
+    workbook = Workbook()
+    for row in CLEAN_ROWS:
+        workbook.active.append(row)
+    for row_number in range(1, row_count + 1):
+        workbook.active[f"XFD{row_number}"] = "x"
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def test_xlsx_with_one_cell_in_column_xfd_is_read():
+    assert parse_names(build_xlsx_with_last_column(1)) == EXPECTED_NAMES
+
+
+def test_xlsx_with_many_rows_reaching_column_xfd_is_refused():
+    with pytest.raises(ImportFileError, match="reaches column XFD"):
+        parse_names(build_xlsx_with_last_column(4000))

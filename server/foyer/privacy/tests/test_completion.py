@@ -126,3 +126,26 @@ def test_deletion_removes_notification_that_only_the_member_had(tenant, membersh
     delete_data(membership.user, tenant)
 
     assert not Notification.objects.exists()
+
+
+def test_last_administrator_is_not_erased(administrator, membership):
+    delete_data(administrator.user)
+
+    assert list(list_user_memberships(administrator.user)) == [administrator]
+
+
+def test_postponement_is_mailed_once(administrator, membership, mailoutbox):
+    delete_data(administrator.user)
+
+    run_job()
+
+    assert [message.subject for message in mailoutbox] == ["Your deletion is waiting"]
+
+
+def test_postponed_deletion_completes_once_there_is_a_successor(administrator, membership):
+    delete_data(administrator.user)
+    MembershipFactory(role="admin")
+
+    run_job()
+
+    assert not User.objects.filter(id=administrator.user_id).exists()

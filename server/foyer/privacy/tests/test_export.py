@@ -1,9 +1,11 @@
 import json
 from io import BytesIO
+from unittest import mock
 from zipfile import ZipFile
 
 from foyer.feedback.services import create_feedback
 from foyer.notifications.tests.factories import NotificationRecordFactory
+from foyer.storage.services import open_file
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.uploads.services import create_upload
 
@@ -46,3 +48,13 @@ def test_export_lists_rendered_notifications(membership, member_client):
     [exported_membership] = download_data(member_client)["memberships"]
 
     assert exported_membership["notifications"][0]["title"] == "Cancelled: Regatta"
+
+
+def test_first_chunk_is_sent_before_every_file_is_opened(membership, member_client):
+    for name in ["first.txt", "second.txt"]:
+        create_upload(membership, BytesIO(b"certificate"), name)
+
+    with mock.patch("foyer.privacy.export.open_file", wraps=open_file) as open_file_spy:
+        next(member_client.get("/me/export").streaming_content)
+
+    assert open_file_spy.call_count < 2

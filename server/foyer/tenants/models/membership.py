@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from typing import ClassVar
+from typing import Any, ClassVar
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
@@ -8,7 +8,7 @@ from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils import timezone
 
-from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
+from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, User, normalize_name
 from foyer.core.text_search import WordVector
 from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE, TenantModel
 
@@ -59,6 +59,10 @@ class Membership(TenantModel):
     status = models.CharField(max_length=10, choices=Status.choices, default=Status.INVITED)
     # The only name that the tenant sees. It follows `user.display_name` while `status` is active.
     name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
+    # The only address that the tenant sees. It follows `user.email` while `status` is active.
+    email = models.EmailField("e-mail address", blank=True, default="")
+    # True once an active membership has ended: its rows are that person's history.
+    has_left = models.BooleanField(default=False, editable=False)
     # Sees what is shared with everyone, but uses no capacity and hosts no visitor.
     is_guardian_only = models.BooleanField("guardian only", default=False)
     # An array, so that the authentication query also loads all that audience filters need.
@@ -92,15 +96,18 @@ class Membership(TenantModel):
     def __str__(self) -> str:
         return self.name or self.email
 
+    def save(self, *args: Any, **kwargs: Any) -> None:
+        if self._state.adding and self.user:
+            self.email = self.user.email
+        super().save(*args, **kwargs)
+
+    def clean(self) -> None:
+        self.name = normalize_name(self.name)
+
     def validate_field(self, field: models.Field) -> None:
         super().validate_field(field)
         if field.name == "group_ids":
             validate_group_ids(self.group_ids)
-
-    @property
-    def email(self) -> str:
-        """The account's address, or "" for a membership without a user."""
-        return self.user.email if self.user else ""
 
     def get_user(self) -> User:
         """Return `user` where it cannot be None, as on an authenticated membership."""

@@ -3,6 +3,7 @@ from factory.django import DjangoModelFactory
 
 from foyer.accounts.models import User
 from foyer.tenants.models import Group, Guardianship, Membership, Tenant
+from foyer.tenants.scope import activate_tenant
 
 
 class UserFactory(DjangoModelFactory):
@@ -43,3 +44,9 @@ class GuardianshipFactory(DjangoModelFactory):
 
     guardian = factory.SubFactory(MembershipFactory)
     dependant = factory.SubFactory(MembershipFactory, user=None)
+
+
+def create_membership_elsewhere(user, **values):
+    """Create a membership of `user` in a new tenant."""
+    with activate_tenant(TenantFactory().id):
+        return MembershipFactory(user=user, **values)

@@ -1,16 +1,27 @@
-{% extends "members/branded_page.html" %}
+{% extends "public/email.html" %}
 {% load i18n %}
+
+{% block heading %}{% blocktranslate with organisation=tenant.name %}Join {{ organisation }}{% endblocktranslate %}{% endblock %}
 
 {% block introduction %}
   {% if name %}
-    {% blocktranslate %}Hello {{ name }}, you’re invited to the members’ app.{% endblocktranslate %}
+    {% blocktranslate %}Hello {{ name }}, you’re invited to the {{ app_name }} app for members.{% endblocktranslate %}
   {% else %}
-    {% translate "Hello, you’re invited to the members’ app." %}
+    {% translate "Hello, you’re invited to the {{ app_name }} app for members." %}
   {% endif %}
   {% translate "Open this e-mail on your phone to join." %}
 {% endblock %}
 
 {% block button_url %}{{ invite_url }}{% endblock %}
+
+{% block button_label %}{% blocktranslate %}Open the {{ app_name }} app{% endblocktranslate %}{% endblock %}
+
+{% block details %}
+  <p>
+    {% translate "Or enter this invite code in the app:" %}<br>
+    <strong style="font: 600 22px/2 ui-monospace, Menlo, Consolas, monospace;">{{ invite_code }}</strong>
+  </p>
+{% endblock %}
 
 {% block footer %}
   <p>
