@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import { groupItems } from '@/lib/data/collections';
-import { toDate, toDayKey } from '@/lib/time/dates';
+import { toDayKey } from '@/lib/time/dates';
 import { getLastDayKey } from '@/lib/time/periods';
 
 /** Returns list sections by start day. An event that is running through today is under today. */
