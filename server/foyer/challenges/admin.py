@@ -3,12 +3,14 @@
 from uuid import UUID
 
 from django.contrib import admin
+from django.db.models import QuerySet
 from django.http import HttpRequest
 
 from foyer.challenges import queries, services
-from foyer.challenges.models import Challenge
+from foyer.challenges.models import Challenge, ChallengeEntry, ChallengeParticipant
 from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -22,6 +24,7 @@ class ChallengeAdmin(TenantModelAdmin):
     list_filter = ["metric"]
     search_fields = ["title"]
     ordering = ["-ends_on", "id"]
+    row_date_attribute = "starts_on"
     fields = [
         "title",
         "description",
@@ -49,6 +52,14 @@ class ChallengeAdmin(TenantModelAdmin):
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_challenge(row_id, changes, should_notify=options["notify_members"])
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        participants = ChallengeParticipant.objects.filter(challenge__in=rows)
+        entries = ChallengeEntry.objects.filter(challenge__in=rows)
+        return [
+            Effect("Members whose totals are deleted too", participants),
+            Effect("Logged days that are deleted too", entries, "day"),
+        ]
 
     def delete_model(self, request: HttpRequest, obj: Challenge) -> None:
         services.delete_challenge(obj.id)

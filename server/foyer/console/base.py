@@ -15,10 +15,13 @@ from foyer.console.fields import TenantFieldsMixin
 from foyer.console.history import HistoryMixin
 from foyer.console.permissions import AccessMixin, ReadOnlyMixin
 from foyer.console.saving import ServiceWriteMixin
+from foyer.console.stale_forms import StaleFormMixin
 from foyer.tenants.modules import Module
 
 
-class ConsoleModelAdmin(AccessMixin, ConfirmationMixin, HistoryMixin, ServiceWriteMixin):
+class ConsoleModelAdmin(
+    AccessMixin, ConfirmationMixin, HistoryMixin, StaleFormMixin, ServiceWriteMixin
+):
     """The behaviour that tenant and operator admins share."""
 
     list_per_page = 50

@@ -15,6 +15,7 @@ from unfold.sites import UnfoldAdminSite
 from foyer.console import views
 from foyer.console.access import get_access
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
+from foyer.console.repeated_posts import run_post_once
 
 # Nobody has a password, and `view_on_site` and `search` read outside the tenant scope.
 REMOVED_URL_NAMES = {"password_change", "password_change_done", "view_on_site", "search"}
@@ -53,6 +54,9 @@ class ConsoleSite(UnfoldAdminSite):
 
     def admin_view(self, view: Callable, cacheable: bool = False) -> Callable:
         """Run `view` in a transaction. A service's error rolls it back and becomes a message."""
+        # These two replace cookies, which a replayed response would not.
+        if view not in (views.switch_tenant, self.logout):
+            view = run_post_once(view)
 
         @wraps(view)
         def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
@@ -75,6 +79,8 @@ class ConsoleSite(UnfoldAdminSite):
 
         return super().admin_view(run_view, cacheable)
 
-    def render_unavailable(self, request: HttpRequest, status: int) -> TemplateResponse:
-        context = {**self.each_context(request), "title": "Not available"}
+    def render_unavailable(
+        self, request: HttpRequest, status: int, typed_text: dict[str, str] | None = None
+    ) -> TemplateResponse:
+        context = {**self.each_context(request), "title": "Not available", "typed_text": typed_text}
         return TemplateResponse(request, "console/unavailable.html", context, status=status)

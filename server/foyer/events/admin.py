@@ -12,10 +12,11 @@ from django.utils import timezone
 from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.events import services
 from foyer.events.admin_forms import EventForm
-from foyer.events.models import Event, Rsvp
+from foyer.events.models import Event, Rsvp, RsvpStatus
 from foyer.events.queries import EventFilter, build_event_filter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -50,9 +51,10 @@ class EventAdmin(TenantModelAdmin):
     readonly_fields = ["render_attendee_link", "cancelled_at"]
     actions = ["cancel_events"]
     deletion_warning = (
-        "The replies are deleted too. If the event is not over, everyone who is going or on the "
-        "waitlist is told that it is cancelled."
+        "If the event is not over, everyone who hasn’t declined is told that it is cancelled. "
+        "This can’t be undone."
     )
+    row_date_attribute = "starts_at"
 
     def get_fieldsets(self, request: HttpRequest, obj: Event | None = None) -> list[Any]:
         if obj is None:
@@ -96,17 +98,27 @@ class EventAdmin(TenantModelAdmin):
             count = len(services.list_repeat_periods(form.instance, last_day)) + 1
             self.message_user(request, f"Created {count} weekly event{pluralize(count)}.")
 
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        return [Effect("Replies that are deleted too", Rsvp.objects.filter(event__in=rows))]
+
     def delete_model(self, request: HttpRequest, obj: Event) -> None:
         services.delete_event(obj.id)
 
     @admin.action(description="Cancel selected events", permissions=["change"])
     def cancel_events(self, request: HttpRequest, events: QuerySet) -> TemplateResponse | None:
+        open_events = events.filter(cancelled_at=None, ends_at__gt=timezone.now())
+        rsvps = Rsvp.objects.filter(event__in=open_events)
         if confirmation := self.render_confirmation(
             request,
             events,
             title="Cancel events",
             message=CANCELLATION_WARNING,
             submit_label="Cancel and tell them",
+            effects=[
+                Effect("Events that are cancelled", open_events, "starts_at"),
+                Effect("Places that members lose", rsvps.filter(status=RsvpStatus.GOING)),
+                Effect("Waitlist entries that end", rsvps.filter(status=RsvpStatus.WAITLISTED)),
+            ],
         ):
             return confirmation
         event_ids = events.order_by("id").values_list("id", flat=True)
@@ -126,6 +138,7 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
     ordering = ["-event__starts_at", "event_id", "status", "waitlist_position"]
     fields = ["membership", "event", "status", "waitlist_position"]
     actions = ["remove_attendees", *ReadOnlyExportAdmin.actions]
+    row_date_attribute = "event.starts_at"
     export_columns = [
         ("Event", lambda rsvp: rsvp.event.title),
         ("Starts", lambda rsvp: rsvp.event.starts_at),

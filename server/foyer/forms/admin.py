@@ -11,6 +11,7 @@ from django.utils.html import format_html
 
 from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
+from foyer.console.effects import Effect
 from foyer.console.exports import ExportColumns
 from foyer.core.writes import Values
 from foyer.forms import services
@@ -54,6 +55,13 @@ class FormAdmin(TenantModelAdmin):
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_form(row_id, changes, should_notify=options["notify_members"])
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        submissions = Submission.objects.filter(form__in=rows)
+        return [
+            Effect("Questions that are deleted too", FormField.objects.filter(form__in=rows)),
+            Effect("Submissions that are kept", submissions, "submitted_at"),
+        ]
 
     def delete_model(self, request: HttpRequest, obj: Form) -> None:
         services.delete_form(obj.id)

@@ -1,14 +1,16 @@
 from uuid import UUID
 
 from django.contrib import admin
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 from unfold.decorators import display
 
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.news import services
 from foyer.news.admin_forms import PostForm
-from foyer.news.models import Post
+from foyer.news.models import Post, PostRead
 from foyer.richtext.admin import RichTextAdmin
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -21,6 +23,7 @@ class PostAdmin(RichTextAdmin):
     fields = ["title", "body_html", "cover", "published_at", "audience_group_ids", "notify_members"]
     list_display = ["title", "published_at", "get_status"]
     ordering = ["-published_at", "-id"]
+    row_date_attribute = "published_at"
 
     @display(description="Status", label={"Published": "success", "Scheduled": "warning"})
     def get_status(self, post: Post) -> str:
@@ -39,6 +42,10 @@ class PostAdmin(RichTextAdmin):
             should_remove_cover=options["should_remove_cover"],
             should_notify=options["notify_members"],
         )
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        reads = PostRead.objects.filter(post__in=rows)
+        return [Effect("Read receipts that are deleted too", reads, "read_at")]
 
     def delete_model(self, request: HttpRequest, obj: Post) -> None:
         services.delete_post(obj.id)

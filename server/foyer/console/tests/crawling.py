@@ -14,15 +14,31 @@ from django.db import DatabaseError, models, transaction
 from factory.django import DjangoModelFactory
 
 from foyer.accounts.models import User
+from foyer.console.base import TenantModelAdmin
+from foyer.console.saving import ServiceWriteMixin
 from foyer.tenants.fields import EncryptedJsonField
 from foyer.tenants.models import Membership, Tenant, TenantModel
 from foyer.tenants.queries import get_active_tenant
 
 MARKER = "tenantmarker"
 # For admins that do not list their factory's default row.
-FACTORY_ARGUMENTS = {"tasks.Task": {"source": "assigned"}}
+FACTORY_ARGUMENTS = {
+    "events.Rsvp": {"event__accepted_count": 1},
+    "tasks.Task": {"source": "assigned"},
+}
 REGISTERED_MODELS = [model for model in apps.get_models() if admin.site.is_registered(model)]
 TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, TenantModel)]
+ADMINS = {model: admin.site.get_model_admin(model) for model in REGISTERED_MODELS}
+TENANT_ADMIN_MODELS = [model for model in ADMINS if isinstance(ADMINS[model], TenantModelAdmin)]
+
+
+def is_overridden(model_admin, method_name):
+    return getattr(type(model_admin), method_name) is not getattr(ServiceWriteMixin, method_name)
+
+
+def list_models_with(method_name):
+    """Return the models whose admin defines `create_row`, `update_row` or `delete_model`."""
+    return [model for model in TENANT_ADMIN_MODELS if is_overridden(ADMINS[model], method_name)]
 
 
 def find_factory(model):

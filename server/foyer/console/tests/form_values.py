@@ -61,7 +61,7 @@ def build_valid_fields(model):
         "news.Post": {"title": "Results", "body_html": "Text", **published_at},
         "tasks.Task": {"title": "Return the radio", "members": [MembershipFactory().id]},
         "tenants.Group": {"name": "Coaches"},
-        "tenants.Membership": {"email": "hana@example.org", "role": "member"},
+        "tenants.Membership": {"email": "hana@example.org", "role": "admin"},
         "visits.KioskDevice": {"name": "Reception"},
     }[model._meta.label]
 

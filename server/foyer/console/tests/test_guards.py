@@ -4,21 +4,25 @@ import re
 from dataclasses import dataclass
 
 import pytest
-from django.contrib import admin
 
 from foyer.accounts.models import User
 from foyer.challenges.models import ChallengeEntry
-from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
+from foyer.console.base import OperatorModelAdmin
 from foyer.console.tests import crawling
 from foyer.console.tests.clients import ConsoleClient, create_console_client
-from foyer.console.tests.crawling import MARKER, REGISTERED_MODELS, get_list_url, list_view_urls
+from foyer.console.tests.crawling import (
+    ADMINS,
+    MARKER,
+    REGISTERED_MODELS,
+    TENANT_ADMIN_MODELS,
+    get_list_url,
+    list_view_urls,
+)
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory, UserFactory
 
-ADMINS = {model: admin.site.get_model_admin(model) for model in REGISTERED_MODELS}
-TENANT_ADMIN_MODELS = [model for model in ADMINS if isinstance(ADMINS[model], TenantModelAdmin)]
 OPERATOR_MODELS = [model for model in ADMINS if isinstance(ADMINS[model], OperatorModelAdmin)]
 
 

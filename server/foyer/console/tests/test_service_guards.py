@@ -4,7 +4,6 @@ from copy import copy
 from unittest.mock import patch
 
 import pytest
-from django.contrib import admin
 from django.core.files import File
 from django.db import transaction
 from django.forms import FileField
@@ -12,20 +11,12 @@ from django.test import RequestFactory
 
 from foyer.console.access import ConsoleAccess
 from foyer.console.errors import SERVICE_ERRORS
-from foyer.console.saving import ServiceWriteMixin
-from foyer.console.tests.crawling import REGISTERED_MODELS, create_row, get_list_url
+from foyer.console.tests.crawling import ADMINS, create_row, get_list_url, is_overridden
 from foyer.console.tests.form_values import build_valid_fields, encode_value, list_edge_values
-
-ADMINS = [admin.site.get_model_admin(model) for model in REGISTERED_MODELS]
-
-
-def is_overridden(model_admin, method_name):
-    return getattr(type(model_admin), method_name) is not getattr(ServiceWriteMixin, method_name)
-
 
 WRITE_METHODS = [
     pytest.param(model_admin, method_name, id=f"{model_admin.opts.label}.{method_name}")
-    for model_admin in ADMINS
+    for model_admin in ADMINS.values()
     for method_name in ("create_row", "update_row")
     if is_overridden(model_admin, method_name)
 ]
@@ -127,11 +118,11 @@ def test_every_permitted_write_has_service_method(administrator, permission, met
     request = RequestFactory().get("/admin/")
     request.console_access = ConsoleAccess([administrator], is_operator=True)
 
-    for model_admin in ADMINS:
+    for model_admin in ADMINS.values():
         if model_admin.get_model_perms(request)[permission]:
             assert is_overridden(model_admin, method_name), model_admin
 
 
 @pytest.mark.parametrize("method_name", ["save_model", "save_formset"])
 def test_no_admin_saves_rows_itself(method_name):
-    assert [model_admin for model_admin in ADMINS if method_name in vars(type(model_admin))] == []
+    assert [model for model in ADMINS if method_name in vars(type(ADMINS[model]))] == []

@@ -23,6 +23,8 @@ def test_unknown_path_returns_json_error():
         pytest.param("{", "parse_error", id="malformed"),
         pytest.param('{"email": "\\ud800"}', "parse_error", id="lone-surrogate"),
         pytest.param("[" * 100_000, "parse_error", id="deeply-nested"),
+        pytest.param('{"email":' + "[" * 32 + "]" * 32 + "}", "parse_error", id="past-max-depth"),
+        pytest.param('{"email":' + "[" * 31 + "]" * 31 + "}", "validation_failed", id="max-depth"),
         pytest.param("[]", "validation_failed", id="array"),
         pytest.param(" " * 3_000_000, "request_too_large", id="oversized"),
     ],

@@ -7,6 +7,7 @@ from django.urls import reverse
 from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.members.groups import create_group, delete_group, update_group
 from foyer.tenants.models import Group, Membership
@@ -36,6 +37,10 @@ class GroupAdmin(TenantModelAdmin):
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         update_group(row_id, changes)
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        members = Membership.objects.filter(group_ids__overlap=[group.id for group in rows])
+        return [Effect("Members who are taken out of a group", members)]
 
     def delete_model(self, request: HttpRequest, obj: Group) -> None:
         delete_group(obj.id)

@@ -124,6 +124,21 @@
   padding: 20px;
 }
 
+.console-conflict {
+  border-color: var(--console-danger);
+  margin-bottom: 24px;
+}
+
+.console-card.console-conflict h3 {
+  color: var(--console-danger);
+}
+
+.console-list {
+  list-style: disc;
+  overflow-wrap: anywhere;
+  padding-left: 20px;
+}
+
 .console-choices {
   gap: 0;
   padding: 4px 0;

@@ -1,5 +1,5 @@
 {% extends "admin/base_site.html" %}
-{% load admin_urls unfold %}
+{% load admin_urls console unfold %}
 
 {% block content %}
   <form method="post" class="console-page">
@@ -10,10 +10,12 @@
         {% for value in values %}<input type="hidden" name="{{ field_name }}" value="{{ value }}">{% endfor %}
       {% endif %}
     {% endfor %}
+    {% if queryset %}<input type="hidden" name="selection_digest" value="{% compute_selection_digest opts queryset %}">{% endif %}
     {% block question %}
       <input type="hidden" name="is_confirmed" value="yes">
       <h2 class="console-title">{{ title }}</h2>
       <ul class="console-card">{{ row_names|unordered_list }}</ul>
+      {% if effect_lines %}<ul class="console-list">{{ effect_lines|unordered_list }}</ul>{% endif %}
       <p>{{ message }}</p>
     {% endblock %}
     <div class="console-buttons">

@@ -15,6 +15,8 @@
       {{ deleted_objects|unordered_list }}{{ deletable_objects.0|unordered_list }}
     </ul>
     {% get_model_admin opts as model_admin %}
+    {% describe_deletion model_admin object queryset as effect_lines %}
+    {% if effect_lines %}<ul class="console-list">{{ effect_lines|unordered_list }}</ul>{% endif %}
     <p>{{ model_admin.deletion_warning }}</p>
   {% endif %}
 {% endblock %}

@@ -4,6 +4,15 @@
   <div class="console-page">
     <h2 class="console-title">This page isn’t available</h2>
     <p>It may have been deleted, or belong to a module that is switched off.</p>
+    {% if typed_text %}
+      <p>Nothing was saved. You can copy what you typed:</p>
+      <section class="console-card">
+        {% for label, text in typed_text.items %}
+          <h3>{{ label|capfirst }}</h3>
+          <p>{{ text|linebreaksbr }}</p>
+        {% endfor %}
+      </section>
+    {% endif %}
     <p><a class="console-link" href="{% url 'admin:index' %}">Go to the start page</a></p>
   </div>
 {% endblock %}

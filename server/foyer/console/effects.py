@@ -1,0 +1,43 @@
+"""What a deletion or cancellation does to related rows, as counts and dates."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date
+
+from django.db.models import Max, Min, QuerySet
+from django.utils import timezone
+from django.utils.dateformat import format as format_date
+
+
+@dataclass(frozen=True)
+class Effect:
+    """One line of a confirmation, such as "Bookings that are cancelled: 3 (4 Jul 2040)".
+
+    The rows are counted and never named, because they can be private to a member.
+    """
+
+    label: str
+    rows: QuerySet
+    date_field: str | None = None
+
+
+def format_day(value: date) -> str:
+    return format_date(timezone.template_localtime(value), "j M Y")
+
+
+def describe_period(rows: QuerySet, date_field: str) -> str:
+    period = rows.aggregate(first=Min(date_field), last=Max(date_field))
+    if period["first"] is None:
+        return ""
+    first_day, last_day = format_day(period["first"]), format_day(period["last"])
+    return f" ({first_day})" if first_day == last_day else f" ({first_day} to {last_day})"
+
+
+def describe_effects(effects: Iterable[Effect]) -> list[str]:
+    """Return a line for each of `effects` that has rows."""
+    lines = []
+    for effect in effects:
+        if row_count := effect.rows.count():
+            period = describe_period(effect.rows, effect.date_field) if effect.date_field else ""
+            lines.append(f"{effect.label}: {row_count:,}{period}")
+    return lines

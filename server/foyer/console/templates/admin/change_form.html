@@ -1,0 +1,3 @@
+{% extends "admin/change_form.html" %}
+
+{% block form_top %}{% include "console/form_version.html" %}{% endblock %}
