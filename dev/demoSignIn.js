@@ -1,5 +1,7 @@
 /** The real code flow against the development server, reading the code from its mailbox. */
 
+const CODE_PATTERN = /code (?:is )?(\d{6})/;
+
 export async function requestJson(url, { body, headers, method = body ? 'POST' : 'GET' } = {}) {
   const response = await fetch(url, {
     method,
@@ -17,10 +19,8 @@ export function listMail(apiUrl, email) {
 }
 
 export async function readSignInCode(apiUrl, email) {
-  const message = (await listMail(apiUrl, email)).find(({ subject }) =>
-    subject.includes('sign-in code'),
-  );
-  return message.body.match(/\d{6}/)[0];
+  const message = (await listMail(apiUrl, email)).find(({ body }) => CODE_PATTERN.test(body));
+  return message.body.match(CODE_PATTERN)[1];
 }
 
 export async function obtainTokens(apiUrl, email) {

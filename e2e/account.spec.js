@@ -79,8 +79,8 @@ test.describe('with two memberships', () => {
 
     await consolePage.getByRole('button', { name: /^Yes/ }).click();
 
-    await getVisibleText(page, 'You’re no longer a member of that organisation.').waitFor();
-    await expect(page.getByText('Riverside Rowing Club')).toHaveCount(0);
+    await getVisibleText(page, 'You’re no longer a member of Riverside Rowing Club.').waitFor();
+    await expect(page.getByText('Riverside Rowing Club', { exact: true })).toHaveCount(0);
     await getButton(page, /^Northgate Studio/).click();
     await expect(getVisibleText(page, 'Next up')).toBeVisible();
   });

@@ -3,7 +3,7 @@ import { API_URL } from '../support/addresses';
 import { getButton, getVisibleText, test } from '../support/fixtures';
 import { openLiveApp } from '../support/pushes';
 import { captureScreen, failWithServerError } from '../support/screenshots';
-import { enterCode, inviteToNewTenant, requestCode } from '../support/signIn';
+import { enterCode, inviteToNewTenant, readInviteUrl, requestCode } from '../support/signIn';
 
 test.use({ organisations: 'club workplace choir' });
 
@@ -74,8 +74,41 @@ test('an invitation and long names', async ({ page, demo }) => {
   await captureScreen(page, 'profile-invitation');
   await getVisibleText(page, 'You have a new invitation').click();
   await captureScreen(page, 'profile-organisations-invitation');
+  await getButton(page, /^Decline invitation from/).click();
+  await captureScreen(page, 'profile-organisations-decline');
+  await getVisibleText(page, 'Cancel').click();
   await getButton(page, /^Accept/).click();
   await getButton(page, /^Thames Valley/).click();
   await getVisibleText(page, 'Nothing planned yet').waitFor();
   await captureScreen(page, 'home-new-organisation');
+});
+
+test('changing the address', async ({ page, demo }) => {
+  async function submitAddress(email) {
+    await page.getByLabel('New e-mail address').fill(email);
+    await getButton(page, 'Send code').click();
+    await page.getByLabel('Six-digit code').waitFor();
+  }
+
+  const newEmail = `new.${demo.emails.alex}`;
+  await demo.openApp('alex', '/settings/email');
+  await getButton(page, 'Send code').waitFor();
+  await captureScreen(page, 'email-form');
+  await submitAddress(demo.emails.priya);
+  await enterCode(page, demo.emails.priya);
+  await page.getByText(/has its own account/).waitFor();
+  await captureScreen(page, 'email-in-use');
+  await submitAddress(newEmail);
+  await captureScreen(page, 'email-code');
+  await enterCode(page, newEmail);
+  await getVisibleText(page, 'Address changed').waitFor();
+  await captureScreen(page, 'email-changed');
+});
+
+test('an invite link for another address', async ({ page, demo }) => {
+  await inviteToNewTenant(demo.emails.priya, 'Canal Club');
+  const { hash } = await readInviteUrl(demo.emails.priya);
+  await demo.openApp('alex', `/sign-in?invite=${hash.slice(1)}`);
+  await page.getByText('That invitation is for another address').waitFor();
+  await captureScreen(page, 'profile-organisations-foreign-link');
 });

@@ -26,7 +26,7 @@ const VARIANTS = [
 async function listAccessibilityViolations(page) {
   // Legacy mode scans in the page itself; the rich-text frame runs no scripts and is skipped.
   const scan = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
-  const { violations } = await scan.include('#root').withRules(ACCESSIBILITY_RULES).analyze();
+  const { violations } = await scan.include('#root, main').withRules(ACCESSIBILITY_RULES).analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(-200)}`),
   );

@@ -1,5 +1,5 @@
 import { API_URL } from './addresses';
-import { readSignInCode, requestJson } from '../../dev/demoSignIn';
+import { listMail, readSignInCode, requestJson } from '../../dev/demoSignIn';
 
 export async function requestCode(page, identifier) {
   await page.getByLabel('E-mail address or invite code').fill(identifier);
@@ -14,4 +14,9 @@ export async function enterCode(page, email) {
 /** Creates the organisation `name`, which invites `email` as its administrator. */
 export function inviteToNewTenant(email, name) {
   return requestJson(`${API_URL}/dev/tenants`, { body: { name, adminEmail: email } });
+}
+
+export async function readInviteUrl(email) {
+  const [{ body }] = await listMail(API_URL, email);
+  return new URL(body.match(/\S+\/invite\?\S+/)[0]);
 }

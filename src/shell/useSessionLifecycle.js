@@ -6,15 +6,22 @@ import { i18n } from '@/i18n';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { resetLocaleSettings } from '@/lib/locale/locale';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
+import { listActiveMemberships } from '@/lib/session/selectors';
 import { hideToast, showToast } from '@/lib/ui/toast';
 
 const PROBE_INTERVAL_MS = 5000;
 
-function handleTenantChange({ account, activeTenantId }, { activeTenantId: previousTenantId }) {
-  if (!previousTenantId || previousTenantId === activeTenantId) return;
+function handleTenantChange({ account, activeTenantId }, previousState) {
   // A toast can name an item of the previous tenant, or offer an action on it.
-  if (activeTenantId || !account) hideToast();
-  else showToast(i18n.t('errors.membership_removed'));
+  if (previousState.activeTenantId && previousState.activeTenantId !== activeTenantId) hideToast();
+  if (!account) return;
+  const membershipIds = listActiveMemberships(account).map(({ id }) => id);
+  const endedMembership = listActiveMemberships(previousState.account).find(
+    ({ id }) => !membershipIds.includes(id),
+  );
+  if (endedMembership) {
+    showToast(i18n.t('profile.organisations.removed', { name: endedMembership.tenant.name }));
+  }
 }
 
 /** Restores the session, and keeps it and the query clients in step with network and focus. */

@@ -1,5 +1,5 @@
 import { useDeduplicatedMutation } from '@/lib/api/useDeduplicatedMutation';
-import { useSession } from '@/lib/session/hooks';
+import { useSession, useSessionState } from '@/lib/session/hooks';
 
 import { parseIdentifier } from './identifier';
 
@@ -12,10 +12,15 @@ export function useStartSignInMutation() {
   });
 }
 
-export function useVerifyCodeMutation() {
+export function useVerifyCodeMutation(signInId) {
   const { publicApi, signIn } = useSession();
+  // A kiosk refuses everyone but its administrators, and a refused sign-in must join nothing.
+  const shouldAcceptInvitation = useSessionState((state) => !state.kiosk);
   return useDeduplicatedMutation({
-    mutationFn: async (body) => signIn(await publicApi.post('/auth/verify', { body })),
+    async mutationFn(code) {
+      const body = { signInId, code, shouldAcceptInvitation };
+      await signIn(await publicApi.post('/auth/verify', { body }));
+    },
     meta: { hasOwnErrorDisplay: true },
   });
 }
@@ -26,9 +31,4 @@ export function useLoadAccountMutation() {
     mutationFn: refreshAccount,
     meta: { hasOwnErrorDisplay: true },
   });
-}
-
-/** True when the same request may succeed if repeated: no response, or a server fault. */
-export function isRetryableError(error) {
-  return error !== null && !(error.status >= 400 && error.status < 500);
 }

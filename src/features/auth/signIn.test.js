@@ -73,3 +73,15 @@ it('explains the sign-out after the server rejects the refresh token', async () 
 
   expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
 });
+
+it('confirms the deletion when the server reports a deleted account', async () => {
+  const replies = {
+    'GET /home': buildErrorReply(401, 'not_authenticated'),
+    'POST /auth/refresh': buildErrorReply(401, 'account_deleted'),
+  };
+
+  renderApp({ replies });
+
+  expect(await screen.findByText(/account and its data have been deleted/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Sign in again/)).toBeNull();
+});

@@ -18,9 +18,14 @@ export function useDeletionRequestsQuery() {
 
 function useDeletionMutation(options) {
   const queryClient = useQueryClient();
+  const { syncWithServer } = useSession();
   return useApiMutation({
     ...options,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: DELETION_REQUESTS_KEY }),
+    onSettled() {
+      // Profile shows the account's `deletionDueAt`.
+      syncWithServer();
+      return queryClient.invalidateQueries({ queryKey: DELETION_REQUESTS_KEY });
+    },
   });
 }
 

@@ -13,3 +13,8 @@ export function getErrorMessage(error) {
 export function getFieldErrorMessage(error, fieldName) {
   return error.fieldErrors?.[fieldName]?.[0] ?? getErrorMessage(error);
 }
+
+/** True when the same request may succeed if repeated: no response, or a server fault. */
+export function isRetryableError(error) {
+  return error !== null && !(error.status >= 400 && error.status < 500);
+}

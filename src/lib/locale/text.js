@@ -3,6 +3,9 @@ import { i18n } from '@/i18n';
 import { getFormatter } from './locale';
 
 const ORDINAL_CATEGORY_BY_LAST_DIGIT = { 1: 'one', 2: 'two', 3: 'few' };
+// A common title, or any abbreviation that is longer than an initial, such as "med.".
+const TITLE_PATTERN =
+  /^(dr|dra|prof|professor|mr|mrs|ms|mx|miss|sir|dame|rev|capt|herr|frau|mme|mlle|sr|sra|srta|\S*[^.]{2}\.)$/i;
 
 /** Joins the truthy `parts` as 'Today · 18:00 · Clubhouse'. */
 export function joinDetails(...parts) {
@@ -27,11 +30,23 @@ export function formatFileSize(byteCount) {
   return `${formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 })} MB`;
 }
 
+/** Returns the words of a name after any leading titles, and whether it had one. */
+function parseName(displayName) {
+  const words = displayName.trim().split(/\s+/);
+  const titleCount = Math.max(
+    words.findIndex((word) => !TITLE_PATTERN.test(word)),
+    0,
+  );
+  return { words: words.slice(titleCount), hasTitle: titleCount > 0 };
+}
+
+/** 'Alex' for 'Dr Alex Morgan'. 'Dr Morgan' has no first name, and stays whole. */
 export function getFirstName(displayName) {
-  return displayName.trim().split(/\s+/)[0];
+  const { words, hasTitle } = parseName(displayName);
+  return hasTitle && words.length === 1 ? displayName.trim() : words[0];
 }
 
 export function getInitials(displayName) {
-  const [firstWord, ...otherWords] = displayName.trim().split(/\s+/);
+  const [firstWord, ...otherWords] = parseName(displayName).words;
   return [firstWord, ...otherWords.slice(-1)].map(([letter = '']) => letter.toUpperCase()).join('');
 }

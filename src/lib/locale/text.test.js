@@ -1,4 +1,4 @@
-import { formatOrdinal, getInitials } from './text';
+import { formatOrdinal, getFirstName, getInitials } from './text';
 
 it.each([
   [1, '1st'],
@@ -15,8 +15,21 @@ it.each([
 it.each([
   ['Alex Morgan', 'AM'],
   [' ana maría lópez ', 'AL'],
+  ['Dr Alex Morgan', 'AM'],
   ['Cher', 'C'],
   ['', ''],
 ])('derives initials of "%s" as "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+it.each([
+  ['Alex Morgan', 'Alex'],
+  ['Dr Alex Morgan', 'Alex'],
+  ['Prof. Dr. med. Hana Müller', 'Hana'],
+  ['Dr Morgan', 'Dr Morgan'],
+  ['Drew Morgan', 'Drew'],
+  ['A.J. Morgan', 'A.J.'],
+  ['', ''],
+])('derives the first name of "%s" as "%s"', (name, expected) => {
+  expect(getFirstName(name)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { getInviteCode } from '@/lib/navigation/inviteLinks';
 import { findRouteModule } from '@/lib/navigation/modules';
 
 // In foyer://events/1 the first path segment stands where an http URL has its host.
@@ -8,10 +9,12 @@ const URL_PREFIX_PATTERN = /^(https?:\/\/[^/]+|[\w.+-]+:)\/*/;
  * when the router handles `url` itself.
  */
 export function getDeferredPath(url, phase) {
+  if (phase === 'ready') {
+    // A signed-in member accepts an invitation in the switcher.
+    const inviteCode = getInviteCode(url);
+    return inviteCode && `/settings/organisations?invite=${inviteCode}`;
+  }
   const route = url?.replace(URL_PREFIX_PATTERN, '') ?? '';
-  // A signed-in member accepts an invitation in the switcher.
-  if (phase === 'ready')
-    return route.startsWith('sign-in?invite=') ? '/settings/organisations' : null;
   const [routeName] = route.split('?');
   return routeName === 'notifications' || findRouteModule(routeName) ? `/${route}` : null;
 }

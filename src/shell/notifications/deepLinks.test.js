@@ -4,7 +4,7 @@ it.each([
   ['foyer://events/1', 'signedOut', '/events/1'],
   ['foyer:///tasks?taskId=1', 'signedOut', '/tasks?taskId=1'],
   ['https://foyer.example.org/notifications', 'needsTenant', '/notifications'],
-  ['foyer://sign-in?invite=1', 'ready', '/settings/organisations'],
+  ['foyer://sign-in?invite=1', 'ready', '/settings/organisations?invite=1'],
   ['foyer://sign-in?invite=1', 'signedOut', null],
   ['foyer://events/1', 'ready', null],
   ['exp+foyer://expo-development-client/?url=1', 'signedOut', null],

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField } from '@/components/ui';
-import { getFieldErrorMessage } from '@/lib/api/errorMessages';
+import { getFieldErrorMessage, isRetryableError } from '@/lib/api/errorMessages';
 
-import { isRetryableError, useStartSignInMutation } from '../api';
+import { useStartSignInMutation } from '../api';
 import { parseIdentifier } from '../identifier';
 
 /** Requests a sign-in code, then opens `codePathname`. Other props go to the field. */

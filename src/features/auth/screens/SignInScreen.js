@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
+import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink';
 import { Headline, IconLabel, Screen, ScrollContent, Text } from '@/components/ui';
 import { useSessionState } from '@/lib/session/hooks';
 
@@ -13,6 +14,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const { invite = '' } = useLocalSearchParams();
   const hasExpired = useSessionState((state) => state.hasExpired);
+  const isAccountDeleted = useSessionState((state) => state.isAccountDeleted);
   return (
     <Screen header={<BrandHeader />}>
       <ScrollContent gap={14}>
@@ -20,7 +22,12 @@ export function SignInScreen() {
         <View className="pb-3">
           <Headline title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')} />
         </View>
-        {hasExpired && <AlertCard icon="log-out" message={t('auth.signIn.expired')} />}
+        {isAccountDeleted && (
+          <AlertCard icon="check-circle" tone="success" message={t('auth.signIn.accountDeleted')} />
+        )}
+        {hasExpired && !isAccountDeleted && (
+          <AlertCard icon="log-out" message={t('auth.signIn.expired')} />
+        )}
         <IdentifierForm
           initialIdentifier={String(invite)}
           label={t('auth.signIn.field')}
@@ -33,6 +40,7 @@ export function SignInScreen() {
         </Text>
         <View className="min-h-10 flex-[2] items-center justify-end">
           <IconLabel icon="shield" label={t('auth.signIn.privacy')} />
+          <PrivacyPolicyLink />
         </View>
       </ScrollContent>
     </Screen>

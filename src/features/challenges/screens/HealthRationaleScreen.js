@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink';
 import { BackButton, Headline, Screen, ScrollContent } from '@/components/ui';
 import { useSessionState } from '@/lib/session/hooks';
 import { selectSessionPhase } from '@/lib/session/selectors';
@@ -32,6 +33,7 @@ export function HealthRationaleScreen() {
           subtitle={t('challenges.rationale.subtitle')}
         />
         <HealthUsage />
+        <PrivacyPolicyLink />
       </ScrollContent>
     </Screen>
   );

@@ -6,13 +6,12 @@ import { ConfirmSheet, IconCircle, ListRow, Spinner } from '@/components/ui';
 
 import { useRequestDeletionMutation } from '../api';
 
-/** Offers deletion of the member's data in `tenant`, or of the account when there is none. */
-export function DeletionOption({ tenant }) {
+/** `scope` is 'account', or 'tenant' or 'formerTenant' together with `tenant`. */
+export function DeletionOption({ scope, tenant }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useRequestDeletionMutation();
-  const getText = (key) =>
-    t(`privacy.deletion.${tenant ? 'tenant' : 'account'}.${key}`, { name: tenant?.name });
+  const getText = (key) => t(`privacy.deletion.${scope}.${key}`, { name: tenant?.name });
   return (
     <>
       <ListRow

@@ -22,7 +22,9 @@ export function PendingDeletionCard({ request }) {
             {t(`privacy.deletion.${scope}.title`, { name: request.tenantName })}
           </Text>
           <Text variant="caption" weight="bold" color="warning">
-            {t('privacy.deletion.completesOn', { date: formatLongDay(request.completesAt) })}
+            {request.isPostponed
+              ? t('privacy.deletion.postponed')
+              : t('privacy.deletion.completesOn', { date: formatLongDay(request.completesAt) })}
           </Text>
           <Text variant="caption" color="textMuted">
             {t('privacy.deletion.requestedOn', { date: formatLongDay(request.requestedAt) })}

@@ -15,7 +15,7 @@ import { useDeletionRequestsQuery } from '../api';
 import { DeletionOption } from '../components/DeletionOption';
 import { PendingDeletionCard } from '../components/PendingDeletionCard';
 
-function DeletionRequests({ requests }) {
+function DeletionRequests({ requests, formerTenants = [] }) {
   const { t } = useTranslation();
   // A person without an organisation reaches this screen too.
   const tenant = useMembership()?.tenant;
@@ -35,8 +35,13 @@ function DeletionRequests({ requests }) {
       {!isRequested(null) && (
         <Section title={t('privacy.deletion.choose')}>
           <RowGroup>
-            {tenant && !isRequested(tenant.id) && <DeletionOption tenant={tenant} />}
-            <DeletionOption />
+            {tenant && !isRequested(tenant.id) && <DeletionOption scope="tenant" tenant={tenant} />}
+            {formerTenants
+              .filter(({ id }) => !isRequested(id))
+              .map((formerTenant) => (
+                <DeletionOption key={formerTenant.id} scope="formerTenant" tenant={formerTenant} />
+              ))}
+            <DeletionOption scope="account" />
           </RowGroup>
         </Section>
       )}
@@ -57,7 +62,9 @@ export function DeleteDataScreen() {
         errorTitle={t('privacy.deletion.loadFailed')}
         skeleton={<ListSkeleton />}
       >
-        {({ results }) => <DeletionRequests requests={results} />}
+        {({ results, formerTenants }) => (
+          <DeletionRequests requests={results} formerTenants={formerTenants} />
+        )}
       </QueryScroll>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink';
 import {
   Button,
   ListRow,
@@ -58,6 +59,7 @@ export function PrivacyScreen() {
             </RowGroup>
           </Section>
         ))}
+        <PrivacyPolicyLink />
       </ScrollContent>
     </Screen>
   );

@@ -1,29 +1,53 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TenantLogo } from '@/components/TenantLogo';
-import { Button, ListRow } from '@/components/ui';
+import { Button, ConfirmSheet, ListRow } from '@/components/ui';
 
-import { useAcceptInvitationMutation } from '../api';
+import { useAcceptInvitationMutation, useDeclineInvitationMutation } from '../api';
 
 export function InvitationCard({ membership: { id, tenant }, logoSize }) {
   const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const acceptance = useAcceptInvitationMutation();
+  const decline = useDeclineInvitationMutation();
+  const { name } = tenant;
   return (
     <View className="rounded-card bg-surface pb-4">
       <ListRow
-        title={tenant.name}
+        title={name}
         subtitle={t('profile.organisations.invited')}
         leading={<TenantLogo tenant={tenant} size={logoSize} />}
       />
-      <Button
-        label={t('profile.organisations.accept')}
-        accessibilityLabel={t('profile.organisations.acceptFrom', { name: tenant.name })}
-        size="small"
-        className="mx-4"
-        requiresConnection
-        isPending={acceptance.isPending}
-        onPress={() => acceptance.mutate(id)}
+      <View className="flex-row gap-2 px-4">
+        <Button
+          label={t('profile.organisations.decline')}
+          accessibilityLabel={t('profile.organisations.declineFrom', { name })}
+          tone="muted"
+          size="small"
+          className="flex-1"
+          requiresConnection
+          isPending={decline.isPending}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          label={t('profile.organisations.accept')}
+          accessibilityLabel={t('profile.organisations.acceptFrom', { name })}
+          size="small"
+          className="flex-1"
+          requiresConnection
+          isPending={acceptance.isPending}
+          onPress={() => acceptance.mutate(id)}
+        />
+      </View>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('profile.organisations.declineTitle')}
+        message={t('profile.organisations.declineMessage', { name })}
+        confirmLabel={t('profile.organisations.declineConfirm')}
+        onConfirm={() => decline.mutate(id)}
       />
     </View>
   );

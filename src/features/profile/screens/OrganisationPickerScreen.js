@@ -1,14 +1,18 @@
+import { useLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, Headline, Screen, ScrollContent } from '@/components/ui';
 import { getFirstName } from '@/lib/locale/text';
+import { getInviteCode } from '@/lib/navigation/inviteLinks';
 import { useSession, useSessionState } from '@/lib/session/hooks';
+import { listActiveMemberships } from '@/lib/session/selectors';
 import { showToast } from '@/lib/ui/toast';
 
 import { useRefreshAccountMutation } from '../api';
 import { AccountFooter } from '../components/AccountFooter';
+import { InviteLinkCard } from '../components/InviteLinkCard';
 import { OrganisationList } from '../components/OrganisationList';
 
 function NoMembershipState() {
@@ -39,13 +43,15 @@ export function OrganisationPickerScreen() {
   const { t } = useTranslation();
   const { selectTenant } = useSession();
   const account = useSessionState((state) => state.account);
+  const inviteCode = getInviteCode(useLinkingURL());
   if (!account) return null;
 
+  const hasJoined = listActiveMemberships(account).length > 0;
   const name = getFirstName(account.user.displayName);
   const footer = (
     <>
       <AccountFooter />
-      {account.memberships.length === 0 && (
+      {!hasJoined && (
         <Button
           label={t('profile.deleteData')}
           tone="plain"
@@ -59,6 +65,7 @@ export function OrganisationPickerScreen() {
     <Screen footer={footer}>
       <ScrollContent gap={16}>
         <View className="max-h-20 flex-1" />
+        {inviteCode && <InviteLinkCard inviteCode={inviteCode} />}
         {account.memberships.length === 0 ? (
           <NoMembershipState />
         ) : (
@@ -67,7 +74,11 @@ export function OrganisationPickerScreen() {
               title={
                 name ? t('profile.organisations.welcome', { name }) : t('profile.name.welcome')
               }
-              subtitle={t('profile.organisations.question')}
+              subtitle={t(
+                hasJoined
+                  ? 'profile.organisations.question'
+                  : 'profile.organisations.invitedQuestion',
+              )}
             />
             <OrganisationList onSelect={selectTenant} />
           </>

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,10 +6,12 @@ import { Screen, ScreenHeader, ScrollContent } from '@/components/ui';
 import { navigateHome } from '@/lib/navigation/navigation';
 import { useSession } from '@/lib/session/hooks';
 
+import { InviteLinkCard } from '../components/InviteLinkCard';
 import { OrganisationList } from '../components/OrganisationList';
 
 export function OrganisationSwitcherScreen() {
   const { t } = useTranslation();
+  const { invite } = useLocalSearchParams();
   const { selectTenant, syncWithServer } = useSession();
 
   useEffect(() => {
@@ -30,6 +33,7 @@ export function OrganisationSwitcherScreen() {
       }
     >
       <ScrollContent>
+        {Boolean(invite) && <InviteLinkCard inviteCode={String(invite)} />}
         <OrganisationList onSelect={switchTenant} />
       </ScrollContent>
     </Screen>

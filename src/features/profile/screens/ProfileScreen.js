@@ -19,6 +19,7 @@ import { useMembership } from '@/lib/session/hooks';
 
 import { CurrentOrganisationRow } from '../components/CurrentOrganisationRow';
 import { NameSheet } from '../components/NameSheet';
+import { PendingDeletionAlert } from '../components/PendingDeletionAlert';
 import { SignOutSheet } from '../components/SignOutSheet';
 
 const SETTINGS_LINKS = [
@@ -61,6 +62,7 @@ export function ProfileScreen() {
       }
     >
       <ScrollContent ref={scrollRef}>
+        <PendingDeletionAlert />
         <RowGroup>
           <ListRow
             title={user.displayName}
@@ -68,6 +70,11 @@ export function ProfileScreen() {
             subtitleLineCount={1}
             leading={<Avatar name={user.displayName} tone="primary" size={56} />}
             onPress={() => setOpenSheet('name')}
+          />
+          <ListRow
+            icon="mail"
+            title={t('profile.email.action')}
+            onPress={() => router.navigate('/settings/email')}
           />
         </RowGroup>
         <Section title={t('profile.organisation')}>
