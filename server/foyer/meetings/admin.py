@@ -6,13 +6,16 @@ from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
 from django.template.response import TemplateResponse
 from django.urls import reverse
+from django.utils import timezone
 from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.meetings import services
 from foyer.meetings.admin_forms import MeetingForm
 from foyer.meetings.models import ActionItem, Meeting, MeetingResponse, MeetingResponseStatus
+from foyer.meetings.queries import build_upcoming_filter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
@@ -50,7 +53,11 @@ class MeetingAdmin(TenantModelAdmin):
     search_fields = ["title"]
     ordering = ["-starts_at", "-id"]
     actions = ["cancel_meetings"]
-    deletion_warning = "Replies and action items go too. Members are told if it has not ended."
+    deletion_warning = (
+        "If the meeting is not over, everyone who hasn’t declined is told that it is cancelled. "
+        "Tasks that members made from it stay. This can’t be undone."
+    )
+    row_date_attribute = "starts_at"
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Meeting]:
         meetings = super().get_queryset(request)
@@ -78,12 +85,20 @@ class MeetingAdmin(TenantModelAdmin):
 
     @admin.action(description="Cancel selected meetings", permissions=["change"])
     def cancel_meetings(self, request: HttpRequest, meetings: QuerySet) -> TemplateResponse | None:
+        open_meetings = meetings.filter(build_upcoming_filter(timezone.now()), cancelled_at=None)
+        confirmed_responses = MeetingResponse.objects.filter(
+            meeting__in=open_meetings, status=MeetingResponseStatus.CONFIRMED
+        )
         if confirmation := self.render_confirmation(
             request,
             meetings,
             title="Cancel meetings",
             message="Everyone invited who hasn’t declined is told. This cannot be undone.",
             submit_label="Cancel and tell members",
+            effects=[
+                Effect("Meetings that are cancelled", open_meetings, "starts_at"),
+                Effect("Confirmed attendances that end", confirmed_responses),
+            ],
         ):
             return confirmation
         meeting_ids = meetings.order_by("id").values_list("id", flat=True)
@@ -99,6 +114,16 @@ class MeetingAdmin(TenantModelAdmin):
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_meeting(row_id, changes, should_notify=options["notify_members"])
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        return [
+            Effect(
+                "Replies that are deleted too", MeetingResponse.objects.filter(meeting__in=rows)
+            ),
+            Effect(
+                "Action items that are deleted too", ActionItem.objects.filter(meeting__in=rows)
+            ),
+        ]
 
     def delete_model(self, request: HttpRequest, obj: Meeting) -> None:
         services.delete_meeting(obj.id)

@@ -8,6 +8,7 @@ from django.db.models.functions import Coalesce
 from django.http import HttpRequest
 
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.tasks import services
 from foyer.tasks.admin_forms import TaskAssignmentForm, TaskForm
@@ -84,6 +85,15 @@ class TaskAdmin(TenantModelAdmin):
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_assigned_task(row_id, {**changes, **read_due_values(options)})
+
+    def describe_row(self, row: Any) -> str:
+        return f"{row.assignment.title}, for {row.membership}"
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        return [
+            Effect("Open tasks that are withdrawn", rows.filter(done=False, deleted_at=None)),
+            Effect("Completed tasks that are deleted", rows.filter(done=True), "completed_at"),
+        ]
 
     def delete_model(self, request: HttpRequest, obj: Task) -> None:
         services.withdraw_task(obj.id)

@@ -4,7 +4,7 @@ import re
 from contextlib import suppress
 from importlib import import_module
 from io import BytesIO
-from urllib.parse import urlencode
+from urllib.parse import urlencode, urljoin
 from zipfile import ZipFile, is_zipfile
 
 from django.apps import apps
@@ -16,6 +16,7 @@ from factory.django import DjangoModelFactory
 from foyer.accounts.models import User
 from foyer.console.base import TenantModelAdmin
 from foyer.console.saving import ServiceWriteMixin
+from foyer.console.tests.clients import list_messages
 from foyer.tenants.fields import EncryptedJsonField
 from foyer.tenants.models import Membership, Tenant, TenantModel
 from foyer.tenants.queries import get_active_tenant
@@ -123,3 +124,17 @@ def read_text(response):
         archive = ZipFile(BytesIO(content))
         content = b"".join(map(archive.read, archive.namelist()))
     return content.decode(errors="replace")
+
+
+def crawl_urls(client, urls):
+    """Yield each of `urls` and each redirect target once, with its text and its messages."""
+    pending_urls, visited_urls = set(urls), set()
+    while pending_urls:
+        url = pending_urls.pop()
+        visited_urls.add(url)
+        response = client.get(url)
+        location = response.get("Location", "")
+        yield url, " ".join([read_text(response), location, *list_messages(response)])
+        # Otherwise the next page would show this response's messages.
+        client.cookies.pop("messages", None)
+        pending_urls |= {urljoin(url, location)} - visited_urls

@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 
 import pytest
+from django.urls.converters import UUIDConverter
 
 from foyer.accounts.models import User
 from foyer.challenges.models import ChallengeEntry
@@ -24,6 +25,7 @@ from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory, UserFactory
 
 OPERATOR_MODELS = [model for model in ADMINS if isinstance(ADMINS[model], OperatorModelAdmin)]
+SECRET_PATTERN = re.compile(f"{MARKER}|{UUIDConverter.regex}")
 
 
 @dataclass
@@ -39,11 +41,10 @@ class MarkedTenant:
         """Return those of `urls` whose response holds the marker, or an id not in the URL."""
         secrets = {MARKER, *(str(row.pk) for row in self.rows.values())}
         secrets |= {str(row["id"]) for rows in self.dump_rows().values() for row in rows}
-        texts = {url: crawling.read_text(client.get(url, follow=True)) for url in urls}
         return {
             url
-            for url, text in texts.items()
-            if any(secret in text and secret not in url for secret in secrets)
+            for url, text in crawling.crawl_urls(client, urls)
+            if any(secret not in url for secret in secrets & set(SECRET_PATTERN.findall(text)))
         }
 
 
@@ -63,6 +64,11 @@ def list_statuses(client, urls):
     return {client.get(url).status_code for url in urls}
 
 
+def test_sidebar_does_not_reveal_other_tenant(console_client, marked_tenant):
+    assert marked_tenant.list_revealing_urls(console_client, {"/admin/"}) == set()
+
+
+@pytest.mark.usefixtures("without_sidebar")
 def test_no_page_reveals_other_tenant(console_client, marked_tenant):
     urls = {"/admin/"} | list_all_view_urls(marked_tenant.rows)
     urls |= list_all_view_urls(crawling.create_rows())
@@ -74,6 +80,7 @@ def test_no_page_reveals_other_tenant(console_client, marked_tenant):
     assert marked_tenant.list_revealing_urls(console_client, urls) == set()
 
 
+@pytest.mark.usefixtures("without_sidebar")
 def test_marked_rows_are_listed_for_their_own_administrator(marked_tenant):
     """Without this, a factory row that its admin never lists would pass the test above."""
     client = create_console_client(marked_tenant.administrator.user)
@@ -91,6 +98,7 @@ def test_marker_is_detected_in_page_and_exports(marked_tenant):
     assert marked_tenant.list_revealing_urls(client, urls) == urls
 
 
+@pytest.mark.usefixtures("without_sidebar")
 def test_no_view_changes_other_tenant(console_client, marked_tenant):
     expected_rows = marked_tenant.dump_rows()
 
@@ -100,6 +108,7 @@ def test_no_view_changes_other_tenant(console_client, marked_tenant):
     assert marked_tenant.dump_rows() == expected_rows
 
 
+@pytest.mark.usefixtures("without_sidebar")
 def test_no_bulk_action_reaches_other_tenant(console_client, marked_tenant):
     expected_rows = marked_tenant.dump_rows()
     request = console_client.get("/admin/").wsgi_request
@@ -121,6 +130,7 @@ def test_every_view_requires_sign_in(marked_tenant):
         assert client.get(url).url.startswith("/admin/login/"), url
 
 
+@pytest.mark.usefixtures("without_sidebar")
 def test_operator_cannot_open_tenant_views(marked_tenant):
     client = create_console_client(UserFactory(is_operator=True))
     urls = list_all_view_urls(marked_tenant.rows, TENANT_ADMIN_MODELS)
@@ -134,6 +144,7 @@ def test_administrator_cannot_open_operator_views(console_client):
     assert list_statuses(console_client, urls) == {403}
 
 
+@pytest.mark.usefixtures("without_sidebar")
 def test_disabled_module_closes_its_views(console_client, tenant):
     models = [model for model in TENANT_ADMIN_MODELS if ADMINS[model].module]
     urls = list_all_view_urls(crawling.create_rows(), models)

@@ -14,11 +14,13 @@ from django.views.decorators.http import require_POST
 from unfold.decorators import display
 
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.console.exports import ExportMixin
 from foyer.console.site import redirect_back
 from foyer.core.writes import Values
 from foyer.members import services
 from foyer.members.admin.filters import GroupFilter, StatusFilter
+from foyer.members.admin.removal import list_removal_effects
 from foyer.members.admin_forms import MembershipForm
 from foyer.members.groups import add_to_group, remove_from_group
 from foyer.members.importing.views import preview_member_list, upload_member_list
@@ -80,10 +82,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     search_fields = ["name__unaccent", "email"]
     readonly_fields = ["get_name", "get_email"]
     actions = [resend_selected, *ExportMixin.actions]
-    deletion_warning = (
-        "They lose access at once, and their places and bookings are freed. "
-        "Their past form answers and visits are kept."
-    )
+    deletion_warning = "They lose access at once. What they did in the past is kept."
     custom_urls = (
         ("import/", "member_import", upload_member_list),
         ("import/<uuid:id>/", "member_import_preview", preview_member_list),
@@ -126,6 +125,9 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_membership(row_id, changes)
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        return list_removal_effects(rows)
 
     def delete_model(self, request: HttpRequest, obj: Membership) -> None:
         services.remove_membership(obj)
