@@ -1,5 +1,13 @@
-import { findResource, getSlot, getTomorrow, openTomorrowSlots } from './support/bookings';
-import { expect, getVisibleText, test } from './support/fixtures';
+import { API_URL } from './support/addresses';
+import {
+  findResource,
+  getSlot,
+  getTenantDay,
+  openTomorrowSlots,
+  selectDay,
+} from './support/bookings';
+import { CONSOLE_VIEWPORT, signInToConsole } from './support/console';
+import { expect, getButton, getVisibleText, test } from './support/fixtures';
 
 test('acceptance 5: a slot booked by one member is unavailable to another', async ({
   page,
@@ -18,18 +26,18 @@ test('acceptance 5: a slot booked by one member is unavailable to another', asyn
   await expect(getSlot(page, '11:00')).toBeEnabled();
 });
 
-test('books two consecutive slots as one booking', async ({ page, demo }) => {
+test('books the range between two slots as one booking', async ({ page, demo }) => {
   await demo.openApp('tomas', '/bookings');
   await openTomorrowSlots(page, 'Committee room');
 
   await getSlot(page, '14:00').click();
-  await getSlot(page, '15:00').click();
-  await page.getByRole('button', { name: /^Book \w+ 14:00–16:00$/ }).click();
+  await getSlot(page, '16:00').click();
+  await page.getByRole('button', { name: /^Book \w+ 14:00–17:00$/ }).click();
   await expect(getVisibleText(page, 'Confirmed')).toBeVisible();
   await page.goBack();
   await page.getByRole('radio', { name: 'My bookings' }).click();
 
-  await expect(getVisibleText(page, 'Tomorrow · 14:00–16:00')).toBeVisible();
+  await expect(getVisibleText(page, 'Tomorrow · 14:00–17:00')).toBeVisible();
 });
 
 test('reports a slot taken during the request and refreshes the grid', async ({ page, demo }) => {
@@ -59,8 +67,44 @@ test('cancelling a booking frees its slot', async ({ page, demo }) => {
 
   await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
   const { id } = await findResource(lena, 'Committee room');
-  const { results } = await lena.callApi('GET', `/resources/${id}/slots?date=${getTomorrow()}`);
+  const { results } = await lena.callApi('GET', `/resources/${id}/slots?date=${getTenantDay(1)}`);
   expect(results.find(({ startsAt }) => startsAt.includes('T10:00')).isAvailable).toBe(true);
+});
+
+test('a room closed at weekends and for a holiday has no slot then', async ({ page, demo }) => {
+  const nextDays = [1, 2, 3, 4, 5, 6, 7].map(getTenantDay);
+  const [sunday, wednesday] = [0, 3].map((weekday) =>
+    nextDays.find((day) => new Date(day).getUTCDay() === weekday),
+  );
+  await page.setViewportSize(CONSOLE_VIEWPORT);
+  await signInToConsole(page, demo.emails.lena, '/admin/bookings/resource/add/');
+  await page.getByLabel('Name').fill('Attic');
+  await page.getByLabel('Closed on Saturday').check();
+  await page.getByLabel('Closed on Sunday').check();
+  await getButton(page, 'Save').click();
+  await page.getByText('added successfully').waitFor();
+  await page.goto(`${API_URL}/admin/bookings/closure/add/`);
+  await page.locator('select[name=resource]').selectOption('Attic');
+  await page.getByLabel('Reason').fill('bank holiday');
+  await page.getByLabel('First day').fill(wednesday);
+  await page.getByLabel('Last day').fill(wednesday);
+  await getButton(page, 'Save').click();
+  await page.getByText('added successfully').waitFor();
+  const member = await demo.openApp('tomas', '/bookings');
+  const { id: resourceId } = await findResource(member, 'Attic');
+  await getVisibleText(page, 'Attic').click();
+  await getButton(page, 'Choose a time').waitFor();
+
+  for (const [day, expectedText] of [
+    [sunday, 'Closed'],
+    [wednesday, 'Closed: bank holiday'],
+  ]) {
+    await selectDay(page, day);
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expect(getSlot(page, '12:00')).toBeHidden();
+    const body = { resourceId, startsAt: `${day}T12:00:00Z`, endsAt: `${day}T13:00:00Z` };
+    await expect(member.callApi('POST', '/bookings', body)).rejects.toThrow(/slot_invalid/);
+  }
 });
 
 test.describe('on a phone in another time zone', () => {

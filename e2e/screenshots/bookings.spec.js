@@ -1,4 +1,10 @@
-import { findResource, getSlot, openTomorrowSlots } from '../support/bookings';
+import {
+  findResource,
+  getSlot,
+  getTenantDay,
+  openTomorrowSlots,
+  selectDay,
+} from '../support/bookings';
 import { getVisibleText, test } from '../support/fixtures';
 import {
   captureScreen,
@@ -13,6 +19,8 @@ const LONG_NAME =
 test('resource list', async ({ page, demo }) => {
   await demo.openApp('alex', '/bookings');
   await getVisibleText(page, 'Committee room').waitFor();
+  await selectDay(page, getTenantDay(2));
+  await getVisibleText(page, 'Closed: floor repairs').waitFor();
   await captureStates(page, 'bookings', {
     apiPath: '/resources',
     empty: { text: 'Nothing to book yet' },
@@ -26,7 +34,7 @@ test('slot grid', async ({ page, demo }) => {
   await getSlot(page, '14:00').click();
   await captureStates(page, 'booking-slots', {
     apiPath,
-    empty: { text: 'No slots left on this day' },
+    empty: { text: 'No slots left' },
   });
   await captureWithRoute(page, 'booking-slots-long-title', {
     apiPath,
@@ -47,6 +55,22 @@ test('slot grid with shared capacity and overnight hours', async ({ page, demo }
   await getSlot(page, '23:00').click();
   await getSlot(page, '00:00').click();
   await captureScreen(page, 'booking-slots-overnight');
+});
+
+test.describe('workplace', () => {
+  test.use({ organisations: 'workplace' });
+
+  test('booking of several days', async ({ page, demo }) => {
+    await demo.openApp('alex', '/bookings');
+    await getVisibleText(page, 'Camera kit').click();
+    const days = page.locator('#root').getByRole('checkbox');
+    await days.nth(1).click();
+    await days.nth(4).click();
+    await captureScreen(page, 'booking-days');
+    await page.getByRole('button', { name: /^Book 4 days/ }).click();
+    await getVisibleText(page, 'Confirmed').waitFor();
+    await captureScreen(page, 'booking-of-days');
+  });
 });
 
 test('own bookings', async ({ page, demo }) => {

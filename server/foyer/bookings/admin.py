@@ -1,45 +1,123 @@
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from django.contrib import admin, messages
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.template.response import TemplateResponse
 from django.utils import timezone
 
-from foyer.bookings import services
-from foyer.bookings.models import Booking, Resource
-from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.bookings import resources, services
+from foyer.bookings.admin_forms import ConflictConfirmationForm, ResourceForm
+from foyer.bookings.conflicts import BookingConflictError
+from foyer.bookings.models import Booking, Closure, Resource
+from foyer.bookings.queries import build_natural_name, list_current_resources
+from foyer.bookings.weekdays import WEEKDAYS
+from foyer.console.base import TenantModelAdmin
+from foyer.console.exports import ExportMixin
+from foyer.console.form_input import FormInput
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
-@admin.register(Resource)
-class ResourceAdmin(TenantModelAdmin):
+class BookingsModelAdmin(TenantModelAdmin):
+    """Offers current resources as choices, and names the bookings that saving would cancel."""
+
     module = Module.BOOKINGS
-    list_display = ["name", "type", "open_from", "open_to", "slot_minutes", "capacity"]
-    list_filter = ["type"]
+    change_form_before_template = "bookings/conflicts.html"
+
+    def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        if db_field.related_model is Resource:
+            kwargs["queryset"] = list_current_resources().order_by(build_natural_name())
+            kwargs["empty_label"] = "Everything" if db_field.blank else "Choose a resource"
+        return super().formfield_for_foreignkey(db_field, request, **kwargs)
+
+    def write_form(self, actor: Membership, form_input: FormInput) -> None:
+        try:
+            super().write_form(actor, form_input)
+        except BookingConflictError as error:
+            cast(ConflictConfirmationForm, form_input.form).conflict = error
+            raise
+
+
+class ResourceStatusFilter(admin.SimpleListFilter):
+    title = "status"
+    parameter_name = "status"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+        return [("archived", "Archived")]
+
+    def choices(self, changelist: Any) -> Any:
+        default_choice, *other_choices = super().choices(changelist)
+        return [{**default_choice, "display": "In use"}, *other_choices]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[Resource]) -> QuerySet[Resource]:
+        return queryset.filter(archived_at__isnull=self.value() != "archived")
+
+
+@admin.register(Resource)
+class ResourceAdmin(BookingsModelAdmin):
+    form = ResourceForm
+    list_display = ["name", "type", "format_hours", "slot_minutes", "capacity"]
+    list_filter = [ResourceStatusFilter, "type"]
     search_fields = ["name"]
-    ordering = ["name", "id"]
+    ordering = [build_natural_name().asc(), "id"]
+    actions = ["restore_selected"]
     fieldsets = [
-        (None, {"fields": ["name", "type", "description", "site"]}),
-        (
-            "Slots",
-            {
-                "fields": ["open_from", "open_to", "slot_minutes", "capacity"],
-                "description": "Changing these keeps the bookings that members already have.",
-            },
-        ),
+        (None, {"fields": ["name", "type", "description", "site", "audience_group_ids"]}),
+        ("Hours", {"fields": ["open_from", "open_to", "weekday_hours"]}),
+        ("Slots", {"fields": ["slot_minutes", "capacity", "horizon_days", "member_booking_limit"]}),
     ]
+    deletion_warning = (
+        "Bookings that have not ended are cancelled, and their members are told. "
+        "A resource that has ever been booked is archived, so its history stays."
+    )
+
+    @admin.display(description="Hours")
+    def format_hours(self, resource: Resource) -> str:
+        exceptions = [
+            f"{weekday[:3].title()} {'–'.join(resource.weekday_hours[weekday] or ['closed'])}"
+            for weekday in WEEKDAYS
+            if weekday in resource.weekday_hours
+        ]
+        return ", ".join([f"{resource.open_from:%H:%M}–{resource.open_to:%H:%M}", *exceptions])
+
+    @admin.action(description="Restore selected from the archive", permissions=["change"])
+    def restore_selected(self, request: HttpRequest, queryset: QuerySet[Resource]) -> None:
+        for resource_id in queryset.order_by("id").values_list("id", flat=True):
+            resources.restore_resource(resource_id)
+        self.message_user(request, "Members can book the selected resources.")
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Resource:
-        return services.create_resource(values)
+        return resources.create_resource(values)
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
-        services.update_resource(row_id, changes)
+        resources.update_resource(row_id, changes, options["confirmed_digest"])
 
     def delete_model(self, request: HttpRequest, obj: Resource) -> None:
-        services.delete_resource(obj.id)
+        resources.delete_resource(obj.id)
+
+
+@admin.register(Closure)
+class ClosureAdmin(BookingsModelAdmin):
+    form = ConflictConfirmationForm
+    fields = ["resource", "reason", "starts_on", "ends_on"]
+    list_display = ["reason", "resource", "starts_on", "ends_on"]
+    list_select_related = ["resource"]
+    empty_value_display = "Everything"
+    search_fields = ["reason", "resource__name"]
+    ordering = ["-starts_on", "-id"]
+    deletion_warning = "Those days can be booked again. Cancelled bookings stay cancelled."
+
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Closure:
+        return resources.create_closure(values, options["confirmed_digest"])
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        resources.update_closure(row_id, changes, options["confirmed_digest"])
+
+    def delete_model(self, request: HttpRequest, obj: Closure) -> None:
+        resources.delete_closure(obj.id)
 
 
 class BookingPeriodFilter(admin.SimpleListFilter):
@@ -54,15 +132,15 @@ class BookingPeriodFilter(admin.SimpleListFilter):
 
 
 @admin.register(Booking)
-class BookingAdmin(ReadOnlyExportAdmin):
-    module = Module.BOOKINGS
-    list_display = ["resource", "membership", "starts_at", "ends_at", "status"]
+class BookingAdmin(ExportMixin, BookingsModelAdmin):
+    fields = ["resource", "membership", "starts_at", "ends_at"]
+    list_display = [*fields, "status"]
     list_display_links = None
     list_filter = [BookingPeriodFilter, "status", "resource"]
     list_select_related = ["resource", "membership__user"]
     search_fields = ["resource__name", "membership__name"]
     ordering = ["-starts_at", "-id"]
-    actions = ["cancel_selected", *ReadOnlyExportAdmin.actions]
+    actions = ["cancel_selected", *ExportMixin.actions]
     export_columns = [
         ("Resource", lambda booking: booking.resource.name),
         ("Member", lambda booking: str(booking.membership)),
@@ -71,12 +149,31 @@ class BookingAdmin(ReadOnlyExportAdmin):
         ("Status", lambda booking: booking.get_status_display()),
     ]
 
-    @admin.action(description="Cancel selected and notify their members", permissions=["view"])
-    def cancel_selected(self, request: HttpRequest, queryset: QuerySet[Booking]) -> None:
-        selected_count = queryset.count()
-        cancelled_count = services.cancel_bookings_as_admin(queryset)
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def create_row(self, actor: Membership, values: Values, options: Values) -> Booking:
+        return services.create_booking_as_admin(actor, values)
+
+    @admin.action(description="Cancel selected bookings", permissions=["view"])
+    def cancel_selected(self, request: HttpRequest, bookings: QuerySet) -> TemplateResponse | None:
+        if confirmation := self.render_confirmation(
+            request,
+            bookings,
+            title="Cancel bookings",
+            message="Their members will be told. Those that have started stay.",
+            submit_label="Cancel and tell members",
+        ):
+            return confirmation
+        selected_count = bookings.count()
+        upcoming_bookings = bookings.filter(starts_at__gt=timezone.now())
+        cancelled_count = services.cancel_bookings_as_admin(upcoming_bookings)
         message = f"Cancelled {cancelled_count} of {selected_count}."
         if cancelled_count == selected_count:
             messages.success(request, message)
         else:
             messages.warning(request, f"{message} The rest had started or were already cancelled.")
+        return None

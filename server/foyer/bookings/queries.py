@@ -1,12 +1,13 @@
 from datetime import datetime
-from typing import NamedTuple
 
 from django.db.models import Q, QuerySet
+from django.db.models.functions import Collate
 
 from foyer.bookings.models import Booking, BookingStatus, Resource
-from foyer.bookings.slots import Slot
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Membership, build_audience_filter
 
+# Created by this app's migration.
+NATURAL_COLLATION = "foyer_natural"
 RESOURCE_FIELDS = (
     "type",
     "name",
@@ -14,7 +15,9 @@ RESOURCE_FIELDS = (
     "slot_minutes",
     "open_from",
     "open_to",
+    "weekday_hours",
     "capacity",
+    "horizon_days",
 )
 BOOKING_FIELDS = (
     "starts_at",
@@ -24,22 +27,25 @@ BOOKING_FIELDS = (
     "resource__type",
     "resource__description",
     "resource__site",
+    "resource__archived_at",
 )
 
 
-class SlotOccupancy(NamedTuple):
-    slot: Slot
-    remaining_capacity: int
-    has_own_booking: bool
+def list_current_resources() -> QuerySet[Resource]:
+    return Resource.objects.filter(archived_at=None)
 
 
 def list_visible_resources(membership: Membership) -> QuerySet[Resource]:
-    """Resources have no audience, so every member of the tenant sees all of them."""
-    return Resource.objects.all()
+    return list_current_resources().filter(build_audience_filter(membership))
 
 
 def list_resource_summaries(membership: Membership) -> QuerySet[Resource]:
     return list_visible_resources(membership).only(*RESOURCE_FIELDS)
+
+
+def build_natural_name() -> Collate:
+    """Return an expression that sorts "Desk 2" before "Desk 10"."""
+    return Collate("name", NATURAL_COLLATION)
 
 
 def list_visible_bookings(membership: Membership) -> QuerySet[Booking]:
@@ -61,27 +67,3 @@ def list_upcoming_bookings(membership: Membership, now: datetime) -> QuerySet[Bo
 def list_past_bookings(membership: Membership, now: datetime) -> QuerySet[Booking]:
     """Return the bookings that have ended or are cancelled."""
     return list_bookings_with_resource(membership).exclude(build_upcoming_filter(now))
-
-
-def list_slot_occupancies(
-    membership: Membership, resource: Resource, slots: list[Slot]
-) -> list[SlotOccupancy]:
-    """Count the confirmed bookings that overlap each of `slots`, which are in order."""
-    if not slots:
-        return []
-    bookings = Booking.objects.filter(
-        resource_id=resource.id,
-        status=BookingStatus.CONFIRMED,
-        starts_at__lt=slots[-1].ends_at,
-        ends_at__gt=slots[0].starts_at,
-    ).values_list("membership_id", "starts_at", "ends_at")
-    occupancies = []
-    for slot in slots:
-        membership_ids = [
-            membership_id
-            for membership_id, starts_at, ends_at in bookings
-            if starts_at < slot.ends_at and ends_at > slot.starts_at
-        ]
-        remaining_capacity = max(resource.capacity - len(membership_ids), 0)
-        occupancies.append(SlotOccupancy(slot, remaining_capacity, membership.id in membership_ids))
-    return occupancies

@@ -1,14 +1,20 @@
 from datetime import date, datetime
+from typing import Literal
 from uuid import UUID
 
+from msgspec.structs import asdict
+
 from foyer.bookings.models import Booking, BookingStatus, Resource, ResourceType
-from foyer.bookings.queries import SlotOccupancy
+from foyer.bookings.occupancy import SlotOccupancy
+from foyer.bookings.schedules import Schedule
 from foyer.core.responses import ApiStruct, Page
 from foyer.locations.responses import SiteResponse, build_site_response
 
+SlotState = Literal["free", "own", "unavailable"]
+
 
 class ResourceResponse(ApiStruct):
-    """`openFrom` and `openTo` are wall-clock times (HH:MM) in the tenant's zone."""
+    """`openFrom` and `openTo` are the usual hours (HH:MM) in the tenant's zone."""
 
     id: UUID
     type: ResourceType
@@ -20,8 +26,23 @@ class ResourceResponse(ApiStruct):
     capacity: int
 
 
+class ResourceDayResponse(ResourceResponse):
+    """A resource on one day, with a state per slot. Times have the tenant's UTC offset.
+
+    `closureReason` is null on a weekday without hours. `lastDate` is the last bookable day.
+    """
+
+    is_closed: bool
+    closure_reason: str | None
+    last_date: date
+    slot_states: list[SlotState]
+    free_from: datetime | None
+    own_from: datetime | None
+
+
 class ResourcePage(Page):
-    results: list[ResourceResponse]
+    date: date
+    results: list[ResourceDayResponse]
 
 
 class SlotResponse(ApiStruct):
@@ -33,12 +54,20 @@ class SlotResponse(ApiStruct):
 
 
 class SlotPage(Page):
-    """All slots of `date`, with the tenant's UTC offset. `firstDate` is the first bookable day."""
+    """All slots of `date`, with the tenant's UTC offset.
+
+    `firstDate` and `lastDate` are the first and the last bookable day. For a resource that is
+    booked by the day, `followingSlots` has the slots of the next days.
+    """
 
     resource: ResourceResponse
     first_date: date
+    last_date: date
     date: date
+    is_closed: bool
+    closure_reason: str | None
     results: list[SlotResponse]
+    following_slots: list[SlotResponse]
 
 
 class BookingResponse(ApiStruct):
@@ -52,6 +81,7 @@ class BookingResponse(ApiStruct):
     ends_at: datetime
     status: BookingStatus
     can_cancel: bool
+    is_resource_archived: bool
 
 
 class BookingPage(Page):
@@ -84,6 +114,28 @@ def build_slot_response(occupancy: SlotOccupancy, local_now: datetime) -> SlotRe
     )
 
 
+def get_slot_state(slot: SlotResponse) -> SlotState:
+    if slot.has_own_booking:
+        return "own"
+    return "free" if slot.is_available else "unavailable"
+
+
+def build_resource_day_response(
+    schedule: Schedule, day: date, occupancies: list[SlotOccupancy], local_now: datetime
+) -> ResourceDayResponse:
+    slots = [build_slot_response(occupancy, local_now) for occupancy in occupancies]
+    own_slots = [slot for slot in slots if slot.has_own_booking and slot.ends_at > local_now]
+    return ResourceDayResponse(
+        **asdict(build_resource_response(schedule.resource)),
+        is_closed=schedule.get_hours(day) is None,
+        closure_reason=schedule.get_closure_reason(day),
+        last_date=schedule.last_day,
+        slot_states=list(map(get_slot_state, slots)),
+        free_from=next((slot.starts_at for slot in slots if slot.is_available), None),
+        own_from=own_slots[0].starts_at if own_slots else None,
+    )
+
+
 def build_booking_response(booking: Booking, now: datetime) -> BookingResponse:
     resource = booking.resource
     return BookingResponse(
@@ -97,4 +149,5 @@ def build_booking_response(booking: Booking, now: datetime) -> BookingResponse:
         ends_at=booking.ends_at,
         status=BookingStatus(booking.status),
         can_cancel=booking.status == BookingStatus.CONFIRMED and now < booking.starts_at,
+        is_resource_archived=resource.archived_at is not None,
     )

@@ -1,11 +1,14 @@
-from datetime import timedelta
 from typing import Any
 
 from rest_framework import serializers
 
+from foyer.bookings.models import validate_booking_period
 from foyer.core.serializers import BoundedDateField, BoundedDateTimeField
+from foyer.core.writes import attribute_errors_to
 
-MAX_BOOKING_DURATION = timedelta(days=7)
+
+class ResourceQuerySerializer(serializers.Serializer):
+    date = BoundedDateField(required=False, help_text="A day in the tenant's zone. Default: today.")
 
 
 class SlotQuerySerializer(serializers.Serializer):
@@ -25,10 +28,6 @@ class BookingSerializer(serializers.Serializer):
     endsAt = BoundedDateTimeField(source="ends_at")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        duration = attrs["ends_at"] - attrs["starts_at"]
-        if duration <= timedelta():
-            raise serializers.ValidationError({"endsAt": "The end must be after the start."})
-        if duration > MAX_BOOKING_DURATION:
-            message = f"A booking can last up to {MAX_BOOKING_DURATION.days} days."
-            raise serializers.ValidationError({"endsAt": message})
+        with attribute_errors_to("endsAt"):
+            validate_booking_period(attrs["starts_at"], attrs["ends_at"])
         return attrs

@@ -4,17 +4,25 @@ A day's slots run from its opening to the next closing, which can be after midni
 """
 
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta, tzinfo
 from itertools import pairwise
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 MINUTES_PER_DAY = 24 * 60
+ONE_DAY = timedelta(days=1)
 
 
 class Slot(NamedTuple):
     starts_at: datetime
     ends_at: datetime
+
+
+def resolve_wall_time(wall_time: datetime) -> datetime:
+    """Return the UTC instant of `wall_time`, or of the clock change that skips it."""
+    while wall_time.replace(fold=1).astimezone(UTC) < wall_time.astimezone(UTC):
+        wall_time += timedelta(minutes=1)
+    return wall_time.astimezone(UTC)
 
 
 @dataclass(frozen=True)
@@ -29,6 +37,11 @@ class OpeningHours:
         hours = self.open_to.hour - self.open_from.hour
         minutes = self.open_to.minute - self.open_from.minute
         return (hours * 60 + minutes) % MINUTES_PER_DAY or MINUTES_PER_DAY
+
+    def get_open_period(self, day: date, zone: tzinfo) -> Slot:
+        opening_time = datetime.combine(day, self.open_from, zone)
+        closing_time = opening_time + timedelta(minutes=self.open_minutes)
+        return Slot(resolve_wall_time(opening_time), resolve_wall_time(closing_time))
 
 
 def list_boundary_instants(wall_time: datetime, slot_length: timedelta) -> list[datetime]:
@@ -50,7 +63,7 @@ def list_day_slots(hours: OpeningHours, day: date, zone: ZoneInfo) -> list[Slot]
     # Adding to a datetime with a ZoneInfo is wall-clock arithmetic.
     opening_time = datetime.combine(day, hours.open_from, zone)
     wall_times = [opening_time + index * slot_length for index in range(slot_count + 1)]
-    opens_at, closes_at = wall_times[0].astimezone(UTC), wall_times[-1].astimezone(UTC)
+    opens_at, closes_at = resolve_wall_time(wall_times[0]), resolve_wall_time(wall_times[-1])
     inner_boundaries = [
         instant
         for wall_time in wall_times
@@ -60,33 +73,11 @@ def list_day_slots(hours: OpeningHours, day: date, zone: ZoneInfo) -> list[Slot]
     return [Slot(*pair) for pair in pairwise(sorted({opens_at, *inner_boundaries, closes_at}))]
 
 
+def list_days(first_day: date, last_day: date) -> list[date]:
+    return [first_day + timedelta(days=offset) for offset in range((last_day - first_day).days + 1)]
+
+
 def list_days_around(starts_at: datetime, ends_at: datetime, zone: ZoneInfo) -> list[date]:
     """Return the local days of the interval, with one more before and after."""
-    first_day = starts_at.astimezone(zone).date()
-    day_span = (ends_at.astimezone(zone).date() - first_day).days
-    return [first_day + timedelta(days=offset) for offset in range(-1, day_span + 2)]
-
-
-def find_consecutive_slots(
-    hours: OpeningHours, starts_at: datetime, ends_at: datetime, zone: ZoneInfo
-) -> list[Slot]:
-    """Return the slots that cover the interval exactly, or [] if there are no such slots."""
-    # Python compares and subtracts datetimes of one zone as wall-clock times.
-    starts_at, ends_at = starts_at.astimezone(UTC), ends_at.astimezone(UTC)
-    slots = [
-        slot
-        for day in list_days_around(starts_at, ends_at, zone)
-        for slot in list_day_slots(hours, day, zone)
-        if starts_at <= slot.starts_at and slot.ends_at <= ends_at
-    ]
-    covered_duration = sum((slot.ends_at - slot.starts_at for slot in slots), timedelta())
-    return slots if covered_duration == ends_at - starts_at else []
-
-
-def find_first_bookable_day(hours: OpeningHours, now: datetime, zone: ZoneInfo) -> date:
-    """Return yesterday, today or tomorrow: the first with a slot that has not started."""
-    yesterday, today, tomorrow = list_days_around(now, now, zone)
-    for day in (yesterday, today):
-        if any(slot.starts_at > now for slot in list_day_slots(hours, day, zone)):
-            return day
-    return tomorrow
+    first_day, last_day = starts_at.astimezone(zone).date(), ends_at.astimezone(zone).date()
+    return list_days(first_day - ONE_DAY, last_day + ONE_DAY)

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -7,7 +8,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.bookings import queries, responses, serializers, services
-from foyer.bookings.slots import find_first_bookable_day, list_day_slots
+from foyer.bookings.occupancy import load_occupancies
+from foyer.bookings.schedules import load_schedules
+from foyer.bookings.slots import MINUTES_PER_DAY, ONE_DAY
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.validation import validate_body, validate_query
 from foyer.tenants.models import Membership
@@ -16,6 +19,7 @@ from foyer.tenants.views import TenantView
 
 # The app groups resources by type, so one page should normally hold all of them.
 RESOURCE_PAGE_SIZE = 100
+FOLLOWING_SLOTS_PERIOD = timedelta(days=14)
 
 
 def render_booking(membership: Membership, booking_id: UUID, status: int = 200) -> Response:
@@ -28,14 +32,31 @@ class ResourceListView(TenantView):
 
     @extend_schema(
         operation_id="listResources",
-        parameters=[CURSOR_PARAMETER],
+        parameters=[serializers.ResourceQuerySerializer, CURSOR_PARAMETER],
         responses=responses.ResourcePage,
     )
     def get(self, request: Request) -> Response:
-        resources = queries.list_resource_summaries(self.membership)
-        page, next_url = paginate_rows(request, resources, ("name", "id"), RESOURCE_PAGE_SIZE)
-        results = [responses.build_resource_response(resource) for resource in page]
-        return Response(responses.ResourcePage(results=results, next=next_url))
+        """List the resources in natural order, each with its free time on `date`."""
+        local_now = timezone.localtime(timezone=self.membership.tenant.zone_info)
+        query = validate_query(request, serializers.ResourceQuerySerializer)
+        day = query.get("date", local_now.date())
+        resources = queries.list_resource_summaries(self.membership).annotate(
+            natural_name=queries.build_natural_name()
+        )
+        ordering = ("natural_name", "id")
+        page, next_url = paginate_rows(request, resources, ordering, RESOURCE_PAGE_SIZE)
+        schedules = load_schedules(self.membership.tenant, page, local_now)
+        occupancies = load_occupancies(
+            self.membership,
+            {schedule.resource: schedule.list_offered_slots(day, day) for schedule in schedules},
+        )
+        results = [
+            responses.build_resource_day_response(
+                schedule, day, occupancies[schedule.resource], local_now
+            )
+            for schedule in schedules
+        ]
+        return Response(responses.ResourcePage(date=day, results=results, next=next_url))
 
 
 class SlotListView(TenantView):
@@ -50,18 +71,26 @@ class SlotListView(TenantView):
         """List the slots from the day's opening to its closing, which can be after midnight."""
         requested_day = validate_query(request, serializers.SlotQuerySerializer).get("date")
         resource = get_object_or_404(queries.list_resource_summaries(self.membership), id=id)
-        zone = self.membership.tenant.zone_info
-        local_now = timezone.localtime(timezone=zone)
-        first_day = find_first_bookable_day(resource.opening_hours, local_now, zone)
+        local_now = timezone.localtime(timezone=self.membership.tenant.zone_info)
+        [schedule] = load_schedules(self.membership.tenant, [resource], local_now)
+        first_day = schedule.find_first_bookable_day(local_now)
         day = requested_day or first_day
-        slots = list_day_slots(resource.opening_hours, day, zone)
-        occupancies = queries.list_slot_occupancies(self.membership, resource, slots)
+        day_slots = schedule.list_offered_slots(day, day)
+        later_slots = []
+        if resource.slot_minutes == MINUTES_PER_DAY:
+            later_slots = schedule.list_offered_slots(day + ONE_DAY, day + FOLLOWING_SLOTS_PERIOD)
+        occupancies = load_occupancies(self.membership, {resource: day_slots + later_slots})
+        slots = [responses.build_slot_response(item, local_now) for item in occupancies[resource]]
         return Response(
             responses.SlotPage(
                 resource=responses.build_resource_response(resource),
                 first_date=first_day,
+                last_date=schedule.last_day,
                 date=day,
-                results=[responses.build_slot_response(item, local_now) for item in occupancies],
+                is_closed=schedule.get_hours(day) is None,
+                closure_reason=schedule.get_closure_reason(day),
+                results=slots[: len(day_slots)],
+                following_slots=slots[len(day_slots) :],
                 next=None,
             )
         )
@@ -96,7 +125,8 @@ class BookingListView(TenantView):
     def post(self, request: Request) -> Response:
         """Book consecutive slots, all or none.
 
-        Answer 409 `slot_taken` or `slot_already_booked`, or 400 `slot_in_past` or `slot_invalid`.
+        Answer 409 `slot_taken`, `slot_already_booked` or `booking_limit_reached`, or 400
+        `slot_in_past`, `slot_beyond_horizon` or `slot_invalid`.
         """
         values = validate_body(request, serializers.BookingSerializer)
         booking = services.create_booking(self.membership, **values)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from foyer.bookings import services as bookings
 from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.events import services as events
 from foyer.locations.models import Site
@@ -27,6 +28,7 @@ def update_site(site_id: UUID, changes: Values) -> None:
     if site.address != previous_address:
         events.announce_site_move(site)
         meetings.announce_site_move(site)
+        bookings.announce_site_move(site)
     publish_update(TargetType.SITE, site_id)
 
 

@@ -29,11 +29,6 @@ def build_access_filter(audience_relation: str) -> Q:
     return (Q(**{audience: []}) & Exists(participant)) | is_in_group
 
 
-def require_participant(membership: Membership) -> None:
-    if membership.is_guardian_only or membership.status != Membership.Status.ACTIVE:
-        raise PermissionDenied(_("Only members can take part."))
-
-
 def lock_participant(membership: Membership) -> None:
     """Lock `membership` until commit and reload its groups, or raise PermissionDenied.
 

@@ -9,8 +9,9 @@ import { triggerLightHaptic } from '@/lib/ui/haptics';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['BookingResponse']} Booking */
 
-export function useResourcesQuery() {
-  return useListQuery(getListKey('resource'), '/resources');
+/** Without `date`, loads the tenant's today. */
+export function useResourcesQuery(date) {
+  return useListQuery(getListKey('resource', date ?? 'today'), '/resources', { query: { date } });
 }
 
 /** Without `date`, loads the resource's first bookable day. */

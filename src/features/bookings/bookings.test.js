@@ -3,9 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildBooking,
   buildResource,
+  buildResourceDay,
   buildSlot,
   buildSlotPage,
 } from '../../../dev/fixtures/bookings';
+import { buildPage } from '../../../dev/fixtures/pages';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -15,6 +17,72 @@ function renderSlots(slots, resource = buildResource()) {
     replies: { 'GET /resources/{id}/slots': buildSlotPage(slots, { resource }) },
   });
 }
+
+function renderDaySlots() {
+  const [firstSlot, ...followingSlots] = [13, 14, 15, 16, 17, 18, 19, 20].map((day) =>
+    buildSlot(0, { startsAt: `2040-01-${day}T00:00:00Z`, endsAt: `2040-01-${day + 1}T00:00:00Z` }),
+  );
+  const resource = buildResource({ slotMinutes: 1440 });
+  return renderApp({
+    url: `/bookings/resources/${resource.id}`,
+    replies: {
+      'GET /resources/{id}/slots': buildSlotPage([firstSlot], { resource, followingSlots }),
+      'POST /bookings': buildErrorReply(503, 'service_unavailable'),
+    },
+  });
+}
+
+it('opens a resource on the day that is selected in the list', async () => {
+  const { backend } = renderApp({
+    url: '/bookings',
+    replies: {
+      'GET /resources': buildPage([buildResourceDay()], { date: '2040-01-13' }),
+      'GET /resources/{id}/slots': buildSlotPage([buildSlot(10)]),
+    },
+  });
+  fireEvent.press(await screen.findByLabelText(/15 January/));
+
+  fireEvent.press(await screen.findByText('Committee room'));
+
+  await screen.findByText('10:00');
+  expect(backend.listRequests('GET /resources/{id}/slots')).toMatchObject([
+    { query: { date: '2040-01-15' } },
+  ]);
+});
+
+it('books the days between two tapped days', async () => {
+  const { backend } = renderDaySlots();
+  fireEvent.press(await screen.findByRole('checkbox', { name: /13 Jan/ }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /15 Jan/ }));
+
+  fireEvent.press(screen.getByText(/^Book 3 days/));
+
+  await screen.findByText(/short break/);
+  expect(backend.listRequests('POST /bookings')).toMatchObject([
+    { body: { startsAt: '2040-01-13T00:00:00Z', endsAt: '2040-01-16T00:00:00Z' } },
+  ]);
+});
+
+it('names the limit when more than seven days are selected', async () => {
+  renderDaySlots();
+  fireEvent.press(await screen.findByRole('checkbox', { name: /13 Jan/ }));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /20 Jan/ }));
+
+  expect(screen.getByText('A booking can last up to 7 days.')).toBeOnTheScreen();
+});
+
+it.each([
+  [14, /^All day$/],
+  [16, /^Fri.* 13 Jan 2040 – Sun.* 15 Jan 2040$/],
+])('renders whole days up to day %i without times', async (endDay, expectedText) => {
+  const [startsAt, endsAt] = [13, endDay].map((day) => new Date(2040, 0, day).toISOString());
+  const booking = buildBooking({ startsAt, endsAt });
+
+  renderApp({ url: `/bookings/${booking.id}`, replies: { 'GET /bookings/{id}': booking } });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
 
 it('renders the remaining capacity of a shared slot', async () => {
   renderSlots([buildSlot(10, { remainingCapacity: 2 })], buildResource({ capacity: 3 }));

@@ -1,11 +1,8 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
-
 import { i18n } from '@/i18n';
-import { formatShortDay, formatTime, formatTimeRange, toDate } from '@/lib/time/dates';
+import { joinDetails } from '@/lib/locale/text';
+import { formatTime } from '@/lib/time/dates';
 
-const MINUTES_PER_DAY = 24 * 60;
-// The length of a day on which clocks go forward.
-const SHORTEST_DAY_HOURS = 23;
+import { getWallClock, isBookedByDay } from './slots';
 
 /** The icon of each resource type, in display order. */
 export const RESOURCE_ICONS = { room: 'home', equipment: 'tool', session: 'users' };
@@ -15,27 +12,34 @@ export function formatClockTime(clockTime) {
   return formatTime(`2000-01-01T${clockTime}Z`, 'UTC');
 }
 
-export function formatOpeningHours({ openFrom, openTo }) {
-  if (openFrom === openTo) return i18n.t('bookings.alwaysOpen');
-  return `${formatClockTime(openFrom)}–${formatClockTime(openTo)}`;
+/** Formats the tenant's wall-clock time of a slot's `timestamp`. */
+export function formatSlotTime(timestamp) {
+  return formatClockTime(getWallClock(timestamp).time);
 }
 
-export function formatSlotLength({ slotMinutes }) {
-  if (slotMinutes === MINUTES_PER_DAY) return i18n.t('bookings.slotLength.day');
+export function formatSlotLength(resource) {
+  const { slotMinutes } = resource;
+  if (isBookedByDay(resource)) return i18n.t('bookings.slotLength.day');
   if (slotMinutes > 60 && slotMinutes % 60 === 0) {
     return i18n.t('bookings.slotLength.hours', { count: slotMinutes / 60 });
   }
   return i18n.t('bookings.slotLength.minutes', { count: slotMinutes });
 }
 
-/** '14:00–15:00'. A booking of a whole day or more also names the day on which it ends. */
-export function formatBookingTime({ startsAt, endsAt }) {
-  if (differenceInHours(toDate(endsAt), toDate(startsAt)) < SHORTEST_DAY_HOURS) {
-    return formatTimeRange(startsAt, endsAt);
-  }
-  return i18n.t('bookings.untilLaterDay', {
-    start: formatTime(startsAt),
-    day: formatShortDay(endsAt),
-    end: formatTime(endsAt),
-  });
+/** Says why nothing can be booked on `day`. */
+export function formatUnavailability({ isClosed, closureReason, lastDate }, day) {
+  if (closureReason) return i18n.t('bookings.day.closedFor', { reason: closureReason });
+  if (isClosed) return i18n.t('bookings.day.closed');
+  return i18n.t(day > lastDate ? 'bookings.day.beyondHorizon' : 'bookings.day.noSlots');
+}
+
+/** 'Free from 08:00 · Yours at 14:00', or 'Closed: floor repairs'. */
+export function formatDayAvailability(resource, day) {
+  const { freeFrom, ownFrom } = resource;
+  if (!freeFrom && !ownFrom) return formatUnavailability(resource, day);
+  if (isBookedByDay(resource)) return i18n.t(ownFrom ? 'bookings.day.own' : 'bookings.day.free');
+  return joinDetails(
+    freeFrom && i18n.t('bookings.day.freeFrom', { time: formatSlotTime(freeFrom) }),
+    ownFrom && i18n.t('bookings.day.ownFrom', { time: formatSlotTime(ownFrom) }),
+  );
 }

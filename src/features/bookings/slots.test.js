@@ -2,6 +2,7 @@ import { groupUpcomingSlots, isRangeBookable, isRepeatedTime, toggleSlot } from 
 import { buildSlot, buildSlotPage } from '../../../dev/fixtures/bookings';
 
 const NOW = new Date('2040-01-13T09:30:00Z');
+const SLOTS = [9, 10, 11, 12, 13, 14, 15].map((hour) => buildSlot(hour));
 
 function buildRange([startHour, endHour]) {
   return { startsAt: buildSlot(startHour).startsAt, endsAt: buildSlot(endHour).startsAt };
@@ -15,11 +16,29 @@ it.each([
   ['replaces the range with an inner slot', 11, [11, 12]],
   ['replaces the range with a distant slot', 15, [15, 16]],
 ])('toggleSlot %s', (_, hour, expectedHours) => {
-  expect(toggleSlot(buildRange([10, 13]), buildSlot(hour))).toEqual(buildRange(expectedHours));
+  expect(toggleSlot(buildRange([10, 13]), buildSlot(hour), SLOTS)).toEqual(
+    buildRange(expectedHours),
+  );
 });
 
 it('toggleSlot clears a range of that one slot', () => {
-  expect(toggleSlot(buildRange([10, 11]), buildSlot(10))).toBeNull();
+  expect(toggleSlot(buildRange([10, 11]), buildSlot(10), SLOTS)).toBeNull();
+});
+
+it.each([
+  ['later', 15, [12, 16]],
+  ['earlier', 9, [9, 13]],
+])('toggleSlot selects the range up to a second, %s slot', (_, hour, expectedHours) => {
+  expect(toggleSlot(buildRange([12, 13]), buildSlot(hour), SLOTS)).toEqual(
+    buildRange(expectedHours),
+  );
+});
+
+it.each([
+  ['an unavailable slot', [buildSlot(10), buildSlot(11, { isAvailable: false }), buildSlot(12)]],
+  ['a gap', [buildSlot(10), buildSlot(12)]],
+])('toggleSlot starts a new range beyond %s', (_, slots) => {
+  expect(toggleSlot(buildRange([10, 11]), buildSlot(12), slots)).toEqual(buildRange([12, 13]));
 });
 
 it('rejects a range that contains an unavailable slot', () => {

@@ -10,7 +10,9 @@ import {
   formatRelativeDay,
   formatTimeRange,
   formatTimestamp,
+  isAllDay,
 } from '@/lib/time/dates';
+import { formatPeriodTimes, isMultiDay } from '@/lib/time/periods';
 
 /** 'Today', 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
 function formatDay(time, now) {
@@ -51,7 +53,10 @@ export function formatScheduledDetails(entry, now) {
   const start = getEntryTime(entry);
   const isBooking = entry.type === 'booking';
   let timeText;
-  if (start > now) timeText = formatDayAndTime(start, now, isBooking && endsAt);
+  if (isBooking && start > now && isMultiDay(entry.detail))
+    timeText = formatPeriodTimes(entry.detail);
+  else if (start > now) timeText = formatDayAndTime(start, now, isBooking && endsAt);
+  else if (isAllDay(start, endsAt)) timeText = formatPeriodTimes(entry.detail);
   else if (endsAt) timeText = i18n.t('tasks.nowUntil', { time: formatTimestamp(endsAt, now) });
   else timeText = i18n.t('tasks.now');
   return joinDetails(timeText, i18n.t(`tasks.types.${entry.type}`), !isBooking && site?.name);

@@ -33,8 +33,15 @@ export function formatTime(value, timeZone) {
   return formatDate(value, { ...hourOptions, minute: '2-digit', timeZone });
 }
 
-/** '18:00–19:30', or the start alone when there is no `end`. */
+/** True for a period from one midnight to another in `timeZone`. `end` is optional. */
+export function isAllDay(start, end, timeZone) {
+  const midnightText = formatTime(0, 'UTC');
+  return [start, end].every((value) => value && formatTime(value, timeZone) === midnightText);
+}
+
+/** '18:00–19:30' or 'All day', or the start alone when there is no `end`. */
 export function formatTimeRange(start, end, timeZone) {
+  if (isAllDay(start, end, timeZone)) return i18n.t('dates.allDay');
   const startText = formatTime(start, timeZone);
   return end ? `${startText}–${formatTime(end, timeZone)}` : startText;
 }

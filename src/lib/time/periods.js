@@ -3,6 +3,7 @@ import {
   formatShortDay,
   formatTime,
   formatTimeRange,
+  isAllDay,
   toDate,
   toDayKey,
 } from './dates';
@@ -17,10 +18,13 @@ export function isMultiDay(period) {
   return toDayKey(period.startsAt) !== getLastDayKey(period);
 }
 
-/** '18:00–19:30', or both days and times for a multi-day period. */
+/** '18:00–19:30', or both days of a multi-day period, with times unless the days are whole. */
 export function formatPeriodTimes(period) {
   const timestamps = [period.startsAt, period.endsAt];
   if (!isMultiDay(period)) return formatTimeRange(...timestamps);
+  if (isAllDay(...timestamps)) {
+    return `${formatShortDay(period.startsAt)} – ${formatShortDay(getLastDayKey(period))}`;
+  }
   return timestamps
     .map((timestamp) => `${formatShortDay(timestamp)} ${formatTime(timestamp)}`)
     .join(' – ');

@@ -1,8 +1,8 @@
 import pytest
 from django.utils import timezone
 
-from foyer.bookings.models import Resource
-from foyer.bookings.tests.factories import BookingFactory
+from foyer.bookings.models import Booking, Closure, Resource
+from foyer.bookings.tests.factories import BookingFactory, ResourceFactory
 from foyer.console.tests.clients import list_messages, read_csv_rows
 from foyer.delivery.tests.entries import get_bell_entry
 
@@ -14,10 +14,12 @@ RESOURCE_FORM = {
     "slot_minutes": 60,
     "capacity": 1,
 }
+CLOSURE_URL = "/admin/bookings/closure/add/"
+CLOSURE_FORM = {"reason": "Holiday", "starts_on": "2030-01-15", "ends_on": "2030-01-15"}
 
 
 def post_cancel_action(client, booking):
-    body = {"action": "cancel_selected", "_selected_action": [booking.id]}
+    body = {"action": "cancel_selected", "_selected_action": [booking.id], "is_confirmed": "yes"}
     return client.post("/admin/bookings/booking/", body)
 
 
@@ -82,3 +84,80 @@ def test_export_names_resource_and_member(console_client):
     _, row = read_csv_rows(console_client.get("/admin/bookings/booking/export.csv"))
 
     assert row[:2] == ["Boardroom", "Hana Müller"]
+
+
+def test_cancel_action_asks_for_confirmation(console_client):
+    body = {"action": "cancel_selected", "_selected_action": [BookingFactory().id]}
+
+    response = console_client.post("/admin/bookings/booking/", body)
+
+    assert "Cancel and tell members" in response.text
+    assert Booking.objects.get().status == "confirmed"
+
+
+def test_weekday_rows_are_saved(console_client):
+    weekday_fields = {
+        "weekday_hours_friday_from": "20:00",
+        "weekday_hours_friday_to": "23:00",
+        "weekday_hours_saturday_from": "",
+        "weekday_hours_sunday_closed": "on",
+    }
+
+    console_client.post("/admin/bookings/resource/add/", RESOURCE_FORM | weekday_fields)
+
+    assert Resource.objects.get().weekday_hours == {"friday": ["20:00", "23:00"], "sunday": None}
+
+
+def test_weekday_with_one_time_is_flagged(console_client):
+    form = RESOURCE_FORM | {"weekday_hours_friday_from": "20:00"}
+
+    response = console_client.post("/admin/bookings/resource/add/", form)
+
+    assert "Enter both times for Friday" in response.text
+
+
+def test_changed_hours_name_the_conflict(console_client):
+    booking = BookingFactory(membership__name="Hana Müller")
+
+    response = console_client.post(
+        f"/admin/bookings/resource/{booking.resource_id}/change/", RESOURCE_FORM
+    )
+
+    assert "Boardroom for Hana Müller, Tue 15 Jan 2030, 09:30" in response.text
+
+
+def test_closure_over_a_booking_is_not_saved_at_first(console_client):
+    BookingFactory()
+
+    console_client.post(CLOSURE_URL, CLOSURE_FORM)
+
+    assert not Closure.objects.exists()
+
+
+def test_confirmed_closure_cancels_the_booking(console_client):
+    BookingFactory()
+    conflict = console_client.post(CLOSURE_URL, CLOSURE_FORM).context["adminform"].form.conflict
+
+    console_client.post(CLOSURE_URL, CLOSURE_FORM | {"confirmed_digest": conflict.digest})
+
+    assert Booking.objects.get().status == "cancelled"
+
+
+@pytest.mark.parametrize(("query", "expected_name"), [("", "Desk"), ("?status=archived", "Attic")])
+def test_archived_resources_have_their_own_list(console_client, query, expected_name):
+    ResourceFactory(name="Desk")
+    ResourceFactory(name="Attic", archived_at=timezone.now())
+
+    [resource] = console_client.get(f"/admin/bookings/resource/{query}").context["cl"].result_list
+
+    assert resource.name == expected_name
+
+
+def test_administrator_books_for_a_member(console_client, membership):
+    start = {"starts_at_0": "2030-01-15", "starts_at_1": "10:00"}
+    end = {"ends_at_0": "2030-01-15", "ends_at_1": "12:00"}
+    form = {"resource": ResourceFactory().id, "membership": membership.id, **start, **end}
+
+    console_client.post("/admin/bookings/booking/add/", form)
+
+    assert membership.bookings.get().status == "confirmed"

@@ -1,3 +1,4 @@
+from dataclasses import asdict
 from datetime import date, datetime, time, timedelta
 from itertools import pairwise
 from zoneinfo import ZoneInfo
@@ -5,12 +6,9 @@ from zoneinfo import ZoneInfo
 import pytest
 from hypothesis import given, settings, strategies
 
-from foyer.bookings.slots import (
-    OpeningHours,
-    find_consecutive_slots,
-    find_first_bookable_day,
-    list_day_slots,
-)
+from foyer.bookings.models import Resource
+from foyer.bookings.schedules import Schedule
+from foyer.bookings.slots import OpeningHours, list_day_slots
 
 LONDON = ZoneInfo("Europe/London")
 WINTER_DAY = date(2030, 1, 14)
@@ -27,6 +25,10 @@ CLOCK_CHANGES = [
 
 def build_hours(open_from, open_to, slot_minutes=60):
     return OpeningHours(time.fromisoformat(open_from), time.fromisoformat(open_to), slot_minutes)
+
+
+def build_schedule(hours):
+    return Schedule(Resource(**asdict(hours)), closures=[], zone=LONDON, today=WINTER_DAY)
 
 
 def list_start_times(hours, day=WINTER_DAY):
@@ -71,6 +73,12 @@ def test_clock_change_does_not_shift_later_slots(day):
     assert list_start_times(build_hours("00:00", "06:00", 90), day)[-2:] == ["03:00", "04:30"]
 
 
+def test_closing_time_that_clocks_skip_becomes_the_clock_change():
+    [slot] = list_day_slots(build_hours("00:00", "01:30", 90), SHORT_DAY, LONDON)
+
+    assert slot.ends_at.astimezone(LONDON).time() == time(2)
+
+
 @settings(deadline=None, database=None)
 @given(
     hours=strategies.builds(
@@ -97,7 +105,7 @@ def test_slots_never_overlap_around_a_clock_change(hours, clock_change):
 def test_overnight_interval_is_consecutive_only_without_closing(hours, expected_count):
     starts_at = datetime(2030, 1, 14, 19, tzinfo=LONDON)
 
-    slots = find_consecutive_slots(hours, starts_at, starts_at + timedelta(hours=14), LONDON)
+    slots = build_schedule(hours).find_consecutive_slots(starts_at, starts_at + timedelta(hours=14))
 
     assert len(slots) == expected_count
 
@@ -113,4 +121,4 @@ def test_overnight_interval_is_consecutive_only_without_closing(hours, expected_
 def test_first_bookable_day_has_a_future_slot(hours, current_time, expected_offset):
     now = datetime.combine(WINTER_DAY, current_time, LONDON)
 
-    assert (find_first_bookable_day(hours, now, LONDON) - WINTER_DAY).days == expected_offset
+    assert (build_schedule(hours).find_first_bookable_day(now) - WINTER_DAY).days == expected_offset

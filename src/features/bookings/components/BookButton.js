@@ -3,19 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { formatDate } from '@/lib/time/dates';
+import { formatDate, formatShortDay } from '@/lib/time/dates';
 import { showToast } from '@/lib/ui/toast';
 
 import { useCreateBookingMutation } from '../api';
-import { formatClockTime } from '../formatting';
-import { getWallClock } from '../slots';
+import { formatSlotTime } from '../formatting';
+import {
+  getWallClock,
+  isBookedByDay,
+  listPageSlots,
+  listRangeSlots,
+  MAX_BOOKING_DAY_COUNT,
+} from '../slots';
 
-function formatLabel({ startsAt, endsAt }) {
+function formatTimeLabel({ startsAt, endsAt }) {
   const weekday = formatDate(getWallClock(startsAt).day, { weekday: 'short' });
-  const startText = formatClockTime(getWallClock(startsAt).time);
-  const endText = formatClockTime(getWallClock(endsAt).time);
-  if (startText === endText) return i18n.t('bookings.slots.bookDay', { weekday, time: startText });
+  const [startText, endText] = [startsAt, endsAt].map(formatSlotTime);
+  if (startText === endText)
+    return i18n.t('bookings.slots.book24Hours', { weekday, time: startText });
   return i18n.t('bookings.slots.book', { weekday, time: `${startText}–${endText}` });
+}
+
+function formatDaysLabel({ startsAt }, dayCount) {
+  const day = formatShortDay(getWallClock(startsAt).day);
+  return i18n.t('bookings.slots.bookDays', { day, count: dayCount });
 }
 
 function openBooking({ id, resourceName }) {
@@ -24,25 +35,35 @@ function openBooking({ id, resourceName }) {
 }
 
 /** `draft` is the body of `POST /bookings` without its id, or null while no slot is selected. */
-export function BookButton({ draft, slots }) {
+export function BookButton({ draft, page }) {
   const { t } = useTranslation();
   const creation = useCreateBookingMutation();
   // A live update for this very booking can clear `draft` before the response arrives.
   const range = creation.isPending ? creation.variables : draft;
   if (!range) return <Button label={t('bookings.slots.choose')} isDisabled />;
+  const isByDay = isBookedByDay(page.resource);
+  const slots = listPageSlots(page);
+  const slotCount = listRangeSlots(range, slots).length;
+  const isTooLong = isByDay && slotCount > MAX_BOOKING_DAY_COUNT;
   const canExtend = slots.some(
     (slot) =>
       slot.isAvailable && (slot.startsAt === range.endsAt || slot.endsAt === range.startsAt),
   );
   return (
     <>
-      {canExtend && (
+      {slotCount === 1 && canExtend && (
         <Text variant="caption" color="textMuted" className="text-center">
-          {t('bookings.slots.extendHint')}
+          {t(isByDay ? 'bookings.slots.extendDaysHint' : 'bookings.slots.extendHint')}
+        </Text>
+      )}
+      {isTooLong && (
+        <Text role="alert" variant="caption" color="danger" className="text-center">
+          {t('bookings.slots.tooLong', { dayCount: MAX_BOOKING_DAY_COUNT })}
         </Text>
       )}
       <Button
-        label={formatLabel(range)}
+        label={isByDay ? formatDaysLabel(range, slotCount) : formatTimeLabel(range)}
+        isDisabled={isTooLong}
         requiresConnection
         isPending={creation.isPending}
         onPress={() =>

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { Icon, IconLabel, Text } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
 import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
+import { formatPeriodTimes, isMultiDay } from '@/lib/time/periods';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 
 import { getBookingState } from '../bookingState';
-import { formatBookingTime, RESOURCE_ICONS } from '../formatting';
+import { RESOURCE_ICONS } from '../formatting';
 import { BookingStatePill } from './BookingStatePill';
 
 /** The state, time and day of `booking`. It is tinted until the booking ends or is cancelled. */
@@ -36,9 +37,9 @@ export function BookingCard({ booking, now }) {
         color={isActive ? 'text' : 'textMuted'}
         className={state === 'cancelled' ? 'line-through' : 'no-underline'}
       >
-        {formatBookingTime(booking)}
+        {formatPeriodTimes(booking)}
       </Text>
-      <Text color="textMuted">{formatLongDay(booking.startsAt)}</Text>
+      {!isMultiDay(booking) && <Text color="textMuted">{formatLongDay(booking.startsAt)}</Text>}
       {tenantTime !== null && <IconLabel icon="globe" label={tenantTime} />}
     </View>
   );

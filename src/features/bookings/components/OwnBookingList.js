@@ -6,13 +6,12 @@ import { View } from 'react-native';
 import { DateTile } from '@/components/DateTile';
 import { ChipGroup, ListRow, QueryList, Screen } from '@/components/ui';
 import { groupItems } from '@/lib/data/collections';
-import { joinDetails } from '@/lib/locale/text';
-import { formatMonth, formatRelativeDay } from '@/lib/time/dates';
+import { formatMonth } from '@/lib/time/dates';
+import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
 
 import { useBookingsQuery } from '../api';
 import { getBookingState } from '../bookingState';
-import { formatBookingTime } from '../formatting';
 import { BookingStatePill } from './BookingStatePill';
 
 const PERIODS = ['upcoming', 'past'];
@@ -24,7 +23,7 @@ function BookingRow({ booking, now }) {
     <ListRow
       leading={<DateTile date={booking.startsAt} tone={state === 'confirmed' ? 'soft' : 'muted'} />}
       title={booking.resourceName}
-      subtitle={joinDetails(formatRelativeDay(booking.startsAt, now), formatBookingTime(booking))}
+      subtitle={formatPeriod(booking, now)}
       trailing={hasPill ? <BookingStatePill state={state} /> : undefined}
       onPress={() => router.navigate(`/bookings/${booking.id}`)}
     />

@@ -7,8 +7,14 @@ import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 
-import { formatClockTime } from '../formatting';
-import { getWallClock, groupUpcomingSlots, isRepeatedTime, isSlotInRange } from '../slots';
+import { formatSlotTime, formatUnavailability } from '../formatting';
+import {
+  getWallClock,
+  groupUpcomingSlots,
+  isBookedByDay,
+  isRepeatedTime,
+  isSlotInRange,
+} from '../slots';
 
 const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.3;
 
@@ -26,15 +32,14 @@ function getSlotTone(slot, isSelected) {
   return slot.isAvailable ? TONES.surface : TONES.inactive;
 }
 
-function SlotOption({ slot, caption, isSelected, onToggle }) {
+function SlotOption({ slot, title, caption, isSelected, onToggle }) {
   const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
   const tone = getSlotTone(slot, isSelected);
-  const time = formatClockTime(getWallClock(slot.startsAt).time);
   return (
     <View className={`p-1 ${hasLargeText ? 'w-1/2' : 'w-[33.3%]'}`}>
       <Touchable
         role="checkbox"
-        label={caption ? `${time}, ${caption}` : time}
+        label={caption ? `${title}, ${caption}` : title}
         aria-checked={isSelected}
         disabled={!slot.isAvailable}
         onPress={() => onToggle(slot)}
@@ -44,9 +49,9 @@ function SlotOption({ slot, caption, isSelected, onToggle }) {
           <Text
             weight="bold"
             color={tone.color}
-            className={tone === TONES.inactive ? 'line-through' : 'no-underline'}
+            className={`text-center ${tone === TONES.inactive ? 'line-through' : 'no-underline'}`}
           >
-            {time}
+            {title}
           </Text>
           {caption !== '' && (
             <Text variant="badge" weight="semibold" color={tone.color} className="text-center">
@@ -62,12 +67,13 @@ function SlotOption({ slot, caption, isSelected, onToggle }) {
 /** @param {{page: import('@/lib/api/schema').components['schemas']['SlotPage']}} props */
 export function SlotGrid({ page, now, selectedRange, onToggle }) {
   const { t } = useTranslation();
+  const isByDay = isBookedByDay(page.resource);
   const groups = groupUpcomingSlots(page, now);
   if (groups.length === 0) {
     return (
       <EmptyState
         icon="moon"
-        title={t('bookings.slots.emptyTitle')}
+        title={formatUnavailability(page, page.date)}
         message={t('bookings.slots.emptyMessage')}
       />
     );
@@ -77,7 +83,9 @@ export function SlotGrid({ page, now, selectedRange, onToggle }) {
       key={key}
       title={t(`bookings.slots.period.${key}`)}
       detail={
-        (index === 0 || key === 'nextDay') && formatShortDay(getWallClock(items[0].startsAt).day)
+        !isByDay &&
+        (index === 0 || key === 'nextDay') &&
+        formatShortDay(getWallClock(items[0].startsAt).day)
       }
     >
       <View className="-m-1 flex-row flex-wrap">
@@ -85,8 +93,15 @@ export function SlotGrid({ page, now, selectedRange, onToggle }) {
           <SlotOption
             key={slot.startsAt}
             slot={slot}
+            title={
+              isByDay
+                ? formatShortDay(getWallClock(slot.startsAt).day)
+                : formatSlotTime(slot.startsAt)
+            }
             caption={joinDetails(
-              isRepeatedTime(slot, page.results) && t('bookings.slots.afterClockChange'),
+              !isByDay &&
+                isRepeatedTime(slot, page.results) &&
+                t('bookings.slots.afterClockChange'),
               formatAvailability(slot, page.resource.capacity),
             )}
             isSelected={isSlotInRange(slot, selectedRange)}

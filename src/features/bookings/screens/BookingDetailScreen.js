@@ -45,6 +45,7 @@ function CancelButton({ booking }) {
 function MainAction({ booking, state }) {
   const { t } = useTranslation();
   if (booking.canCancel && state === 'confirmed') return <CancelButton booking={booking} />;
+  if (booking.isResourceArchived) return null;
   return (
     <Button
       label={t('bookings.detail.bookAgain')}

@@ -21,8 +21,8 @@ import { useSlotsQuery } from '../api';
 import { BookButton } from '../components/BookButton';
 import { DateStrip } from '../components/DateStrip';
 import { SlotGrid, SlotGridSkeleton } from '../components/SlotGrid';
-import { formatSlotLength } from '../formatting';
-import { isRangeBookable, toggleSlot } from '../slots';
+import { formatClockTime, formatSlotLength } from '../formatting';
+import { getDayRange, isBookedByDay, isRangeBookable, listPageSlots, toggleSlot } from '../slots';
 
 /** Shown only when the phone's clock differs from the tenant's during `slot`. */
 function TenantZoneNote({ slot }) {
@@ -33,20 +33,29 @@ function TenantZoneNote({ slot }) {
   return <IconLabel icon="globe" label={label} />;
 }
 
+/** Shown only for a resource whose days do not start at midnight. */
+function DayStartNote({ resource }) {
+  const { t } = useTranslation();
+  if (!isBookedByDay(resource) || resource.openFrom === '00:00') return null;
+  const time = formatClockTime(resource.openFrom);
+  return <IconLabel icon="clock" label={t('bookings.slots.dayStart', { time })} />;
+}
+
 export function ResourceScreen() {
   const { t } = useTranslation();
-  const { id: resourceId } = useLocalSearchParams();
+  const { id: resourceId, date: initialDay } = useLocalSearchParams();
   const now = useNow();
-  // Undefined selects the first bookable day, so both queries share one request.
-  const [laterDay, setLaterDay] = useState();
+  // Undefined selects the first bookable day. Until another is picked, both queries are one.
+  const [selectedDay, setSelectedDay] = useState(initialDay);
   const [draft, setDraft] = useState(null);
-  const firstDayQuery = useSlotsQuery(resourceId);
-  const dayQuery = useSlotsQuery(resourceId, laterDay);
+  const initialQuery = useSlotsQuery(resourceId, initialDay);
+  const dayQuery = useSlotsQuery(resourceId, selectedDay);
   const page = getAvailableData(dayQuery);
-  const bookableDraft = page && isRangeBookable(draft, page.results, now) ? draft : null;
+  const slots = page ? listPageSlots(page) : [];
+  const bookableDraft = isRangeBookable(draft, slots, now) ? draft : null;
 
   function handleToggle(slot) {
-    const range = toggleSlot(bookableDraft, slot);
+    const range = toggleSlot(bookableDraft, slot, slots);
     setDraft(range && { resourceId, ...range });
   }
 
@@ -54,14 +63,14 @@ export function ResourceScreen() {
     <Screen
       query={dayQuery}
       header={<ScreenHeader />}
-      footer={page && <BookButton draft={bookableDraft} slots={page.results} />}
+      footer={page && <BookButton draft={bookableDraft} page={page} />}
     >
       <QueryScroll
-        query={page ? dayQuery : firstDayQuery}
+        query={page ? dayQuery : initialQuery}
         errorTitle={t('bookings.slots.loadFailed')}
         skeleton={<SlotGridSkeleton hasHeadline />}
       >
-        {({ resource, firstDate }) => (
+        {({ resource, firstDate, lastDate }) => (
           <>
             <Headline
               eyebrow={joinDetails(t(`bookings.type.${resource.type}`), formatSlotLength(resource))}
@@ -73,10 +82,11 @@ export function ResourceScreen() {
               </Text>
             )}
             <DateStrip
-              firstDay={firstDate}
-              selectedDay={laterDay ?? firstDate}
-              onSelect={(day) => setLaterDay(day === firstDayQuery.data?.date ? undefined : day)}
+              {...getDayRange([firstDate, lastDate, initialDay ?? firstDate])}
+              selectedDay={selectedDay ?? firstDate}
+              onSelect={(day) => setSelectedDay(day === initialQuery.data?.date ? initialDay : day)}
             />
+            <DayStartNote resource={resource} />
             <TenantZoneNote slot={page?.results[0]} />
             {page ? (
               <SlotGrid

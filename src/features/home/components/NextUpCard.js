@@ -7,12 +7,13 @@ import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/locale/text';
 import { findTarget } from '@/lib/navigation/modules';
 import { getEntryTime } from '@/lib/queries/agenda';
-import { formatRelativeDay, formatTime } from '@/lib/time/dates';
+import { formatRelativeDay, formatTime, isAllDay } from '@/lib/time/dates';
 
 function formatEntryTime(entry, now) {
   const time = getEntryTime(entry);
   if (time <= now) return i18n.t('home.inProgress');
-  return joinDetails(formatRelativeDay(time, now), !entry.detail.dueOn && formatTime(time));
+  const timeText = isAllDay(time, entry.endsAt) ? i18n.t('dates.allDay') : formatTime(time);
+  return joinDetails(formatRelativeDay(time, now), !entry.detail.dueOn && timeText);
 }
 
 export function NextUpCard({ entry, now }) {

@@ -1,0 +1,33 @@
+.weekday-hours {
+  display: grid;
+  gap: 6px;
+  max-width: 420px;
+  width: 100%;
+}
+
+.weekday-hours-row {
+  align-items: center;
+  display: grid;
+  gap: 8px;
+  grid-template-columns: 34px minmax(0, 1fr) minmax(0, 1fr) auto;
+}
+
+.weekday-hours-row [type='time'] {
+  background: var(--console-surface);
+  border: 1px solid var(--console-border);
+  border-radius: 6px;
+  min-width: 0;
+  padding: 8px;
+}
+
+.weekday-hours-row:has(:checked) [type='time'] {
+  opacity: 0.35;
+}
+
+.weekday-hours-row label {
+  accent-color: var(--console-accent);
+  align-items: center;
+  display: flex;
+  gap: 6px;
+  min-height: 44px;
+}
