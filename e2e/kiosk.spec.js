@@ -1,4 +1,5 @@
-import { expect, getVisibleText, test } from './support/fixtures';
+import { signInToConsole } from './support/console';
+import { expect, getButton, getVisibleText, test } from './support/fixtures';
 import { fillArrivalForm, startKiosk } from './support/kiosk';
 import { enterCode } from './support/signIn';
 
@@ -31,6 +32,27 @@ test('acceptance 10: confirming arrival notifies the host and the visit becomes 
   expect(results.filter(({ targetId }) => targetId === id)).toMatchObject([
     { title: 'Zoë Marsh has arrived' },
   ]);
+});
+
+test('a visitor is on site from their arrival until they leave', async ({
+  page,
+  context,
+  demo,
+}) => {
+  await fillArrivalForm(page, 'Nora Quinn');
+  await getButton(page, 'I’ve arrived').click();
+  await getButton(page, 'Done').click();
+  const consolePage = await context.newPage();
+  await signInToConsole(consolePage, demo.emails.lena, '/admin/visits/onsitevisit/');
+  await expect(consolePage.getByText('Nora Quinn')).toBeVisible();
+
+  await getButton(page, 'I’m leaving').click();
+  await page.getByLabel('Your name').fill('nora quinn');
+  await getButton(page, 'Sign me out').click();
+  await getVisibleText(page, 'You’re signed out.').waitFor();
+  await consolePage.reload();
+
+  await expect(consolePage.getByText('Nora Quinn')).toBeHidden();
 });
 
 test('kiosk mode survives a restart at another route, and Back', async ({ page }) => {

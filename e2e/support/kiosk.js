@@ -1,4 +1,4 @@
-import { getVisibleText } from './fixtures';
+import { getButton, getVisibleText } from './fixtures';
 
 /** Starts at an administrator's Visitors screen. Resolves with the `/kiosk-devices` response. */
 export async function startKiosk(page) {
@@ -8,7 +8,9 @@ export async function startKiosk(page) {
   return page.evaluate(() => JSON.parse(localStorage.getItem('secure:kiosk')));
 }
 
+/** Starts at the kiosk's start screen. */
 export async function fillArrivalForm(page, visitorName) {
+  await getButton(page, 'I’m arriving').click();
   await page.getByLabel('Your name').fill(visitorName);
   await page.getByLabel('Who are you visiting?').fill('Ale');
   await page.getByRole('radio', { name: 'Alex Morgan' }).click();

@@ -28,7 +28,10 @@ const REPLIES = {
   'GET /agenda': buildAgenda([buildTaskEntry(task)]),
   'GET /challenges/{id}': challenge,
   'GET /forms/{id}': form,
-  'GET /kiosk/hosts': { results: [{ id: generateId(), displayName: 'Alex Morgan' }] },
+  'GET /kiosk/hosts': {
+    results: [{ id: generateId(), displayName: 'Alex Morgan' }],
+    hasMore: false,
+  },
   'GET /visits': buildPage([buildVisit()]),
 };
 
@@ -37,18 +40,6 @@ const REPLIES = {
  * text of the field that completes it, and the `submitLabel` button sends `operation`.
  */
 const SCENARIOS = {
-  ArrivalForm: {
-    account: null,
-    kiosk: buildKiosk(),
-    async prepareForm() {
-      fireEvent(await screen.findByLabelText('Who are you visiting?'), 'focus');
-      await typeAnswer('Who are you visiting?', 'alex');
-      fireEvent.press(await screen.findByText('Alex Morgan'));
-    },
-    input: ['Your name', 'Sam Reed'],
-    submitLabel: 'I’ve arrived',
-    operation: 'POST /kiosk/arrivals',
-  },
   EditTaskSheet: {
     url: `/tasks?taskId=${task.id}`,
     input: ['Title', 'Wash the boat'],
@@ -107,6 +98,19 @@ const SCENARIOS = {
     input: ['Guest’s name', 'Sam Reed'],
     submitLabel: 'Add guest',
     operation: 'POST /visits',
+  },
+  VisitorForm: {
+    account: null,
+    kiosk: buildKiosk(),
+    async prepareForm() {
+      await pressButton('I’m arriving');
+      fireEvent(await screen.findByLabelText('Who are you visiting?'), 'focus');
+      await typeAnswer('Who are you visiting?', 'alex');
+      fireEvent.press(await screen.findByText('Alex Morgan'));
+    },
+    input: ['Your name', 'Sam Reed'],
+    submitLabel: 'I’ve arrived',
+    operation: 'POST /kiosk/arrivals',
   },
 };
 

@@ -1,5 +1,5 @@
 from dev.demo.organisations import DemoOrganisation
-from foyer.assets.models import Asset
+from foyer.assets.models import Asset, AssetAssignment
 
 # Tag, name, condition, account key of the assignee, days until due.
 ASSETS: dict[str, list[tuple[str, str, str, str | None, int | None]]] = {
@@ -20,6 +20,27 @@ ASSETS: dict[str, list[tuple[str, str, str, str | None, int | None]]] = {
 }
 
 
+def seed_assignments(organisation: DemoOrganisation, assets: list[Asset]) -> None:
+    """Give each asset one earlier holder, and record its current one."""
+    assignments = []
+    for asset, member in zip(assets, organisation.background_members, strict=False):
+        assignments.append(
+            AssetAssignment(
+                asset=asset,
+                membership=member,
+                assigned_at=organisation.get_local_time(-120, "09:15"),
+                returned_at=organisation.get_local_time(-34, "16:40"),
+            )
+        )
+        if asset.assignee and asset.assigned_at:
+            assignments.append(
+                AssetAssignment(
+                    asset=asset, membership=asset.assignee, assigned_at=asset.assigned_at
+                )
+            )
+    AssetAssignment.objects.bulk_create(assignments)
+
+
 def seed_assets(organisation: DemoOrganisation) -> None:
     assets = []
     for tag, name, condition, account_key, day_offset in ASSETS[organisation.key]:
@@ -31,3 +52,4 @@ def seed_assets(organisation: DemoOrganisation) -> None:
             asset.due_back = organisation.get_local_time(day_offset, "12:00").date()
         assets.append(asset)
     Asset.objects.bulk_create(assets)
+    seed_assignments(organisation, assets)

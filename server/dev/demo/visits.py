@@ -20,19 +20,27 @@ VISITS = {
         ("Ruth Okafor", "Regional Rowing Council", -5, "18:00"),
     ],
 }
+# Visitor, company, minutes since the arrival. Background members host all but the first.
+VISITORS_ON_SITE = [
+    ("Dev Patel", "Swift Couriers", 25),
+    ("Amara Nwosu", "Brightline Audit", 95),
+    ("Theo Lindgren", None, 50),
+]
 
 
 def seed_visits(organisation: DemoOrganisation) -> None:
     host = organisation.accounts["alex"]
-    recent_time = timezone.now() - timedelta(minutes=25)
+    day_start = organisation.get_local_time(0, "00:00")
+    hosts = iter([host, *organisation.background_members])
     visits = [
         Visit(
-            host=host,
-            visitor_name="Dev Patel",
-            company="Swift Couriers",
+            host=next(hosts),
+            visitor_name=name,
+            company=company,
             status=VisitStatus.ARRIVED,
-            arrived_at=max(recent_time, organisation.get_local_time(0, "00:00")),
+            arrived_at=max(timezone.now() - timedelta(minutes=minutes), day_start),
         )
+        for name, company, minutes in VISITORS_ON_SITE
     ]
     for name, company, day_offset, clock_time in VISITS[organisation.key]:
         expected_at = organisation.get_local_time(day_offset, clock_time)

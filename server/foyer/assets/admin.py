@@ -1,3 +1,4 @@
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from django.utils import timezone
 from foyer.assets import services
 from foyer.assets.models import Asset
 from foyer.console.base import TenantModelAdmin
+from foyer.console.exports import ExportMixin
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -31,14 +33,31 @@ class AssetStatusFilter(admin.SimpleListFilter):
 
 
 @admin.register(Asset)
-class AssetAdmin(TenantModelAdmin):
+class AssetAdmin(ExportMixin, TenantModelAdmin):
     module = Module.ASSETS
     list_display = ["tag", "name", "condition", "assignee", "due_back"]
     list_filter = [AssetStatusFilter]
     list_select_related = ["assignee__user"]
     ordering = ["tag"]
     search_fields = ["tag", "name", "assignee__name"]
-    actions = ["return_assets"]
+    actions = ["return_assets", *ExportMixin.actions]
+    change_form_after_template = "assets/assignments.html"
+    export_columns = [
+        ("Tag", attrgetter("tag")),
+        ("Name", attrgetter("name")),
+        ("Condition", attrgetter("condition")),
+        ("Assignee", lambda asset: str(asset.assignee or "")),
+        ("Assigned", lambda asset: asset.assignee and asset.assigned_at),
+        ("Due back", attrgetter("due_back")),
+    ]
+
+    def render_change_form(
+        self, request: HttpRequest, context: Any, *args: Any, **kwargs: Any
+    ) -> Any:
+        if asset := context["original"]:
+            assignments = asset.assignments.select_related("membership__user")
+            context["assignments"] = assignments.order_by("-assigned_at")
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Asset:
         return services.create_asset(values)

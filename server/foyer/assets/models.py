@@ -1,4 +1,5 @@
 from django.db import models
+from django.utils import timezone
 
 from foyer.tenants.models import Membership, TenantModel
 
@@ -25,3 +26,15 @@ class Asset(TenantModel):
 
     def __str__(self) -> str:
         return f"{self.tag}, {self.name}"
+
+
+class AssetAssignment(TenantModel):
+    """A period in which a member had an asset. The current one has no `returned_at`."""
+
+    asset = models.ForeignKey(Asset, models.CASCADE, related_name="assignments")
+    membership = models.ForeignKey(Membership, models.CASCADE, related_name="asset_assignments")
+    assigned_at = models.DateTimeField(default=timezone.now)
+    returned_at = models.DateTimeField(null=True, blank=True)
+
+    def __str__(self) -> str:
+        return f"{self.asset} with {self.membership}"

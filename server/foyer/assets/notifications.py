@@ -1,4 +1,5 @@
 from datetime import date
+from uuid import UUID
 
 from django.utils.translation import gettext as _
 
@@ -39,6 +40,15 @@ def render_due(asset: AssetParameters, formatter: Formatter) -> Message:
     return Message(title, format_details(asset, formatter))
 
 
+def render_due_changed(asset: AssetParameters, formatter: Formatter) -> Message:
+    title = _("Return date changed: %(asset)s") % {"asset": asset.name}
+    return Message(title, format_details(asset, formatter))
+
+
+def render_unassigned(asset: AssetParameters, formatter: Formatter) -> Message:
+    return Message(_("No longer assigned to you: %(asset)s") % {"asset": asset.name}, asset.tag)
+
+
 ASSET_ASSIGNED = NotificationKind(
     name="asset_assigned",
     target_type=TargetType.ASSET,
@@ -53,17 +63,26 @@ ASSET_DUE = NotificationKind(
     parameters_type=AssetParameters,
     render=render_due,
 )
+ASSET_DUE_CHANGED = NotificationKind(
+    name="asset_due_changed",
+    target_type=TargetType.ASSET,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=AssetParameters,
+    render=render_due_changed,
+    is_urgent=True,
+)
+ASSET_UNASSIGNED = NotificationKind(
+    name="asset_unassigned",
+    target_type=TargetType.ASSET,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=AssetParameters,
+    render=render_unassigned,
+    is_cancellation=True,
+)
 
 
-def notify_assignee(asset: Asset, kind: NotificationKind[AssetParameters]) -> None:
-    if asset.assignee_id is not None:
-        parameters = AssetParameters(asset.name, asset.tag, asset.due_back)
-        notify_members(Membership.objects.filter(id=asset.assignee_id), kind, asset.id, parameters)
-
-
-def notify_asset_assigned(asset: Asset) -> None:
-    notify_assignee(asset, ASSET_ASSIGNED)
-
-
-def notify_asset_due(asset: Asset) -> None:
-    notify_assignee(asset, ASSET_DUE)
+def notify_member(
+    membership_id: UUID, asset: Asset, kind: NotificationKind[AssetParameters]
+) -> None:
+    members = Membership.objects.filter(id=membership_id, status=Membership.Status.ACTIVE)
+    notify_members(members, kind, asset.id, AssetParameters(asset.name, asset.tag, asset.due_back))

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import cast
 from uuid import UUID
 
 from django.db import transaction
@@ -16,24 +17,26 @@ DUE_NOTIFICATION_PERIOD = timedelta(days=3)
 DUE_NOTIFICATION_HOURS = range(9, 21)
 
 
-def publish_asset_update(asset_id: UUID, assignee_id: UUID | None) -> None:
-    if assignee_id is not None:
-        publish_update(TargetType.ASSET, asset_id, [assignee_id])
+def start_assignment(asset: Asset, assignee_id: UUID) -> None:
+    asset.assigned_at = asset.assignments.create(membership_id=assignee_id).assigned_at
+    asset.save(update_fields=["assigned_at"])
+    publish_update(TargetType.ASSET, asset.id, [assignee_id])
+    notifications.notify_member(assignee_id, asset, notifications.ASSET_ASSIGNED)
 
 
-def record_assignment(asset: Asset) -> None:
-    """Date the change of `asset.assignee` and notify the new assignee, if there is one."""
-    asset.assigned_at = timezone.now() if asset.assignee_id else None
-    asset.is_due_notified = False
-    asset.save(update_fields=["assigned_at", "is_due_notified"])
-    publish_asset_update(asset.id, asset.assignee_id)
-    notifications.notify_asset_assigned(asset)
+def end_assignment(asset: Asset, assignee_id: UUID) -> None:
+    asset.assignments.filter(returned_at=None).update(returned_at=timezone.now())
+    asset.assigned_at = None
+    asset.save(update_fields=["assigned_at"])
+    publish_update(TargetType.ASSET, asset.id, [assignee_id])
+    notifications.notify_member(assignee_id, asset, notifications.ASSET_UNASSIGNED)
 
 
 @transaction.atomic
 def create_asset(values: Values) -> Asset:
     asset = save_values(Asset(), values)
-    record_assignment(asset)
+    if asset.assignee_id:
+        start_assignment(asset, asset.assignee_id)
     return asset
 
 
@@ -43,12 +46,18 @@ def update_asset(asset_id: UUID, changes: Values) -> None:
     asset = lock_row(Asset.objects.all(), asset_id)
     previous_assignee_id, previous_due_back = asset.assignee_id, asset.due_back
     apply_values(asset, changes)
-    if asset.due_back != previous_due_back:
+    if (asset.assignee_id, asset.due_back) != (previous_assignee_id, previous_due_back):
         asset.is_due_notified = False
     save_row(asset)
-    publish_asset_update(asset_id, previous_assignee_id)
     if asset.assignee_id != previous_assignee_id:
-        record_assignment(asset)
+        if previous_assignee_id:
+            end_assignment(asset, previous_assignee_id)
+        if asset.assignee_id:
+            start_assignment(asset, asset.assignee_id)
+    elif asset.assignee_id:
+        publish_update(TargetType.ASSET, asset_id, [asset.assignee_id])
+        if asset.due_back != previous_due_back:
+            notifications.notify_member(asset.assignee_id, asset, notifications.ASSET_DUE_CHANGED)
 
 
 def return_asset(asset_id: UUID) -> None:
@@ -58,8 +67,9 @@ def return_asset(asset_id: UUID) -> None:
 @transaction.atomic
 def delete_asset(asset_id: UUID) -> None:
     asset = lock_row(Asset.objects.all(), asset_id)
+    if asset.assignee_id:
+        end_assignment(asset, asset.assignee_id)
     delete_row(asset)
-    publish_asset_update(asset_id, asset.assignee_id)
 
 
 @transaction.atomic
@@ -73,6 +83,6 @@ def notify_due_assets(tenant: Tenant) -> None:
         assignee__status=Membership.Status.ACTIVE,
     )
     for asset in due_assets:
-        notifications.notify_asset_due(asset)
+        notifications.notify_member(cast(UUID, asset.assignee_id), asset, notifications.ASSET_DUE)
         asset.is_due_notified = True
         asset.save(update_fields=["is_due_notified"])

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from foyer.assets.models import Asset
+from foyer.assets.models import Asset, AssetAssignment
 from foyer.bookings.models import Booking
 from foyer.challenges.models import ChallengeEntry, ChallengeParticipant
 from foyer.events.models import Rsvp
@@ -56,6 +56,9 @@ EXPORT_SECTIONS = {
         Submission, ("form_title", "questions", "answers", "submitted_at")
     ),
     "assets": ExportSection(Asset, ("tag", "name", "condition", "due_back"), "assignee"),
+    "asset_history": ExportSection(
+        AssetAssignment, ("asset__tag", "asset__name", "assigned_at", "returned_at")
+    ),
     "visits_hosted": ExportSection(
         Visit, ("visitor_name", "company", "status", "expected_at", "arrived_at", "left_at"), "host"
     ),

@@ -3,25 +3,58 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import QuerySet
-from django.http import HttpRequest
+from django.db.models import Q, QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import get_object_or_404, redirect
+from django.template.response import TemplateResponse
+from django.urls import URLPattern, path
+from django.views.decorators.http import require_POST
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.console.permissions import ReadOnlyMixin
+from foyer.core.words import fold_word
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.visits.kiosk.services import revoke_kiosk_device, update_kiosk_device
-from foyer.visits.models import KioskDevice, Visit
+from foyer.visits.models import MISSED_LABEL, KioskDevice, OnSiteVisit, Visit, VisitStatus
+from foyer.visits.queries import list_visits_on_site
+from foyer.visits.services import record_departure
+
+
+class VisitStatusFilter(admin.SimpleListFilter):
+    title = "status"
+    parameter_name = "status"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, Any]]:
+        return [*VisitStatus.choices, ("missed", MISSED_LABEL)]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[Visit]) -> QuerySet[Visit]:
+        conditions = {
+            "expected": Q(status=VisitStatus.EXPECTED),
+            "arrived": Q(status=VisitStatus.ARRIVED),
+            "left": Q(status=VisitStatus.LEFT, arrived_at__isnull=False),
+            "missed": Q(status=VisitStatus.LEFT, arrived_at=None),
+        }
+        return queryset.filter(conditions.get(self.value() or "", Q()))
 
 
 @admin.register(Visit)
 class VisitAdmin(ReadOnlyExportAdmin):
     module = Module.VISITS
-    fields = ["visitor_name", "company", "host", "status", "expected_at", "arrived_at", "left_at"]
+    fields = [
+        "visitor_name",
+        "company",
+        "host",
+        "get_status",
+        "expected_at",
+        "arrived_at",
+        "left_at",
+    ]
     list_display = fields
     # The other columns would sort by ciphertext or by id.
-    sortable_by = ["status", "expected_at", "arrived_at", "left_at"]
-    list_filter = ["status", "expected_at", "arrived_at"]
+    sortable_by = ["get_status", "expected_at", "arrived_at", "left_at"]
+    list_filter = [VisitStatusFilter, "expected_at", "arrived_at"]
     list_select_related = ["host__user"]
     ordering = ["-occurs_at", "-id"]
     search_fields = ["host__name"]
@@ -30,11 +63,45 @@ class VisitAdmin(ReadOnlyExportAdmin):
         ("Visitor", attrgetter("visitor_name")),
         ("Company", attrgetter("company")),
         ("Host", lambda visit: str(visit.host)),
-        ("Status", Visit.get_status_display),
+        ("Status", attrgetter("status_label")),
         ("Expected", attrgetter("expected_at")),
         ("Arrived", attrgetter("arrived_at")),
         ("Left", attrgetter("left_at")),
     ]
+
+    @admin.display(description="Status", ordering="status")
+    def get_status(self, visit: Visit) -> str:
+        return visit.status_label
+
+
+@admin.register(OnSiteVisit)
+class OnSiteVisitAdmin(ReadOnlyMixin, TenantModelAdmin):
+    """One page with every visitor, because a roll call cannot stop to turn pages."""
+
+    module = Module.VISITS
+    fields = ["visitor_name", "company", "host", "arrived_at"]
+
+    def get_urls(self) -> list[URLPattern]:
+        view = self.admin_site.admin_view(require_POST(self.sign_out_visitor))
+        return [path("<uuid:visit_id>/sign-out/", view, name="visit_sign_out"), *super().get_urls()]
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        visits = list_visits_on_site().select_related("host__user")
+        context = {
+            **self.admin_site.each_context(request),
+            "opts": self.opts,
+            "title": "On site now",
+            # Names are encrypted, so SQL cannot sort them.
+            "visits": sorted(visits, key=lambda visit: fold_word(visit.visitor_name)),
+        }
+        return TemplateResponse(request, "visits/on_site.html", context)
+
+    def sign_out_visitor(self, request: HttpRequest, visit_id: UUID) -> HttpResponse:
+        visit = get_object_or_404(Visit.objects.select_related("host"), id=visit_id)
+        record_departure(visit.host, visit.id)
+        self.log_change(request, visit, "Signed out.")
+        self.message_user(request, f"{visit.visitor_name} is signed out.")
+        return redirect("admin:visits_onsitevisit_changelist")
 
 
 @admin.register(KioskDevice)
@@ -45,6 +112,7 @@ class KioskDeviceAdmin(TenantModelAdmin):
     list_select_related = ["created_by__user"]
     ordering = ["name"]
     actions = ["revoke_devices"]
+    deletion_warning = "Visitors can no longer check in there. Their visits stay."
 
     def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         """A kiosk is created in the app, on the device that receives its token."""

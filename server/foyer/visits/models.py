@@ -7,6 +7,7 @@ from foyer.tenants.fields import EncryptedTextField
 from foyer.tenants.models import Membership, TenantModel
 
 NAME_MAX_LENGTH = 100
+MISSED_LABEL = "Didn’t come"
 
 
 class VisitStatus(models.TextChoices):
@@ -61,6 +62,20 @@ class Visit(TenantModel):
         # The admin's history stores this text unencrypted, so it omits the visitor's name.
         return f"Visit to {self.host}"
 
+    @property
+    def status_label(self) -> str:
+        is_missed = self.status == VisitStatus.LEFT and self.arrived_at is None
+        return MISSED_LABEL if is_missed else self.get_status_display()
+
+
+class OnSiteVisit(Visit):
+    """Gives the roll call an admin apart from the list of all visits."""
+
+    class Meta:
+        proxy = True
+        verbose_name = "visitor on site"
+        verbose_name_plural = "on site now"
+
 
 class KioskDevice(TenantModel):
     """A device in kiosk mode. Deleting the row revokes its token."""
@@ -71,6 +86,9 @@ class KioskDevice(TenantModel):
     )
     created_at = models.DateTimeField("set up", default=timezone.now, editable=False)
     last_arrival_at = models.DateTimeField("last arrival", null=True, editable=False)
+    # The state of the limit in kiosk/services.py.
+    lookup_count = models.PositiveSmallIntegerField(default=0, editable=False)
+    lookup_period_started_at = models.DateTimeField(default=timezone.now, editable=False)
 
     def __str__(self) -> str:
         return self.name

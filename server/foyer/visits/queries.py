@@ -1,15 +1,9 @@
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from django.db.models import QuerySet
 
-from foyer.core.text_search import WordVector, build_prefix_query
-from foyer.core.words import split_words
 from foyer.tenants.models import Membership, Tenant
 from foyer.visits.models import Visit, VisitStatus
-
-MIN_HOST_QUERY_LENGTH = 2
-MAX_HOST_COUNT = 5
 
 
 def get_day_start(tenant: Tenant, timestamp: datetime) -> datetime:
@@ -36,20 +30,11 @@ def list_visits_expected_today(membership: Membership, now: datetime) -> QuerySe
     return visits.filter(status=VisitStatus.EXPECTED)
 
 
+def list_visits_on_site() -> QuerySet[Visit]:
+    return Visit.objects.filter(status=VisitStatus.ARRIVED)
+
+
 def list_hosts() -> QuerySet[Membership]:
     return Membership.objects.filter(
         status=Membership.Status.ACTIVE, user__isnull=False, is_guardian_only=False
     )
-
-
-def search_hosts(text: str) -> list[tuple[UUID, str]]:
-    """Return the id and name of the first hosts whose name matches `text`."""
-    if sum(map(len, split_words(text))) < MIN_HOST_QUERY_LENGTH:
-        return []
-    hosts = (
-        list_hosts()
-        .alias(name_vector=WordVector("name"))
-        .filter(name_vector=build_prefix_query(text))
-        .order_by("name", "id")
-    )
-    return list(hosts.values_list("id", "name")[:MAX_HOST_COUNT])

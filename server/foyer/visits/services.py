@@ -64,16 +64,36 @@ def cancel_visit(host: Membership, visit_id: UUID) -> None:
     visit.delete()
 
 
+def mark_arrived(visit: Visit) -> None:
+    """The caller holds the lock of `visit`, which is expected."""
+    visit.status = VisitStatus.ARRIVED
+    visit.arrived_at = timezone.now()
+    visit.save()
+    publish_visit_update(visit)
+
+
+def mark_left(visit: Visit) -> None:
+    """The caller holds the lock of `visit`, which has arrived."""
+    visit.status = VisitStatus.LEFT
+    visit.left_at = timezone.now()
+    visit.save()
+    publish_visit_update(visit)
+
+
+@transaction.atomic
+def record_arrival(host: Membership, visit_id: UUID) -> None:
+    """The host's own confirmation, for a guest whom the kiosk did not match."""
+    if lock_row(list_visible_visits(host), visit_id).status != VisitStatus.ARRIVED:
+        mark_arrived(lock_expected_visit(host, visit_id))
+
+
 @transaction.atomic
 def record_departure(host: Membership, visit_id: UUID) -> None:
     visit = lock_row(list_visible_visits(host), visit_id)
     if visit.status == VisitStatus.EXPECTED:
         raise ConflictError("visit_not_arrived", _("This guest has not arrived yet."))
     if visit.status == VisitStatus.ARRIVED:
-        visit.status = VisitStatus.LEFT
-        visit.left_at = timezone.now()
-        visit.save(update_fields=["status", "left_at"])
-        publish_visit_update(visit)
+        mark_left(visit)
 
 
 def close_past_visits(tenant: Tenant) -> None:

@@ -75,6 +75,16 @@ class VisitDetailView(TenantView):
         return Response(status=204)
 
 
+class VisitArrivalView(TenantView):
+    module = Module.VISITS
+
+    @extend_schema(operation_id="recordVisitArrival", request=None, responses=VisitResponse)
+    def post(self, request: Request, id: UUID) -> Response:
+        """Answer 409 `visit_not_expected` once the visit has ended."""
+        services.record_arrival(self.membership, id)
+        return render_visit(self.membership, id)
+
+
 class VisitDepartureView(TenantView):
     module = Module.VISITS
 

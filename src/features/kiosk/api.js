@@ -1,7 +1,25 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { useSession } from '@/lib/session/hooks';
+import { useSession, useSessionState } from '@/lib/session/hooks';
+
+export const STATUS_INTERVAL_MS = 30_000;
+
+/** Keeps an idle kiosk's state current. `kioskMode.api` records a refusal. */
+export function useKioskStatusPolling() {
+  const { api, updateKiosk } = useSession().kioskMode;
+  const isRevoked = useSessionState((state) => state.kiosk?.isRevoked);
+  useQuery({
+    queryKey: ['kioskStatus'],
+    async queryFn() {
+      const status = await api.get('/kiosk/status');
+      await updateKiosk({ tenant: status.tenant, isModuleDisabled: false });
+      return status;
+    },
+    enabled: !isRevoked,
+    refetchInterval: STATUS_INTERVAL_MS,
+  });
+}
 
 export function useHostsQuery(text) {
   const { api } = useSession().kioskMode;
@@ -15,10 +33,20 @@ export function useHostsQuery(text) {
 }
 
 export function useArrivalMutation() {
-  const { api, updateKiosk } = useSession().kioskMode;
+  const { api } = useSession().kioskMode;
   return useApiMutation({
     mutationFn: (body) => api.post('/kiosk/arrivals', { body }),
-    onSuccess: ({ tenant }) => updateKiosk({ tenant }),
+    meta: { hasOwnErrorDisplay: true },
+  });
+}
+
+export function useDepartureMutation({ onAmbiguousName }) {
+  const { api } = useSession().kioskMode;
+  return useApiMutation({
+    mutationFn: (body) => api.post('/kiosk/departures', { body }),
+    onError(error) {
+      if (error.code === 'visitor_ambiguous') onAmbiguousName();
+    },
     meta: { hasOwnErrorDisplay: true },
   });
 }

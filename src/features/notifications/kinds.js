@@ -14,6 +14,8 @@ const ICON_BY_KIND = new Map([
   ['task_assigned', 'check-circle'],
   ['task_changed', 'clock'],
   ['task_withdrawn', 'x-circle'],
+  ['booking_created', 'clock'],
+  ['booking_moved', 'map-pin'],
   ['booking_cancelled', 'x-circle'],
   ['post_published', 'radio'],
   ['article_published', 'book-open'],
@@ -21,6 +23,8 @@ const ICON_BY_KIND = new Map([
   ['form_published', 'edit-3'],
   ['asset_assigned', 'package'],
   ['asset_due', 'corner-down-left'],
+  ['asset_due_changed', 'clock'],
+  ['asset_unassigned', 'package'],
   ['visit_arrived', 'user-check'],
   ['challenge_published', 'award'],
 ]);

@@ -51,6 +51,13 @@ export function useCancelVisitMutation() {
   return useVisitMutation(({ id }) => api.delete('/visits/{id}', { params: { path: { id } } }));
 }
 
+export function useArrivalMutation() {
+  const api = useApi();
+  return useVisitMutation(({ id }) =>
+    api.post('/visits/{id}/arrival', { params: { path: { id } } }),
+  );
+}
+
 export function useDepartureMutation() {
   const api = useApi();
   return useVisitMutation(({ id }) =>

@@ -93,6 +93,14 @@ it('reloads a visit whose guest arrived before the cancellation', async () => {
   expect(await screen.findByText('Mark as left')).toBeOnTheScreen();
 });
 
+it('renders Arrived after Mark as arrived', async () => {
+  renderVisitDetail(visit, { 'POST /visits/{id}/arrival': arrivedVisit });
+
+  await pressButton('Mark as arrived');
+
+  expect(await screen.findByText('Arrived')).toBeOnTheScreen();
+});
+
 it('renders Left after Mark as left', async () => {
   renderVisitDetail(arrivedVisit, {
     'POST /visits/{id}/departure': { ...arrivedVisit, status: 'left' },
@@ -124,10 +132,12 @@ it('warns about unsent drafts before starting the kiosk', async () => {
 });
 
 it('opens the kiosk after the administrator confirms', async () => {
-  await renderVisitList({ role: 'admin', replies: { 'POST /kiosk-devices': buildKiosk() } });
+  const kiosk = buildKiosk();
+  const replies = { 'POST /kiosk-devices': kiosk, 'GET /kiosk/status': { tenant: kiosk.tenant } };
+  await renderVisitList({ role: 'admin', replies });
   fireEvent.press(screen.getByText('Kiosk mode'));
 
   await pressButton('Turn on kiosk mode');
 
-  expect(await screen.findByText('Let us know you’re here.')).toBeOnTheScreen();
+  expect(await screen.findByText('I’m arriving')).toBeOnTheScreen();
 });

@@ -4,7 +4,8 @@ import { createJsonStorage } from '../data/jsonStorage';
 const KIOSK_KEY = 'kiosk';
 
 /**
- * Owns the session's `kiosk` state: null, or `{deviceId, kioskToken, tenant, isRevoked?}`.
+ * Owns the session's `kiosk` state: null, or
+ * `{deviceId, kioskToken, tenant, isRevoked?, isModuleDisabled?}`.
  *
  * @param {{publicApi: import('../api/createApiClient').ApiClient}} options
  */
@@ -54,6 +55,7 @@ export function createKioskMode({ services, store, connection, publicApi, signIn
       return await send({ Authorization: `Bearer ${store.getState().kiosk?.kioskToken}` });
     } catch (error) {
       if (error.code === 'not_authenticated') await updateKiosk({ isRevoked: true });
+      if (error.code === 'module_disabled') await updateKiosk({ isModuleDisabled: true });
       throw error;
     }
   }

@@ -1,8 +1,11 @@
 import pytest
 
 from foyer.assets.models import Asset
+from foyer.assets.services import return_asset, update_asset
 from foyer.assets.tests.factories import AssetFactory
+from foyer.console.tests.clients import read_csv_rows
 from foyer.delivery.tests.entries import list_bell_entries
+from foyer.tenants.tests.factories import MembershipFactory
 
 LIST_URL = "/admin/assets/asset/"
 
@@ -53,3 +56,20 @@ def test_status_filter_selects_assets(console_client, membership, status, expect
     assets = console_client.get(LIST_URL, {"status": status}).context["cl"].result_list
 
     assert [asset.tag for asset in assets] == expected_tags
+
+
+def test_page_names_a_previous_assignee(console_client):
+    asset = AssetFactory()
+    update_asset(asset.id, {"assignee": MembershipFactory(name="Hana Müller")})
+    return_asset(asset.id)
+
+    assert "Hana Müller" in console_client.get(f"{LIST_URL}{asset.id}/change/").text
+
+
+def test_export_has_a_row_per_asset(console_client):
+    assignee = MembershipFactory(name="Hana Müller")
+    AssetFactory(tag="A-1", name="Radio", assignee=assignee, due_back="2030-01-14")
+
+    _, row = read_csv_rows(console_client.get(f"{LIST_URL}export.csv"))
+
+    assert row == ["A-1", "Radio", "Good", "Hana Müller", "", "2030-01-14"]

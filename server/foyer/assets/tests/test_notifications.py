@@ -3,8 +3,9 @@ from datetime import UTC, date, datetime
 import pytest
 
 from foyer.assets import jobs
-from foyer.assets.services import create_asset, update_asset
+from foyer.assets.services import create_asset, delete_asset, return_asset, update_asset
 from foyer.assets.tests.factories import AssetFactory
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory
@@ -45,6 +46,25 @@ def test_reassignment_notifies_only_new_assignee(due_asset):
     update_asset(due_asset.id, {"assignee": assignee})
 
     assert list_recipients("asset_assigned") == [assignee]
+
+
+@pytest.mark.parametrize(
+    "end_assignment",
+    [return_asset, delete_asset, lambda id: update_asset(id, {"assignee": MembershipFactory()})],
+    ids=["returned", "deleted", "reassigned"],
+)
+def test_previous_assignee_is_told(membership, end_assignment):
+    end_assignment(AssetFactory(name="Radio", assignee=membership).id)
+
+    assert get_bell_entry(membership=membership).title == "No longer assigned to you: Radio"
+
+
+def test_changed_due_back_tells_the_assignee(membership):
+    asset = AssetFactory(tag="A-1", assignee=membership)
+
+    update_asset(asset.id, {"due_back": date(2030, 3, 1)})
+
+    assert get_bell_entry(membership=membership).body == "A-1 · Due back Friday 1 March"
 
 
 def test_due_notification_is_sent_once(due_asset):

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 from django.core.exceptions import ValidationError
@@ -54,3 +54,16 @@ def test_asset_of_removed_member_can_be_returned():
     services.return_asset(AssetFactory(assignee=MembershipFactory(status="removed")).id)
 
     assert Asset.objects.get().assignee is None
+
+
+def test_history_has_a_period_per_assignee(time_machine):
+    asset = AssetFactory()
+    first, second = MembershipFactory.create_batch(2)
+    times = [datetime(2030, month, 1, tzinfo=UTC) for month in (1, 2, 3)]
+
+    for timestamp, assignee in zip(times, [first, second, None], strict=True):
+        time_machine.move_to(timestamp, tick=False)
+        services.update_asset(asset.id, {"assignee": assignee})
+
+    periods = asset.assignments.values_list("membership", "assigned_at", "returned_at")
+    assert set(periods) == {(first.id, times[0], times[1]), (second.id, times[1], times[2])}

@@ -17,6 +17,7 @@ EXPECTED_DELETION_RULES = {
     # Their services delete the stored files first.
     "feedback.Feedback.user": "CASCADE",
     "uploads.Upload.membership": "CASCADE",
+    "assets.AssetAssignment.membership": "CASCADE",
     "challenges.ChallengeEntry.membership": "CASCADE",
     "challenges.ChallengeParticipant.membership": "CASCADE",
     "forms.Submission.membership": "CASCADE",

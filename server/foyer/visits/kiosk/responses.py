@@ -10,13 +10,21 @@ class KioskStartResponse(ApiStruct):
     tenant: TenantResponse
 
 
-class HostResponse(ApiStruct):
+class KioskStatusResponse(ApiStruct):
+    tenant: TenantResponse
+
+
+class HostResponse(ApiStruct, omit_defaults=True):
+    """`detail` is present only where it tells hosts of one name apart."""
+
     id: UUID
     display_name: str
+    detail: str = ""
 
 
 class HostList(ApiStruct):
     results: list[HostResponse]
+    has_more: bool
 
 
 class ArrivalResponse(ApiStruct):

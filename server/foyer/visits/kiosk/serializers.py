@@ -20,3 +20,7 @@ class HostQuerySerializer(serializers.Serializer):
 class ArrivalSerializer(VisitorSerializer):
     id = serializers.UUIDField(source="client_id", required=False)
     hostId = serializers.UUIDField(source="host_id")
+
+
+class DepartureSerializer(VisitorSerializer):
+    hostId = serializers.UUIDField(source="host_id", required=False)

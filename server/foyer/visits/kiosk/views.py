@@ -13,11 +13,16 @@ from foyer.tenants.modules import Module
 from foyer.tenants.responses import build_tenant_response
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.views import TenantView, require_module
-from foyer.visits.kiosk import serializers, services
+from foyer.visits.kiosk import serializers, services, visitors
 from foyer.visits.kiosk.authentication import KioskAuthentication, issue_kiosk_token
-from foyer.visits.kiosk.responses import ArrivalResponse, HostList, HostResponse, KioskStartResponse
+from foyer.visits.kiosk.hosts import search_hosts
+from foyer.visits.kiosk.responses import (
+    ArrivalResponse,
+    HostList,
+    KioskStartResponse,
+    KioskStatusResponse,
+)
 from foyer.visits.models import KioskDevice
-from foyer.visits.queries import search_hosts
 
 
 class KioskStartView(TenantView):
@@ -66,15 +71,26 @@ class KioskView(APIView):
         require_module(self.device.tenant, Module.VISITS)
 
 
+class KioskStatusView(KioskView):
+    @extend_schema(operation_id="getKioskStatus", responses=KioskStatusResponse)
+    def get(self, request: Request) -> Response:
+        """An idle kiosk polls this. Answer 401 once it is revoked, and 403 with the module off."""
+        return Response(KioskStatusResponse(build_tenant_response(self.device.tenant)))
+
+
 class HostSearchView(KioskView):
     @extend_schema(
         operation_id="searchHosts", parameters=[serializers.HostQuerySerializer], responses=HostList
     )
     def get(self, request: Request) -> Response:
-        """Return a few members by name, and none for a `q` of fewer than two letters."""
+        """Return a few members by name, for a `q` with three letters or a whole word of it.
+
+        Answer 429 `lookup_rate_limited` past the limit per kiosk.
+        """
         text = validate_query(request, serializers.HostQuerySerializer)["q"]
         with activate_tenant(self.device.tenant_id):
-            return Response(HostList([HostResponse(*row) for row in search_hosts(text)]))
+            services.count_lookup(self.device.id)
+            return Response(search_hosts(text))
 
 
 class ArrivalView(KioskView):
@@ -87,5 +103,24 @@ class ArrivalView(KioskView):
         """Answer 409 `host_unavailable` when `hostId` is not an active member."""
         body = validate_body(request, serializers.ArrivalSerializer)
         with activate_tenant(self.device.tenant_id):
-            services.register_arrival(self.device, **body)
+            visitors.register_arrival(self.device, **body)
         return Response(ArrivalResponse(build_tenant_response(self.device.tenant)))
+
+
+class DepartureView(KioskView):
+    @extend_schema(
+        operation_id="registerDeparture",
+        request=serializers.DepartureSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request) -> Response:
+        """Sign a visitor out by name.
+
+        Answer 409 `visitor_not_on_site`, or `visitor_ambiguous` if `company` and `hostId` must
+        tell visitors of one name apart.
+        """
+        body = validate_body(request, serializers.DepartureSerializer)
+        with activate_tenant(self.device.tenant_id):
+            services.count_lookup(self.device.id)
+            visitors.register_departure(**body)
+        return Response(status=204)

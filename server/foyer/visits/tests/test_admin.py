@@ -1,10 +1,11 @@
 import pytest
 
 from foyer.console.tests.clients import read_csv_rows, read_xlsx_sheet
-from foyer.visits.models import KioskDevice
+from foyer.visits.models import KioskDevice, Visit
 from foyer.visits.tests.factories import VisitFactory
 
 VISITS_URL = "/admin/visits/visit/"
+ON_SITE_URL = "/admin/visits/onsitevisit/"
 DEVICES_URL = "/admin/visits/kioskdevice/"
 
 
@@ -49,3 +50,37 @@ def test_kiosk_is_renamed(console_client, kiosk_device):
     console_client.post(f"{DEVICES_URL}{kiosk_device.id}/change/", {"name": "Side door"})
 
     assert KioskDevice.objects.get().name == "Side door"
+
+
+@pytest.mark.parametrize("path_template", ["export.csv", "{id}/change/"])
+def test_closed_visit_without_arrival_is_labelled_missed(console_client, path_template):
+    path = path_template.format(id=VisitFactory(status="left").id)
+
+    assert "Didn’t come" in console_client.get(VISITS_URL + path).getvalue().decode()
+
+
+@pytest.mark.parametrize(("status", "expected_name"), [("left", "Came"), ("missed", "Absent")])
+def test_status_filter_separates_missed_visits(console_client, now, status, expected_name):
+    VisitFactory(visitor_name="Came", status="left", arrived_at=now)
+    VisitFactory(visitor_name="Absent", status="left")
+
+    [visit] = console_client.get(VISITS_URL, {"status": status}).context["cl"].result_list
+
+    assert visit.visitor_name == expected_name
+
+
+def test_on_site_lists_arrived_visitors_by_name(console_client):
+    for name in ("Zoe", "Émile", "adam"):
+        VisitFactory(visitor_name=name, has_arrived=True)
+    VisitFactory(status="expected")
+    VisitFactory(status="left")
+
+    visits = console_client.get(ON_SITE_URL).context["visits"]
+
+    assert [visit.visitor_name for visit in visits] == ["adam", "Émile", "Zoe"]
+
+
+def test_sign_out_records_the_departure(console_client, now):
+    console_client.post(f"{ON_SITE_URL}{VisitFactory(has_arrived=True).id}/sign-out/")
+
+    assert Visit.objects.get(status="left").left_at == now

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from foyer.delivery.tests.entries import get_bell_entry
+from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
@@ -153,3 +153,60 @@ def test_host_of_other_tenant_returns_409(confirm_arrival):
         foreign_host = MembershipFactory()
 
     assert confirm_arrival(hostId=foreign_host.id).status_code == 409
+
+
+def test_visitors_of_one_name_from_two_companies_are_both_announced(confirm_arrival):
+    confirm_arrival(company="Reed Marine")
+    confirm_arrival(company="Kirkgate Print")
+
+    assert len({entry.target_id for entry in list_bell_entries()}) == 2
+
+
+def test_second_arrival_later_in_the_day_is_announced(confirm_arrival, time_machine):
+    confirm_arrival()
+    time_machine.shift(timedelta(minutes=6))
+
+    confirm_arrival()
+
+    assert len({entry.target_id for entry in list_bell_entries()}) == 2
+
+
+@pytest.mark.parametrize("typed_company", ["reed marine", "Reed Marine Ltd", "Reed"])
+def test_arrival_matches_preregistration_by_company(
+    confirm_arrival, membership, now, typed_company
+):
+    visitor = {"host": membership, "visitor_name": "Sam Reed"}
+    VisitFactory(**visitor, company="Kirkgate Print")
+    visit = VisitFactory(**visitor, company="Reed Marine", expected_at=now + timedelta(hours=3))
+
+    confirm_arrival(company=typed_company)
+
+    assert Visit.objects.get(status="arrived") == visit
+
+
+def test_arrival_ignores_preregistration_of_another_company(confirm_arrival, membership):
+    visit = VisitFactory(host=membership, visitor_name="Sam Reed", company="Kirkgate Print")
+
+    confirm_arrival(company="Reed Marine")
+
+    assert Visit.objects.get(status="arrived") != visit
+
+
+def test_two_expected_visitors_of_one_name_both_arrive(confirm_arrival, membership):
+    VisitFactory.create_batch(2, host=membership, visitor_name="Sam Reed")
+
+    confirm_arrival()
+    confirm_arrival()
+
+    assert Visit.objects.filter(status="arrived").count() == 2
+
+
+def test_repeat_leaves_a_much_later_visit_expected(confirm_arrival, membership, now):
+    visitor = {"host": membership, "visitor_name": "Sam Reed"}
+    VisitFactory(**visitor)
+    later_visit = VisitFactory(**visitor, expected_at=now + timedelta(hours=4))
+
+    confirm_arrival()
+    confirm_arrival()
+
+    assert Visit.objects.get(status="expected") == later_visit

@@ -8,7 +8,12 @@ from foyer.visits.models import KioskDevice
 from tests.clients import ApiClient, create_member_client
 from tests.test_route_guards import PRIVATE_OPERATIONS, get_error
 
-KIOSK_OPERATION_NAMES = {"GET /kiosk/hosts", "POST /kiosk/arrivals"}
+KIOSK_OPERATION_NAMES = {
+    "GET /kiosk/hosts",
+    "GET /kiosk/status",
+    "POST /kiosk/arrivals",
+    "POST /kiosk/departures",
+}
 KIOSK_OPERATIONS = [
     operation for operation in PRIVATE_OPERATIONS if str(operation) in KIOSK_OPERATION_NAMES
 ]
@@ -108,3 +113,7 @@ def test_exit_refuses_administrator_of_other_tenant(kiosk_device):
         client = create_member_client(MembershipFactory(role="admin"))
 
     assert get_error(exit_kiosk(client, kiosk_device)) == (403, "kiosk_admin_required")
+
+
+def test_status_returns_current_branding(tenant, kiosk_client):
+    assert kiosk_client.get("/kiosk/status").json()["tenant"]["name"] == tenant.name

@@ -136,6 +136,26 @@ def test_change_after_arrival_returns_409(member_client, membership, method):
     assert (response.status_code, response.json()["code"]) == (409, "visit_not_expected")
 
 
+def test_host_marks_expected_guest_as_arrived(member_client, membership):
+    visit = VisitFactory(host=membership)
+
+    assert member_client.post(f"/visits/{visit.id}/arrival").json()["status"] == "arrived"
+
+
+def test_repeated_arrival_keeps_first_arrived_at(member_client, membership, time_machine):
+    path = f"/visits/{VisitFactory(host=membership).id}/arrival"
+    member_client.post(path)
+    time_machine.shift(timedelta(minutes=5))
+
+    assert member_client.post(path).json()["arrivedAt"] == "2030-07-10T11:00:00Z"
+
+
+def test_arrival_of_closed_visit_returns_409(member_client, membership):
+    visit = VisitFactory(host=membership, status="left")
+
+    assert member_client.post(f"/visits/{visit.id}/arrival").status_code == 409
+
+
 def test_departure_sets_status_left(member_client, membership):
     visit = VisitFactory(host=membership, has_arrived=True)
 

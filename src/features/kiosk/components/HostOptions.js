@@ -6,7 +6,15 @@ import { useDebouncedValue } from '@/lib/ui/useDebouncedValue';
 
 import { useHostsQuery } from '../api';
 
-const DEBOUNCE_DELAY_MS = 150;
+const DEBOUNCE_DELAY_MS = 300;
+// The server matches shorter text only against whole words.
+const MIN_PREFIX_LENGTH = 3;
+
+function getEmptyMessageKey(text, error) {
+  if (error?.code === 'lookup_rate_limited') return 'kiosk.host.rateLimited';
+  if (error) return 'kiosk.host.searchFailed';
+  return text.length < MIN_PREFIX_LENGTH ? 'kiosk.host.hint' : 'kiosk.host.noMatches';
+}
 
 function HostOption({ host, isSelected, onSelect }) {
   return (
@@ -14,6 +22,7 @@ function HostOption({ host, isSelected, onSelect }) {
       role="radio"
       aria-checked={isSelected}
       title={host.displayName}
+      subtitle={host.detail}
       leading={<Avatar name={host.displayName} tone={isSelected ? 'primary' : 'muted'} />}
       trailing={isSelected && <Icon name="check" color="primaryText" />}
       onPress={() => onSelect(host)}
@@ -23,19 +32,18 @@ function HostOption({ host, isSelected, onSelect }) {
 
 export function HostOptions({ text, selectedHost, onSelect }) {
   const { t } = useTranslation();
-  const query = useHostsQuery(useDebouncedValue(text, DEBOUNCE_DELAY_MS));
+  const debouncedText = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
+  const query = useHostsQuery(debouncedText);
   const matches = query.data?.results ?? [];
   // A response that arrives after the tap may omit the selected host, who must stay in view.
   const isSelectionOmitted = selectedHost && !matches.some(({ id }) => id === selectedHost.id);
   const hosts = isSelectionOmitted ? [selectedHost, ...matches] : matches;
 
-  if (query.isPending) return <Spinner />;
   if (hosts.length === 0) {
+    if (query.isFetching || text !== debouncedText) return <Spinner />;
     return (
       <Card className="gap-3">
-        <Text color="textMuted">
-          {t(query.isError ? 'kiosk.host.searchFailed' : 'kiosk.host.noMatches')}
-        </Text>
+        <Text color="textMuted">{t(getEmptyMessageKey(text, query.error))}</Text>
         {query.isError && (
           <Button
             label={t('common.retry')}
@@ -59,6 +67,11 @@ export function HostOptions({ text, selectedHost, onSelect }) {
           />
         ))}
       </RowGroup>
+      {query.data?.hasMore && (
+        <Text variant="caption" color="textMuted" className="px-1 pt-2">
+          {t('kiosk.host.hasMore')}
+        </Text>
+      )}
     </View>
   );
 }

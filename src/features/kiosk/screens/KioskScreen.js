@@ -4,20 +4,26 @@ import { useCallback, useState } from 'react';
 import { useSessionState } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
-import { ArrivalConfirmation } from '../components/ArrivalConfirmation';
-import { ArrivalForm } from '../components/ArrivalForm';
-import { RevocationMessage } from '../components/RevocationMessage';
+import { useKioskStatusPolling } from '../api';
+import { ArrivalStep } from '../components/ArrivalStep';
+import { DepartureStep } from '../components/DepartureStep';
+import { DisabledMessage } from '../components/DisabledMessage';
+import { KioskStart } from '../components/KioskStart';
+
+function KioskSteps() {
+  const [step, setStep] = useState('start');
+  const resetKiosk = useCallback(() => setStep('start'), []);
+
+  if (step === 'arrival') return <ArrivalStep onReset={resetKiosk} />;
+  if (step === 'departure') return <DepartureStep onReset={resetKiosk} />;
+  return <KioskStart onArrive={() => setStep('arrival')} onLeave={() => setStep('departure')} />;
+}
 
 export function KioskScreen() {
   const { backHandler } = useServices();
   const isRevoked = useSessionState((state) => state.kiosk?.isRevoked);
-  const [formKey, setFormKey] = useState(0);
-  const [notifiedHost, setNotifiedHost] = useState(null);
-
-  const resetKiosk = useCallback(() => {
-    setFormKey((key) => key + 1);
-    setNotifiedHost(null);
-  }, []);
+  const isModuleDisabled = useSessionState((state) => state.kiosk?.isModuleDisabled);
+  useKioskStatusPolling();
 
   useFocusEffect(
     useCallback(() => {
@@ -27,7 +33,5 @@ export function KioskScreen() {
     }, [backHandler]),
   );
 
-  if (isRevoked) return <RevocationMessage />;
-  if (notifiedHost) return <ArrivalConfirmation host={notifiedHost} onReset={resetKiosk} />;
-  return <ArrivalForm key={formKey} onArrived={setNotifiedHost} onReset={resetKiosk} />;
+  return isRevoked || isModuleDisabled ? <DisabledMessage isRevoked={isRevoked} /> : <KioskSteps />;
 }

@@ -8,12 +8,13 @@ import { navigateBack } from '@/lib/navigation/navigation';
 import { toDate } from '@/lib/time/dates';
 import { showToast } from '@/lib/ui/toast';
 
-import { useCancelVisitMutation, useUpdateVisitMutation } from '../api';
+import { useArrivalMutation, useCancelVisitMutation, useUpdateVisitMutation } from '../api';
 import { VisitFormSheet } from './VisitFormSheet';
 
 export function ExpectedVisitActions({ visit: { id, visitorName, company, occursAt } }) {
   const { t } = useTranslation();
   const update = useUpdateVisitMutation();
+  const arrival = useArrivalMutation();
   const cancellation = useCancelVisitMutation();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
@@ -31,34 +32,43 @@ export function ExpectedVisitActions({ visit: { id, visitorName, company, occurs
   }
 
   return (
-    <View className="flex-row gap-2">
-      <ConfirmButton
-        label={t('visits.cancel.action')}
-        confirmation={{
-          title: t('visits.cancel.title'),
-          message: t('visits.cancel.message', { name: visitorName }),
-          confirmLabel: t('visits.cancel.confirm'),
-          cancelLabel: t('visits.cancel.keep'),
-        }}
-        className="flex-1"
-        requiresConnection
-        isPending={cancellation.isPending}
-        onConfirm={cancelVisit}
-      />
+    <>
+      <View className="flex-row gap-2">
+        <ConfirmButton
+          label={t('visits.cancel.action')}
+          confirmation={{
+            title: t('visits.cancel.title'),
+            message: t('visits.cancel.message', { name: visitorName }),
+            confirmLabel: t('visits.cancel.confirm'),
+            cancelLabel: t('visits.cancel.keep'),
+          }}
+          className="flex-1"
+          requiresConnection
+          isPending={cancellation.isPending}
+          onConfirm={cancelVisit}
+        />
+        <Button
+          label={t('visits.form.editTitle')}
+          tone="muted"
+          className="flex-1"
+          onPress={() => setIsEditing(true)}
+        />
+        <VisitFormSheet
+          isOpen={isEditing}
+          title={t('visits.form.editTitle')}
+          submitLabel={t('common.save')}
+          defaultValues={{ id, visitorName, company: company ?? '', expectedAt: toDate(occursAt) }}
+          mutation={update}
+          onSaved={closeSheet}
+          onClose={closeSheet}
+        />
+      </View>
       <Button
-        label={t('visits.form.editTitle')}
-        className="flex-1"
-        onPress={() => setIsEditing(true)}
+        label={t('visits.arrival.action')}
+        requiresConnection
+        isPending={arrival.isPending}
+        onPress={() => arrival.mutate({ id })}
       />
-      <VisitFormSheet
-        isOpen={isEditing}
-        title={t('visits.form.editTitle')}
-        submitLabel={t('common.save')}
-        defaultValues={{ id, visitorName, company: company ?? '', expectedAt: toDate(occursAt) }}
-        mutation={update}
-        onSaved={closeSheet}
-        onClose={closeSheet}
-      />
-    </View>
+    </>
   );
 }

@@ -10,10 +10,9 @@ import { KioskFrame } from './KioskFrame';
 export const CONFIRMATION_DURATION_MS = 8000;
 
 /** Omits the visitor's name, because the next visitor may already be looking. */
-export function ArrivalConfirmation({ host, onReset }) {
+export function Confirmation({ subtitle, message, onReset }) {
   const { t } = useTranslation();
   const startResetTimer = useTimer(onReset, CONFIRMATION_DURATION_MS);
-  const message = t('kiosk.thanks.message', { name: host.displayName });
 
   useEffect(() => {
     startResetTimer();
@@ -28,10 +27,10 @@ export function ArrivalConfirmation({ host, onReset }) {
             <IconCircle icon="check" tone="primary" size={96} />
           </View>
           <Text role="heading" variant="display" className="text-center">
-            {t('kiosk.thanks.title')}
+            {t('kiosk.thanks')}
           </Text>
           <Text variant="display" weight="light" className="text-center">
-            {t('kiosk.thanks.subtitle')}
+            {subtitle}
           </Text>
           <Text variant="rowTitle" color="textMuted" className="pt-4 text-center">
             {message}

@@ -5,7 +5,8 @@ import { useSession } from '@/lib/session/hooks';
 
 import { KioskFrame } from './KioskFrame';
 
-export function RevocationMessage() {
+/** A kiosk that is not revoked resumes by itself, so it offers visitors no way out. */
+export function DisabledMessage({ isRevoked }) {
   const { t } = useTranslation();
   const { discardKiosk } = useSession().kioskMode;
   return (
@@ -14,9 +15,11 @@ export function RevocationMessage() {
         <EmptyState
           icon="power"
           tone="warning"
-          title={t('kiosk.revoked.title')}
-          message={t('kiosk.revoked.message')}
-          action={{ label: t('kiosk.revoked.action'), tone: 'muted', onPress: discardKiosk }}
+          title={t('kiosk.disabled.title')}
+          message={t('kiosk.disabled.message')}
+          action={
+            isRevoked && { label: t('kiosk.disabled.action'), tone: 'muted', onPress: discardKiosk }
+          }
         />
       </ScrollContent>
     </KioskFrame>

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Headline, IconCircle, ScrollContent, Text, Touchable } from '@/components/ui';
+import { TONES } from '@/components/ui/tones';
+
+import { KioskFrame } from './KioskFrame';
+
+function StepCard({ icon, iconTone, tone, title, hint, onPress }) {
+  const { className, color } = TONES[tone];
+  return (
+    <Touchable label={title} onPress={onPress} className={`rounded-lead ${className}`}>
+      <View className={`justify-between gap-6 p-6 ${hint ? 'min-h-[200px]' : 'min-h-[144px]'}`}>
+        <IconCircle icon={icon} tone={iconTone} />
+        <View>
+          <Text variant="title" color={color}>
+            {title}
+          </Text>
+          {Boolean(hint) && <Text color={color}>{hint}</Text>}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+export function KioskStart({ onArrive, onLeave }) {
+  const { t } = useTranslation();
+  return (
+    <KioskFrame>
+      <ScrollContent>
+        <View className="pb-5 pt-14 lg:pt-28">
+          <Headline title={t('kiosk.start.title')} subtitle={t('kiosk.start.subtitle')} />
+        </View>
+        <StepCard
+          icon="log-in"
+          iconTone="surface"
+          tone="primary"
+          title={t('kiosk.start.arrive')}
+          hint={t('kiosk.start.arriveHint')}
+          onPress={onArrive}
+        />
+        <StepCard
+          icon="log-out"
+          iconTone="soft"
+          tone="surface"
+          title={t('kiosk.start.leave')}
+          onPress={onLeave}
+        />
+      </ScrollContent>
+    </KioskFrame>
+  );
+}
