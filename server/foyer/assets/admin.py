@@ -8,8 +8,9 @@ from django.http import HttpRequest
 from django.utils import timezone
 
 from foyer.assets import services
-from foyer.assets.models import Asset
+from foyer.assets.models import Asset, AssetAssignment
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.console.exports import ExportMixin
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
@@ -50,6 +51,13 @@ class AssetAdmin(ExportMixin, TenantModelAdmin):
         ("Assigned", lambda asset: asset.assignee and asset.assigned_at),
         ("Due back", attrgetter("due_back")),
     ]
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        assignments = AssetAssignment.objects.filter(asset__in=rows)
+        return [
+            Effect("Records of who had them that are deleted", assignments, "assigned_at"),
+            Effect("Assigned assets, whose holders are told", rows.exclude(assignee=None)),
+        ]
 
     def render_change_form(
         self, request: HttpRequest, context: Any, *args: Any, **kwargs: Any

@@ -11,9 +11,10 @@ from foyer.bookings import resources, services
 from foyer.bookings.admin_forms import ConflictConfirmationForm, ResourceForm
 from foyer.bookings.conflicts import BookingConflictError
 from foyer.bookings.models import Booking, Closure, Resource
-from foyer.bookings.queries import build_natural_name, list_current_resources
+from foyer.bookings.queries import build_natural_name, build_upcoming_filter, list_current_resources
 from foyer.bookings.weekdays import WEEKDAYS
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.console.exports import ExportMixin
 from foyer.console.form_input import FormInput
 from foyer.core.writes import Values
@@ -37,7 +38,10 @@ class BookingsModelAdmin(TenantModelAdmin):
         try:
             super().write_form(actor, form_input)
         except BookingConflictError as error:
-            cast(ConflictConfirmationForm, form_input.form).conflict = error
+            form = cast(ConflictConfirmationForm, form_input.form)
+            booking_admin = cast(BookingAdmin, self.admin_site.get_model_admin(Booking))
+            form.conflict_names = booking_admin.list_row_names(error.bookings)
+            form.conflict_digest = error.digest
             raise
 
 
@@ -70,9 +74,26 @@ class ResourceAdmin(BookingsModelAdmin):
         ("Slots", {"fields": ["slot_minutes", "capacity", "horizon_days", "member_booking_limit"]}),
     ]
     deletion_warning = (
-        "Bookings that have not ended are cancelled, and their members are told. "
-        "A resource that has ever been booked is archived, so its history stays."
+        "A resource that has ever been booked is archived, and can be restored. "
+        "Any other is deleted with its closures."
     )
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        bookings = Booking.objects.filter(resource__in=rows)
+        is_upcoming = build_upcoming_filter(timezone.now())
+        return [
+            Effect(
+                "Bookings that are cancelled, and whose members are told",
+                bookings.filter(is_upcoming),
+                "starts_at",
+            ),
+            Effect("Earlier bookings that stay", bookings.exclude(is_upcoming), "starts_at"),
+            Effect(
+                "Closures that are deleted",
+                Closure.objects.filter(resource__in=rows, resource__bookings=None),
+                "starts_on",
+            ),
+        ]
 
     @admin.display(description="Hours")
     def format_hours(self, resource: Resource) -> str:
@@ -108,6 +129,7 @@ class ClosureAdmin(BookingsModelAdmin):
     empty_value_display = "Everything"
     search_fields = ["reason", "resource__name"]
     ordering = ["-starts_on", "-id"]
+    row_date_attribute = "starts_on"
     deletion_warning = "Those days can be booked again. Cancelled bookings stay cancelled."
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Closure:
@@ -140,6 +162,7 @@ class BookingAdmin(ExportMixin, BookingsModelAdmin):
     list_select_related = ["resource", "membership__user"]
     search_fields = ["resource__name", "membership__name"]
     ordering = ["-starts_at", "-id"]
+    row_date_attribute = "starts_at"
     actions = ["cancel_selected", *ExportMixin.actions]
     export_columns = [
         ("Resource", lambda booking: booking.resource.name),

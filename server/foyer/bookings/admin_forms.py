@@ -1,11 +1,10 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django import forms
 
-from foyer.bookings.conflicts import BookingConflictError
 from foyer.bookings.models import Resource
 from foyer.bookings.weekdays import WEEKDAYS, WeekdayHours
-from foyer.console.confirmations import list_row_names
 
 LIMIT_FIELDS = ("horizon_days", "member_booking_limit")
 
@@ -44,13 +43,11 @@ class WeekdayHoursWidget(forms.Widget):
 
 
 class ConflictConfirmationForm(forms.ModelForm):
-    """conflicts.html lists `conflict`, with a checkbox that submits `confirmed_digest`."""
+    """conflicts.html lists `conflict_names`, with a checkbox that submits `conflict_digest`."""
 
-    conflict: BookingConflictError | None = None
+    conflict_names: Sequence[str] = ()
+    conflict_digest = ""
     confirmed_digest = forms.CharField(required=False, widget=forms.HiddenInput)
-
-    def list_conflict_names(self) -> list[str]:
-        return list_row_names(self.conflict.bookings if self.conflict else [])
 
 
 class ResourceForm(ConflictConfirmationForm):

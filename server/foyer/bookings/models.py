@@ -4,7 +4,7 @@ from django.core.exceptions import ValidationError
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import F, Q
-from django.utils import dateformat, timezone
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from foyer.bookings.slots import MINUTES_PER_DAY, OpeningHours
@@ -177,8 +177,7 @@ class Booking(TenantModel):
         ]
 
     def __str__(self) -> str:
-        start_text = dateformat.format(timezone.localtime(self.starts_at), "D j M Y, H:i")
-        return f"{self.resource} for {self.membership}, {start_text}"
+        return f"{self.resource} for {self.membership}"
 
     def clean(self) -> None:
         if self.starts_at and self.ends_at:

@@ -35,6 +35,8 @@ def serialize_value(field: forms.Field, value: Any) -> str:
             return repr(timezone.make_naive(value).replace(microsecond=0))
         case time():
             return value.isoformat("seconds")
+        case dict():
+            return repr(sorted(value.items())) if value else ""
         case list() | QuerySet():
             items = [serialize_value(field, item) for item in value]
             is_set = isinstance(field, forms.MultipleChoiceField | forms.ModelMultipleChoiceField)

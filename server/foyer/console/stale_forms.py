@@ -29,6 +29,9 @@ def format_value(field: forms.Field, value: Any) -> str:
     match value:
         case list():
             return ", ".join(format_value(field, item) for item in value)
+        case dict():
+            texts = {key: format_value(field, item) or "none" for key, item in value.items()}
+            return "; ".join(f"{capfirst(key)}: {text}" for key, text in texts.items())
         case None:
             return ""
         case bool():

@@ -1,5 +1,10 @@
+import { setLocaleSource } from '@/lib/locale/locale';
+
 import { formatDayAvailability } from './formatting';
 import { buildResourceDay } from '../../../dev/fixtures/bookings';
+import { createLocaleSource } from '../../../dev/services/localeSource';
+
+beforeAll(() => setLocaleSource(createLocaleSource('en-GB')));
 
 it.each([
   ['Free from 08:00 · Yours at 14:00', { ownFrom: '2040-01-13T14:00:00+09:00' }],

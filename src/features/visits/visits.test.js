@@ -50,6 +50,22 @@ it('retries a failed pre-registration with the same body and id', async () => {
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
+it('sends another guest under a new id after a lost response', async () => {
+  const { backend } = await renderVisitList({
+    replies: { 'POST /visits': buildErrorReply(503, 'service_unavailable') },
+  });
+  await pressButton('Add a guest');
+
+  for (const name of ['Ida Stone', 'Nora Quinn']) {
+    fireEvent.changeText(await screen.findByLabelText('Guest’s name'), name);
+    await pressButton('Add guest');
+    await advanceTime(1000);
+  }
+
+  const [firstRequest, secondRequest] = backend.listRequests('POST /visits');
+  expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
+});
+
 it('proposes the next half hour from when the sheet opens', async () => {
   await renderVisitList();
   jest.setSystemTime(new Date(2040, 0, 13, 14, 10));

@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from foyer.bookings.models import Booking, Closure, Resource
 from foyer.bookings.tests.factories import BookingFactory, ResourceFactory
+from foyer.console.tests.browser_forms import open_form, read_form_fields
 from foyer.console.tests.clients import list_messages, read_csv_rows
 from foyer.delivery.tests.entries import get_bell_entry
 
@@ -123,7 +124,7 @@ def test_changed_hours_name_the_conflict(console_client):
         f"/admin/bookings/resource/{booking.resource_id}/change/", RESOURCE_FORM
     )
 
-    assert "Boardroom for Hana Müller, Tue 15 Jan 2030, 09:30" in response.text
+    assert "Boardroom for Hana Müller (Tue 15 Jan 2030, 09:30)" in response.text
 
 
 def test_closure_over_a_booking_is_not_saved_at_first(console_client):
@@ -136,9 +137,9 @@ def test_closure_over_a_booking_is_not_saved_at_first(console_client):
 
 def test_confirmed_closure_cancels_the_booking(console_client):
     BookingFactory()
-    conflict = console_client.post(CLOSURE_URL, CLOSURE_FORM).context["adminform"].form.conflict
+    form = console_client.post(CLOSURE_URL, CLOSURE_FORM).context["adminform"].form
 
-    console_client.post(CLOSURE_URL, CLOSURE_FORM | {"confirmed_digest": conflict.digest})
+    console_client.post(CLOSURE_URL, CLOSURE_FORM | {"confirmed_digest": form.conflict_digest})
 
     assert Booking.objects.get().status == "cancelled"
 
@@ -161,3 +162,20 @@ def test_administrator_books_for_a_member(console_client, membership):
     console_client.post("/admin/bookings/booking/add/", form)
 
     assert membership.bookings.get().status == "confirmed"
+
+
+def test_deletion_page_counts_the_bookings_that_it_cancels(console_client):
+    response = console_client.get(
+        f"/admin/bookings/resource/{BookingFactory().resource_id}/delete/"
+    )
+
+    assert "whose members are told: 1 (15 Jan 2030)" in response.text
+
+
+def test_stale_form_shows_the_weekday_hours_of_the_other_edit(console_client):
+    resource = ResourceFactory(weekday_hours={"saturday": None, "sunday": None})
+    url = f"/admin/bookings/resource/{resource.id}/change/"
+    fields = open_form(console_client, url)
+    Resource.objects.update(weekday_hours={"monday": None})
+
+    assert "weekday_hours_monday_closed" in read_form_fields(console_client.post(url, fields))

@@ -1,9 +1,9 @@
-{% if adminform.form.conflict %}
-  <section class="console-card console-export">
+{% if adminform.form.conflict_names %}
+  <section class="console-card console-conflict" role="alert">
     <h3>These bookings would be cancelled</h3>
-    <ul>{{ adminform.form.list_conflict_names|unordered_list }}</ul>
+    <ul class="console-list">{{ adminform.form.conflict_names|unordered_list }}</ul>
     <label class="console-error console-row-button">
-      <input type="checkbox" name="confirmed_digest" value="{{ adminform.form.conflict.digest }}">
+      <input type="checkbox" name="confirmed_digest" value="{{ adminform.form.conflict_digest }}">
       Cancel them and tell their members when I save
     </label>
   </section>
