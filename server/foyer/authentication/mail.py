@@ -2,10 +2,12 @@ import logging
 
 from django.conf import settings
 from django.core import mail
+from django.core.exceptions import ValidationError
 from django.utils.translation import gettext_lazy as _
 
 from foyer.authentication.models import CodePurpose
 from foyer.core.errors import UnavailableError
+from foyer.mail.errors import is_permanent_refusal
 
 logger = logging.getLogger(__name__)
 
@@ -38,6 +40,11 @@ def send_messages(messages: list[mail.EmailMessage]) -> None:
             connection.send_messages(messages)
     except OSError as error:
         logger.error("SMTP send failed: error_type=%s", type(error).__name__)
+        if is_permanent_refusal(error):
+            raise ValidationError(
+                _("We can’t deliver to that address. Check it, or ask your administrator."),
+                code="mail_rejected",
+            ) from error
         raise UnavailableError(
             "mail_unavailable", "We couldn’t send your code. Try again shortly."
         ) from error

@@ -1,6 +1,6 @@
 from foyer.accounts.models import User
 from foyer.authentication.responses import AccountResponse, MembershipResponse, UserResponse
-from foyer.notifications.queries import count_unread_notifications
+from foyer.notifications.queries import load_unread_entries
 from foyer.tenants.models import Membership
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.responses import build_tenant_response
@@ -10,7 +10,7 @@ from foyer.tenants.scope import activate_tenant
 def build_membership_response(membership: Membership) -> MembershipResponse:
     is_active = membership.status == Membership.Status.ACTIVE
     with activate_tenant(membership.tenant_id):
-        unread_count = count_unread_notifications(membership) if is_active else 0
+        unread_entries, unread_count = load_unread_entries(membership) if is_active else ([], 0)
     return MembershipResponse(
         id=membership.id,
         tenant_id=membership.tenant_id,
@@ -18,6 +18,7 @@ def build_membership_response(membership: Membership) -> MembershipResponse:
         status="active" if is_active else "invited",
         tenant=build_tenant_response(membership.tenant),
         unread_count=unread_count,
+        unread_entries=unread_entries,
     )
 
 

@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct
+from foyer.notifications.responses import UnreadEntryResponse
 from foyer.tenants.responses import TenantResponse
 
 
@@ -29,6 +30,7 @@ class MembershipResponse(ApiStruct):
     status: Literal["invited", "active"]
     tenant: TenantResponse
     unread_count: int
+    unread_entries: list[UnreadEntryResponse] = []
 
 
 class AccountResponse(ApiStruct):

@@ -11,11 +11,11 @@ from django.utils.text import Truncator
 from foyer.core.locales import ClientLocale
 from foyer.delivery.domains import KINDS
 from foyer.delivery.rendering import load_concerned_names, render_message
-from foyer.delivery.visibility import list_members_with_access
+from foyer.delivery.targets import TargetValues, load_target_by_member
 from foyer.notifications.frames import NotificationPayload
 from foyer.notifications.kinds import Message, NotificationKind
 from foyer.notifications.models import MutedKind, Notification, NotificationRecord
-from foyer.tenants.formatting import activate_locale
+from foyer.tenants.formatting import Formatter, activate_locale
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.queries import get_active_tenant
 
@@ -38,14 +38,19 @@ class Batch:
     notification: Notification
     kind: NotificationKind[Any]
     recipients: list[Recipient]
+    target_values: TargetValues
     # A broadcast has thousands of devices and few distinct texts.
     message_cache: dict[tuple[ClientLocale, tuple[str, ...]], Message] = field(default_factory=dict)
+
+    def render_message(self, recipient: Recipient, formatter: Formatter) -> Message:
+        names = recipient.concerned_names
+        return render_message(self.notification, self.target_values, names, formatter)
 
     def render_short_message(self, recipient: Recipient, client_locale: ClientLocale) -> Message:
         cache_key = (client_locale, recipient.concerned_names)
         if cache_key not in self.message_cache:
             with activate_locale(client_locale, self.tenant) as formatter:
-                message = render_message(self.notification, recipient.concerned_names, formatter)
+                message = self.render_message(recipient, formatter)
             self.message_cache[cache_key] = Message(
                 Truncator(message.title).chars(MAX_TITLE_LENGTH),
                 Truncator(message.body).chars(MAX_BODY_LENGTH),
@@ -86,16 +91,18 @@ def list_unread_recipients(kind_name: str, record_ids: Collection[UUID]) -> list
 
 def filter_by_visibility(
     notification: Notification, recipients: list[Recipient]
-) -> list[Recipient]:
+) -> tuple[list[Recipient], TargetValues]:
     """Keep a recipient if a member whom their record concerns can open the target."""
     id_lists = [recipient.concerned_ids or [recipient.membership_id] for recipient in recipients]
     all_ids = {membership_id for ids in id_lists for membership_id in ids}
-    ids_with_access = list_members_with_access(notification, all_ids, timezone.now())
-    return [
+    values_by_member = load_target_by_member(notification, all_ids, timezone.now())
+    remaining_recipients = [
         recipient
         for recipient, ids in zip(recipients, id_lists, strict=True)
-        if ids_with_access.intersection(ids)
+        if any(membership_id in values_by_member for membership_id in ids)
     ]
+    # Every member reads the same values.
+    return remaining_recipients, next(iter(values_by_member.values()), {})
 
 
 def load_batch(notification: Notification, record_ids: Collection[UUID]) -> Batch | None:
@@ -104,6 +111,7 @@ def load_batch(notification: Notification, record_ids: Collection[UUID]) -> Batc
     if not tenant.has_module(kind.module):
         return None
     recipients = list_unread_recipients(kind.name, record_ids)
+    target_values: TargetValues = {}
     if not kind.is_cancellation:
-        recipients = filter_by_visibility(notification, recipients)
-    return Batch(tenant, notification, kind, recipients) if recipients else None
+        recipients, target_values = filter_by_visibility(notification, recipients)
+    return Batch(tenant, notification, kind, recipients, target_values) if recipients else None

@@ -1,11 +1,12 @@
 """The domains that send notifications, and all of their kinds."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from datetime import datetime
 from types import ModuleType
 from typing import Any, NamedTuple
 
-from django.db.models import QuerySet
+from django.db.models import Expression, QuerySet, Value
+from django.db.models.functions import Coalesce
 
 from foyer.assets import notifications as assets
 from foyer.assets.queries import list_visible_assets
@@ -39,31 +40,57 @@ class Domain(NamedTuple):
     # The domain's notifications.py, which defines its kinds.
     notifications: ModuleType
     list_visible_rows: Callable[[Membership, datetime], QuerySet[Any]]
+    # The parameters that follow a correction of the target, each with the column that holds it.
+    target_fields: Mapping[str, str | Expression]
     # Visibility of a personal target depends on the member; of any other, only on their groups.
     is_personal: bool = False
 
 
+TITLE_FIELDS = {"title": "title"}
+EXCERPT_FIELDS = {"title": "title", "excerpt": "excerpt"}
+PLAN_FIELDS: dict[str, str | Expression] = {
+    "title": "title",
+    "starts_at": "starts_at",
+    "ends_at": "ends_at",
+    "site_name": Coalesce("site__name", Value("")),
+}
+
 # By target type, in the order of the app's notification settings.
 DOMAINS: dict[str, Domain] = {
-    TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member)),
-    TargetType.MEETING: Domain(meetings, lambda member, now: list_visible_meetings(member)),
+    TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member), PLAN_FIELDS),
+    TargetType.MEETING: Domain(
+        meetings, lambda member, now: list_visible_meetings(member), PLAN_FIELDS
+    ),
     TargetType.TASK: Domain(
-        tasks, lambda member, now: list_visible_tasks(member), is_personal=True
+        tasks, lambda member, now: list_visible_tasks(member), TITLE_FIELDS, is_personal=True
     ),
     TargetType.BOOKING: Domain(
-        bookings, lambda member, now: list_visible_bookings(member), is_personal=True
+        bookings,
+        lambda member, now: list_visible_bookings(member),
+        {"resource_name": "resource__name"},
+        is_personal=True,
     ),
-    TargetType.POST: Domain(news, list_visible_posts),
-    TargetType.ARTICLE: Domain(knowledge, lambda member, now: list_visible_articles(member)),
-    TargetType.FILE: Domain(files, lambda member, now: list_visible_files(member)),
-    TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member)),
+    TargetType.POST: Domain(news, list_visible_posts, EXCERPT_FIELDS),
+    TargetType.ARTICLE: Domain(
+        knowledge, lambda member, now: list_visible_articles(member), EXCERPT_FIELDS
+    ),
+    TargetType.FILE: Domain(
+        files, lambda member, now: list_visible_files(member), {"name": "name"}
+    ),
+    TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member), TITLE_FIELDS),
     TargetType.ASSET: Domain(
-        assets, lambda member, now: list_visible_assets(member), is_personal=True
+        assets,
+        lambda member, now: list_visible_assets(member),
+        {"name": "name", "tag": "tag", "due_back": "due_back"},
+        is_personal=True,
     ),
+    # A visit cannot be edited after its arrival.
     TargetType.VISIT: Domain(
-        visits, lambda member, now: list_visible_visits(member), is_personal=True
+        visits, lambda member, now: list_visible_visits(member), {}, is_personal=True
     ),
-    TargetType.CHALLENGE: Domain(challenges, lambda member, now: list_visible_challenges(member)),
+    TargetType.CHALLENGE: Domain(
+        challenges, lambda member, now: list_visible_challenges(member), TITLE_FIELDS
+    ),
 }
 
 KINDS: dict[str, NotificationKind[Any]] = {
@@ -76,3 +103,8 @@ KINDS: dict[str, NotificationKind[Any]] = {
 
 def get_expiry_time(notification: Notification) -> datetime:
     return notification.sent_at + KINDS[notification.kind].expiry
+
+
+def is_cancellation(notification: Notification) -> bool:
+    # A row with `stored_message` may have no kind.
+    return notification.kind in KINDS and KINDS[notification.kind].is_cancellation

@@ -7,7 +7,6 @@ from foyer.accounts.models import User
 from foyer.accounts.queries import get_latest_client_locale
 from foyer.delivery.batches import Batch, Recipient, load_batch
 from foyer.delivery.domains import get_expiry_time
-from foyer.delivery.rendering import render_message
 from foyer.mail.kinds import MailKind, MailParameters
 from foyer.mail.services import enqueue_mail
 from foyer.notifications.kinds import join_details
@@ -18,7 +17,7 @@ from foyer.tenants.formatting import activate_locale
 def build_notification_email(batch: Batch, recipient: Recipient) -> EmailMessage:
     user = User.objects.get(id=recipient.user_id)
     with activate_locale(get_latest_client_locale(user), batch.tenant) as formatter:
-        message = render_message(batch.notification, recipient.concerned_names, formatter)
+        message = batch.render_message(recipient, formatter)
         footer = _(
             "%(organisation)s sends urgent updates by e-mail when a notification can’t reach your "
             "phone. You can switch them off in the app, under Profile, then Notifications."

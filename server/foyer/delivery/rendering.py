@@ -1,17 +1,26 @@
 """Turns a notification into text in its reader's language and time zone."""
 
 from collections.abc import Iterable, Sequence
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 import msgspec
 from django.utils.translation import gettext as _
 
 from foyer.core.locales import ClientLocale
-from foyer.delivery.domains import KINDS
+from foyer.delivery.domains import KINDS, is_cancellation
+from foyer.delivery.targets import TargetValues, load_record_targets
 from foyer.notifications.kinds import Message, PreferenceGroup, join_details
 from foyer.notifications.models import Notification, NotificationRecord
 from foyer.tenants.formatting import Formatter, activate_locale
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import Membership
+
+
+class BellEntry(NamedTuple):
+    record: NotificationRecord
+    message: Message
+    is_withdrawn: bool = False
 
 
 def load_concerned_names(id_lists: Sequence[Iterable[UUID]]) -> list[tuple[str, ...]]:
@@ -23,14 +32,25 @@ def load_concerned_names(id_lists: Sequence[Iterable[UUID]]) -> list[tuple[str, 
     return [tuple(filter(None, map(names.get, ids))) for ids in id_lists]
 
 
+def is_corrected(notification: Notification, target_values: TargetValues) -> bool:
+    parameters = notification.parameters or {}
+    return any(target_values.get(name, value) != value for name, value in parameters.items())
+
+
 def render_message(
-    notification: Notification, concerned_names: Sequence[str], formatter: Formatter
+    notification: Notification,
+    target_values: TargetValues,
+    concerned_names: Sequence[str],
+    formatter: Formatter,
 ) -> Message:
     """Call inside the `activate_locale` block that yielded `formatter`."""
-    if notification.stored_message is not None:
+    kind = KINDS.get(notification.kind)
+    if kind is None or (
+        notification.stored_message and not is_corrected(notification, target_values)
+    ):
         return Message(**notification.stored_message)
-    kind = KINDS[notification.kind]
-    message = kind.render(msgspec.convert(notification.parameters, kind.parameters_type), formatter)
+    parameters = msgspec.convert(notification.parameters | target_values, kind.parameters_type)
+    message = kind.render(parameters, formatter)
     # Published content is the same whichever family member it was shared with.
     if not concerned_names or kind.group is PreferenceGroup.CONTENT:
         return message
@@ -39,12 +59,22 @@ def render_message(
 
 
 def render_records(
-    records: Sequence[NotificationRecord], client_locale: ClientLocale, tenant: Tenant
-) -> list[tuple[NotificationRecord, Message]]:
-    """`records` must have their `notification` loaded."""
+    reader: Membership,
+    records: Sequence[NotificationRecord],
+    client_locale: ClientLocale,
+    now: datetime,
+) -> list[BellEntry]:
+    """`records` belong to `reader`, and must have their `notification` loaded."""
     name_lists = load_concerned_names([record.concerned_membership_ids for record in records])
-    with activate_locale(client_locale, tenant) as formatter:
-        return [
-            (record, render_message(record.notification, concerned_names, formatter))
-            for record, concerned_names in zip(records, name_lists, strict=True)
-        ]
+    targets = load_record_targets(reader, records, now)
+    entries = []
+    with activate_locale(client_locale, reader.tenant) as formatter:
+        for record, concerned_names in zip(records, name_lists, strict=True):
+            notification = record.notification
+            values = {} if is_cancellation(notification) else targets.get(notification.target_id)
+            if values is None:
+                message = Message(_("No longer available."), "")
+            else:
+                message = render_message(notification, values, concerned_names, formatter)
+            entries.append(BellEntry(record, message, is_withdrawn=values is None))
+    return entries

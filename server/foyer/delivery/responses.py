@@ -2,14 +2,15 @@ from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
-from foyer.notifications.kinds import Message, PreferenceGroup
-from foyer.notifications.models import NotificationRecord
+from foyer.delivery.rendering import BellEntry
+from foyer.notifications.kinds import PreferenceGroup
 
 
 class NotificationResponse(ApiStruct):
     """`kind` and `targetType` are open sets: an app must accept values that it does not know.
 
     `concernedMembershipIds` is empty when the notification concerns only the reader.
+    With `isWithdrawn`, the reader can no longer open the target, and the text does not name it.
     """
 
     id: UUID
@@ -22,6 +23,7 @@ class NotificationResponse(ApiStruct):
     read: bool
     sent_at: datetime
     concerned_membership_ids: list[UUID] = []
+    is_withdrawn: bool = False
 
 
 class NotificationPage(Page):
@@ -40,9 +42,8 @@ class NotificationPreferencePage(Page):
     results: list[NotificationPreferenceResponse]
 
 
-def build_notification_response(
-    record: NotificationRecord, message: Message
-) -> NotificationResponse:
+def build_notification_response(entry: BellEntry) -> NotificationResponse:
+    record, message, is_withdrawn = entry
     notification = record.notification
     return NotificationResponse(
         id=record.id,
@@ -55,4 +56,5 @@ def build_notification_response(
         read=record.read,
         sent_at=notification.sent_at,
         concerned_membership_ids=record.concerned_membership_ids,
+        is_withdrawn=is_withdrawn,
     )

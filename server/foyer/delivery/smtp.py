@@ -2,7 +2,6 @@
 
 import logging
 from enum import Enum, auto
-from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from django.core.mail.backends.base import BaseEmailBackend
 from django.db import transaction
@@ -12,6 +11,7 @@ from django.utils import timezone
 from foyer.delivery.mail import NOTIFICATION_MAIL
 from foyer.delivery.retries import schedule_retry
 from foyer.feedback.mail import FEEDBACK_MAIL
+from foyer.mail.errors import get_refusal_status, is_permanent_refusal
 from foyer.mail.models import OutgoingMail
 from foyer.mail.services import TEXT_MAIL
 from foyer.members.mail import INVITATION_MAIL
@@ -22,7 +22,6 @@ logger = logging.getLogger(__name__)
 MAIL_KINDS = {
     kind.name: kind for kind in (FEEDBACK_MAIL, INVITATION_MAIL, NOTIFICATION_MAIL, TEXT_MAIL)
 }
-MIN_PERMANENT_SMTP_STATUS = 500
 
 
 class SendResult(Enum):
@@ -49,15 +48,9 @@ def send_mail(outgoing_mail: OutgoingMail, connection: BaseEmailBackend) -> None
     connection.send_messages([message])
 
 
-def classify_refusal(status: int) -> SendResult:
-    return SendResult.REJECTED if status >= MIN_PERMANENT_SMTP_STATUS else SendResult.DEFERRED
-
-
 def classify_error(error: Exception) -> SendResult:
-    if isinstance(error, SMTPRecipientsRefused):
-        return classify_refusal(min(status for status, _ in error.recipients.values()))
-    if isinstance(error, SMTPDataError):
-        return classify_refusal(error.smtp_code)
+    if get_refusal_status(error) is not None:
+        return SendResult.REJECTED if is_permanent_refusal(error) else SendResult.DEFERRED
     # This precedes ValueError, because a certificate error is both.
     if isinstance(error, OSError):
         return SendResult.CONNECTION_FAILED

@@ -1,3 +1,4 @@
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -31,12 +32,12 @@ class NotificationListView(TenantView):
         records, next_url = paginate_rows(
             request, all_records, ordering=("-notification_id", "-id")
         )
-        entries = render_records(records, read_client_locale(request), self.membership.tenant)
+        entries = render_records(
+            self.membership, records, read_client_locale(request), timezone.now()
+        )
         return Response(
             NotificationPage(
-                results=[
-                    build_notification_response(record, message) for record, message in entries
-                ],
+                results=[build_notification_response(entry) for entry in entries],
                 next=next_url,
                 unread_count=count_unread_notifications(self.membership),
             )

@@ -12,6 +12,7 @@ from foyer.news import notifications
 from foyer.news.models import Post, PostRead
 from foyer.news.queries import list_unread_posts, list_visible_posts
 from foyer.notifications.live import publish_update
+from foyer.notifications.services import mark_target_notifications_read
 from foyer.storage.images import NormalizedImage
 from foyer.storage.signed_images import store_image
 from foyer.tenants.models import Membership
@@ -96,8 +97,10 @@ def create_post_reads(membership: Membership, post_ids: Iterable[UUID]) -> None:
 def mark_post_read(membership: Membership, post_id: UUID) -> None:
     get_object_or_404(list_visible_posts(membership, timezone.now()).only("id"), id=post_id)
     create_post_reads(membership, [post_id])
+    mark_target_notifications_read(membership, TargetType.POST, post_id)
 
 
 def mark_all_posts_read(membership: Membership) -> None:
     unread_posts = list_unread_posts(membership, timezone.now())
     create_post_reads(membership, unread_posts.values_list("id", flat=True))
+    mark_target_notifications_read(membership, TargetType.POST)

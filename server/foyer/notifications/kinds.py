@@ -53,7 +53,7 @@ class NotificationKind(Generic[ParametersT]):
     # How long a failed push or e-mail is retried.
     expiry: timedelta = timedelta(days=3)
     recipient_rule: RecipientRule = RecipientRule.BOTH
-    # A cancellation is delivered even if its target is deleted or hidden.
+    # A cancellation keeps its text, and is delivered, even if its target is deleted or hidden.
     is_cancellation: bool = False
     # The push also starts a closed app, because a local reminder may be stale.
     invalidates_reminders: bool = False

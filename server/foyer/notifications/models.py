@@ -20,7 +20,7 @@ class Notification(TenantModel):
     target_type = models.CharField(max_length=32, default="")
     target_id = models.UUIDField(db_index=True)
     parameters = EncryptedJsonField(null=True, default=None)
-    # `title` and `body` of a row that was stored without `parameters`. They are shown unchanged.
+    # The `title` and `body` of a row that was stored as text. Shown until the target is corrected.
     stored_message = EncryptedJsonField(null=True, default=None)
     is_urgent = models.BooleanField(default=False)
     sent_at = models.DateTimeField(default=timezone.now)

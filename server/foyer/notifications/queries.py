@@ -3,13 +3,16 @@ from collections.abc import Collection
 from typing import cast
 from uuid import UUID
 
-from django.db.models import Count, QuerySet
+from django.db.models import Count, QuerySet, Window
 
 from foyer.notifications.models import NotificationRecord
+from foyer.notifications.responses import UnreadEntryResponse
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import MODULE_BY_TARGET_TYPE
 from foyer.tenants.queries import list_active_user_memberships
 from foyer.tenants.scope import activate_tenant
+
+MAX_UNREAD_ENTRY_COUNT = 100
 
 
 def list_module_notifications(enabled_modules: Collection[str]) -> QuerySet[NotificationRecord]:
@@ -36,6 +39,16 @@ def list_unread_notifications(membership: Membership) -> QuerySet[NotificationRe
 
 def count_unread_notifications(membership: Membership) -> int:
     return list_unread_notifications(membership).count()
+
+
+def load_unread_entries(membership: Membership) -> tuple[list[UnreadEntryResponse], int]:
+    """Return the newest unread entries and the count of all of them, in one query."""
+    records = list_unread_notifications(membership).order_by("-notification_id")
+    rows = records.values_list(
+        Window(Count("*")), "id", "notification__target_type", "notification__target_id"
+    )[:MAX_UNREAD_ENTRY_COUNT]
+    entries = [UnreadEntryResponse(*values) for _, *values in rows]
+    return entries, rows[0][0] if entries else 0
 
 
 def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:

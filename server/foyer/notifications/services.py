@@ -25,6 +25,7 @@ from foyer.notifications.models import (
 from foyer.notifications.queries import list_notifications
 from foyer.notifications.recipients import Recipients, map_recipients, split_recipients
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 from foyer.tenants.scope import get_active_tenant_id
 
 DELIVERY_JOB_NAME = "foyer.delivery.jobs.deliver_notifications"
@@ -135,6 +136,16 @@ def mark_all_notifications_read(membership: Membership, sent_until: datetime | N
     records = list_notifications(membership)
     if sent_until is not None:
         records = records.filter(notification__sent_at__lte=sent_until)
+    mark_records_read(membership, records)
+
+
+def mark_target_notifications_read(
+    membership: Membership, target_type: TargetType, target_id: UUID | None = None
+) -> None:
+    """Mark the entries about `target_id` read, or those about every target of `target_type`."""
+    records = list_notifications(membership).filter(notification__target_type=target_type)
+    if target_id is not None:
+        records = records.filter(notification__target_id=target_id)
     mark_records_read(membership, records)
 
 

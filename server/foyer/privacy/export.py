@@ -7,6 +7,7 @@ from zipfile import ZIP_DEFLATED
 
 import msgspec
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+from django.utils import timezone
 from zipstream import ZipStream  # type: ignore[import-untyped]
 
 from foyer.accounts.models import User
@@ -42,7 +43,7 @@ def export_notifications(membership: Membership) -> list[dict[str, Any]]:
     client_locale = ClientLocale(get_latest_client_locale(membership.get_user()).language_tag)
     return [
         {**message._asdict(), "read": record.read, "sent_at": record.notification.sent_at}
-        for record, message in render_records(records, client_locale, membership.tenant)
+        for record, message, _ in render_records(membership, records, client_locale, timezone.now())
     ]
 
 

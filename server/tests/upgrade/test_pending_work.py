@@ -7,6 +7,8 @@ import pytest
 from django.core import mail
 
 from foyer.delivery.tests.relay import MockRelay
+from foyer.news.models import Post
+from foyer.tenants.scope import activate_tenant
 from tests.clients import ApiClient
 from tests.upgrade.clients import create_token_client
 from tests.upgrade.released import CREDENTIALS, IDS, RESPONSES
@@ -146,3 +148,14 @@ def test_pending_deletion_completes(console_client, run_periodic_jobs, time_mach
     run_periodic_jobs()
 
     assert "dora@example.org" not in console_client.get("/admin/tenants/membership/").text
+
+
+def test_stored_notification_follows_corrected_post(member_client):
+    def get_post_entry():
+        entries = member_client.get("/notifications").json()["results"]
+        return next(entry for entry in entries if entry["targetType"] == "post")
+
+    with activate_tenant(get_post_entry()["tenantId"]):
+        Post.objects.update(title="Corrected")
+
+    assert get_post_entry()["title"] == "Corrected"

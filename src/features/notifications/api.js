@@ -43,8 +43,12 @@ function markListRead(list, id) {
   }));
 }
 
+export function buildReadPatch(id) {
+  return { queryKey: LIST_KEY, updateData: (list) => markListRead(list, id) };
+}
+
 /** `mutate` takes `{id}` for one record, or `{sentUntil}` for all records up to that time. */
-export function useMarkReadMutation(options) {
+export function useMarkReadMutation({ onSettled, ...options } = {}) {
   const { api, membershipId, tenant } = useMembership();
   const { pushGateway } = useServices();
   const session = useSession();
@@ -54,15 +58,17 @@ export function useMarkReadMutation(options) {
       id
         ? api.post('/notifications/{id}/read', { params: { path: { id } } })
         : api.post('/notifications/read-all', { body: { sentUntil } }),
-    listPatches: ({ id }) => [{ queryKey: LIST_KEY, updateData: (list) => markListRead(list, id) }],
+    listPatches: ({ id }) => [buildReadPatch(id)],
     onMutate({ id }) {
       pushGateway.dismissNotifications(
         (item) => item.membershipId === membershipId && (!id || item.id === id),
       );
     },
     // An update also reaches the account's counts, and shares a batch with the server's own frame.
-    onSettled: () =>
-      session.updates.emit({ tenantId: tenant.id, type: BELL_UPDATE_TYPE, id: null }),
+    onSettled(...results) {
+      session.updates.emit({ tenantId: tenant.id, type: BELL_UPDATE_TYPE, id: null });
+      onSettled?.(...results);
+    },
   });
 }
 

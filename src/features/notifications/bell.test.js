@@ -66,6 +66,24 @@ it('opens the target when isConnected is false', async () => {
   expect(screen).toHavePathname(`/events/${notification.targetId}`);
 });
 
+it('marks an entry that was tapped offline read after reconnecting', async () => {
+  const { backend, services } = await renderBell([notification]);
+  await runAndSettle(() => services.networkMonitor.setConnected(false));
+  await pressButton(/You’re in/);
+
+  await runAndSettle(() => services.networkMonitor.setConnected(true));
+
+  expect(backend.listRequests(READ_OPERATION)).toHaveLength(1);
+});
+
+it('stays on the list for a withdrawn entry', async () => {
+  await renderBell([buildNotification({ title: 'No longer available.', isWithdrawn: true })]);
+
+  await pressButton(/No longer available/);
+
+  expect(screen).toHavePathname('/notifications');
+});
+
 it('renders "No longer available." for a deleted target', async () => {
   await renderBell([notification], { 'GET /events/{id}': buildErrorReply(404, 'not_found') });
 

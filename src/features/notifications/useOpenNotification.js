@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { isModuleEnabled, findTarget } from '@/lib/navigation/modules';
 import { navigateTo } from '@/lib/navigation/navigation';
-import { useSession, useTenant } from '@/lib/session/hooks';
+import { useTenant } from '@/lib/session/hooks';
 import { showToast } from '@/lib/ui/toast';
 
-import { useMarkReadMutation } from './api';
+import { useMarkEntryRead } from './readState';
 
 function appendAction(path, action) {
   if (!action) return path;
@@ -20,20 +20,18 @@ function appendAction(path, action) {
 export function useOpenNotification() {
   const { t } = useTranslation();
   const tenant = useTenant();
-  const { connection } = useSession();
-  // The member asked to open the target, so a failure only leaves the entry unread.
-  const { mutate: markRead } = useMarkReadMutation({ meta: { hasOwnErrorDisplay: true } });
+  const markEntryRead = useMarkEntryRead();
 
   return useCallback(
-    ({ id, read, targetType, targetId, action }) => {
-      if (id && !read && !connection.isOffline()) markRead({ id });
+    ({ id, read, isWithdrawn, targetType, targetId, action }) => {
+      if (id && !read) markEntryRead(id);
       const target = findTarget(targetType);
-      if (target && isModuleEnabled(tenant, target.moduleKey)) {
+      if (target && !isWithdrawn && isModuleEnabled(tenant, target.moduleKey)) {
         navigateTo(appendAction(target.getPath(targetId), action));
       } else {
         showToast(t('common.unavailable.title'));
       }
     },
-    [connection, markRead, t, tenant],
+    [markEntryRead, t, tenant],
   );
 }

@@ -1,9 +1,12 @@
 import { PermissionSheet } from '@/features/notifications/components/PermissionSheet';
+import { useMarkOpenedTargetRead, useReadSync } from '@/features/notifications/readState';
 
 import { usePendingLinkNavigation } from './pendingLink';
 
 /** The part of notifications that needs the active membership's screens and sheets. */
 export function MembershipNotifications() {
   usePendingLinkNavigation();
+  useMarkOpenedTargetRead();
+  useReadSync();
   return <PermissionSheet />;
 }

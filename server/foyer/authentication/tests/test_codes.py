@@ -1,10 +1,14 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 from unittest import mock
 
 import pytest
 from django.utils import timezone
 
-from foyer.authentication.codes import MAX_UNKNOWN_SENDS_PER_CLIENT
+from foyer.authentication.codes import (
+    MAX_SENDS_PER_ADDRESS_AND_CLIENT,
+    MAX_UNKNOWN_SENDS_PER_CLIENT,
+)
 from foyer.authentication.models import SignInCode
 from foyer.authentication.tests.requests import (
     get_account,
@@ -105,3 +109,23 @@ def test_smtp_failure_returns_mail_unavailable():
         response = post_start(email=EMAIL)
 
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+
+
+@pytest.fixture
+def rejecting_smtp():
+    error = SMTPRecipientsRefused({EMAIL: (550, b"")})
+    with mock.patch("django.core.mail.get_connection", side_effect=error):
+        yield
+
+
+def test_permanent_smtp_refusal_returns_mail_rejected(rejecting_smtp):
+    response = post_start(email=EMAIL)
+
+    assert (response.status_code, response.json()["code"]) == (400, "mail_rejected")
+
+
+def test_permanent_smtp_refusal_counts_towards_send_limit(rejecting_smtp):
+    for _ in range(MAX_SENDS_PER_ADDRESS_AND_CLIENT):
+        post_start(email=EMAIL)
+
+    assert post_start(email=EMAIL).json()["code"] == "too_many_codes"

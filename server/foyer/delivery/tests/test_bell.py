@@ -5,6 +5,8 @@ import pytest
 from django.utils import timezone
 
 from foyer.core.pagination import PAGE_SIZE
+from foyer.news.notifications import notify_post_published
+from foyer.news.tests.factories import PostFactory
 from foyer.notifications.queries import list_unread_notifications
 from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.tenants.modules import Module
@@ -75,6 +77,49 @@ def test_account_omits_disabled_module_from_unread_count(disabled_module_record,
     [account_membership] = member_client.get("/me").json()["memberships"]
 
     assert account_membership["unreadCount"] == 0
+
+
+def test_account_lists_unread_entries(membership, member_client):
+    record = NotificationRecordFactory(membership=membership)
+    NotificationRecordFactory(membership=membership, read=True)
+
+    [account_membership] = member_client.get("/me").json()["memberships"]
+
+    assert account_membership["unreadEntries"] == [
+        {
+            "id": str(record.id),
+            "targetType": "event",
+            "targetId": str(record.notification.target_id),
+        }
+    ]
+
+
+def test_account_counts_unread_records_beyond_its_entries(monkeypatch, membership, member_client):
+    monkeypatch.setattr("foyer.notifications.queries.MAX_UNREAD_ENTRY_COUNT", 1)
+    NotificationRecordFactory.create_batch(2, membership=membership)
+
+    [account_membership] = member_client.get("/me").json()["memberships"]
+
+    assert account_membership["unreadCount"] == 2
+
+
+def test_reading_post_marks_only_its_record_read(membership, member_client):
+    post, other_post = PostFactory.create_batch(2)
+    notify_post_published(post)
+    notify_post_published(other_post)
+
+    member_client.post(f"/posts/{post.id}/read")
+
+    assert list_unread_notifications(membership).get().notification.target_id == other_post.id
+
+
+def test_reading_all_posts_leaves_other_records_unread(membership, member_client):
+    notify_post_published(PostFactory())
+    event_record = NotificationRecordFactory(membership=membership)
+
+    member_client.post("/posts/read-all")
+
+    assert list(list_unread_notifications(membership)) == [event_record]
 
 
 def test_mark_read_changes_only_that_record(membership, member_client):

@@ -4,8 +4,11 @@ from unittest.mock import patch
 import pytest
 from django.core.mail.backends.locmem import EmailBackend
 
+from foyer.delivery.domains import KINDS
 from foyer.delivery.push import RETRY_COUNT_BEFORE_EMAIL
+from foyer.delivery.tests.examples import send_example
 from foyer.events.notifications import EVENT_MOVED, EVENT_PUBLISHED
+from foyer.notifications.kinds import PreferenceGroup
 from foyer.notifications.services import mark_all_notifications_read
 from foyer.tenants.tests.factories import MembershipFactory
 
@@ -107,3 +110,16 @@ def test_record_read_during_smtp_failure_is_not_emailed(
     run_delivery()
 
     assert mailoutbox == []
+
+
+@pytest.mark.parametrize(
+    "kind_name", [name for name, kind in KINDS.items() if kind.group is PreferenceGroup.PLANS]
+)
+def test_every_change_to_plans_is_emailed_without_relay(
+    kind_name, membership, run_delivery, mailoutbox
+):
+    send_example(KINDS[kind_name], membership)
+
+    run_delivery()
+
+    assert [message.to for message in mailoutbox] == [[membership.email]]

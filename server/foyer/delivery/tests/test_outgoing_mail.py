@@ -1,4 +1,4 @@
-from smtplib import SMTPDataError, SMTPRecipientsRefused, SMTPServerDisconnected
+from smtplib import SMTPDataError, SMTPRecipientsRefused, SMTPSenderRefused, SMTPServerDisconnected
 from ssl import SSLCertVerificationError
 from unittest.mock import patch
 
@@ -117,6 +117,8 @@ def test_failed_mail_waits_for_its_retry_delay(time_machine, mailoutbox):
     [
         (SMTPRecipientsRefused({EMAIL: (450, b"")}), 1),
         (SMTPRecipientsRefused({EMAIL: (550, b"")}), 0),
+        (SMTPSenderRefused(451, b"", EMAIL), 1),
+        (SMTPSenderRefused(553, b"", EMAIL), 0),
         (SMTPDataError(451, b""), 1),
         (SMTPDataError(554, b""), 0),
         (SSLCertVerificationError(), 1),

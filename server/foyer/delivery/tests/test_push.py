@@ -46,7 +46,7 @@ def test_data_body_identifies_record_and_target(membership, event, push_token, s
         "targetType": "event",
         "targetId": str(event.id),
         "title": "You’re in: Regatta",
-        "body": "A place came free and it’s yours.",
+        "body": "A place came free for Wed 31 Mar, 18:00–19:00 (London time)",
     }
 
 
@@ -123,7 +123,7 @@ def test_mark_read_pushes_badge_without_text(
 def test_long_text_fits_provider_payload_limit(event, ios_token, send_push):
     event.title, event.site = "🚣" * 1000, Site(name="🚣" * 5000)
 
-    [notification] = send_push(kind=EVENT_MOVED)
+    [notification] = send_push(kind=EVENT_CANCELLED)
 
     assert len(json.dumps(notification, ensure_ascii=False).encode()) < PROVIDER_PAYLOAD_LIMIT_BYTES
 

@@ -44,6 +44,7 @@ def test_bell_uses_region_of_preferred_language(membership, member_client, creat
 
 def test_percent_sign_in_parameter_stays_text(membership, event, create_notification):
     event.title = "100% %(period)s"
+    event.save()
 
     create_notification(membership, kind=EVENT_MOVED)
 
@@ -93,5 +94,5 @@ def test_names_of_all_entries_take_one_more_query(
     for name in ["Maja", "Jonas", "Ida"]:
         create_notification(create_dependant(membership, name))
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(5):
         member_client.get("/notifications")

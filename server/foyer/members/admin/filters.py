@@ -9,10 +9,11 @@ from foyer.members.models import Invitation
 from foyer.tenants.models import Membership
 
 IS_INVITED = Q(status=Membership.Status.INVITED)
+IS_NOT_DELIVERED = IS_INVITED & Q(invitation__status=Invitation.Status.FAILED)
 STATUS_FILTERS = {
     "active": ("Joined", Q(status=Membership.Status.ACTIVE)),
     "invited": ("Not joined yet", IS_INVITED),
-    "failed": ("Not delivered", IS_INVITED & Q(invitation__status=Invitation.Status.FAILED)),
+    "failed": ("Not delivered", IS_NOT_DELIVERED),
 }
 
 
@@ -21,7 +22,10 @@ class StatusFilter(admin.SimpleListFilter):
     parameter_name = "status"
 
     def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        return [(key, label) for key, (label, _) in STATUS_FILTERS.items()]
+        labels = {key: label for key, (label, _) in STATUS_FILTERS.items()}
+        if failed_count := Membership.objects.filter(IS_NOT_DELIVERED).count():
+            labels["failed"] += f" ({failed_count:,})"
+        return list(labels.items())
 
     def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
         _, condition = STATUS_FILTERS.get(self.value() or "", ("", Q()))

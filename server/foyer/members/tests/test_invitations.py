@@ -1,6 +1,6 @@
 import re
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from smtplib import SMTPRecipientsRefused, SMTPSenderRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
@@ -190,3 +190,11 @@ class TestAppDownload:
 
         assert "https://play.example.org/foyer" in text
         assert "App Store" not in text
+
+
+def test_console_counts_invitation_with_refused_sender_as_not_delivered(console_client):
+    invite_member(Invitee(email="hana@example.org"))
+    with patch(f"{MAIL_BACKEND}.send_messages", side_effect=SMTPSenderRefused(553, b"", "")):
+        run_scan()
+
+    assert "Not delivered (1)" in console_client.get("/admin/tenants/membership/").text

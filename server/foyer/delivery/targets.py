@@ -1,0 +1,82 @@
+"""Reads a notification's target as it is now, for those who can still open it."""
+
+from collections import defaultdict
+from collections.abc import Collection, Hashable, Iterable
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+import msgspec
+
+from foyer.delivery.domains import DOMAINS, is_cancellation
+from foyer.notifications.models import Notification, NotificationRecord
+from foyer.tenants.models import Membership
+from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
+
+# The current values of a domain's `target_fields`, in the form of stored parameters.
+TargetValues = dict[str, Any]
+
+
+def load_visible_targets(
+    membership: Membership, target_type: str, target_ids: Collection[UUID], now: datetime
+) -> dict[UUID, TargetValues]:
+    """Return the values of each of `target_ids` that `membership` can open, in one query."""
+    module = MODULE_BY_TARGET_TYPE[TargetType(target_type)]
+    if membership.status == Membership.Status.REMOVED or not membership.tenant.has_module(module):
+        return {}
+    domain = DOMAINS[target_type]
+    targets = domain.list_visible_rows(membership, now).filter(id__in=target_ids).order_by()
+    return {
+        target_id: dict(zip(domain.target_fields, msgspec.to_builtins(values), strict=True))
+        for target_id, *values in targets.values_list("id", *domain.target_fields.values())
+    }
+
+
+def load_target_by_member(
+    notification: Notification, membership_ids: Collection[UUID], now: datetime
+) -> dict[UUID, TargetValues]:
+    """Return an item per member who can open the target, with a query per set of groups."""
+    target_type, target_id = notification.target_type, notification.target_id
+    equivalent_ids: dict[Hashable, list[UUID]] = defaultdict(list)
+    memberships = Membership.objects.filter(id__in=membership_ids)
+    for membership_id, group_ids in memberships.values_list("id", "group_ids"):
+        key = membership_id if DOMAINS[target_type].is_personal else frozenset(group_ids)
+        equivalent_ids[key].append(membership_id)
+
+    values_by_member: dict[UUID, TargetValues] = {}
+    for ids in equivalent_ids.values():
+        membership = Membership.objects.select_related("tenant").get(id=ids[0])
+        if targets := load_visible_targets(membership, target_type, [target_id], now):
+            values_by_member |= dict.fromkeys(ids, targets[target_id])
+    return values_by_member
+
+
+def load_member_targets(
+    membership: Membership, records: Iterable[NotificationRecord], now: datetime
+) -> dict[UUID, TargetValues]:
+    """Return the targets of `records` that `membership` can open, with a query per target type."""
+    ids_by_type = defaultdict(set)
+    for record in records:
+        ids_by_type[record.notification.target_type].add(record.notification.target_id)
+    targets: dict[UUID, TargetValues] = {}
+    for target_type, target_ids in ids_by_type.items():
+        targets |= load_visible_targets(membership, target_type, target_ids, now)
+    return targets
+
+
+def load_record_targets(
+    reader: Membership, records: Iterable[NotificationRecord], now: datetime
+) -> dict[UUID, TargetValues]:
+    """Return by id the targets that `reader`, or a dependant concerned, can open."""
+    records = [record for record in records if not is_cancellation(record.notification)]
+    targets = load_member_targets(reader, records, now)
+    hidden_records = defaultdict(list)
+    for record in records:
+        if record.notification.target_id not in targets:
+            for membership_id in record.concerned_membership_ids:
+                hidden_records[membership_id].append(record)
+    if hidden_records:
+        dependants = Membership.objects.filter(guardian_links__guardian_id=reader.id)
+        for dependant in dependants.select_related("tenant"):
+            targets |= load_member_targets(dependant, hidden_records[dependant.id], now)
+    return targets
