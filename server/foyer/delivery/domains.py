@@ -59,10 +59,15 @@ PLAN_FIELDS: dict[str, str | Expression] = {
 DOMAINS: dict[str, Domain] = {
     TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member), PLAN_FIELDS),
     TargetType.MEETING: Domain(
-        meetings, lambda member, now: list_visible_meetings(member), PLAN_FIELDS
+        meetings,
+        lambda member, now: list_visible_meetings(member),
+        {**PLAN_FIELDS, "meeting_title": "title"},
     ),
     TargetType.TASK: Domain(
-        tasks, lambda member, now: list_visible_tasks(member), TITLE_FIELDS, is_personal=True
+        tasks,
+        lambda member, now: list_visible_tasks(member),
+        {"title": "title", "due_at": "due_at", "due_on": "due_on"},
+        is_personal=True,
     ),
     TargetType.BOOKING: Domain(
         bookings,

@@ -32,6 +32,7 @@ class MeetingParameters(Parameters, frozen=True):
     is_removal: bool = False
     # The site moved to this address, and the meeting is the member's next one there.
     site_address: str = ""
+    moved_site_name: str = ""
 
 
 class ActionItemParameters(Parameters, frozen=True):
@@ -58,7 +59,7 @@ def render_published(meeting: MeetingParameters, formatter: Formatter) -> Messag
 
 def render_moved(meeting: MeetingParameters, formatter: Formatter) -> Message:
     if meeting.site_address:
-        title = _("%(site)s has a new address") % {"site": meeting.site_name}
+        title = _("%(site)s has a new address") % {"site": meeting.moved_site_name}
         period = formatter.format_period(meeting.starts_at)
         return Message(title, join_details(meeting.site_address, meeting.title, period))
     return build_message(_("Moved: %(meeting)s"), meeting, formatter)
@@ -171,7 +172,7 @@ def notify_site_moved(site: Site, meetings: Iterable[Meeting]) -> None:
     for meeting in meetings:
         confirmed_ids = list_respondent_ids(meeting, MeetingResponseStatus.CONFIRMED)
         members = Membership.objects.filter(id__in=confirmed_ids - notified_ids)
-        parameters = build_parameters(meeting, site_address=site.address)
+        parameters = build_parameters(meeting, site_address=site.address, moved_site_name=site.name)
         notify_members(members, MEETING_MOVED, meeting.id, parameters)
         notified_ids |= confirmed_ids
 

@@ -29,6 +29,17 @@ const ICON_BY_KIND = new Map([
   ['challenge_published', 'award'],
 ]);
 
+// A broadcast announces new content to an audience; other kinds concern the member directly.
+const BROADCAST_KINDS = new Set([
+  'event_published',
+  'meeting_published',
+  'post_published',
+  'article_published',
+  'file_published',
+  'form_published',
+  'challenge_published',
+]);
+
 export function isKnownKind(kind) {
   return ICON_BY_KIND.has(kind);
 }
@@ -37,9 +48,8 @@ export function getKindIcon(kind) {
   return ICON_BY_KIND.get(kind) ?? 'bell';
 }
 
-/** A broadcast announces new content to an audience; other kinds concern the member directly. */
 export function isBroadcastKind(kind) {
-  return kind.endsWith('_published');
+  return BROADCAST_KINDS.has(kind);
 }
 
 /** Returns Android's channels. The server sends each push on the channel named after its kind. */

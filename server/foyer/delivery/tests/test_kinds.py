@@ -14,6 +14,7 @@ from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
 
 MEETING = {"title": "AGM", "starts_at": "2029-07-05T17:00:00Z", "site_name": "Hall"}
 EVENT = {**MEETING, "title": "Regatta", "ends_at": "2029-07-05T18:00:00Z"}
+ACTION_ITEM = {"text": "Sweep", "meeting_title": "AGM"}
 ASSET = {"name": "Radio", "tag": "A-1"}
 VISIT = {"visitor_name": "Ida", "kiosk_name": "Reception"}
 START = "Thu 5 Jul, 18:00 · Hall"
@@ -34,6 +35,14 @@ STORED_EXAMPLES = [
     ("meeting_published", MEETING, ("New meeting: AGM", START)),
     ("meeting_moved", MEETING, ("Moved: AGM", START)),
     ("meeting_cancelled", MEETING, ("Cancelled: AGM", START)),
+    ("action_item_assigned", ACTION_ITEM, ("New action item for you", "Sweep · AGM")),
+    ("action_item_changed", ACTION_ITEM, ("Action item changed", "Sweep · AGM")),
+    (
+        "task_changed",
+        {"title": "Sweep", "due_at": "2029-07-05T17:00:00Z"},
+        ("Task changed", "Sweep · Due Thu 5 Jul, 18:00"),
+    ),
+    ("task_withdrawn", {"title": "Sweep"}, ("Task withdrawn", "Sweep")),
     ("task_assigned", {"title": "Sweep"}, ("New task for you", "Sweep")),
     (
         "booking_cancelled",
