@@ -38,5 +38,6 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   projects: [createProject('android', ['**/*.test.js']), createProject('ios', PLATFORM_TESTS)],
+  globalSetup: '<rootDir>/dev/testing/nativeStyles/globalSetup.js',
   testTimeout: 180_000,
 };

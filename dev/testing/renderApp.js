@@ -1,3 +1,5 @@
+import './nativeStyles/install';
+
 import { AppProviders } from '@/shell/AppProviders';
 import { createApp } from '@/shell/createApp';
 import { act, renderRouter } from 'expo-router/testing-library';

@@ -2,14 +2,12 @@
 
 // The browser preview applies real CSS, so it accepts classes that NativeWind drops on a phone.
 
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parseSync, traverse } from '@babel/core';
-import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 
-import nativeWindOptions from '../../nativewind.config';
+import { compileNativeStyles } from '../../dev/testing/nativeStyles/compile';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
 // Matches className, widthClass, SIZE_CLASSES and getOutlineClasses.
@@ -40,18 +38,7 @@ function listUsedClasses() {
   return [...new Set(classNames)];
 }
 
-/** Runs Tailwind and NativeWind's compiler as Metro does, and returns the rules by class. */
-function compileNativeRules() {
-  const { input, configPath } = nativeWindOptions;
-  const tailwindArguments = ['--input', input, '--config', configPath, '--no-autoprefixer'];
-  const css = execFileSync('npx', ['--no', '--', 'tailwindcss', ...tailwindArguments], {
-    env: { ...process.env, NATIVEWIND_OS: process.env.EXPO_OS },
-    stdio: 'pipe',
-  });
-  return cssToReactNativeRuntime(css, nativeWindOptions).rules;
-}
-
-const nativeRules = compileNativeRules();
+const nativeRules = compileNativeStyles(process.env.EXPO_OS).rules;
 
 function isSupported(className) {
   const { n: rules = [], warnings = [] } = nativeRules[className] ?? {};
