@@ -36,6 +36,8 @@ module.exports = {
     googleServicesFile: env.GOOGLE_SERVICES_PLIST || undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // Without this key, Save Image in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription: `${name} adds a picture to your photos when you choose Save Image.`,
       // A development build reaches Metro and the server over HTTP on the local network.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
@@ -105,7 +107,8 @@ module.exports = {
       'expo-calendar',
       {
         calendarPermission: `${name} opens your calendar when you choose Add to calendar.`,
-        remindersPermission: false,
+        // The library links the Reminders API, so App Store validation requires its purpose string.
+        remindersPermission: `${name} only adds events to your calendar. It never reads or changes your reminders.`,
       },
     ],
     [
@@ -117,7 +120,11 @@ module.exports = {
     ],
     [
       'expo-build-properties',
-      { android: { minSdkVersion: 26 }, ios: hasFirebase.ios ? firebaseIosBuildProperties : {} },
+      {
+        android: { minSdkVersion: 26 },
+        // An app built with Xcode 27 asserts at launch unless it adopts the scene lifecycle.
+        ios: { enableSceneSupport: true, ...(hasFirebase.ios && firebaseIosBuildProperties) },
+      },
     ],
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',

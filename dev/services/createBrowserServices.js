@@ -27,6 +27,7 @@ export function createBrowserServices() {
     fileUploader: createFileUploader(),
     mediaPicker: createMediaPicker(),
     generateUuid: () => window.crypto.randomUUID(),
+    reloadApp: () => window.location.reload(),
     DateTimePicker,
     SiteMap,
     PdfView,

@@ -18,7 +18,7 @@ async function readBody(response, onProgress) {
   return new Blob(chunks, { type: response.headers.get('Content-Type') });
 }
 
-/** Keeps files in the browser's Cache Storage. Sharing saves the file and records it. */
+/** Keeps files in the browser's Cache Storage. Opening or sharing saves and records one. */
 export function createFileStore() {
   const sharedFiles = [];
   const openCache = () => window.caches.open(CACHE_NAME);
@@ -37,10 +37,22 @@ export function createFileStore() {
     return blob ? URL.createObjectURL(blob) : 'blob:missing';
   }
 
+  async function shareFile(path, { mimeType } = {}) {
+    const link = document.createElement('a');
+    link.href = await getUri(path);
+    link.download = path.split('/').pop();
+    link.click();
+    sharedFiles.push({ path, mimeType });
+  }
+
   return {
     sharedFiles,
     getUri,
     getSize: async (path) => (await readBlob(path))?.size ?? null,
+    async readBase64(path) {
+      const bytes = new Uint8Array(await (await readBlob(path)).arrayBuffer());
+      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    },
     async copyFile(sourceUri, path) {
       await writeBlob(path, await (await window.fetch(sourceUri)).blob());
     },
@@ -53,18 +65,16 @@ export function createFileStore() {
     async deleteFile(path) {
       await (await openCache()).delete(buildCacheUrl(path));
     },
-    async deleteDirectory(path) {
+    async deleteDirectory(path, { keptName } = {}) {
       const cache = await openCache();
       const prefix = `${buildCacheUrl(path)}/`;
-      const requests = (await cache.keys()).filter(({ url }) => url.startsWith(prefix));
+      const isKept = (url) => keptName && url.startsWith(`${prefix}${keptName}/`);
+      const requests = (await cache.keys()).filter(
+        ({ url }) => url.startsWith(prefix) && !isKept(url),
+      );
       await Promise.all(requests.map((request) => cache.delete(request)));
     },
-    async shareFile(path, { mimeType } = {}) {
-      const link = document.createElement('a');
-      link.href = await getUri(path);
-      link.download = path.split('/').pop();
-      link.click();
-      sharedFiles.push({ path, mimeType });
-    },
+    openFile: shareFile,
+    shareFile,
   };
 }

@@ -8,9 +8,10 @@ function createStorage(entries, keyPrefix) {
     async removeItem(key) {
       delete entries[keyPrefix + key];
     },
-    async removeByPrefix(prefix) {
+    async removeByPrefix(prefix, { keptKeys = [] } = {}) {
       for (const key of Object.keys(entries)) {
-        if (key.startsWith(keyPrefix + prefix)) delete entries[key];
+        const isKept = keptKeys.includes(key.slice(keyPrefix.length));
+        if (key.startsWith(keyPrefix + prefix) && !isKept) delete entries[key];
       }
     },
   };

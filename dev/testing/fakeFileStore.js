@@ -1,4 +1,5 @@
 export const DEFAULT_SIZE_BYTES = 1000;
+export const FILE_BASE64 = 'RklMRQ==';
 
 /**
  * An in-memory file store. `fileSizes` maps each stored path to its size, and `sourceSizes` sets
@@ -11,6 +12,7 @@ export function createFakeFileStore() {
   const fileSizes = new Map();
   const sourceSizes = new Map();
   const downloads = [];
+  const openedFiles = [];
   const sharedFiles = [];
   let handleDownload = () => DEFAULT_SIZE_BYTES;
 
@@ -18,12 +20,14 @@ export function createFakeFileStore() {
     fileSizes,
     sourceSizes,
     downloads,
+    openedFiles,
     sharedFiles,
     setDownloadHandler(handler) {
       handleDownload = handler;
     },
     getUri: async (path) => `file:///documents/${path}`,
     getSize: async (path) => fileSizes.get(path) ?? null,
+    readBase64: async () => FILE_BASE64,
     async copyFile(sourceUri, path) {
       fileSizes.set(path, sourceSizes.get(sourceUri) ?? DEFAULT_SIZE_BYTES);
     },
@@ -34,11 +38,15 @@ export function createFakeFileStore() {
     async deleteFile(path) {
       fileSizes.delete(path);
     },
-    async deleteDirectory(directoryPath) {
+    async deleteDirectory(directoryPath, { keptName } = {}) {
       const prefix = directoryPath.replace(/\/?$/, '/');
       for (const path of [...fileSizes.keys()]) {
-        if (path.startsWith(prefix)) fileSizes.delete(path);
+        const isKept = keptName && path.startsWith(`${prefix}${keptName}/`);
+        if (path.startsWith(prefix) && !isKept) fileSizes.delete(path);
       }
+    },
+    async openFile(path, { mimeType }) {
+      openedFiles.push({ path, mimeType });
     },
     async shareFile(path, { mimeType } = {}) {
       sharedFiles.push({ path, mimeType });

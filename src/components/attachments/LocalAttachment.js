@@ -20,7 +20,7 @@ export function LocalAttachment({ attachment, children }) {
     <AttachmentPreview
       attachment={attachment}
       imageUri={imageUri}
-      onOpen={() => fileStore.shareFile(path, { mimeType }).catch(showErrorToast)}
+      onOpen={() => fileStore.openFile(path, { mimeType }).catch(showErrorToast)}
     >
       {children}
     </AttachmentPreview>

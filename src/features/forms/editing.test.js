@@ -193,7 +193,7 @@ describe('drafts', () => {
   });
 });
 
-it('shares a document from My submissions', async () => {
+it('opens a document from My submissions', async () => {
   const upload = buildUploadReply({ body: { name: 'quote.pdf', mimeType: 'application/pdf' } });
   const submission = buildSubmission({
     questions: [buildField('Quote', 'document')],
@@ -208,7 +208,7 @@ it('shares a document from My submissions', async () => {
 
   await pressButton('Open quote.pdf');
 
-  expect(services.fileStore.sharedFiles).toEqual([
+  expect(services.fileStore.openedFiles).toEqual([
     { path: expect.stringMatching(/\/quote\.pdf$/), mimeType: 'application/pdf' },
   ]);
 });

@@ -8,6 +8,12 @@ export function selectIsOffline(state) {
   return !state.isConnected || !state.isServerReachable;
 }
 
+/** On Android, expo/fetch never settles the read of a body whose connection was lost. */
+function readBody(response, signal) {
+  const abortRejection = new Promise((resolve, reject) => signal.addEventListener('abort', reject));
+  return Promise.race([response.text(), abortRejection]);
+}
+
 /** Sends HTTP requests, and tracks whether the network and the server are available. */
 export function createConnection({ apiUrl, fetch, networkMonitor }) {
   const store = createStore(() => ({ isConnected: true, isServerReachable: true }));
@@ -21,7 +27,7 @@ export function createConnection({ apiUrl, fetch, networkMonitor }) {
     const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await fetch(url, { ...init, signal: controller.signal });
-      return { status: response.status, text: await response.text() };
+      return { status: response.status, text: await readBody(response, controller.signal) };
     } catch {
       // expo/fetch rejects an abort and a network failure with the same error.
       if (controller.signal.aborted) throw new ApiError('timeout');

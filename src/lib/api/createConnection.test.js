@@ -44,3 +44,16 @@ it('goes offline when the probe times out too', async () => {
 
   expect(connection.isOffline()).toBe(true);
 });
+
+it('rejects with code timeout when the body never completes', async () => {
+  const { sendRequest } = createConnection({
+    apiUrl: API_URL,
+    fetch: async () => ({ status: 200, headers: new Headers(), text: () => new Promise(() => {}) }),
+    networkMonitor: createNetworkMonitor(),
+  });
+  const errorCode = sendRequest(`${API_URL}/events`, {}).catch((error) => error.code);
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await errorCode).toBe('timeout');
+});

@@ -8,6 +8,8 @@ import { useFontFaceStyle } from '../fontFaces';
 // The library passes a URL outside this list to Linking.openURL without asking the app.
 const ALL_ORIGINS = ['*'];
 const DOCUMENT_URL = 'about:blank';
+// Android can report the document under the data URL that it was loaded from.
+const OWN_URL_PATTERN = /^(about|data):/;
 
 export async function loadFontUrl(fontModule) {
   const { localUri } = await Asset.fromModule(fontModule).downloadAsync();
@@ -31,6 +33,11 @@ export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
     return false;
   }
 
+  /** Android follows a link when `handleNavigation` has not answered within 250 ms. */
+  function leaveForeignPage({ nativeEvent: { url } }) {
+    if (!OWN_URL_PATTERN.test(url)) restartWebView();
+  }
+
   return (
     <WebView
       key={restartCount}
@@ -40,6 +47,7 @@ export function HtmlView({ html, fonts, label, backgroundColor, onPressLink }) {
       javaScriptEnabled={false}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={handleNavigation}
+      onLoadStart={leaveForeignPage}
       onContentProcessDidTerminate={restartWebView}
       onRenderProcessGone={restartWebView}
       setSupportMultipleWindows={false}

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 
 import { HtmlView, loadFontUrl } from './HtmlView';
@@ -49,4 +49,18 @@ it('reports a link instead of navigating', async () => {
 
   expect(onShouldStartLoadWithRequest({ url: 'https://example.org/' })).toBe(false);
   expect(onPressLink).toHaveBeenCalledWith('https://example.org/');
+});
+
+it.each([
+  ['https://example.org/', true],
+  ['mailto:club@example.org', true],
+  ['about:blank', false],
+  ['data:text/html;charset=utf-8;base64,', false],
+])('when %s starts to load, remounting is %s', async (url, expectedIsRemounted) => {
+  await renderWebViewProps();
+  const webView = screen.getByLabelText('Post');
+
+  fireEvent(webView, 'loadStart', { nativeEvent: { url } });
+
+  expect(screen.getByLabelText('Post') !== webView).toBe(expectedIsRemounted);
 });

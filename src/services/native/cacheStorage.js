@@ -14,9 +14,12 @@ async function loadEncryptionKey(secureStorage) {
   return encryptionKey;
 }
 
-async function removeByPrefix(prefix) {
+async function removeByPrefix(prefix, { keptKeys = [] } = {}) {
   const keys = await AsyncStorage.getAllKeys();
-  const matchingKeys = keys.filter((key) => key.startsWith(KEY_PREFIX + prefix));
+  const matchingKeys = keys.filter(
+    (key) =>
+      key.startsWith(KEY_PREFIX + prefix) && !keptKeys.includes(key.slice(KEY_PREFIX.length)),
+  );
   if (matchingKeys.length > 0) await AsyncStorage.multiRemove(matchingKeys);
 }
 
@@ -55,6 +58,6 @@ export function createCacheStorage(secureStorage) {
     getItem: (key) => enqueueOperation(() => readValue(key)),
     setItem: (key, value) => enqueueOperation(() => writeValue(key, value)),
     removeItem: (key) => enqueueOperation(() => AsyncStorage.removeItem(KEY_PREFIX + key)),
-    removeByPrefix: (prefix) => enqueueOperation(() => removeByPrefix(prefix)),
+    removeByPrefix: (prefix, options) => enqueueOperation(() => removeByPrefix(prefix, options)),
   };
 }

@@ -30,3 +30,35 @@ it('passes only the error to Crashlytics', () => {
 
   expect(recordError).toHaveBeenCalledWith('instance', error);
 });
+
+describe('an unhandled rejection in a release build', () => {
+  let isDevelopment;
+
+  beforeEach(() => {
+    isDevelopment = jest.replaceProperty(globalThis, '__DEV__', false);
+  });
+  afterEach(() => isDevelopment.restore());
+
+  function rejectPromise(reason) {
+    Constants.expoConfig = { extra: { hasFirebase: { [Platform.OS]: true } } };
+    globalThis.HermesInternal = {
+      enablePromiseRejectionTracker: ({ onUnhandled }) => onUnhandled(1, reason),
+    };
+    createCrashReporter();
+  }
+
+  it('is recorded', () => {
+    const error = new Error('write failed');
+
+    rejectPromise(error);
+
+    expect(recordError).toHaveBeenCalledWith('instance', error);
+  });
+
+  it('is recorded by type when its reason is not an Error', () => {
+    rejectPromise('alex@example.org');
+
+    const expectedError = new Error('Unhandled rejection: type=string');
+    expect(recordError).toHaveBeenCalledWith('instance', expectedError);
+  });
+});

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { reloadAppAsync } from 'expo';
 import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { BackHandler } from 'react-native';
@@ -51,6 +52,7 @@ export function createNativeServices() {
     fileUploader: createFileUploader(),
     mediaPicker: createMediaPicker(),
     generateUuid: randomUUID,
+    reloadApp: reloadAppAsync,
     backHandler: BackHandler,
     DateTimePicker,
     SiteMap,

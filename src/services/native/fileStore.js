@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -9,6 +10,8 @@ const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space/i;
 // Android's URI parser rejects brackets, and the PDF view decodes a path twice on iOS.
 const URI_UNSAFE_PATTERN = /[%#?[\]{}^`|\\]/g;
+// Android's Intent.FLAG_GRANT_READ_URI_PERMISSION.
+const GRANT_READ_PERMISSION_FLAG = 1;
 
 function getFile(path) {
   return new File(Paths.document, path.replace(URI_UNSAFE_PATTERN, '_'));
@@ -56,6 +59,33 @@ async function downloadFile(url, path, { headers, onProgress, signal } = {}) {
   }
 }
 
+/** With `keptName`, that entry of the directory stays. */
+async function deleteDirectory(path, { keptName } = {}) {
+  const directory = new Directory(Paths.document, path);
+  if (!directory.exists) return;
+  const entries = keptName ? directory.list().filter(({ name }) => name !== keptName) : [directory];
+  for (const entry of entries) entry.delete();
+}
+
+async function shareFile(path, { mimeType } = {}) {
+  await shareAsync(getFile(path).uri, { mimeType });
+}
+
+/** Opens the file in another app. iOS's share sheet lists viewers; Android's does not. */
+async function openFile(path, { mimeType }) {
+  if (Platform.OS !== 'android') return shareFile(path, { mimeType });
+  try {
+    return await startActivityAsync('android.intent.action.VIEW', {
+      data: getFile(path).contentUri,
+      type: mimeType,
+      flags: GRANT_READ_PERMISSION_FLAG,
+    });
+  } catch {
+    // No installed app views `mimeType`.
+    return shareFile(path, { mimeType });
+  }
+}
+
 /**
  * Files that last across restarts. A path is relative to the document directory, whose location
  * changes when iOS updates the app, and starts with `<membershipId>/`.
@@ -68,10 +98,12 @@ export function createFileStore() {
       const file = getFile(path);
       return file.exists ? file.size : null;
     },
+    readBase64: async (path) => getFile(path).base64(),
     copyFile: async (sourceUri, path) =>
       new File(sourceUri).copy(await prepareDestination(path), { overwrite: true }),
     deleteFile: async (path) => deleteIfPresent(getFile(path)),
-    deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
-    shareFile: async (path, { mimeType } = {}) => shareAsync(getFile(path).uri, { mimeType }),
+    deleteDirectory,
+    openFile,
+    shareFile,
   };
 }

@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -6,6 +7,7 @@ import BlobUtil from 'react-native-blob-util';
 import { createFileStore } from './fileStore';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'random' }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('expo-file-system', () => {
@@ -18,6 +20,13 @@ jest.mock('expo-file-system', () => {
     }
     get exists() {
       return [...directoryUris].some((uri) => uri.startsWith(this.uri));
+    }
+    get name() {
+      return this.uri.split('/').at(-1);
+    }
+    list() {
+      const childUris = [...directoryUris].filter((uri) => uri.startsWith(`${this.uri}/`));
+      return childUris.map((uri) => new Directory(uri));
     }
     create() {
       directoryUris.add(this.uri);
@@ -32,6 +41,9 @@ jest.mock('expo-file-system', () => {
     static downloadFileAsync = jest.fn();
     get exists() {
       return sizesByUri.has(this.uri);
+    }
+    get contentUri() {
+      return this.uri.replace('file:', 'content:');
     }
     get size() {
       return sizesByUri.get(this.uri) ?? 0;
@@ -144,6 +156,31 @@ it.each(['deleteFile', 'deleteDirectory'])('resolves %s for a missing path', asy
 
 it('shares the file URI with its MIME type', async () => {
   await fileStore.shareFile(PATH, { mimeType: 'application/pdf' });
+
+  expect(shareAsync).toHaveBeenCalledWith(URI, { mimeType: 'application/pdf' });
+});
+
+it('deletes all of a directory but keptName', async () => {
+  await fileStore.copyFile('file:///cache/photo.jpg', PATH);
+  await fileStore.copyFile('file:///cache/photo.jpg', 'membership/drafts/photo.jpg');
+
+  await fileStore.deleteDirectory('membership', { keptName: 'drafts' });
+
+  expect([...sizesByUri.keys()]).toEqual(['file:///documents/membership/drafts/photo.jpg']);
+});
+
+it('opens the content URI in a viewer on Android only', async () => {
+  await fileStore.openFile(PATH, { mimeType: 'application/pdf' });
+
+  const intent = { data: `content:///documents/${PATH}`, type: 'application/pdf', flags: 1 };
+  const expectedCalls = Platform.OS === 'android' ? [['android.intent.action.VIEW', intent]] : [];
+  expect(startActivityAsync.mock.calls).toEqual(expectedCalls);
+});
+
+it('shares a file that no viewer opens', async () => {
+  startActivityAsync.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+
+  await fileStore.openFile(PATH, { mimeType: 'application/pdf' });
 
   expect(shareAsync).toHaveBeenCalledWith(URI, { mimeType: 'application/pdf' });
 });

@@ -36,7 +36,10 @@ const IOS_PERMISSION_REASONS = {
   NSCameraUsageDescription: /^Riverside .* photo to a form/,
   // A build phase of expo-dev-client removes this key from a release build.
   NSLocalNetworkUsageDescription: /development servers/,
+  NSPhotoLibraryAddUsageDescription: /^Riverside .* Save Image/,
   NSPhotoLibraryUsageDescription: /^Riverside .* to a form or to feedback/,
+  NSRemindersFullAccessUsageDescription: /^Riverside .* never reads/,
+  NSRemindersUsageDescription: /^Riverside .* never reads/,
 };
 
 const TRACKING_SDK_PATTERN =
@@ -101,6 +104,10 @@ it('declares exactly the iOS permissions in use, each with its reason', () => {
       expect.stringMatching(reason),
     ]),
   );
+});
+
+it('declares the scene lifecycle on iOS', () => {
+  expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
 });
 
 it('has iOS entitlements only for notifications', () => {

@@ -60,6 +60,15 @@ it('applies a removal after an unfinished earlier write', async () => {
   expect(await storage.getItem('membership.1.draft')).toBeNull();
 });
 
+it('leaves keptKeys out of a removal by prefix', async () => {
+  const storage = createCacheStorage(createSecureStorage());
+  await storage.setItem('membership.1.drafts', 'text');
+
+  await storage.removeByPrefix('membership.1.', { keptKeys: ['membership.1.drafts'] });
+
+  expect(await storage.getItem('membership.1.drafts')).toBe('text');
+});
+
 it('runs an operation after the previous one failed', async () => {
   const storage = createCacheStorage(createSecureStorage());
   await storage.setItem('draft', 'first');

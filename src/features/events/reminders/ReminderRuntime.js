@@ -33,10 +33,15 @@ function selectTenantsKey({ account }) {
 export function ReminderRuntime() {
   const session = useSession();
   const { reminderScheduler } = useServices();
-  const { syncReminders } = useReminderSync();
+  const { syncReminders, restoreAlarms } = useReminderSync();
   const { status: permissionStatus } = useNotificationPermission();
   const tenantsKey = useSessionState(selectTenantsKey);
   const isOffline = useIsOffline();
+
+  useEffect(() => {
+    restoreAlarms();
+  }, [restoreAlarms]);
+  useForegroundEffect(restoreAlarms);
 
   useForegroundEffect(syncReminders);
 

@@ -98,7 +98,19 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     });
   }
 
-  return { syncReminders, applyRsvp };
+  /**
+   * Schedules the pending reminders again, without a request. Android drops the alarms at a force
+   * stop or when exact alarms are revoked, but still lists the reminders as pending.
+   */
+  function restoreAlarms() {
+    return enqueueTask(async () => {
+      for (const reminder of await reminderScheduler.listReminders()) {
+        if (reminder.remindAt > Date.now()) await reminderScheduler.scheduleReminder(reminder);
+      }
+    });
+  }
+
+  return { syncReminders, applyRsvp, restoreAlarms };
 }
 
 export function useReminderSync() {

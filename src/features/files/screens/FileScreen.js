@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useDeduplicatedMutation } from '@/lib/api/useDeduplicatedMutation';
-import { showToast } from '@/lib/ui/toast';
+import { showFailureToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { useFileDetails, useLocalCopyQuery } from '../api';
@@ -27,13 +27,13 @@ import { getFileType } from '../fileTypes';
 
 const PREVIEW_COMPONENTS = { pdf: PdfPreview, image: ZoomableImage };
 
-function useShareFile(localCopy) {
+/** `sendFile` is the file store's `openFile` or `shareFile`. */
+function useFileAction(sendFile, localCopy) {
   const { t } = useTranslation();
-  const { fileStore } = useServices();
   // Android rejects a second share sheet while one is open.
   const { mutate } = useDeduplicatedMutation({
-    mutationFn: () => fileStore.shareFile(localCopy.path, { mimeType: localCopy.file.mimeType }),
-    onError: () => showToast(t('files.shareFailed')),
+    mutationFn: () => sendFile(localCopy.path, { mimeType: localCopy.file.mimeType }),
+    onError: () => showFailureToast(t('files.shareFailed')),
     meta: { hasOwnErrorDisplay: true },
   });
   return () => mutate();
@@ -60,7 +60,9 @@ export function FileScreen() {
   const { query, file } = useFileDetails(useLocalSearchParams().id);
   const copyQuery = useLocalCopyQuery(file);
   const localCopy = copyQuery.data;
-  const shareFile = useShareFile(localCopy);
+  const { fileStore } = useServices();
+  const openFile = useFileAction(fileStore.openFile, localCopy);
+  const shareFile = useFileAction(fileStore.shareFile, localCopy);
   const [unreadablePath, setUnreadablePath] = useState(null);
   const Preview = localCopy && PREVIEW_COMPONENTS[getFileType(localCopy.file).preview];
 
@@ -102,9 +104,15 @@ export function FileScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader />}
+      header={
+        <ScreenHeader>
+          {localCopy && <IconButton icon="share" label={t('files.share')} onPress={shareFile} />}
+        </ScreenHeader>
+      }
       footer={
-        localCopy && <Button icon="share" label={t('files.openOrShare')} onPress={shareFile} />
+        localCopy && (
+          <Button icon="external-link" label={t('files.openOrShare')} onPress={openFile} />
+        )
       }
     >
       <ScrollContent>{renderContent()}</ScrollContent>

@@ -41,7 +41,7 @@ export function SubmittedAttachment({ attachment }) {
   async function shareAttachment() {
     try {
       if (!download.data) await download.refetch({ cancelRefetch: false, throwOnError: true });
-      await fileStore.shareFile(path, { mimeType });
+      await fileStore.openFile(path, { mimeType });
     } catch (error) {
       showErrorToast(error);
     }

@@ -1,0 +1,34 @@
+import { buildAccount } from '../../../../dev/fixtures/account';
+import { buildReminderSource } from '../../../../dev/fixtures/events';
+import { createTestServices } from '../../../../dev/testing/createTestServices';
+import { mockAppState, renderSettledApp } from '../../../../dev/testing/notifications';
+
+const setAppState = mockAppState();
+
+async function renderWithPendingReminder() {
+  const account = buildAccount();
+  const results = [buildReminderSource(account.memberships[0])];
+  const services = createTestServices({ account, replies: { 'GET /me/reminders': { results } } });
+  const { unmount } = await renderSettledApp({ services });
+  const [reminder] = await services.reminderScheduler.listReminders();
+  const scheduleReminder = jest.spyOn(services.reminderScheduler, 'scheduleReminder');
+  return { services, unmount, reminder, scheduleReminder };
+}
+
+it('schedules a listed reminder again on foreground', async () => {
+  const { reminder, scheduleReminder } = await renderWithPendingReminder();
+
+  await setAppState('active');
+
+  expect(scheduleReminder.mock.calls).toEqual([[reminder]]);
+});
+
+it('schedules a listed reminder again at an offline start', async () => {
+  const { services, unmount, reminder, scheduleReminder } = await renderWithPendingReminder();
+  unmount();
+  services.networkMonitor.setConnected(false);
+
+  await renderSettledApp({ services });
+
+  expect(scheduleReminder.mock.calls).toEqual([[reminder]]);
+});
