@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
 
 import { toDate } from '@/lib/time/dates';
-import { showToast } from '@/lib/ui/toast';
+import { showFailureToast, showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
 import { IconButton } from './ui';
@@ -18,7 +18,7 @@ export function AddToCalendarButton({ title, startsAt, endsAt, site, notes }) {
     if (result === 'saved') showToast(t('events.calendar.saved'), { icon: 'check' });
     if (result === 'denied') {
       const action = { label: t('events.openSettings'), onPress: () => linkOpener.openSettings() };
-      showToast(t('events.calendar.denied'), { action });
+      showFailureToast(t('events.calendar.denied'), { action });
     }
   }
 
@@ -32,7 +32,7 @@ export function AddToCalendarButton({ title, startsAt, endsAt, site, notes }) {
         location: site ? `${site.name}, ${site.address}` : '',
         notes: notes ?? '',
       })
-      .then(showResult, () => showToast(t('events.calendar.failed')));
+      .then(showResult, () => showFailureToast(t('events.calendar.failed')));
   }
 
   return <IconButton icon="calendar" label={t('events.calendar.add')} onPress={addEntry} />;

@@ -8,6 +8,7 @@ import { hideToast } from '@/lib/ui/toast';
 
 // Keeps the toast above the tab bar and a screen's main action.
 const BOTTOM_OFFSET = 88;
+const TOP_OFFSET = 8;
 
 function MessageToast({ message, icon, action }) {
   function handleAction() {
@@ -57,7 +58,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_RENDERERS}
       type="message"
-      position="bottom"
+      topOffset={insets.top + TOP_OFFSET}
       // The library avoids the keyboard only on iOS, and Android's window does not resize for it.
       avoidKeyboard={false}
       bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}

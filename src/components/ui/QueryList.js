@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { Divider } from './RowGroup';
 import { useContentPadding } from './Screen';
 import { SectionHeading } from './Section';
@@ -107,6 +108,7 @@ export function QueryList({
     <FlashList
       data={rows}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       onEndReached={loadNextPage}

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
-import { showToast } from '../ui/toast';
+import { showFailureToast } from '../ui/toast';
 
 /** Opens the phone's maps app at the site's coordinates, or a web map when it has none. */
 export function openDirections(linkOpener, { lat, lng }) {
@@ -16,5 +16,5 @@ export function openDirections(linkOpener, { lat, lng }) {
   return linkOpener
     .openUrl(appUrl)
     .catch(() => linkOpener.openUrl(webUrl))
-    .catch(() => showToast(i18n.t('locations.directionsFailed')));
+    .catch(() => showFailureToast(i18n.t('locations.directionsFailed')));
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services/ServicesContext';
 
-import { showToast } from '../ui/toast';
+import { showFailureToast } from '../ui/toast';
 
 const EXTERNAL_LINK_PATTERN = /^(https?|mailto|tel):/i;
 
@@ -12,6 +12,6 @@ export function useOpenLink() {
   const { linkOpener } = useServices();
   return function openLink(url) {
     if (!EXTERNAL_LINK_PATTERN.test(url)) return;
-    linkOpener.openUrl(url).catch(() => showToast(t('files.linkFailed')));
+    linkOpener.openUrl(url).catch(() => showFailureToast(t('files.linkFailed')));
   };
 }
