@@ -1,19 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { readFeedbackDrafts, writeFeedbackDrafts } from '@/lib/drafts/feedbackDrafts';
 import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
-
-const STORAGE_KEY = 'feedbackDrafts';
-const FORMAT_VERSION = 1;
-
-async function readDrafts(storage) {
-  const stored = await storage.readValue(STORAGE_KEY);
-  if (stored && stored.version !== FORMAT_VERSION) {
-    throw new Error(`Unsupported feedback drafts format: version=${stored.version}`);
-  }
-  return new Map(stored?.drafts);
-}
 
 /**
  * The feedback form, stored as it is edited so that leaving the screen loses nothing. There is
@@ -28,7 +18,7 @@ export function useFeedbackForm(prefilledMessage) {
 
   async function loadValues() {
     try {
-      draftsRef.current = await readDrafts(storage);
+      draftsRef.current = await readFeedbackDrafts(storage);
     } catch (error) {
       crashReporter.recordError(error);
       setHasReadError(true);
@@ -41,8 +31,7 @@ export function useFeedbackForm(prefilledMessage) {
     // Writing after a failed read would replace the stored drafts.
     if (hasReadError) return;
     try {
-      const drafts = [...draftsRef.current];
-      await storage.writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts });
+      await writeFeedbackDrafts(storage, draftsRef.current);
       setHasWriteError(false);
     } catch {
       setHasWriteError(true);

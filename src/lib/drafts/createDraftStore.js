@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { FORM_DRAFTS_KEY } from './storageNames';
 import { createJsonStorage } from '../data/jsonStorage';
 
-const STORAGE_KEY = 'drafts';
 const FORMAT_VERSION = 1;
 
 /**
@@ -40,7 +40,7 @@ export function createDraftStore(session, { crashReporter }) {
   }
 
   async function readDrafts(membershipId) {
-    const stored = await getStorage(membershipId).readValue(STORAGE_KEY);
+    const stored = await getStorage(membershipId).readValue(FORM_DRAFTS_KEY);
     if (stored && stored.version !== FORMAT_VERSION) {
       throw new Error(`Unsupported drafts format: version=${stored.version}`);
     }
@@ -66,7 +66,10 @@ export function createDraftStore(session, { crashReporter }) {
     if (getLoadStatus(membershipId) !== 'loaded') return;
     const drafts = listDrafts().filter((draft) => draft.membershipId === membershipId);
     try {
-      await getStorage(membershipId).writeValue(STORAGE_KEY, { version: FORMAT_VERSION, drafts });
+      await getStorage(membershipId).writeValue(FORM_DRAFTS_KEY, {
+        version: FORMAT_VERSION,
+        drafts,
+      });
       setWriteError(membershipId, null);
     } catch (error) {
       setWriteError(membershipId, error);
@@ -103,6 +106,7 @@ export function createDraftStore(session, { crashReporter }) {
     listDrafts,
     findDraft,
     waitForWrites: () => lastWrite,
+    hasWriteError: () => Object.values(store.getState().writeErrors).some(Boolean),
     addDraft: (draft) => commitDrafts(draft.membershipId, [...listDrafts(), draft]),
     /** Does nothing when the draft has been removed. */
     updateDraft: ({ id, membershipId }, changes) =>

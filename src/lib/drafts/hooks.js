@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { useMembership } from '../session/hooks';
+import { countFeedbackDrafts } from './feedbackDrafts';
+import { useMembership, useSession } from '../session/hooks';
 
 export const DraftStoreContext = createContext(null);
 
@@ -13,9 +16,18 @@ export function useDraftState(selector) {
   return useStore(useDraftStore().store, selector);
 }
 
-/** Counts the drafts that signing out would delete, in every organisation. */
+/** Counts the forms and feedback that signing out would delete, in every organisation. */
 export function useUnsentDraftCount() {
-  return useDraftState((state) => state.drafts.length);
+  const session = useSession();
+  const { data: feedbackCount = 0 } = useQuery({
+    queryKey: ['feedbackDraftCount'],
+    queryFn: () => countFeedbackDrafts(session),
+    // Feedback is edited on another screen, so it is counted each time this one is shown.
+    enabled: useIsFocused(),
+    staleTime: 0,
+    meta: { isLocal: true },
+  });
+  return useDraftState((state) => state.drafts.length) + feedbackCount;
 }
 
 /** True while the active membership's drafts hold changes that could not be stored. */

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 
+import { DRAFTS_DIRECTORY } from '../drafts/storageNames';
 import { formatFileSize } from '../locale/text';
 
 /**
@@ -26,7 +27,7 @@ export function getFileSizeError({ name, sizeBytes }) {
  */
 export async function storePickedFile(services, membershipId, { uri, name, mimeType, sizeBytes }) {
   const extension = /\.\w{1,10}$/.exec(name)?.[0] ?? '';
-  const path = `${membershipId}/drafts/${services.generateUuid()}${extension}`;
+  const path = `${membershipId}/${DRAFTS_DIRECTORY}/${services.generateUuid()}${extension}`;
   await services.fileStore.copyFile(uri, path);
   return { path, name, mimeType, sizeBytes };
 }

@@ -7,7 +7,7 @@ const PENDING_REVOCATIONS_KEY = 'pendingRevocations';
 const MAX_PENDING_REVOCATIONS = 5;
 
 /**
- * Holds the device's tokens. Calls `onExpire` when the server rejects the refresh token.
+ * Holds the device's tokens. Calls `onExpire(error)` when the server rejects the refresh token.
  *
  * @param {{publicApi: import('../api/createApiClient').ApiClient}} options
  */
@@ -22,7 +22,7 @@ export function createCredentials({ secureStorage, publicApi, onExpire }) {
       grant.tokens = await publicApi.post('/auth/refresh', { body: { refreshToken } });
       if (grant === activeGrant) await storage.writeValue(TOKENS_KEY, grant.tokens);
     } catch (error) {
-      if (error.status === 401 && grant === activeGrant) await onExpire();
+      if (error.status === 401 && grant === activeGrant) await onExpire(error);
       throw error;
     } finally {
       grant.pendingRefresh = null;

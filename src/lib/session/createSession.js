@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createCredentials } from './createCredentials';
 import { createKioskMode } from './createKioskMode';
 import { createMembershipStorage, eraseMembershipData } from './membershipData';
+import { createRetainedDrafts } from './retainedDrafts';
 import { listActiveMemberships } from './selectors';
 import { createApiClient } from '../api/createApiClient';
 import { createConnection } from '../api/createConnection';
@@ -19,6 +20,7 @@ export function createSession(services) {
   const store = createStore(() => ({
     isRestored: false,
     hasExpired: false,
+    isAccountDeleted: false,
     kiosk: null,
     ...SIGNED_OUT_STATE,
   }));
@@ -32,6 +34,7 @@ export function createSession(services) {
   });
   const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
   const kioskMode = createKioskMode({ services, store, connection, publicApi, signIn, signOut });
+  const retainedDrafts = createRetainedDrafts(services);
   let restoration;
 
   function saveState(changes) {
@@ -49,26 +52,30 @@ export function createSession(services) {
   }
 
   /** Applies `changes`, then erases the data of each membership that they ended. */
-  async function changeAccount(changes) {
+  async function changeAccount(changes, eraseOptions) {
     const previousMemberships = listMemberships();
     const saving = saveState(changes);
     const endedMemberships = previousMemberships.filter(({ id }) => !hasMembership(id));
     await Promise.all([
       saving,
-      ...endedMemberships.map((membership) => eraseMembershipData(services, membership)),
+      ...endedMemberships.map((membership) =>
+        eraseMembershipData(services, membership, eraseOptions),
+      ),
     ]);
   }
 
-  function setAccount(account) {
+  async function setAccount(account) {
     const state = store.getState();
     const tenantIds = listActiveMemberships(account).map(({ tenantId }) => tenantId);
     const defaultTenantId = !state.account && tenantIds.length === 1 ? tenantIds[0] : null;
-    return changeAccount({
+    const changes = {
       account: replaceEqualDeep(state.account, account),
       activeTenantId: tenantIds.includes(state.activeTenantId)
         ? state.activeTenantId
         : defaultTenantId,
-    });
+    };
+    // Storage operations run in order, so the erasure precedes the new account's first read.
+    await Promise.all([retainedDrafts.eraseForeignDrafts(account), changeAccount(changes)]);
   }
 
   async function refreshAccount() {
@@ -85,6 +92,7 @@ export function createSession(services) {
 
   async function loadStoredState() {
     const isSignedIn = await credentials.restoreTokens();
+    await retainedDrafts.restoreOwner();
     const storedState = isSignedIn ? await storage.readValue(SESSION_KEY) : null;
     store.setState({ ...storedState, isSignedIn });
     await kioskMode.restoreKiosk();
@@ -94,17 +102,28 @@ export function createSession(services) {
   async function signIn(tokens) {
     await saveState(SIGNED_OUT_STATE);
     await credentials.saveTokens(tokens);
-    store.setState({ isSignedIn: true, hasExpired: false });
+    store.setState({ isSignedIn: true, hasExpired: false, isAccountDeleted: false });
   }
 
-  async function signOut() {
-    await Promise.all([credentials.discardTokens(), changeAccount(SIGNED_OUT_STATE)]);
+  async function endSession(eraseOptions) {
+    await Promise.all([credentials.discardTokens(), changeAccount(SIGNED_OUT_STATE, eraseOptions)]);
     await credentials.flushRevocations();
   }
 
-  function expireSession() {
-    store.setState({ hasExpired: true });
-    return signOut();
+  function signOut() {
+    return endSession({ keepsDrafts: false });
+  }
+
+  /** The member did not ask to sign out, so their drafts wait for their next sign-in. */
+  async function expireSession(error) {
+    const { account } = store.getState();
+    const isAccountDeleted = error.code === 'account_deleted';
+    const keepsDrafts = account !== null && !isAccountDeleted;
+    store.setState({ hasExpired: true, isAccountDeleted });
+    await Promise.all([
+      keepsDrafts && retainedDrafts.saveOwner(account),
+      endSession({ keepsDrafts }),
+    ]);
   }
 
   function removeMembership(removedTenantId) {
