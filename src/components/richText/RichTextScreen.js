@@ -15,6 +15,7 @@ import {
 } from '../ui';
 import { buildRichTextDocument } from './richTextDocument';
 import { buildRichTextStyles, RICH_TEXT_FONTS } from './richTextStyles';
+import { useOfflineImages } from './useOfflineImages';
 import { useContentPadding } from '../ui/Screen';
 
 function RichTextSkeleton() {
@@ -32,16 +33,18 @@ function RichTextSkeleton() {
   );
 }
 
-function RichTextView({ content }) {
+function RichTextView({ itemId, content }) {
+  const offlineContent = useOfflineImages(itemId, content);
   const { apiUrl, HtmlView } = useServices();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const { paddingBottom } = useContentPadding();
   const openLink = useOpenLink();
   const styles = buildRichTextStyles({ palette, fontScale, paddingBottom });
+  if (!offlineContent) return null;
   return (
     <HtmlView
-      html={buildRichTextDocument(content, { styles, apiUrl })}
+      html={buildRichTextDocument(offlineContent, { styles, apiUrl })}
       fonts={RICH_TEXT_FONTS}
       label={content.title}
       backgroundColor={palette.background}
@@ -61,7 +64,7 @@ export function RichTextScreen({ query, errorTitle, getContent }) {
   return (
     <Screen query={query} header={<ScreenHeader />}>
       {data ? (
-        <RichTextView content={getContent(data)} />
+        <RichTextView itemId={data.id} content={getContent(data)} />
       ) : (
         <ScrollContent>
           <QueryPlaceholder query={query} errorTitle={errorTitle} skeleton={<RichTextSkeleton />} />

@@ -12,7 +12,7 @@ function wrapTables(html) {
 }
 
 function buildContentSecurityPolicy(apiUrl) {
-  return `default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src ${apiUrl}/images/`;
+  return `default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data: ${apiUrl}/images/`;
 }
 
 /** Builds a whole page. The server has sanitised `bodyHtml`; the other texts are plain. */

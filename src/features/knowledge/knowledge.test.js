@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildArticle, buildCategory } from '../../../dev/fixtures/knowledge';
+import { buildArticle, buildCategory, buildImageUrl } from '../../../dev/fixtures/knowledge';
 import { buildPage } from '../../../dev/fixtures/pages';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { FILE_BASE64 } from '../../../dev/testing/fakeFileStore';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 async function renderArticle(article = buildArticle()) {
   const { services } = renderApp({
@@ -62,4 +63,19 @@ it('shows a message when no app handles a link', async () => {
   fireEvent(htmlView, 'pressLink', 'tel:+441234');
 
   expect(await screen.findByText('No app on this phone can open that link.')).toBeOnTheScreen();
+});
+
+it('embeds the images of an earlier visit after an offline restart', async () => {
+  const article = buildArticle({ bodyHtml: `<img alt="Weir" src="${buildImageUrl()}">` });
+  const url = `/knowledge/articles/${article.id}`;
+  const { services, unmount } = renderApp({ url, replies: { 'GET /articles/{id}': article } });
+  await screen.findByTestId('HtmlView');
+  await advanceTime(2000);
+  unmount();
+  services.networkMonitor.setConnected(false);
+
+  renderApp({ url, services });
+
+  const { html } = (await screen.findByTestId('HtmlView')).props;
+  expect(html).toContain(`<img alt="Weir" src="data:image/jpeg;base64,${FILE_BASE64}">`);
 });

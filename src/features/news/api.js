@@ -49,7 +49,7 @@ export function useMarkAllReadMutation() {
 }
 
 /**
- * Marks the post read, once, as soon as the list or `post` shows that it is unread.
+ * Marks the post read, once, when `post` is shown and it or its row in the list is unread.
  *
  * @param {Post | undefined} post
  */
@@ -70,7 +70,7 @@ export function useMarkPostRead(id, post) {
       invalidateTarget(queryClient, 'post', postId, { patchedKeys: [getDetailsKey('post')] });
     },
   });
-  const isUnread = (findListItem(queryClient, 'post', id) ?? post)?.isRead === false;
+  const isUnread = post !== undefined && !(findListItem(queryClient, 'post', id) ?? post).isRead;
 
   useEffect(() => {
     if (!isUnread || isOffline || markedId.current === id) return;

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildHome } from '../../../dev/fixtures/home';
+import { generateId } from '../../../dev/fixtures/ids';
+import { buildImageUrl } from '../../../dev/fixtures/knowledge';
 import { buildPost, buildPostPage } from '../../../dev/fixtures/news';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
@@ -68,6 +70,29 @@ it('sends no read for a post that is already read', async () => {
   await openFirstPost();
 
   expect(backend.listRequests('POST /posts/{id}/read')).toEqual([]);
+});
+
+it('sends no read for a post that fails to load', async () => {
+  const { backend } = await renderNewsFromHome({
+    'GET /posts/{id}': buildErrorReply(503, 'service_unavailable'),
+  });
+
+  fireEvent.press(screen.getByText('River closed'));
+
+  await screen.findByText(/short break/);
+  expect(backend.listRequests('POST /posts/{id}/read')).toEqual([]);
+});
+
+it('embeds the stored cover when a post is opened again', async () => {
+  const coverImage = { id: generateId(), url: buildImageUrl(), width: 2, height: 1 };
+  await renderNewsFromHome({ 'GET /posts/{id}': { ...posts[0], coverImage } });
+  await openFirstPost();
+  act(() => router.back());
+  await advanceTime(1000);
+
+  await openFirstPost();
+
+  expect(screen.getByTestId('HtmlView').props.html).toContain('src="data:image/jpeg;base64,');
 });
 
 it('clears every unread mark at once on Mark all read', async () => {
