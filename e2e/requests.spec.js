@@ -2,9 +2,9 @@ import { API_URL } from './support/addresses';
 import { expect, getVisibleText, test, waitForStoredText } from './support/fixtures';
 import { listMemberRoutes, listMemberScreens } from './support/screens';
 
-// The session and the reminders load in the background, whichever screen is open.
+// The session, the reminders and the check of the cache run in the background, whichever screen is open.
 const BACKGROUND_PATH_PATTERN =
-  /^\/(health|auth\/.*|me|me\/(reminders|scheduled-reminders|push-token))$/;
+  /^\/(health|auth\/.*|me|me\/(reminders|scheduled-reminders|push-token)|withdrawals\/lookup)$/;
 const MEDIA_PATH_PATTERN = /^\/(images|uploads)\/|\/(logo|content)$/;
 
 // These screens draw their text in an iframe.

@@ -4,8 +4,10 @@ import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
 
 import { LiveUpdates } from './live/LiveUpdates';
+import { WithdrawalRuntime } from './live/WithdrawalRuntime';
 import { MembershipNotifications } from './notifications/MembershipNotifications';
 import { NotificationRuntime } from './notifications/NotificationRuntime';
+import { TimeZoneRuntime } from './TimeZoneRuntime';
 
 /** Work that runs on every screen, for all organisations, also while signed out. */
 export function AppRuntimes() {
@@ -14,6 +16,7 @@ export function AppRuntimes() {
       <NotificationRuntime />
       <ReminderRuntime />
       <OutboxRuntime />
+      <TimeZoneRuntime />
     </>
   );
 }
@@ -23,6 +26,7 @@ export function MembershipRuntimes() {
   return (
     <>
       <LiveUpdates />
+      <WithdrawalRuntime />
       <RsvpSummaryRuntime />
       <MembershipNotifications />
       <FileCacheRuntime />

@@ -1,12 +1,19 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { listServerQueries } from '@/lib/queries/invalidation';
+import { removeMissingData } from '@/lib/queries/withdrawals';
 import { showErrorToast } from '@/lib/ui/toast';
 
 const STALE_TIME_MS = 15_000;
 
 function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (error.status === 404) removeMissingData(query, listServerQueries(queryClient));
+      },
+    }),
     mutationCache: new MutationCache({
       onError(error, variables, context, mutation) {
         if (!mutation.meta?.hasOwnErrorDisplay) showErrorToast(error);
@@ -25,6 +32,7 @@ function createQueryClient() {
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }
 
 /** Returns a query client that lives as long as the calling component. */

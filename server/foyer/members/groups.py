@@ -13,6 +13,7 @@ from foyer.core.writes import (
     save_values,
 )
 from foyer.members.services import release_inaccessible_rows
+from foyer.notifications.access_changes import publish_access_change
 from foyer.tenants.models import AudienceModel, Group, Membership
 from foyer.tenants.models.membership import validate_group_ids
 from foyer.tenants.services import lock_active_tenant
@@ -36,9 +37,11 @@ def add_to_group(memberships: QuerySet[Membership], group_id: UUID) -> int:
     """Return the number of `memberships` that were not in the group."""
     lock_active_tenant()
     validate_group_ids([group_id])
-    return memberships.exclude(group_ids__contains=[group_id]).update(
-        group_ids=Func(F("group_ids"), Value(group_id), function="array_append")
-    )
+    new_members = memberships.exclude(group_ids__contains=[group_id])
+    membership_ids = list(new_members.values_list("id", flat=True))
+    new_members.update(group_ids=Func(F("group_ids"), Value(group_id), function="array_append"))
+    publish_access_change(membership_ids)
+    return len(membership_ids)
 
 
 @transaction.atomic

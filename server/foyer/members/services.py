@@ -22,6 +22,7 @@ from foyer.meetings.services import release_inaccessible_responses
 from foyer.members.invitations import correct_invited_address
 from foyer.members.mail import enqueue_decline_messages
 from foyer.members.models import Invitation
+from foyer.notifications.access_changes import publish_access_change
 from foyer.notifications.live import close_member_sockets
 from foyer.tenants.models import Guardianship, Membership
 from foyer.tenants.participation import lock_memberships
@@ -38,6 +39,7 @@ def release_inaccessible_rows(membership_ids: Collection[UUID]) -> None:
     release_inaccessible_rsvps(membership_ids)
     release_inaccessible_responses(membership_ids)
     release_inaccessible_bookings(membership_ids)
+    publish_access_change(membership_ids)
 
 
 def check_administrator_remains(memberships: QuerySet[Membership]) -> None:

@@ -51,9 +51,16 @@ class UpdateFrame(Frame, tag="update"):
 
 
 class TenantFrame(Frame, tag="tenant"):
-    """The organisation's settings changed."""
+    """The organisation's settings, or the member's access to its content, changed."""
 
     tenant_id: UUID
+
+
+class WithdrawalFrame(Frame, tag="withdrawal"):
+    """The member may no longer see the row with this `id` (null: any row)."""
+
+    tenant_id: UUID
+    id: UUID | None
 
 
 class BellFrame(Frame, tag="bell"):

@@ -24,6 +24,10 @@ function containsId(value, id) {
   return Object.values(value).some((child) => containsId(child, id));
 }
 
+export function holdsId({ queryKey, state }, id) {
+  return containsId([queryKey, state.data], id);
+}
+
 /**
  * Returns how much of `query` an update outdates: 'all', its 'firstPage', a count that can wait
  * until the screen is next shown ('deferred'), or nothing (null).
@@ -36,7 +40,7 @@ function getRefetchScope(query, { type, id, isPersonal }) {
   if (type === BELL_UPDATE_TYPE) return matchesAnyKey(query, UNREAD_COUNT_KEYS) ? 'all' : null;
   const target = findTarget(type);
   if (!target) return null;
-  if (id && containsId([query.queryKey, query.state.data], id)) return 'all';
+  if (id && holdsId(query, id)) return 'all';
   if (matchesAnyKey(query, [getListKey(type)])) {
     return isIdle(query) && query.state.data?.pages.length > 1 ? 'firstPage' : 'all';
   }
@@ -72,7 +76,7 @@ async function refreshQuery(queryClient, query, updates) {
 }
 
 /** A query with `meta.isLocal` reads the device, so no change on the server outdates it. */
-function listServerQueries(queryClient) {
+export function listServerQueries(queryClient) {
   return queryClient.getQueryCache().findAll({ predicate: ({ meta }) => !meta?.isLocal });
 }
 

@@ -3,10 +3,14 @@ import { createEmitter } from '../data/createEmitter';
 /** Besides target types, an update can have these two types, with a null `id`. */
 export const BELL_UPDATE_TYPE = 'notification';
 export const FULL_UPDATE_TYPE = 'all';
+/** The member may no longer see the item with `id`, or any item if `id` is null. */
+export const WITHDRAWAL_UPDATE_TYPE = 'withdrawal';
 
 /** How long the requests of all apps are spread for, when all of them hear the same thing. */
 export const BROADCAST_SPREAD_MS = 3000;
 export const RECONNECTION_SPREAD_MS = 10_000;
+/** After a reconnection, the check of the cache follows the refetches, over a longer time. */
+export const CACHE_CHECK_SPREAD_MS = 60_000;
 
 const BATCH_DELAY_MS = 200;
 

@@ -40,10 +40,10 @@ function openConnection({ services, accessToken, onFrame, onClose }) {
 }
 
 /**
- * Keeps a socket open until the returned function is called. `onReconnect` reports that frames
- * may have been missed.
+ * Keeps a socket open until the returned function is called. `onReady(isReconnection)` is called
+ * for each accepted connection.
  */
-export function startLiveSocket({ services, session, onFrame, onReconnect }) {
+export function startLiveSocket({ services, session, onFrame, onReady }) {
   let isStopped = false;
   let hasGap = false;
   let failureCount = 0;
@@ -56,7 +56,7 @@ export function startLiveSocket({ services, session, onFrame, onReconnect }) {
       return;
     }
     failureCount = 0;
-    if (hasGap) onReconnect();
+    onReady(hasGap);
   }
 
   /** Settles when the socket closes. A 401 makes `runAuthorized` refresh the token and retry. */

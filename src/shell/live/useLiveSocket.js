@@ -1,7 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { BELL_UPDATE_TYPE, FULL_UPDATE_TYPE, RECONNECTION_SPREAD_MS } from '@/lib/queries/updates';
+import {
+  BELL_UPDATE_TYPE,
+  BROADCAST_SPREAD_MS,
+  CACHE_CHECK_SPREAD_MS,
+  FULL_UPDATE_TYPE,
+  RECONNECTION_SPREAD_MS,
+  WITHDRAWAL_UPDATE_TYPE,
+} from '@/lib/queries/updates';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { selectMembershipsKey } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
@@ -34,6 +41,19 @@ function routeUpdateFrame(session, frame) {
   }
 }
 
+/** Replaces the frames that were sent while no socket was open. */
+function emitMissedUpdates(session, isReconnection) {
+  const { emitWithJitter } = session.updates;
+  const checkSpreadMs = isReconnection ? CACHE_CHECK_SPREAD_MS : BROADCAST_SPREAD_MS;
+  for (const { tenantId } of session.listMemberships()) {
+    emitWithJitter({ tenantId, type: WITHDRAWAL_UPDATE_TYPE, id: null }, checkSpreadMs);
+    // At a start, on foreground and when the network returns, screens refetch by themselves.
+    if (isReconnection) {
+      emitWithJitter({ tenantId, type: FULL_UPDATE_TYPE, id: null }, RECONNECTION_SPREAD_MS);
+    }
+  }
+}
+
 /** Feeds `session.updates` from a socket that is open while the app is online and in front. */
 export function useLiveSocket(onNotification) {
   const services = useServices();
@@ -50,6 +70,9 @@ export function useLiveSocket(onNotification) {
     if (event === 'update') routeUpdateFrame(session, frame);
     if (event === 'bell') emitWithJitter({ tenantId, type: BELL_UPDATE_TYPE, id: null });
     if (event === 'tenant') emitWithJitter({ tenantId, type: FULL_UPDATE_TYPE, id: null });
+    if (event === 'withdrawal') {
+      emitWithJitter({ tenantId, type: WITHDRAWAL_UPDATE_TYPE, id: frame.id });
+    }
     if (event === 'notification') onNotification(frame.notification);
   });
 
@@ -59,12 +82,7 @@ export function useLiveSocket(onNotification) {
       services,
       session,
       onFrame: (frame) => handleFrame(frame),
-      onReconnect() {
-        for (const { tenantId } of session.listMemberships()) {
-          const update = { tenantId, type: FULL_UPDATE_TYPE, id: null };
-          session.updates.emitWithJitter(update, RECONNECTION_SPREAD_MS);
-        }
-      },
+      onReady: (isReconnection) => emitMissedUpdates(session, isReconnection),
     });
   }, [services, session, membershipsKey, isOffline, isInBackground]);
 }

@@ -117,15 +117,19 @@ export function createFileCache({ services, connection, api, storage, membership
     return isUsable ? addEntry(entry) : downloadFile(file);
   }
 
-  /** Removes files that are no longer shared, and fetches replaced or renamed ones again. */
-  async function syncFiles() {
+  /** Resolves with the current details of the files that remain. */
+  async function removeUnsharedFiles() {
     const ids = listEntries().map(({ file }) => file.id);
-    if (ids.length === 0) return;
+    if (ids.length === 0) return [];
     const { results: sharedFiles } = await api.post('/files/lookup', { body: { ids } });
     const sharedIds = new Set(sharedFiles.map(({ id }) => id));
     for (const id of ids) if (!sharedIds.has(id)) await removeFile(id);
+    return sharedFiles;
+  }
 
-    const changedFiles = sharedFiles.filter((file) => {
+  /** Removes files that are no longer shared, and fetches replaced or renamed ones again. */
+  async function syncFiles() {
+    const changedFiles = (await removeUnsharedFiles()).filter((file) => {
       const entry = findEntry(listEntries(), file.id);
       return entry && entry.path !== buildEntryPath(directory, file);
     });
@@ -143,6 +147,7 @@ export function createFileCache({ services, connection, api, storage, membership
     cancelDownloads,
     openFile: (file) => restoration.then(() => openFile(file)),
     removeFile: (fileId) => restoration.then(() => removeFile(fileId)),
+    removeUnsharedFiles: () => restoration.then(removeUnsharedFiles),
     syncFiles: () => restoration.then(syncFiles),
     clearFiles: () => restoration.then(clearFiles),
   };
