@@ -25,6 +25,11 @@ def is_closed(challenge: Challenge, today: date) -> bool:
     return (today - challenge.ends_on).days > GRACE_PERIOD_DAYS
 
 
+def accepts_manual_entries(challenge: Challenge, is_sync_enabled: bool) -> bool:
+    """`is_sync_enabled` can be true in a custom challenge, whose metric was changed later."""
+    return challenge.metric == ChallengeMetric.CUSTOM or not is_sync_enabled
+
+
 def list_permitted_actions(
     challenge: Challenge, today: date, is_joined: bool, is_sync_enabled: bool
 ) -> list[ChallengeAction]:
@@ -32,6 +37,8 @@ def list_permitted_actions(
         return [] if is_finished(challenge, today) else ["join"]
     if is_closed(challenge, today):
         return ["leave"]
-    if challenge.metric == ChallengeMetric.CUSTOM:
-        return ["leave", "log"]
-    return ["leave", "sync", "disable_sync" if is_sync_enabled else "log"]
+    actions: list[ChallengeAction] = ["leave"]
+    if challenge.metric != ChallengeMetric.CUSTOM:
+        actions.append("sync")
+    actions.append("log" if accepts_manual_entries(challenge, is_sync_enabled) else "disable_sync")
+    return actions

@@ -43,7 +43,7 @@ class HealthSyncSerializer(DeviceOffsetSerializer):
         source="replaced_days",
         max_length=MAX_SYNC_DAY_COUNT,
         required=False,
-        help_text="Days whose manual entry is deleted. Other manual entries are kept.",
+        help_text="Days whose manual entry a total above 0 replaces. Other entries are kept.",
     )
 
     def validate_dailyTotals(self, daily_totals: list[dict[str, Any]]) -> dict[Any, int]:

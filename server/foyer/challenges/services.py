@@ -113,15 +113,13 @@ def set_manual_entry(
     value: int,
     utc_offset_min: int | None = None,
 ) -> None:
+    """Replace the day's entry, even one that was synced before sync was turned off."""
     participant = lock_participant(membership, challenge_id)
-    if participant.is_sync_enabled:
+    if not rules.accepts_manual_entries(participant.challenge, participant.is_sync_enabled):
         raise ConflictError("sync_enabled", _("Turn sync off to enter values manually."))
     validate_entry(participant.challenge, day, value, get_today(membership, utc_offset_min))
-    entries = list_participant_entries(participant)
-    if entries.filter(day=day, source=EntrySource.HEALTH_CONNECT).exists():
-        raise ConflictError("day_already_synced", _("This day already has a synced value."))
     participant.challenge.entries.update_or_create(
-        membership=membership, day=day, defaults={"value": value}
+        membership=membership, day=day, defaults={"value": value, "source": EntrySource.MANUAL}
     )
     recompute_total(participant)
 
@@ -143,7 +141,7 @@ def sync_daily_totals(
 ) -> None:
     """Replace each day's synced value, and turn sync on. A value of 0 leaves no entry.
 
-    A day with a manual entry is skipped, unless it is in `replaced_days`.
+    A day with a manual entry is skipped, unless it is in `replaced_days` and has a value above 0.
     """
     participant = lock_participant(membership, challenge_id)
     challenge = participant.challenge
@@ -154,7 +152,8 @@ def sync_daily_totals(
         validate_entry(challenge, day, value, today)
 
     entries = list_participant_entries(participant)
-    entries.filter(source=EntrySource.MANUAL, day__in=replaced_days).delete()
+    replaced_days_with_value = [day for day in replaced_days if values_by_day.get(day)]
+    entries.filter(source=EntrySource.MANUAL, day__in=replaced_days_with_value).delete()
     entries.filter(source=EntrySource.HEALTH_CONNECT, day__in=list(values_by_day)).delete()
     manual_days = set(entries.filter(source=EntrySource.MANUAL).values_list("day", flat=True))
     ChallengeEntry.objects.bulk_create(

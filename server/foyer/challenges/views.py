@@ -99,7 +99,7 @@ class ParticipationView(ChallengeView):
 class ManualEntryView(ChallengeView):
     @extend_schema(operation_id="setManualEntry", request=serializers.ManualEntrySerializer)
     def put(self, request: Request, id: UUID, day: str) -> Response:
-        """Answer 409 `sync_enabled` or `day_already_synced`, or 400 `day_out_of_range`."""
+        """Answer 409 `sync_enabled` or 400 `day_out_of_range`."""
         values = validate_body(request, serializers.ManualEntrySerializer)
         services.set_manual_entry(self.membership, id, parse_day(day), **values)
         return self.render_detail(id)

@@ -4,7 +4,10 @@ import { parseNumber } from '@/lib/locale/parseNumber';
 import { formatNumber } from '@/lib/locale/text';
 
 const METRES_PER_MILE = 1609.344;
-const FRACTION_DIGIT_COUNT = 2;
+const DEFAULT_FRACTION_DIGIT_COUNT = 2;
+// Four fraction digits of a mile resolve one metre.
+const FRACTION_DIGIT_COUNTS = [DEFAULT_FRACTION_DIGIT_COUNT, 3, 4];
+const SEPARATOR_PATTERN = /[.,\u066b]/g;
 
 export const METRIC_ICONS = {
   steps: 'activity',
@@ -36,14 +39,33 @@ export function getDisplayUnit(challenge) {
 }
 
 /** '84,210 steps' or '12.4 km'. */
-export function formatAmountWithUnit(value, challenge) {
+export function formatAmountWithUnit(
+  value,
+  challenge,
+  fractionDigitCount = DEFAULT_FRACTION_DIGIT_COUNT,
+) {
   const { label, size } = getDisplayUnit(challenge);
-  return `${formatNumber(value / size, { maximumFractionDigits: FRACTION_DIGIT_COUNT })} ${label}`;
+  return `${formatNumber(value / size, { maximumFractionDigits: fractionDigitCount })} ${label}`;
 }
 
 /** '84,210' or '12.4 km', where the screen already names the metric. */
-export function formatAmount(value, challenge) {
-  return isDistance(challenge) ? formatAmountWithUnit(value, challenge) : formatNumber(value);
+export function formatAmount(value, challenge, fractionDigitCount) {
+  return isDistance(challenge)
+    ? formatAmountWithUnit(value, challenge, fractionDigitCount)
+    : formatNumber(value);
+}
+
+function convertToDisplayUnit(value, challenge, fractionDigitCount) {
+  const scale = 10 ** fractionDigitCount;
+  return Math.round((value * scale) / getDisplayUnit(challenge).size) / scale;
+}
+
+/** Returns the fewest fraction digits with which different `values` are displayed differently. */
+export function findFractionDigitCount(values, challenge) {
+  return FRACTION_DIGIT_COUNTS.find((count) => {
+    const amounts = values.map((value) => convertToDisplayUnit(value, challenge, count));
+    return new Set(amounts).size === new Set(values).size;
+  });
 }
 
 /** Rounded down to whole display units, so that the named limit is itself accepted. */
@@ -52,18 +74,29 @@ export function formatDailyLimit(challenge) {
   return formatAmountWithUnit(Math.floor(challenge.maxDailyValue / size) * size, challenge);
 }
 
-/** The inverse of parseAmount, to fill in the form. */
+function convertToStoredUnit(amount, challenge) {
+  return Math.round(amount * getDisplayUnit(challenge).size);
+}
+
+/** The inverse of parseAmount, so that saving an unedited form keeps `value`. */
 export function formatAmountInput(value, challenge) {
-  const amount = Number((value / getDisplayUnit(challenge).size).toFixed(FRACTION_DIGIT_COUNT));
-  return String(amount).replace('.', getLocaleSettings().decimalSeparator);
+  const amounts = FRACTION_DIGIT_COUNTS.map((count) =>
+    convertToDisplayUnit(value, challenge, count),
+  );
+  const exactAmount = amounts.find((amount) => convertToStoredUnit(amount, challenge) === value);
+  return String(exactAmount).replace('.', getLocaleSettings().decimalSeparator);
 }
 
 /** Converts `text` in the display unit to a stored value, or null. Only distance has fractions. */
 export function parseAmount(text, challenge) {
-  const amount = parseNumber(text, getLocaleSettings().decimalSeparator);
+  const { decimalSeparator } = getLocaleSettings();
+  const amount = parseNumber(text, decimalSeparator);
   if (amount === null) return null;
-  if (isDistance(challenge)) return Math.round(amount * getDisplayUnit(challenge).size);
-  return Number.isInteger(amount) ? amount : null;
+  if (isDistance(challenge)) return convertToStoredUnit(amount, challenge);
+  // Fraction digits are refused even when they are zeros: '10.000' may mean 10 or 10,000.
+  return parseNumber(text.replace(SEPARATOR_PATTERN, ''), decimalSeparator) === amount
+    ? amount
+    : null;
 }
 
 /** Returns true or an error message, as react-hook-form expects. */

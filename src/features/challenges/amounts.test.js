@@ -1,6 +1,12 @@
 import { setLocaleSource } from '@/lib/locale/locale';
 
-import { formatAmount, parseAmount, validateAmount } from './amounts';
+import {
+  findFractionDigitCount,
+  formatAmount,
+  formatAmountInput,
+  parseAmount,
+  validateAmount,
+} from './amounts';
 import { buildChallenge } from '../../../dev/fixtures/challenges';
 import { createLocaleSource } from '../../../dev/services/localeSource';
 
@@ -36,6 +42,7 @@ it.each(['10000', '10,000', ' 10 000 '])('parses "%s" as 10000 steps', (text) =>
 it.each([
   ['', 'Enter a whole number, such as 25.'],
   ['12.5', 'Enter a whole number, such as 25.'],
+  ['10.000', 'Enter a whole number, such as 25.'],
   ['-1', 'The lowest you can log is 0.'],
   ['200001', 'The most you can log for one day is 200,000 steps.'],
 ])('rejects "%s" steps', (text, expectedMessage) => {
@@ -44,4 +51,24 @@ it.each([
 
 it('names the distance limit in the display unit', () => {
   expect(validateAmount('311', distanceChallenge)).toContain('310 mi');
+});
+
+it('parses "10.000" as 10000 steps where the point groups thousands', () => {
+  setLocaleSource(createLocaleSource('de-DE'));
+
+  expect(parseAmount('10.000', stepsChallenge)).toBe(10_000);
+});
+
+it.each([0, 4023, 5000, 5001, 499_999])('keeps %d metres through an unedited form', (value) => {
+  const text = formatAmountInput(value, distanceChallenge);
+
+  expect(parseAmount(text, distanceChallenge)).toBe(value);
+});
+
+it.each([
+  [[9000, 5000, 5000], 2],
+  [[5005, 5000], 3],
+  [[5001, 5000], 4],
+])('distinguishes %j metres in miles with %d fraction digits', (values, expectedCount) => {
+  expect(findFractionDigitCount(values, distanceChallenge)).toBe(expectedCount);
 });

@@ -57,6 +57,19 @@ it('renders the own row when it is not among the leaders', async () => {
   expect(await screen.findByLabelText('31st, You, 84,210 steps')).toBeOnTheScreen();
 });
 
+it('renders different totals for ranks that are five metres apart', async () => {
+  const [leader] = buildParticipation().leaders;
+  const leaders = [{ ...leader, rank: 1, total: 5005, isOwn: false }];
+  renderChallenge({
+    metric: 'distance_m',
+    total: 5000,
+    participation: buildParticipation({ rank: 2, leaders }),
+  });
+
+  expect(await screen.findByLabelText(/^1st, .*, 3\.11 mi$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('2nd, You, 3.107 mi')).toBeOnTheScreen();
+});
+
 it('averages the total over the logged days', async () => {
   const entries = [
     buildEntry({ value: 3000 }),
@@ -100,7 +113,7 @@ describe('sync', () => {
     const entry = buildEntry();
     const { backend } = renderChallenge({ entries: [entry] });
 
-    await pressInOrder('Sync from Health Connect', 'Delete that entry and sync it too');
+    await pressInOrder('Sync from Health Connect', 'Replace it if Health Connect has that day');
 
     expect(await findRequestBody(backend, SYNC_OPERATION)).toMatchObject({
       dailyTotals: [{ day: entry.day, value: 5200 }],
@@ -112,7 +125,7 @@ describe('sync', () => {
     const healthState = { isPermissionDenied: true };
     const { backend } = renderChallenge({ entries: [buildEntry()], healthState });
 
-    await pressInOrder('Sync from Health Connect', 'Delete that entry and sync it too');
+    await pressInOrder('Sync from Health Connect', 'Replace it if Health Connect has that day');
 
     await screen.findByText('Sync off – enter manually');
     expect(backend.listRequests(SYNC_OPERATION)).toEqual([]);
@@ -126,12 +139,12 @@ describe('sync', () => {
     expect(await screen.findByText(/the limit for one day is 5,000 steps/)).toBeOnTheScreen();
   });
 
-  it('keeps a manual entry whose replacement exceeds the limit', async () => {
+  it('sends no replacement that exceeds the limit', async () => {
     const { backend } = renderChallenge({ entries: [buildEntry()], maxDailyValue: 5000 });
 
-    await pressInOrder('Sync from Health Connect', 'Delete that entry and sync it too');
+    await pressInOrder('Sync from Health Connect', 'Replace it if Health Connect has that day');
 
-    expect((await findRequestBody(backend, SYNC_OPERATION)).replacedDays).toEqual([]);
+    expect((await findRequestBody(backend, SYNC_OPERATION)).dailyTotals).toEqual([]);
   });
 
   it('reports a failed read', async () => {
@@ -162,13 +175,22 @@ describe('sync', () => {
 });
 
 describe('manual entry', () => {
-  it('flags a day that is already synced', async () => {
-    renderChallenge({ entries: [buildEntry({ source: 'health_connect' })] });
+  it('names the synced value that a new entry replaces', async () => {
+    renderChallenge({ entries: [buildEntry({ source: 'health_connect', value: 1200 })] });
 
     await pressInOrder('Add an entry');
 
-    expect(await screen.findByText(/can’t take a manual entry/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Save')).toBeDisabled();
+    expect(await screen.findByText('This replaces that day’s 1,200 steps.')).toBeOnTheScreen();
+  });
+
+  it('corrects a synced day while sync is off', async () => {
+    const { backend } = renderChallenge({ entries: [buildEntry({ source: 'health_connect' })] });
+    await pressInOrder('Health Connect');
+
+    fireEvent.changeText(await screen.findByLabelText('Steps'), '9000');
+    await pressInOrder('Save');
+
+    expect((await findRequestBody(backend, SAVE_OPERATION)).value).toBe(9000);
   });
 
   it('starts empty after an entry is saved', async () => {

@@ -42,7 +42,7 @@ export function useDisableSyncMutation(id) {
 }
 
 /**
- * `mutate` takes the `days` to read and the `replacedDays` whose manual entries give way.
+ * `mutate` takes the `days` to read and the `replacedDays` whose manual entries a value replaces.
  * The result is `{isDenied: true}` or `{syncedCount, excessiveDays}`.
  */
 export function useSyncMutation({ id, metric, maxDailyValue }) {
@@ -62,11 +62,7 @@ export function useSyncMutation({ id, metric, maxDailyValue }) {
       const excessiveDays = totals
         .filter(({ value }) => value > maxDailyValue)
         .map(({ day }) => day);
-      const body = {
-        dailyTotals,
-        replacedDays: replacedDays.filter((day) => !excessiveDays.includes(day)),
-        utcOffsetMin: getUtcOffsetMin(),
-      };
+      const body = { dailyTotals, replacedDays, utcOffsetMin: getUtcOffsetMin() };
       await saveChange(api.put('/challenges/{id}/sync', { params, body }));
       return { syncedCount: dailyTotals.length, excessiveDays };
     },

@@ -56,6 +56,17 @@ it('requests one type after More', async () => {
   expect(backend.listRequests('GET /search').at(-1).query).toEqual({ q: 'safe', type: 'article' });
 });
 
+it('requests all types again when the text changes after More', async () => {
+  const { backend } = renderSearch(buildSearchResponse([buildSearchResult()], ['article']));
+  await enterQuery('safe');
+  fireEvent.press(await screen.findByText('More in Knowledge base'));
+  await screen.findByText('Back to all results');
+
+  await enterQuery('regatta');
+
+  expect(backend.listRequests('GET /search').at(-1).query).toEqual({ q: 'regatta' });
+});
+
 it('names the query when nothing matches', async () => {
   renderSearch(buildSearchResponse([]));
 

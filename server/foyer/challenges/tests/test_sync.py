@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from foyer.challenges.services import update_challenge
 from foyer.challenges.tests.factories import ChallengeEntryFactory, ChallengeParticipantFactory
 from foyer.challenges.tests.requests import (
     TODAY,
@@ -55,6 +56,15 @@ def test_sync_overwrites_manual_entry_in_replaced_days(member_client, challenge)
     assert list_entries(response) == [(TODAY, 5200, "health_connect")]
 
 
+@pytest.mark.parametrize("values_by_day", [{TODAY: 5200}, {TODAY: 5200, YESTERDAY: 0}])
+def test_replaced_day_without_value_keeps_manual_entry(member_client, challenge, values_by_day):
+    put_entry(member_client, challenge, 100, YESTERDAY)
+
+    response = put_daily_totals(member_client, challenge, values_by_day, replacedDays=[YESTERDAY])
+
+    assert list_entries(response) == [(TODAY, 5200, "health_connect"), (YESTERDAY, 100, "manual")]
+
+
 def test_rejected_sync_keeps_manual_entry_in_replaced_days(member_client, challenge):
     put_entry(member_client, challenge, 100)
 
@@ -83,12 +93,21 @@ def test_manual_entry_is_rejected_while_sync_is_enabled(member_client, challenge
     assert put_entry(member_client, challenge, 100, YESTERDAY).json()["code"] == "sync_enabled"
 
 
-@pytest.mark.parametrize(("day", "expected_status"), [(YESTERDAY, 200), (TODAY, 409)])
-def test_disabled_sync_permits_only_unsynced_days(member_client, challenge, day, expected_status):
-    put_daily_totals(member_client, challenge, {TODAY: 5200})
+def test_manual_entry_replaces_synced_value_once_sync_is_disabled(member_client, challenge):
+    put_daily_totals(member_client, challenge, {YESTERDAY: 300, TODAY: 5200})
     member_client.delete(f"/challenges/{challenge.id}/sync")
 
-    assert put_entry(member_client, challenge, 100, day).status_code == expected_status
+    response = put_entry(member_client, challenge, 9000)
+
+    assert list_entries(response) == [(TODAY, 9000, "manual"), (YESTERDAY, 300, "health_connect")]
+
+
+def test_change_to_custom_metric_permits_entries_while_sync_is_enabled(member_client, challenge):
+    put_daily_totals(member_client, challenge, {})
+
+    update_challenge(challenge.id, {"metric": "custom"})
+
+    assert put_entry(member_client, challenge, 12).json()["total"] == 12
 
 
 def test_health_data_lists_synced_day_count_per_challenge(member_client, challenge):

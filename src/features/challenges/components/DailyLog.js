@@ -12,7 +12,7 @@ const COLLAPSED_ENTRY_COUNT = 7;
 
 function EntryRow({ entry, challenge, now, onEdit }) {
   const { t } = useTranslation();
-  const isEditable = entry.source === 'manual' && challenge.permittedActions.includes('log');
+  const isEditable = challenge.permittedActions.includes('log');
   return (
     <ListRow
       title={formatRelativeDay(entry.day, now)}

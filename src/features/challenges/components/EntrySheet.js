@@ -23,10 +23,9 @@ function EntryFields({ form: { control, handleSubmit }, challenge, entry, latest
   const saving = useSaveEntryMutation(challenge.id);
   const { value: day, onChange: setDay } = useController({ control, name: 'day' }).field;
   const existingEntry = challenge.participation.entries.find((item) => item.day === day);
-  const isSyncedDay = existingEntry?.source === 'health_connect';
   const replacementHint =
     !entry &&
-    existingEntry?.source === 'manual' &&
+    existingEntry &&
     t('challenges.entry.replaces', {
       amount: formatAmountWithUnit(existingEntry.value, challenge),
     });
@@ -34,7 +33,6 @@ function EntryFields({ form: { control, handleSubmit }, challenge, entry, latest
     ? t('challenges.entry.distanceLabel', { unit: getDisplayUnit(challenge).label })
     : getMetricLabel(challenge);
   const submitForm = handleSubmit(({ amount }) => {
-    if (isSyncedDay) return;
     saving.mutate({ day, value: parseAmount(amount, challenge) }, { onSuccess: onSaved });
   });
 
@@ -46,7 +44,6 @@ function EntryFields({ form: { control, handleSubmit }, challenge, entry, latest
           value={toDate(day)}
           minimumDate={toDate(challenge.startsOn)}
           maximumDate={toDate(latestDay)}
-          error={isSyncedDay && t('challenges.errors.day_already_synced')}
           onChange={(date) => setDay(toDayKey(date))}
         />
       )}
@@ -66,7 +63,6 @@ function EntryFields({ form: { control, handleSubmit }, challenge, entry, latest
       <Button
         label={t('common.save')}
         requiresConnection
-        isDisabled={isSyncedDay}
         isPending={saving.isPending}
         onPress={submitForm}
       />
@@ -75,7 +71,7 @@ function EntryFields({ form: { control, handleSubmit }, challenge, entry, latest
 }
 
 /**
- * Corrects or deletes the manual `entry`, or adds one when there is none. The form's state lives
+ * Corrects `entry`, deletes a manual one, or adds one when there is none. The form's state lives
  * outside the sheet, so dismissing the sheet keeps what was typed.
  */
 export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
@@ -117,7 +113,7 @@ export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
         latestDay={latestDay}
         onSaved={handleSaved}
       />
-      {entry && (
+      {entry?.source === 'manual' && (
         <Button
           label={t('challenges.entry.delete')}
           tone="danger"

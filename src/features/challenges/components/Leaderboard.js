@@ -6,12 +6,15 @@ import { Avatar, Button, RowGroup, Section, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/locale/text';
 import { useMembership } from '@/lib/session/hooks';
 
-import { formatAmount } from '../amounts';
-import { describeLeaderboardRow } from '../leaderboardRows';
+import { describeLeaderboardRow, findTotalFractionDigitCount } from '../leaderboardRows';
 
-export function LeaderboardRow({ row, challenge }) {
-  const { rank, total, isOwn } = row;
-  const { memberName, displayedName, label } = describeLeaderboardRow(row, challenge);
+export function LeaderboardRow({ row, challenge, fractionDigitCount }) {
+  const { rank, isOwn } = row;
+  const { memberName, displayedName, displayedTotal, label } = describeLeaderboardRow(
+    row,
+    challenge,
+    fractionDigitCount,
+  );
   return (
     <View
       accessible
@@ -27,17 +30,17 @@ export function LeaderboardRow({ row, challenge }) {
         {displayedName}
       </Text>
       <Text variant="rowTitle" weight="bold">
-        {formatAmount(total, challenge)}
+        {displayedTotal}
       </Text>
     </View>
   );
 }
 
-export function OwnLeaderboardRow({ challenge }) {
+export function OwnLeaderboardRow({ challenge, fractionDigitCount }) {
   const { displayName } = useMembership().user;
   const { total, participation } = challenge;
   const row = { rank: participation.rank, name: displayName, total, isOwn: true };
-  return <LeaderboardRow row={row} challenge={challenge} />;
+  return <LeaderboardRow row={row} challenge={challenge} fractionDigitCount={fractionDigitCount} />;
 }
 
 /** The leaders, followed by the member's own row when it is not among them. */
@@ -45,13 +48,21 @@ export function LeaderboardSection({ challenge }) {
   const { t } = useTranslation();
   const { id, participantCount, participation } = challenge;
   const { leaders } = participation;
+  const fractionDigitCount = findTotalFractionDigitCount(leaders, challenge);
   return (
     <Section title={t('challenges.leaderboard.title')}>
       <RowGroup>
         {leaders.map((row) => (
-          <LeaderboardRow key={row.id} row={row} challenge={challenge} />
+          <LeaderboardRow
+            key={row.id}
+            row={row}
+            challenge={challenge}
+            fractionDigitCount={fractionDigitCount}
+          />
         ))}
-        {!leaders.some(({ isOwn }) => isOwn) && <OwnLeaderboardRow challenge={challenge} />}
+        {!leaders.some(({ isOwn }) => isOwn) && (
+          <OwnLeaderboardRow challenge={challenge} fractionDigitCount={fractionDigitCount} />
+        )}
         {participantCount > leaders.length && (
           <Button
             label={t('challenges.leaderboard.seeAll', { total: formatNumber(participantCount) })}

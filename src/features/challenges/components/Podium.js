@@ -4,13 +4,16 @@ import { Avatar, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { formatNumber } from '@/lib/locale/text';
 
-import { formatAmount } from '../amounts';
 import { describeLeaderboardRow } from '../leaderboardRows';
 
 const BAR_HEIGHTS_BY_RANK = { 1: 84, 2: 62, 3: 44 };
 
-function PodiumColumn({ row, challenge }) {
-  const { memberName, displayedName, label } = describeLeaderboardRow(row, challenge);
+function PodiumColumn({ row, challenge, fractionDigitCount }) {
+  const { memberName, displayedName, displayedTotal, label } = describeLeaderboardRow(
+    row,
+    challenge,
+    fractionDigitCount,
+  );
   const barTone = TONES[row.rank === 1 ? 'inverse' : 'surface'];
   return (
     <View accessible role="group" aria-label={label} className="flex-1">
@@ -21,7 +24,7 @@ function PodiumColumn({ row, challenge }) {
         {displayedName}
       </Text>
       <Text variant="caption" weight="bold" color="primaryText" className="pb-2 text-center">
-        {formatAmount(row.total, challenge)}
+        {displayedTotal}
       </Text>
       <View
         className={`items-center justify-center rounded-field ${barTone.className}`}
@@ -35,11 +38,16 @@ function PodiumColumn({ row, challenge }) {
   );
 }
 
-export function Podium({ rows: [first, second, third], challenge }) {
+export function Podium({ rows: [first, second, third], challenge, fractionDigitCount }) {
   return (
     <View className="mb-2.5 flex-row items-end gap-2 rounded-lead bg-primary-soft p-3 pt-5">
       {[second, first, third].map((row) => (
-        <PodiumColumn key={row.id} row={row} challenge={challenge} />
+        <PodiumColumn
+          key={row.id}
+          row={row}
+          challenge={challenge}
+          fractionDigitCount={fractionDigitCount}
+        />
       ))}
     </View>
   );

@@ -7,7 +7,11 @@ import { getAvailableData } from '@/lib/api/getAvailableData';
 import { useChallengeQuery, useLeaderboardQuery } from '../api';
 import { LeaderboardRow, OwnLeaderboardRow } from '../components/Leaderboard';
 import { Podium } from '../components/Podium';
-import { listPodiumRows, removeDuplicateRows } from '../leaderboardRows';
+import {
+  findTotalFractionDigitCount,
+  listPodiumRows,
+  removeDuplicateRows,
+} from '../leaderboardRows';
 
 export function LeaderboardScreen() {
   const { t } = useTranslation();
@@ -17,6 +21,7 @@ export function LeaderboardScreen() {
   const challenge = getAvailableData(challengeQuery);
   const rows = removeDuplicateRows(getAvailableData(leaderboardQuery)?.results ?? []);
   const podiumRows = challenge ? listPodiumRows(rows) : [];
+  const fractionDigitCount = challenge && findTotalFractionDigitCount(rows, challenge);
   return (
     <Screen
       query={leaderboardQuery}
@@ -24,16 +29,26 @@ export function LeaderboardScreen() {
       footer={
         challenge?.participation && (
           <RowGroup>
-            <OwnLeaderboardRow challenge={challenge} />
+            <OwnLeaderboardRow challenge={challenge} fractionDigitCount={fractionDigitCount} />
           </RowGroup>
         )
       }
     >
       <QueryList
         query={challenge ? leaderboardQuery : challengeQuery}
-        header={podiumRows.length > 0 ? <Podium rows={podiumRows} challenge={challenge} /> : null}
+        header={
+          podiumRows.length > 0 ? (
+            <Podium
+              rows={podiumRows}
+              challenge={challenge}
+              fractionDigitCount={fractionDigitCount}
+            />
+          ) : null
+        }
         sections={[{ key: 'all', items: rows.slice(podiumRows.length) }]}
-        renderItem={(row) => <LeaderboardRow row={row} challenge={challenge} />}
+        renderItem={(row) => (
+          <LeaderboardRow row={row} challenge={challenge} fractionDigitCount={fractionDigitCount} />
+        )}
         errorTitle={t('challenges.leaderboard.loadFailed')}
       />
     </Screen>

@@ -40,9 +40,12 @@ function TruncationRow({ type, isExpanded, onExpand }) {
 export function SearchResults({ text, onOpenResult }) {
   const { t } = useTranslation();
   const tenant = useTenant();
-  const [selectedType, setSelectedType] = useState();
   const debouncedText = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
-  const query = useSearchQuery(debouncedText, selectedType);
+  const [search, setSearch] = useState({ text: debouncedText });
+  // A new text is searched in all types again.
+  if (search.text !== debouncedText) setSearch({ text: debouncedText });
+  const selectType = (type) => setSearch({ text: search.text, type });
+  const query = useSearchQuery(search.text, search.type);
   const sections = useMemo(() => buildSections(query.data, tenant), [query.data, tenant]);
 
   function openResult({ type, id }) {
@@ -54,7 +57,7 @@ export function SearchResults({ text, onOpenResult }) {
   function renderItem(item, { key: type }) {
     if (item !== TRUNCATION_ITEM) return <ResultRow result={item} onOpen={openResult} />;
     return (
-      <TruncationRow type={type} isExpanded={type === query.data.type} onExpand={setSelectedType} />
+      <TruncationRow type={type} isExpanded={type === query.data.type} onExpand={selectType} />
     );
   }
 
@@ -65,7 +68,7 @@ export function SearchResults({ text, onOpenResult }) {
       tone="soft"
       size="small"
       className="mt-1 self-start"
-      onPress={() => setSelectedType(undefined)}
+      onPress={() => selectType(undefined)}
     />
   );
 
