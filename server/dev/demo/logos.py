@@ -32,5 +32,5 @@ def draw_logo(organisation_key: str, background_color: str) -> BytesIO:
     image = Image.new("RGB", (CANVAS_SIZE_PX, CANVAS_SIZE_PX), background_color)
     LOGO_RENDERERS[organisation_key](ImageDraw.Draw(image))
     output = BytesIO()
-    image.save(output, "BMP")
+    image.save(output, "PNG", compress_level=1)
     return output

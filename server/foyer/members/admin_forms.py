@@ -6,6 +6,7 @@ from unfold import widgets
 from foyer.console.admin_forms import GroupIdsField
 from foyer.core.locales import list_time_zone_names
 from foyer.members.importing.services import validate_member_list_size
+from foyer.storage.validators import validate_file_size
 from foyer.tenants.models import Language, Membership, Tenant
 from foyer.tenants.modules import Module
 
@@ -15,11 +16,12 @@ def list_time_zone_choices() -> list[tuple[str, str]]:
 
 
 class OrganisationSettingsForm(forms.ModelForm):
-    logo_file = forms.ImageField(
+    logo_file = forms.FileField(
         label="New logo",
         required=False,
         help_text="A square PNG or JPEG works best. It also appears in invitations.",
-        widget=widgets.UnfoldAdminFileFieldWidget,
+        validators=[validate_file_size],
+        widget=widgets.UnfoldAdminFileFieldWidget({"accept": "image/*"}),
     )
     remove_logo = forms.BooleanField(required=False, widget=widgets.UnfoldBooleanSwitchWidget)
     time_zone = forms.ChoiceField(

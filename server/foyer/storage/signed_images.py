@@ -44,10 +44,14 @@ def create_signer() -> Signer:
     return Signer(salt=SIGNATURE_SALT, sep=".")
 
 
+def get_image_url_prefix() -> str:
+    return f"{settings.PUBLIC_URL}/images/"
+
+
 def build_signed_image_url(image_id: UUID) -> str:
     expiry_timestamp = (int(time.time()) // WINDOW_SECONDS + 2) * WINDOW_SECONDS
     token = create_signer().sign(f"{get_active_tenant_id().hex}.{image_id.hex}.{expiry_timestamp}")
-    return f"{settings.PUBLIC_URL}/images/{token}"
+    return get_image_url_prefix() + token
 
 
 def decode_image_token(token: str) -> ImageClaims | None:

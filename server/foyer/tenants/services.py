@@ -1,39 +1,23 @@
-from io import BytesIO
 from typing import IO
 
 from django.core.exceptions import ValidationError
 from django.core.files.base import ContentFile
 from django.db import transaction
 from django.utils.translation import gettext as _
-from PIL import Image, ImageOps
 
 from foyer.accounts.models import User, normalize_name
+from foyer.core.image_decoding import SizeLimit, convert_image
 from foyer.core.writes import lock_row
 from foyer.tenants.models import Tenant
 from foyer.tenants.queries import list_active_user_memberships
 from foyer.tenants.scope import get_active_tenant_id
 
-LOGO_SIZE_PX = 256
-MAX_LOGO_PIXEL_COUNT = 50_000_000
-LOGO_TOO_LARGE_MESSAGE = "That picture is too large. Choose a smaller one."
+LOGO_SIZE_LIMIT = SizeLimit(short_side=256, long_side=256)
 
 
 def convert_logo(image_file: IO[bytes]) -> bytes:
     """Return a small PNG without metadata, because the logo is served publicly."""
-    try:
-        source = Image.open(image_file)
-        if source.width * source.height > MAX_LOGO_PIXEL_COUNT:
-            raise ValidationError(LOGO_TOO_LARGE_MESSAGE)
-        image = ImageOps.exif_transpose(source).convert("RGBA")
-    except Image.DecompressionBombError as error:
-        raise ValidationError(LOGO_TOO_LARGE_MESSAGE) from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise ValidationError("That picture is damaged. Choose another.") from error
-    image.thumbnail((LOGO_SIZE_PX, LOGO_SIZE_PX))
-    image.info.clear()
-    output = BytesIO()
-    image.save(output, "PNG")
-    return output.getvalue()
+    return convert_image(image_file, LOGO_SIZE_LIMIT, lambda logo: logo.pngsave_buffer(keep="none"))
 
 
 @transaction.atomic

@@ -57,7 +57,7 @@ def test_truncated_logo_rolls_back_other_changes(console_client, tenant):
 
     response = save_settings(console_client, logo_file=truncated_file)
 
-    assert "That picture is damaged" in response.text
+    assert "can’t be read as a picture" in response.text
     assert get_active_tenant().name == tenant.name
 
 

@@ -4,10 +4,13 @@ import factory
 from django.core.files.uploadedfile import SimpleUploadedFile
 from factory.django import DjangoModelFactory
 from PIL import Image
+from pillow_heif import register_heif_opener
 
 from foyer.storage.models import StoredImage
 from foyer.storage.services import save_file
 from foyer.tenants.encryption import get_tenant_cipher
+
+register_heif_opener()
 
 
 def build_image_file(size=(40, 30), image_format="PNG", mode="RGB", color="teal", **save_options):

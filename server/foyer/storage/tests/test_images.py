@@ -4,6 +4,7 @@ import pytest
 from django.core.exceptions import ValidationError
 from PIL import ExifTags, Image
 
+from foyer.core.image_decoding import SizeLimit
 from foyer.storage.images import normalize_image
 from foyer.storage.tests.factories import build_image_file
 
@@ -31,16 +32,37 @@ def test_small_image_keeps_its_size(image_format):
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
-def test_large_image_is_scaled_to_max_dimension(image_format):
-    image = normalize_image(build_image_file((900, 300), image_format), max_dimension=300)
+def test_large_image_is_scaled_by_its_short_side(image_format):
+    size_limit = SizeLimit(short_side=100, long_side=1000)
+
+    image = normalize_image(build_image_file((900, 300), image_format), size_limit)
 
     assert (image.width, image.height) == (300, 100)
 
 
-def test_jpeg_of_almost_twice_max_dimension_is_decoded_at_half_scale():
-    image = normalize_image(build_image_file((592, 400), "JPEG"), max_dimension=300)
+@pytest.mark.parametrize(
+    ("image_format", "mode", "color"),
+    [
+        ("PNG", "L", 128),
+        ("PNG", "LA", (128, 255)),
+        ("PNG", "I;16", 32768),
+        ("PNG", "P", (128, 128, 128)),
+        ("HEIF", "RGB", (128, 128, 128)),
+        ("HEIF", "L", 128),
+    ],
+)
+def test_grey_is_kept_in_every_mode(image_format, mode, color):
+    source = build_image_file((41, 31), image_format, mode, color)
 
-    assert (image.width, image.height) == (296, 200)
+    image = Image.open(normalize_image(source).content)
+
+    assert image.convert("L").getextrema() == pytest.approx((128, 128), abs=2)
+
+
+def test_cmyk_becomes_rgb():
+    source = build_image_file(image_format="JPEG", mode="CMYK")
+
+    assert Image.open(normalize_image(source).content).mode == "RGB"
 
 
 def test_exif_orientation_is_applied():
@@ -51,9 +73,12 @@ def test_exif_orientation_is_applied():
     assert (image.width, image.height) == (30, 40)
 
 
-def test_metadata_is_removed():
-    exif = build_exif(ExifTags.Base.Artist, "private")
-    source = build_image_file(image_format="JPEG", exif=exif, comment="private", xmp=b"private")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF", "WEBP"])
+def test_metadata_is_removed(image_format):
+    exif = build_exif(ExifTags.Base.Artist, "private").tobytes()
+    source = build_image_file(
+        image_format=image_format, exif=exif, comment="private", xmp=b"private"
+    )
 
     assert b"private" not in normalize_image(source).content.getvalue()
 
@@ -64,13 +89,39 @@ def test_transparent_pixels_become_white():
     assert Image.open(normalize_image(source).content).getpixel((0, 0)) == (255, 255, 255)
 
 
-def test_excessive_pixel_count_is_refused():
+@pytest.mark.parametrize(
+    ("size", "image_format", "mode", "save_options"),
+    [
+        ((9000, 8000), "PNG", "1", {}),
+        ((60_000, 100), "PNG", "1", {}),
+        ((8000, 8000), "JPEG", "L", {"progressive": True}),
+        ((5000, 5000), "GIF", "L", {}),
+    ],
+    ids=["pixel count", "width", "progressive JPEG", "GIF"],
+)
+def test_image_above_decoding_limit_is_refused(size, image_format, mode, save_options):
     with pytest.raises(ValidationError, match="too many pixels"):
-        normalize_image(build_image_file((5000, 5000), mode="1", color=0))
+        normalize_image(build_image_file(size, image_format, mode, 0, **save_options))
+
+
+def test_heif_above_decoding_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("foyer.core.image_decoding.MAX_DECODING_BYTES", 1000)
+
+    with pytest.raises(ValidationError, match="too many pixels"):
+        normalize_image(build_image_file(image_format="HEIF"))
 
 
 @pytest.mark.parametrize(
-    "content", [b"", b"<svg></svg>", build_image_file((400, 300)).read()[:120]], ids=len
+    "content",
+    [
+        b"",
+        b'<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"></svg>',
+        build_image_file(image_format="TIFF").read(),
+        build_image_file((400, 300)).read()[:120],
+        build_image_file((400, 300), "JPEG").read()[:1000],
+        build_image_file((400, 300), "HEIF").read()[:-20],
+    ],
+    ids=["empty", "SVG", "TIFF", "truncated PNG", "truncated JPEG", "truncated HEIF"],
 )
 def test_unreadable_content_is_refused(content):
     with pytest.raises(ValidationError, match="can’t be read"):

@@ -85,6 +85,17 @@ def test_photo_is_converted_to_jpeg(member_client, image_format):
     assert image.format == "JPEG"
 
 
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((1080, 11_000), (1080, 11_000)), ((4960, 7016), (2048, 2897))],
+    ids=["tall screenshot", "A4 at 600 dpi"],
+)
+def test_document_image_stays_legible(member_client, size, expected_size):
+    image = download_image(member_client, build_image_file(size, compress_level=1))
+
+    assert image.size == expected_size
+
+
 def test_rotated_photo_is_stored_upright(member_client):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
@@ -94,11 +105,12 @@ def test_rotated_photo_is_stored_upright(member_client):
     assert image.size == (30, 40)
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 @pytest.mark.parametrize("file_name", ["photo.jpg", "photo.pdf"])
-def test_location_is_removed_whatever_the_file_name(member_client, file_name):
+def test_location_is_removed_whatever_the_file_name(member_client, file_name, image_format):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 28.0, 0.0)}
-    file = build_image_file(image_format="JPEG", exif=exif)
+    file = build_image_file(image_format=image_format, exif=exif)
     file.name = file_name
 
     assert dict(download_image(member_client, file).getexif()) == {}

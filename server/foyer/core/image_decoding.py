@@ -1,0 +1,138 @@
+"""Scales an uploaded image within a fixed amount of memory.
+
+libvips decodes most files a strip at a time. A file whose header shows that it needs more than
+MAX_DECODING_BYTES is refused before any pixel is decoded.
+"""
+
+import math
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from typing import IO, TypeVar
+
+import pillow_heif
+import pyvips
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
+
+Encoded = TypeVar("Encoded")
+
+# Bounds the time. An A3 page scanned at 600 dpi has 69.6 million pixels.
+MAX_INPUT_PIXEL_COUNT = 70_000_000
+MAX_OUTPUT_PIXEL_COUNT = 16_000_000
+# Admits a phone's 24-megapixel HEIC photo. benchmarks/stress/memory.py measures the worker's peak.
+MAX_DECODING_BYTES = 115_000_000
+
+# Measured with libvips 8.18 and pillow-heif 1.10, and rounded up.
+STRIP_BYTES_PER_COLUMN = 5000
+ALPHA_STRIP_BYTES_PER_COLUMN = 10_000
+WEBP_AND_GIF_BYTES_PER_PIXEL = 5
+# By mode, bit depth and chroma subsampling.
+HEIF_BYTES_PER_PIXEL = {("RGB", 8, 420): 4.7, ("RGB", 10, 420): 9.3}
+MAX_HEIF_BYTES_PER_PIXEL = 24
+
+pyvips.operation_block_set("VipsForeignLoad", True)
+for format_name in ("Jpeg", "Png", "Webp", "Nsgif"):
+    pyvips.operation_block_set(f"VipsForeignLoad{format_name}", False)
+# The operation cache would keep decoded images, and each further thread has its own strips.
+pyvips.cache_set_max(0)
+pyvips.concurrency_set(1)
+pillow_heif.options.DECODE_THREADS = 1
+
+# One thread decodes every image. The allocator keeps freed memory per thread, so decoding on
+# the request threads would multiply a process's peak by their number.
+DECODER = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
+
+
+@dataclass(frozen=True)
+class SizeLimit:
+    short_side: int
+    long_side: int
+
+    def compute_long_side(self, width: int, height: int) -> int:
+        """Return the long side of a `width` by `height` image that is scaled down to the limit."""
+        scale = min(
+            1,
+            self.short_side / min(width, height),
+            self.long_side / max(width, height),
+            math.sqrt(MAX_OUTPUT_PIXEL_COUNT / (width * height)),
+        )
+        return round(max(width, height) * scale)
+
+
+def validate_decoding_cost(pixel_count: int, decoding_bytes: float) -> None:
+    if pixel_count > MAX_INPUT_PIXEL_COUNT or decoding_bytes > MAX_DECODING_BYTES:
+        message = _("That picture has too many pixels. Choose a smaller one.")
+        raise ValidationError(message, code="image_too_large")
+
+
+def get_frame_bytes_per_pixel(header: pyvips.Image) -> float:
+    """Return the memory per pixel of a file that is decoded whole, or 0 if it is streamed."""
+    loader = header.get("vips-loader")
+    if loader in {"webpload_buffer", "gifload_buffer"}:
+        return WEBP_AND_GIF_BYTES_PER_PIXEL
+    if "interlaced" not in header.get_fields():
+        return 0
+    if loader == "pngload_buffer":
+        return header.bands
+    # A progressive JPEG keeps a two-byte coefficient per sample.
+    return 2 * (1.5 if header.get("jpeg-chroma-subsample") == "4:2:0" else header.bands)
+
+
+def estimate_decoding_bytes(header: pyvips.Image, long_side: int) -> float:
+    pixel_count = header.width * header.height
+    column_bytes = ALPHA_STRIP_BYTES_PER_COLUMN if header.hasalpha() else STRIP_BYTES_PER_COLUMN
+    total_bytes = header.width * column_bytes + pixel_count * get_frame_bytes_per_pixel(header)
+    if header.format == "ushort":
+        total_bytes *= 2
+    if "orientation" in header.get_fields() and header.get("orientation") != 1:
+        # Rotating needs the whole scaled image.
+        scale = long_side / max(header.width, header.height)
+        total_bytes += pixel_count * scale**2 * header.bands
+    return total_bytes
+
+
+def scale_heif(data: bytes, size_limit: SizeLimit) -> pyvips.Image:
+    """libvips is distributed without an HEVC decoder, so libheif decodes the whole image."""
+    source = pillow_heif.open_heif(data)
+    width, height = source.size
+    encoding = (source.mode, source.info["bit_depth"], source.info.get("chroma"))
+    bytes_per_pixel = HEIF_BYTES_PER_PIXEL.get(encoding, MAX_HEIF_BYTES_PER_PIXEL)
+    strip_bytes = width * ALPHA_STRIP_BYTES_PER_COLUMN
+    validate_decoding_cost(width * height, max(width * height * bytes_per_pixel, 2 * strip_bytes))
+    image = pyvips.Image.new_from_memory(source.data, *source.size, len(source.mode), "uchar")
+    image = image.copy(interpretation="srgb" if image.bands >= 3 else "b-w")
+    if icc_profile := source.info.get("icc_profile"):
+        image.set_type(pyvips.GValue.blob_type, "icc-profile-data", icc_profile)
+    return image.thumbnail_image(size_limit.compute_long_side(width, height))
+
+
+def scale_image(data: bytes, size_limit: SizeLimit) -> pyvips.Image:
+    """Return an upright 8-bit image, whose pixels are computed as it is encoded."""
+    if pillow_heif.is_supported(data):
+        return scale_heif(data, size_limit)
+    header = pyvips.Image.new_from_buffer(data, "")
+    long_side = size_limit.compute_long_side(header.width, header.height)
+    validate_decoding_cost(header.width * header.height, estimate_decoding_bytes(header, long_side))
+    return pyvips.Image.thumbnail_buffer(data, long_side, option_string="fail_on=truncated")
+
+
+def convert_image(
+    content: IO[bytes], size_limit: SizeLimit, encode_image: Callable[[pyvips.Image], Encoded]
+) -> Encoded:
+    """Scale `content` down to `size_limit`, and return the result of `encode_image`.
+
+    Raises ValidationError with the code `image_invalid` or `image_too_large`.
+    """
+
+    def run_conversion() -> Encoded:
+        # Read on the decoder's thread, so that waiting requests hold no file in memory.
+        content.seek(0)
+        return encode_image(scale_image(content.read(), size_limit))
+
+    try:
+        return DECODER.submit(run_conversion).result()
+    # pillow-heif raises the last four for malformed input.
+    except (pyvips.Error, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+        message = _("That file can’t be read as a picture. Use a JPEG, PNG, HEIC, WebP or GIF.")
+        raise ValidationError(message, code="image_invalid") from error
