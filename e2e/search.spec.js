@@ -47,3 +47,19 @@ test('search ignores letter case and diacritics, and matches word beginnings', a
 
   await expect(page.getByRole('heading', { name: 'Sunrise sculling' })).toBeVisible();
 });
+
+for (const [text, title] of [
+  ['policies', 'Travel policy'],
+  ['expenses', 'Expense claim'],
+  ['regata', 'Spring regatta entries are open'],
+  ['versammlung', 'Mitgliederversammlung in Bonn'],
+  ['how do I claim expenses', 'Claim expenses'],
+]) {
+  test(`“${text}” finds “${title}”`, async ({ page, demo }) => {
+    await demo.openApp('alex', '/search');
+
+    await page.getByRole('searchbox').fill(text);
+
+    await expect(getVisibleText(page, title)).toBeVisible();
+  });
+}

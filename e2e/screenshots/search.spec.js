@@ -28,6 +28,11 @@ test('search results', async ({ page }) => {
   await captureSearch(page, 'search-recent', '', getVisibleText(page, 'Recent searches'));
 });
 
+test('search with a question', async ({ page }) => {
+  const result = getVisibleText(page, 'Claim expenses');
+  await captureSearch(page, 'search-question', 'how do I claim expenses', result);
+});
+
 test('search loading, error and long title', async ({ page }) => {
   await routeSearch(page, () => {});
   await captureSearch(page, 'search-loading', 'boat', page.getByRole('progressbar'));

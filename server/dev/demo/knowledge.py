@@ -40,6 +40,22 @@ ARTICLES = {
                 <li>Paddle and bailer</li></ul>""",
             "Planning a session": "<p>Choose one technical point, and tell the crew on land.</p>",
         },
+        "Racing away": {
+            "Travel policy": """<p>The club pays towards <em>every</em> away race. Share a car:
+                it halves the CO<sub>2</sub>.</p><table><tr><th colspan="3"><p>What we
+                repay</p></th></tr><tr><td rowspan="2"><p>By car</p></td><td><p>Towing</p></td>
+                <td><p>45p a mile</p></td></tr><tr><td><p>With a crew</p></td><td><p>25p a
+                mile</p></td></tr><tr><td><p>By train</p></td><td colspan="2"><p>Half of an
+                off-peak fare</p></td></tr></table><h2>Before you tow</h2><ol><li><p>Check the
+                trailer:</p><ol type="a"><li><p>lights and tyres</p></li><li><p>two straps a
+                boat</p></li></ol></li><li><p>Quote policy <code>RRC-0142</code> if you break
+                down.</p></li></ol><hr><blockquote><p>Never tow without a second
+                person.</p></blockquote>""",
+            "Claim expenses": """<p>Fill in the form within a month, with a photo of each
+                receipt.</p>""",
+            "Mitgliederversammlung in Bonn": """<p>Our twin club invites two of us to its
+                general meeting every March.</p>""",
+        },
         "Questions and answers": {
             "Can I bring a guest?": """<p>Yes, up to three times a year. Register them under
                 Visitors so that we expect them.</p>""",

@@ -17,6 +17,10 @@ class SearchView(TenantView):
         operation_id="search", parameters=[SearchQuerySerializer], responses=SearchResponse
     )
     def get(self, request: Request) -> Response:
-        """Find visible content by word beginnings, grouped by type with title matches first."""
+        """Find visible content, grouped by type.
+
+        Word beginnings come first, then other forms of the words in the organisation's language,
+        then near matches in titles.
+        """
         parameters = validate_query(request, SearchQuerySerializer)
         return Response(search_content(self.membership, timezone.now(), **parameters))
