@@ -107,6 +107,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['server/foyer/richtext/static/**'],
+    // The page's import map resolves this module.
+    settings: { 'import/core-modules': ['django-prose-editor/editor'] },
+  },
+  {
     files: ['**/*.config.js', 'dev/scripts/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },

@@ -1,5 +1,5 @@
 import { getVisibleText, test } from '../support/fixtures';
-import { captureStates } from '../support/screenshots';
+import { captureScreen, captureStates } from '../support/screenshots';
 
 test.beforeEach(({ demo }) => demo.openApp('alex', '/knowledge'));
 
@@ -23,4 +23,11 @@ test('article', async ({ page }) => {
   await getVisibleText(page, 'Cold water safety').click();
   await page.frameLocator('iframe').getByText('If you capsize').waitFor();
   await captureStates(page, 'article', { apiPath: `/articles/${page.url().split('/').pop()}` });
+});
+
+test('article with merged cells and nested lists', async ({ page }) => {
+  await getVisibleText(page, 'Racing away').click();
+  await getVisibleText(page, 'Travel policy').click();
+  await page.frameLocator('iframe').getByText('Before you tow').waitFor();
+  await captureScreen(page, 'article-formatting');
 });

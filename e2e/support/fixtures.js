@@ -8,6 +8,10 @@ function isScriptWarning(message) {
   return ['warning', 'error'].includes(message.type()) && message.args().length > 0;
 }
 
+function isPolicyViolation(message) {
+  return message.text().includes('Content Security Policy');
+}
+
 async function createMember(email, tenantId) {
   const tokens = await obtainTokens(API_URL, email);
   const headers = { Authorization: `Bearer ${tokens.accessToken}`, 'X-Tenant-Id': tenantId };
@@ -57,12 +61,12 @@ export const test = base.extend({
     await provideFixture({ emails, tenantIds, signInByApi, openApp });
   },
 
-  /** Fails the test on an uncaught error, and on a warning or error in the app's console. */
+  /** Fails the test on an uncaught error, a logged warning or error, and a blocked resource. */
   async page({ page, expectedError }, provideFixture) {
     const messages = [];
     page.on('pageerror', (error) => messages.push(error.message));
     page.on('console', (message) => {
-      if (isScriptWarning(message)) messages.push(message.text());
+      if (isScriptWarning(message) || isPolicyViolation(message)) messages.push(message.text());
     });
     await provideFixture(page);
     const isUnexpected = (message) => !expectedError || !message.includes(expectedError);

@@ -4,7 +4,7 @@ import base64
 from urllib.parse import urlsplit
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
+from config.settings.base import CONTENT_SECURITY_POLICY, INSTALLED_APPS, MIDDLEWARE, env
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-protects-demo-data"
@@ -12,6 +12,8 @@ MASTER_KEYS = [base64.urlsafe_b64encode(b"development-only-master-key-0001").dec
 PUBLIC_URL = env.str("PUBLIC_URL", default="http://127.0.0.1:8000")
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", urlsplit(PUBLIC_URL).hostname]
 SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
+# Image URLs start with PUBLIC_URL, whichever of ALLOWED_HOSTS serves the page.
+CONTENT_SECURITY_POLICY["DIRECTIVES"]["img-src"].append(PUBLIC_URL)
 
 ROOT_URLCONF = "dev.urls"
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]

@@ -1,6 +1,9 @@
 """The administration console at /admin."""
 
 from datetime import timedelta
+from typing import Any
+
+from csp.constants import NONCE, NONE, SELF, UNSAFE_INLINE
 
 SESSION_COOKIE_AGE = int(timedelta(days=7).total_seconds())
 # The CSRF cookie keeps the default path "/", because public pages have forms too.
@@ -9,6 +12,21 @@ SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = True
 # Unfold's row and detail actions are links, so another site's link must not carry the session.
 SESSION_COOKIE_SAMESITE = "Strict"
 LOGOUT_REDIRECT_URL = "admin:login"
+
+# Also covers the public pages. console/content_security.py adds what only the console needs.
+CONTENT_SECURITY_POLICY: dict[str, Any] = {
+    "DIRECTIVES": {
+        "default-src": [SELF],
+        "script-src": [SELF, NONCE],
+        # Unfold, the editor and the tenant's colour use inline styles.
+        "style-src": [SELF, UNSAFE_INLINE],
+        "img-src": [SELF, "data:"],
+        "object-src": [NONE],
+        "base-uri": [NONE],
+        "form-action": [SELF],
+        "frame-ancestors": [NONE],
+    }
+}
 
 STATIC_URL = "/static/"
 # Serves the files from the installed packages, so a deployment needs no collectstatic step.

@@ -12,6 +12,7 @@ from foyer.console.access import get_access
 from foyer.console.confirmations import ConfirmationMixin
 from foyer.console.exports import ExportMixin
 from foyer.console.fields import TenantFieldsMixin
+from foyer.console.file_inputs import UnsavedFilesMixin
 from foyer.console.history import HistoryMixin
 from foyer.console.permissions import AccessMixin, ReadOnlyMixin
 from foyer.console.saving import ServiceWriteMixin
@@ -20,7 +21,12 @@ from foyer.tenants.modules import Module
 
 
 class ConsoleModelAdmin(
-    AccessMixin, ConfirmationMixin, HistoryMixin, StaleFormMixin, ServiceWriteMixin
+    AccessMixin,
+    ConfirmationMixin,
+    HistoryMixin,
+    StaleFormMixin,
+    UnsavedFilesMixin,
+    ServiceWriteMixin,
 ):
     """The behaviour that tenant and operator admins share."""
 

@@ -2,9 +2,10 @@ from typing import Any
 
 from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
-from django.http import HttpRequest, JsonResponse
+from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.urls import URLPattern, path, reverse
 from django.views.decorators.http import require_POST
+from js_asset import Media
 
 from foyer.console.base import TenantModelAdmin
 from foyer.richtext.admin_forms import ImageUploadForm, RichTextField, RichTextWidget
@@ -31,8 +32,16 @@ class RichTextAdmin(TenantModelAdmin):
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.name != "body_html":
             return super().formfield_for_dbfield(db_field, request, **kwargs)
-        widget = RichTextWidget({"data-upload-url": reverse(f"admin:{self.upload_url_name}")})
+        widget = RichTextWidget(reverse(f"admin:{self.upload_url_name}"))
         return db_field.formfield(form_class=RichTextField, widget=widget)
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        # The editor's import map is an inline script, so it needs the policy's nonce.
+        nonce = request.csp_nonce  # type: ignore[attr-defined]
+        context["media"] = Media.from_media(context["media"], nonce=nonce)
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def upload_image(self, request: HttpRequest) -> JsonResponse:
         if not self.has_change_permission(request):

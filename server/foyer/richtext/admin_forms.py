@@ -2,22 +2,31 @@ from typing import Any
 
 from django import forms
 from django.core.files.uploadedfile import UploadedFile
-from unfold.contrib.forms.widgets import WysiwygWidget
+from django_prose_editor.widgets import ProseEditorWidget, prose_editor_base_media
 from unfold.widgets import UnfoldAdminImageFieldWidget
 
 from foyer.richtext import markup
 from foyer.storage.images import normalize_image
+from foyer.storage.signed_images import get_image_url_prefix
 from foyer.storage.validators import validate_file_size
 
 
-class RichTextWidget(WysiwygWidget):
-    """Unfold's Trix editor, extended with images and tables by editor.js."""
+class RichTextWidget(ProseEditorWidget):
+    """The editor that editor.js configures. It sends images to `upload_url`."""
 
-    template_name = "richtext/editor.html"
+    def __init__(self, upload_url: str) -> None:
+        attributes = {
+            "data-upload-url": upload_url,
+            "data-image-url-prefix": get_image_url_prefix(),
+        }
+        super().__init__(attributes, preset="richtext")
 
-    class Media:
-        css = {"all": ["richtext/editor.css"]}
-        js = [forms.Script("richtext/editor.js", type="module")]
+    @property
+    def media(self) -> forms.Media:
+        return prose_editor_base_media + forms.Media(
+            css={"all": ["richtext/editor.css"]},
+            js=[forms.Script("richtext/editor.js", type="module")],
+        )
 
     def format_value(self, value: str | None) -> str:
         # After a validation error, `value` is the submitted HTML and not yet sanitised.

@@ -15,6 +15,8 @@ PARAGRAPH_TAGS = {"p", "div", "br", "hr", "blockquote", "pre", "figure", "figcap
 BLOCK_TAGS = HEADING_TAGS | LIST_TAGS | TABLE_TAGS | PARAGRAPH_TAGS
 INLINE_TAGS = {"a", "b", "code", "del", "em", "i", "img", "s", "strong", "sub", "sup", "u"}
 LINK_SCHEMES = {"http", "https", "mailto", "tel"}
+BARE_EMAIL_PATTERN = re.compile(r"[\w.+'-]+@[\w.-]+")
+BARE_URL_PATTERN = re.compile(r"[\w-]+(\.[\w-]+)+([/?#]\S*)?")
 
 IMAGE_REFERENCE_PATTERN = re.compile(r"image:([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
 IMAGE_SOURCE_PATTERN = re.compile(f'src="{IMAGE_REFERENCE_PATTERN.pattern}"')
@@ -28,11 +30,22 @@ def resolve_image_reference(source: str) -> str | None:
     return f"image:{claims.image_id}" if claims else None
 
 
+def resolve_link_target(href: str) -> str | None:
+    """Return `href` with one of LINK_SCHEMES, which is added to a bare address, or None."""
+    if href.partition(":")[0].lower() in LINK_SCHEMES:
+        return href
+    if BARE_EMAIL_PATTERN.fullmatch(href):
+        return f"mailto:{href}"
+    if BARE_URL_PATTERN.fullmatch(href):
+        return f"https://{href}"
+    return None
+
+
 def filter_attribute(tag: str, attribute: str, value: str) -> str | None:
     if attribute == "src":
         return resolve_image_reference(value)
-    if attribute == "href" and value.partition(":")[0].strip().lower() not in LINK_SCHEMES:
-        return None
+    if attribute == "href":
+        return resolve_link_target(value.strip())
     return value
 
 
@@ -40,9 +53,9 @@ CLEANER = nh3.Cleaner(
     tags=BLOCK_TAGS | INLINE_TAGS,
     attributes={
         "*": {"dir", "lang"},
-        "a": {"href"},
+        "a": {"href", "title"},
         "img": {"src", "alt", "width", "height"},
-        "ol": {"start"},
+        "ol": {"start", "type"},
         "td": {"colspan", "rowspan"},
         "th": {"colspan", "rowspan"},
     },

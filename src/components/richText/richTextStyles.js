@@ -38,6 +38,10 @@ export function buildRichTextStyles({ palette, fontScale, paddingBottom }) {
     h1, h2 { margin: 26px 0 8px; ${formatFont(TEXT_STYLES.heading)} }
     h3, h4, h5, h6 { margin: 20px 0 6px; ${formatFont(TEXT_STYLES.rowTitle)} }
     main p, ul, ol, dl { margin: 10px 0; }
+    main p:empty:not(:last-child)::before { content: '\\a0'; }
+    main p, h1, h2, h3, h4, h5, h6 { unicode-bidi: plaintext; }
+    li > :first-child, th > :first-child, td > :first-child, blockquote > :first-child { margin-top: 0; }
+    li > :last-child, th > :last-child, td > :last-child, blockquote > :last-child { margin-bottom: 0; }
     ul, ol, dd { padding-inline-start: 1.5em; }
     li { margin: 6px 0; }
     li::marker, a { color: ${palette.primaryText}; font-weight: 700; }
@@ -50,6 +54,9 @@ export function buildRichTextStyles({ palette, fontScale, paddingBottom }) {
     footer { margin-top: 24px; }
     blockquote, pre { padding: 14px 16px; border-radius: 16px; background: ${palette.primarySoft}; }
     pre { white-space: pre-wrap; background: ${palette.surfaceMuted}; font-size: 0.85em; }
+    code { font-family: ui-monospace, Menlo, monospace; }
+    p code { padding: 1px 5px; border-radius: 6px; background: ${palette.surfaceMuted}; font-size: 0.85em; }
+    sub, sup { line-height: 0; }
     hr { height: 1px; margin: 24px 0; border: 0; background: ${palette.outline}; }
     .table { overflow-x: auto; border-radius: 16px; background: ${palette.surface}; }
     table { width: 100%; border-collapse: collapse; ${formatFont(TEXT_STYLES.body)} }

@@ -69,3 +69,20 @@ def test_text_separates_blocks_and_joins_inline_elements():
     html = "<h2>Tea &amp; cake</h2><p>Un<b>miss</b>able<br>today</p>"
 
     assert extract_text(html) == "Tea & cake Unmissable today"
+
+
+@pytest.mark.parametrize(
+    ("href", "expected_href"),
+    [
+        ("www.example.org/fees", "https://www.example.org/fees"),
+        ("captain@example.org", "mailto:captain@example.org"),
+    ],
+)
+def test_bare_address_gains_its_scheme(href, expected_href):
+    assert f'href="{expected_href}"' in sanitize_html(f'<a href="{href}">Link</a>')
+
+
+def test_list_keeps_its_start_and_type():
+    html = '<ol start="4" type="a"><li><p>Launch</p></li></ol>'
+
+    assert sanitize_html(html) == html

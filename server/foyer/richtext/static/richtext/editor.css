@@ -1,37 +1,123 @@
-.rich-text-editor trix-editor {
-  min-height: 18rem;
-  padding: 1rem;
+/* Gives the editor the console's colours, and restores the text styles that Tailwind resets. */
+:root {
+  --prose-editor-background: white;
+  --prose-editor-foreground: var(--color-base-800);
+  --prose-editor-border-color: var(--color-base-200);
+  --prose-editor-active-color: var(--color-primary-200);
+  --prose-editor-disabled-color: transparent;
+  --rich-text-muted-background: var(--color-base-100);
+  --rich-text-link-color: var(--color-primary-600);
 }
 
-.rich-text-editor trix-toolbar > div {
-  flex-wrap: wrap;
-  gap: 0.5rem;
+:root.dark {
+  --prose-editor-background: var(--color-base-900);
+  --prose-editor-foreground: var(--color-base-200);
+  --prose-editor-border-color: var(--color-base-700);
+  --prose-editor-active-color: var(--color-primary-800);
+  --rich-text-muted-background: var(--color-base-800);
+  --rich-text-link-color: var(--color-primary-400);
 }
 
-.rich-text-editor trix-editor img {
-  max-height: 20rem;
-  width: auto;
+.prose-editor {
+  min-width: 0;
+  max-width: 56rem;
+  border: 1px solid var(--prose-editor-border-color);
+  border-radius: var(--border-radius, 6px);
+  overflow: clip;
+}
+
+.prose-editor:focus-within {
+  outline: 2px solid var(--color-primary-600);
+  outline-offset: -1px;
+}
+
+.prose-editor .tiptap {
+  min-height: 16rem;
+  padding: 0.25rem 1rem;
+  border: 0;
+  outline: 0;
+  font-size: 0.9375rem;
+  line-height: 1.55;
+}
+
+.rich-text-status:not(:empty) {
+  margin-top: 0.5rem;
+  font-weight: 600;
+}
+
+.ProseMirror :is(h1, h2, h3, h4, h5, h6) {
+  margin: 1.25rem 0 0.5rem;
+  font-weight: 700;
+  unicode-bidi: plaintext;
+}
+
+.ProseMirror :is(h1, h2) {
+  font-size: 1.2rem;
+}
+
+.prose-menubar__picker .ProseMirror {
+  font-family: var(--font-sans);
+}
+
+.tiptap :is(p, ul, ol, blockquote, pre, hr, .tableWrapper) {
+  margin: 0.625rem 0;
+}
+
+.tiptap p {
+  unicode-bidi: plaintext;
+}
+
+.tiptap :is(li, th, td) > p {
+  margin: 0.125rem 0;
+}
+
+.tiptap :is(ul, ol) {
+  padding-inline-start: 1.75rem;
+}
+
+.tiptap ul {
+  list-style: revert;
+}
+
+.tiptap a {
+  color: var(--rich-text-link-color);
+  text-decoration: underline;
+}
+
+.tiptap :is(blockquote, pre) {
+  padding: 0.5rem 1rem;
   border-radius: 0.5rem;
+  background: var(--rich-text-muted-background);
 }
 
-.rich-text-editor trix-editor .attachment {
+.tiptap hr {
+  border-color: var(--color-base-400);
+}
+
+.tiptap table {
   width: 100%;
-  margin: 0.5rem 0;
 }
 
-.rich-text-editor trix-editor table {
-  width: 100%;
-  margin: 0;
-  cursor: pointer;
-}
-
-.rich-text-editor trix-editor :is(th, td) {
-  padding: 0.375rem 0.75rem;
-  border: 1px solid var(--color-base-300);
+.tiptap :is(th, td) {
+  padding: 0.25rem 0.625rem;
+  border: 1px solid var(--prose-editor-border-color);
   text-align: start;
+  vertical-align: top;
 }
 
-.rich-text-editor dialog {
-  width: 36rem;
-  margin: auto;
+.tiptap th {
+  background: var(--rich-text-muted-background);
+}
+
+.tiptap .selectedCell {
+  background: var(--prose-editor-active-color);
+}
+
+.prose-editor .tiptap .figure {
+  width: fit-content;
+  max-width: min(100%, 28rem);
+}
+
+.tiptap .ProseMirror-selectednode {
+  outline: 2px solid var(--color-primary-500);
 }

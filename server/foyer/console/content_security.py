@@ -1,0 +1,16 @@
+from csp.constants import UNSAFE_EVAL
+from csp.middleware import CSPMiddleware, PolicyParts
+from django.http import HttpRequest, HttpResponseBase
+
+
+class ContentSecurityPolicyMiddleware(CSPMiddleware):
+    """Sends CONTENT_SECURITY_POLICY, which it extends for the console."""
+
+    def get_policy_parts(
+        self, request: HttpRequest, response: HttpResponseBase, report_only: bool = False
+    ) -> PolicyParts:
+        parts = super().get_policy_parts(request, response, report_only)
+        if request.path_info.startswith("/admin/") and not report_only:
+            # Unfold's Alpine.js compiles the expressions in its attributes.
+            parts.update = {"script-src": [UNSAFE_EVAL]}
+        return parts
