@@ -6,7 +6,7 @@ from django.utils import timezone
 from foyer.assets.tests.factories import AssetFactory
 from foyer.bookings.tests.factories import BookingFactory, ResourceFactory
 from foyer.challenges.tests.factories import ChallengeParticipantFactory
-from foyer.events.tests.factories import EventFactory
+from foyer.events.tests.factories import DutyFactory, EventFactory
 from foyer.feedback.tests.factories import FeedbackFactory
 from foyer.files.tests.factories import FileItemFactory
 from foyer.forms.tests.factories import FormFactory, SubmissionFactory
@@ -29,6 +29,7 @@ SHARED_ROW_CREATORS = {
     "articles": lambda owner: ArticleFactory(),
     "categories": lambda owner: ArticleFactory().category,
     "challenges": lambda owner: ChallengeParticipantFactory(membership=owner).challenge,
+    "duties": lambda owner: DutyFactory(),
     "events": lambda owner: EventFactory(),
     "files": lambda owner: FileItemFactory(),
     "forms": lambda owner: FormFactory(),
@@ -56,6 +57,7 @@ REQUEST_BODIES = {
     "PUT /challenges/<uuid:id>/entries/<str:day>": {"value": 1},
     "PUT /challenges/<uuid:id>/sync": {"dailyTotals": []},
     "PUT /events/<uuid:id>/rsvp": {"status": "going"},
+    "PUT /events/<uuid:id>/series/rsvp": {"status": "going", "eventIds": []},
     "PUT /meetings/<uuid:id>/response": {"status": "confirmed"},
 }
 

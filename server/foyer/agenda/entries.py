@@ -6,8 +6,7 @@ from datetime import datetime
 from foyer.agenda.responses import AgendaEntry, BookingEntry, EventEntry, MeetingEntry, TaskEntry
 from foyer.bookings.queries import list_upcoming_bookings
 from foyer.bookings.responses import build_booking_response
-from foyer.events.queries import EventWithRsvp
-from foyer.events.responses import build_event_response
+from foyer.events.responses import EventDetailResponse
 from foyer.meetings.queries import list_confirmed_meetings, load_action_items
 from foyer.meetings.responses import build_meeting_detail
 from foyer.meetings.rules import get_effective_end
@@ -16,9 +15,8 @@ from foyer.tasks.responses import build_task_response
 from foyer.tenants.models import Membership
 
 
-def build_event_entry(event: EventWithRsvp, membership: Membership, now: datetime) -> EventEntry:
-    detail = build_event_response(event, membership, now)
-    return EventEntry(event.id, event.title, event.starts_at, event.ends_at, detail)
+def build_event_entry(event: EventDetailResponse) -> EventEntry:
+    return EventEntry(event.id, event.title, event.starts_at, event.ends_at, event)
 
 
 def build_task_entry(task: Task) -> TaskEntry:

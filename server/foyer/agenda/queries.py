@@ -12,6 +12,7 @@ from foyer.agenda.entries import (
 from foyer.agenda.responses import AgendaResponse
 from foyer.events.models import RsvpStatus
 from foyer.events.queries import list_joined_events
+from foyer.events.responses import load_event_details
 from foyer.tasks.queries import list_current_tasks
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -24,11 +25,11 @@ def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
     until = now + AGENDA_HORIZON
     agenda = AgendaResponse(next=None, results=[], distant_tasks=[], waitlisted_event_count=0)
     if tenant.has_module(Module.EVENTS):
-        for event in list_joined_events(membership, now):
-            if event.rsvp_status == RsvpStatus.WAITLISTED:
+        for event in load_event_details(list_joined_events(membership, now), membership, now):
+            if event.rsvp and event.rsvp.status == RsvpStatus.WAITLISTED:
                 agenda.waitlisted_event_count += 1
             elif event.starts_at <= until:
-                agenda.results.append(build_event_entry(event, membership, now))
+                agenda.results.append(build_event_entry(event))
     if tenant.has_module(Module.MEETINGS):
         agenda.results += list_meeting_entries(membership, now, until)
     if tenant.has_module(Module.BOOKINGS):

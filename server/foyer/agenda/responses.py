@@ -3,7 +3,7 @@ from uuid import UUID
 
 from foyer.bookings.responses import BookingResponse
 from foyer.core.responses import ApiStruct, Page
-from foyer.events.responses import EventResponse
+from foyer.events.responses import EventDetailResponse
 from foyer.meetings.responses import MeetingDetailResponse
 from foyer.tasks.responses import TaskResponse
 
@@ -18,7 +18,7 @@ class BaseEntry(ApiStruct, tag_field="type"):
 
 
 class EventEntry(BaseEntry, tag="event"):
-    detail: EventResponse
+    detail: EventDetailResponse
 
 
 class MeetingEntry(BaseEntry, tag="meeting"):

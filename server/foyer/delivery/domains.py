@@ -54,10 +54,17 @@ PLAN_FIELDS: dict[str, str | Expression] = {
     "ends_at": "ends_at",
     "site_name": Coalesce("site__name", Value("")),
 }
+EVENT_FIELDS: dict[str, str | Expression] = {
+    **PLAN_FIELDS,
+    "site_name": Coalesce("site__name", "address"),
+    "is_all_day": "is_all_day",
+    "time_zone": "tenant__time_zone",
+    "reply_by": "reply_by",
+}
 
 # By target type, in the order of the app's notification settings.
 DOMAINS: dict[str, Domain] = {
-    TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member), PLAN_FIELDS),
+    TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member), EVENT_FIELDS),
     TargetType.MEETING: Domain(
         meetings,
         lambda member, now: list_visible_meetings(member),

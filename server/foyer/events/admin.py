@@ -3,26 +3,34 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
+from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
 from django.template.response import TemplateResponse
 from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html
 
-from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.events import services
-from foyer.events.admin_forms import EventForm
-from foyer.events.models import Event, Rsvp, RsvpStatus
+from foyer.events.admin_forms import (
+    NEW_EVENT_FIELDSETS,
+    CancellationForm,
+    build_change_fieldsets,
+    choose_form_class,
+)
+from foyer.events.models import Duty, Event, Rsvp, RsvpStatus
 from foyer.events.queries import EventFilter, build_event_filter
+from foyer.events.recurrence import Repetition, describe_recurrence
+from foyer.events.series import Scope
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.scope import ACTIVE_TENANT_ID
 
-MOVE_HELP = "Changing the time or the site notifies everyone who is going or on the waitlist."
 CANCELLATION_WARNING = "Everyone who hasn’t declined is told. This can’t be undone."
 REMOVAL_WARNING = "They are told, and their places go to the waitlist. This can’t be undone."
 
@@ -39,16 +47,36 @@ class PeriodFilter(admin.SimpleListFilter):
         return queryset.filter(build_event_filter(period, timezone.now())) if period else queryset
 
 
+class DutyInline(TenantTabularInline):
+    model = Duty
+    fields = ["title", "capacity", "format_helpers"]
+    readonly_fields = ["format_helpers"]
+    verbose_name_plural = "Help needed"
+    hide_title = True
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        return super().get_queryset(request).prefetch_related("claims__membership")
+
+    @admin.display(description="Helping")
+    def format_helpers(self, duty: Duty) -> str:
+        return ", ".join(str(claim.membership) for claim in duty.claims.all()) or "Nobody yet"
+
+
 @admin.register(Event)
 class EventAdmin(TenantModelAdmin):
     module = Module.EVENTS
-    form = EventForm
-    list_display = ["format_title", "starts_at", "site", "render_attendee_link"]
+    inlines = [DutyInline]
+    list_display = ["format_title", "starts_at", "get_location", "render_attendee_link"]
     list_select_related = ["site"]
     list_filter = [PeriodFilter, "site"]
     search_fields = ["title"]
     ordering = ["-starts_at"]
-    readonly_fields = ["render_attendee_link", "cancelled_at"]
+    readonly_fields = [
+        "render_attendee_link",
+        "format_series",
+        "cancelled_at",
+        "cancellation_reason",
+    ]
     actions = ["cancel_events"]
     deletion_warning = (
         "If the event is not over, everyone who hasn’t declined is told that it is cancelled. "
@@ -56,23 +84,31 @@ class EventAdmin(TenantModelAdmin):
     )
     row_date_attribute = "starts_at"
 
+    def get_form(
+        self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
+    ) -> Any:
+        return super().get_form(request, obj, change, form=choose_form_class(obj), **kwargs)
+
     def get_fieldsets(self, request: HttpRequest, obj: Event | None = None) -> list[Any]:
-        if obj is None:
-            schedule: dict[str, Any] = {"fields": ["starts_at", "ends_at", "repeat_until", "site"]}
-            member_fields = ["capacity", "audience_group_ids", "notify_members"]
-        else:
-            schedule = {"fields": ["starts_at", "ends_at", "site"], "description": MOVE_HELP}
-            member_fields = ["render_attendee_link", "capacity", "audience_group_ids"]
-        status_fields = ["cancelled_at"] if obj and obj.cancelled_at else []
-        return [
-            (None, {"fields": [*status_fields, "title", "description"]}),
-            ("When and where", schedule),
-            ("Who", {"fields": member_fields}),
-        ]
+        return NEW_EVENT_FIELDSETS if obj is None else build_change_fieldsets(obj)
+
+    def get_inlines(self, request: HttpRequest, obj: Event | None) -> list[Any]:
+        """A POST without the inline's fields leaves the duties as they are."""
+        is_omitted = request.method == "POST" and "duties-TOTAL_FORMS" not in request.POST
+        return [] if is_omitted else self.inlines
 
     @admin.display(description="Title", ordering="title")
     def format_title(self, event: Event) -> str:
         return f"{event.title} (cancelled)" if event.cancelled_at else event.title
+
+    @admin.display(description="Where", ordering="site__name")
+    def get_location(self, event: Event) -> str:
+        return event.location_name
+
+    @admin.display(description="Repeats")
+    def format_series(self, event: Event) -> str:
+        last_day = format_date(event.series_ends_on, "j F Y")
+        return f"{describe_recurrence(event.recurrence)}, until {last_day}"
 
     @admin.display(description="Attendees")
     def render_attendee_link(self, event: Event) -> str:
@@ -85,28 +121,50 @@ class EventAdmin(TenantModelAdmin):
         )
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Event:
+        repetition = Repetition(
+            pattern=options["repeat_pattern"],
+            last_day=options["repeat_until"],
+            weekdays=options["repeat_weekdays"],
+            skipped_days=options["skipped_days"],
+        )
         return services.create_event(
-            values, should_notify=options["notify_members"], repeat_until=options["repeat_until"]
+            values,
+            repetition=repetition,
+            cover=options["cover"],
+            should_notify=options["notify_members"],
         )
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
-        services.update_event(row_id, changes)
+        services.update_event(
+            row_id,
+            changes,
+            scope=options.get("scope", Scope.SINGLE),
+            cover=options["cover"],
+            should_remove_cover=options["should_remove_cover"],
+        )
 
-    def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
-        super().save_related(request, form, formsets, change)
-        if last_day := form.cleaned_data.get("repeat_until"):
-            count = len(services.list_repeat_periods(form.instance, last_day)) + 1
-            self.message_user(request, f"Created {count} weekly event{pluralize(count)}.")
+    def response_add(self, request: HttpRequest, obj: Any, *args: Any, **kwargs: Any) -> Any:
+        if obj.series_id:
+            count = Event.objects.filter(series_id=obj.series_id).count()
+            self.message_user(request, f"Created a series of {count} date{pluralize(count)}.")
+        return super().response_add(request, obj, *args, **kwargs)
 
     def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
-        return [Effect("Replies that are deleted too", Rsvp.objects.filter(event__in=rows))]
+        return [
+            Effect("Replies that are deleted too", Rsvp.objects.filter(event__in=rows)),
+            Effect("Duties that are deleted too", Duty.objects.filter(event__in=rows)),
+        ]
 
     def delete_model(self, request: HttpRequest, obj: Event) -> None:
-        services.delete_event(obj.id)
+        services.delete_events([obj.id])
+
+    def delete_queryset(self, request: HttpRequest, queryset: QuerySet) -> None:
+        services.delete_events(list(queryset.values_list("id", flat=True)))
 
     @admin.action(description="Cancel selected events", permissions=["change"])
     def cancel_events(self, request: HttpRequest, events: QuerySet) -> TemplateResponse | None:
-        open_events = events.filter(cancelled_at=None, ends_at__gt=timezone.now())
+        event_ids = list(events.values_list("id", flat=True))
+        open_events = services.list_scoped_events(event_ids, Scope.SINGLE)
         rsvps = Rsvp.objects.filter(event__in=open_events)
         if confirmation := self.render_confirmation(
             request,
@@ -120,9 +178,12 @@ class EventAdmin(TenantModelAdmin):
                 Effect("Waitlist entries that end", rsvps.filter(status=RsvpStatus.WAITLISTED)),
             ],
         ):
-            return confirmation
-        event_ids = events.order_by("id").values_list("id", flat=True)
-        event_count = sum(services.cancel_event(event_id) for event_id in event_ids)
+            context = {**(confirmation.context_data or {}), "form": CancellationForm(event_ids)}
+            return TemplateResponse(request, "events/cancellation.html", context)
+        form = CancellationForm(event_ids, request.POST)
+        if not form.is_valid():
+            raise ValidationError(form.errors.as_data())
+        event_count = services.cancel_events(event_ids, **form.cleaned_data)
         self.message_user(request, f"Cancelled {event_count} event{pluralize(event_count)}.")
         return None
 
@@ -130,11 +191,18 @@ class EventAdmin(TenantModelAdmin):
 @admin.register(Rsvp)
 class AttendeeAdmin(ReadOnlyExportAdmin):
     module = Module.EVENTS
-    list_display = ["get_member_name", "event", "get_event_start", "status", "waitlist_position"]
+    list_display = [
+        "get_member_name",
+        "event",
+        "get_event_start",
+        "status",
+        "waitlist_position",
+        "note",
+    ]
     list_display_links = None
-    list_select_related = ["event", "membership__user"]
+    list_select_related = ["event", "membership"]
     list_filter = ["status"]
-    search_fields = ["event__title", "membership__name", "membership__user__email"]
+    search_fields = ["event__title", "membership__name", "membership__email"]
     ordering = ["-event__starts_at", "event_id", "status", "waitlist_position"]
     fields = ["membership", "event", "status", "waitlist_position"]
     actions = ["remove_attendees", *ReadOnlyExportAdmin.actions]
@@ -147,6 +215,7 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
         ("Reply", lambda rsvp: rsvp.get_status_display()),
         ("Waitlist position", lambda rsvp: rsvp.waitlist_position),
         ("Last changed", lambda rsvp: rsvp.updated_at),
+        ("Note", lambda rsvp: rsvp.note),
     ]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:

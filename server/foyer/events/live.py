@@ -5,6 +5,7 @@ from uuid import UUID
 
 from foyer.core.responses import ApiStruct
 from foyer.events import rules
+from foyer.events.attendees import AttendeeResponse
 from foyer.events.models import Event, RsvpStatus
 from foyer.notifications.frames import UpdateFrame
 from foyer.notifications.live import publish_frame, publish_update
@@ -18,6 +19,7 @@ class RsvpSummary(ApiStruct):
     accepted_count: int
     remaining_capacity: int | None
     waitlist_count: int
+    faces: list[AttendeeResponse] | None
     permitted_actions_by_status: dict[str, list[rules.EventAction]]
 
 
@@ -33,7 +35,7 @@ class OwnRsvpFrame(UpdateFrame):
     rsvp_version: int
 
 
-def build_rsvp_summary(event: Event) -> RsvpSummary:
+def build_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> RsvpSummary:
     """Summarise an event whose RSVP is open."""
     remaining_capacity = rules.get_remaining_capacity(event.capacity, event.accepted_count)
     return RsvpSummary(
@@ -41,6 +43,7 @@ def build_rsvp_summary(event: Event) -> RsvpSummary:
         accepted_count=event.accepted_count,
         remaining_capacity=remaining_capacity,
         waitlist_count=event.waitlist_count,
+        faces=faces if event.tenant.shows_attendees else None,
         permitted_actions_by_status={
             status or "unanswered": rules.list_permitted_actions(status, remaining_capacity == 0)
             for status in [None, *RsvpStatus.values]
@@ -48,12 +51,12 @@ def build_rsvp_summary(event: Event) -> RsvpSummary:
     )
 
 
-def publish_rsvp_summary(event: Event) -> None:
-    """After commit, send the event's counts to its audience."""
+def publish_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> None:
+    """After commit, send the event's counts and faces to its audience."""
     audience_ids = None
     if event.audience_group_ids:
         audience_ids = event.list_audience_memberships().values_list("id", flat=True)
-    summary = build_rsvp_summary(event)
+    summary = build_rsvp_summary(event, faces)
     frame = RsvpSummaryFrame(event.tenant_id, TargetType.EVENT.value, event.id, summary)
     publish_frame(frame, audience_ids)
 

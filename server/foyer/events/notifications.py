@@ -1,13 +1,14 @@
-from collections.abc import Iterable, Sequence
+"""The kinds and their text. announcements.py chooses their recipients."""
+
 from datetime import datetime, timedelta
 from typing import Any
-from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from django.db.models import QuerySet
-from django.utils import timezone
 from django.utils.translation import gettext as _
+from django.utils.translation import ngettext
 
-from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, RsvpStatus
+from foyer.events.local_times import get_all_day_range
+from foyer.events.models import Event
 from foyer.notifications.kinds import (
     Message,
     NotificationKind,
@@ -15,10 +16,7 @@ from foyer.notifications.kinds import (
     PreferenceGroup,
     join_details,
 )
-from foyer.notifications.plan_changes import notify_plan_change
-from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
 
 
@@ -26,30 +24,71 @@ class EventParameters(Parameters, frozen=True):
     title: str
     starts_at: datetime
     ends_at: datetime
+    # The site's name, or the typed address.
     site_name: str = ""
-    is_weekly: bool = False
+    is_all_day: bool = False
+    # The tenant's zone, in which an all-day event has its days.
+    time_zone: str = "UTC"
+    # How many later events the notification also concerns.
+    other_date_count: int = 0
+    reply_by: datetime | None = None
+    # Why the event was cancelled.
+    reason: str = ""
     # The member's reply was cancelled, and the event was not.
     is_removal: bool = False
-    # The site moved to this address, and the event is the member's next one there.
+    # The member's claim on this duty was revoked, and the event was not cancelled.
+    duty_title: str = ""
+    # This site moved to this address, and the event is the member's next one there.
+    moved_site_name: str = ""
     site_address: str = ""
 
 
 def build_parameters(event: Event, **details: Any) -> EventParameters:
-    site_name = event.site.name if event.site else ""
-    return EventParameters(event.title, event.starts_at, event.ends_at, site_name, **details)
-
-
-def build_message(title: str, body: str, event: EventParameters, formatter: Formatter) -> Message:
-    """Fill in the templates `title` and `body`, and add the site."""
-    period = formatter.format_period(event.starts_at, event.ends_at)
-    return Message(
-        title % {"event": event.title}, join_details(body % {"period": period}, event.site_name)
+    return EventParameters(
+        event.title,
+        event.starts_at,
+        event.ends_at,
+        event.location_name,
+        event.is_all_day,
+        event.tenant.time_zone,
+        **details,
     )
 
 
+def format_period(event: EventParameters, formatter: Formatter) -> str:
+    if not event.is_all_day:
+        return formatter.format_period(event.starts_at, event.ends_at)
+    days = get_all_day_range(event.starts_at, event.ends_at, ZoneInfo(event.time_zone))
+    return " – ".join(map(formatter.format_day, sorted(set(days))))
+
+
+def format_other_dates(event: EventParameters) -> str:
+    count = event.other_date_count
+    template = ngettext("%(count)d more date", "%(count)d more dates", count)
+    return template % {"count": count} if count else ""
+
+
+def build_message(title: str, body: str, event: EventParameters, formatter: Formatter) -> Message:
+    """Fill in the templates `title` and `body`, and add the reason, location and other dates."""
+    values = {
+        "event": event.title,
+        "duty": event.duty_title,
+        "period": format_period(event, formatter),
+    }
+    details = [event.reason, body % values, event.site_name, format_other_dates(event)]
+    return Message(title % values, join_details(*details))
+
+
 def render_published(event: EventParameters, formatter: Formatter) -> Message:
-    body = _("Weekly from %(period)s") if event.is_weekly else "%(period)s"
-    return build_message(_("New event: %(event)s"), body, event, formatter)
+    return build_message(_("New event: %(event)s"), "%(period)s", event, formatter)
+
+
+def render_reply_due(event: EventParameters, formatter: Formatter) -> Message:
+    message = build_message(_("Are you coming? %(event)s"), "%(period)s", event, formatter)
+    if event.reply_by is None:
+        return message
+    deadline = _("Reply by %(time)s") % {"time": formatter.format_period(event.reply_by)}
+    return Message(message.title, join_details(message.body, deadline))
 
 
 def render_promoted(event: EventParameters, formatter: Formatter) -> Message:
@@ -59,13 +98,16 @@ def render_promoted(event: EventParameters, formatter: Formatter) -> Message:
 
 def render_moved(event: EventParameters, formatter: Formatter) -> Message:
     if event.site_address:
-        title = _("%(site)s has a new address") % {"site": event.site_name}
-        period = formatter.format_period(event.starts_at)
-        return Message(title, join_details(event.site_address, event.title, period))
+        title = _("%(site)s has a new address") % {"site": event.moved_site_name}
+        next_event = join_details(event.title, format_period(event, formatter))
+        return Message(title, join_details(event.site_address, next_event))
     return build_message(_("%(event)s has moved"), _("Now %(period)s"), event, formatter)
 
 
 def render_cancelled(event: EventParameters, formatter: Formatter) -> Message:
+    if event.duty_title:
+        body = _("You no longer need to help at %(event)s on %(period)s")
+        return build_message(_("Cancelled: %(duty)s"), body, event, formatter)
     if event.is_removal:
         body = _("An administrator cancelled your reply for %(period)s")
         return build_message(_("You’re off the list: %(event)s"), body, event, formatter)
@@ -83,6 +125,14 @@ EVENT_PUBLISHED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=EventParameters,
     render=render_published,
+)
+EVENT_REPLY_DUE = NotificationKind(
+    name="event_reply_due",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=EventParameters,
+    render=render_reply_due,
+    expiry=timedelta(days=1),
 )
 EVENT_PROMOTED = NotificationKind(
     name="event_promoted",
@@ -121,70 +171,3 @@ EVENT_REMINDER = NotificationKind(
     expiry=timedelta(days=1),
     ios_category="eventReminder",
 )
-
-
-def list_invited_members(event: Event) -> QuerySet[Membership]:
-    return event.list_audience_memberships().filter(is_guardian_only=False)
-
-
-def list_attendee_ids(event: Event) -> set[UUID]:
-    rsvps = event.rsvps.filter(status__in=ACTIVE_RSVP_STATUSES)
-    return set(rsvps.values_list("membership_id", flat=True))
-
-
-def notify_change(
-    kind: NotificationKind[EventParameters], event: Event, members: QuerySet[Membership]
-) -> None:
-    notify_plan_change(
-        members,
-        kind,
-        event.id,
-        build_parameters(event),
-        attendee_ids=list_attendee_ids(event),
-        starts_at=event.starts_at,
-    )
-
-
-def notify_event_published(event: Event, is_weekly: bool) -> None:
-    members = list_invited_members(event)
-    notify_members(members, EVENT_PUBLISHED, event.id, build_parameters(event, is_weekly=is_weekly))
-
-
-def notify_event_promoted(event: Event, membership_ids: Iterable[UUID]) -> None:
-    members = Membership.objects.filter(id__in=membership_ids)
-    notify_members(members, EVENT_PROMOTED, event.id, build_parameters(event))
-
-
-def notify_event_moved(event: Event, previous_start: datetime) -> None:
-    """Another day concerns the whole audience; any other move only the attendees."""
-    members, zone = list_invited_members(event), event.tenant.zone_info
-    if timezone.localdate(event.starts_at, zone) == timezone.localdate(previous_start, zone):
-        members = members.filter(id__in=list_attendee_ids(event))
-    notify_change(EVENT_MOVED, event, members)
-
-
-def notify_site_moved(events: Sequence[Event]) -> None:
-    notified_ids: set[UUID] = set()
-    for event in events:
-        membership_ids = list_attendee_ids(event) - notified_ids
-        notified_ids |= membership_ids
-        parameters = build_parameters(event, site_address=event.site and event.site.address)
-        members = Membership.objects.filter(id__in=membership_ids)
-        notify_members(members, EVENT_MOVED, event.id, parameters)
-
-
-def notify_event_cancelled(event: Event) -> None:
-    declined_rsvps = event.rsvps.filter(status=RsvpStatus.NOT_GOING)
-    members = list_invited_members(event).exclude(id__in=declined_rsvps.values("membership_id"))
-    notify_change(EVENT_CANCELLED, event, members)
-
-
-def notify_attendees_removed(event: Event, membership_ids: Iterable[UUID]) -> None:
-    members = Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
-    notify_members(members, EVENT_CANCELLED, event.id, build_parameters(event, is_removal=True))
-
-
-def notify_reminder_due(event: Event, membership_ids: Iterable[UUID], should_deliver: bool) -> None:
-    members = Membership.objects.filter(id__in=membership_ids)
-    parameters = build_parameters(event)
-    notify_members(members, EVENT_REMINDER, event.id, parameters, should_deliver=should_deliver)

@@ -1,10 +1,16 @@
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import datetime
-from typing import TYPE_CHECKING, TypeAlias, TypedDict
+from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict
+from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import F, FilteredRelation, Q, QuerySet, TextChoices
+from django.shortcuts import get_object_or_404
 
 from foyer.accounts.models import User
-from foyer.events.models import Event, RsvpStatus
+from foyer.events.attendees import IS_NAMED_ATTENDEE
+from foyer.events.models import Duty, Event, Rsvp, RsvpStatus
 from foyer.tenants.models import Membership, build_audience_filter
 from foyer.tenants.modules import Module
 from foyer.tenants.queries import list_user_memberships
@@ -18,31 +24,48 @@ MAX_REMINDER_COUNT = 100
 EVENT_FIELDS = (
     "title",
     "description",
+    "cover_image",
     "starts_at",
     "ends_at",
+    "is_all_day",
     "site",
+    "address",
     "capacity",
+    "reply_by",
     "accepted_count",
     "waitlist_count",
     "rsvp_version",
     "cancelled_at",
+    "cancellation_reason",
+    "series_id",
+    "series_ends_on",
+    "recurrence",
 )
 
 
-class OwnRsvpAnnotations(TypedDict):
-    """All values are None when the member has not replied."""
+class RsvpRow(NamedTuple):
+    """The fields are named as lookups on Rsvp."""
 
-    rsvp_status: RsvpStatus | None
+    event_id: UUID
+    membership_id: UUID
+    membership__name: str
+    status: RsvpStatus
     waitlist_position: int | None
     reminder_offset_min: int | None
+    note: str
+    is_face: bool
 
 
 class ReminderAnnotations(TypedDict):
     reminder_offset_min: int
 
 
+class HelperAnnotations(TypedDict):
+    helper_ids: list[UUID]
+
+
 EventWithReminder: TypeAlias = "WithAnnotations[Event, ReminderAnnotations]"
-EventWithRsvp: TypeAlias = "WithAnnotations[Event, OwnRsvpAnnotations]"
+DutyWithHelpers: TypeAlias = "WithAnnotations[Duty, HelperAnnotations]"
 
 
 class EventFilter(TextChoices):
@@ -63,34 +86,37 @@ def join_own_rsvp(membership: Membership) -> QuerySet[Event]:
     return list_visible_events(membership).alias(own_rsvp=own_rsvp)
 
 
-def select_response_fields(events: QuerySet[Event]) -> QuerySet[EventWithRsvp]:
-    """Select what an EventResponse shows from a queryset of `join_own_rsvp`."""
-    return (
-        events.select_related("site")
-        .only(*EVENT_FIELDS)
-        .annotate(
-            rsvp_status=F("own_rsvp__status"),
-            waitlist_position=F("own_rsvp__waitlist_position"),
-            reminder_offset_min=F("own_rsvp__reminder_offset_min"),
-        )
-    )
+def select_response_fields(events: QuerySet[Event]) -> QuerySet[Event]:
+    """Select what an EventResponse shows."""
+    return events.select_related("site").only(*EVENT_FIELDS)
 
 
-def list_events_with_rsvp(membership: Membership) -> QuerySet[EventWithRsvp]:
-    return select_response_fields(join_own_rsvp(membership))
+def load_rsvp_rows(membership: Membership, events: Sequence[Event]) -> dict[UUID, list[RsvpRow]]:
+    """Return by event id the member's own RSVP and those of the faces, in one query."""
+    is_shown = Q(membership_id=membership.id)
+    if membership.tenant.shows_attendees:
+        is_shown |= Q(is_face=True) & IS_NAMED_ATTENDEE
+    rsvps = Rsvp.objects.filter(is_shown, event_id__in=[event.id for event in events])
+    rows_by_event_id = defaultdict(list)
+    for row in map(RsvpRow._make, rsvps.values_list(*RsvpRow._fields)):
+        rows_by_event_id[row.event_id].append(row)
+    return rows_by_event_id
+
+
+def build_open_filter(now: datetime) -> Q:
+    return Q(starts_at__gt=now, cancelled_at=None)
 
 
 def build_event_filter(event_filter: str, now: datetime) -> Q:
     """Return the condition on `join_own_rsvp` for an EventFilter value."""
-    is_rsvp_open = Q(starts_at__gt=now, cancelled_at=None)
     match event_filter:
         case EventFilter.GOING:
             return Q(ends_at__gt=now, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
         case EventFilter.WAITLISTED:
-            return is_rsvp_open & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
+            return build_open_filter(now) & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
         case EventFilter.UNANSWERED:
             # Testing the join column lets PostgreSQL plan an anti-join.
-            return is_rsvp_open & Q(own_rsvp__event_id=None)
+            return build_open_filter(now) & Q(own_rsvp__event_id=None)
         case EventFilter.PAST:
             return Q(starts_at__lt=now, ends_at__lte=now)
         case _:
@@ -100,7 +126,8 @@ def build_event_filter(event_filter: str, now: datetime) -> Q:
 def list_filtered_events(
     membership: Membership, event_filter: str, now: datetime
 ) -> QuerySet[Event]:
-    events = join_own_rsvp(membership)
+    is_period = event_filter in (EventFilter.ALL, EventFilter.PAST)
+    events = list_visible_events(membership) if is_period else join_own_rsvp(membership)
     if event_filter == EventFilter.UNANSWERED and membership.is_guardian_only:
         return events.none()
     return events.filter(build_event_filter(event_filter, now))
@@ -110,17 +137,41 @@ def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Ev
     return list_filtered_events(membership, EventFilter.UNANSWERED, now)
 
 
-def list_going_events(membership: Membership, now: datetime) -> QuerySet[EventWithRsvp]:
+def list_going_events(membership: Membership, now: datetime) -> QuerySet[Event]:
     return select_response_fields(list_filtered_events(membership, EventFilter.GOING, now))
 
 
-def list_joined_events(membership: Membership, now: datetime) -> QuerySet[EventWithRsvp]:
+def list_joined_events(membership: Membership, now: datetime) -> QuerySet[Event]:
     """Return the events of the filters GOING and WAITLISTED."""
     is_going = build_event_filter(EventFilter.GOING, now)
     is_waitlisted = build_event_filter(EventFilter.WAITLISTED, now)
     # Both conditions imply the bound on ends_at, which lets the index skip past events.
     events = join_own_rsvp(membership).filter(is_going | is_waitlisted, ends_at__gt=now)
     return select_response_fields(events)
+
+
+def list_open_series_events(
+    membership: Membership, event_id: UUID, now: datetime
+) -> QuerySet[Event]:
+    """Return the open dates of the series of `event_id`. A single event is its only date."""
+    events = list_visible_events(membership)
+    series_id = get_object_or_404(events.only("series_id"), id=event_id).series_id
+    is_in_series = Q(series_id=series_id) if series_id else Q(id=event_id)
+    return events.filter(is_in_series, build_open_filter(now))
+
+
+def list_named_attendees(event_id: UUID) -> QuerySet[Membership]:
+    rsvps = Rsvp.objects.filter(IS_NAMED_ATTENDEE, event_id=event_id)
+    return Membership.objects.filter(id__in=rsvps.values("membership_id")).only("name")
+
+
+def load_duties(event_ids: Sequence[UUID]) -> dict[UUID, list[DutyWithHelpers]]:
+    helper_ids = ArrayAgg("claims__membership_id", filter=Q(claims__isnull=False), default=[])
+    duties = Duty.objects.filter(event_id__in=event_ids).only("event", "title", "capacity")
+    duties_by_event_id = defaultdict(list)
+    for duty in duties.annotate(helper_ids=helper_ids).order_by("created_at"):
+        duties_by_event_id[duty.event_id].append(duty)
+    return duties_by_event_id
 
 
 def list_event_memberships(user: User) -> QuerySet[Membership]:
@@ -135,7 +186,7 @@ def list_reminder_events(membership: Membership, now: datetime) -> QuerySet[Even
     return (
         list_filtered_events(membership, EventFilter.GOING, now)
         .select_related("site")
-        .only("tenant", "title", "starts_at", "site__name")
+        .only("tenant", "title", "starts_at", "address", "site__name")
         .annotate(reminder_offset_min=F("own_rsvp__reminder_offset_min"))
         .filter(starts_at__gt=now, reminder_offset_min__isnull=False)
         .order_by("starts_at", "id")[:MAX_REMINDER_COUNT]

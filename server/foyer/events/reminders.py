@@ -10,7 +10,7 @@ from django.db.models import DateTimeField, Exists, ExpressionWrapper, F, OuterR
 from django.utils import timezone
 
 from foyer.accounts.models import DeviceSession, User
-from foyer.events import notifications
+from foyer.events import announcements
 from foyer.events.models import REMINDER_OFFSETS_MIN, Event, Rsvp, RsvpStatus, ScheduledReminder
 from foyer.tenants.models import Membership
 
@@ -87,7 +87,7 @@ def send_event_reminders(event_id: UUID, now: datetime) -> None:
     for membership_id, due_at, is_on_device in rows:
         batches[due_at, is_on_device].append(membership_id)
     for (due_at, is_on_device), membership_ids in batches.items():
-        notifications.notify_reminder_due(event, membership_ids, should_deliver=not is_on_device)
+        announcements.notify_reminder_due(event, membership_ids, should_deliver=not is_on_device)
         event.rsvps.filter(membership_id__in=membership_ids).update(reminded_for=due_at)
 
 

@@ -7,6 +7,7 @@ from foyer.core.errors import ConflictError
 from foyer.events.models import REMINDER_OFFSETS_MIN, Rsvp, RsvpStatus
 
 EventAction = Literal["attend", "decline", "join_waitlist", "leave_waitlist"]
+DutyAction = Literal["claim", "release"]
 
 
 def get_remaining_capacity(capacity: int | None, accepted_count: int) -> int | None:
@@ -29,6 +30,13 @@ def list_permitted_actions(rsvp_status: str | None, is_full: bool) -> list[Event
     if rsvp_status == RsvpStatus.NOT_GOING:
         return ["attend"]
     return ["attend", "decline"]
+
+
+def list_duty_actions(is_claimed: bool, is_full: bool) -> list[DutyAction]:
+    """Return the actions on a duty of an event whose RSVP is open."""
+    if is_claimed:
+        return ["release"]
+    return [] if is_full else ["claim"]
 
 
 def resolve_rsvp_status(current_status: str, requested_status: str, is_full: bool) -> str:

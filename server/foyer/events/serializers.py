@@ -1,8 +1,9 @@
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateTimeField
-from foyer.events.models import REMINDER_OFFSETS_MIN, RsvpStatus
+from foyer.events.models import NOTE_MAX_LENGTH, REMINDER_OFFSETS_MIN, RsvpStatus
 from foyer.events.queries import EventFilter
+from foyer.events.recurrence import MAX_SERIES_LENGTH
 
 MAX_REPORTED_REMINDERS = 200
 
@@ -33,10 +34,27 @@ class RsvpDetailsSerializer(serializers.Serializer):
         required=False,
         help_text="15, 60, 1440 or null. Omit it to keep the offset or apply the member's default.",
     )
+    note = serializers.CharField(
+        max_length=NOTE_MAX_LENGTH,
+        allow_blank=True,
+        required=False,
+        help_text="Only organisers see it. Omit it to keep the note.",
+    )
 
 
 class RsvpSerializer(RsvpDetailsSerializer):
     status = serializers.ChoiceField(RsvpStatus.values)
+
+
+class SeriesRsvpSerializer(serializers.Serializer):
+    eventIds = serializers.ListField(
+        source="event_ids", child=serializers.UUIDField(), max_length=MAX_SERIES_LENGTH
+    )
+    status = serializers.ChoiceField(RsvpStatus.values)
+
+
+class AttendeePreferenceSerializer(serializers.Serializer):
+    isNameHidden = serializers.BooleanField(source="is_name_hidden")
 
 
 class ReminderPreferenceSerializer(serializers.Serializer):

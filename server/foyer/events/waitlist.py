@@ -1,11 +1,13 @@
 """Keeps an event's counts and positions consistent and published. Callers hold its lock."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.db.models import F, QuerySet
 from django.utils import timezone
 
-from foyer.events import live, notifications
+from foyer.events import announcements, live
+from foyer.events.attendees import fill_faces
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.rules import apply_default_offset, get_remaining_capacity
 from foyer.tenants.participation import build_access_filter
@@ -36,6 +38,7 @@ def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
 
     rsvp.status = status
     rsvp.waitlist_position = None
+    rsvp.is_face = False
     if status == RsvpStatus.GOING:
         event.accepted_count += 1
     elif status == RsvpStatus.WAITLISTED:
@@ -49,6 +52,8 @@ def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
 
 def save_rsvp_details(event: Event, rsvp: Rsvp) -> None:
     """Save a change to `rsvp` that leaves its status as it is."""
+    if rsvp.status not in ACTIVE_RSVP_STATUSES:
+        rsvp.reminder_offset_min = None
     rsvp.save()
     record_rsvp_change(event, [rsvp.membership_id])
     event.save(update_fields=COUNT_FIELDS)
@@ -85,22 +90,23 @@ def renumber_waitlist(event: Event) -> None:
     live.publish_position_change(event, [rsvp.membership_id for rsvp in rsvps])
 
 
-def cancel_inaccessible_rsvps(event: Event) -> None:
-    """Apply the stored audience of `event`. The caller saves the event's COUNT_FIELDS."""
+def cancel_inaccessible_rsvps(event: Event) -> list[UUID]:
+    """Apply the stored audience, and return who is removed. The caller saves COUNT_FIELDS."""
     rsvps = list_inaccessible_rsvps().filter(event=event)
     membership_ids = list(rsvps.values_list("membership_id", flat=True))
     if not membership_ids:
-        return
+        return []
     event.rsvps.filter(membership_id__in=membership_ids).update(
         status=RsvpStatus.CANCELLED,
         waitlist_position=None,
         reminder_offset_min=None,
+        is_face=False,
         updated_at=timezone.now(),
     )
     event.accepted_count = event.rsvps.filter(status=RsvpStatus.GOING).count()
     renumber_waitlist(event)
     record_rsvp_change(event, membership_ids)
-    notifications.notify_attendees_removed(event, membership_ids)
+    return membership_ids
 
 
 def can_promote(event: Event) -> bool:
@@ -108,34 +114,43 @@ def can_promote(event: Event) -> bool:
     return event.waitlist_count > 0 and not is_full
 
 
-def promote_waitlisted_rsvps(event: Event) -> None:
-    """Fill free capacity in waitlist order. The caller saves the event's COUNT_FIELDS."""
+def promote_waitlisted_rsvps(event: Event) -> list[UUID]:
+    """Fill free capacity in order, and return who is promoted. The caller saves COUNT_FIELDS."""
+    if not can_promote(event):
+        return []
     remaining_capacity = get_remaining_capacity(event.capacity, event.accepted_count)
     last_position = event.waitlist_count if remaining_capacity is None else remaining_capacity
     promoted_rsvps = event.rsvps.filter(waitlist_position__lte=last_position)
     membership_ids = list(promoted_rsvps.values_list("membership_id", flat=True))
     record_rsvp_change(event, membership_ids)
-    notifications.notify_event_promoted(event, membership_ids)
     promoted_count = promoted_rsvps.update(
         status=RsvpStatus.GOING, waitlist_position=None, updated_at=timezone.now()
     )
     event.accepted_count += promoted_count
     shift_waitlist_positions(event, after_position=promoted_count, offset=promoted_count)
+    return membership_ids
 
 
-def reconcile_rsvps(event: Event) -> None:
-    """Cancel the RSVPs of members without access, then give free capacity to the waitlist."""
-    cancel_inaccessible_rsvps(event)
-    if can_promote(event):
-        promote_waitlisted_rsvps(event)
-    event.save(update_fields=COUNT_FIELDS)
+def reconcile_rsvps(dates: Sequence[Event]) -> None:
+    """Cancel the RSVPs of members without access, then give free capacity to the waitlist.
+
+    `dates` are one event or belong to one series, so a member is notified once for all of them.
+    """
+    removed_ids, promoted_ids = {}, {}
+    for event in dates:
+        removed_ids[event] = cancel_inaccessible_rsvps(event)
+        promoted_ids[event] = promote_waitlisted_rsvps(event)
+        if removed_ids[event] or promoted_ids[event]:
+            fill_faces(event)
+            event.save(update_fields=COUNT_FIELDS)
+    announcements.notify_attendees_removed(removed_ids)
+    announcements.notify_attendees_promoted(promoted_ids)
 
 
 def change_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
     """Move `rsvp` to a different `status`, and give any freed capacity to the waitlist."""
     save_rsvp_status(event, rsvp, status)
+    event.save(update_fields=COUNT_FIELDS)
     if can_promote(event):
-        reconcile_rsvps(event)
-    else:
-        event.save(update_fields=COUNT_FIELDS)
-    live.publish_rsvp_summary(event)
+        reconcile_rsvps([event])
+    live.publish_rsvp_summary(event, fill_faces(event))

@@ -13,6 +13,7 @@ from foyer.agenda.entries import (
 from foyer.agenda.queries import AGENDA_HORIZON
 from foyer.agenda.responses import AgendaEntry, EventEntry, TaskEntry
 from foyer.events.queries import list_going_events, list_unanswered_events
+from foyer.events.responses import load_event_details
 from foyer.home.responses import BadgeCounts, HomeResponse
 from foyer.meetings.queries import list_unanswered_meetings
 from foyer.news.queries import list_unread_posts
@@ -30,7 +31,7 @@ MAX_BADGE_COUNT = 100
 
 def list_event_entries(membership: Membership, now: datetime, until: datetime) -> list[EventEntry]:
     events = list_going_events(membership, now).filter(starts_at__lte=until)
-    return [build_event_entry(event, membership, now) for event in events]
+    return [build_event_entry(event) for event in load_event_details(events, membership, now)]
 
 
 def list_task_entries(membership: Membership, now: datetime, until: datetime) -> list[TaskEntry]:

@@ -16,7 +16,14 @@ from foyer.tenants.models import Tenant
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant, remove_tenant_logo, set_tenant_logo
 
-SETTING_FIELDS = ("name", "primary_color", "time_zone", "language", "enabled_modules")
+SETTING_FIELDS = (
+    "name",
+    "primary_color",
+    "time_zone",
+    "language",
+    "enabled_modules",
+    "shows_attendees",
+)
 
 
 def create_tenant(name: str, time_zone: str, administrator: Invitee) -> Tenant:

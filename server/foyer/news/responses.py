@@ -6,14 +6,7 @@ from msgspec.structs import asdict
 from foyer.core.responses import ApiStruct, Page
 from foyer.news.queries import PostWithReadState
 from foyer.richtext.markup import sign_image_sources
-from foyer.storage.signed_images import build_signed_image_url
-
-
-class CoverImageResponse(ApiStruct):
-    """`url` expires; `id` identifies the image in a cache."""
-
-    id: UUID
-    url: str
+from foyer.storage.responses import CoverImageResponse, build_cover_response
 
 
 class PostSummaryResponse(ApiStruct):
@@ -32,10 +25,6 @@ class PostResponse(PostSummaryResponse):
 class PostPage(Page):
     results: list[PostSummaryResponse]
     unread_count: int
-
-
-def build_cover_response(image_id: UUID | None) -> CoverImageResponse | None:
-    return CoverImageResponse(image_id, build_signed_image_url(image_id)) if image_id else None
 
 
 def build_post_summary(post: PostWithReadState) -> PostSummaryResponse:

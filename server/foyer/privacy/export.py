@@ -54,6 +54,7 @@ def export_membership(archive: ZipStream, membership: Membership) -> dict[str, A
             "role": membership.role,
             "status": membership.status,
             "name": membership.name,
+            "is_name_hidden": membership.is_name_hidden,
             "email": membership.email,
             "invited_at": membership.created_at,
             "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],

@@ -6,7 +6,7 @@ from typing import Any
 from foyer.assets.models import Asset, AssetAssignment
 from foyer.bookings.models import Booking
 from foyer.challenges.models import ChallengeEntry, ChallengeParticipant
-from foyer.events.models import Rsvp
+from foyer.events.models import DutyClaim, Rsvp
 from foyer.forms.models import Submission
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
@@ -31,7 +31,11 @@ EXPORT_SECTIONS = {
     "guardians": ExportSection(Guardianship, ("guardian__name",), "dependant"),
     "dependants": ExportSection(Guardianship, ("dependant__name",), "guardian"),
     "event_replies": ExportSection(
-        Rsvp, ("event__title", "event__starts_at", "status", "reminder_offset_min", "updated_at")
+        Rsvp,
+        ("event__title", "event__starts_at", "status", "note", "reminder_offset_min", "updated_at"),
+    ),
+    "duties": ExportSection(
+        DutyClaim, ("duty__title", "duty__event__title", "duty__event__starts_at")
     ),
     "meeting_replies": ExportSection(
         MeetingResponse, ("meeting__title", "meeting__starts_at", "status")

@@ -20,6 +20,10 @@ def delete_unused_images() -> None:
         if issubclass(model, RichTextModel):
             used_image_ids = model.objects.values(image_id=Func("image_ids", function="unnest"))
             images = images.exclude(id__in=used_image_ids)
+        for field in model._meta.fields:
+            if field.related_model is StoredImage:
+                rows = model._default_manager.exclude(**{field.name: None})
+                images = images.exclude(id__in=rows.values(field.name))
     storage_keys_by_id = dict(images.values_list("id", "storage_key"))
     StoredImage.objects.filter(id__in=storage_keys_by_id).delete()
     delete_files_on_commit(storage_keys_by_id.values())

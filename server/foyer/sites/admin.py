@@ -7,11 +7,12 @@ from foyer.console.base import TenantModelAdmin
 from foyer.core.writes import Values
 from foyer.locations.models import Site
 from foyer.sites import services
+from foyer.sites.admin_forms import SiteForm
 from foyer.tenants.models import Membership
 
 COORDINATES_HELP = (
     "Directions lead to this point. In a maps app, right-click or long-press the entrance to see "
-    "two numbers such as 51.4662, -0.9781: the latitude, then the longitude."
+    "two numbers such as 51.4662, -0.9781. Paste them together into Latitude."
 )
 
 
@@ -19,6 +20,7 @@ COORDINATES_HELP = (
 class SiteAdmin(TenantModelAdmin):
     # Events and meetings need sites also while the Locations module is off.
     module = None
+    form = SiteForm
     list_display = ["name", "address"]
     search_fields = ["name", "address"]
     ordering = ["name"]

@@ -20,10 +20,12 @@ AUTHENTICATED_FIELDS = (
     "role",
     "status",
     "is_guardian_only",
+    "is_name_hidden",
     "group_ids",
     "tenant__enabled_modules",
     "tenant__time_zone",
     "tenant__language",
+    "tenant__shows_attendees",
     "user__default_reminder_offset_min",
 )
 

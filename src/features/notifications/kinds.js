@@ -2,6 +2,7 @@ import { i18n } from '@/i18n';
 
 const ICON_BY_KIND = new Map([
   ['event_published', 'calendar'],
+  ['event_reply_due', 'help-circle'],
   ['event_promoted', 'calendar'],
   ['event_moved', 'clock'],
   ['event_cancelled', 'x-circle'],

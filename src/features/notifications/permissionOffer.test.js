@@ -7,7 +7,7 @@ import { renderSettledApp, runAndSettle } from '../../../dev/testing/notificatio
 const OFFER_TITLE = 'Stay in the loop';
 
 const event = buildEvent();
-const rsvp = { status: 'going', waitlistPosition: null, reminderOffsetMin: 60 };
+const rsvp = { status: 'going', waitlistPosition: null, reminderOffsetMin: 60, note: '' };
 
 function renderEvents(permissionStatus) {
   return renderSettledApp({

@@ -42,7 +42,7 @@ def test_query_count_is_constant(member_client, membership, django_assert_num_qu
     for create_item in islice(cycle(ITEM_CREATORS.values()), item_count):
         create_item(membership, get_time(days=1))
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(8):
         assert len(list_entries(member_client)) == item_count
 
 

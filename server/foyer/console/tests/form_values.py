@@ -40,12 +40,13 @@ def build_valid_fields(model):
     days = {"starts_on": "2040-07-01", "ends_on": "2040-07-31"}
     question = build_inline_fields("fields", {"label": "Boat", "kind": "text"})
     action_item = build_inline_fields("action_items", {"text": "Book the marquee"})
+    duty = build_inline_fields("duties", {"title": "Run the bar", "capacity": 2})
     settings = {"name": "Canal Club", "primary_color": "#112233", "time_zone": "Europe/London"}
     return {
         "assets.Asset": {"tag": "R-1", "name": "Radio", "condition": "Good"},
         "bookings.Resource": {"name": "Boardroom", "type": "room", "capacity": 1, **hours},
         "challenges.Challenge": {"title": "July steps", "metric": "steps", **days},
-        "events.Event": {"title": "Regatta", **START, **END},
+        "events.Event": {"title": "Regatta", **START, **END, **duty},
         "files.FileItem": {"name": "Rules", "content": SimpleUploadedFile("rules.txt", b"Rules")},
         "files.Folder": {"name": "Minutes"},
         "forms.Form": {"title": "Damage report", **question},

@@ -23,6 +23,11 @@ PERIOD = "Thu 5 Jul, 18:00–19:00 · Hall"
 # Databases hold parameters in these forms, so change only the expected text of a row.
 STORED_EXAMPLES = [
     ("event_published", EVENT, ("New event: Regatta", PERIOD)),
+    (
+        "event_reply_due",
+        {**EVENT, "reply_by": "2029-07-03T11:00:00Z"},
+        ("Are you coming? Regatta", f"{PERIOD} · Reply by Tue 3 Jul, 12:00"),
+    ),
     ("event_promoted", EVENT, ("You’re in: Regatta", f"A place came free for {PERIOD}")),
     ("event_moved", EVENT, ("Regatta has moved", f"Now {PERIOD}")),
     ("event_cancelled", EVENT, ("Cancelled: Regatta", f"It was planned for {PERIOD}")),

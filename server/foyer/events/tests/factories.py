@@ -4,7 +4,7 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory
 
-from foyer.events.models import Event, Rsvp, RsvpStatus, ScheduledReminder
+from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus, ScheduledReminder
 from foyer.tenants.tests.factories import MembershipFactory
 
 
@@ -39,3 +39,19 @@ class ScheduledReminderFactory(DjangoModelFactory):
     remind_at = factory.LazyAttribute(
         lambda report: report.rsvp.event.starts_at - timedelta(hours=1)
     )
+
+
+class DutyFactory(DjangoModelFactory):
+    class Meta:
+        model = Duty
+
+    event = factory.SubFactory(EventFactory)
+    title = "Run the bar"
+
+
+class DutyClaimFactory(DjangoModelFactory):
+    class Meta:
+        model = DutyClaim
+
+    duty = factory.SubFactory(DutyFactory)
+    membership = factory.SubFactory(MembershipFactory)

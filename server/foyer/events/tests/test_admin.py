@@ -59,7 +59,7 @@ def test_new_event_without_notify_members_has_no_recipients(console_client):
 def test_weekly_repeat_reports_event_count(console_client):
     response = post_new_event(console_client, repeat_until="2040-03-29")
 
-    assert "Created 3 weekly events." in list_messages(response)
+    assert "Created a series of 3 dates." in list_messages(response)
 
 
 def test_weekly_repeat_keeps_local_time_across_clock_change(console_client):
@@ -167,3 +167,9 @@ def test_export_lists_one_event_in_waitlist_order(console_client, event):
         [second.user.email, "Waitlisted", "1"],
         [third.user.email, "Waitlisted", "2"],
     ]
+
+
+def test_attendee_list_shows_note(console_client):
+    RsvpFactory(note="Ten minutes late")
+
+    assert "Ten minutes late" in console_client.get(ATTENDEES_URL).text

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from foyer.delivery.tests.entries import get_bell_entry
-from foyer.events.services import cancel_event, update_event
+from foyer.events.services import cancel_events, update_event
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.events.tests.helpers import add_attendees, get_going_members, list_recipients
 from foyer.members.services import update_membership
@@ -23,7 +23,7 @@ def is_record_urgent():
 
 
 def test_cancellation_reaches_member_without_reply(event, membership):
-    cancel_event(event.id)
+    cancel_events([event.id])
 
     assert list_recipients("event_cancelled") == [membership]
 
@@ -34,7 +34,7 @@ def test_cancellation_without_reply_is_urgent_within_48_hours(
 ):
     time_machine.move_to(event.starts_at - timedelta(hours=hours_to_start))
 
-    cancel_event(event.id)
+    cancel_events([event.id])
 
     assert is_record_urgent() is expected_urgency
 
@@ -42,7 +42,7 @@ def test_cancellation_without_reply_is_urgent_within_48_hours(
 def test_distant_cancellation_is_urgent_for_attendee(event):
     add_attendees(event, 1)
 
-    cancel_event(event.id)
+    cancel_events([event.id])
 
     assert is_record_urgent()
 

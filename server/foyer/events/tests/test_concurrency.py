@@ -5,13 +5,16 @@ from operator import call
 import pytest
 
 from foyer.events.jobs import send_due_reminders
-from foyer.events.tests.factories import EventFactory
+from foyer.events.tests.factories import DutyFactory, EventFactory
 from foyer.events.tests.helpers import (
     add_attendees,
+    create_series,
     get_going_members,
     get_waitlist,
     list_recipients,
+    list_values,
     put_rsvp,
+    put_series_rsvp,
 )
 from foyer.members.services import remove_membership
 from foyer.tenants.scope import activate_tenant
@@ -84,3 +87,25 @@ def test_removal_during_reply_leaves_no_attendee(tenant):
         map_concurrently(call, [send_reply, remove_member])
 
     assert get_going_members(event) == set()
+
+
+def test_series_replies_in_opposite_orders_do_not_deadlock():
+    dates = create_series(weekdays=[2, 3, 4, 5])
+    requests = [
+        partial(put_series_rsvp, create_member_client(MembershipFactory()), ordered_dates, "going")
+        for ordered_dates in (dates, dates[::-1])
+    ]
+
+    map_concurrently(call, requests)
+
+    assert set(list_values("accepted_count")) == {2}
+
+
+def test_twenty_claims_for_capacity_2_accept_two():
+    duty = DutyFactory(capacity=2)
+    clients = [create_member_client(member) for member in MembershipFactory.create_batch(20)]
+
+    responses = map_concurrently(lambda client: client.put(f"/duties/{duty.id}/claim"), clients)
+
+    assert sorted(response.status_code for response in responses) == [200] * 2 + [409] * 18
+    assert duty.claims.count() == 2

@@ -1,12 +1,11 @@
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 import pytest
 from django.utils import timezone
 
 from foyer.delivery.tests.entries import get_bell_entry
-from foyer.events.models import Event
-from foyer.events.services import cancel_event, create_event, delete_event, set_rsvp, update_event
+from foyer.events.services import cancel_events, delete_events, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.events.tests.helpers import add_attendees, list_recipients
 from foyer.locations.tests.factories import SiteFactory
@@ -60,39 +59,18 @@ def test_correcting_past_event_has_no_recipients():
     assert not NotificationRecord.objects.exists()
 
 
-@pytest.mark.parametrize("remove_event", [cancel_event, delete_event])
-def test_removal_notifies_going_and_waitlisted(event, active_members, remove_event):
-    remove_event(event.id)
+@pytest.mark.parametrize("remove_events", [cancel_events, delete_events])
+def test_removal_notifies_going_and_waitlisted(event, active_members, remove_events):
+    remove_events([event.id])
 
     assert set(list_recipients("event_cancelled")) == active_members
 
 
-@pytest.mark.parametrize("remove_event", [cancel_event, delete_event])
-def test_removal_of_cancelled_event_does_not_notify_again(event, remove_event):
+@pytest.mark.parametrize("remove_events", [cancel_events, delete_events])
+def test_removal_of_cancelled_event_does_not_notify_again(event, remove_events):
     attendees = add_attendees(event, 1)
-    cancel_event(event.id)
+    cancel_events([event.id])
 
-    remove_event(event.id)
+    remove_events([event.id])
 
     assert list_recipients("event_cancelled") == attendees
-
-
-def create_series(starts_at, repeat_until, duration=timedelta(hours=1)):
-    values = {"title": "Circuits", "starts_at": starts_at, "ends_at": starts_at + duration}
-    create_event(values, should_notify=True, repeat_until=repeat_until)
-    return Event.objects.order_by("starts_at")
-
-
-def test_weekly_series_notifies_once(membership):
-    create_series(datetime(2040, 3, 15, 18, tzinfo=LONDON), date(2040, 3, 29))
-
-    assert list_recipients("event_published") == [membership]
-
-
-def test_weekly_repeat_in_skipped_hour_keeps_duration():
-    starts_at = datetime(2040, 3, 18, 1, 30, tzinfo=LONDON)
-    duration = timedelta(minutes=30)
-
-    _, repeat = create_series(starts_at, date(2040, 3, 25), duration)
-
-    assert repeat.ends_at - repeat.starts_at == duration

@@ -68,10 +68,10 @@ def test_invalid_query_returns_400(member_client, url):
 
 
 @pytest.mark.parametrize("url", ["/events", FEBRUARY_URL])
-def test_list_runs_two_queries(member_client, django_assert_num_queries, url):
+def test_list_runs_three_queries(member_client, django_assert_num_queries, url):
     EventFactory.create_batch(5, starts_at=datetime(2040, 2, 2, tzinfo=UTC), site=SiteFactory())
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(3):
         member_client.get(url)
 
 

@@ -2,7 +2,7 @@ from unittest.mock import patch
 
 import pytest
 
-from foyer.events.services import set_rsvp, update_event
+from foyer.events.services import set_rsvp, update_event, update_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.events.tests.helpers import add_attendees, put_rsvp
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
@@ -40,8 +40,9 @@ def count_refetch_frames(frames):
 
 def test_rsvp_sends_other_members_only_the_summary(membership, capture_frames):
     event = EventFactory(capacity=1)
+    attendee = MembershipFactory(name="Farah Haddad")
 
-    frames = capture_frames(membership, lambda: add_attendees(event, 1))
+    frames = capture_frames(membership, lambda: set_rsvp(attendee, attendee, event.id, "going"))
 
     assert frames == [
         {
@@ -54,6 +55,7 @@ def test_rsvp_sends_other_members_only_the_summary(membership, capture_frames):
                 "acceptedCount": 1,
                 "remainingCapacity": 0,
                 "waitlistCount": 0,
+                "faces": [{"id": str(attendee.id), "name": "Farah H."}],
                 "permittedActionsByStatus": {
                     "unanswered": ["join_waitlist"],
                     "going": ["decline"],
@@ -78,6 +80,15 @@ def test_summary_reaches_only_the_audience(capture_frames, is_in_audience, expec
     assert len(frames) == expected_count
 
 
+def test_summary_has_no_faces_when_tenant_hides_attendees(tenant, membership, capture_frames):
+    tenant.shows_attendees = False
+    tenant.save()
+
+    [frame] = capture_frames(membership, lambda: add_attendees(EventFactory(), 1))
+
+    assert frame["rsvpSummary"]["faces"] is None
+
+
 def test_each_rsvp_raises_the_version(membership, capture_frames):
     frames = capture_frames(membership, lambda: add_attendees(EventFactory(), 3))
 
@@ -97,7 +108,9 @@ def test_reminder_change_sends_own_frame_with_a_new_version(capture_frames):
     event = EventFactory()
     [attendee] = add_attendees(event, 1)
 
-    frames = capture_frames(attendee, lambda: set_rsvp(attendee, attendee, event.id, "going", 15))
+    frames = capture_frames(
+        attendee, lambda: update_rsvp(attendee, attendee, event.id, reminder_offset_min=15)
+    )
 
     assert list_values(frames, "rsvpVersion") == [2]
 

@@ -4,10 +4,10 @@ from uuid import uuid4
 
 import pytest
 
-from foyer.events import notifications
+from foyer.events import announcements
 from foyer.events.jobs import send_due_reminders
 from foyer.events.models import ScheduledReminder
-from foyer.events.services import cancel_event, set_rsvp, update_event
+from foyer.events.services import cancel_events, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.events.tests.helpers import add_attendees, list_recipients
 from foyer.tenants.scope import activate_tenant
@@ -19,8 +19,10 @@ SECOND = timedelta(seconds=1)
 
 REMINDER_REMOVALS = {
     "declined": lambda event, member: set_rsvp(member, member, event.id, "not_going"),
-    "switched_off": lambda event, member: set_rsvp(member, member, event.id, "going", None),
-    "cancelled": lambda event, member: cancel_event(event.id),
+    "switched_off": lambda event, member: set_rsvp(
+        member, member, event.id, "going", reminder_offset_min=None
+    ),
+    "cancelled": lambda event, member: cancel_events([event.id]),
     "hidden": lambda event, member: update_event(
         event.id, {"audience_group_ids": [GroupFactory().id]}
     ),
@@ -38,8 +40,8 @@ def event(membership):
 @pytest.fixture
 def scan_at(time_machine, monkeypatch):
     """Return a function that scans at a time and returns each notification's `should_deliver`."""
-    notify_members = Mock(wraps=notifications.notify_members)
-    monkeypatch.setattr(notifications, "notify_members", notify_members)
+    notify_members = Mock(wraps=announcements.notify_members)
+    monkeypatch.setattr(announcements, "notify_members", notify_members)
 
     def run_scan(timestamp):
         time_machine.move_to(timestamp, tick=False)

@@ -126,5 +126,5 @@ def test_query_count_is_constant(member_client, membership, django_assert_num_qu
     for create_item in [*ITEM_CREATORS.values()] * item_count:
         create_item(membership, starts_at)
 
-    with django_assert_num_queries(11):
+    with django_assert_num_queries(13):
         member_client.get("/home")

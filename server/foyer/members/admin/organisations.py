@@ -49,6 +49,7 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
             "time_zone",
             "language",
             "enabled_modules",
+            "shows_attendees",
         ]
 
     @admin.display(description="Logo")

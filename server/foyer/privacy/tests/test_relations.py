@@ -13,6 +13,7 @@ EXPECTED_DELETION_RULES = {
     "visits.KioskDevice.created_by": "SET_NULL",
     # end_membership frees these first.
     "bookings.Booking.membership": "CASCADE",
+    "events.DutyClaim.membership": "CASCADE",
     "events.Rsvp.membership": "CASCADE",
     # Their services delete the stored files first.
     "feedback.Feedback.user": "CASCADE",

@@ -1,3 +1,5 @@
+import pytest
+
 from foyer.events.tests.factories import EventFactory
 from foyer.locations.models import Site
 from foyer.locations.tests.factories import SiteFactory
@@ -33,3 +35,12 @@ def test_site_of_event_cannot_be_deleted(console_client):
     console_client.post(f"{SITES_URL}{event.site_id}/delete/", {"post": "yes"})
 
     assert Site.objects.get() == event.site
+
+
+@pytest.mark.parametrize(
+    "pair", ["51.4662, -0.9781", "51.4662,-0.9781", "(51,4662; -0,9781)", "51.4662° N, 0.9781° W"]
+)
+def test_pasted_pair_sets_both_coordinates(console_client, pair):
+    console_client.post(f"{SITES_URL}add/", FORM_DATA | {"lat": pair, "lng": ""})
+
+    assert Site.objects.values_list("lat", "lng").get() == (51.4662, -0.9781)

@@ -24,7 +24,7 @@ def test_attendee_of_two_events_gets_one_notification_with_next_event(site, memb
 
     entry = get_bell_entry()
     assert entry.title == "Clubhouse has a new address"
-    assert entry.body == "9 Mill Road · Yoga · Thu 5 Jul, 18:00"
+    assert entry.body == "9 Mill Road · Yoga · Thu 5 Jul, 18:00–19:00"
 
 
 def test_new_name_has_no_recipients(site):

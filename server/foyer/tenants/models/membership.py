@@ -65,6 +65,8 @@ class Membership(TenantModel):
     has_left = models.BooleanField(default=False, editable=False)
     # Sees what is shared with everyone, but uses no capacity and hosts no visitor.
     is_guardian_only = models.BooleanField("guardian only", default=False)
+    # The member's choice not to be named among an event's attendees.
+    is_name_hidden = models.BooleanField(default=False, editable=False)
     # An array, so that the authentication query also loads all that audience filters need.
     group_ids = ArrayField(models.UUIDField(), default=list, blank=True, verbose_name="groups")
     invite_code_hash = models.CharField(max_length=64, blank=True, db_index=True, editable=False)

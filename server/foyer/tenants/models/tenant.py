@@ -48,6 +48,11 @@ class Tenant(UuidModel):
     )
     time_zone = models.CharField(max_length=64, default="UTC", validators=[validate_time_zone])
     language = models.CharField(max_length=10, choices=Language.choices, default=Language.ENGLISH)
+    shows_attendees = models.BooleanField(
+        "show who’s going",
+        default=True,
+        help_text="Members see first names with initials, and can hide their own.",
+    )
     wrapped_data_key = models.TextField(default=generate_wrapped_data_key, editable=False)
 
     class Meta:

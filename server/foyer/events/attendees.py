@@ -1,0 +1,49 @@
+"""Who is named as going. Three RSVPs per event carry `is_face`, so a list reads only those."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db.models import Q
+
+from foyer.core.responses import ApiStruct
+from foyer.events.models import Event, RsvpStatus
+from foyer.tenants.models import Membership
+
+FACE_COUNT = 3
+HONORIFICS = {"dr", "prof", "mr", "mrs", "ms", "miss", "mx", "sir", "dame", "rev", "herr", "frau"}
+
+IS_NAMED_ATTENDEE = Q(
+    status=RsvpStatus.GOING,
+    membership__status=Membership.Status.ACTIVE,
+    membership__is_name_hidden=False,
+    membership__name__gt="",
+)
+
+
+class AttendeeResponse(ApiStruct):
+    """`id` is the membership's. `name` is a first name with an initial, such as "Farah H."."""
+
+    id: UUID
+    name: str
+
+
+def shorten_name(name: str) -> str:
+    words = [word for word in name.split() if word.rstrip(".").lower() not in HONORIFICS]
+    return f"{words[0]} {words[-1][0]}." if len(words) > 1 else name
+
+
+def build_attendee(membership_id: UUID, name: str) -> AttendeeResponse:
+    return AttendeeResponse(membership_id, shorten_name(name))
+
+
+def sort_faces(faces: Iterable[AttendeeResponse]) -> list[AttendeeResponse]:
+    return sorted(faces, key=lambda face: (face.name, face.id))[:FACE_COUNT]
+
+
+def fill_faces(event: Event) -> list[AttendeeResponse]:
+    """Flag the earliest replies until the locked `event` has FACE_COUNT faces, and return them."""
+    rsvps = event.rsvps.filter(IS_NAMED_ATTENDEE).order_by("-is_face", "updated_at")
+    rows = list(rsvps.values_list("membership_id", "membership__name", "is_face")[:FACE_COUNT])
+    if new_ids := [membership_id for membership_id, _, is_face in rows if not is_face]:
+        event.rsvps.filter(membership_id__in=new_ids).update(is_face=True)
+    return sort_faces(build_attendee(membership_id, name) for membership_id, name, _ in rows)

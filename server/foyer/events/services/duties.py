@@ -1,0 +1,96 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.core.exceptions import ValidationError
+from django.db import transaction
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
+
+from foyer.core.errors import ConflictError
+from foyer.core.writes import Values, replace_child_rows
+from foyer.events import announcements, waitlist
+from foyer.events.models import Duty, DutyClaim, Event
+from foyer.events.services.locks import is_upcoming_or_running, lock_open_event
+from foyer.notifications.live import publish_update
+from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
+from foyer.tenants.participation import build_access_filter
+
+MAX_DUTY_COUNT = 30
+
+
+def lock_duty(actor: Membership, membership: Membership, duty_id: UUID) -> Duty:
+    """Lock the duty's event, and return the duty as it is after the wait."""
+    event_id = get_object_or_404(Duty.objects.only("event"), id=duty_id).event_id
+    return get_object_or_404(lock_open_event(actor, membership, event_id).duties, id=duty_id)
+
+
+def publish_claim_change(event: Event, membership: Membership) -> None:
+    waitlist.record_rsvp_change(event, [membership.id])
+    event.save(update_fields=waitlist.COUNT_FIELDS)
+    publish_update(TargetType.EVENT, event.id)
+
+
+@transaction.atomic
+def claim_duty(actor: Membership, membership: Membership, duty_id: UUID) -> Duty:
+    duty = lock_duty(actor, membership, duty_id)
+    helper_ids = set(duty.claims.values_list("membership_id", flat=True))
+    if membership.id not in helper_ids:
+        if len(helper_ids) >= duty.capacity:
+            raise ConflictError("duty_full", _("Enough people are helping with this."))
+        duty.claims.create(membership=membership)
+        publish_claim_change(duty.event, membership)
+    return duty
+
+
+@transaction.atomic
+def release_duty(actor: Membership, membership: Membership, duty_id: UUID) -> Duty:
+    duty = lock_duty(actor, membership, duty_id)
+    if claim := duty.claims.filter(membership=membership).first():
+        claim.delete()
+        publish_claim_change(duty.event, membership)
+    return duty
+
+
+def list_inaccessible_claims() -> QuerySet[DutyClaim]:
+    return DutyClaim.objects.exclude(build_access_filter("duty__event"))
+
+
+def revoke_claims(claims: QuerySet[DutyClaim]) -> None:
+    """Delete `claims` on locked events. A helper is told once per duty, for all of its dates."""
+    claims_by_series_key = defaultdict(list)
+    for claim in claims.select_related("duty__event"):
+        if is_upcoming_or_running(claim.duty.event):
+            claims_by_series_key[claim.duty.series_key].append(claim)
+    for duty_claims in claims_by_series_key.values():
+        announcements.notify_claims_revoked(duty_claims)
+    claims.delete()
+
+
+def copy_duties(duties: Sequence[Duty], events: Sequence[Event]) -> None:
+    """Create or update the copy of each of `duties` on each of `events`."""
+    for duty in duties:
+        values = {"title": duty.title, "capacity": duty.capacity}
+        copies = Duty.objects.filter(event__in=events, series_key=duty.series_key)
+        copies.update(**values)
+        event_ids_with_copy = set(copies.values_list("event_id", flat=True))
+        Duty.objects.bulk_create(
+            Duty(event=event, series_key=duty.series_key, **values)
+            for event in events
+            if event.id not in event_ids_with_copy
+        )
+
+
+def replace_duties(event: Event, rows: Sequence[Values], later_events: Sequence[Event]) -> None:
+    """Make `rows` the duties of `event`, and apply that to `later_events` of its series."""
+    if len(rows) > MAX_DUTY_COUNT:
+        raise ValidationError(f"An event can have up to {MAX_DUTY_COUNT} duties.")
+    dropped_duties = event.duties.exclude(id__in=[row["id"] for row in rows if row.get("id")])
+    dropped_copies = Duty.objects.filter(
+        event__in=[event, *later_events], series_key__in=dropped_duties.values("series_key")
+    )
+    revoke_claims(DutyClaim.objects.filter(duty__in=dropped_copies))
+    dropped_copies.delete()
+    copy_duties(replace_child_rows(event, "duties", rows), later_events)

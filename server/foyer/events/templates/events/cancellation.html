@@ -1,0 +1,8 @@
+{% extends "console/confirmation.html" %}
+
+{% block question %}
+  {{ block.super }}
+  {% for field in form %}
+    {% include "unfold/helpers/field.html" %}
+  {% endfor %}
+{% endblock %}
