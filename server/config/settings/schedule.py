@@ -7,6 +7,7 @@ JOB_INTERVALS = {
     "foyer.authentication.jobs.delete_expired_credentials": timedelta(hours=1),
     "foyer.console.jobs.delete_expired_sessions": timedelta(hours=1),
     "foyer.delivery.jobs.enqueue_due_deliveries": timedelta(seconds=5),
+    "foyer.delivery.jobs.send_due_pushes": timedelta(seconds=5),
     "foyer.delivery.jobs.send_outgoing_mail": timedelta(seconds=5),
     "foyer.events.jobs.send_due_reminders": timedelta(seconds=30),
     "foyer.members.jobs.delete_expired_imports": timedelta(hours=1),

@@ -2,15 +2,19 @@ from typing import Any
 from uuid import UUID
 
 import msgspec
+from django.utils import timezone
 
+from foyer.core.job_queue import enqueue_job_on_commit
 from foyer.delivery.batches import Batch
+from foyer.delivery.domains import get_expiry_time
 from foyer.delivery.mail import enqueue_fallback_emails
-from foyer.delivery.relay import PushResult, send_to_relay
+from foyer.delivery.relay import PushResult, Relay
 from foyer.notifications.frames import NotificationPayload, SyncRequestPayload
 from foyer.notifications.kinds import join_details
 from foyer.notifications.models import PendingDelivery, PushToken
 from foyer.notifications.queries import count_unread_by_user
 
+PUSH_JOB_NAME = "foyer.delivery.jobs.send_due_pushes"
 # Bounds what is sent twice when a worker dies during a batch.
 BATCH_SIZE = 100
 # After this many retries an urgent notification also goes by e-mail; the push keeps retrying.
@@ -31,6 +35,7 @@ def enqueue_pushes(batch: Batch) -> None:
         )
         for offset in range(0, len(record_ids), BATCH_SIZE)
     )
+    enqueue_job_on_commit(PUSH_JOB_NAME)
 
 
 def build_ios_content(batch: Batch, payload: NotificationPayload, badge: int) -> dict[str, Any]:
@@ -43,6 +48,7 @@ def build_ios_content(batch: Batch, payload: NotificationPayload, badge: int) ->
         "category": batch.kind.ios_category,
         "interruption_level": "time-sensitive" if batch.notification.is_urgent else "active",
         "content_available": batch.kind.invalidates_reminders,
+        "expiration": int(get_expiry_time(batch.notification).timestamp()),
         "thread-id": str(payload.tenant_id),
         # A repeated push replaces the one that is displayed.
         "collapse_id": str(payload.id),
@@ -52,10 +58,15 @@ def build_ios_content(batch: Batch, payload: NotificationPayload, badge: int) ->
 def build_android_content(batch: Batch, payload: NotificationPayload) -> dict[str, Any]:
     # The app sees only the tag of a notification that FCM displayed, and dismisses by it.
     tag = f"{payload.membership_id}_{payload.id}"
+    time_to_live = get_expiry_time(batch.notification) - timezone.now()
     return {
         "title": payload.title,
         "message": join_details(batch.tenant.name, payload.body),
-        "android": {"priority": "high", "notification": {"channel_id": payload.kind, "tag": tag}},
+        "android": {
+            "priority": "high",
+            "ttl": f"{max(int(time_to_live.total_seconds()), 0)}s",
+            "notification": {"channel_id": payload.kind, "tag": tag},
+        },
     }
 
 
@@ -91,13 +102,13 @@ def enqueue_unreached_emails(
     )
 
 
-def request_android_sync(tokens: list[PushToken]) -> None:
+def request_android_sync(relay: Relay, tokens: list[PushToken]) -> None:
     """Send a data-only message, as FCM displays a push without starting the app. Never retried."""
     android_tokens = [token for token in tokens if token.platform == PushToken.Platform.ANDROID]
-    send_to_relay(dict.fromkeys(android_tokens, ANDROID_SYNC_CONTENT))
+    relay.send_contents(dict.fromkeys(android_tokens, ANDROID_SYNC_CONTENT))
 
 
-def send_pushes(delivery: PendingDelivery, batch: Batch) -> list[UUID]:
+def send_pushes(relay: Relay, delivery: PendingDelivery, batch: Batch) -> list[UUID]:
     """Return the record ids to retry, and add the accepted tokens to `delivery`."""
     record_ids_by_user = {recipient.user_id: recipient.record_id for recipient in batch.recipients}
     tokens = list(
@@ -106,12 +117,12 @@ def send_pushes(delivery: PendingDelivery, batch: Batch) -> list[UUID]:
     accepted_ids = delivery.accepted_token_ids
     pending_tokens = [token for token in tokens if token.id not in accepted_ids]
 
-    results = send_to_relay(build_contents(batch, pending_tokens))
+    results = relay.send_contents(build_contents(batch, pending_tokens))
 
     accepted_tokens = [token for token in results if results[token] is PushResult.ACCEPTED]
     accepted_ids.extend(token.id for token in accepted_tokens)
     if batch.kind.invalidates_reminders:
-        request_android_sync(accepted_tokens)
+        request_android_sync(relay, accepted_tokens)
     reached_user_ids = {token.user_id for token in tokens if token.id in accepted_ids}
     failed_user_ids = {token.user_id for token in results if results[token] is PushResult.FAILED}
     enqueue_unreached_emails(batch, delivery.failure_count, reached_user_ids, failed_user_ids)
@@ -123,4 +134,4 @@ def send_badge_count(user_id: UUID) -> None:
     tokens = PushToken.objects.filter(user_id=user_id, platform=PushToken.Platform.IOS)
     if tokens:
         content = {"badge": count_unread_by_user([user_id])[user_id], "priority": "normal"}
-        send_to_relay(dict.fromkeys(tokens, content))
+        Relay().send_contents(dict.fromkeys(tokens, content))

@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from foyer.delivery.locks import SendLock, try_lock
 from foyer.delivery.mail import NOTIFICATION_MAIL
 from foyer.delivery.retries import schedule_retry
 from foyer.feedback.mail import FEEDBACK_MAIL
@@ -33,7 +34,8 @@ class SendResult(Enum):
 
 
 def list_due_mail() -> QuerySet[OutgoingMail]:
-    return OutgoingMail.objects.filter(due_at__lte=timezone.now()).order_by("is_bulk", "due_at")
+    due_mail = OutgoingMail.objects.filter(due_at__lte=timezone.now())
+    return due_mail.order_by("is_bulk", "queue_index", "due_at")
 
 
 @transaction.atomic
@@ -81,10 +83,12 @@ def discard_failed_mail(outgoing_mail: OutgoingMail) -> None:
 
 @transaction.atomic
 def process_next_mail(connection: BaseEmailBackend) -> bool:
-    """Return False when no mail is due or `connection` is unusable.
+    """Return False when no mail is due, another process is sending, or `connection` is unusable.
 
     The row lock lasts for the send. A killed worker releases it, and the row is sent again.
     """
+    if not try_lock(SendLock.MAIL):
+        return False
     outgoing_mail = list_due_mail().select_for_update(skip_locked=True).first()
     if outgoing_mail is None:
         return False

@@ -24,12 +24,16 @@ class OutgoingMail(UuidModel):
     kind = models.CharField(max_length=64, default="")
     encrypted_parameters = models.BinaryField(default=b"")
     is_bulk = models.BooleanField(default=False)
+    # How much of its tenant's mail was queued before it. A long queue delays no other tenant.
+    queue_index = models.PositiveIntegerField(default=0)
     failure_count = models.PositiveIntegerField(default=0)
     due_at = models.DateTimeField(default=timezone.now)
     expires_at = models.DateTimeField(default=compute_default_expiry)
 
     class Meta:
-        indexes = [models.Index(fields=["is_bulk", "due_at"], name="outgoing_mail_queue")]
+        indexes = [
+            models.Index(fields=["is_bulk", "queue_index", "due_at"], name="outgoing_mail_queue")
+        ]
 
     @property
     def parameters(self) -> MailParameters:

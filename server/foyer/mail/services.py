@@ -19,20 +19,24 @@ def enqueue_mail(
     expires_at: datetime | None = None,
 ) -> None:
     """Write one e-mail per item of `parameter_sets` in the caller's transaction."""
+    parameter_sets = list(parameter_sets)
+    if not parameter_sets:
+        return
     expires_at = expires_at or compute_default_expiry()
+    queued_count = OutgoingMail.objects.filter(tenant=tenant_id, is_bulk=kind.is_bulk).count()
     rows = [
         OutgoingMail(
             tenant_id=tenant_id,
             kind=kind.name,
             encrypted_parameters=encrypt_parameters(tenant_id, parameters),
             is_bulk=kind.is_bulk,
+            queue_index=queue_index,
             expires_at=expires_at,
         )
-        for parameters in parameter_sets
+        for queue_index, parameters in enumerate(parameter_sets, start=queued_count)
     ]
-    if rows:
-        OutgoingMail.objects.bulk_create(rows, INSERT_BATCH_SIZE)
-        enqueue_job_on_commit(MAIL_JOB_NAME)
+    OutgoingMail.objects.bulk_create(rows, INSERT_BATCH_SIZE)
+    enqueue_job_on_commit(MAIL_JOB_NAME)
 
 
 def build_text_message(parameters: MailParameters) -> EmailMessage:

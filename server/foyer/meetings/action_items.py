@@ -17,6 +17,7 @@ from foyer.meetings.notifications import (
     notify_action_item,
 )
 from foyer.meetings.queries import list_visible_meetings
+from foyer.notifications.services import correct_parameter
 from foyer.tasks.models import Task
 from foyer.tasks.services import get_or_create_action_item_task, overwrite_tasks
 from foyer.tenants.models import Membership
@@ -77,4 +78,5 @@ def replace_action_items(meeting: Meeting, rows: Sequence[Values]) -> None:
             require_assignee_in_audience(item, index)
             notify_action_item(ACTION_ITEM_ASSIGNED, item, [item.assignee_id])
         if previous_item and item.text != previous_item.text:
+            correct_parameter(meeting.id, "text", previous_item.text, item.text)
             apply_correction(item, is_reassigned)

@@ -1,10 +1,18 @@
 """Runs periodic work in each tenant's scope."""
 
 from collections.abc import Callable
+from uuid import UUID
 
-from foyer.tenants.models import Tenant
+from django.db.models import Q, QuerySet
+
+from foyer.tenants.models import Tenant, TenantModel
 from foyer.tenants.modules import Module
 from foyer.tenants.scope import activate_tenant
+
+
+def list_due_tenant_ids(model: type[TenantModel], is_due: Q) -> QuerySet[TenantModel, UUID]:
+    """Return the tenant id of each row that matches `is_due`. Needs no scope."""
+    return model._base_manager.filter(is_due).order_by().values_list("tenant_id", flat=True)
 
 
 def run_for_each_tenant(

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from django.utils import timezone
 
-from foyer.delivery.jobs import enqueue_due_deliveries, send_outgoing_mail
+from foyer.delivery.jobs import enqueue_due_deliveries, send_due_pushes, send_outgoing_mail
 from foyer.delivery.tests.relay import MockRelay
 from foyer.events.notifications import (
     EVENT_PROMOTED,
@@ -60,6 +60,7 @@ def run_delivery(tenant):
             OutgoingMail.objects.update(due_at=timezone.now())
             with activate_tenant(None):
                 enqueue_due_deliveries()
+                send_due_pushes()
                 send_outgoing_mail()
 
     return run_delivery

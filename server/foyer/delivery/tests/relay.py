@@ -10,6 +10,7 @@ MAX_NOTIFICATION_COUNT = 100
 class RelayHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         request_body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
+        self.server.authorization = self.headers["Authorization"]
         status, body = self.server.handle_push(self.path, request_body["notifications"])
         self.send_response(status)
         self.end_headers()
@@ -27,6 +28,7 @@ class MockRelay(ThreadingHTTPServer):
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.status = 200
         self.errors = {}
+        self.enabled_platforms = {1, 2}
         self.accepted_notifications = []
 
     def __enter__(self):
@@ -46,10 +48,15 @@ class MockRelay(ThreadingHTTPServer):
         if self.status != 200:
             return self.status, {}
         logs = []
+        notifications = [
+            item for item in notifications if item["platform"] in self.enabled_platforms
+        ]
+        # Some versions of gorush count an iOS topic as a target.
+        target_count = sum(len(item["tokens"]) + ("topic" in item) for item in notifications)
         for notification in notifications:
             if error := self.errors.get(notification["tokens"][0]):
                 entry = {"type": "failed-push", "token": "**********", "error": error}
                 logs.append({**entry, "notif_id": notification["notif_id"]})
             else:
                 self.accepted_notifications.append(notification)
-        return 200, {"success": "ok", "counts": len(notifications), "logs": logs}
+        return 200, {"success": "ok", "counts": target_count, "logs": logs}

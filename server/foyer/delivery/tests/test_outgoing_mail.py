@@ -9,7 +9,7 @@ from kombu.exceptions import OperationalError
 
 from foyer.delivery import jobs
 from foyer.mail.models import DEFAULT_MAIL_EXPIRY, OutgoingMail
-from foyer.mail.services import enqueue_text_mail
+from foyer.mail.services import TEXT_MAIL, enqueue_mail, enqueue_text_mail
 from tests.concurrency import map_concurrently
 
 pytestmark = pytest.mark.django_db
@@ -84,13 +84,24 @@ def test_bulk_mail_waits_for_later_mail(mailoutbox):
     assert list_subjects(mailoutbox) == ["Urgent", "Bulk"]
 
 
-def test_job_stops_after_time_slice(monkeypatch, mailoutbox):
-    monkeypatch.setattr(jobs, "MAIL_TIME_SLICE_SECONDS", 0)
-    enqueue_messages("First", "Second")
+def test_mail_does_not_wait_for_long_queue_of_other_tenant(tenant, mailoutbox):
+    enqueue_mail(TEXT_MAIL, tenant.id, [{"email": EMAIL, "subject": "Many", "body": ""}] * 3)
+    enqueue_messages("One")
 
     jobs.send_outgoing_mail()
 
+    assert list_subjects(mailoutbox) == ["Many", "One", "Many", "Many"]
+
+
+def test_job_enqueues_remaining_mail_after_time_slice(monkeypatch, mailoutbox):
+    monkeypatch.setattr(jobs, "MAIL_TIME_SLICE_SECONDS", 0)
+    enqueue_messages("First", "Second")
+
+    with patch.object(jobs.send_outgoing_mail, "apply_async") as enqueue_job:
+        jobs.send_outgoing_mail()
+
     assert list_subjects(mailoutbox) == ["First"]
+    enqueue_job.assert_called_once()
 
 
 def test_retry_after_disconnect_sends_only_remaining_messages(run_delivery, mailoutbox):

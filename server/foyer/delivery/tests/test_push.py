@@ -1,12 +1,14 @@
 import json
 
 import pytest
+from django.utils import timezone
 
 from foyer.delivery.push import BATCH_SIZE
 from foyer.delivery.tests.relay import MockRelay
 from foyer.events.notifications import (
     EVENT_CANCELLED,
     EVENT_MOVED,
+    EVENT_REMINDER,
 )
 from foyer.locations.models import Site
 from foyer.notifications.models import NotificationRecord, PendingDelivery, PushToken
@@ -139,7 +141,15 @@ def test_broadcast_reaches_every_token_once(tenant, relay, create_notification, 
 
 
 @pytest.mark.parametrize(
-    "error", ["Unregistered", "BadDeviceToken", "NotRegistered", "Requested entity was not found."]
+    "error",
+    [
+        "Unregistered",
+        "BadDeviceToken",
+        "NotRegistered",
+        "Requested entity was not found.",
+        "DeviceTokenNotForTopic",
+        "SenderId mismatch",
+    ],
 )
 def test_invalid_token_is_deleted_without_retry(error, membership, push_token, relay, send_push):
     valid_token = PushTokenFactory(user=membership.user)
@@ -189,3 +199,51 @@ def test_relay_url_may_include_path(suffix, settings, push_token, send_push):
     settings.PUSH_RELAY_URL += suffix
 
     assert len(send_push()) == 1
+
+
+def test_disabled_platform_is_retried_beside_enabled_one(
+    push_token, ios_token, relay, send_push, run_delivery
+):
+    relay.enabled_platforms = {1}
+    send_push()
+    relay.enabled_platforms = {1, 2}
+
+    run_delivery()
+
+    assert relay.list_accepted_tokens() == [ios_token.token, push_token.token]
+
+
+def test_rejected_message_keeps_token_and_is_not_retried(ios_token, relay, send_push):
+    relay.errors[ios_token.token] = "TopicDisallowed"
+
+    send_push()
+
+    assert list(PushToken.objects.all()) == [ios_token]
+    assert not PendingDelivery.objects.exists()
+
+
+def test_ios_push_expires_with_its_kind(time_machine, ios_token, send_push):
+    time_machine.move_to("2027-03-31", tick=False)
+
+    [notification] = send_push(kind=EVENT_REMINDER)
+
+    assert notification["expiration"] == (timezone.now() + EVENT_REMINDER.expiry).timestamp()
+
+
+def test_android_push_expires_with_its_kind(time_machine, push_token, send_push):
+    time_machine.move_to("2027-03-31", tick=False)
+
+    [notification] = send_push(kind=EVENT_REMINDER)
+
+    assert notification["android"]["ttl"] == "86400s"
+
+
+@pytest.mark.parametrize(("token", "expected_header"), [("", None), ("secret", "Bearer secret")])
+def test_relay_token_is_sent_as_bearer(
+    token, expected_header, settings, push_token, relay, send_push
+):
+    settings.PUSH_RELAY_TOKEN = token
+
+    send_push()
+
+    assert relay.authorization == expected_header

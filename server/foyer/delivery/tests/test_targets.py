@@ -8,6 +8,8 @@ from foyer.delivery.domains import DOMAINS, KINDS
 from foyer.delivery.tests.entries import get_bell_entry
 from foyer.delivery.tests.examples import TARGET_NAME, send_example
 from foyer.events.notifications import EVENT_PROMOTED
+from foyer.meetings.services import update_meeting
+from foyer.meetings.tests.factories import MeetingFactory
 from foyer.news.models import Post
 from foyer.news.notifications import POST_PUBLISHED, notify_post_published
 from foyer.news.tests.factories import PostFactory
@@ -148,3 +150,13 @@ def test_stored_text_is_withdrawn(stored_text_record):
     restrict_posts()
 
     assert get_bell_text() == WITHDRAWN_TEXT
+
+
+def test_earlier_entry_follows_corrected_action_item(membership):
+    meeting = MeetingFactory()
+    update_meeting(meeting.id, {"action_items": [{"text": "Swep", "assignee": membership}]})
+
+    correction = {"id": meeting.action_items.get().id, "text": "Sweep"}
+    update_meeting(meeting.id, {"action_items": [correction]})
+
+    assert "Sweep" in get_bell_text(notification__kind="action_item_assigned")
