@@ -8,7 +8,7 @@ const TABLE_NAME = 'Training times.csv';
 async function openFile(page, demo, name) {
   await demo.openApp('alex', '/files');
   await getVisibleText(page, name).click();
-  await page.getByRole('button', { name: /share$/i }).waitFor();
+  await page.getByRole('button', { name: 'Share', exact: true }).waitFor();
 }
 
 /** Opens the console's form for the file that `page` shows, in a second tab. */

@@ -23,6 +23,17 @@ async function openPost(page, demo, bodyHtml) {
   return frame;
 }
 
+test('the cover of an opened post shows again without a request', async ({ page, demo }) => {
+  const frame = await openPost(page, demo);
+  const countStoredFiles = async () => (await (await caches.open('foyer-files')).keys()).length;
+  await expect.poll(() => page.evaluate(countStoredFiles)).toBeGreaterThan(0);
+  await page.route('**/images/*', (route) => route.abort());
+
+  await page.reload();
+
+  await expect(frame.locator('header img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
 test('acceptance 8: opening one of 3 unread posts changes the News badge to 2', async ({
   page,
   demo,

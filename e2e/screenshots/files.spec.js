@@ -13,7 +13,7 @@ test.beforeEach(({ demo }) => demo.openApp('alex', '/files'));
 
 async function openFile(page, name) {
   await page.getByRole('button', { name }).click();
-  await page.getByRole('button', { name: /share$/i }).waitFor();
+  await page.getByRole('button', { name: 'Share', exact: true }).waitFor();
 }
 
 test('file list', async ({ page }) => {

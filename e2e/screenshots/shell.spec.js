@@ -1,5 +1,46 @@
+import { API_URL } from '../support/addresses';
 import { getButton, test } from '../support/fixtures';
-import { captureScreen, captureWithRoute, transformResponse } from '../support/screenshots';
+import { openForm } from '../support/forms';
+import {
+  captureScreen,
+  captureWithRoute,
+  failWithServerError,
+  transformResponse,
+} from '../support/screenshots';
+
+function failDraftWrites(page) {
+  return page.evaluate(() => {
+    const { cacheStorage } = window.foyerDev.services;
+    const { setItem } = cacheStorage;
+    cacheStorage.setItem = (key, value) =>
+      /drafts$/i.test(key) ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+  });
+}
+
+test('failed write of a form draft', async ({ page, demo }) => {
+  await openForm(page, demo, 'Damage report');
+  await failDraftWrites(page);
+  await page.getByLabel('Which boat?').fill('Heron');
+  await captureScreen(page, 'form-draft-unsaved');
+});
+
+test('failed write of a feedback draft', async ({ page, demo }) => {
+  await demo.openApp('alex', '/feedback');
+  await page.getByLabel('Message').waitFor();
+  await failDraftWrites(page);
+  await page.getByLabel('Message').fill('The showers are cold.');
+  await captureScreen(page, 'feedback-draft-unsaved');
+});
+
+test('failed request in a sheet', async ({ page, demo }) => {
+  await page.route(`${API_URL}/tasks`, failWithServerError);
+  await demo.openApp('alex', '/tasks');
+  await getButton(page, 'New task').click();
+  await page.getByLabel('Title').fill('Wash the boat');
+  await getButton(page, 'Add task').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'failure-toast');
+});
 
 test('unknown link', async ({ page, demo }) => {
   await demo.openApp('alex', '/unknown');
