@@ -8,6 +8,7 @@ from django.utils import timezone
 from foyer.assets import notifications
 from foyer.assets.models import Asset
 from foyer.core.writes import Values, apply_values, delete_row, lock_row, save_row, save_values
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import TargetType
@@ -30,6 +31,7 @@ def end_assignment(asset: Asset, assignee_id: UUID) -> None:
     asset.save(update_fields=["assigned_at"])
     publish_update(TargetType.ASSET, asset.id, [assignee_id])
     notifications.notify_member(assignee_id, asset, notifications.ASSET_UNASSIGNED)
+    publish_withdrawal(asset.id, [assignee_id])
 
 
 @transaction.atomic

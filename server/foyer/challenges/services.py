@@ -21,6 +21,7 @@ from foyer.challenges.models import (
 )
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, delete_row, lock_row, save_values
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
@@ -211,6 +212,8 @@ def update_challenge(challenge_id: UUID, changes: Values, *, should_notify: bool
         # Evaluating the queryset takes the row locks, so that no entry is written meanwhile.
         list(participants.select_for_update().values("id"))
     save_values(challenge, changes)
+    if "audience_group_ids" in changes:
+        publish_withdrawal(challenge_id)
     if affects_entries:
         recompute_totals(challenge, participants)
     else:
@@ -222,4 +225,5 @@ def update_challenge(challenge_id: UUID, changes: Values, *, should_notify: bool
 @transaction.atomic
 def delete_challenge(challenge_id: UUID) -> None:
     delete_row(lock_row(Challenge.objects.all(), challenge_id))
+    publish_withdrawal(challenge_id)
     publish_update(TargetType.CHALLENGE, challenge_id)

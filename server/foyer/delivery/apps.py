@@ -7,6 +7,3 @@ class DeliveryConfig(AppConfig):
     def ready(self) -> None:
         # Lower layers enqueue these jobs by name, and only a registered job can run inline.
         from foyer.delivery import jobs  # noqa: F401
-        from foyer.delivery.withdrawals.signals import connect_receivers
-
-        connect_receivers()

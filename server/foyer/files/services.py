@@ -17,6 +17,7 @@ from foyer.core.writes import (
 )
 from foyer.files import notifications
 from foyer.files.models import FileItem, Folder
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
 from foyer.storage.services import delete_files_on_commit, save_file
@@ -66,12 +67,15 @@ def update_folder(folder_id: UUID, changes: Values) -> None:
     list(Folder.objects.select_for_update(no_key=True).order_by("id").values_list("id"))
     save_values(lock_row(Folder.objects.all(), folder_id), changes)
     publish_folder_update(folder_id)
+    # A folder hides its whole subtree, of which an app may cache any part.
+    publish_withdrawal(None)
 
 
 @transaction.atomic
 def delete_folder(folder_id: UUID) -> None:
     delete_row(lock_row(Folder.objects.all(), folder_id))
     publish_folder_update(folder_id)
+    publish_withdrawal(folder_id)
 
 
 def store_content(file_item: FileItem, content: File) -> None:
@@ -121,6 +125,7 @@ def update_file_item(
         store_content(file_item, content)
     save_row(file_item)
     announce_file_item(file_item, should_notify)
+    publish_withdrawal(file_id)
 
 
 @transaction.atomic
@@ -129,3 +134,4 @@ def delete_file_item(file_id: UUID) -> None:
     delete_row(file_item)
     delete_files_on_commit([file_item.storage_key])
     publish_update(TargetType.FILE, file_id)
+    publish_withdrawal(file_id)

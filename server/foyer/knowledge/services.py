@@ -6,6 +6,7 @@ from django.utils import timezone
 from foyer.core.writes import Values, delete_row, lock_row, save_values
 from foyer.knowledge import notifications
 from foyer.knowledge.models import Article, Category
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.modules import TargetType
 
@@ -52,6 +53,8 @@ def update_article(article_id: UUID, changes: Values, *, should_notify: bool = F
     article = lock_row(Article.objects.all(), article_id)
     article.updated_at = timezone.now()
     save_values(article, changes)
+    if "audience_group_ids" in changes:
+        publish_withdrawal(article_id)
     announce_article(article, should_notify)
 
 
@@ -59,3 +62,4 @@ def update_article(article_id: UUID, changes: Values, *, should_notify: bool = F
 def delete_article(article_id: UUID) -> None:
     delete_row(lock_row(Article.objects.all(), article_id))
     publish_update(TargetType.ARTICLE, article_id)
+    publish_withdrawal(article_id)

@@ -15,6 +15,7 @@ from foyer.meetings.action_items import rename_task_sources, replace_action_item
 from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
 from foyer.meetings.queries import build_upcoming_filter, list_visible_meetings
 from foyer.meetings.rules import get_effective_end, is_reply_open
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
@@ -93,6 +94,8 @@ def update_meeting(meeting_id: UUID, changes: Values, *, should_notify: bool = F
     delete_inaccessible_responses(meeting.responses.all())
     if "title" in changes:
         rename_task_sources(meeting)
+    if "audience_group_ids" in changes:
+        publish_withdrawal(meeting_id)
 
     has_moved = (meeting.starts_at, meeting.ends_at, meeting.site_id) != previous_time_and_site
     if has_moved and (was_upcoming_or_running or is_upcoming_or_running(meeting)):
@@ -119,6 +122,7 @@ def delete_meeting(meeting_id: UUID) -> None:
     """Cancel first, so that an upcoming meeting never disappears without a notification."""
     cancel_meeting(meeting_id)
     Meeting.objects.filter(id=meeting_id).delete()
+    publish_withdrawal(meeting_id)
 
 
 def announce_site_move(site: Site) -> None:

@@ -11,6 +11,7 @@ from foyer.core.writes import Values, apply_values, delete_row, lock_row, save_r
 from foyer.news import notifications
 from foyer.news.models import Post, PostRead
 from foyer.news.queries import list_unread_posts, list_visible_posts
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.notifications.services import mark_target_notifications_read
 from foyer.storage.images import NormalizedImage
@@ -70,6 +71,7 @@ def update_post(
     if should_notify is not None:
         post.is_notification_pending = should_notify
     publish_post(post)
+    publish_withdrawal(post_id)
 
 
 @transaction.atomic
@@ -83,6 +85,7 @@ def announce_due_posts() -> None:
 def delete_post(post_id: UUID) -> None:
     delete_row(lock_row(Post.objects.all(), post_id))
     publish_update(TargetType.POST, post_id)
+    publish_withdrawal(post_id)
 
 
 def create_post_reads(membership: Membership, post_ids: Iterable[UUID]) -> None:

@@ -5,18 +5,18 @@ from uuid import UUID
 
 from foyer.notifications.frames import TenantFrame, WithdrawalFrame
 from foyer.notifications.live import publish_frame
-from foyer.tenants.models import AudienceModel
-from foyer.tenants.scope import activate_tenant, get_active_tenant_id
+from foyer.tenants.scope import get_active_tenant_id
+
+
+def publish_withdrawal(row_id: UUID | None, membership_ids: Collection[UUID] | None = None) -> None:
+    """After commit, have the apps that cache `row_id` (None: any row) check that it is visible.
+
+    Call it for each write that can hide a row. `membership_ids=None` is the whole tenant.
+    """
+    publish_frame(WithdrawalFrame(get_active_tenant_id(), row_id), membership_ids)
 
 
 def publish_access_change(membership_ids: Collection[UUID]) -> None:
-    """After commit, have the apps of `membership_ids` refetch and check all that they cache."""
-    tenant_id = get_active_tenant_id()
-    publish_frame(TenantFrame(tenant_id), membership_ids)
-    publish_frame(WithdrawalFrame(tenant_id, id=None), membership_ids)
-
-
-def publish_withdrawal(row: AudienceModel) -> None:
-    """After commit, have the apps that cache `row` check it. Needs no scope."""
-    with activate_tenant(row.tenant_id):
-        publish_frame(WithdrawalFrame(row.tenant_id, row.id), membership_ids=None)
+    """After commit, have the apps of `membership_ids` refetch, and check all that they cache."""
+    publish_frame(TenantFrame(get_active_tenant_id()), membership_ids)
+    publish_withdrawal(None, membership_ids)

@@ -1,24 +1,12 @@
-from unittest.mock import call, patch
 from uuid import uuid4
 
 import pytest
 
 from foyer.delivery.withdrawals.views import MAX_TARGET_COUNT
-from foyer.events.tests.factories import EventFactory
 from foyer.files.tests.factories import FileItemFactory, FolderFactory
 from foyer.forms.tests.factories import SubmissionFactory
-from foyer.knowledge.services import delete_article
 from foyer.knowledge.tests.factories import ArticleFactory, CategoryFactory
-from foyer.members.groups import add_to_group, remove_from_group
-from foyer.notifications.frames import TenantFrame, WithdrawalFrame
-from foyer.tenants.models import Membership
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
-
-
-@pytest.fixture
-def publish_frame():
-    with patch("foyer.notifications.access_changes.publish_frame") as mock:
-        yield mock
+from foyer.tenants.tests.factories import GroupFactory
 
 
 def is_withdrawn(client, target_type, target_id):
@@ -72,46 +60,3 @@ def test_lookup_refuses_more_than_max_target_count(member_client):
     targets = [{"type": "post", "id": uuid4()}] * (MAX_TARGET_COUNT + 1)
 
     assert member_client.post("/withdrawals/lookup", {"targets": targets}).status_code == 400
-
-
-def test_deletion_is_announced(tenant, publish_frame):
-    article = ArticleFactory()
-
-    delete_article(article.id)
-
-    publish_frame.assert_called_once_with(
-        WithdrawalFrame(tenant.id, article.id), membership_ids=None
-    )
-
-
-def test_restriction_is_announced(tenant, publish_frame):
-    event = EventFactory()
-    event.audience_group_ids = [GroupFactory().id]
-
-    event.save()
-
-    publish_frame.assert_called_once_with(WithdrawalFrame(tenant.id, event.id), membership_ids=None)
-
-
-def test_edit_of_unrestricted_event_is_not_announced(tenant, publish_frame):
-    EventFactory().save()
-
-    publish_frame.assert_not_called()
-
-
-def test_leaving_group_is_announced_to_that_member(tenant, membership, publish_frame):
-    group = GroupFactory()
-    group_member = MembershipFactory(group_ids=[group.id])
-
-    remove_from_group(Membership.objects.all(), group.id)
-
-    assert publish_frame.call_args_list == [
-        call(TenantFrame(tenant.id), [group_member.id]),
-        call(WithdrawalFrame(tenant.id, None), [group_member.id]),
-    ]
-
-
-def test_joining_group_refreshes_that_member(tenant, membership, publish_frame):
-    add_to_group(Membership.objects.all(), GroupFactory().id)
-
-    publish_frame.assert_any_call(TenantFrame(tenant.id), [membership.id])

@@ -11,6 +11,7 @@ from foyer.events import announcements
 from foyer.events.models import CANCELLATION_REASON_MAX_LENGTH, Event
 from foyer.events.series import Scope, group_by_series, validate_scope
 from foyer.events.services.locks import lock_series
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.modules import TargetType
 
@@ -61,3 +62,4 @@ def delete_events(event_ids: Collection[UUID]) -> None:
     Event.objects.filter(id__in=event_ids).delete()
     for event_id in event_ids:
         publish_update(TargetType.EVENT, event_id)
+        publish_withdrawal(event_id)

@@ -18,6 +18,7 @@ from foyer.events.services.cancellation import update_series_ends
 from foyer.events.services.duties import list_inaccessible_claims, replace_duties, revoke_claims
 from foyer.events.services.locks import is_open, is_upcoming_or_running, lock_events, lock_series
 from foyer.locations.models import Site
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.storage.images import NormalizedImage
 from foyer.storage.signed_images import store_image
@@ -128,6 +129,9 @@ def update_event(
         attached_aspects = aspects.difference(later.detached_aspects)
         series.copy_aspects(previous, event, later, attached_aspects, zone)
     save_edits(previous_by_event)
+    if "audience_group_ids" in changes:
+        for edited_event in previous_by_event:
+            publish_withdrawal(edited_event.id)
 
 
 @transaction.atomic
