@@ -38,7 +38,7 @@ class AssetAdmin(ExportMixin, TenantModelAdmin):
     module = Module.ASSETS
     list_display = ["tag", "name", "condition", "assignee", "due_back"]
     list_filter = [AssetStatusFilter]
-    list_select_related = ["assignee__user"]
+    list_select_related = ["assignee"]
     ordering = ["tag"]
     search_fields = ["tag", "name", "assignee__name"]
     actions = ["return_assets", *ExportMixin.actions]
@@ -63,7 +63,7 @@ class AssetAdmin(ExportMixin, TenantModelAdmin):
         self, request: HttpRequest, context: Any, *args: Any, **kwargs: Any
     ) -> Any:
         if asset := context["original"]:
-            assignments = asset.assignments.select_related("membership__user")
+            assignments = asset.assignments.select_related("membership")
             context["assignments"] = assignments.order_by("-assigned_at")
         return super().render_change_form(request, context, *args, **kwargs)
 

@@ -159,7 +159,7 @@ class BookingAdmin(ExportMixin, BookingsModelAdmin):
     list_display = [*fields, "status"]
     list_display_links = None
     list_filter = [BookingPeriodFilter, "status", "resource"]
-    list_select_related = ["resource", "membership__user"]
+    list_select_related = ["resource", "membership"]
     search_fields = ["resource__name", "membership__name"]
     ordering = ["-starts_at", "-id"]
     row_date_attribute = "starts_at"

@@ -36,7 +36,7 @@ def require_confirmation(bookings: Sequence[Booking], confirmed_digest: str) -> 
 
 def list_unfinished_bookings(now: datetime) -> QuerySet[Booking]:
     bookings = Booking.objects.filter(build_upcoming_filter(now))
-    return bookings.select_related("resource", "membership__user")
+    return bookings.select_related("resource", "membership")
 
 
 def is_within_hours(booking: Booking, zone: ZoneInfo) -> bool:

@@ -55,7 +55,7 @@ class VisitAdmin(ReadOnlyExportAdmin):
     # The other columns would sort by ciphertext or by id.
     sortable_by = ["get_status", "expected_at", "arrived_at", "left_at"]
     list_filter = [VisitStatusFilter, "expected_at", "arrived_at"]
-    list_select_related = ["host__user"]
+    list_select_related = ["host"]
     ordering = ["-occurs_at", "-id"]
     search_fields = ["host__name"]
     search_help_text = "Search by host"
@@ -86,7 +86,7 @@ class OnSiteVisitAdmin(ReadOnlyMixin, TenantModelAdmin):
         return [path("<uuid:visit_id>/sign-out/", view, name="visit_sign_out"), *super().get_urls()]
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
-        visits = list_visits_on_site().select_related("host__user")
+        visits = list_visits_on_site().select_related("host")
         context = {
             **self.admin_site.each_context(request),
             "opts": self.opts,
@@ -109,7 +109,7 @@ class KioskDeviceAdmin(TenantModelAdmin):
     module = Module.VISITS
     readonly_fields = ["created_by", "created_at", "last_arrival_at"]
     list_display = ["name", *readonly_fields]
-    list_select_related = ["created_by__user"]
+    list_select_related = ["created_by"]
     ordering = ["name"]
     actions = ["revoke_devices"]
     deletion_warning = "Visitors can no longer check in there. Their visits stay."
@@ -125,7 +125,16 @@ class KioskDeviceAdmin(TenantModelAdmin):
         revoke_kiosk_device(obj.id)
 
     @admin.action(description="Revoke selected kiosks", permissions=["delete"])
-    def revoke_devices(self, request: HttpRequest, queryset: QuerySet[KioskDevice]) -> None:
-        self.log_deletions(request, queryset)
-        self.delete_queryset(request, queryset)
+    def revoke_devices(self, request: HttpRequest, devices: QuerySet) -> TemplateResponse | None:
+        if confirmation := self.render_confirmation(
+            request,
+            devices,
+            title="Revoke kiosks",
+            message=self.deletion_warning,
+            submit_label="Revoke",
+        ):
+            return confirmation
+        self.log_deletions(request, devices)
+        self.delete_queryset(request, devices)
         self.message_user(request, "Visitors can no longer check in on the selected devices.")
+        return None

@@ -40,7 +40,8 @@ def test_export_keeps_formula_as_text(console_client):
 
 def test_revoked_kiosk_token_is_refused(console_client, kiosk_device, kiosk_client):
     console_client.post(
-        DEVICES_URL, {"action": "revoke_devices", "_selected_action": kiosk_device.id}
+        DEVICES_URL,
+        {"action": "revoke_devices", "_selected_action": kiosk_device.id, "is_confirmed": "yes"},
     )
 
     assert kiosk_client.get("/kiosk/hosts?q=al").status_code == 401
