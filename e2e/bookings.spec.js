@@ -92,18 +92,19 @@ test('a room closed at weekends and for a holiday has no slot then', async ({ pa
   await page.getByText('added successfully').waitFor();
   const member = await demo.openApp('tomas', '/bookings');
   const { id: resourceId } = await findResource(member, 'Attic');
-  await getVisibleText(page, 'Attic').click();
-  await getButton(page, 'Choose a time').waitFor();
 
   for (const [day, expectedText] of [
     [sunday, 'Closed'],
     [wednesday, 'Closed: bank holiday'],
   ]) {
     await selectDay(page, day);
+    await getButton(page, new RegExp(`Attic ${expectedText}`)).click();
+    await getButton(page, 'Choose a time').waitFor();
     await expect(getVisibleText(page, expectedText)).toBeVisible();
     await expect(getSlot(page, '12:00')).toBeHidden();
     const body = { resourceId, startsAt: `${day}T12:00:00Z`, endsAt: `${day}T13:00:00Z` };
     await expect(member.callApi('POST', '/bookings', body)).rejects.toThrow(/slot_invalid/);
+    await page.goBack();
   }
 });
 

@@ -53,6 +53,9 @@ BOOKINGS: dict[str, list[tuple[str, str | None, int, str]]] = {
         ("Committee room", "lena", 1, "10:00"),
         ("Committee room", None, 1, "13:00"),
         ("Committee room", None, 1, "19:00"),
+        ("Committee room", "priya", 2, "10:00"),
+        ("Committee room", "priya", 2, "18:00"),
+        ("Single scull Heron", "priya", 2, "06:00"),
         ("Committee room", "alex", 2, "14:00"),
         ("Single scull Heron", "alex", 5, "07:30"),
         ("Single scull Heron", "alex", -3, "09:00"),
@@ -65,6 +68,8 @@ BOOKINGS: dict[str, list[tuple[str, str | None, int, str]]] = {
     "workplace": [
         ("Boardroom", None, 1, "09:30"),
         ("Boardroom", "alex", 2, "11:00"),
+        ("Desk 2", None, 1, "09:00"),
+        ("Camera kit", None, 8, "00:00"),
         *[("Hot desks", None, 1, "09:00")] * 5,
     ],
 }

@@ -8,7 +8,7 @@ from django.template.response import TemplateResponse
 from django.utils import timezone
 
 from foyer.bookings import resources, services
-from foyer.bookings.admin_forms import ConflictConfirmationForm, ResourceForm
+from foyer.bookings.admin_forms import BookingForm, ConflictConfirmationForm, ResourceForm
 from foyer.bookings.conflicts import BookingConflictError
 from foyer.bookings.models import Booking, Closure, Resource
 from foyer.bookings.queries import build_natural_name, build_upcoming_filter, list_current_resources
@@ -21,6 +21,8 @@ from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
+ALL_RESOURCES_LABEL = "The whole organisation"
+
 
 class BookingsModelAdmin(TenantModelAdmin):
     """Offers current resources as choices, and names the bookings that saving would cancel."""
@@ -29,10 +31,11 @@ class BookingsModelAdmin(TenantModelAdmin):
     change_form_before_template = "bookings/conflicts.html"
 
     def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        field: Any = super().formfield_for_foreignkey(db_field, request, **kwargs)
         if db_field.related_model is Resource:
-            kwargs["queryset"] = list_current_resources().order_by(build_natural_name())
-            kwargs["empty_label"] = "Everything" if db_field.blank else "Choose a resource"
-        return super().formfield_for_foreignkey(db_field, request, **kwargs)
+            field.queryset = list_current_resources().order_by(build_natural_name())
+            field.empty_label = ALL_RESOURCES_LABEL if db_field.blank else "Choose a resource"
+        return field
 
     def write_form(self, actor: Membership, form_input: FormInput) -> None:
         try:
@@ -126,7 +129,7 @@ class ClosureAdmin(BookingsModelAdmin):
     fields = ["resource", "reason", "starts_on", "ends_on"]
     list_display = ["reason", "resource", "starts_on", "ends_on"]
     list_select_related = ["resource"]
-    empty_value_display = "Everything"
+    empty_value_display = ALL_RESOURCES_LABEL
     search_fields = ["reason", "resource__name"]
     ordering = ["-starts_on", "-id"]
     row_date_attribute = "starts_on"
@@ -155,6 +158,7 @@ class BookingPeriodFilter(admin.SimpleListFilter):
 
 @admin.register(Booking)
 class BookingAdmin(ExportMixin, BookingsModelAdmin):
+    form = BookingForm
     fields = ["resource", "membership", "starts_at", "ends_at"]
     list_display = [*fields, "status"]
     list_display_links = None

@@ -14,9 +14,6 @@ class WeekdayHoursWidget(forms.Widget):
 
     template_name = "bookings/weekday_hours.html"
 
-    class Media:
-        css = {"all": ["bookings/weekday_hours.css"]}
-
     def get_context(self, name: str, value: Any, attrs: Any) -> dict[str, Any]:
         rows = [
             {
@@ -49,6 +46,9 @@ class ConflictConfirmationForm(forms.ModelForm):
     conflict_digest = ""
     confirmed_digest = forms.CharField(required=False, widget=forms.HiddenInput)
 
+    class Media:
+        css = {"all": ["bookings/forms.css"]}
+
 
 class ResourceForm(ConflictConfirmationForm):
     weekday_hours = forms.Field(
@@ -73,3 +73,12 @@ class ResourceForm(ConflictConfirmationForm):
             if self.cleaned_data.get(name) is None:
                 self.cleaned_data[name] = getattr(Resource(), name)
         return self.cleaned_data
+
+
+class BookingForm(forms.ModelForm):
+    class Meta:
+        help_texts = {
+            "membership": "They are told. “Days ahead” and “Bookings per member” don’t apply.",
+            "starts_at": "The start of one of the resource’s slots.",
+            "ends_at": "The end of the last slot. A whole day ends at 00:00 on the next day.",
+        }

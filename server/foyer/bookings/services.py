@@ -74,7 +74,7 @@ def check_availability(booking: Booking, has_member_limits: bool) -> None:
         )
     occupancies = load_occupancies(membership, {resource: slots})[resource]
     if any(occupancy.has_own_booking for occupancy in occupancies):
-        raise ConflictError("slot_already_booked", _("This member has already booked this slot."))
+        raise ConflictError("slot_already_booked", _("A member can book a slot only once."))
     if any(occupancy.remaining_capacity == 0 for occupancy in occupancies):
         raise ConflictError("slot_taken", _("Slot just taken"))
     if has_member_limits:

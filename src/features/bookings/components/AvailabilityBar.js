@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 const STATE_CLASSES = {
-  free: 'bg-primary-soft',
-  own: 'bg-primary',
-  unavailable: 'bg-surface-muted',
+  free: 'bg-primary opacity-30',
+  own: 'bg-primary opacity-100',
+  unavailable: 'bg-surface-muted opacity-100',
 };
 const MAX_SEGMENT_COUNT = 32;
 

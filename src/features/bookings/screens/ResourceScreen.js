@@ -9,6 +9,7 @@ import {
   QueryScroll,
   Screen,
   ScreenHeader,
+  SectionHeading,
   Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
@@ -81,6 +82,7 @@ export function ResourceScreen() {
                 {resource.description}
               </Text>
             )}
+            {isBookedByDay(resource) && <SectionHeading title={t('bookings.slots.showFrom')} />}
             <DateStrip
               {...getDayRange([firstDate, lastDate, initialDay ?? firstDate])}
               selectedDay={selectedDay ?? firstDate}

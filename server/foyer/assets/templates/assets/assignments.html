@@ -1,5 +1,5 @@
 {% if original %}
-  <section class="console-card console-table">
+  <section class="console-card console-table mt-6">
     <h3>Who had it</h3>
     {% if assignments %}
       <table>

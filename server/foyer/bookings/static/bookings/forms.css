@@ -24,10 +24,24 @@
   opacity: 0.35;
 }
 
-.weekday-hours-row label {
+.weekday-hours-row label,
+.conflict-confirmation {
   accent-color: var(--console-accent);
   align-items: center;
   display: flex;
   gap: 6px;
   min-height: 44px;
+}
+
+.conflict-confirmation {
+  color: var(--console-heading);
+  font-weight: 600;
+  gap: 12px;
+}
+
+/* A 12-hour time needs the width of the picker's icon. */
+@media (width < 480px) {
+  .weekday-hours-row ::-webkit-calendar-picker-indicator {
+    display: none;
+  }
 }
