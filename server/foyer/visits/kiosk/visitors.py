@@ -103,6 +103,8 @@ def register_arrival(
         visit, _is_created = get_or_create_by_client_id(
             list_visible_visits(host), client_id, host=host, visitor_name=visitor_name
         )
+        if visit.visitor_name != visitor_name:
+            raise ConflictError("id_conflict", f"id={client_id} belongs to another visitor.")
     if visit.status != VisitStatus.EXPECTED:
         return
     visit.company = visit.company or company

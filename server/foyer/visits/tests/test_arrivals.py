@@ -210,3 +210,10 @@ def test_repeat_leaves_a_much_later_visit_expected(confirm_arrival, membership, 
     confirm_arrival()
 
     assert Visit.objects.get(status="expected") == later_visit
+
+
+def test_id_of_another_visitor_returns_409(confirm_arrival):
+    client_id = uuid4()
+    confirm_arrival(id=client_id)
+
+    assert confirm_arrival(id=client_id, visitorName="Nora Quinn").status_code == 409
