@@ -195,6 +195,7 @@ describe('a kiosk', () => {
 
   it('sends the stored kiosk token', async () => {
     const { backend } = renderUpgradedApp({ device: KIOSK_TABLET, isConnected: true });
+    fireEvent.press(await screen.findByText('I’m arriving'));
 
     fireEvent.changeText(await screen.findByLabelText('Who are you visiting?'), 'Hana');
 

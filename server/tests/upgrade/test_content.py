@@ -118,3 +118,9 @@ def test_console_history_opens(console_client):
     response = console_client.get(f"/admin/locations/site/{IDS['site']}/history/")
 
     assert "Corrected the postcode." in response.text
+
+
+def test_asset_history_starts_with_the_current_assignment(console_client):
+    response = console_client.get(f"/admin/assets/asset/{IDS['asset']}/change/")
+
+    assert "20 Feb 2027, 12:00" in response.text
