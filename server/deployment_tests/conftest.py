@@ -23,6 +23,7 @@ def stack(pytestconfig):
 def reset_faults(stack):
     yield
     stack.smtp.is_failing = False
+    stack.smtp.is_hanging = False
     stack.relay.is_failing = False
     stack.relay.failure_gate.set()
 

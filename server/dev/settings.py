@@ -21,6 +21,7 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 # The browser preview is served from another loopback port.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_EXPOSE_HEADERS = ["retry-after"]
 CORS_ALLOW_HEADERS = [
     "accept-language",
     "authorization",

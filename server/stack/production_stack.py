@@ -1,4 +1,5 @@
 import os
+import re
 import secrets
 import subprocess
 import sys
@@ -9,7 +10,6 @@ from pathlib import Path
 from threading import Thread
 
 import django
-from cryptography.fernet import Fernet
 
 from stack.database import build_database_url, create_database, drop_database
 from stack.processes import LOOPBACK_HOST, SERVER_DIRECTORY, ManagedProcess, find_free_ports
@@ -18,6 +18,13 @@ from stack.smtp_server import SmtpServer
 
 # What the TLS proxy adds to every request.
 PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
+
+
+def generate_documented_secret(variable_name: str) -> str:
+    """Run the openssl command that .env.example gives above `variable_name`."""
+    preceding_text = (SERVER_DIRECTORY / ".env.example").read_text().split(f"\n{variable_name}=")[0]
+    command = re.findall(r"^# (openssl .+)$", preceding_text, re.MULTILINE)[-1]
+    return subprocess.check_output(command.split(), text=True).strip()
 
 
 class ProductionStack:
@@ -34,8 +41,8 @@ class ProductionStack:
         self.relay = PushRelay(relay_port)
         self.environment = {
             "DJANGO_SETTINGS_MODULE": "config.settings.production",
-            "SECRET_KEY": secrets.token_hex(32),
-            "MASTER_KEYS": Fernet.generate_key().decode(),
+            "SECRET_KEY": generate_documented_secret("SECRET_KEY"),
+            "MASTER_KEYS": generate_documented_secret("MASTER_KEYS"),
             "PUBLIC_URL": f"https://{LOOPBACK_HOST}:{http_port}",
             "DATABASE_URL": build_database_url(self.database_name),
             "REDIS_URL": f"redis://{LOOPBACK_HOST}:{redis_port}/0",

@@ -1,3 +1,4 @@
+import asyncio
 import email
 import email.policy
 import re
@@ -16,8 +17,11 @@ class SmtpServer:
         self.controller = Controller(self, hostname=LOOPBACK_HOST, port=port, ready_timeout=60)
         self.messages: list[EmailMessage] = []
         self.is_failing = False
+        self.is_hanging = False
 
     async def handle_DATA(self, server: Any, session: Any, envelope: Any) -> str:  # noqa: N802
+        while self.is_hanging:
+            await asyncio.sleep(0.05)
         if self.is_failing:
             return "451 Temporary failure"
         self.messages.append(

@@ -63,6 +63,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "foyer.core.middleware.DrainBodyMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "foyer.core.middleware.NoStoreMiddleware",
@@ -92,7 +93,18 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
     "timeout": 10,
+    # The delay between attempts doubles until this time, and requests fail until the next one.
+    "reconnect_timeout": 5,
 }
+
+# Holds each process's request counts; the least recently used are evicted.
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "OPTIONS": {"MAX_ENTRIES": 10_000},
+    }
+}
+REQUESTS_PER_MINUTE = env.int("REQUESTS_PER_MINUTE", default=600)
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 EMAIL_TIMEOUT = 10
@@ -110,6 +122,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["foyer.core.renderers.StructRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "foyer.core.renderers.SingleRendererNegotiation",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["foyer.core.throttling.AccountRateThrottle"],
     "EXCEPTION_HANDLER": "foyer.core.exception_handling.handle_api_exception",
     "NON_FIELD_ERRORS_KEY": "nonFieldErrors",
     "NUM_PROXIES": 0,

@@ -1,13 +1,14 @@
 """Production settings. A missing secret or address raises ImproperlyConfigured at start."""
 
+import ssl
 from urllib.parse import urlsplit
 
 import redis
-from cryptography.fernet import Fernet, MultiFernet
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *  # noqa: F403
 from config.settings.base import REST_FRAMEWORK, env
+from foyer.tenants.master_key import build_master_cipher
 
 MIN_SECRET_KEY_LENGTH = 50
 
@@ -28,7 +29,7 @@ if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
 
 MASTER_KEYS = get_required_variable("MASTER_KEYS").split(",")
 try:
-    MultiFernet([Fernet(key) for key in MASTER_KEYS])
+    build_master_cipher(MASTER_KEYS)
 except ValueError:
     raise ImproperlyConfigured("MASTER_KEYS must list Base64 keys of 32 bytes.") from None
 
@@ -54,6 +55,9 @@ SECURE_HSTS_PRELOAD = True
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("PROXY_COUNT", default=1)
 
 CELERY_BROKER_URL = REDIS_URL
+if urlsplit(REDIS_URL).scheme == "rediss":
+    # Without options, Celery accepts any certificate.
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",

@@ -28,7 +28,12 @@ def build_default_storage() -> dict[str, Any]:
             "max_memory_size": 1024 * 1024,
             "transfer_config": TransferConfig(use_threads=False),
             "client_config": Config(
-                connect_timeout=3, read_timeout=10, retries={"total_max_attempts": 2}
+                connect_timeout=3,
+                read_timeout=10,
+                retries={"total_max_attempts": 2},
+                # Several S3-compatible stores refuse the checksums that boto3 adds by default.
+                request_checksum_calculation="when_required",
+                response_checksum_validation="when_required",
             ),
         },
     }

@@ -6,6 +6,7 @@ from django.core.exceptions import ValidationError
 from django.utils.translation import gettext_lazy as _
 
 from foyer.authentication.models import CodePurpose
+from foyer.core.concurrency import ConcurrencyLimit
 from foyer.core.errors import UnavailableError
 from foyer.mail.errors import is_permanent_refusal
 
@@ -23,6 +24,14 @@ INTRODUCTIONS = {
 }
 
 
+class MailUnavailableError(UnavailableError):
+    def __init__(self) -> None:
+        super().__init__("mail_unavailable", "We couldn’t send your code. Try again shortly.")
+
+
+SMTP_LIMIT = ConcurrencyLimit(6, MailUnavailableError)
+
+
 def build_code_message(purpose: CodePurpose, email: str, code: str) -> mail.EmailMessage:
     introduction = INTRODUCTIONS[purpose] % {"code": code}
     conditions = _("It works once, for ten minutes. If you didn’t ask for it, ignore this e-mail.")
@@ -36,7 +45,7 @@ def build_code_message(purpose: CodePurpose, email: str, code: str) -> mail.Emai
 def send_messages(messages: list[mail.EmailMessage]) -> None:
     """Connect to SMTP even for no messages, so a suppressed send fails as a real one does."""
     try:
-        with mail.get_connection() as connection:
+        with SMTP_LIMIT.hold_slot(), mail.get_connection() as connection:
             connection.send_messages(messages)
     except OSError as error:
         logger.error("SMTP send failed: error_type=%s", type(error).__name__)
@@ -45,9 +54,7 @@ def send_messages(messages: list[mail.EmailMessage]) -> None:
                 _("We can’t deliver to that address. Check it, or ask your administrator."),
                 code="mail_rejected",
             ) from error
-        raise UnavailableError(
-            "mail_unavailable", "We couldn’t send your code. Try again shortly."
-        ) from error
+        raise MailUnavailableError from error
 
 
 def mask_email(email: str) -> str:

@@ -64,7 +64,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         try:
             frame = msgspec.json.decode(text_data or "", type=AuthenticationFrame)
             await self.start_session(decode_token(frame.access_token))
-        except (msgspec.DecodeError, AuthenticationFailed):
+        except (msgspec.DecodeError, RecursionError, AuthenticationFailed):
             await self.close_once(CLOSE_NOT_AUTHENTICATED)
         except (DatabaseError, RedisError):
             await self.close_once(CLOSE_UNAVAILABLE)

@@ -8,8 +8,8 @@ from django.views.decorators.http import require_POST
 from js_asset import Media
 
 from foyer.console.base import TenantModelAdmin
+from foyer.core.storage_access import StorageError
 from foyer.richtext.admin_forms import ImageUploadForm, RichTextField, RichTextWidget
-from foyer.storage.services import StorageError
 from foyer.storage.signed_images import build_signed_image_url, store_image
 
 

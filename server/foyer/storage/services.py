@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import Callable, Iterable, Iterator
-from contextlib import ExitStack, closing, contextmanager
+from contextlib import ExitStack, closing
 from dataclasses import dataclass
 from itertools import chain
 from tempfile import SpooledTemporaryFile
@@ -14,17 +14,12 @@ from django.core.files import File
 from django.core.files.storage import default_storage
 from django.db import transaction
 
-from foyer.core.errors import UnavailableError
+from foyer.core.storage_access import access_storage
 from foyer.storage.file_format import decrypt_chunks, encrypt_file, read_plaintext_size
 
 logger = logging.getLogger(__name__)
 
 MAX_BUFFER_BYTES = 1024 * 1024
-
-
-class StorageError(UnavailableError):
-    def __init__(self) -> None:
-        super().__init__("storage_unavailable", "Files are unavailable. Try again shortly.")
 
 
 @dataclass
@@ -39,28 +34,18 @@ class DecryptedFile:
         return self.chunks
 
 
-@contextmanager
-def convert_storage_errors(storage_key: str) -> Iterator[None]:
-    try:
-        yield
-    # Storage backends share no exception base class.
-    except Exception as error:
-        logger.exception("Storage operation failed: storage_key=%s", storage_key)
-        raise StorageError from error
-
-
 def save_file(cipher: AESGCM, content: IO[bytes]) -> str:
     """Encrypt and store all of the seekable `content`, and return its storage key."""
     name = uuid4().hex
     storage_key = f"encrypted/{name[:2]}/{name}"
-    with convert_storage_errors(storage_key), SpooledTemporaryFile(MAX_BUFFER_BYTES) as buffer:
+    with access_storage(storage_key), SpooledTemporaryFile(MAX_BUFFER_BYTES) as buffer:
         encrypt_file(cipher, storage_key, content, buffer)
         return default_storage.save(storage_key, File(buffer, name))
 
 
 def open_file(cipher: AESGCM, storage_key: str) -> DecryptedFile:
     """Open a stored file; the caller closes it. An unreadable file raises StorageError."""
-    with convert_storage_errors(storage_key), ExitStack() as exit_stack:
+    with access_storage(storage_key), ExitStack() as exit_stack:
         source = exit_stack.enter_context(default_storage.open(storage_key))
         size_bytes = read_plaintext_size(source)
         chunks = decrypt_chunks(cipher, storage_key, size_bytes, source)

@@ -2,7 +2,7 @@ from contextlib import ExitStack
 from typing import Any, ClassVar, cast
 from uuid import UUID
 
-from django.http import FileResponse, HttpRequest, HttpResponseBase
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -10,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from foyer.core.errors import ForbiddenError
+from foyer.core.storage_access import access_storage
 from foyer.core.views import PublicView
 from foyer.tenants.authentication import MembershipAuthentication
 from foyer.tenants.models import Membership, Tenant
@@ -51,7 +52,8 @@ class TenantLogoView(PublicView):
     @extend_schema(
         operation_id="getTenantLogo", responses={(200, "image/png"): OpenApiTypes.BINARY}
     )
-    def get(self, request: Request, id: UUID) -> FileResponse:
+    def get(self, request: Request, id: UUID) -> HttpResponse:
         tenant = get_object_or_404(Tenant.objects.exclude(logo=""), id=id)
         headers = {"Cache-Control": "public, max-age=31536000"}
-        return FileResponse(tenant.logo.open(), content_type="image/png", headers=headers)
+        with access_storage(str(tenant.logo)), tenant.logo.open() as logo:
+            return HttpResponse(logo.read(), content_type="image/png", headers=headers)

@@ -8,7 +8,8 @@ import pytest
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
 from config.settings.storage import build_default_storage
-from foyer.storage.services import StorageError, delete_files, read_file, save_file
+from foyer.core.storage_access import StorageError
+from foyer.storage.services import delete_files, read_file, save_file
 
 CIPHER = AESGCM(AESGCM.generate_key(256))
 

@@ -8,9 +8,9 @@ from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.db import transaction
 
+from foyer.core.storage_access import StorageError
 from foyer.storage.file_format import CHUNK_SIZE, ENCRYPTED_CHUNK_SIZE, FILE_HEADER
 from foyer.storage.services import (
-    StorageError,
     delete_files_on_commit,
     open_file,
     read_file,
