@@ -74,7 +74,9 @@ class ConsoleSite(UnfoldAdminSite):
                 return self.render_unavailable(request, 403)
             except SERVICE_ERRORS as error:
                 reasons = convert_service_error(error).messages
-                messages.error(request, " ".join([*reasons, "Nothing was changed."]))
+                if request.method == "POST":
+                    reasons.append("Nothing was changed.")
+                messages.error(request, " ".join(reasons))
                 return redirect_back(request)
 
         return super().admin_view(run_view, cacheable)

@@ -1,13 +1,17 @@
 """Writes tables as CSV or XLSX, so that a spreadsheet never evaluates text as a formula."""
 
+import codecs
 import csv
 import re
-from collections.abc import Iterable
+from collections.abc import Generator, Iterable
 from datetime import date, datetime
 from decimal import Decimal
-from io import BytesIO, StringIO
+from io import StringIO
+from itertools import islice
+from tempfile import TemporaryFile
 from typing import Any
 
+from django.core.files import File
 from django.utils import timezone
 from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
@@ -16,6 +20,7 @@ from openpyxl.cell.cell import TYPE_STRING
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 XML_FORBIDDEN_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 COLUMN_WIDTH = 24
+BATCH_ROW_COUNT = 500
 
 Rows = Iterable[Iterable[Any]]
 
@@ -41,13 +46,14 @@ def escape_csv_value(value: Any) -> Any:
     return f"'{value}" if is_formula else value
 
 
-def write_csv(rows: Rows) -> bytes:
-    output = StringIO()
-    csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(
-        [escape_csv_value(convert_value(value)) for value in row] for row in rows
-    )
+def stream_csv(rows: Rows) -> Generator[bytes, None, None]:
     # Excel reads UTF-8 only after a byte-order mark.
-    return output.getvalue().encode("utf-8-sig")
+    yield codecs.BOM_UTF8
+    escaped_rows = ([escape_csv_value(convert_value(value)) for value in row] for row in rows)
+    while batch := list(islice(escaped_rows, BATCH_ROW_COUNT)):
+        output = StringIO()
+        csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(batch)
+        yield output.getvalue().encode()
 
 
 def build_xlsx_cell(sheet: Any, value: Any) -> Any:
@@ -57,13 +63,14 @@ def build_xlsx_cell(sheet: Any, value: Any) -> Any:
     return cell
 
 
-def write_xlsx(rows: Rows) -> bytes:
+def stream_xlsx(rows: Rows) -> Generator[bytes, None, None]:
+    """Build the whole workbook in temporary files, then yield it."""
     workbook = Workbook(write_only=True)
     sheet = workbook.create_sheet()
     sheet.freeze_panes = "A2"
     sheet.sheet_format.defaultColWidth = COLUMN_WIDTH
     for row in rows:
         sheet.append([build_xlsx_cell(sheet, convert_value(value)) for value in row])
-    output = BytesIO()
-    workbook.save(output)
-    return output.getvalue()
+    with TemporaryFile() as output:
+        workbook.save(output)
+        yield from File(output).chunks()

@@ -6,9 +6,13 @@ import pytest
 from django.utils import timezone
 from openpyxl import load_workbook
 
-from foyer.console.spreadsheets import write_csv, write_xlsx
+from foyer.console.spreadsheets import stream_csv, stream_xlsx
 
 FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "\t=1+1"]
+
+
+def write_csv(rows):
+    return b"".join(stream_csv(rows))
 
 
 def round_trip_csv(value):
@@ -16,7 +20,7 @@ def round_trip_csv(value):
 
 
 def round_trip_xlsx(value):
-    return load_workbook(BytesIO(write_xlsx([[value]]))).active["A1"]
+    return load_workbook(BytesIO(b"".join(stream_xlsx([[value]])))).active["A1"]
 
 
 @pytest.mark.parametrize("text", FORMULAS)
