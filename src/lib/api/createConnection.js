@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError, parseApiError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** The server's longest Retry-After, for responses whose header cannot be read. */
+export const DEFAULT_RETRY_AFTER_MS = 60_000;
 
 export function selectIsOffline(state) {
   return !state.isConnected || !state.isServerReachable;
@@ -18,6 +20,7 @@ function readBody(response, signal) {
 export function createConnection({ apiUrl, fetch, networkMonitor }) {
   const store = createStore(() => ({ isConnected: true, isServerReachable: true }));
   let isProbing = false;
+  let rateLimitError = null;
   networkMonitor.subscribe((isConnected) =>
     store.setState({ isConnected, isServerReachable: true }),
   );
@@ -27,7 +30,8 @@ export function createConnection({ apiUrl, fetch, networkMonitor }) {
     const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await fetch(url, { ...init, signal: controller.signal });
-      return { status: response.status, text: await readBody(response, controller.signal) };
+      const { status, headers } = response;
+      return { status, headers, text: await readBody(response, controller.signal) };
     } catch {
       // expo/fetch rejects an abort and a network failure with the same error.
       if (controller.signal.aborted) throw new ApiError('timeout');
@@ -38,11 +42,21 @@ export function createConnection({ apiUrl, fetch, networkMonitor }) {
     }
   }
 
+  /** Makes `sendRequest` reject with `error`, and send nothing, for the Retry-After seconds. */
+  function suspendRequests(error, headers) {
+    error.retryAfterMs = Number(headers.get('Retry-After')) * 1000 || DEFAULT_RETRY_AFTER_MS;
+    rateLimitError = error;
+    setTimeout(() => {
+      rateLimitError = null;
+    }, error.retryAfterMs);
+  }
+
   async function fetchResponse(url, init) {
     if (!store.getState().isConnected) throw new ApiError('offline');
-    const { status, text } = await fetchText(url, init);
+    const { status, headers, text } = await fetchText(url, init);
     const error = status >= 400 ? parseApiError(status, text) : null;
     store.setState({ isServerReachable: error?.code !== 'unreachable' });
+    if (error?.code === 'too_many_requests') suspendRequests(error, headers);
     if (error) throw error;
     return new Response(text || null, { status });
   }
@@ -62,6 +76,7 @@ export function createConnection({ apiUrl, fetch, networkMonitor }) {
 
   /** Resolves with a successful Response; rejects with an ApiError otherwise. */
   async function sendRequest(url, init) {
+    if (rateLimitError) throw rateLimitError;
     try {
       return await fetchResponse(url, init);
     } catch (error) {

@@ -1,4 +1,4 @@
-import { createConnection, REQUEST_TIMEOUT_MS } from './createConnection';
+import { createConnection, DEFAULT_RETRY_AFTER_MS, REQUEST_TIMEOUT_MS } from './createConnection';
 import { createNetworkMonitor } from '../../../dev/services/networkMonitor';
 
 const API_URL = 'http://127.0.0.1';
@@ -56,4 +56,38 @@ it('rejects with code timeout when the body never completes', async () => {
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(await errorCode).toBe('timeout');
+});
+
+describe('after a 429', () => {
+  /** Resolves with the number of requests sent, when a second one starts after `delayMs`. */
+  async function countSentRequests({ code = 'too_many_requests', retryAfter, delayMs }) {
+    const fetch = jest.fn(async () => ({
+      status: 429,
+      headers: new Headers(retryAfter && { 'Retry-After': retryAfter }),
+      text: () => JSON.stringify({ code }),
+    }));
+    const networkMonitor = createNetworkMonitor();
+    const { sendRequest } = createConnection({ apiUrl: API_URL, fetch, networkMonitor });
+
+    await expect(sendRequest(`${API_URL}/events`, {})).rejects.toMatchObject({ code });
+    await jest.advanceTimersByTimeAsync(delayMs);
+    await expect(sendRequest(`${API_URL}/home`, {})).rejects.toMatchObject({ code });
+    return fetch.mock.calls.length;
+  }
+
+  it('sends nothing before Retry-After', async () => {
+    expect(await countSentRequests({ retryAfter: '30', delayMs: 29_999 })).toBe(1);
+  });
+
+  it('sends again at Retry-After', async () => {
+    expect(await countSentRequests({ retryAfter: '30', delayMs: 30_000 })).toBe(2);
+  });
+
+  it('waits DEFAULT_RETRY_AFTER_MS without the header', async () => {
+    expect(await countSentRequests({ delayMs: DEFAULT_RETRY_AFTER_MS - 1 })).toBe(1);
+  });
+
+  it('keeps sending when the limit concerns one operation', async () => {
+    expect(await countSentRequests({ code: 'too_many_codes', delayMs: 0 })).toBe(2);
+  });
 });

@@ -14,7 +14,8 @@ export function getFieldErrorMessage(error, fieldName) {
   return error.fieldErrors?.[fieldName]?.[0] ?? getErrorMessage(error);
 }
 
-/** True when the same request may succeed if repeated: no response, or a server fault. */
+/** True when the same request may succeed if repeated: no response, a rate limit or a 5xx. */
 export function isRetryableError(error) {
+  if (error?.code === 'too_many_requests') return true;
   return error !== null && !(error.status >= 400 && error.status < 500);
 }

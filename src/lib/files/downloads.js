@@ -8,6 +8,7 @@ const ERROR_CODES_BY_STATUS = {
   401: 'not_authenticated',
   403: 'not_found',
   404: 'not_found',
+  429: 'too_many_requests',
   502: 'unreachable',
   503: 'service_unavailable',
   504: 'unreachable',

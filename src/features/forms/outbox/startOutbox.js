@@ -1,3 +1,5 @@
+import { DEFAULT_RETRY_AFTER_MS } from '@/lib/api/createConnection';
+
 import { useOutboxStore } from './outboxStore';
 import { sendDraft } from './sendDraft';
 import { deleteDraft } from '../drafts';
@@ -32,7 +34,8 @@ export function startOutbox(context, { onSent, onStopped }) {
     if (errorCode === 'form_changed' || messages.length > 0) {
       return { status: 'editing', errorCode, fieldErrors: Object.fromEntries(messages) };
     }
-    if (await isCausedByOutage(error)) return { status: 'waiting' };
+    if (errorCode === 'too_many_requests' || (await isCausedByOutage(error)))
+      return { status: 'waiting' };
     const attemptCount = draft.attemptCount + 1;
     const canRetry =
       attemptCount <= RETRY_DELAYS_MS.length && !PERMANENT_ERROR_CODES.includes(errorCode);
@@ -54,6 +57,9 @@ export function startOutbox(context, { onSent, onStopped }) {
     await draftStore.updateDraft(draft, changes);
     if (changes.status !== 'waiting') onStopped({ ...draft, ...changes });
     else if (changes.attemptCount) scheduleRetry(draft, RETRY_DELAYS_MS[changes.attemptCount - 1]);
+    else if (error.code === 'too_many_requests') {
+      scheduleRetry(draft, error.retryAfterMs ?? DEFAULT_RETRY_AFTER_MS);
+    }
   }
 
   async function attemptSend(draft) {
