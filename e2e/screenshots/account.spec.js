@@ -112,3 +112,22 @@ test('an invite link for another address', async ({ page, demo }) => {
   await page.getByText('That invitation is for another address').waitFor();
   await captureScreen(page, 'profile-organisations-foreign-link');
 });
+
+test('two invitations at the first sign-in', async ({ page }) => {
+  const email = `invited${Date.now()}@example.org`;
+  await inviteToNewTenant(email, 'Canal Club');
+  await inviteToNewTenant(email, 'Harbour Runners');
+  await page.goto('/');
+  await requestCode(page, email);
+  await enterCode(page, email);
+  await getVisibleText(page, 'You’re invited.').waitFor();
+  await captureScreen(page, 'sign-in-invitations');
+  await page.goto(`${API_URL}/admin/`);
+  await page.getByLabel('E-mail address').fill(email);
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('Six-digit code').waitFor();
+  await enterCode(page, email);
+  await getButton(page, 'Sign in').click();
+  await getVisibleText(page, 'Not now').waitFor();
+  await page.screenshot({ path: 'screenshots/console-invitations.png' });
+});
