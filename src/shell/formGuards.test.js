@@ -46,6 +46,12 @@ const SCENARIOS = {
     submitLabel: 'Save',
     operation: 'PATCH /tasks/{id}',
   },
+  EmailForm: {
+    url: '/settings/email',
+    input: ['New e-mail address', 'alex@example.net'],
+    submitLabel: 'Send code',
+    operation: 'POST /me/email/start',
+  },
   EntrySheet: {
     url: `/challenges/${challenge.id}`,
     prepareForm: () => pressButton('Add an entry'),

@@ -16,6 +16,8 @@ function createQueryClient() {
     }),
     mutationCache: new MutationCache({
       onError(error, variables, context, mutation) {
+        // useSessionLifecycle has already said this, with the organisation's name.
+        if (error.code === 'membership_removed') return;
         if (!mutation.meta?.hasOwnErrorDisplay) showErrorToast(error);
       },
     }),

@@ -11,12 +11,11 @@ from django.utils.translation import gettext as _
 from foyer.authentication.invitations import INVITE_CODE_LIFETIME, issue_invite_code
 from foyer.core.locales import ClientLocale
 from foyer.mail.kinds import MailKind, MailParameters
-from foyer.mail.services import enqueue_text_mail
 from foyer.members.models import Invitation
 from foyer.tenants.branding import build_branding_context
 from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.queries import get_active_tenant, list_active_administrators
+from foyer.tenants.queries import get_active_tenant
 
 
 def build_invitation_message(tenant: Tenant, membership: Membership) -> mail.EmailMessage:
@@ -73,11 +72,3 @@ INVITATION_MAIL = MailKind(
     record_failure=mark_invitation_failed,
     is_bulk=True,
 )
-
-
-def enqueue_decline_messages(tenant: Tenant, membership: Membership) -> None:
-    """Tell the administrators, in English as in the console, why the person left their list."""
-    subject = f"An invitation to {tenant.name} was declined"
-    body = f"{membership.email} declined your invitation and is no longer on the member list.\n"
-    for email in list_active_administrators().values_list("email", flat=True):
-        enqueue_text_mail(email, subject, body)

@@ -20,7 +20,11 @@ from foyer.core.writes import (
 from foyer.events.services import release_inaccessible_rsvps
 from foyer.meetings.services import release_inaccessible_responses
 from foyer.members.invitations import correct_invited_address
-from foyer.members.mail import enqueue_decline_messages
+from foyer.members.messages import (
+    enqueue_decline_messages,
+    enqueue_removal_messages,
+    enqueue_role_messages,
+)
 from foyer.members.models import Invitation
 from foyer.notifications.access_changes import publish_access_change
 from foyer.notifications.live import close_member_sockets
@@ -73,6 +77,8 @@ def update_membership(membership_id: UUID, changes: Values) -> None:
     require_field_names(changes, list_editable_fields(membership))
     if changes.get("role") == Membership.Role.MEMBER:
         check_administrator_remains(current_members.filter(id=membership_id))
+    if changes.get("role", membership.role) != membership.role:
+        enqueue_role_messages(current_members.filter(id=membership_id), changes["role"])
     values = dict(changes)
     if "email" in values:
         correct_invited_address(membership, values.pop("email"))
@@ -117,6 +123,7 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
 @transaction.atomic
 def remove_memberships(memberships: QuerySet[Membership]) -> None:
     check_administrator_remains(memberships)
+    enqueue_removal_messages(memberships)
     end_memberships(memberships)
 
 

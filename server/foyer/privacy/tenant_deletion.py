@@ -1,6 +1,5 @@
 """Deleting an organisation with everything that it has stored."""
 
-from dataclasses import replace
 from uuid import UUID
 
 from django.apps import apps
@@ -12,7 +11,7 @@ from foyer.accounts.models import User
 from foyer.core.locales import ClientLocale
 from foyer.feedback.queries import list_organisation_feedback
 from foyer.feedback.services import delete_feedback
-from foyer.mail.services import TEXT_MAIL, enqueue_mail
+from foyer.members.messages import enqueue_member_messages
 from foyer.notifications.live import close_member_sockets
 from foyer.privacy.services import erase_accounts
 from foyer.storage.services import delete_files_on_commit
@@ -42,12 +41,8 @@ def enqueue_closure_messages(tenant: Tenant) -> None:
             "%(name)s no longer uses the %(app)s app, so your data there has been deleted. "
             "If it was your only organisation, your account has been deleted too.\n"
         )
-    active_members = Membership.objects.filter(status=Membership.Status.ACTIVE).exclude(user=None)
-    parameter_sets = (
-        {"email": email, "subject": subject, "body": body % values}
-        for email in active_members.values_list("email", flat=True)
-    )
-    enqueue_mail(replace(TEXT_MAIL, is_bulk=True), None, parameter_sets)
+    # With no tenant_id, the mail outlives the tenant and its key.
+    enqueue_member_messages(Membership.objects.all(), None, subject, body % values)
 
 
 def delete_tenant(tenant_id: UUID) -> int:

@@ -45,7 +45,7 @@ class TaskAdmin(TenantModelAdmin):
     list_display = ["get_title", "membership", "get_due", "get_status"]
     list_filter = [TaskStatusFilter]
     list_select_related = ["membership__user"]
-    search_fields = ["membership__name", "membership__user__email"]
+    search_fields = ["membership__name", "membership__email"]
     search_help_text = "Search by member"
     sortable_by = ["get_due", "get_status"]
     ordering = ["-created_at"]

@@ -1,6 +1,7 @@
 import re
 
 import pytest
+from django.contrib import admin
 from django.core import mail
 
 from foyer.authentication.invitations import issue_invite_code
@@ -112,12 +113,25 @@ def test_active_membership_follows_address(member_client):
 
 
 @pytest.mark.parametrize("status", ["invited", "removed"])
-def test_no_console_page_reveals_address_of_inactive_member(tenant, status):
+def test_inactive_membership_keeps_old_address(tenant, status):
+    membership = MembershipFactory(status=status)
+
+    change_email(membership.user, NEW_EMAIL)
+
+    assert Membership.objects.get().email == membership.email
+
+
+@pytest.mark.parametrize("model", crawling.REGISTERED_MODELS)
+def test_no_console_search_reads_account_address(model):
+    assert "user__email" not in " ".join(admin.site.get_model_admin(model).search_fields)
+
+
+def test_no_console_page_reveals_address_of_inactive_member(tenant):
     rows = crawling.create_rows()
     users = {
         row.user for row in [*rows.values(), *Membership.objects.all()] if hasattr(row, "user")
     }
-    Membership.objects.update(status=status)
+    Membership.objects.update(status="invited")
     for user in users - {None}:
         change_email(user, f"{user.id}.{NEW_EMAIL}")
     client = create_console_client(MembershipFactory(role="admin").user)

@@ -36,6 +36,7 @@ def test_tenant_with_rows_of_every_model_is_deleted(tenant, run_command):
     assert not Tenant.objects.filter(id=tenant.id).exists()
 
 
+@pytest.mark.django_db(transaction=True)
 def test_stored_files_are_deleted(tenant, membership, media_root, run_command):
     crawling.create_rows()
     StoredImageFactory()

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CodeEntry } from '@/components/code/CodeEntry';
-import { EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
+import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { navigateBack } from '@/lib/navigation/navigation';
 import { useMembership } from '@/lib/session/hooks';
@@ -12,7 +12,8 @@ import { showErrorToast } from '@/lib/ui/toast';
 import { useConfirmEmailChangeMutation, useStartEmailChangeMutation } from '../api';
 import { EmailForm } from '../components/EmailForm';
 
-function CodeStep({ change, onResent, onAddressRefused }) {
+function CodeStep({ change, onResent, onAddressRefused, onCancel }) {
+  const { t } = useTranslation();
   const resend = useStartEmailChangeMutation();
   const confirmation = useConfirmEmailChangeMutation(change.changeId, onAddressRefused);
 
@@ -27,12 +28,24 @@ function CodeStep({ change, onResent, onAddressRefused }) {
   }
 
   return (
-    <CodeEntry
-      email={change.email}
-      verification={confirmation}
-      isResending={resend.isPending}
-      onResend={resendCode}
-    />
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          label={t('profile.email.useAnother')}
+          tone="plain"
+          size="small"
+          onPress={onCancel}
+        />
+      }
+    >
+      <CodeEntry
+        email={change.email}
+        verification={confirmation}
+        isResending={resend.isPending}
+        onResend={resendCode}
+      />
+    </Screen>
   );
 }
 
@@ -61,17 +74,25 @@ export function ChangeEmailScreen() {
     form.setError('email', { message: getErrorMessage(error) });
   }
 
-  function renderStep() {
-    if (!change) return <EmailForm form={form} onCodeSent={(response) => setChange(response)} />;
-    if (change.email === user.email) return <SuccessStep email={user.email} />;
-    return <CodeStep change={change} onResent={setChange} onAddressRefused={returnToForm} />;
+  if (change && change.email !== user.email) {
+    return (
+      <CodeStep
+        change={change}
+        onResent={setChange}
+        onAddressRefused={returnToForm}
+        onCancel={() => setChange(null)}
+      />
+    );
   }
-
   return (
     <Screen
       header={<ScreenHeader eyebrow={t('profile.eyebrow')} title={t('profile.email.title')} />}
     >
-      {renderStep()}
+      {change ? (
+        <SuccessStep email={user.email} />
+      ) : (
+        <EmailForm form={form} onCodeSent={(response) => setChange(response)} />
+      )}
     </Screen>
   );
 }
