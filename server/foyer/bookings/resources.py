@@ -15,6 +15,7 @@ from foyer.bookings.models import Booking, Closure, Resource
 from foyer.bookings.queries import list_current_resources
 from foyer.bookings.services import announce_move, cancel_bookings_as_admin
 from foyer.core.writes import Values, lock_row, save_values
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.modules import TargetType
 
@@ -44,6 +45,8 @@ def update_resource(resource_id: UUID, changes: Values, confirmed_digest: str = 
     cancel_conflicts(bookings, confirmed_digest)
     if resource.site_id != previous_site_id:
         announce_move(resource.bookings.all())
+    if "audience_group_ids" in changes:
+        publish_withdrawal(resource_id)
     publish_update(TargetType.RESOURCE, resource_id)
 
 
@@ -52,6 +55,7 @@ def delete_resource(resource_id: UUID) -> None:
     """Archive a resource that has ever been booked, and cancel its unfinished bookings."""
     resource = lock_row(Resource.objects.all(), resource_id)
     publish_update(TargetType.RESOURCE, resource_id)
+    publish_withdrawal(resource_id)
     if not resource.bookings.exists():
         resource.delete()
         return

@@ -5,6 +5,8 @@ from django.apps import apps
 
 from foyer.assets.services import update_asset
 from foyer.assets.tests.factories import AssetFactory
+from foyer.bookings.resources import delete_resource, update_resource
+from foyer.bookings.tests.factories import ResourceFactory
 from foyer.challenges.services import delete_challenge, update_challenge
 from foyer.challenges.tests.factories import ChallengeFactory
 from foyer.events.services.cancellation import delete_events
@@ -35,6 +37,7 @@ SERVICES = {
     FormFactory: (update_form, delete_form),
     MeetingFactory: (update_meeting, delete_meeting),
     PostFactory: (update_post, delete_post),
+    ResourceFactory: (update_resource, delete_resource),
 }
 
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from foyer.bookings.tests.factories import ResourceFactory
 from foyer.delivery.withdrawals.views import MAX_TARGET_COUNT
 from foyer.files.tests.factories import FileItemFactory, FolderFactory
 from foyer.forms.tests.factories import SubmissionFactory
@@ -18,10 +19,13 @@ def test_visible_article_is_not_withdrawn(member_client):
     assert not is_withdrawn(member_client, "article", ArticleFactory().id)
 
 
-def test_article_of_other_group_is_withdrawn(member_client):
-    article = ArticleFactory(audience_group_ids=[GroupFactory().id])
+@pytest.mark.parametrize(
+    ("target_type", "factory"), [("article", ArticleFactory), ("resource", ResourceFactory)]
+)
+def test_row_of_other_group_is_withdrawn(member_client, target_type, factory):
+    row = factory(audience_group_ids=[GroupFactory().id])
 
-    assert is_withdrawn(member_client, "article", article.id)
+    assert is_withdrawn(member_client, target_type, row.id)
 
 
 def test_missing_article_is_withdrawn(member_client):
