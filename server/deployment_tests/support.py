@@ -51,6 +51,10 @@ class Member:
     def put_rsvp(self, event, status):
         return self.send_request("PUT", f"/events/{event.id}/rsvp", json={"status": status})
 
+    def mute_kind(self, kind):
+        body = {"kind": kind, "isEnabled": False}
+        self.send_request("PUT", "/notifications/preferences", json=body).raise_for_status()
+
     def upload_file(self, content):
         return self.send_request("POST", "/uploads", files={"file": ("notes.txt", content)})
 

@@ -1,8 +1,9 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import cast
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 
 from foyer.assets import notifications
@@ -74,15 +75,21 @@ def delete_asset(asset_id: UUID) -> None:
     delete_row(asset)
 
 
+def build_due_filter(today: date) -> Q:
+    return Q(
+        is_due_notified=False,
+        due_back__lte=today + DUE_NOTIFICATION_PERIOD,
+        assignee__status=Membership.Status.ACTIVE,
+    )
+
+
 @transaction.atomic
 def notify_due_assets(tenant: Tenant) -> None:
     local_time = timezone.localtime(timezone=tenant.zone_info)
     if local_time.hour not in DUE_NOTIFICATION_HOURS:
         return
     due_assets = Asset.objects.select_for_update(of=["self"], skip_locked=True).filter(
-        is_due_notified=False,
-        due_back__lte=local_time.date() + DUE_NOTIFICATION_PERIOD,
-        assignee__status=Membership.Status.ACTIVE,
+        build_due_filter(local_time.date())
     )
     for asset in due_assets:
         notifications.notify_member(cast(UUID, asset.assignee_id), asset, notifications.ASSET_DUE)

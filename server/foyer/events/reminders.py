@@ -7,6 +7,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import DateTimeField, Exists, ExpressionWrapper, F, OuterRef, Q, QuerySet
+from django.db.models.lookups import LessThanOrEqual
 from django.utils import timezone
 
 from foyer.accounts.models import DeviceSession, User
@@ -53,16 +54,21 @@ def replace_scheduled_reminders(
     )
 
 
-def list_due_rsvps(now: datetime) -> QuerySet[Rsvp]:
-    return Rsvp.objects.alias(remind_at=REMIND_AT).filter(
-        Q(reminded_for=None) | ~Q(reminded_for=F("remind_at")),
+def build_due_filter(now: datetime) -> Q:
+    return Q(
+        LessThanOrEqual(REMIND_AT, now),
+        Q(reminded_for=None) | ~Q(reminded_for=REMIND_AT),
         status=RsvpStatus.GOING,
         event__cancelled_at=None,
         event__starts_at__gt=now,
         event__starts_at__lte=now + MAX_OFFSET,
         # A reminder time that had passed before the reply or the promotion is never due.
-        remind_at__range=(F("updated_at"), now),
+        updated_at__lte=REMIND_AT,
     )
+
+
+def list_due_rsvps(now: datetime) -> QuerySet[Rsvp]:
+    return Rsvp.objects.filter(build_due_filter(now))
 
 
 @transaction.atomic

@@ -23,6 +23,9 @@ SETTING_FIELDS = (
     "language",
     "enabled_modules",
     "shows_attendees",
+    "notification_retention_days",
+    "visit_retention_days",
+    "done_task_retention_days",
 )
 
 

@@ -1,7 +1,9 @@
 from collections.abc import Iterable
+from datetime import datetime
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
+from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -74,9 +76,13 @@ def update_post(
     publish_withdrawal(post_id)
 
 
+def build_due_filter(now: datetime) -> Q:
+    return Q(is_scheduled=True, published_at__lte=now)
+
+
 @transaction.atomic
 def announce_due_posts() -> None:
-    due_posts = Post.objects.filter(is_scheduled=True, published_at__lte=timezone.now())
+    due_posts = Post.objects.filter(build_due_filter(timezone.now()))
     for post in due_posts.select_for_update(no_key=True, skip_locked=True):
         announce_post(post)
 

@@ -4,6 +4,7 @@ from celery import shared_task
 from django.utils import timezone
 
 from foyer.privacy.queries import list_due_requests
+from foyer.privacy.retention import build_expiry_filters, delete_expired_rows
 from foyer.privacy.services import complete_deletion
 
 logger = logging.getLogger(__name__)
@@ -16,3 +17,9 @@ def complete_due_deletions() -> None:
             complete_deletion(request_id)
         except Exception:
             logger.exception("Deletion will be retried: request_id=%s", request_id)
+
+
+@shared_task
+def apply_retention() -> None:
+    for model, is_expired in build_expiry_filters(timezone.now()).items():
+        delete_expired_rows(model, is_expired)

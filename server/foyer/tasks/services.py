@@ -202,6 +202,9 @@ def withdraw_task(task_id: UUID) -> None:
     task.delete()
 
 
+def build_purge_filter(now: datetime) -> Q:
+    return Q(deleted_at__lt=now - DELETED_TASK_RETENTION) & ~IS_ASSIGNED
+
+
 def purge_deleted_tasks(tenant: Tenant) -> None:
-    deleted_tasks = Task.objects.filter(deleted_at__lt=timezone.now() - DELETED_TASK_RETENTION)
-    deleted_tasks.exclude(IS_ASSIGNED).delete()
+    Task.objects.filter(build_purge_filter(timezone.now())).delete()

@@ -15,11 +15,17 @@ def list_due_tenant_ids(model: type[TenantModel], is_due: Q) -> QuerySet[TenantM
     return model._base_manager.filter(is_due).order_by().values_list("tenant_id", flat=True)
 
 
-def run_for_each_tenant(
-    process_tenant: Callable[[Tenant], None], module: Module | None = None
+def run_for_due_tenants(
+    model: type[TenantModel],
+    is_due: Q,
+    process_tenant: Callable[[Tenant], None],
+    module: Module | None = None,
 ) -> None:
-    """Call `process_tenant` for every tenant that has `module`. One failure stops no other."""
-    tenants = Tenant.objects.all()
+    """Call `process_tenant` for each tenant that has `module` and a row that matches `is_due`.
+
+    One query finds them, so idle tenants cost nothing. One tenant's failure stops no other.
+    """
+    tenants = Tenant.objects.filter(id__in=list_due_tenant_ids(model, is_due))
     if module is not None:
         tenants = tenants.filter(enabled_modules__contains=[module])
     errors = []

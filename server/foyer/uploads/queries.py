@@ -27,5 +27,5 @@ def list_visible_uploads(membership: Membership, now: datetime) -> QuerySet[Uplo
     return Upload.objects.filter(is_sent | build_pending_filter(membership, now))
 
 
-def list_expired_uploads(now: datetime) -> QuerySet[Upload]:
-    return Upload.objects.filter(parent_id=None, created_at__lte=now - UNATTACHED_LIFETIME)
+def build_expired_filter(now: datetime) -> Q:
+    return Q(parent_id=None, created_at__lte=now - UNATTACHED_LIFETIME)

@@ -15,6 +15,7 @@ from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
 MEETING = {"title": "AGM", "starts_at": "2029-07-05T17:00:00Z", "site_name": "Hall"}
 EVENT = {**MEETING, "title": "Regatta", "ends_at": "2029-07-05T18:00:00Z"}
 ACTION_ITEM = {"text": "Sweep", "meeting_title": "AGM"}
+BOOKING = {"resource_name": "Desk", "starts_at": "2029-07-05T17:00:00Z"}
 ASSET = {"name": "Radio", "tag": "A-1"}
 VISIT = {"visitor_name": "Ida", "kiosk_name": "Reception"}
 START = "Thu 5 Jul, 18:00 · Hall"
@@ -51,11 +52,17 @@ STORED_EXAMPLES = [
     ("task_assigned", {"title": "Sweep"}, ("New task for you", "Sweep")),
     (
         "booking_cancelled",
-        {"resource_name": "Desk", "starts_at": "2029-07-05T17:00:00Z"},
+        BOOKING,
         (
             "Booking cancelled: Desk",
             "An administrator cancelled your booking for Thu 5 Jul, 18:00.",
         ),
+    ),
+    ("booking_created", BOOKING, ("Booked for you: Desk", "Thu 5 Jul, 18:00")),
+    (
+        "booking_moved",
+        {**BOOKING, "site_name": "Hall", "site_address": "1 Quay"},
+        ("Desk has moved", "Now at Hall, 1 Quay · Your booking is for Thu 5 Jul, 18:00."),
     ),
     ("post_published", {"title": "News", "excerpt": "We won."}, ("News", "We won.")),
     ("article_published", {"title": "Rules", "excerpt": "Be kind."}, ("Rules", "Be kind.")),
@@ -72,6 +79,8 @@ STORED_EXAMPLES = [
         {**ASSET, "due_back": "2029-07-05"},
         ("Remember to return: Radio", "A-1 · Due back Thursday 5 July"),
     ),
+    ("asset_due_changed", ASSET, ("Return date changed: Radio", "A-1 · No return date")),
+    ("asset_unassigned", ASSET, ("No longer assigned to you: Radio", "A-1")),
     ("visit_arrived", VISIT, ("Ida has arrived", "Checked in at Reception.")),
     (
         "visit_arrived",

@@ -213,7 +213,9 @@ async def test_socket_closes_after_authentication_timeout(monkeypatch):
 
 async def test_socket_closes_when_token_expires(monkeypatch, tokens, anonymous_socket):
     session_id = decode_token(tokens.access_token).device_session_id
-    claims = TokenClaims(session_id, expires_at=timezone.now() + timedelta(milliseconds=10))
+    claims = TokenClaims(
+        session_id, expires_at=timezone.now() + timedelta(milliseconds=10), user_id=None
+    )
     monkeypatch.setattr(consumers, "decode_token", lambda token: claims)
 
     await authenticate_socket(anonymous_socket, tokens)

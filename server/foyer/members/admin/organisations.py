@@ -50,6 +50,9 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
             "language",
             "enabled_modules",
             "shows_attendees",
+            "notification_retention_days",
+            "visit_retention_days",
+            "done_task_retention_days",
         ]
 
     @admin.display(description="Logo")

@@ -14,6 +14,15 @@ from foyer.tenants.master_key import generate_wrapped_data_key
 from foyer.tenants.modules import Module, list_module_keys
 
 HEX_COLOR_PATTERN = r"^#[0-9a-fA-F]{6}$"
+RETENTION_CHOICES = [
+    (None, "Never"),
+    (30, "After 30 days"),
+    (90, "After 90 days"),
+    (180, "After 180 days"),
+    (365, "After 1 year"),
+    (730, "After 2 years"),
+    (1825, "After 5 years"),
+]
 
 
 class Language(models.TextChoices):
@@ -30,6 +39,12 @@ def validate_time_zone(name: str) -> None:
 
 def build_logo_path(tenant: "Tenant", file_name: str) -> str:
     return f"logos/{uuid.uuid4()}.png"
+
+
+def define_retention_field(label: str, help_text: str) -> "models.Field[int | None, int | None]":
+    return models.PositiveSmallIntegerField(
+        label, choices=RETENTION_CHOICES, null=True, blank=True, default=None, help_text=help_text
+    )
 
 
 class Tenant(UuidModel):
@@ -52,6 +67,16 @@ class Tenant(UuidModel):
         "show who’s going",
         default=True,
         help_text="Members see first names with initials, and can hide their own.",
+    )
+    notification_retention_days = define_retention_field(
+        "delete notifications", "Older ones leave every member’s bell for good, read or not."
+    )
+    visit_retention_days = define_retention_field(
+        "delete visits",
+        "Older ones leave the visitor log for good. Export them first if you need to.",
+    )
+    done_task_retention_days = define_retention_field(
+        "delete done tasks", "Counted from when a task was done or removed. Open tasks always stay."
     )
     wrapped_data_key = models.TextField(default=generate_wrapped_data_key, editable=False)
 
