@@ -60,17 +60,20 @@ class ConfirmationMixin(ModelAdmin):
         if confirmed_digest and confirmed_digest != self.compute_selection_digest(rows):
             raise ConflictError("selection_changed", "The list has changed since. Select again.")
 
+    def list_protecting_rows(self, rows: Iterable[models.Model]) -> Iterable[models.Model]:
+        try:
+            # Unlike the admin's own collector, this one does not load every cascading row.
+            Collector(using=DEFAULT_DB_ALIAS).collect(list(rows))
+        except models.ProtectedError as error:
+            return error.protected_objects
+        except models.RestrictedError as error:
+            return error.restricted_objects
+        return []
+
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple:
         """Name only the selected rows: related rows can be private to a member."""
         self.require_confirmed_selection(request, objs)
-        protecting_rows: Iterable[models.Model] = []
-        try:
-            # Unlike the admin's own collector, this one does not load every cascading row.
-            Collector(using=DEFAULT_DB_ALIAS).collect(list(objs))
-        except models.ProtectedError as error:
-            protecting_rows = error.protected_objects
-        except models.RestrictedError as error:
-            protecting_rows = error.restricted_objects
+        protecting_rows = self.list_protecting_rows(objs)
         protecting_models = {capfirst(row._meta.verbose_name_plural) for row in protecting_rows}
         counts = {model_ngettext(self.opts, len(objs)): len(objs)}
         if not all(self.has_delete_permission(request, row) for row in objs):

@@ -102,7 +102,9 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
     membership_ids = list(memberships.values_list("id", flat=True))
     lock_memberships(membership_ids)
     rows = Membership.objects.filter(id__in=membership_ids)
-    rows.filter(status=Membership.Status.ACTIVE).update(has_left=True)
+    # Only these have history, sockets, or anything to release.
+    active_ids = list(rows.filter(status=Membership.Status.ACTIVE).values_list("id", flat=True))
+    Membership.objects.filter(id__in=active_ids).update(has_left=True)
     rows.update(
         status=Membership.Status.REMOVED,
         role=Membership.Role.MEMBER,
@@ -116,8 +118,8 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
     dependant_ids = list(guardianships.values_list("dependant_id", flat=True))
     guardianships.delete()
     # One call locks every membership before any event, which prevents a deadlock with an RSVP.
-    release_inaccessible_rows({*membership_ids, *dependant_ids})
-    close_member_sockets(membership_ids)
+    release_inaccessible_rows({*active_ids, *dependant_ids})
+    close_member_sockets(active_ids)
 
 
 @transaction.atomic

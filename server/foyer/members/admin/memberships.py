@@ -1,9 +1,10 @@
+from collections.abc import Iterable
 from functools import partial
 from typing import Any
 from uuid import UUID
 
 from django.contrib import admin, messages
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
@@ -128,6 +129,10 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
 
     def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
         return list_removal_effects(rows)
+
+    def list_protecting_rows(self, rows: Iterable[Model]) -> list[Model]:
+        """Removal deletes no membership row, so nothing can protect one."""
+        return []
 
     def delete_model(self, request: HttpRequest, obj: Membership) -> None:
         services.remove_membership(obj)
