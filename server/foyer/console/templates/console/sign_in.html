@@ -1,5 +1,5 @@
 {% extends "unfold/layouts/unauthenticated.html" %}
-{% load unfold %}
+{% load static unfold %}
 
 {% block title %}{{ title }} | {{ site_title }}{% endblock %}
 
@@ -24,4 +24,5 @@
       <a class="console-link" href="{% url 'admin:login' %}{% querystring %}">Get a new code or use another address</a>
     {% endif %}
   </form>
+  <script type="module" src="{% static 'console/submit_once.js' %}"></script>
 {% endblock %}
