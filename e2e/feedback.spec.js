@@ -1,4 +1,5 @@
 import { API_URL } from './support/addresses';
+import { signInToConsole } from './support/console';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
 import { attachFile, PHOTO_PATH } from './support/forms';
 
@@ -27,11 +28,26 @@ test('acceptance 12: App problem or idea is stored with channel app_maker', asyn
 });
 
 test('feedback to the organisation reaches its administrator by e-mail', async ({ page, demo }) => {
-  const { callApi } = await demo.openApp('alex', '/feedback?message=The%20showers%20are%20cold.');
+  const { callApi } = await demo.openApp('alex', '/feedback');
+  await page.getByLabel('Message').fill('The showers are cold.');
 
   await getButton(page, 'Send to my organisation').click();
 
   await getVisibleText(page, 'Thank you').waitFor();
   const [email] = await callApi('GET', `/dev/mailbox?to=${encodeURIComponent(demo.emails.lena)}`);
   expect(email.body).toContain('The showers are cold.');
+});
+
+test('an answer from the console opens from the bell', async ({ page, demo }) => {
+  const { callApi } = await demo.signInByApi('tomas');
+  const { id } = await callApi('POST', '/feedback', { channel: 'organisation', message: 'Hello' });
+  await signInToConsole(page, demo.emails.lena, `/admin/feedback/feedback/${id}/change/`);
+  await page.getByLabel('Answer').fill('Welcome aboard.');
+  await page.locator('[name="_save"]').click();
+  await page.getByText('was changed successfully').waitFor();
+  await demo.openApp('tomas', '/notifications');
+
+  await getVisibleText(page, 'Your feedback has an answer').click();
+
+  await expect(getVisibleText(page, '“Welcome aboard.”')).toBeVisible();
 });

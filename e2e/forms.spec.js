@@ -1,3 +1,4 @@
+import { API_URL } from './support/addresses';
 import { signInToConsole } from './support/console';
 import { expect, getButton, getVisibleText, setConnected, test } from './support/fixtures';
 import {
@@ -5,6 +6,7 @@ import {
   buildDocument,
   fillDamageReport,
   fillExpenseClaim,
+  getConsoleSubmissionPath,
   openForm,
   PHOTO_PATH,
   SUBMIT_URL,
@@ -153,4 +155,57 @@ test('a question added in the console comes last in the form', async ({ page, de
   const { callApi } = await demo.signInByApi('tomas');
   const { results } = await callApi('GET', '/forms');
   expect(results[0].fields[4].label).toBe('Who was on board?');
+});
+
+test('a refused attachment is scrolled into view with its reason', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openForm(page, demo, 'Damage report');
+  await fillDamageReport(page);
+  await attachFile(page, 'Choose photo', PHOTO_PATH);
+  await getVisibleText(page, 'Remove').waitFor();
+  const json = { code: 'file_too_large', detail: '' };
+  await page.route(UPLOAD_URL, (route) => route.fulfill({ status: 413, json }));
+
+  await getButton(page, 'Submit').click();
+
+  await expect(getVisibleText(page, 'Files can be up to 20 MB.')).toBeInViewport();
+});
+
+test.describe('at the workplace', () => {
+  test.use({ organisations: 'workplace' });
+
+  async function decideClaim(consolePage, path, decisionLabel, note) {
+    await consolePage.goto(API_URL + path);
+    await consolePage.getByLabel(decisionLabel).check();
+    await consolePage.getByLabel('Note').fill(note);
+    await consolePage.locator('[name="_save"]').click();
+    await consolePage.getByText('was changed successfully').waitFor();
+  }
+
+  test('a claim is sent back, corrected and approved', async ({ page, context, demo }) => {
+    const member = await openForm(page, demo, 'Expense claim', 'alex');
+    await page.getByLabel('What was it for?').fill('Taxi');
+    await page.getByLabel('Amount in pounds').fill('42.5');
+    await attachFile(page, 'Choose file', buildDocument());
+    await getVisibleText(page, 'Remove').waitFor();
+    await page.getByRole('checkbox', { name: 'I paid for this myself' }).click();
+    await getButton(page, 'Submit').click();
+    await getVisibleText(page, 'Awaiting a decision').waitFor();
+    const path = getConsoleSubmissionPath(page);
+    const consolePage = await context.newPage();
+    await signInToConsole(consolePage, demo.emails.alex, path);
+
+    await decideClaim(consolePage, path, 'Send back', 'The receipt says 24.50.');
+    await expect(getVisibleText(page, '“The receipt says 24.50.”')).toBeVisible();
+    await getButton(page, 'Correct and send again').click();
+    await expect(page.getByLabel('Amount in pounds')).toHaveValue('42.50');
+    await page.getByLabel('Amount in pounds').fill('24.50');
+    await getButton(page, 'Send again').click();
+    await getVisibleText(page, 'Awaiting a decision').waitFor();
+    await decideClaim(consolePage, path, 'Approve', '');
+
+    await expect(getVisibleText(page, 'Approved')).toBeVisible();
+    const [answers] = await listStoredAnswers(member);
+    expect(answers).toMatchObject({ amount: '24.50', receipt: { name: 'Receipt Müller.pdf' } });
+  });
 });

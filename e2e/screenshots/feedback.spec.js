@@ -1,7 +1,9 @@
 import { API_URL } from '../support/addresses';
+import { signInToConsole } from '../support/console';
+import { captureConsolePage } from '../support/consoleScreenshots';
 import { getButton, getVisibleText, setConnected, test } from '../support/fixtures';
 import { attachFile, PHOTO_PATH } from '../support/forms';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureStates } from '../support/screenshots';
 
 const MESSAGE = 'Issue with RRC-0142, Club radio:\nThe battery no longer holds its charge.';
 
@@ -21,4 +23,20 @@ test('feedback', async ({ page, demo }) => {
   await getButton(page, 'Send to the app maker').click();
   await getVisibleText(page, 'Thank you').waitFor();
   await captureScreen(page, 'feedback-sent');
+});
+
+test('feedback answers', async ({ page, demo }) => {
+  await demo.openApp('alex', '/feedback/sent');
+  await getVisibleText(page, 'Answered').click();
+  await getVisibleText(page, 'You wrote').waitFor();
+  await captureScreen(page, 'feedback-answer');
+  await getButton(page, 'Back').click();
+  await captureStates(page, 'feedback-list', {
+    apiPath: '/feedback',
+    empty: { text: 'Nothing sent yet' },
+  });
+  await signInToConsole(page, demo.emails.lena, '/admin/feedback/feedback/');
+  await page.getByRole('link', { name: /The showers/ }).click();
+  await page.getByLabel('Answer').waitFor();
+  await captureConsolePage(page, 'feedback');
 });

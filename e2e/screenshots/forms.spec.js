@@ -1,9 +1,13 @@
+import { API_URL } from '../support/addresses';
 import { signInToConsole } from '../support/console';
+import { captureConsolePage } from '../support/consoleScreenshots';
 import { getButton, getVisibleText, setConnected, test } from '../support/fixtures';
 import {
   fillDamageReport,
   fillExpenseClaim,
+  getConsoleSubmissionPath,
   openForm,
+  openReturnedClaim,
   SUBMIT_URL,
   UPLOAD_URL,
 } from '../support/forms';
@@ -107,16 +111,34 @@ test('no submissions', async ({ page, demo }) => {
   await captureScreen(page, 'submissions-empty');
 });
 
-test('form console', async ({ page, demo }) => {
-  const capturePage = (name) =>
-    page.screenshot({ path: `screenshots/console-${name}.png`, fullPage: true });
-  await page.setViewportSize({ width: 1280, height: 1300 });
-  await signInToConsole(page, demo.emails.lena, '/admin/forms/form/');
-  await page.getByRole('link', { name: 'Damage report' }).click();
-  await page.getByText('Add another Question').waitFor();
-  await capturePage('form');
-  await page.getByRole('link', { name: 'Submissions' }).first().click();
-  await page.locator('#result_list').getByRole('link', { name: 'Damage report' }).click();
-  await page.getByRole('link', { name: 'Bow.jpg' }).waitFor();
-  await capturePage('submission');
+test.describe('decisions', () => {
+  test.use({ organisations: 'workplace' });
+
+  test('question formats', async ({ page, demo }) => {
+    await openForm(page, demo, 'Equipment request', 'alex');
+    await page.getByRole('checkbox', { name: 'Monitor' }).click();
+    await page.getByRole('checkbox', { name: 'Headset' }).click();
+    await captureScreen(page, 'form-formats');
+  });
+
+  test('correction', async ({ page, demo }) => {
+    await openReturnedClaim(page, demo);
+    await captureScreen(page, 'submission-sent-back');
+    await getButton(page, 'Correct and send again').click();
+    await getButton(page, 'Send again').waitFor();
+    await captureScreen(page, 'form-correction');
+    await getButton(page, 'Send again').click();
+    await getVisibleText(page, 'Version 1').waitFor();
+    await captureScreen(page, 'submission-pending');
+
+    await signInToConsole(page, demo.emails.alex, getConsoleSubmissionPath(page));
+    await page.locator('summary', { hasText: 'Sent back' }).click();
+    await captureConsolePage(page, 'submission');
+    await page.goto(`${API_URL}/admin/forms/submission/`);
+    await captureConsolePage(page, 'submissions');
+    await page.goto(`${API_URL}/admin/forms/form/`);
+    await page.getByRole('link', { name: 'Equipment request' }).click();
+    await page.getByText('Add another Question').waitFor();
+    await captureConsolePage(page, 'form');
+  });
 });

@@ -40,3 +40,16 @@ export async function fillExpenseClaim(page) {
   await attachFile(page, 'Take photo', PHOTO_PATH);
   await page.getByRole('button', { name: 'Remove icon.png' }).waitFor();
 }
+
+/** Opens the workplace's claim that was sent back, in the app. */
+export async function openReturnedClaim(page, demo) {
+  await demo.openApp('alex', '/forms');
+  await getVisibleText(page, 'My submissions').click();
+  await getVisibleText(page, 'Sent back').click();
+  await getVisibleText(page, 'Correct and send again').waitFor();
+}
+
+/** Returns the console path of the submission that `page` shows in the app. */
+export function getConsoleSubmissionPath(page) {
+  return `/admin/forms/submission/${new URL(page.url()).pathname.split('/').pop()}/change/`;
+}

@@ -1,16 +1,28 @@
-from functools import cache
+from datetime import datetime, timedelta
+from functools import cache, partial
 from io import BytesIO
 from typing import Any
 
 from PIL import Image, ImageDraw
 
 from dev.demo.organisations import DemoOrganisation
-from foyer.forms.models import FieldKind, Form, FormField
-from foyer.forms.services import submit_form
+from foyer.forms.answers import assign_answers
+from foyer.forms.models import (
+    KIND_BY_FORMAT,
+    Decision,
+    FieldFormat,
+    FieldKind,
+    Form,
+    FormField,
+    Submission,
+)
+from foyer.tenants.models import Membership
 from foyer.uploads.services import create_upload
 
-# Each field is (key, label, kind, required, *options).
-FORMS: dict[str, tuple[str, list[tuple[Any, ...]]]] = {
+# The description and fields by title. A field is (key, label, kind or format, required, *options).
+FormDefinitions = dict[str, tuple[str, list[tuple[Any, ...]]]]
+
+CLUB_FORMS: FormDefinitions = {
     "Damage report": (
         "",
         [
@@ -44,10 +56,39 @@ FORMS: dict[str, tuple[str, list[tuple[Any, ...]]]] = {
         [
             ("day", "Date of the incident", FieldKind.DATE, True),
             ("type", "What kind?", FieldKind.CHOICE, True, "Capsize", "Collision", "Near miss"),
-            ("details", "What happened?", FieldKind.TEXT, True),
+            ("details", "What happened?", FieldFormat.LONG_TEXT, True),
             ("injured", "How many people were hurt?", FieldKind.NUMBER, True),
             ("photo", "Photo of the scene", FieldKind.PHOTO, False),
             ("statement", "Witness statement", FieldKind.DOCUMENT, False),
+        ],
+    ),
+}
+WORKPLACE_FORMS: FormDefinitions = {
+    "Expense claim": (
+        "Approved claims are paid with your next salary.",
+        [
+            ("purpose", "What was it for?", FieldKind.TEXT, True),
+            ("amount", "Amount in pounds", FieldFormat.AMOUNT, True),
+            ("day", "Date of purchase", FieldKind.DATE, False),
+            ("receipt", "Receipt", FieldKind.DOCUMENT, False),
+            ("is_own_money", "I paid for this myself", FieldFormat.CHECKBOX, True),
+        ],
+    ),
+    "Equipment request": (
+        "For your desk in the studio or at home.",
+        [
+            (
+                "items",
+                "What do you need?",
+                FieldFormat.MULTIPLE,
+                True,
+                "Monitor",
+                "Keyboard",
+                "Headset",
+                "Chair",
+            ),
+            ("reason", "How will it help?", FieldFormat.LONG_TEXT, True),
+            ("is_for_home", "It’s for working at home", FieldFormat.CHECKBOX, False),
         ],
     ),
 }
@@ -67,42 +108,99 @@ def draw_damaged_hull() -> bytes:
     return output.getvalue()
 
 
-def create_form(title: str) -> Form:
-    description, fields = FORMS[title]
-    form = Form.objects.create(title=title, description=description)
-    FormField.objects.bulk_create(
-        FormField(
-            form=form,
-            key=key,
-            label=label,
-            kind=kind,
-            required=required,
-            options=options,
-            position=position,
+def create_forms(definitions: FormDefinitions, **values: Any) -> list[Form]:
+    forms = []
+    for title, (description, fields) in definitions.items():
+        form = Form.objects.create(title=title, description=description, **values)
+        FormField.objects.bulk_create(
+            FormField(
+                form=form,
+                key=key,
+                label=label,
+                kind=KIND_BY_FORMAT.get(field_type, field_type),
+                format=field_type if field_type in KIND_BY_FORMAT else "",
+                required=required,
+                options=options,
+                position=position,
+            )
+            for position, (key, label, field_type, required, *options) in enumerate(fields)
         )
-        for position, (key, label, kind, required, *options) in enumerate(fields)
+        forms.append(form)
+    return forms
+
+
+def seed_submission(
+    membership: Membership, form: Form, submitted_at: datetime, **answers: Any
+) -> Submission:
+    submission = Submission(
+        membership=membership,
+        form=form,
+        form_title=form.title,
+        submitted_at=submitted_at,
+        decision=Decision.PENDING if form.requires_decision else "",
     )
-    return form
+    assign_answers(submission, list(form.fields.all()), answers)
+    submission.save()
+    return submission
 
 
-def seed_forms(organisation: DemoOrganisation) -> None:
-    forms = {title: create_form(title) for title in FORMS}
+def seed_decision(
+    submission: Submission, reviewer: Membership, decision: Decision, note: str = ""
+) -> None:
+    submission.decision, submission.decision_note = decision, note
+    submission.decided_by = reviewer
+    submission.decided_at = submission.submitted_at + timedelta(hours=14)
+    submission.save()
 
-    def seed_submission(account_key: str, title: str, day_offset: int, **answers: Any) -> None:
-        submission = submit_form(organisation.accounts[account_key], forms[title].id, answers)
-        submission.submitted_at = organisation.get_local_time(day_offset, "19:20")
-        submission.save(update_fields=["submitted_at"])
 
-    photo = create_upload(organisation.accounts["alex"], BytesIO(draw_damaged_hull()), "Bow.jpg")
+def seed_club_forms(organisation: DemoOrganisation) -> None:
+    damage_report, expense_claim, kit_order, _ = create_forms(CLUB_FORMS)
+    alex, priya = organisation.accounts["alex"], organisation.accounts["priya"]
+    get_time = partial(organisation.get_local_time, clock_time="19:20")
+    photo = create_upload(alex, BytesIO(draw_damaged_hull()), "Bow.jpg")
     seed_submission(
-        "alex",
-        "Damage report",
-        -3,
+        alex,
+        damage_report,
+        get_time(-3),
         boat="Kingfisher",
-        day=organisation.get_local_time(-3, "09:00").date(),
+        day=get_time(-3).date(),
         usable="Not sure",
         photo=photo.id,
     )
-    seed_submission("alex", "Kit order", -12, item="Splash jacket", size="M", quantity=1)
-    seed_submission("priya", "Kit order", -5, item="Hoodie", size="S", quantity=2, initials="PN")
-    seed_submission("priya", "Expense claim", -2, purpose="Fuel for the launch", amount=42.8)
+    seed_submission(alex, kit_order, get_time(-12), item="Splash jacket", size="M", quantity=1)
+    seed_submission(
+        priya, kit_order, get_time(-5), item="Hoodie", size="S", quantity=2, initials="PN"
+    )
+    seed_submission(priya, expense_claim, get_time(-2), purpose="Fuel for the launch", amount=42.8)
+
+
+def seed_workplace_forms(organisation: DemoOrganisation) -> None:
+    alex = organisation.accounts["alex"]
+    manager, colleague, *_ = organisation.background_members
+    expense_claim, equipment_request = create_forms(
+        WORKPLACE_FORMS, requires_decision=True, reviewer_ids=[alex.id]
+    )
+    get_time = partial(organisation.get_local_time, clock_time="19:12")
+
+    def seed_claim(member: Membership, day_offset: int, purpose: str, amount: str) -> Submission:
+        submitted_at = get_time(day_offset)
+        answers = {"purpose": purpose, "amount": amount, "day": submitted_at.date()}
+        return seed_submission(member, expense_claim, submitted_at, is_own_money=True, **answers)
+
+    seed_decision(seed_claim(alex, -16, "Paper samples", "18.99"), manager, Decision.APPROVED)
+    train_claim = seed_claim(alex, -2, "Train to the client workshop", "42.50")
+    seed_decision(train_claim, manager, Decision.SENT_BACK, "Please add the receipt for the train.")
+    seed_claim(colleague, -1, "Lunch for the pitch team", "64.20")
+    seed_submission(
+        colleague,
+        equipment_request,
+        get_time(-3),
+        items=["Monitor", "Headset"],
+        reason="I work at home two days a week, and check layouts on a 13-inch laptop.",
+        is_for_home=True,
+    )
+
+
+def seed_forms(organisation: DemoOrganisation) -> None:
+    seeders = {"club": seed_club_forms, "workplace": seed_workplace_forms}
+    seeders[organisation.key](organisation)

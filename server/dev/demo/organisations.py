@@ -51,7 +51,17 @@ ORGANISATION_PROFILES = {
     "workplace": OrganisationProfile(
         "Northgate Studio",
         "#4338CA",
-        ["events", "tasks", "news", "bookings", "visits", "assets", "knowledge", "challenges"],
+        [
+            "events",
+            "tasks",
+            "news",
+            "bookings",
+            "visits",
+            "assets",
+            "knowledge",
+            "forms",
+            "challenges",
+        ],
         ["Design", "Leads"],
     ),
     "choir": OrganisationProfile(

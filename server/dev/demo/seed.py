@@ -6,6 +6,7 @@ from dev.demo.assets import seed_assets
 from dev.demo.bookings import seed_bookings
 from dev.demo.challenges import seed_challenges
 from dev.demo.events import seed_events
+from dev.demo.feedback import seed_feedback
 from dev.demo.files import seed_files
 from dev.demo.forms import seed_forms
 from dev.demo.knowledge import seed_knowledge
@@ -45,6 +46,7 @@ def seed_content(organisation: DemoOrganisation) -> None:
     for module, seed_module in MODULE_SEEDERS.items():
         if organisation.tenant.has_module(module):
             seed_module(organisation)
+    seed_feedback(organisation)
     seed_notifications(organisation)
 
 

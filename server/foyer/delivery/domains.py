@@ -16,10 +16,12 @@ from foyer.challenges import notifications as challenges
 from foyer.challenges.queries import list_visible_challenges
 from foyer.events import notifications as events
 from foyer.events.queries import list_visible_events
+from foyer.feedback import notifications as feedback
+from foyer.feedback.queries import list_visible_feedback
 from foyer.files import notifications as files
 from foyer.files.queries import list_visible_files
 from foyer.forms import notifications as forms
-from foyer.forms.queries import list_visible_forms
+from foyer.forms.queries import list_own_submissions, list_visible_forms
 from foyer.knowledge import notifications as knowledge
 from foyer.knowledge.queries import list_visible_articles
 from foyer.meetings import notifications as meetings
@@ -90,6 +92,15 @@ DOMAINS: dict[str, Domain] = {
         files, lambda member, now: list_visible_files(member), {"name": "name"}
     ),
     TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member), TITLE_FIELDS),
+    TargetType.SUBMISSION: Domain(
+        forms,
+        lambda member, now: list_own_submissions(member),
+        {"title": "form_title"},
+        is_personal=True,
+    ),
+    TargetType.FEEDBACK: Domain(
+        feedback, lambda member, now: list_visible_feedback(member), {}, is_personal=True
+    ),
     TargetType.ASSET: Domain(
         assets,
         lambda member, now: list_visible_assets(member),

@@ -12,6 +12,7 @@ from foyer.delivery.locks import SendLock, try_lock
 from foyer.delivery.mail import NOTIFICATION_MAIL
 from foyer.delivery.retries import schedule_retry
 from foyer.feedback.mail import FEEDBACK_MAIL
+from foyer.forms.mail import SUBMISSION_MAIL
 from foyer.mail.errors import get_refusal_status, is_permanent_refusal
 from foyer.mail.models import OutgoingMail
 from foyer.mail.services import TEXT_MAIL
@@ -21,7 +22,8 @@ from foyer.tenants.scope import activate_tenant
 logger = logging.getLogger(__name__)
 
 MAIL_KINDS = {
-    kind.name: kind for kind in (FEEDBACK_MAIL, INVITATION_MAIL, NOTIFICATION_MAIL, TEXT_MAIL)
+    kind.name: kind
+    for kind in (FEEDBACK_MAIL, INVITATION_MAIL, NOTIFICATION_MAIL, SUBMISSION_MAIL, TEXT_MAIL)
 }
 
 

@@ -1,8 +1,9 @@
+from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
-from django.db.models import QuerySet
+from django.db.models import F, OuterRef, QuerySet
 from django.http import HttpRequest, StreamingHttpResponse
 from django.shortcuts import get_object_or_404
 from django.template.defaultfilters import linebreaksbr
@@ -13,24 +14,29 @@ from django.utils.text import Truncator
 from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
 from foyer.console.exports import ExportColumns, ExportMixin
 from foyer.console.permissions import ReadOnlyMixin
-from foyer.feedback import queries
+from foyer.core.writes import Values
+from foyer.feedback import queries, services
+from foyer.feedback.admin_forms import FeedbackReplyForm
 from foyer.feedback.models import AppMakerFeedback, Feedback
 from foyer.feedback.responses import build_screenshot_download
+from foyer.tenants.models import Membership
 
 EXCERPT_LENGTH = 100
 
 
-class BaseFeedbackAdmin(ReadOnlyMixin, ExportMixin):
-    """The table is not scoped, so each subclass overrides `get_queryset`."""
+class BaseFeedbackAdmin(ExportMixin):
+    """The table is not scoped, so each subclass overrides `get_queryset`.
+
+    It annotates `sender_name` and `sender_email`.
+    """
 
     fields = ["get_sender", "created_at", "render_message", "render_screenshot"]
     list_display = ["get_excerpt", "get_sender", "created_at"]
-    list_select_related = ["user"]
     ordering = ["-created_at", "-id"]
 
     @admin.display(description="From")
-    def get_sender(self, feedback: Feedback) -> str:
-        return f"{feedback.user} ({feedback.user.email})"
+    def get_sender(self, feedback: Any) -> str:
+        return f"{feedback.sender_name} ({feedback.sender_email})"
 
     @admin.display(description="Message")
     def get_excerpt(self, feedback: Feedback) -> str:
@@ -58,8 +64,8 @@ class BaseFeedbackAdmin(ReadOnlyMixin, ExportMixin):
 
         return [
             ("Sent", lambda feedback: feedback.created_at),
-            ("From", lambda feedback: str(feedback.user)),
-            ("E-mail", lambda feedback: feedback.user.email),
+            ("From", lambda feedback: feedback.sender_name),
+            ("E-mail", lambda feedback: feedback.sender_email),
             ("Message", lambda feedback: feedback.message),
             ("Screenshot", get_screenshot_url),
             *self.export_columns,
@@ -83,13 +89,44 @@ class BaseFeedbackAdmin(ReadOnlyMixin, ExportMixin):
 @admin.register(Feedback)
 class OrganisationFeedbackAdmin(BaseFeedbackAdmin, TenantModelAdmin):
     module = None
+    form = FeedbackReplyForm
+    readonly_fields = BaseFeedbackAdmin.fields
+    fields = [*BaseFeedbackAdmin.fields, "reply", "is_handled"]
+    list_display = [*BaseFeedbackAdmin.list_display, "get_status"]
+    list_filter = ["is_handled"]
+    actions = ["mark_handled", *ExportMixin.actions]
+    export_columns = [
+        ("Answer", lambda feedback: feedback.reply),
+        ("Handled", lambda feedback: feedback.is_handled),
+    ]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Feedback]:
-        return queries.list_organisation_feedback()
+        sender = Membership.objects.filter(user_id=OuterRef("user_id"))
+        return queries.list_organisation_feedback().annotate(
+            sender_name=sender.values("name"), sender_email=sender.values("email")
+        )
+
+    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    @admin.display(description="Status", ordering="is_handled")
+    def get_status(self, feedback: Feedback) -> str:
+        if feedback.is_handled:
+            return "Handled"
+        return "Answered" if feedback.replied_at else "Open"
+
+    @admin.action(description="Mark selected as handled", permissions=["change"])
+    def mark_handled(self, request: HttpRequest, feedback: QuerySet[Feedback]) -> None:
+        for feedback_id in feedback.order_by("id").values_list("id", flat=True):
+            services.update_feedback(feedback_id, {"is_handled": True})
+        self.message_user(request, "Marked as handled.")
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        services.update_feedback(row_id, {**changes, "reply": options["reply"]})
 
 
 @admin.register(AppMakerFeedback)
-class AppMakerFeedbackAdmin(BaseFeedbackAdmin, OperatorModelAdmin):
+class AppMakerFeedbackAdmin(ReadOnlyMixin, BaseFeedbackAdmin, OperatorModelAdmin):
     fields = [*BaseFeedbackAdmin.fields, "app_version", "platform"]
     list_display = [*BaseFeedbackAdmin.list_display, "app_version", "platform"]
     export_columns = [
@@ -98,4 +135,6 @@ class AppMakerFeedbackAdmin(BaseFeedbackAdmin, OperatorModelAdmin):
     ]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[AppMakerFeedback]:
-        return queries.list_app_maker_feedback()
+        return queries.list_app_maker_feedback().annotate(
+            sender_name=F("user__display_name"), sender_email=F("user__email")
+        )

@@ -1,4 +1,6 @@
+from django.conf import settings
 from django.core.mail import EmailMessage
+from django.urls import reverse
 
 from foyer.feedback.models import Feedback
 from foyer.feedback.queries import list_organisation_feedback
@@ -7,21 +9,21 @@ from foyer.mail.kinds import MailKind, MailParameters
 from foyer.storage.images import IMAGE_MIME_TYPE
 from foyer.storage.services import read_file
 from foyer.tenants.models import Membership
+from foyer.tenants.queries import list_active_administrators
 
 
 def build_feedback_email(feedback: Feedback) -> EmailMessage:
-    administrators = Membership.objects.filter(
-        role=Membership.Role.ADMIN, status=Membership.Status.ACTIVE
-    )
+    sender = Membership.objects.get(user_id=feedback.user_id)
+    url = settings.PUBLIC_URL + reverse("admin:feedback_feedback_change", args=[feedback.id])
     email = EmailMessage(
-        subject=f"{feedback.tenant}: feedback from {feedback.user}",
+        subject=f"{feedback.tenant}: feedback from {sender}",
         body=(
-            f"{feedback.user} ({feedback.user.email}) wrote:\n\n"
+            f"{sender} ({sender.email}) wrote:\n\n"
             f"{feedback.message}\n\n"
-            "Reply to this e-mail to answer them.\n"
+            f"Reply to this e-mail, or write an answer that they read in the app:\n{url}\n"
         ),
-        to=list(administrators.values_list("user__email", flat=True)),
-        reply_to=[feedback.user.email],
+        to=list(list_active_administrators().values_list("email", flat=True)),
+        reply_to=[sender.email],
     )
     if feedback.screenshot_key:
         content = read_file(feedback.get_cipher(), feedback.screenshot_key)

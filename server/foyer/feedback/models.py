@@ -8,6 +8,8 @@ from foyer.core.models import UuidModel
 from foyer.tenants.encryption import decrypt_bytes, encrypt_bytes, load_cipher
 from foyer.tenants.models import Tenant
 
+MESSAGE_MAX_LENGTH = 5000
+
 
 class FeedbackChannel(models.TextChoices):
     ORGANISATION = "organisation"
@@ -25,6 +27,10 @@ class Feedback(UuidModel):
     app_version = models.CharField(max_length=100, blank=True)
     platform = models.CharField(max_length=100, blank=True)
     created_at = models.DateTimeField("sent", default=timezone.now)
+    # Empty until an administrator answers.
+    encrypted_reply = models.BinaryField(default=b"")
+    replied_at = models.DateTimeField(null=True, editable=False)
+    is_handled = models.BooleanField("handled", default=False)
 
     class Meta:
         verbose_name_plural = "feedback"
@@ -40,10 +46,10 @@ class Feedback(UuidModel):
         ]
 
     def __str__(self) -> str:
-        return f"Feedback from {self.user}"
+        return f"Feedback of {timezone.localtime(self.created_at):%d %b %Y}"
 
     def get_cipher(self) -> AESGCM:
-        """Return the cipher of the message and the screenshot."""
+        """Return the cipher of the message, the reply and the screenshot."""
         return load_cipher(self.tenant_id)
 
     @property
@@ -53,6 +59,16 @@ class Feedback(UuidModel):
     @message.setter
     def message(self, text: str) -> None:
         self.encrypted_message = encrypt_bytes(self.get_cipher(), text.encode())
+
+    @property
+    def reply(self) -> str:
+        if not self.encrypted_reply:
+            return ""
+        return decrypt_bytes(self.get_cipher(), bytes(self.encrypted_reply)).decode()
+
+    @reply.setter
+    def reply(self, text: str) -> None:
+        self.encrypted_reply = encrypt_bytes(self.get_cipher(), text.encode()) if text else b""
 
 
 class AppMakerFeedback(Feedback):

@@ -20,6 +20,11 @@ def list_own_feedback(membership: Membership) -> QuerySet[Feedback]:
     return Feedback.objects.filter(has_recipient, user=membership.get_user())
 
 
+def list_visible_feedback(membership: Membership) -> QuerySet[Feedback]:
+    """Return what the member sent to this organisation, which can answer it."""
+    return list_organisation_feedback().filter(user__memberships=membership)
+
+
 def list_user_feedback(user: User) -> QuerySet[Feedback]:
     """Return all that the user sent, oldest first. Neither this nor `message` needs a scope."""
     return Feedback.objects.filter(user=user).order_by("created_at")

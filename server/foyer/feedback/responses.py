@@ -4,7 +4,7 @@ from uuid import UUID
 from django.conf import settings
 from django.http import Http404, StreamingHttpResponse
 
-from foyer.core.responses import ApiStruct
+from foyer.core.responses import ApiStruct, Page
 from foyer.feedback.models import Feedback, FeedbackChannel
 from foyer.storage.downloads import build_download_response
 from foyer.storage.images import IMAGE_MIME_TYPE
@@ -20,6 +20,13 @@ class FeedbackResponse(ApiStruct):
     screenshot_url: str | None
     app_version: str
     created_at: datetime
+    reply: str
+    replied_at: datetime | None
+    is_handled: bool
+
+
+class FeedbackPage(Page):
+    results: list[FeedbackResponse]
 
 
 def build_feedback_response(feedback: Feedback) -> FeedbackResponse:
@@ -32,6 +39,9 @@ def build_feedback_response(feedback: Feedback) -> FeedbackResponse:
         screenshot_url=screenshot_url if feedback.screenshot_key else None,
         app_version=feedback.app_version,
         created_at=feedback.created_at,
+        reply=feedback.reply,
+        replied_at=feedback.replied_at,
+        is_handled=feedback.is_handled,
     )
 
 

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
@@ -9,19 +10,31 @@ from django.template.loader import render_to_string
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
-from foyer.console.admin_forms import NotifyMembersForm
-from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
+from foyer.console.base import TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect
-from foyer.console.exports import ExportColumns
+from foyer.console.exports import ExportColumns, ExportMixin
 from foyer.core.writes import Values
 from foyer.forms import services
-from foyer.forms.admin_forms import FormFieldForm
-from foyer.forms.exports import build_answer_columns
-from foyer.forms.models import MAX_FIELD_COUNT, Form, FormField, Submission
+from foyer.forms.admin_forms import DecisionForm, FormFieldForm, FormSettingsForm
+from foyer.forms.exports import DECISION_COLUMNS, build_answer_columns, parse_answer
+from foyer.forms.models import (
+    MAX_FIELD_COUNT,
+    OPEN_DECISIONS,
+    Form,
+    FormField,
+    Submission,
+    SubmissionContent,
+    SubmissionVersion,
+)
+from foyer.forms.submissions import decide_submission, delete_submission
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.uploads.queries import list_attached_uploads
 from foyer.uploads.responses import build_upload_download
+
+
+def list_answer_rows(version: SubmissionContent) -> list[tuple[dict[str, str], Any]]:
+    return [(question, parse_answer(question, version.answers)) for question in version.questions]
 
 
 class FormFieldInline(TenantTabularInline):
@@ -37,8 +50,16 @@ class FormFieldInline(TenantTabularInline):
 @admin.register(Form)
 class FormAdmin(TenantModelAdmin):
     module = Module.FORMS
-    form = NotifyMembersForm
-    fields = ["title", "description", "audience_group_ids", "is_open", "notify_members"]
+    form = FormSettingsForm
+    fields = [
+        "title",
+        "description",
+        "audience_group_ids",
+        "is_open",
+        "requires_decision",
+        "reviewer_ids",
+        "notify_members",
+    ]
     inlines = [FormFieldInline]
     list_display = ["title", "is_open", "render_submissions_link"]
     list_filter = ["is_open"]
@@ -68,24 +89,61 @@ class FormAdmin(TenantModelAdmin):
 
 
 @admin.register(Submission)
-class SubmissionAdmin(ReadOnlyExportAdmin):
+class SubmissionAdmin(ExportMixin, TenantModelAdmin):
     module = Module.FORMS
-    fields = ["form_title", "get_member_name", "submitted_at", "render_answers"]
-    list_display = ["form_title", "get_member_name", "submitted_at"]
-    list_filter = ["form"]
-    list_select_related = ["membership__user"]
-    search_fields = ["form_title", "membership__name", "membership__user__email"]
+    form = DecisionForm
+    readonly_fields = [
+        "get_member_name",
+        "submitted_at",
+        "render_answers",
+        "render_earlier_versions",
+        "get_reviewer_name",
+        "decided_at",
+    ]
+    list_display = ["form_title", "get_member_name", "submitted_at", "decision"]
+    list_filter = ["decision", "form"]
+    list_select_related = ["membership", "decided_by"]
+    search_fields = ["form_title", "membership__name", "membership__email"]
     ordering = ["-submitted_at", "-id"]
+    row_date_attribute = "submitted_at"
+
+    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return super().has_change_permission(request) and (obj is None or obj.decision != "")
+
+    def get_fieldsets(self, request: HttpRequest, obj: Any = None) -> Any:
+        answer_fields = ["get_member_name", "submitted_at", "render_answers"]
+        if obj and obj.earlier_versions.exists():
+            answer_fields.append("render_earlier_versions")
+        if obj and not obj.decision:
+            return [(None, {"fields": answer_fields})]
+        decision_fields = ["decision", "decision_note", "expected_revision"]
+        if obj and obj.decided_at:
+            decision_fields += ["get_reviewer_name", "decided_at"]
+        return [(None, {"fields": answer_fields}), (None, {"fields": decision_fields})]
+
+    def describe_row(self, row: Any) -> str:
+        return f"{row.membership}: {super().describe_row(row)}"
 
     @admin.display(description="Member")
     def get_member_name(self, submission: Submission) -> str:
         return str(submission.membership)
 
+    @admin.display(description="Decided by")
+    def get_reviewer_name(self, submission: Submission) -> str:
+        return str(submission.decided_by or "A former administrator")
+
     @admin.display(description="Answers")
     def render_answers(self, submission: Submission) -> str:
-        answers = submission.answers
-        rows = [(question, answers.get(question["key"])) for question in submission.questions]
-        return render_to_string("forms/answers.html", {"rows": rows})
+        return render_to_string("forms/answers.html", {"rows": list_answer_rows(submission)})
+
+    @admin.display(description="Earlier versions")
+    def render_earlier_versions(self, submission: Submission) -> str:
+        versions = submission.earlier_versions.select_related("decided_by")
+        context = {"versions": [(version, list_answer_rows(version)) for version in versions]}
+        return render_to_string("forms/earlier_versions.html", context)
 
     def get_export_columns(self, request: HttpRequest, queryset: QuerySet) -> ExportColumns:
         return [
@@ -94,7 +152,24 @@ class SubmissionAdmin(ReadOnlyExportAdmin):
             ("E-mail", lambda submission: submission.membership.email),
             ("Submitted", lambda submission: submission.submitted_at),
             *build_answer_columns(queryset),
+            *(DECISION_COLUMNS if queryset.exclude(decision="").exists() else []),
         ]
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        decide_submission(actor, row_id, changes, options["expected_revision"])
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        versions = SubmissionVersion.objects.filter(submission__in=rows)
+        attachments = list_attached_uploads().filter(parent_id__in=rows.values("id"))
+        undecided_submissions = rows.filter(decision__in=OPEN_DECISIONS)
+        return [
+            Effect("Earlier versions that are deleted too", versions, "submitted_at"),
+            Effect("Attachments that are deleted too", attachments),
+            Effect("Undecided submissions, whose senders are told", undecided_submissions),
+        ]
+
+    def delete_model(self, request: HttpRequest, obj: Submission) -> None:
+        delete_submission(obj.id)
 
     def get_urls(self) -> list[URLPattern]:
         view = self.admin_site.admin_view(self.download_attachment)

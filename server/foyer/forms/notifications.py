@@ -1,13 +1,39 @@
 from django.utils.translation import gettext as _
 
-from foyer.forms.models import Form
-from foyer.notifications.kinds import Message, NotificationKind, Parameters, PreferenceGroup
-from foyer.notifications.services import notify_members
+from foyer.forms.models import Decision, Form, Submission
+from foyer.notifications.kinds import (
+    Message,
+    NotificationKind,
+    Parameters,
+    PreferenceGroup,
+    RecipientRule,
+)
+from foyer.notifications.services import notify_individually, notify_members
+from foyer.tenants.formatting import Formatter
 from foyer.tenants.modules import TargetType
 
 
 class FormParameters(Parameters, frozen=True):
     title: str
+
+
+class SubmissionParameters(Parameters, frozen=True):
+    title: str
+    decision: Decision
+
+
+def render_decided(submission: SubmissionParameters, formatter: Formatter) -> Message:
+    title, body = {
+        Decision.APPROVED: (_("Approved: %(form)s"), _("Your submission was approved.")),
+        Decision.DECLINED: (_("Declined: %(form)s"), _("Your submission was declined.")),
+        Decision.SENT_BACK: (_("Sent back: %(form)s"), _("Please correct it and send it again.")),
+    }[submission.decision]
+    return Message(title % {"form": submission.title}, body)
+
+
+def render_deleted(submission: FormParameters, formatter: Formatter) -> Message:
+    title = _("Deleted: %(form)s") % {"form": submission.title}
+    return Message(title, _("An administrator deleted your submission without deciding on it."))
 
 
 FORM_PUBLISHED = NotificationKind(
@@ -17,8 +43,37 @@ FORM_PUBLISHED = NotificationKind(
     parameters_type=FormParameters,
     render=lambda form, formatter: Message(form.title, _("A form is ready for you to fill in.")),
 )
+SUBMISSION_DECIDED = NotificationKind(
+    name="submission_decided",
+    target_type=TargetType.SUBMISSION,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=SubmissionParameters,
+    render=render_decided,
+    is_urgent=True,
+    recipient_rule=RecipientRule.MEMBER,
+)
+SUBMISSION_DELETED = NotificationKind(
+    name="submission_deleted",
+    target_type=TargetType.SUBMISSION,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=FormParameters,
+    render=render_deleted,
+    is_urgent=True,
+    recipient_rule=RecipientRule.MEMBER,
+    is_cancellation=True,
+)
 
 
 def notify_form_published(form: Form) -> None:
     members = form.list_audience_memberships()
     notify_members(members, FORM_PUBLISHED, form.id, FormParameters(form.title))
+
+
+def notify_submission_decided(submission: Submission) -> None:
+    parameters = SubmissionParameters(submission.form_title, Decision(submission.decision))
+    notify_individually(SUBMISSION_DECIDED, {submission.membership_id: (submission.id, parameters)})
+
+
+def notify_submission_deleted(submission: Submission) -> None:
+    parameters = FormParameters(submission.form_title)
+    notify_individually(SUBMISSION_DELETED, {submission.membership_id: (submission.id, parameters)})

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
-from foyer.forms.models import Form, FormField, Submission
+from foyer.forms.models import Decision, Form, FormField, Submission
 from foyer.tenants.models import Membership, build_audience_filter
 
 
@@ -28,4 +28,17 @@ def list_own_submissions(membership: Membership) -> QuerySet[Submission]:
 
 
 def list_submission_summaries(membership: Membership) -> QuerySet[Submission]:
-    return list_own_submissions(membership).only("form", "form_title", "status", "submitted_at")
+    return list_own_submissions(membership).only(
+        "form", "form_title", "status", "submitted_at", "decision"
+    )
+
+
+def list_correction_forms(membership: Membership, submission: Submission) -> QuerySet[Form]:
+    """Return the submission's form if the member may still correct it, even once it is closed."""
+    return Form.objects.filter(build_audience_filter(membership)).filter(submissions=submission)
+
+
+def find_correction_form(membership: Membership, submission: Submission) -> Form | None:
+    if submission.decision != Decision.SENT_BACK:
+        return None
+    return list_correction_forms(membership, submission).only("title", "description").first()

@@ -1,10 +1,20 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from msgspec.structs import asdict
 
 from foyer.core.responses import ApiStruct, Page
-from foyer.forms.models import FieldKind, Form, FormField, Submission, SubmissionStatus
+from foyer.forms.models import (
+    Decision,
+    FieldFormat,
+    FieldKind,
+    Form,
+    FormField,
+    Submission,
+    SubmissionContent,
+    SubmissionStatus,
+)
 from foyer.forms.versions import compute_form_version
 from foyer.uploads.responses import UploadResponse, build_upload_response
 
@@ -13,6 +23,7 @@ class QuestionResponse(ApiStruct):
     key: str
     label: str
     kind: FieldKind
+    format: FieldFormat | None
 
 
 class FormFieldResponse(QuestionResponse):
@@ -38,16 +49,36 @@ class SubmissionSummary(ApiStruct):
     form_title: str
     status: SubmissionStatus
     submitted_at: datetime
+    decision: Decision | None
 
 
 class SubmissionPage(Page):
     results: list[SubmissionSummary]
 
 
-class SubmissionResponse(SubmissionSummary):
+class SubmissionVersionResponse(ApiStruct):
+    """`decision` is null when the form asks for none."""
+
+    submitted_at: datetime
     questions: list[QuestionResponse]
-    answers: dict[str, str | float | UploadResponse]
+    answers: dict[str, str | float | bool | list[str] | UploadResponse]
     attachment_urls: list[str]
+    decision: Decision | None
+    decision_note: str
+    decided_by_name: str | None
+    decided_at: datetime | None
+
+
+class SubmissionResponse(SubmissionVersionResponse):
+    """`correctionForm` is set while the submission is sent back and can be corrected."""
+
+    id: UUID
+    form_id: UUID | None
+    form_title: str
+    status: SubmissionStatus
+    revision: int
+    earlier_versions: list[SubmissionVersionResponse]
+    correction_form: FormResponse | None
 
 
 def build_field_response(field: FormField) -> FormFieldResponse:
@@ -55,6 +86,7 @@ def build_field_response(field: FormField) -> FormFieldResponse:
         key=field.key,
         label=field.label,
         kind=FieldKind(field.kind),
+        format=FieldFormat(field.format) if field.format else None,
         required=field.required,
         options=field.options,
     )
@@ -77,18 +109,36 @@ def build_submission_summary(submission: Submission) -> SubmissionSummary:
         form_title=submission.form_title,
         status=SubmissionStatus(submission.status),
         submitted_at=submission.submitted_at,
+        decision=Decision(submission.decision) if submission.decision else None,
     )
 
 
-def build_submission_response(submission: Submission) -> SubmissionResponse:
+def build_version_response(version: SubmissionContent) -> SubmissionVersionResponse:
     attachments = {
         key: build_upload_response(value)
-        for key, value in submission.answers.items()
+        for key, value in version.answers.items()
         if isinstance(value, dict)
     }
-    return SubmissionResponse(
-        **asdict(build_submission_summary(submission)),
-        questions=[QuestionResponse(**question) for question in submission.questions],
-        answers=submission.answers | attachments,
+    return SubmissionVersionResponse(
+        submitted_at=version.submitted_at,
+        questions=[QuestionResponse(**{"format": None, **item}) for item in version.questions],
+        answers=version.answers | attachments,
         attachment_urls=[attachment.url for attachment in attachments.values()],
+        decision=Decision(version.decision) if version.decision else None,
+        decision_note=version.decision_note,
+        decided_by_name=version.decided_by.name if version.decided_by else None,
+        decided_at=version.decided_at,
+    )
+
+
+def build_submission_response(
+    submission: Submission,
+    earlier_versions: Iterable[SubmissionContent],
+    correction_form: FormResponse | None,
+) -> SubmissionResponse:
+    return SubmissionResponse(
+        **asdict(build_submission_summary(submission)) | asdict(build_version_response(submission)),
+        revision=submission.revision,
+        earlier_versions=list(map(build_version_response, earlier_versions)),
+        correction_form=correction_form,
     )

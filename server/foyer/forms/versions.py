@@ -20,6 +20,7 @@ def compute_form_version(fields: Iterable[FormField]) -> str:
             "kind": field.kind,
             "required": field.required,
             "options": field.options,
+            **({"format": field.format} if field.format else {}),
         }
         for field in sorted(fields, key=lambda field: field.key)
     ]

@@ -7,7 +7,8 @@ from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.validation import validate_body
-from foyer.forms import queries, services
+from foyer.forms import queries
+from foyer.forms.models import Submission
 from foyer.forms.responses import (
     FormPage,
     FormResponse,
@@ -18,8 +19,19 @@ from foyer.forms.responses import (
     build_submission_summary,
 )
 from foyer.forms.serializers import SubmissionSerializer
+from foyer.forms.submissions import submit_form
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
+
+
+def describe_submission(membership: Membership, submission: Submission) -> SubmissionResponse:
+    form = queries.find_correction_form(membership, submission)
+    return build_submission_response(
+        submission,
+        submission.earlier_versions.select_related("decided_by"),
+        build_form_response(form, list(form.fields.all())) if form else None,
+    )
 
 
 class FormListView(TenantView):
@@ -51,10 +63,14 @@ class FormSubmissionView(TenantView):
         operation_id="submitForm", request=SubmissionSerializer, responses={201: SubmissionResponse}
     )
     def post(self, request: Request, id: UUID) -> Response:
-        """Answer 409 `form_changed` or `upload_expired`. `fieldErrors` is keyed by field key."""
+        """Create a submission, or correct one. `fieldErrors` is keyed by field key.
+
+        Answer 409 `form_changed`, `upload_expired` or `already_submitted`, or 429
+        `submission_limit_reached`.
+        """
         body = validate_body(request, SubmissionSerializer)
-        submission = services.submit_form(self.membership, id, **body)
-        return Response(build_submission_response(submission), 201)
+        submission = submit_form(self.membership, id, **body)
+        return Response(describe_submission(self.membership, submission), 201)
 
 
 class SubmissionListView(TenantView):
@@ -75,5 +91,6 @@ class SubmissionDetailView(TenantView):
 
     @extend_schema(operation_id="getSubmission", responses=SubmissionResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        submission = get_object_or_404(queries.list_own_submissions(self.membership), id=id)
-        return Response(build_submission_response(submission))
+        submissions = queries.list_own_submissions(self.membership).select_related("decided_by")
+        submission = get_object_or_404(submissions, id=id)
+        return Response(describe_submission(self.membership, submission))

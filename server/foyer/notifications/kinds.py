@@ -61,7 +61,7 @@ class NotificationKind(Generic[ParametersT]):
     ios_category: str = ""
 
     @property
-    def module(self) -> Module:
+    def module(self) -> Module | None:
         return MODULE_BY_TARGET_TYPE[self.target_type]
 
 

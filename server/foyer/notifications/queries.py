@@ -20,7 +20,7 @@ def list_module_notifications(enabled_modules: Collection[str]) -> QuerySet[Noti
     disabled_types = [
         target_type
         for target_type, module in MODULE_BY_TARGET_TYPE.items()
-        if module not in enabled_modules
+        if module and module not in enabled_modules
     ]
     records = NotificationRecord.objects.all()
     if not disabled_types:

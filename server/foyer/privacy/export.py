@@ -82,6 +82,7 @@ def export_feedback(archive: ZipStream, feedback: Feedback) -> dict[str, Any]:
         "sent_to": feedback.tenant.name if feedback.tenant else "The app maker",
         "sent_at": feedback.created_at,
         "message": feedback.message,
+        "reply": feedback.reply,
         "app_version": feedback.app_version,
         "platform": feedback.platform,
         "screenshot": screenshot_path,

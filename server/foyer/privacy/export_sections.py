@@ -7,7 +7,7 @@ from foyer.assets.models import Asset, AssetAssignment
 from foyer.bookings.models import Booking
 from foyer.challenges.models import ChallengeEntry, ChallengeParticipant
 from foyer.events.models import DutyClaim, Rsvp
-from foyer.forms.models import Submission
+from foyer.forms.models import Submission, SubmissionVersion
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind
@@ -26,6 +26,8 @@ class ExportSection:
         rows = self.model.objects.filter(**{self.membership_field: membership})
         return list(rows.values(*self.columns))
 
+
+VERSION_COLUMNS = ("questions", "answers", "submitted_at", "decision", "decision_note")
 
 EXPORT_SECTIONS = {
     "guardians": ExportSection(Guardianship, ("guardian__name",), "dependant"),
@@ -56,8 +58,9 @@ EXPORT_SECTIONS = {
     ),
     "bookings": ExportSection(Booking, ("resource__name", "starts_at", "ends_at", "status")),
     "posts_read": ExportSection(PostRead, ("post__title", "read_at")),
-    "form_submissions": ExportSection(
-        Submission, ("form_title", "questions", "answers", "submitted_at")
+    "form_submissions": ExportSection(Submission, ("form_title", *VERSION_COLUMNS)),
+    "earlier_form_submissions": ExportSection(
+        SubmissionVersion, ("submission__form_title", *VERSION_COLUMNS), "submission__membership"
     ),
     "assets": ExportSection(Asset, ("tag", "name", "condition", "due_back"), "assignee"),
     "asset_history": ExportSection(

@@ -28,13 +28,16 @@ class TargetType(models.TextChoices):
     ARTICLE = "article"
     FILE = "file"
     FORM = "form"
+    SUBMISSION = "submission"
     ASSET = "asset"
     VISIT = "visit"
     SITE = "site"
     CHALLENGE = "challenge"
+    FEEDBACK = "feedback"
 
 
-MODULE_BY_TARGET_TYPE = {
+# None is for what cannot be switched off.
+MODULE_BY_TARGET_TYPE: dict[TargetType, Module | None] = {
     TargetType.EVENT: Module.EVENTS,
     TargetType.MEETING: Module.MEETINGS,
     TargetType.TASK: Module.TASKS,
@@ -44,10 +47,12 @@ MODULE_BY_TARGET_TYPE = {
     TargetType.ARTICLE: Module.KNOWLEDGE,
     TargetType.FILE: Module.FILES,
     TargetType.FORM: Module.FORMS,
+    TargetType.SUBMISSION: Module.FORMS,
     TargetType.ASSET: Module.ASSETS,
     TargetType.VISIT: Module.VISITS,
     TargetType.SITE: Module.LOCATIONS,
     TargetType.CHALLENGE: Module.CHALLENGES,
+    TargetType.FEEDBACK: None,
 }
 
 

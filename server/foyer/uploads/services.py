@@ -1,5 +1,6 @@
 import mimetypes
 from collections.abc import Mapping
+from datetime import timedelta
 from io import SEEK_END
 from pathlib import PurePosixPath
 from typing import IO
@@ -7,11 +8,11 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet, Sum
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
-from foyer.core.errors import ConflictError, PayloadTooLargeError
+from foyer.core.errors import ConflictError, PayloadTooLargeError, RateLimitError
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
 from foyer.storage.images import DOCUMENT_SIZE_LIMIT, IMAGE_MIME_TYPE, normalize_image
 from foyer.storage.services import delete_files, delete_files_on_commit, save_file
@@ -20,6 +21,7 @@ from foyer.tenants.models import Membership
 from foyer.uploads.models import MAX_UPLOAD_BYTES, Upload
 from foyer.uploads.queries import build_pending_filter
 
+MAX_DAILY_UPLOAD_BYTES = 500 * 1024 * 1024
 PHOTO_MIME_TYPES = {
     "image/gif",
     "image/heic",
@@ -49,9 +51,19 @@ def normalize_file(content: IO[bytes], file_name: str) -> tuple[IO[bytes], str, 
     return image.content, f"{PurePosixPath(name).stem}.jpg", IMAGE_MIME_TYPE
 
 
+def enforce_daily_limit(membership: Membership, added_bytes: int) -> None:
+    recent_uploads = membership.uploads.filter(created_at__gt=timezone.now() - timedelta(days=1))
+    stored_bytes = recent_uploads.aggregate(total=Sum("size_bytes", default=0))["total"]
+    if stored_bytes + added_bytes > MAX_DAILY_UPLOAD_BYTES:
+        detail = _("You’ve uploaded a lot today. Try again tomorrow.")
+        raise RateLimitError("upload_limit_reached", detail)
+
+
 def create_upload(membership: Membership, content: IO[bytes], file_name: str) -> Upload:
-    if content.seek(0, SEEK_END) > MAX_UPLOAD_BYTES:
+    content_bytes = content.seek(0, SEEK_END)
+    if content_bytes > MAX_UPLOAD_BYTES:
         raise FileTooLargeError
+    enforce_daily_limit(membership, content_bytes)
     stored_content, name, mime_type = normalize_file(content, file_name)
     size_bytes = stored_content.seek(0, SEEK_END)
     storage_key = save_file(get_tenant_cipher(), stored_content)
@@ -74,10 +86,11 @@ def attach_uploads(
     """Attach the member's pending uploads to `parent_id`, in the caller's transaction.
 
     `upload_ids` and the result are keyed by request field. An id that is expired, unknown,
-    already attached or another member's raises `upload_expired`, which names its field.
+    attached elsewhere or another member's raises `upload_expired`, which names its field.
     """
+    is_kept = Q(membership=membership, parent_id=parent_id)
     uploads = (
-        Upload.objects.filter(build_pending_filter(membership, timezone.now()))
+        Upload.objects.filter(build_pending_filter(membership, timezone.now()) | is_kept)
         .select_for_update()
         .order_by("id")
         .in_bulk(upload_ids.values())

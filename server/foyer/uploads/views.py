@@ -39,7 +39,8 @@ class UploadListView(TenantView):
         """Store a file of up to 20 MB; answer 413 `file_too_large` above that.
 
         A photo becomes an upright JPEG without metadata. An upload that no submission or
-        feedback uses expires after seven days.
+        feedback uses expires after seven days. Past 500 MB in 24 hours, answer 429
+        `upload_limit_reached`.
         """
         check_content_length(request)
         body = validate_body(request, UploadSerializer)

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 
-import { LocalAttachment } from './LocalAttachment';
+import { Attachment } from './Attachment';
 import { useAttachmentPicker } from './useAttachmentPicker';
 import { Button, Field, Text } from '../ui';
 import { getOutlineClasses } from '../ui/Field';
@@ -73,7 +73,7 @@ export function AttachmentField({ kind, pickerId, label, isOptional, error, valu
       <View className={getOutlineClasses({ hasError: errorMessage })}>
         <View className="gap-2 p-2.5">
           {value ? (
-            <LocalAttachment attachment={value}>
+            <Attachment attachment={value}>
               <Button
                 label={t('common.remove')}
                 accessibilityLabel={t('forms.attachments.remove', { name: value.name })}
@@ -81,7 +81,7 @@ export function AttachmentField({ kind, pickerId, label, isOptional, error, valu
                 size="small"
                 onPress={() => onChange(null)}
               />
-            </LocalAttachment>
+            </Attachment>
           ) : (
             <View className="flex-row flex-wrap gap-2">
               {listSourceNames(kind, picker.isCameraDenied).map((name) => (

@@ -1,6 +1,7 @@
 export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
+export { CheckboxRow } from './CheckboxRow';
 export { ChipGroup } from './ChipGroup';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';

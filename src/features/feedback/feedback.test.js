@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildAccount } from '../../../dev/fixtures/account';
+import { generateId } from '../../../dev/fixtures/ids';
+import { buildPage } from '../../../dev/fixtures/pages';
 import { buildPickedFile, buildUploadReply, getUploadUrl } from '../../../dev/fixtures/uploads';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
@@ -9,10 +11,27 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, typeAnswer } from '../../../dev/testing/renderForm';
 
 const MESSAGE = 'The showers are cold.';
+const APP_MAKER_CHOICE = 'App problem or idea (to the app maker)';
 const SEND_LABEL = 'Send to my organisation';
 
+function buildFeedback(overrides) {
+  return {
+    id: generateId(),
+    tenantId: null,
+    channel: 'organisation',
+    message: MESSAGE,
+    screenshotUrl: null,
+    appVersion: '',
+    createdAt: '2025-01-10T12:00:00Z',
+    reply: '',
+    repliedAt: null,
+    isHandled: false,
+    ...overrides,
+  };
+}
+
 function buildFeedbackReply({ body }) {
-  return { tenantId: null, appVersion: '', createdAt: '2025-01-10T12:00:00Z', ...body };
+  return buildFeedback(body);
 }
 
 async function writeFeedback(reply = buildFeedbackReply) {
@@ -47,7 +66,7 @@ it('sends the message and screenshot to the organisation', async () => {
 it('says that the organisation does not read feedback to the app maker', async () => {
   await writeFeedback();
 
-  fireEvent.press(screen.getByText('App problem or idea (to the app maker)'));
+  fireEvent.press(screen.getByText(APP_MAKER_CHOICE));
 
   expect(await screen.findByText(/Riverside Rowing Club sees none of it/)).toBeOnTheScreen();
 });
@@ -118,6 +137,52 @@ it('prefills ?message= without replacing other unsent text', async () => {
   await typeAnswer('Message', 'RRC-0142 has a flat battery.');
 
   expect(await reopenFeedback()).toHaveDisplayValue(MESSAGE);
+});
+
+it('forgets a channel that was selected without a message', async () => {
+  renderApp({ url: '/feedback' });
+  fireEvent.press(await screen.findByText(APP_MAKER_CHOICE));
+
+  await reopenFeedback();
+
+  expect(screen.getByRole('button', { name: SEND_LABEL })).toBeOnTheScreen();
+});
+
+describe('?channel=organisation, with unsent text for the app maker', () => {
+  beforeEach(async () => {
+    await writeFeedback();
+    fireEvent.press(screen.getByText(APP_MAKER_CHOICE));
+    await reopenFeedback('/feedback?channel=organisation');
+  });
+
+  it('addresses the organisation', () => {
+    expect(screen.getByRole('button', { name: SEND_LABEL })).toBeOnTheScreen();
+  });
+
+  it('starts empty', () => {
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+});
+
+it('flags a message that is only the prefilled text', async () => {
+  renderApp({ url: '/feedback?message=RRC-0142' });
+
+  await pressButton(SEND_LABEL);
+
+  expect(screen.getByText('Add a few words about what’s wrong.')).toBeOnTheScreen();
+});
+
+it('shows the answer of the organisation', async () => {
+  const feedback = buildFeedback({ reply: 'Fixed.', repliedAt: '2025-01-11T12:00:00Z' });
+  renderApp({
+    url: '/feedback',
+    replies: { 'GET /feedback': buildPage([feedback]), 'GET /feedback/{id}': feedback },
+  });
+  fireEvent.press(await screen.findByText('Your messages'));
+
+  fireEvent.press(await screen.findByText(MESSAGE));
+
+  expect(await screen.findByText('“Fixed.”')).toBeOnTheScreen();
 });
 
 describe('when the draft cannot be stored', () => {

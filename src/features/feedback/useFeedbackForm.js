@@ -1,15 +1,19 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { readFeedbackDrafts, writeFeedbackDrafts } from '@/lib/drafts/feedbackDrafts';
+import { hasInput, readFeedbackDrafts, writeFeedbackDrafts } from '@/lib/drafts/feedbackDrafts';
 import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
+
+const ORGANISATION_DRAFT_KEY = 'channel=organisation';
 
 /**
  * The feedback form, stored as it is edited so that leaving the screen loses nothing. There is
  * one draft per `prefilledMessage`, so reporting an asset does not replace other unsent text.
+ * `isForOrganisation` has a draft of its own too, so it never readdresses text for the app maker.
  */
-export function useFeedbackForm(prefilledMessage) {
+export function useFeedbackForm({ prefilledMessage, isForOrganisation }) {
+  const draftKey = isForOrganisation ? ORGANISATION_DRAFT_KEY : prefilledMessage;
   const { storage } = useMembership();
   const { crashReporter, fileStore, generateUuid } = useServices();
   const draftsRef = useRef(new Map());
@@ -24,7 +28,9 @@ export function useFeedbackForm(prefilledMessage) {
       setHasReadError(true);
     }
     const initialValues = { channel: 'organisation', message: prefilledMessage, screenshot: null };
-    return draftsRef.current.get(prefilledMessage)?.values ?? initialValues;
+    const values = draftsRef.current.get(draftKey)?.values;
+    if (!values || !hasInput(values, prefilledMessage)) return initialValues;
+    return isForOrganisation ? { ...values, channel: 'organisation' } : values;
   }
 
   async function writeDrafts() {
@@ -44,12 +50,12 @@ export function useFeedbackForm(prefilledMessage) {
    */
   function saveValues(values) {
     const drafts = draftsRef.current;
-    const previous = drafts.get(prefilledMessage);
+    const previous = drafts.get(draftKey);
     if (JSON.stringify(previous?.values) === JSON.stringify(values)) return previous.id;
 
     const id = generateUuid();
-    if (values) drafts.set(prefilledMessage, { id, values: { ...values } });
-    else drafts.delete(prefilledMessage);
+    if (values) drafts.set(draftKey, { id, values: { ...values } });
+    else drafts.delete(draftKey);
     writeDrafts();
     const previousPath = previous?.values.screenshot?.path;
     if (previousPath && previousPath !== values?.screenshot?.path) {

@@ -21,6 +21,7 @@ export function OutboxRuntime() {
   const announceResult = useEffectEvent((draft, isSent) => {
     const { tenantId, form, submissionId } = draft;
     session.updates.emit({ tenantId, type: 'form', id: form.id });
+    session.updates.emit({ tenantId, type: 'submission', id: null });
     const isOnScreen = pathname.endsWith(submissionId) || (!isSent && pathname.endsWith(form.id));
     if (isOnScreen) return;
     const isActiveTenant = tenantId === session.store.getState().activeTenantId;

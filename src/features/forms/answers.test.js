@@ -1,11 +1,12 @@
 import { setLocaleSource } from '@/lib/locale/locale';
 
-import { formatAnswer, getInputKey, validateInputs } from './answers';
+import { buildInputs, formatAnswer, getInputKey, validateInputs } from './answers';
 import { describeFieldChange, listOrphanedAnswers } from './formChanges';
 import { buildField, buildForm } from '../../../dev/fixtures/forms';
 import { createLocaleSource } from '../../../dev/services/localeSource';
 
 const choiceField = buildField('Size', 'choice', { options: ['S', 'M'] });
+const amountField = buildField('Amount', 'number', { format: 'amount' });
 
 function buildDraft(field, input) {
   return { form: buildForm([field]), inputs: { [getInputKey(field)]: input } };
@@ -52,4 +53,37 @@ it('lists a text answer as orphaned when its field becomes a photo', () => {
   const { answers } = listOrphanedAnswers(draft, buildForm([buildField('Boat', 'photo')]));
 
   expect(answers).toEqual({ boat: 'Heron' });
+});
+
+it.each([
+  ['42.5', '42.50'],
+  ['0.07', '0.07'],
+  ['1,234', '1234.00'],
+  ['999999999999.99', '999999999999.99'],
+  ['1.005', undefined],
+  ['1000000000000', undefined],
+])('parses the amount %p as %p', (text, expected) => {
+  const { answers } = validateInputs([amountField], buildDraft(amountField, text).inputs);
+
+  expect(answers.amount).toBe(expected);
+});
+
+it('formats an amount with two decimals', () => {
+  expect(formatAnswer(amountField, '1234.50')).toBe('1,234.50');
+});
+
+it('drops a removed option from several choices', () => {
+  const field = { ...choiceField, format: 'multiple' };
+
+  const { answers } = validateInputs([field], buildDraft(field, ['XL', 'M']).inputs);
+
+  expect(answers).toEqual({ size: ['M'] });
+});
+
+it.each(['en-GB', 'de-DE', 'fr-FR'])('converts answers to inputs and back in %s', (languageTag) => {
+  setLocaleSource(createLocaleSource(languageTag));
+  const questions = [amountField, buildField('Weight', 'number'), buildField('Count', 'number')];
+  const answers = { amount: '1234.50', weight: -1.234, count: 0 };
+
+  expect(validateInputs(questions, buildInputs({ questions, answers })).answers).toEqual(answers);
 });

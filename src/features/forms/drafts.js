@@ -1,14 +1,19 @@
+import { buildInputs } from './answers';
+
 /**
  * @typedef {object} Draft
  * @property {string} id
  * @property {string} membershipId
  * @property {string} tenantId
  * @property {import('./api').Form} form The form as it was when started or last submitted.
- * @property {object} inputs By `getInputKey`. An uploaded Attachment also has its `url`.
+ * @property {object} inputs By `getInputKey`. An uploaded Attachment also has its `url`;
+ *   one that was kept from the corrected submission has no `path`.
  * @property {object} [answers] By field key; set by Submit.
  * @property {'editing' | 'waiting' | 'failed'} status The outbox sends only 'waiting' drafts.
- * @property {string} submissionId The server stores one submission per id. Each edit renews it,
- *   so that a correction is not dropped as a repeat of a request whose response was lost.
+ * @property {string} submissionId The server stores one submission per id.
+ * @property {number} [revision] Rises with each Submit, so that the server tells a correction from
+ *   a repeat of a request whose response was lost. A draft without one counts as revision 1.
+ * @property {object} [review] The decision that sent the submission back, if this corrects one.
  * @property {number} attemptCount Failed attempts since Submit or Retry.
  * @property {string | null} errorCode
  * @property {Record<string, string>} fieldErrors Why the last send was refused, by field key.
@@ -21,6 +26,34 @@ export const QUEUED_STATE = {
   errorCode: null,
   fieldErrors: {},
 };
+
+/** Returns an empty draft of `form`. */
+export function buildDraft({ membershipId, tenant }, form, generateUuid) {
+  return {
+    ...QUEUED_STATE,
+    status: 'editing',
+    id: generateUuid(),
+    submissionId: generateUuid(),
+    revision: 0,
+    membershipId,
+    tenantId: tenant.id,
+    form,
+    inputs: {},
+    updatedAt: Date.now(),
+  };
+}
+
+/** Returns a draft that is filled in from `submission`, and replaces it when sent. */
+export function buildCorrectionDraft(membership, submission, generateUuid) {
+  const { id, revision, decision, decisionNote, decidedByName, decidedAt } = submission;
+  return {
+    ...buildDraft(membership, submission.correctionForm, generateUuid),
+    submissionId: id,
+    revision,
+    inputs: buildInputs(submission),
+    review: { decision, decisionNote, decidedByName, decidedAt },
+  };
+}
 
 /** @param {Draft} draft */
 export function getDraftPath({ id, form, status, submissionId }) {

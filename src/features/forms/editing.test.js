@@ -37,6 +37,18 @@ describe('validation', () => {
     expect(app.listSubmitBodies()).toEqual([]);
   });
 
+  it('submits a ticked box as true and several choices as a list', async () => {
+    const app = await renderForm([
+      buildField('Agree', 'choice', { format: 'checkbox' }),
+      buildField('Sizes', 'choice', { format: 'multiple', options: ['S', 'M', 'L'] }),
+    ]);
+    for (const name of ['Agree', 'L', 'S']) fireEvent.press(screen.getByRole('checkbox', { name }));
+
+    await pressButton('Submit');
+
+    expect(app.listSubmitBodies()).toMatchObject([{ answers: { agree: true, sizes: ['S', 'L'] } }]);
+  });
+
   it('clears an optional choice on a second tap', async () => {
     await renderForm([buildField('Usable', 'choice', { required: false, options: ['Yes'] })]);
 
@@ -57,6 +69,14 @@ describe('attachments', () => {
 
     expect(screen.getByText('“scan.pdf” is 21 MB. Files can be up to 20 MB.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Boat')).toHaveDisplayValue('Heron');
+  });
+
+  it('gives a file one byte over the limit as 20.1 MB', async () => {
+    const app = await renderForm([buildField('Quote', 'document')]);
+
+    await app.attachFile('Choose file: Quote', { name: 'scan.pdf', sizeBytes: 20 * MEGABYTE + 1 });
+
+    expect(screen.getByText(/“scan.pdf” is 20.1 MB/)).toBeOnTheScreen();
   });
 
   it.each(['Choose photo', 'Choose file'])('offers %p when the camera is denied', async (label) => {
@@ -189,7 +209,7 @@ describe('drafts', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText(/You have 1 unsent form\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/You have 1 unsent form or message\./)).toBeOnTheScreen();
   });
 });
 

@@ -1,19 +1,19 @@
 import { i18n } from '@/i18n';
 
-import { getInputKey } from './answers';
+import { getFieldType, getInputKey } from './answers';
 
 /** Returns the text that says how `field` differs from the draft's copy of it, or null. */
 export function describeFieldChange(draft, field) {
   const previous = draft.form.fields.find(({ key }) => key === field.key);
   const input = draft.inputs[getInputKey(field)];
   if (!previous) return i18n.t('forms.changes.added');
-  if (field.kind === 'choice' && input && !field.options.includes(input)) {
-    return i18n.t('forms.changes.optionRemoved', { answer: input });
-  }
+  const chosenOptions = field.options.length > 0 && input ? [input].flat() : [];
+  const removedOption = chosenOptions.find((option) => !field.options.includes(option));
+  if (removedOption) return i18n.t('forms.changes.optionRemoved', { answer: removedOption });
   if (previous.label !== field.label) {
     return i18n.t('forms.changes.label', { label: previous.label });
   }
-  if (previous.kind !== field.kind) return i18n.t('forms.changes.kind');
+  if (getFieldType(previous) !== getFieldType(field)) return i18n.t('forms.changes.kind');
   if (previous.required !== field.required) {
     return i18n.t(field.required ? 'forms.changes.required' : 'forms.changes.optional');
   }

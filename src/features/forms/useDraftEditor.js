@@ -5,7 +5,7 @@ import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 import { getInputKey } from './answers';
-import { QUEUED_STATE } from './drafts';
+import { buildDraft, QUEUED_STATE } from './drafts';
 
 function omitKey(object, omittedKey) {
   return Object.fromEntries(Object.entries(object).filter(([key]) => key !== omittedKey));
@@ -14,10 +14,11 @@ function omitKey(object, omittedKey) {
 /**
  * Edits the member's draft of `formId`, preferring `draftId` when there are several. The draft
  * store is the only form state, so nothing on screen is unsaved. No input means no draft.
+ * A correction opens only by its `draftId`.
  */
 export function useDraftEditor(formId, draftId) {
   const { fileStore, generateUuid } = useServices();
-  const { membershipId, tenant } = useMembership();
+  const membership = useMembership();
   const draftStore = useDraftStore();
   // Keeps the answers on screen during the transition that follows Submit.
   const [queuedDraft, setQueuedDraft] = useState(null);
@@ -27,27 +28,17 @@ export function useDraftEditor(formId, draftId) {
   function selectDraft({ drafts }) {
     const candidates = drafts.filter(
       (draft) =>
-        draft.membershipId === membershipId &&
+        draft.membershipId === membership.membershipId &&
         draft.form.id === formId &&
         draft.status === 'editing',
     );
-    return candidates.find(({ id }) => id === draftId) ?? candidates[0];
+    return candidates.find(({ id }) => id === draftId) ?? candidates.find(({ review }) => !review);
   }
 
   function getOrCreateDraft(form) {
     const existingDraft = selectDraft(draftStore.store.getState());
     if (existingDraft) return existingDraft;
-    const draft = {
-      ...QUEUED_STATE,
-      status: 'editing',
-      id: generateUuid(),
-      submissionId: generateUuid(),
-      membershipId,
-      tenantId: tenant.id,
-      form,
-      inputs: {},
-      updatedAt: Date.now(),
-    };
+    const draft = buildDraft(membership, form, generateUuid);
     draftStore.addDraft(draft);
     return draft;
   }
@@ -58,12 +49,11 @@ export function useDraftEditor(formId, draftId) {
     const draft = getOrCreateDraft(form);
     const key = getInputKey(field);
     const inputs = value ? { ...draft.inputs, [key]: value } : omitKey(draft.inputs, key);
-    if (Object.keys(inputs).length === 0) {
+    if (Object.keys(inputs).length === 0 && !draft.review) {
       await draftStore.removeDraft(draft);
     } else {
       await draftStore.updateDraft(draft, {
         inputs,
-        submissionId: generateUuid(),
         fieldErrors: omitKey(draft.fieldErrors, field.key),
         updatedAt: Date.now(),
       });
@@ -75,8 +65,10 @@ export function useDraftEditor(formId, draftId) {
   /** Hands the draft to the outbox, once, and returns it. */
   function queueDraft(form, answers) {
     if (queuedDraftRef.current) return queuedDraftRef.current;
-    const changes = { ...QUEUED_STATE, form, answers, updatedAt: Date.now() };
-    const draft = { ...getOrCreateDraft(form), ...changes };
+    const currentDraft = getOrCreateDraft(form);
+    const revision = (currentDraft.revision ?? 1) + 1;
+    const changes = { ...QUEUED_STATE, form, answers, revision, updatedAt: Date.now() };
+    const draft = { ...currentDraft, ...changes };
     queuedDraftRef.current = draft;
     setQueuedDraft(draft);
     draftStore.updateDraft(draft, changes);

@@ -16,7 +16,7 @@ export function writeFeedbackDrafts(storage, drafts) {
   return storage.writeValue(FEEDBACK_DRAFTS_KEY, { version: FORMAT_VERSION, drafts: [...drafts] });
 }
 
-function hasInput([prefilledMessage, { values }]) {
+export function hasInput(values, prefilledMessage) {
   return (
     Boolean(values.screenshot) || !['', prefilledMessage.trim()].includes(values.message.trim())
   );
@@ -27,7 +27,7 @@ export async function countFeedbackDrafts(session) {
   let draftCount = 0;
   for (const { id } of session.listMemberships()) {
     const drafts = await readFeedbackDrafts(createJsonStorage(session.getMembershipStorage(id)));
-    draftCount += [...drafts].filter(hasInput).length;
+    draftCount += [...drafts].filter(([key, { values }]) => hasInput(values, key)).length;
   }
   return draftCount;
 }

@@ -9,6 +9,8 @@ import { formatFileSize } from '../locale/text';
  */
 
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+// The precision of formatFileSize.
+const SIZE_STEP_BYTES = (1024 * 1024) / 10;
 
 /** Returns the text that explains why the picked file cannot be attached, or null. */
 export function getFileSizeError({ name, sizeBytes }) {
@@ -16,7 +18,8 @@ export function getFileSizeError({ name, sizeBytes }) {
   if (sizeBytes <= MAX_ATTACHMENT_BYTES) return null;
   return i18n.t('forms.attachments.tooLarge', {
     name,
-    size: formatFileSize(sizeBytes),
+    // A size just over the limit would be rounded to the limit itself.
+    size: formatFileSize(Math.max(sizeBytes, MAX_ATTACHMENT_BYTES + SIZE_STEP_BYTES)),
     limit: formatFileSize(MAX_ATTACHMENT_BYTES),
   });
 }

@@ -11,7 +11,8 @@ export const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 export async function uploadAttachment({ services, connection, api }, attachment, onProgress) {
   const { apiUrl, fileStore, fileUploader } = services;
   const { path, name, mimeType } = attachment;
-  if ((await fileStore.getSize(path)) === null) throw new ApiError('attachment_missing');
+  const hasLocalFile = Boolean(path) && (await fileStore.getSize(path)) !== null;
+  if (!hasLocalFile) throw new ApiError('attachment_missing');
   const file = { uri: await fileStore.getUri(path), name, mimeType };
 
   async function transferFile(headers) {

@@ -59,7 +59,15 @@ export const MODULES = [
       { type: 'resource', getPath: (id) => `/bookings/resources/${id}` },
     ],
   },
-  { key: 'forms', path: '/forms', icon: 'edit-3', targets: [{ type: 'form' }] },
+  {
+    key: 'forms',
+    path: '/forms',
+    icon: 'edit-3',
+    targets: [
+      { type: 'form' },
+      { type: 'submission', getPath: (id) => `/forms/submissions/${id}` },
+    ],
+  },
   { key: 'challenges', path: '/challenges', icon: 'award', targets: [{ type: 'challenge' }] },
   { key: 'files', path: '/files', icon: 'folder', targets: [{ type: 'file', icon: 'file-text' }] },
   {
@@ -84,7 +92,15 @@ export const MODULES = [
   },
 ];
 
-const TARGETS = MODULES.flatMap(({ key, path, icon, targets }) =>
+// Feedback is no module: it has no tile, and cannot be switched off.
+const FEEDBACK = {
+  key: null,
+  path: '/feedback',
+  icon: 'message-square',
+  targets: [{ type: 'feedback' }],
+};
+
+const TARGETS = [...MODULES, FEEDBACK].flatMap(({ key, path, icon, targets }) =>
   targets.map((target) => ({
     moduleKey: key,
     icon,
@@ -100,7 +116,7 @@ export function findTarget(targetType) {
 }
 
 export function isModuleEnabled(tenant, moduleKey) {
-  return tenant.enabledModules.includes(moduleKey);
+  return moduleKey === null || tenant.enabledModules.includes(moduleKey);
 }
 
 export function listEnabledModules(tenant) {

@@ -25,6 +25,7 @@ MARKER = "tenantmarker"
 # For admins that do not list their factory's default row.
 FACTORY_ARGUMENTS = {
     "events.Rsvp": {"event__accepted_count": 1},
+    "forms.Submission": {"decision": "pending"},
     "tasks.Task": {"source": "assigned"},
 }
 REGISTERED_MODELS = [model for model in apps.get_models() if admin.site.is_registered(model)]

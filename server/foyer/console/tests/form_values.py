@@ -47,9 +47,11 @@ def build_valid_fields(model):
         "bookings.Resource": {"name": "Boardroom", "type": "room", "capacity": 1, **hours},
         "challenges.Challenge": {"title": "July steps", "metric": "steps", **days},
         "events.Event": {"title": "Regatta", **START, **END, **duty},
+        "feedback.Feedback": {"reply": "Fixed.", "is_handled": "on"},
         "files.FileItem": {"name": "Rules", "content": SimpleUploadedFile("rules.txt", b"Rules")},
         "files.Folder": {"name": "Minutes"},
         "forms.Form": {"title": "Damage report", **question},
+        "forms.Submission": {"decision": "sent_back", "decision_note": "Add the receipt."},
         "knowledge.Article": {
             "title": "Rigging",
             "body_html": "Text",

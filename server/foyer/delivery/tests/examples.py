@@ -7,8 +7,9 @@ from foyer.bookings.tests.factories import BookingFactory
 from foyer.challenges.tests.factories import ChallengeFactory
 from foyer.delivery.tests.test_kinds import STORED_EXAMPLES
 from foyer.events.tests.factories import EventFactory
+from foyer.feedback.tests.factories import FeedbackFactory
 from foyer.files.tests.factories import FileItemFactory
-from foyer.forms.tests.factories import FormFactory
+from foyer.forms.tests.factories import FormFactory, SubmissionFactory
 from foyer.knowledge.tests.factories import ArticleFactory
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.news.tests.factories import PostFactory
@@ -28,6 +29,8 @@ TARGET_FACTORIES = {
     "article": lambda member: ArticleFactory(title=TARGET_NAME),
     "file": lambda member: FileItemFactory(name=TARGET_NAME),
     "form": lambda member: FormFactory(title=TARGET_NAME),
+    "submission": lambda member: SubmissionFactory(membership=member, form_title=TARGET_NAME),
+    "feedback": lambda member: FeedbackFactory(user=member.user),
     "asset": lambda member: AssetFactory(assignee=member, name=TARGET_NAME),
     "visit": lambda member: VisitFactory(host=member),
     "challenge": lambda member: ChallengeFactory(title=TARGET_NAME),

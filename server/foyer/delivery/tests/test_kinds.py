@@ -73,6 +73,21 @@ STORED_EXAMPLES = [
         ("Map.pdf", "This file was updated."),
     ),
     ("form_published", {"title": "Consent"}, ("Consent", "A form is ready for you to fill in.")),
+    (
+        "submission_decided",
+        {"title": "Claim", "decision": "sent_back"},
+        ("Sent back: Claim", "Please correct it and send it again."),
+    ),
+    (
+        "submission_deleted",
+        {"title": "Claim"},
+        ("Deleted: Claim", "An administrator deleted your submission without deciding on it."),
+    ),
+    (
+        "feedback_answered",
+        {},
+        ("Your feedback has an answer", "Read what your organisation wrote."),
+    ),
     ("asset_assigned", ASSET, ("Assigned to you: Radio", "A-1 · No return date")),
     (
         "asset_due",

@@ -53,7 +53,9 @@ def test_visible_container_is_not_withdrawn(member_client, target_type, factory)
 
 
 def test_own_submission_is_not_withdrawn(membership, member_client):
-    assert not is_withdrawn(member_client, "form", SubmissionFactory(membership=membership).id)
+    assert not is_withdrawn(
+        member_client, "submission", SubmissionFactory(membership=membership).id
+    )
 
 
 def test_unknown_type_is_not_withdrawn(member_client):

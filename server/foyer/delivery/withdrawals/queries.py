@@ -8,7 +8,6 @@ from django.db.models import QuerySet
 from foyer.bookings.queries import list_visible_resources
 from foyer.delivery.domains import DOMAINS
 from foyer.files.queries import list_visible_folders
-from foyer.forms.queries import list_own_submissions
 from foyer.knowledge.queries import list_categories
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
@@ -17,7 +16,6 @@ from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
 RELATED_QUERIES: dict[str, Callable[[Membership], QuerySet[Any]]] = {
     TargetType.ARTICLE: list_categories,
     TargetType.FILE: list_visible_folders,
-    TargetType.FORM: list_own_submissions,
     TargetType.RESOURCE: list_visible_resources,
 }
 
@@ -41,7 +39,7 @@ def list_withdrawn_ids(
     if not querysets:
         return set()
     withdrawn_ids = set(ids)
-    if MODULE_BY_TARGET_TYPE[TargetType(target_type)] in membership.tenant.enabled_modules:
+    if membership.tenant.has_module(MODULE_BY_TARGET_TYPE[TargetType(target_type)]):
         for rows in querysets:
             withdrawn_ids -= set(rows.filter(id__in=withdrawn_ids).values_list("id", flat=True))
     return withdrawn_ids

@@ -4,7 +4,7 @@ import pytest
 
 from foyer.console.tests.clients import create_console_client, read_csv_rows
 from foyer.forms.models import Form, Submission
-from foyer.forms.services import submit_form
+from foyer.forms.submissions import submit_form
 from foyer.forms.tests.factories import FormFactory, FormFieldFactory, SubmissionFactory
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.scope import activate_tenant
@@ -149,7 +149,7 @@ def test_attachment_is_404_for_other_tenants_administrator(tenant):
     assert client.get(get_attachment_path(upload)).status_code == 404
 
 
-def test_export_puts_each_answer_under_its_original_label(console_client, membership):
+def test_export_has_one_column_for_reworded_question(console_client, membership):
     field = FormFieldFactory(key="item", label="Which boat?")
     submit_form(membership, field.form_id, {"item": "Heron"})
     field.form.fields.update(label="Which blade?")
@@ -161,7 +161,63 @@ def test_export_puts_each_answer_under_its_original_label(console_client, member
     )
 
     assert [row[4:] for row in read_csv_rows(response)] == [
-        ["Which blade?", "Which boat?"],
-        ["Bow side", ""],
-        ["", "Heron"],
+        ["Which blade?"],
+        ["Bow side"],
+        ["Heron"],
     ]
+
+
+@pytest.mark.parametrize(
+    ("field_format", "answers", "expected_cell"),
+    [
+        ("amount", {"item": "42.50"}, "42.50"),
+        ("checkbox", {"item": True}, "Yes"),
+        ("checkbox", {}, "No"),
+        ("multiple", {"item": ["Bow", "Stern"]}, "Bow; Stern"),
+    ],
+)
+def test_export_formats_answer(console_client, field_format, answers, expected_cell):
+    question = {"key": "item", "label": "Item", "kind": "choice", "format": field_format}
+    SubmissionFactory(questions=[question], answers=answers)
+
+    _, row = read_csv_rows(console_client.get("/admin/forms/submission/export.csv"))
+
+    assert row[4] == expected_cell
+
+
+def test_tick_box_is_stored_as_format_of_choice(console_client):
+    post_form(console_client, [{"label": "I agree", "kind": "checkbox"}])
+
+    assert Form.objects.get().fields.values_list("kind", "format").get() == ("choice", "checkbox")
+
+
+def test_changing_amount_to_number_clears_format(console_client):
+    field = FormFieldFactory(kind="number", format="amount")
+
+    post_form(console_client, [build_row(field, format="amount")], field.form)
+
+    assert field.form.fields.get().format == ""
+
+
+def test_submission_page_stores_decision(console_client):
+    path = f"/admin/forms/submission/{SubmissionFactory(decision='pending').id}/change/"
+
+    console_client.post(path, {"decision": "approved"})
+
+    assert Submission.objects.get().decision == "approved"
+
+
+def test_submission_page_shows_earlier_version(console_client, membership):
+    field = FormFieldFactory()
+    submission = submit_form(membership, field.form_id, {field.key: "Heron"})
+    submit_form(membership, field.form_id, {field.key: "Swan"}, submission.id, revision=2)
+
+    assert "Heron" in console_client.get(f"/admin/forms/submission/{submission.id}/change/").text
+
+
+def test_submission_of_deleted_form_can_be_deleted(console_client):
+    submission = SubmissionFactory(form=None, form_title="Claim")
+
+    console_client.post(f"/admin/forms/submission/{submission.id}/delete/", {"post": "yes"})
+
+    assert not Submission.objects.exists()

@@ -53,7 +53,7 @@ def test_other_members_submission_is_404(member_client):
 
 @pytest.mark.parametrize(
     ("path", "expected_count"),
-    [("/forms", 3), ("/forms/{0.form_id}", 3), ("/submissions", 2), ("/submissions/{0.id}", 2)],
+    [("/forms", 3), ("/forms/{0.form_id}", 3), ("/submissions", 2), ("/submissions/{0.id}", 3)],
 )
 def test_query_count(path, expected_count, membership, member_client, django_assert_num_queries):
     for submission in SubmissionFactory.create_batch(3, membership=membership):

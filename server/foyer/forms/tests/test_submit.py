@@ -5,8 +5,8 @@ import pytest
 from django.db import connection
 from django.utils import timezone
 
-from foyer.forms import services
-from foyer.forms.models import Submission
+from foyer.forms import services, submissions
+from foyer.forms.models import KIND_BY_FORMAT, Form, Submission
 from foyer.forms.tests.factories import FormFactory, FormFieldFactory, SubmissionFactory
 from foyer.tenants.tests.factories import GroupFactory
 from foyer.uploads.models import Upload
@@ -155,14 +155,86 @@ def test_other_members_submission_id_is_409(member_client):
     assert response.json()["code"] == "id_conflict"
 
 
-def test_outdated_form_version_is_409(member_client):
-    form = create_form()
+@pytest.fixture
+def submit_to_earlier_version(member_client):
+    form = create_form(options=[])
     version = member_client.get(f"/forms/{form.id}").json()["version"]
-    form.fields.update(label="Which blade?")
+    return lambda value="Heron": submit_answer(member_client, form, value, formVersion=version)
 
-    response = submit_answer(member_client, form, "Heron", formVersion=version)
 
-    assert (response.status_code, response.json()["code"]) == (409, "form_changed")
+def test_earlier_version_is_accepted_after_optional_question_is_added(submit_to_earlier_version):
+    FormFieldFactory(form=Form.objects.get())
+
+    assert submit_to_earlier_version().status_code == 201
+
+
+def test_earlier_version_is_refused_after_required_question_is_added(submit_to_earlier_version):
+    FormFieldFactory(form=Form.objects.get(), required=True)
+
+    assert submit_to_earlier_version().json()["code"] == "form_changed"
+
+
+def test_earlier_version_is_refused_after_answered_question_is_removed(submit_to_earlier_version):
+    Form.objects.get().fields.update(key="other", required=False)
+
+    assert submit_to_earlier_version().json()["code"] == "form_changed"
+
+
+def test_text_field_refuses_upload(membership, member_client):
+    url = get_upload_url(UploadFactory(membership=membership))
+
+    assert submit_answer(member_client, create_form(), url).status_code == 400
+
+
+@pytest.mark.parametrize(
+    ("field_format", "value", "expected_answer"),
+    [
+        pytest.param("long_text", "a" * 20_000, "a" * 20_000, id="long_text"),
+        ("amount", "42.5", "42.50"),
+        ("amount", 0.1, "0.10"),
+        ("amount", 0, "0.00"),
+        ("amount", "999999999999.99", "999999999999.99"),
+        ("checkbox", True, True),
+        ("multiple", ["No", "Yes", "No"], ["Yes", "No"]),
+    ],
+)
+def test_format_normalizes_answer(member_client, field_format, value, expected_answer):
+    form = create_form(KIND_BY_FORMAT[field_format], format=field_format)
+
+    assert submit_answer(member_client, form, value).json()["answers"]["answer"] == expected_answer
+
+
+@pytest.mark.parametrize(
+    ("field_format", "value"),
+    [
+        pytest.param("long_text", "a" * 20_001, id="long_text"),
+        ("amount", "1.005"),
+        ("amount", "NaN"),
+        ("amount", "1e12"),
+        ("amount", True),
+        ("checkbox", False),
+        ("checkbox", "false"),
+        ("multiple", []),
+        ("multiple", "Yes"),
+        ("multiple", ["Yes", "Maybe"]),
+        ("multiple", [["Yes"]]),
+    ],
+)
+def test_format_flags_invalid_answer(member_client, field_format, value):
+    form = create_form(KIND_BY_FORMAT[field_format], format=field_format)
+
+    response = submit_answer(member_client, form, value)
+
+    assert get_field_error_summary(response) == ("validation_failed", ["answer"])
+
+
+def test_submission_past_daily_limit_is_refused(member_client, membership, monkeypatch):
+    monkeypatch.setattr(submissions, "MAX_DAILY_SUBMISSION_COUNT", 1)
+    SubmissionFactory(membership=membership)
+
+    response = submit_answer(member_client, create_form(), "Heron")
+
+    assert response.json()["code"] == "submission_limit_reached"
 
 
 def test_submission_keeps_original_labels(member_client):

@@ -9,6 +9,8 @@ EXPECTED_DELETION_RULES = {
     "admin.LogEntry.user": "CASCADE",
     # The organisation's own records stay, without the person.
     "assets.Asset.assignee": "SET_NULL",
+    "forms.Submission.decided_by": "SET_NULL",
+    "forms.SubmissionVersion.decided_by": "SET_NULL",
     "meetings.ActionItem.assignee": "SET_NULL",
     "visits.KioskDevice.created_by": "SET_NULL",
     # end_membership frees these first.

@@ -108,8 +108,9 @@ class Tenant(UuidModel):
         version = PurePosixPath(self.logo.name).stem
         return f"{settings.PUBLIC_URL}/tenants/{self.id}/logo?version={version}"
 
-    def has_module(self, module: Module) -> bool:
-        return module in self.enabled_modules
+    def has_module(self, module: Module | None) -> bool:
+        """None stands for what cannot be switched off."""
+        return module is None or module in self.enabled_modules
 
 
 class PlatformKey(models.Model):

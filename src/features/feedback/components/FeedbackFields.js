@@ -6,7 +6,6 @@ import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { TenantLogo } from '@/components/TenantLogo';
 import { Card, FormTextField, IconCircle, SegmentedControl, Text } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
-import { requireText } from '@/lib/ui/formRules';
 
 const CHANNELS = ['organisation', 'app_maker'];
 const MAX_MESSAGE_LENGTH = 5000;
@@ -32,10 +31,17 @@ function RecipientCard({ channel }) {
   );
 }
 
-export function FeedbackFields({ control }) {
+export function FeedbackFields({ control, prefilledMessage }) {
   const { t } = useTranslation();
   const { field: channel } = useController({ control, name: 'channel' });
   const { field: screenshot } = useController({ control, name: 'screenshot' });
+
+  function validateMessage(message) {
+    const text = message.trim();
+    if (text === '') return t('feedback.messageRequired');
+    return text !== prefilledMessage.trim() || t('feedback.detailsRequired');
+  }
+
   return (
     <>
       <View className="gap-2.5">
@@ -50,7 +56,7 @@ export function FeedbackFields({ control }) {
       <FormTextField
         control={control}
         name="message"
-        rules={requireText(t('feedback.messageRequired'))}
+        rules={{ validate: validateMessage }}
         label={t('feedback.message')}
         placeholder={t(`feedback.${channel.value}.placeholder`)}
         maxLength={MAX_MESSAGE_LENGTH}

@@ -1,11 +1,19 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
-import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from '@/components/ui';
 import { getFieldErrorMessage } from '@/lib/api/errorMessages';
 import { navigateBack } from '@/lib/navigation/navigation';
 import { useTenant } from '@/lib/session/hooks';
@@ -54,16 +62,19 @@ function Confirmation({ header, channel }) {
   );
 }
 
-/** `?message=` prefills the text for the organisation. */
+/** `?message=` prefills the text, and `?channel=organisation` selects that recipient. */
 export function FeedbackScreen() {
   const { t } = useTranslation();
-  const { message = '' } = useLocalSearchParams();
-  const { form, saveValues, isDraftUnsaved } = useFeedbackForm(String(message));
+  const { message = '', channel } = useLocalSearchParams();
+  const { form, saveValues, isDraftUnsaved } = useFeedbackForm({
+    prefilledMessage: String(message),
+    isForOrganisation: channel === 'organisation',
+  });
   const [sentChannel, setSentChannel] = useState(null);
   const mutation = useSendFeedbackMutation({
-    onSuccess({ channel }) {
+    onSuccess(feedback) {
       saveValues(null);
-      setSentChannel(channel);
+      setSentChannel(feedback.channel);
     },
   });
 
@@ -87,7 +98,15 @@ export function FeedbackScreen() {
     >
       <ScrollContent>
         <View className="gap-4" style={{ pointerEvents: mutation.isPending ? 'none' : 'auto' }}>
-          <FeedbackFields control={form.control} />
+          <FeedbackFields control={form.control} prefilledMessage={String(message)} />
+          <RowGroup>
+            <ListRow
+              icon="inbox"
+              title={t('feedback.sent.title')}
+              subtitle={t('feedback.sent.subtitle')}
+              onPress={() => router.navigate('/feedback/sent')}
+            />
+          </RowGroup>
         </View>
       </ScrollContent>
     </Screen>

@@ -1,17 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LocalAttachment } from '@/components/attachments/LocalAttachment';
+import { Attachment } from '@/components/attachments/Attachment';
 import { RowGroup, Text } from '@/components/ui';
 
-import { SubmittedAttachment } from './SubmittedAttachment';
 import { formatAnswer, isAttachmentField } from '../answers';
 
 function AnswerValue({ question, value }) {
   const { t } = useTranslation();
-  if (value === undefined) return <Text color="textMuted">{t('forms.notAnswered')}</Text>;
-  if (!isAttachmentField(question)) return <Text selectable>{formatAnswer(question, value)}</Text>;
-  const Attachment = value.path ? LocalAttachment : SubmittedAttachment;
+  if (value === undefined && question.format !== 'checkbox') {
+    return <Text color="textMuted">{t('forms.notAnswered')}</Text>;
+  }
+  if (!isAttachmentField(question)) {
+    return (
+      <Text selectable variant={question.format === 'long_text' ? 'body' : 'rowTitle'}>
+        {formatAnswer(question, value)}
+      </Text>
+    );
+  }
   return (
     <View className="pt-1">
       <Attachment attachment={value} />
@@ -24,8 +30,8 @@ export function AnswerList({ questions, answers }) {
   return (
     <RowGroup>
       {questions.map((question) => (
-        <View key={question.key} className="gap-1 px-4 py-3.5">
-          <Text variant="caption" weight="bold" color="textMuted">
+        <View key={question.key} className="gap-0.5 px-4 py-3.5">
+          <Text variant="caption" color="textMuted">
             {question.label}
           </Text>
           <AnswerValue question={question} value={answers[question.key]} />

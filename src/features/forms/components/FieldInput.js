@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AttachmentField } from '@/components/attachments/AttachmentField';
-import { ChipGroup, DateField, Field, TextField } from '@/components/ui';
+import { CheckboxRow, ChipGroup, DateField, Field, TextField } from '@/components/ui';
+import { getOutlineClasses } from '@/components/ui/Field';
 import { toDate, toDayKey } from '@/lib/time/dates';
 
-import { MAX_TEXT_LENGTH } from '../answers';
+import { formatAnswer, getFieldType, MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../answers';
 
 // The decimal pad of iOS has no minus sign.
 const NUMBER_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
@@ -14,16 +15,7 @@ const MAX_NUMBER_LENGTH = 30;
 const TEXT_INPUT_STYLE = { minHeight: 48, paddingTop: 14, paddingBottom: 14 };
 
 function TextInput({ value = '', onChange, ...fieldProps }) {
-  return (
-    <TextField
-      {...fieldProps}
-      multiline
-      maxLength={MAX_TEXT_LENGTH}
-      style={TEXT_INPUT_STYLE}
-      value={value}
-      onChangeText={onChange}
-    />
-  );
+  return <TextField {...fieldProps} multiline value={value} onChangeText={onChange} />;
 }
 
 function NumberInput({ value = '', onChange, ...fieldProps }) {
@@ -67,9 +59,61 @@ function ChoiceInput({ options, value, onChange, ...fieldProps }) {
   );
 }
 
+function CheckboxInput({ value = false, onChange, ...fieldProps }) {
+  const { t } = useTranslation();
+  return (
+    <Field {...fieldProps}>
+      <View className={getOutlineClasses({ hasError: fieldProps.error })}>
+        <CheckboxRow
+          label={t('forms.checked')}
+          accessibilityLabel={fieldProps.label}
+          isChecked={value}
+          onChange={onChange}
+        />
+      </View>
+    </Field>
+  );
+}
+
+function MultipleChoiceInput({ options, value = [], onChange, ...fieldProps }) {
+  const { t } = useTranslation();
+
+  function setOption(option, isChecked) {
+    const chosenOptions = isChecked ? [...value, option] : value.filter((item) => item !== option);
+    onChange(chosenOptions.length > 0 ? chosenOptions : null);
+  }
+
+  return (
+    <Field {...fieldProps} hint={t('forms.multipleHint')}>
+      <View
+        role="group"
+        aria-label={fieldProps.label}
+        className={getOutlineClasses({ hasError: fieldProps.error })}
+      >
+        {options.map((option) => (
+          <CheckboxRow
+            key={option}
+            label={option}
+            isChecked={value.includes(option)}
+            onChange={(isChecked) => setOption(option, isChecked)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
 export function FieldInput({ formId, field, ...valueProps }) {
   const props = { label: field.label, isOptional: !field.required, ...valueProps };
-  switch (field.kind) {
+  switch (getFieldType(field)) {
+    case 'long_text':
+      return <TextInput {...props} maxLength={MAX_LONG_TEXT_LENGTH} />;
+    case 'amount':
+      return <NumberInput {...props} placeholder={formatAnswer(field, 0)} />;
+    case 'checkbox':
+      return <CheckboxInput {...props} />;
+    case 'multiple':
+      return <MultipleChoiceInput {...props} options={field.options} />;
     case 'number':
       return <NumberInput {...props} />;
     case 'date':
@@ -80,6 +124,6 @@ export function FieldInput({ formId, field, ...valueProps }) {
     case 'document':
       return <AttachmentField {...props} kind={field.kind} pickerId={`${formId}:${field.key}`} />;
     default:
-      return <TextInput {...props} />;
+      return <TextInput {...props} maxLength={MAX_TEXT_LENGTH} style={TEXT_INPUT_STYLE} />;
   }
 }

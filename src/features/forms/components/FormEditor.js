@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
@@ -18,6 +18,7 @@ import { useHasDraftWriteError } from '@/lib/drafts/hooks';
 import { joinDetails } from '@/lib/locale/text';
 
 import { AnswerList } from './AnswerList';
+import { DecisionCard } from './DecisionCard';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { FieldInput } from './FieldInput';
 import { getInputKey, validateInputs } from '../answers';
@@ -72,11 +73,13 @@ export function FormEditor({ query, form, editor }) {
   const inputs = draft?.inputs ?? {};
   const { answers, errors } = validateInputs(form.fields, inputs);
   const visibleErrors = { ...draft?.fieldErrors, ...(hasPressedSubmit && errors) };
-  const isClosed = query.error?.status === 404;
+  const review = draft?.review;
+  // A closed form still takes corrections.
+  const isClosed = query.error?.status === 404 && !review;
   const hasChanged = draft !== undefined && draft.form.version !== form.version;
 
   function revealField({ key, label }) {
-    AccessibilityInfo.announceForAccessibility(joinDetails(label, errors[key]));
+    AccessibilityInfo.announceForAccessibility(joinDetails(label, visibleErrors[key]));
     // Wait for the errors to be laid out, or the last field's error stays below the viewport.
     requestAnimationFrame(() =>
       fieldViewsRef.current[key]?.measureLayout(contentRef.current, (x, y) =>
@@ -84,6 +87,12 @@ export function FormEditor({ query, form, editor }) {
       ),
     );
   }
+
+  const revealRefusedField = useEffectEvent(() => {
+    const refusedField = form.fields.find(({ key }) => draft?.fieldErrors[key]);
+    if (refusedField) revealField(refusedField);
+  });
+  useEffect(() => revealRefusedField(), []);
 
   function submitForm() {
     Keyboard.dismiss();
@@ -120,7 +129,7 @@ export function FormEditor({ query, form, editor }) {
         <>
           {draft && <SaveStatus />}
           <Button
-            label={t('forms.submit')}
+            label={t(review ? 'forms.resubmit' : 'forms.submit')}
             isPending={editor.isQueued}
             isDisabled={isClosed}
             onPress={submitForm}
@@ -144,6 +153,8 @@ export function FormEditor({ query, form, editor }) {
               </Text>
             )}
           </View>
+          {review && <DecisionCard review={review} />}
+          {draft?.errorCode === 'already_submitted' && <FormWarning name="alreadySubmitted" />}
           {isClosed && <FormWarning name="closed" />}
           {hasChanged && <FormWarning name="changes" />}
           {form.fields.map(renderField)}

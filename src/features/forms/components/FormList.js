@@ -9,7 +9,9 @@ export function FormList({ query, drafts }) {
   const { t } = useTranslation();
 
   function renderForm({ id, title, fields }) {
-    const draft = drafts.find(({ form, status }) => form.id === id && status === 'editing');
+    const draft = drafts.find(
+      ({ form, status, review }) => form.id === id && status === 'editing' && !review,
+    );
     return (
       <ListRow
         icon="clipboard"

@@ -10,7 +10,7 @@ import { navigateBack } from '@/lib/navigation/navigation';
 import { useIsOffline } from '@/lib/session/hooks';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
-import { SubmissionContent } from './SubmissionContent';
+import { StatusCard, SubmissionContent } from './SubmissionContent';
 import { QUEUED_STATE } from '../drafts';
 import { useOutboxStore, useSubmissionStatus } from '../outbox/outboxStore';
 
@@ -72,12 +72,12 @@ export function QueuedSubmission({ draft }) {
       <ScrollContent>
         <SubmissionContent
           title={draft.form.title}
-          status={status}
-          message={message}
           questions={draft.form.fields}
           answers={draft.answers}
         >
-          {isUploading && <UploadProgress />}
+          <StatusCard status={status} message={message}>
+            {isUploading && <UploadProgress />}
+          </StatusCard>
         </SubmissionContent>
       </ScrollContent>
     </Screen>

@@ -10,7 +10,7 @@ import { useNow } from '@/lib/time/useNow';
 import { SubmissionPill } from './SubmissionPill';
 import { getDraftPath, QUEUED_STATE } from '../drafts';
 
-function SubmissionRow({ title, day, path, draft }) {
+function SubmissionRow({ title, day, path, draft, decision }) {
   const { t } = useTranslation();
   const { updateDraft } = useDraftStore();
   const isFailed = draft?.status === 'failed';
@@ -23,7 +23,7 @@ function SubmissionRow({ title, day, path, draft }) {
         <View className="flex-1 gap-1.5">
           <Text variant="rowTitle">{title}</Text>
           <View className="flex-row flex-wrap items-center gap-2">
-            <SubmissionPill draft={draft} />
+            <SubmissionPill draft={draft} decision={decision} />
             <Text variant="caption" color="textMuted">
               {day}
             </Text>
@@ -78,11 +78,12 @@ export function SubmissionList({ query, drafts, onBrowseForms }) {
       query={query}
       header={hasDrafts ? draftSection : null}
       sections={[{ key: 'sent', title: t('forms.sent'), items: query.data?.results ?? [] }]}
-      renderItem={({ id, formTitle, submittedAt }) => (
+      renderItem={({ id, formTitle, submittedAt, decision }) => (
         <SubmissionRow
           title={formTitle}
           day={formatRelativeDay(submittedAt, now)}
           path={`/forms/submissions/${id}`}
+          decision={decision}
         />
       )}
       errorTitle={t('forms.submissionsLoadFailed')}

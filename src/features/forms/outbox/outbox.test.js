@@ -185,7 +185,7 @@ describe('attempts', () => {
     expect(screen.getByText('Submitted')).toBeOnTheScreen();
   });
 
-  it('sends corrected answers under a new id', async () => {
+  it('sends corrected answers as the next revision of the same submission', async () => {
     const app = await submitWithReply(SERVER_ERROR);
     await pressButton('Edit answers');
 
@@ -193,7 +193,20 @@ describe('attempts', () => {
     await pressButton('Submit');
 
     const bodies = app.listSubmitBodies();
-    expect(bodies[3].id).not.toBe(bodies[0].id);
+    expect(bodies[3]).toMatchObject({ id: bodies[0].id, revision: 2 });
+  });
+
+  it('says that the first answers arrived when they can no longer be replaced', async () => {
+    const replies = {
+      [SUBMIT_OPERATION]: buildErrorReply(409, 'already_submitted'),
+      'GET /submissions/{id}': buildSubmission(),
+    };
+    await fillTextForm({ replies });
+    await pressButton('Submit');
+
+    await pressButton('View');
+
+    expect(await screen.findByText('Your earlier answers arrived')).toBeOnTheScreen();
   });
 
   it('does not retry when the form is gone', async () => {

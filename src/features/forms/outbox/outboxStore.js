@@ -7,10 +7,10 @@ export const useOutboxStore = create(() => ({
   lastSubmission: null,
 }));
 
-/** Returns the key in STATUS_STYLES for `draft`. Without a draft, the server has the submission. */
-export function useSubmissionStatus(draft) {
+/** Returns the key in STATUS_STYLES for `draft`, or for a sent submission with `decision`. */
+export function useSubmissionStatus(draft, decision) {
   const sendingDraftId = useOutboxStore((state) => state.progress?.draftId);
-  if (!draft) return 'submitted';
+  if (!draft) return decision ?? 'submitted';
   if (draft.status === 'editing') return draft.errorCode ? 'refused' : 'draft';
   return draft.status === 'waiting' && draft.id === sendingDraftId ? 'uploading' : draft.status;
 }

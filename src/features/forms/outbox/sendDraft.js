@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@/lib/api/errorMessages';
+import { getFieldErrorMessage } from '@/lib/api/errorMessages';
 import { uploadAttachment } from '@/lib/files/uploads';
 
 import { getInputKey, isAttachmentField } from '../answers';
@@ -43,7 +43,7 @@ export async function sendDraft({ services, session, draftStore }, draft, onProg
       await saveUrl(field, await uploadAttachment(uploadContext, attachment, handleProgress));
     } catch (error) {
       if (error.code === 'attachment_missing' || FILE_REFUSAL_STATUSES.includes(error.status)) {
-        error.fieldErrors = { [field.key]: [getErrorMessage(error)] };
+        error.fieldErrors = { [field.key]: [getFieldErrorMessage(error, 'file')] };
       }
       throw error;
     }
@@ -57,7 +57,12 @@ export async function sendDraft({ services, session, draftStore }, draft, onProg
     const urls = Object.fromEntries(fields.map((field) => [field.key, getAttachment(field).url]));
     return api.post('/forms/{id}/submissions', {
       params: { path: { id: form.id } },
-      body: { id: draft.submissionId, formVersion: form.version, answers: { ...answers, ...urls } },
+      body: {
+        id: draft.submissionId,
+        revision: draft.revision,
+        formVersion: form.version,
+        answers: { ...answers, ...urls },
+      },
     });
   }
 

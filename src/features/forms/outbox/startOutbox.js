@@ -7,7 +7,12 @@ import { deleteDraft } from '../drafts';
 /** The delays after the first and the second failed attempt. The third is the last. */
 export const RETRY_DELAYS_MS = [2000, 8000];
 
-const PERMANENT_ERROR_CODES = ['not_found', 'module_disabled'];
+const PERMANENT_ERROR_CODES = [
+  'not_found',
+  'module_disabled',
+  'submission_limit_reached',
+  'upload_limit_reached',
+];
 
 /**
  * Sends every membership's waiting drafts, one at a time, whenever the server can be reached.
@@ -33,6 +38,11 @@ export function startOutbox(context, { onSent, onStopped }) {
     const messages = Object.entries(error.fieldErrors ?? {}).map(([key, [text]]) => [key, text]);
     if (errorCode === 'form_changed' || messages.length > 0) {
       return { status: 'editing', errorCode, fieldErrors: Object.fromEntries(messages) };
+    }
+    if (errorCode === 'already_submitted') {
+      // The answers become a separate draft, which the member can discard or submit.
+      const submissionId = services.generateUuid();
+      return { status: 'editing', errorCode, submissionId, revision: 0, review: undefined };
     }
     if (errorCode === 'too_many_requests' || (await isCausedByOutage(error)))
       return { status: 'waiting' };

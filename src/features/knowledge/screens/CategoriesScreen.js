@@ -6,7 +6,7 @@ import { ListRow, QueryList, RowGroup, Screen, ScreenHeader, Section } from '@/c
 import { useCategoriesQuery } from '../api';
 
 function openFeedback() {
-  router.navigate('/feedback');
+  router.navigate('/feedback?channel=organisation');
 }
 
 function HelpSection() {

@@ -8,7 +8,7 @@
         <a class="text-link" href="{% url 'admin:forms_attachment' answer.id %}">{{ answer.name }}</a>
         ({{ answer.size_bytes|filesizeformat }})
       {% else %}
-        {{ answer|linebreaksbr }}
+        {% if question.kind == "date" %}{{ answer|date:"l j F Y" }}{% else %}{{ answer|linebreaksbr }}{% endif %}
       {% endif %}
     </dd>
   {% endfor %}

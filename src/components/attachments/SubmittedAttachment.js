@@ -2,15 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachmentPreview } from '@/components/attachments/AttachmentPreview';
-import { IconButton, Spinner } from '@/components/ui';
 import { downloadAuthorizedFile } from '@/lib/files/downloads';
 import { useMembership } from '@/lib/session/hooks';
 import { showErrorToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
-/** A file on the server. A photo downloads at once; the copy lasts while it is on screen. */
-export function SubmittedAttachment({ attachment }) {
+import { AttachmentPreview } from './AttachmentPreview';
+import { IconButton, Spinner } from '../ui';
+
+/**
+ * A file on the server. A photo downloads at once; the copy lasts while it is on screen.
+ * Children replace its button.
+ */
+export function SubmittedAttachment({ attachment, children }) {
   const { t } = useTranslation();
   const services = useServices();
   const { fileStore } = services;
@@ -56,12 +60,14 @@ export function SubmittedAttachment({ attachment }) {
       {download.isFetching ? (
         <Spinner />
       ) : (
-        <IconButton
-          icon="share"
-          tone="muted"
-          label={t('forms.attachments.share', { name })}
-          onPress={shareAttachment}
-        />
+        (children ?? (
+          <IconButton
+            icon="share"
+            tone="muted"
+            label={t('forms.attachments.share', { name })}
+            onPress={shareAttachment}
+          />
+        ))
       )}
     </AttachmentPreview>
   );

@@ -1,0 +1,1 @@
+export { FeedbackDetailScreen as default } from '@/features/feedback/screens/FeedbackDetailScreen';

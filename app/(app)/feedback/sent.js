@@ -1,0 +1,1 @@
+export { SentFeedbackScreen as default } from '@/features/feedback/screens/SentFeedbackScreen';
