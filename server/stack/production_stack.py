@@ -62,7 +62,7 @@ class ProductionStack:
             f"--port {socket_port}",
             socket_port,
         )
-        self.worker = self.define_process("worker", "celery --app config worker --concurrency 2")
+        self.worker = self.define_process("worker", "celery --app config worker")
         self.scheduler = self.define_process(
             "scheduler", f"celery --app config beat --schedule {directory}/schedule"
         )

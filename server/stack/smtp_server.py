@@ -18,8 +18,10 @@ class SmtpServer:
         self.messages: list[EmailMessage] = []
         self.is_failing = False
         self.is_hanging = False
+        self.delay_seconds = 0.0
 
     async def handle_DATA(self, server: Any, session: Any, envelope: Any) -> str:  # noqa: N802
+        await asyncio.sleep(self.delay_seconds)
         while self.is_hanging:
             await asyncio.sleep(0.05)
         if self.is_failing:
