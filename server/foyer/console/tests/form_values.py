@@ -7,6 +7,7 @@ from django.contrib.postgres.forms import SimpleArrayField
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.db.models import Model
 
+from foyer.bookings.tests.factories import ResourceFactory
 from foyer.console.admin_forms import GroupIdsField
 from foyer.console.tests.crawling import create_row
 from foyer.knowledge.tests.factories import CategoryFactory
@@ -44,6 +45,13 @@ def build_valid_fields(model):
     settings = {"name": "Canal Club", "primary_color": "#112233", "time_zone": "Europe/London"}
     return {
         "assets.Asset": {"tag": "R-1", "name": "Radio", "condition": "Good"},
+        "bookings.Booking": {
+            "resource": ResourceFactory().id,
+            "membership": MembershipFactory().id,
+            **START,
+            **END,
+        },
+        "bookings.Closure": {"reason": "Summer break", **days},
         "bookings.Resource": {"name": "Boardroom", "type": "room", "capacity": 1, **hours},
         "challenges.Challenge": {"title": "July steps", "metric": "steps", **days},
         "events.Event": {"title": "Regatta", **START, **END, **duty},
