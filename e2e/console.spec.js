@@ -116,11 +116,12 @@ test('Resend mails the invitation again', async ({ page }) => {
 
 test('a weekly repeat publishes a season of events', async ({ page }) => {
   await fillEventForm(page);
-  await page.getByLabel('Repeat weekly until').fill(formatFutureDate(3 + 29 * 7));
+  await page.getByLabel('Repeats').selectOption('Every week');
+  await page.getByLabel('Repeat until').fill(formatFutureDate(3 + 29 * 7));
 
   await saveForm(page);
 
-  await expect(page.getByText('Created 30 weekly events.')).toBeVisible();
+  await expect(page.getByText('Created a series of 30 dates.')).toBeVisible();
 });
 
 test('the link in an invitation signs the member in to the organisation', async ({ page }) => {

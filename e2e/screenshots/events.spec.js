@@ -1,5 +1,3 @@
-import { API_URL } from '../support/addresses';
-import { signInToConsole } from '../support/console';
 import { findEvent, openEvent, setClockBeforeStart } from '../support/events';
 import { getVisibleText, test } from '../support/fixtures';
 import {
@@ -97,25 +95,6 @@ test('reminder settings', async ({ page, demo }) => {
   await demo.openApp('alex', '/settings/reminders');
   await getVisibleText(page, '1 hour').waitFor();
   await captureScreen(page, 'reminder-settings');
-});
-
-test('event administration', async ({ page, demo }) => {
-  await page.setViewportSize({ width: 1280, height: 1150 });
-  await signInToConsole(page, demo.emails.lena, '/admin/events/event/add/');
-  await page.screenshot({ path: 'screenshots/admin-event.png' });
-  for (const [name, path] of Object.entries({
-    site: 'locations/site/add',
-    attendees: 'events/rsvp',
-    events: 'events/event',
-  })) {
-    await page.goto(`${API_URL}/admin/${path}/`);
-    await page.screenshot({ path: `screenshots/admin-${name}.png` });
-  }
-  await page.locator('[name=_selected_action]').first().check();
-  await page.locator('select[name=action]').selectOption('cancel_events');
-  await page.locator('button[name=index]').click();
-  await page.getByRole('button', { name: 'Cancel and tell them' }).waitFor();
-  await page.screenshot({ path: 'screenshots/admin-event-cancellation.png' });
 });
 
 test.describe('in another time zone', () => {
