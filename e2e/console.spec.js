@@ -72,7 +72,7 @@ async function signInFromInvitation(page, email) {
   const [invitation] = await listMail(API_URL, email);
   await page.setViewportSize({ width: 390, height: 844 });
   await page.goto(invitation.body.match(/http\S+\/invite\S+/)[0]);
-  const appLink = await page.getByRole('link', { name: 'Open the app' }).getAttribute('href');
+  const appLink = await page.getByRole('link', { name: 'Open the Foyer app' }).getAttribute('href');
   await page.goto(appLink.replace('foyer://', `${APP_URL}/`));
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByLabel('Six-digit code').waitFor();

@@ -61,5 +61,5 @@ test('console members and import', async ({ page, demo }) => {
 test('invitation page', async ({ page, demo }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await page.goto(`${API_URL}/invite?organisation=${demo.tenantIds.choir}#ABCD-EFGH-JKMN`);
-  await capturePage(page, 'invite', page.getByRole('link', { name: 'Open the app' }));
+  await capturePage(page, 'invite', page.getByRole('link', { name: 'Open the Foyer app' }));
 });
