@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 
 from foyer.bookings.tests.factories import ResourceFactory
+from foyer.delivery.tests.examples import TARGET_FACTORIES
 from foyer.delivery.withdrawals.views import MAX_TARGET_COUNT
 from foyer.files.tests.factories import FileItemFactory, FolderFactory
-from foyer.forms.tests.factories import SubmissionFactory
 from foyer.knowledge.tests.factories import ArticleFactory, CategoryFactory
 from foyer.tenants.tests.factories import GroupFactory
 
@@ -15,8 +15,11 @@ def is_withdrawn(client, target_type, target_id):
     return client.post("/withdrawals/lookup", body).json()["withdrawnIds"] == [str(target_id)]
 
 
-def test_visible_article_is_not_withdrawn(member_client):
-    assert not is_withdrawn(member_client, "article", ArticleFactory().id)
+@pytest.mark.parametrize("target_type", TARGET_FACTORIES)
+def test_visible_target_is_not_withdrawn(target_type, membership, member_client):
+    target = TARGET_FACTORIES[target_type](membership)
+
+    assert not is_withdrawn(member_client, target_type, target.id)
 
 
 @pytest.mark.parametrize(
@@ -50,12 +53,6 @@ def test_article_of_disabled_module_is_withdrawn(tenant, member_client):
 )
 def test_visible_container_is_not_withdrawn(member_client, target_type, factory):
     assert not is_withdrawn(member_client, target_type, factory().id)
-
-
-def test_own_submission_is_not_withdrawn(membership, member_client):
-    assert not is_withdrawn(
-        member_client, "submission", SubmissionFactory(membership=membership).id
-    )
 
 
 def test_unknown_type_is_not_withdrawn(member_client):

@@ -21,7 +21,7 @@ class TargetSerializer(serializers.Serializer):
 
 
 class WithdrawalLookupSerializer(serializers.Serializer):
-    targets = serializers.ListSerializer(child=TargetSerializer(), max_length=MAX_TARGET_COUNT)
+    targets = serializers.ListField(child=TargetSerializer(), max_length=MAX_TARGET_COUNT)
 
 
 class WithdrawalLookupResponse(ApiStruct):
