@@ -3,6 +3,7 @@ from uuid import UUID
 
 from msgspec.structs import asdict
 
+from foyer.accounts.names import abbreviate_name
 from foyer.challenges import queries, rules
 from foyer.challenges.models import ChallengeEntry, ChallengeMetric, EntrySource
 from foyer.challenges.queries import ChallengeWithParticipation, RankedParticipant
@@ -73,12 +74,6 @@ class SyncedChallengeResponse(ApiStruct):
 
 class HealthDataPage(Page):
     results: list[SyncedChallengeResponse]
-
-
-def abbreviate_name(display_name: str) -> str:
-    """Return "Priya N." for "Priya Nair". A single word stays as it is."""
-    words = display_name.split()
-    return f"{words[0]} {words[-1][0]}." if len(words) > 1 else display_name
 
 
 def build_leaderboard_row(

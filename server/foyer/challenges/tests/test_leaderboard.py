@@ -1,6 +1,7 @@
 import pytest
 
-from foyer.challenges.responses import LEADER_COUNT, abbreviate_name
+from foyer.accounts.names import abbreviate_name
+from foyer.challenges.responses import LEADER_COUNT
 from foyer.challenges.tests.factories import ChallengeParticipantFactory
 from foyer.challenges.views import LEADERBOARD_PAGE_SIZE
 from foyer.tenants.tests.factories import GroupFactory
@@ -108,4 +109,12 @@ def test_query_count(member_client, challenge, django_assert_num_queries, suffix
     [("Priya Nair", "Priya N."), ("Ana de la Cruz", "Ana C."), ("Kenji", "Kenji"), ("", "")],
 )
 def test_abbreviate_name(display_name, expected_name):
+    assert abbreviate_name(display_name) == expected_name
+
+
+@pytest.mark.parametrize(
+    ("display_name", "expected_name"),
+    [("Dr Alex Morgan", "Alex M."), ("Dr. med. Hana Müller", "Hana M."), ("Dr Nair", "Dr N.")],
+)
+def test_abbreviate_name_skips_titles(display_name, expected_name):
     assert abbreviate_name(display_name) == expected_name
