@@ -7,6 +7,7 @@ from django.contrib.postgres.forms import SimpleArrayField
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.db.models import Model
 
+from foyer.bookings.admin_forms import WeekdayHoursWidget
 from foyer.bookings.tests.factories import ResourceFactory
 from foyer.console.admin_forms import GroupIdsField
 from foyer.console.tests.crawling import create_row
@@ -116,6 +117,9 @@ def list_edge_values(field):
             return ["", " ", "a\0", "a" * 300_000, "<p></p>", '<img src="https://example.org/a">']
         case forms.TimeField():
             return [None]
+        case forms.Field(widget=WeekdayHoursWidget()):
+            # Only `Resource.clean` validates it.
+            return []
         case forms.BooleanField():
             return []
     raise LookupError(f"Add edge values for field_type={type(field).__name__}.")
