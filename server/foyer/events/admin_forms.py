@@ -1,10 +1,10 @@
 import calendar
-from copy import copy
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from django import forms
+from django.http import QueryDict
 from unfold import widgets
 
 from foyer.console.admin_forms import NotifyMembersForm
@@ -44,6 +44,8 @@ class ScopeField(forms.TypedChoiceField):
 
 
 class EventForm(CoverForm):
+    data: QueryDict
+
     class Media:
         css = {"all": ["events/event_form.css"]}
 
@@ -63,7 +65,7 @@ class EventForm(CoverForm):
         if self.instance.is_all_day:
             self.initial["ends_at"] = self.instance.ends_at - timedelta(minutes=1)
         if self["is_all_day"].data:
-            self.data = copy(self.data)
+            self.data = self.data.copy()
             for name, time_text in ALL_DAY_TIMES.items():
                 self.data[name] = time_text
 

@@ -1,5 +1,4 @@
 import re
-from copy import copy
 from typing import Any
 
 from django import forms
@@ -33,5 +32,4 @@ class SiteForm(forms.ModelForm):
         super().__init__(*args, **kwargs)
         for name in ("lat", "lng"):
             if pair := split_coordinates(self.data.get(name, "")):
-                self.data = copy(self.data)
-                self.data["lat"], self.data["lng"] = pair
+                self.data = dict(self.data.items(), lat=pair[0], lng=pair[1])
