@@ -5,12 +5,12 @@ from uuid import UUID
 
 from django.db.models import Q
 
+from foyer.accounts.names import abbreviate_name
 from foyer.core.responses import ApiStruct
 from foyer.events.models import Event, RsvpStatus
 from foyer.tenants.models import Membership
 
 FACE_COUNT = 3
-HONORIFICS = {"dr", "prof", "mr", "mrs", "ms", "miss", "mx", "sir", "dame", "rev", "herr", "frau"}
 
 IS_NAMED_ATTENDEE = Q(
     status=RsvpStatus.GOING,
@@ -27,13 +27,8 @@ class AttendeeResponse(ApiStruct):
     name: str
 
 
-def shorten_name(name: str) -> str:
-    words = [word for word in name.split() if word.rstrip(".").lower() not in HONORIFICS]
-    return f"{words[0]} {words[-1][0]}." if len(words) > 1 else name
-
-
 def build_attendee(membership_id: UUID, name: str) -> AttendeeResponse:
-    return AttendeeResponse(membership_id, shorten_name(name))
+    return AttendeeResponse(membership_id, abbreviate_name(name))
 
 
 def sort_faces(faces: Iterable[AttendeeResponse]) -> list[AttendeeResponse]:

@@ -1,6 +1,5 @@
 import pytest
 
-from foyer.events.attendees import shorten_name
 from foyer.events.services import set_name_hidden, set_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.members.services import remove_membership
@@ -40,14 +39,6 @@ def get_attendees(client, event):
 
 def list_attendee_names(client, event):
     return [attendee["name"] for attendee in get_attendees(client, event).json()["results"]]
-
-
-@pytest.mark.parametrize(
-    ("name", "expected_name"),
-    [("Dr. Alex Morgan", "Alex M."), ("Júlia Costa Silva", "Júlia S."), ("Maja", "Maja")],
-)
-def test_shorten_name(name, expected_name):
-    assert shorten_name(name) == expected_name
 
 
 def test_faces_are_first_three_going(member_client, members):
