@@ -20,15 +20,16 @@ Encoded = TypeVar("Encoded")
 # Bounds the time. An A3 page scanned at 600 dpi has 69.6 million pixels.
 MAX_INPUT_PIXEL_COUNT = 70_000_000
 MAX_OUTPUT_PIXEL_COUNT = 16_000_000
-# Admits a phone's 24-megapixel HEIC photo. benchmarks/stress/memory.py measures the worker's peak.
-MAX_DECODING_BYTES = 115_000_000
+# Admits a phone's 24-megapixel HEIC photo, and a progressive JPEG of an A4 page at 600 dpi.
+# benchmarks/stress/memory.py measures the worker's peak.
+MAX_DECODING_BYTES = 130_000_000
 
 # Measured with libvips 8.18 and pillow-heif 1.10, and rounded up.
 STRIP_BYTES_PER_COLUMN = 5000
 ALPHA_STRIP_BYTES_PER_COLUMN = 10_000
 WEBP_AND_GIF_BYTES_PER_PIXEL = 5
 # By mode, bit depth and chroma subsampling.
-HEIF_BYTES_PER_PIXEL = {("RGB", 8, 420): 4.7, ("RGB", 10, 420): 9.3}
+HEIF_BYTES_PER_PIXEL = {("RGB", 8, 420): 4.9, ("RGB", 10, 420): 9.3}
 MAX_HEIF_BYTES_PER_PIXEL = 24
 
 pyvips.operation_block_set("VipsForeignLoad", True)
@@ -66,6 +67,11 @@ def validate_decoding_cost(pixel_count: int, decoding_bytes: float) -> None:
         raise ValidationError(message, code="image_too_large")
 
 
+def get_column_bytes(has_alpha: bool) -> int:
+    """Return the memory that the strips being scaled need per pixel of the image's width."""
+    return ALPHA_STRIP_BYTES_PER_COLUMN if has_alpha else STRIP_BYTES_PER_COLUMN
+
+
 def get_frame_bytes_per_pixel(header: pyvips.Image) -> float:
     """Return the memory per pixel of a file that is decoded whole, or 0 if it is streamed."""
     loader = header.get("vips-loader")
@@ -81,7 +87,7 @@ def get_frame_bytes_per_pixel(header: pyvips.Image) -> float:
 
 def estimate_decoding_bytes(header: pyvips.Image, long_side: int) -> float:
     pixel_count = header.width * header.height
-    column_bytes = ALPHA_STRIP_BYTES_PER_COLUMN if header.hasalpha() else STRIP_BYTES_PER_COLUMN
+    column_bytes = get_column_bytes(header.hasalpha())
     total_bytes = header.width * column_bytes + pixel_count * get_frame_bytes_per_pixel(header)
     if header.format == "ushort":
         total_bytes *= 2
@@ -97,9 +103,9 @@ def scale_heif(data: bytes, size_limit: SizeLimit) -> pyvips.Image:
     source = pillow_heif.open_heif(data)
     width, height = source.size
     encoding = (source.mode, source.info["bit_depth"], source.info.get("chroma"))
-    bytes_per_pixel = HEIF_BYTES_PER_PIXEL.get(encoding, MAX_HEIF_BYTES_PER_PIXEL)
-    strip_bytes = width * ALPHA_STRIP_BYTES_PER_COLUMN
-    validate_decoding_cost(width * height, max(width * height * bytes_per_pixel, 2 * strip_bytes))
+    decoding_bytes = width * height * HEIF_BYTES_PER_PIXEL.get(encoding, MAX_HEIF_BYTES_PER_PIXEL)
+    scaling_bytes = width * (height * len(source.mode) + get_column_bytes(source.has_alpha))
+    validate_decoding_cost(width * height, max(decoding_bytes, scaling_bytes))
     image = pyvips.Image.new_from_memory(source.data, *source.size, len(source.mode), "uchar")
     image = image.copy(interpretation="srgb" if image.bands >= 3 else "b-w")
     if icc_profile := source.info.get("icc_profile"):

@@ -24,7 +24,8 @@ class RichTextWidget(ProseEditorWidget):
     @property
     def media(self) -> forms.Media:
         return prose_editor_base_media + forms.Media(
-            css={"all": ["richtext/editor.css"]},
+            # Naming the library's stylesheet orders ours after it.
+            css={"all": ["django_prose_editor/editor.css", "richtext/editor.css"]},
             js=[forms.Script("richtext/editor.js", type="module")],
         )
 

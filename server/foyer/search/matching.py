@@ -1,13 +1,12 @@
-"""Finds the rows of one source, best matches first. Each query runs only when it is reached."""
+"""Finds the rows of one source, best matches first."""
 
-from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID
 
 from django.contrib.postgres.lookups import TrigramWordSimilar
 from django.contrib.postgres.search import SearchQuery, TrigramWordSimilarity
-from django.db.models import Case, F, Q, QuerySet, TextField, Value, When
+from django.db import connection
+from django.db.models import Case, F, IntegerChoices, Q, QuerySet, TextField, Value, When
 from django.db.models.functions import Cast
 from django.db.models.lookups import GreaterThanOrEqual
 
@@ -19,12 +18,29 @@ from foyer.search.terms import MIN_SIMILARITY, Term
 TITLE_WORDS = Cast("title_vector", TextField())
 
 
+class Rank(IntegerChoices):
+    PREFIX = 0
+    FORM_IN_TITLE = 1
+    FORM_IN_BODY = 2
+    NEAR = 3
+
+
 @dataclass(frozen=True)
 class Match:
     source: SearchSource
     # Holds `body` unless the title has a word beginning for every word of the query.
     row: dict[str, Any]
-    is_prefix_match: bool
+    rank: Rank
+
+
+def configure_query_planner() -> None:
+    """Make PostgreSQL use the search indexes until the current transaction ends.
+
+    It prices a trigram or text match like an integer comparison, and so prefers to scan a table,
+    which takes 20 times as long. The higher price must not start its JIT compiler.
+    """
+    with connection.cursor() as cursor:
+        cursor.execute("SET LOCAL cpu_operator_cost = 0.25; SET LOCAL jit = off")
 
 
 def build_forms_query(terms: list[Term]) -> SearchQuery:
@@ -46,33 +62,23 @@ def build_term_filter(vector_column: str, term: Term) -> Q:
     return has_form | Q(is_candidate, GreaterThanOrEqual(similarity, MIN_SIMILARITY))
 
 
-def filter_by_terms(source: SearchSource, rows: QuerySet[Any], terms: list[Term]) -> QuerySet[Any]:
-    """Return word forms in titles, then in bodies, then near matches in titles."""
+def list_ranked_rows(
+    source: SearchSource, rows: QuerySet[Any, Any], prefix_query: SearchQuery, terms: list[Term]
+) -> QuerySet[Any, Any]:
+    """Return all matching `rows` with their `body`, in the order of their `rank`."""
     vector_column = "full_vector" if source.body_column else "title_vector"
-    forms_query = build_forms_query(terms)
-    rank = Case(
-        When(title_vector=forms_query, then=0),
-        When(Q(**{vector_column: forms_query}), then=1),
-        default=2,
-    )
-    matches = rows.filter(*(build_term_filter(vector_column, term) for term in terms))
-    return matches.order_by(rank, *rows.query.order_by)
-
-
-def list_match_queries(
-    source: SearchSource, visible_rows: QuerySet[Any], prefix_query: SearchQuery, terms: list[Term]
-) -> Iterator[tuple[QuerySet[Any], bool]]:
-    """Yield each query with its `is_prefix_match`.
-
-    Titles and bodies are separate queries, because a common word matches far more bodies.
-    """
-    rows = visible_rows.values("id", source.title_column, *source.detail_columns.values())
-    yield rows.filter(title_vector=prefix_query), True
-    if source.body_column:
-        rows = rows.annotate(body=F(source.body_column))
-        yield rows.filter(full_vector=prefix_query), True
+    is_match = Q(**{vector_column: prefix_query})
+    cases = [When(is_match, then=Rank.PREFIX)]
     if terms:
-        yield filter_by_terms(source, rows, terms), False
+        is_match |= Q(*(build_term_filter(vector_column, term) for term in terms))
+        forms_query = build_forms_query(terms)
+        cases += [
+            When(title_vector=forms_query, then=Rank.FORM_IN_TITLE),
+            When(Q(**{vector_column: forms_query}), then=Rank.FORM_IN_BODY),
+        ]
+    body = F(source.body_column) if source.body_column else Value("")
+    matches = rows.filter(is_match).annotate(body=body, rank=Case(*cases, default=Rank.NEAR))
+    return matches.order_by("rank", *rows.query.order_by)
 
 
 def find_matches(
@@ -82,10 +88,14 @@ def find_matches(
     terms: list[Term],
     limit: int,
 ) -> list[Match]:
-    matches_by_id: dict[UUID, Match] = {}
-    for rows, is_prefix_match in list_match_queries(source, visible_rows, prefix_query, terms):
-        for row in rows[:limit]:
-            matches_by_id.setdefault(row["id"], Match(source, row, is_prefix_match))
-        if len(matches_by_id) >= limit:
-            break
+    """Return up to `limit` matches, starting with word beginnings in titles.
+
+    A common word matches far more bodies than titles, so the second query runs only if needed.
+    """
+    rows = visible_rows.values("id", source.title_column, *source.detail_columns.values())
+    title_rows = rows.filter(title_vector=prefix_query)[:limit]
+    matches_by_id = {row["id"]: Match(source, row, Rank.PREFIX) for row in title_rows}
+    if len(matches_by_id) < limit:
+        for row in list_ranked_rows(source, rows, prefix_query, terms)[:limit]:
+            matches_by_id.setdefault(row["id"], Match(source, row, Rank(row["rank"])))
     return list(matches_by_id.values())[:limit]

@@ -1,8 +1,10 @@
 from datetime import datetime
 
+from django.db import transaction
+
 from foyer.core.text_search import build_prefix_query
 from foyer.search.highlighting import highlight_prefixes, highlight_terms
-from foyer.search.matching import Match, find_matches
+from foyer.search.matching import Match, Rank, configure_query_planner, find_matches
 from foyer.search.responses import SearchResponse, SearchResult
 from foyer.search.sources import SOURCES, ResultType
 from foyer.search.terms import Term, load_terms
@@ -18,7 +20,7 @@ def build_result(match: Match, text: str, terms: list[Term]) -> SearchResult:
     title = match.row[source.title_column]
     body = match.row.get("body", "")
     body_text = " · ".join(body) if isinstance(body, list) else body
-    if match.is_prefix_match:
+    if match.rank == Rank.PREFIX:
         title_segments, snippet_segments = highlight_prefixes(title, body_text, text)
     else:
         title_segments, snippet_segments = highlight_terms(title, body_text, terms)
@@ -32,6 +34,7 @@ def build_result(match: Match, text: str, terms: list[Term]) -> SearchResult:
     )
 
 
+@transaction.atomic(savepoint=False)
 def search_content(
     membership: Membership, now: datetime, text: str, result_type: ResultType | None = None
 ) -> SearchResponse:
@@ -39,6 +42,7 @@ def search_content(
     prefix_query = build_prefix_query(text)
     if prefix_query is None:
         return response
+    configure_query_planner()
     terms = load_terms(membership.tenant, text)
     limit = SINGLE_TYPE_LIMIT if result_type else GROUP_LIMIT
     groups = []
@@ -49,7 +53,7 @@ def search_content(
             if matches := find_matches(source, rows, prefix_query, terms, limit + 1):
                 groups.append(matches)
     # Groups that start with a prefix match come first. The sort is stable.
-    groups.sort(key=lambda matches: not matches[0].is_prefix_match)
+    groups.sort(key=lambda matches: matches[0].rank != Rank.PREFIX)
     for matches in groups:
         response.results += [build_result(match, text, terms) for match in matches[:limit]]
         if len(matches) > limit:

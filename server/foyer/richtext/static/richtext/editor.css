@@ -55,11 +55,22 @@
   font-size: 1.2rem;
 }
 
+.prose-menubar__group {
+  flex-wrap: wrap;
+}
+
+/* Many fonts lack the default arrow, U+23F7. */
+.prose-menubar__selected::after {
+  content: 'arrow_drop_down';
+  right: 2px;
+  font: 16px/1 'Material Icons';
+}
+
 .prose-menubar__picker .ProseMirror {
   font-family: var(--font-sans);
 }
 
-.tiptap :is(p, ul, ol, blockquote, pre, hr, .tableWrapper) {
+.tiptap :is(p, ul, ol, blockquote, pre, hr, table) {
   margin: 0.625rem 0;
 }
 
