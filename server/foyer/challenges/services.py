@@ -11,7 +11,7 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
-from foyer.challenges import notifications, queries, rules
+from foyer.challenges import notifications, queries, releases, rules
 from foyer.challenges.models import (
     Challenge,
     ChallengeEntry,
@@ -64,8 +64,10 @@ def join_challenge(membership: Membership, challenge_id: UUID) -> None:
     challenge = get_object_or_404(challenges, id=challenge_id)
     if rules.is_finished(challenge, get_today(membership)):
         raise ConflictError("challenge_finished", _("This challenge has finished."))
-    challenge.participants.get_or_create(membership=membership)
-    publish_update(TargetType.CHALLENGE, challenge.id)
+    participant, is_created = challenge.participants.get_or_create(membership=membership)
+    if is_created:
+        # A member who was released still has entries.
+        recompute_total(participant)
 
 
 @transaction.atomic
@@ -206,13 +208,15 @@ def create_challenge(values: Values, *, should_notify: bool = False) -> Challeng
 @transaction.atomic
 def update_challenge(challenge_id: UUID, changes: Values, *, should_notify: bool = False) -> None:
     challenge = lock_row(Challenge.objects.all(), challenge_id)
+    was_unfinished = releases.is_unfinished(challenge)
     participants = challenge.participants.order_by("id")
-    affects_entries = not changes.keys().isdisjoint({"metric", "starts_on", "ends_on"})
+    affects_entries = not changes.keys().isdisjoint({"metric", "unit", "starts_on", "ends_on"})
     if affects_entries:
         # Evaluating the queryset takes the row locks, so that no entry is written meanwhile.
         list(participants.select_for_update().values("id"))
     save_values(challenge, changes)
     if "audience_group_ids" in changes:
+        releases.release_participants(challenge, participants)
         publish_withdrawal(challenge_id)
     if affects_entries:
         recompute_totals(challenge, participants)
@@ -220,10 +224,15 @@ def update_challenge(challenge_id: UUID, changes: Values, *, should_notify: bool
         publish_update(TargetType.CHALLENGE, challenge_id)
     if should_notify:
         notifications.notify_challenge_published(challenge, is_update=True)
+    elif affects_entries and (was_unfinished or releases.is_unfinished(challenge)):
+        notifications.notify_challenge_changed(challenge)
 
 
 @transaction.atomic
 def delete_challenge(challenge_id: UUID) -> None:
-    delete_row(lock_row(Challenge.objects.all(), challenge_id))
+    challenge = lock_row(Challenge.objects.all(), challenge_id)
+    if releases.is_unfinished(challenge):
+        notifications.notify_challenge_cancelled(challenge)
+    delete_row(challenge)
     publish_withdrawal(challenge_id)
     publish_update(TargetType.CHALLENGE, challenge_id)

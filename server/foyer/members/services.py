@@ -10,6 +10,7 @@ from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.bookings.services import release_inaccessible_bookings
+from foyer.challenges.releases import release_inaccessible_participants
 from foyer.core.errors import ConflictError
 from foyer.core.writes import (
     Values,
@@ -43,6 +44,7 @@ def release_inaccessible_rows(membership_ids: Collection[UUID]) -> None:
     release_inaccessible_rsvps(membership_ids)
     release_inaccessible_responses(membership_ids)
     release_inaccessible_bookings(membership_ids)
+    release_inaccessible_participants(membership_ids)
     publish_access_change(membership_ids)
 
 

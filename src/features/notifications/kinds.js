@@ -31,6 +31,8 @@ const ICON_BY_KIND = new Map([
   ['asset_unassigned', 'package'],
   ['visit_arrived', 'user-check'],
   ['challenge_published', 'award'],
+  ['challenge_changed', 'award'],
+  ['challenge_cancelled', 'x-circle'],
 ]);
 
 // A broadcast announces new content to an audience; other kinds concern the member directly.

@@ -112,6 +112,20 @@ STORED_EXAMPLES = [
         {"title": "Steps", "is_update": True},
         ("Challenge updated: Steps", "See the details and join in."),
     ),
+    (
+        "challenge_changed",
+        {"title": "Steps", "starts_on": "2027-07-05", "ends_on": "2027-07-30"},
+        (
+            "Challenge updated: Steps",
+            "It runs from Monday 5 July to Friday 30 July. See the details.",
+        ),
+    ),
+    ("challenge_cancelled", {"title": "Steps"}, ("Steps", "This challenge is cancelled.")),
+    (
+        "challenge_cancelled",
+        {"title": "Steps", "is_release": True},
+        ("Steps", "This challenge is no longer open to you."),
+    ),
 ]
 
 
