@@ -1,8 +1,8 @@
 import { I18nextProvider } from 'react-i18next';
 
-import { ReminderSyncContext } from '@/features/events/reminders/reminderSync';
 import { i18n } from '@/i18n';
 import { DraftStoreContext } from '@/lib/drafts/hooks';
+import { ReminderSyncContext } from '@/lib/reminders/useReminderSync';
 import { SessionContext } from '@/lib/session/hooks';
 import { ServicesContext } from '@/services/ServicesContext';
 

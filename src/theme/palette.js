@@ -53,6 +53,18 @@ const SCHEMES = {
   },
 };
 
+const AVATAR_HUES = [25, 55, 85, 150, 205, 250, 290, 320];
+
+function buildAvatarColors(fillLightness, textLightness) {
+  const toHex = (l, c, h) => formatHex(clampChroma({ mode: 'oklch', l, c, h }, 'oklch'));
+  return AVATAR_HUES.map((hue) => ({
+    fill: toHex(fillLightness, 0.06, hue),
+    text: toHex(textLightness, 0.09, hue),
+  }));
+}
+
+const AVATAR_COLORS = { light: buildAvatarColors(0.9, 0.38), dark: buildAvatarColors(0.38, 0.9) };
+
 /** Derives every colour token from `primaryColor`, for `colorScheme` 'light' or 'dark'. */
 export function buildPalette(primaryColor, colorScheme) {
   const { primaryLightnessRange, shades, statusColors } = SCHEMES[colorScheme];
@@ -73,6 +85,7 @@ export function buildPalette(primaryColor, colorScheme) {
       Object.entries(shades).map(([token, shade]) => [token, buildShade(...shade)]),
     ),
     ...statusColors,
+    avatarColors: AVATAR_COLORS[colorScheme],
     primary,
     onPrimary: wcagContrast(primary, WHITE) >= MIN_TEXT_CONTRAST ? WHITE : BLACK,
   };

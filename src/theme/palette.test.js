@@ -38,3 +38,14 @@ it.each(['light', 'dark'])(
 it('uses the tenant colour unchanged as the light primary', () => {
   expect(buildPalette('#0E7C66', 'light').primary).toBe('#0e7c66');
 });
+
+it.each(['light', 'dark'])(
+  'keeps 4.5:1 text contrast for every avatar hue in %s',
+  (colorScheme) => {
+    const { avatarColors } = buildPalette('#0E7C66', colorScheme);
+
+    const contrasts = avatarColors.map(({ fill, text }) => wcagContrast(fill, text));
+
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  },
+);

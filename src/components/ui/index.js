@@ -1,4 +1,4 @@
-export { Avatar } from './Avatar';
+export { Avatar, AvatarStack } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
 export { CheckboxRow } from './CheckboxRow';

@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { applyRsvpSummary } from '@/lib/events/rsvp';
 import { buildTypePatches, commitPatches } from '@/lib/queries/patches';
 import { useSession } from '@/lib/session/hooks';
-
-import { applyRsvpSummary } from './rsvp';
 
 /** Returns the function that stops. */
 function startSummaryPatching(rsvpSummaries, queryClient) {

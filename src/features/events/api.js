@@ -2,17 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { useEffect } from 'react';
 
 import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
-import { getDetailsKey, getListKey } from '@/lib/queries/queryKeys';
-
-/** @typedef {import('@/lib/api/schema').components['schemas']['EventResponse']} Event */
-
-/** The queries that hold the same events whatever the member replies. */
-export const UNFILTERED_EVENT_KEYS = [
-  getDetailsKey('event'),
-  getListKey('event', 'all'),
-  getListKey('event', 'past'),
-  getListKey('event', 'month'),
-];
+import { getListKey } from '@/lib/queries/queryKeys';
 
 export function useEventsQuery(filter) {
   return useListQuery(getListKey('event', filter), '/events', { query: { filter } });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { formatAvailability } from './formatting';
+import { formatAvailability } from '@/lib/events/formatting';
+
 import {
   buildEvent,
   buildEventPage,
@@ -11,8 +12,8 @@ import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 // Each render of a row calls formatAvailability once.
-jest.mock('./formatting', () => {
-  const formatting = jest.requireActual('./formatting');
+jest.mock('@/lib/events/formatting', () => {
+  const formatting = jest.requireActual('@/lib/events/formatting');
   return { ...formatting, formatAvailability: jest.fn(formatting.formatAvailability) };
 });
 

@@ -25,7 +25,7 @@ export function LeaderboardRow({ row, challenge, fractionDigitCount }) {
       <Text variant="rowTitle" className="min-w-5">
         {formatNumber(rank)}
       </Text>
-      <Avatar name={memberName} tone={isOwn ? 'primary' : 'muted'} size={38} />
+      <Avatar id={row.id} name={memberName} isHighlighted={isOwn} size={38} />
       <Text variant="rowTitle" numberOfLines={2} className="flex-1">
         {displayedName}
       </Text>

@@ -18,7 +18,7 @@ function PodiumColumn({ row, challenge, fractionDigitCount }) {
   return (
     <View accessible role="group" aria-label={label} className="flex-1">
       <View className="items-center pb-1.5">
-        <Avatar name={memberName} tone={row.isOwn ? 'primary' : 'surface'} size={56} />
+        <Avatar id={row.id} name={memberName} isHighlighted={row.isOwn} size={56} />
       </View>
       <Text variant="rowTitle" numberOfLines={1} className="text-center">
         {displayedName}

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
+import { EventPill } from '@/components/events/EventPill';
+import { RsvpActions } from '@/components/events/RsvpActions';
 import { Card, Text, Touchable } from '@/components/ui';
+import { formatAvailability } from '@/lib/events/formatting';
+import { getEventState, isRsvpOpen } from '@/lib/events/rsvp';
 import { joinDetails } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
 import { formatPeriodTimes } from '@/lib/time/periods';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 
-import { formatAvailability } from '../formatting';
-import { getEventState, isRsvpOpen } from '../rsvp';
 import { DetailLine } from './DetailLine';
-import { EventPill } from './EventPill';
-import { RsvpActions } from './RsvpActions';
 
 /** An event with all its RSVP buttons, below the month grid and in the day's sheet. */
 export function DayEventCard({ event, now, onOpen }) {

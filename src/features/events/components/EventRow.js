@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { EventPill } from '@/components/events/EventPill';
 import { Card, Text, Touchable } from '@/components/ui';
+import { formatAvailability } from '@/lib/events/formatting';
 import { useTenant } from '@/lib/session/hooks';
 import { formatShortDay, formatTime } from '@/lib/time/dates';
 import { isMultiDay } from '@/lib/time/periods';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
-import { OneTapRsvpButton } from './OneTapRsvpButton';
-import { formatAvailability } from '../formatting';
 import { DetailLine } from './DetailLine';
-import { EventPill } from './EventPill';
+import { OneTapRsvpButton } from './OneTapRsvpButton';
 
 /** Takes `state` instead of the current time, so that the clock renders only rows that change. */
 export const EventRow = memo(function EventRow({ event, state }) {

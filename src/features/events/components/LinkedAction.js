@@ -1,12 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { CancelRsvpSheet } from '@/components/events/CancelRsvpSheet';
+import { buildRsvpRequest } from '@/lib/events/rsvp';
+import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { openDirections } from '@/lib/navigation/directions';
 import { useServices } from '@/services/ServicesContext';
-
-import { buildRsvpRequest } from '../rsvp';
-import { useRsvpMutation } from '../useRsvpMutation';
-import { CancelRsvpSheet } from './CancelRsvpSheet';
 
 /**
  * Performs `?action=directions` or `?action=decline` from a reminder's buttons. Any link can carry

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { RsvpButton } from '@/components/events/RsvpButton';
+import { formatWaitlistPosition } from '@/lib/events/formatting';
+import { buildRsvpRequest } from '@/lib/events/rsvp';
+import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { showToast } from '@/lib/ui/toast';
-
-import { formatWaitlistPosition } from '../formatting';
-import { buildRsvpRequest } from '../rsvp';
-import { useRsvpMutation } from '../useRsvpMutation';
-import { RsvpButton } from './RsvpButton';
 
 export function OneTapRsvpButton({ event, action }) {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { STATE_APPEARANCE } from '@/components/events/stateAppearance';
 import { ListRow, ProgressBar } from '@/components/ui';
-
-import { formatAttendance, formatWaitlistPosition } from '../formatting';
-import { isRsvpOpen } from '../rsvp';
-import { STATE_APPEARANCE } from './stateAppearance';
+import { formatAttendance, formatWaitlistPosition } from '@/lib/events/formatting';
+import { isRsvpOpen } from '@/lib/events/rsvp';
 
 export function StatusCard({ event, state }) {
   const { t } = useTranslation();

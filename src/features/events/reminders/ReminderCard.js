@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { formatRelativeDay, formatTime } from '@/lib/time/dates';
 
-import { useRsvpMutation } from '../useRsvpMutation';
 import { OffsetPicker } from './OffsetPicker';
 import { getRemindAt, listOffsetOptions } from './offsets';
 import { PermissionWarning } from './PermissionWarning';

@@ -4,11 +4,10 @@ import { useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { isModuleEnabled } from '@/lib/navigation/modules';
 import { FULL_UPDATE_TYPE } from '@/lib/queries/updates';
+import { useReminderSync } from '@/lib/reminders/useReminderSync';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
-
-import { useReminderSync } from './reminderSync';
 
 export const UPDATE_BATCH_MS = 2000;
 

@@ -1,5 +1,3 @@
-import { createContext, use } from 'react';
-
 import { i18n } from '@/i18n';
 import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
 
@@ -9,9 +7,6 @@ import {
   MAX_SCHEDULED_REMINDERS,
 } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
-
-/** The screens and the background tasks share one instance, and so one queue. */
-export const ReminderSyncContext = createContext(null);
 
 /** Returns what GET /me/reminders lists for `event`: one source or none. */
 function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
@@ -111,10 +106,6 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
   }
 
   return { syncReminders, applyRsvp, restoreAlarms };
-}
-
-export function useReminderSync() {
-  return use(ReminderSyncContext);
 }
 
 /** Call this from the entry point: the system looks a task up before anything renders. */

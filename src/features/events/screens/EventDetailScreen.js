@@ -2,20 +2,20 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { RsvpActions } from '@/components/events/RsvpActions';
 import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { getEventState, isRsvpOpen } from '@/lib/events/rsvp';
 import { formatOrdinal } from '@/lib/locale/text';
 import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
 
 import { useEventQuery } from '../api';
 import { LinkedAction } from '../components/LinkedAction';
-import { RsvpActions } from '../components/RsvpActions';
 import { StatusCard } from '../components/StatusCard';
 import { ReminderCard } from '../reminders/ReminderCard';
-import { getEventState, isRsvpOpen } from '../rsvp';
 
 function EventDetails({ event, state, now }) {
   const { t } = useTranslation();

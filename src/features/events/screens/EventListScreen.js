@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList, Screen } from '@/components/ui';
+import { getEventState } from '@/lib/events/rsvp';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { toDayKey } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
@@ -14,7 +15,6 @@ import { EventListSkeleton } from '../components/EventListSkeleton';
 import { EventRow } from '../components/EventRow';
 import { EventsHeader } from '../components/EventsHeader';
 import { groupEventsByDay } from '../eventDays';
-import { getEventState } from '../rsvp';
 
 export function EventListScreen({ filter }) {
   const { t } = useTranslation();

@@ -23,7 +23,7 @@ function HostOption({ host, isSelected, onSelect }) {
       aria-checked={isSelected}
       title={host.displayName}
       subtitle={host.detail}
-      leading={<Avatar name={host.displayName} tone={isSelected ? 'primary' : 'muted'} />}
+      leading={<Avatar id={host.id} name={host.displayName} isHighlighted={isSelected} />}
       trailing={isSelected && <Icon name="check" color="primaryText" />}
       onPress={() => onSelect(host)}
     />

@@ -1,30 +1,14 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CoverImage } from '@/components/CoverImage';
 import { Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
-import { usePalette } from '@/theme/ThemeProvider';
 
 const LEAD_COVER_STYLE = { width: '100%', aspectRatio: 2, borderRadius: 18 };
 const THUMBNAIL_STYLE = { width: 72, height: 72, borderRadius: 16 };
-
-function CoverImage({ image, style }) {
-  const palette = usePalette();
-  if (!image) return null;
-  return (
-    <View aria-hidden>
-      <Image
-        // The signed URL changes, and the image does not.
-        source={{ uri: image.url, cacheKey: image.id }}
-        recyclingKey={image.id}
-        style={{ ...style, backgroundColor: palette.primarySoft }}
-      />
-    </View>
-  );
-}
 
 function PostLink({ post, now, ...props }) {
   const { t } = useTranslation();

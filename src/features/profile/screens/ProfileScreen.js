@@ -17,6 +17,7 @@ import { isModuleEnabled } from '@/lib/navigation/modules';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { useMembership } from '@/lib/session/hooks';
 
+import { AttendeeNameSwitch } from '../components/AttendeeNameSwitch';
 import { CurrentOrganisationRow } from '../components/CurrentOrganisationRow';
 import { NameSheet } from '../components/NameSheet';
 import { PendingDeletionAlert } from '../components/PendingDeletionAlert';
@@ -37,7 +38,7 @@ const PRIVACY_LINKS = [
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const { user, tenant } = useMembership();
+  const { user, tenant, membershipId } = useMembership();
   const scrollRef = useTabScrollRef();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -68,7 +69,7 @@ export function ProfileScreen() {
             title={user.displayName}
             subtitle={user.email}
             subtitleLineCount={1}
-            leading={<Avatar name={user.displayName} tone="primary" size={56} />}
+            leading={<Avatar id={membershipId} name={user.displayName} size={56} />}
             onPress={() => setOpenSheet('name')}
           />
           <ListRow
@@ -86,6 +87,7 @@ export function ProfileScreen() {
           <RowGroup>{renderLinks(SETTINGS_LINKS)}</RowGroup>
         </Section>
         <Section title={t('profile.privacy')}>
+          {isModuleEnabled(tenant, 'events') && <AttendeeNameSwitch />}
           <RowGroup>
             {renderLinks(PRIVACY_LINKS)}
             <ListRow

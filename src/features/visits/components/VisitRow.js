@@ -15,9 +15,7 @@ export const VisitRow = memo(function VisitRow({ visit }) {
     <ListRow
       title={visit.visitorName}
       subtitle={joinDetails(time ? formatTime(time) : t('visits.anyTime'), visit.company)}
-      leading={
-        <Avatar name={visit.visitorName} tone={visit.status === 'arrived' ? 'primary' : 'muted'} />
-      }
+      leading={<Avatar name={visit.visitorName} isHighlighted={visit.status === 'arrived'} />}
       trailing={visit.status === 'expected' ? undefined : <VisitStatusPill visit={visit} />}
       onPress={() => router.navigate(`/visits/${visit.id}`)}
     />

@@ -12,7 +12,7 @@ export function VisitorCard({ visit }) {
       <View className={`h-20 ${status === 'left' ? 'bg-surface-muted' : 'bg-primary'}`} />
       <View className="-mt-11 items-center gap-1 px-4 pb-5">
         <View className="mb-1 rounded-full bg-surface p-1">
-          <Avatar name={visitorName} tone={status === 'left' ? 'muted' : 'soft'} size={80} />
+          <Avatar name={visitorName} size={80} />
         </View>
         <Text role="heading" variant="title" className="max-w-full text-center">
           {visitorName}

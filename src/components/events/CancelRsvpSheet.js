@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui';
-
-import { formatWaitlistPosition } from '../formatting';
-import { isOverCapacity } from '../rsvp';
+import { formatWaitlistPosition } from '@/lib/events/formatting';
+import { isOverCapacity } from '@/lib/events/rsvp';
 
 /** Asks before the member cancels a going or waitlisted RSVP. */
 export function CancelRsvpSheet({ event, ...sheetProps }) {

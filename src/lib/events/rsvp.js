@@ -1,4 +1,9 @@
-import { toDate } from '@/lib/time/dates';
+import { toDate } from '../time/dates';
+
+/** @typedef {import('../api/schema').components['schemas']['EventResponse']} Event */
+
+/** The request that makes an event unanswered again. */
+export const CLEAR_RSVP_REQUEST = { status: 'unanswered' };
 
 const STATUS_BY_ACTION = {
   attend: 'going',
@@ -8,7 +13,7 @@ const STATUS_BY_ACTION = {
 };
 const CLOSED_STATES = ['cancelled', 'ended', 'started'];
 
-/** @param {import('./api').Event} event */
+/** @param {Event} event */
 export function hasActiveRsvp({ rsvp }) {
   return rsvp?.status === 'going' || rsvp?.status === 'waitlisted';
 }
@@ -58,19 +63,25 @@ export function predictEvent(event, request) {
   if (!request.status || request.status === event.rsvp?.status) {
     return { ...event, rsvp: { ...event.rsvp, ...request } };
   }
-  const rsvp = { waitlistPosition: null, reminderOffsetMin: null, ...request };
+  const isFull =
+    event.rsvp?.status === 'going' ? isFullAfterRelease(event) : event.remainingCapacity === 0;
+  if (request.status === CLEAR_RSVP_REQUEST.status) {
+    const permittedActions = isFull ? ['join_waitlist'] : ['attend', 'decline'];
+    return { ...event, rsvp: null, permittedActions };
+  }
+  const note = event.rsvp?.note ?? '';
+  const rsvp = { waitlistPosition: null, reminderOffsetMin: null, note, ...request };
   if (hasActiveRsvp({ rsvp })) {
     return event.capacity === null ? { ...event, rsvp, permittedActions: ['decline'] } : event;
   }
-  const nextAction = isFullAfterRelease(event) ? 'join_waitlist' : 'attend';
-  return { ...event, rsvp, permittedActions: [nextAction] };
+  return { ...event, rsvp, permittedActions: [isFull ? 'join_waitlist' : 'attend'] };
 }
 
 /**
  * Returns `event` with the counts and actions of `summary`, unless `event` is at least as new.
  *
- * @param {import('./api').Event} event
- * @param {import('@/lib/api/schema').components['schemas']['RsvpSummary']} [summary]
+ * @param {Event} event
+ * @param {import('../api/schema').components['schemas']['RsvpSummary']} [summary]
  */
 export function applyRsvpSummary(event, summary) {
   if (!summary || summary.rsvpVersion <= event.rsvpVersion) return event;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/ui';
+import { formatWaitlistPosition } from '@/lib/events/formatting';
 
-import { formatWaitlistPosition } from '../formatting';
 import { STATE_APPEARANCE } from './stateAppearance';
 
 /** The member's answer, or why replies have closed. Renders nothing while an answer is awaited. */

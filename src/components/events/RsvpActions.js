@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { buildRsvpRequest, isCurrentAnswer, needsConfirmation } from '@/lib/events/rsvp';
+import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { useIsOffline } from '@/lib/session/hooks';
 
-import { buildRsvpRequest, isCurrentAnswer, needsConfirmation } from '../rsvp';
-import { useRsvpMutation } from '../useRsvpMutation';
 import { CancelRsvpSheet } from './CancelRsvpSheet';
 import { RsvpButton } from './RsvpButton';
 
 const ANSWER_ACTIONS = ['decline', 'attend'];
 
-/** Both answers with the current one selected, or the one waitlist action. */
-export function RsvpActions({ event, size = 'large' }) {
-  const rsvp = useRsvpMutation(event);
+/**
+ * Both answers with the current one selected, or the one waitlist action. `onSaved` receives the
+ * server's event.
+ */
+export function RsvpActions({ event, size = 'large', onSaved }) {
+  const rsvp = useRsvpMutation(event, { onSaved });
   const isOffline = useIsOffline();
   const [unconfirmedAction, setUnconfirmedAction] = useState(null);
   const { permittedActions } = event;

@@ -1,7 +1,12 @@
 import { i18n } from '@/i18n';
-import { formatOrdinal, joinDetails } from '@/lib/locale/text';
 
 import { isRsvpOpen } from './rsvp';
+import { formatOrdinal, joinDetails } from '../locale/text';
+
+/** The site's name, the typed address or ''. */
+export function getLocationName({ site, address }) {
+  return site?.name ?? address;
+}
 
 /** '2 places left', 'Full · 3 waiting' or, once replies have closed, '12 signed up'. */
 export function formatAvailability(event, state) {
@@ -30,4 +35,10 @@ export function formatAttendance({ capacity, acceptedCount, remainingCapacity, w
 /** '1st', or null when the member is not waitlisted. */
 export function formatWaitlistPosition({ rsvp }) {
   return rsvp?.waitlistPosition ? formatOrdinal(rsvp.waitlistPosition) : null;
+}
+
+/** 'You’re going to Club dinner.', for an event that has an RSVP. */
+export function formatSavedRsvp(event) {
+  const values = { title: event.title, position: formatWaitlistPosition(event) };
+  return i18n.t(`events.saved.${event.rsvp.status}`, values);
 }

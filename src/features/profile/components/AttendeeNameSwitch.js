@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup, SwitchRow } from '@/components/ui';
+
+import {
+  useAttendeePreferenceMutation,
+  useAttendeePreferenceQuery,
+} from '../attendeePreferenceApi';
+
+/** Renders nothing in an organisation that shows no attendees. */
+export function AttendeeNameSwitch() {
+  const { t } = useTranslation();
+  const { data: preference } = useAttendeePreferenceQuery();
+  const mutation = useAttendeePreferenceMutation();
+  if (!preference?.showsAttendees) return null;
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={preference.isNameHidden ? 'eye-off' : 'eye'}
+        title={t('events.nameSwitch.title')}
+        subtitle={t(
+          preference.isNameHidden ? 'events.nameSwitch.hidden' : 'events.nameSwitch.shown',
+        )}
+        isOn={!preference.isNameHidden}
+        onChange={(isOn) => mutation.mutate({ isNameHidden: !isOn })}
+      />
+    </RowGroup>
+  );
+}
