@@ -2,9 +2,10 @@ import { API_URL } from './support/addresses';
 import { expect, getVisibleText, test, waitForStoredText } from './support/fixtures';
 import { listMemberRoutes, listMemberScreens } from './support/screens';
 
-// The session, the reminders and the check of the cache run in the background, whichever screen is open.
+// The session, the reminders, the check of the cache and each organisation's agenda, which warns of
+// clashes, load in the background. src/features/tasks counts the requests of Tasks.
 const BACKGROUND_PATH_PATTERN =
-  /^\/(health|auth\/.*|me|me\/(reminders|scheduled-reminders|push-token)|withdrawals\/lookup)$/;
+  /^\/(agenda|health|auth\/.*|me|me\/(reminders|scheduled-reminders|push-token)|withdrawals\/lookup)$/;
 const MEDIA_PATH_PATTERN = /^\/(images|uploads)\/|\/(logo|content)$/;
 
 // These screens draw their text in an iframe.

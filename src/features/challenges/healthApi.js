@@ -1,9 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useScreenQuery } from '@/lib/queries/hooks';
-import { removeStoredQueries } from '@/lib/queries/storedQueries';
 import { useApi, useSession } from '@/lib/session/hooks';
 import { showToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
@@ -70,23 +69,25 @@ export function useSyncMutation({ id, metric, maxDailyValue }) {
 }
 
 /** Leaves no synced value in any organisation's cache, even when a refetch fails. */
-async function purgeCachedChallenges(session, queryClient) {
+async function purgeCachedChallenges(session) {
   const queryKey = ['challenge'];
-  await removeStoredQueries(session, queryKey);
-  await queryClient.invalidateQueries({ queryKey });
-  await queryClient.resetQueries({ queryKey, predicate: ({ state }) => state.isInvalidated });
+  for (const { id } of session.listMemberships()) {
+    const { queryClient, restoration } = session.queryCaches.getCache(id);
+    await restoration;
+    await queryClient.invalidateQueries({ queryKey });
+    await queryClient.resetQueries({ queryKey, predicate: ({ state }) => state.isInvalidated });
+  }
 }
 
 export function useDisconnectMutation() {
   const session = useSession();
   const { healthSource, crashReporter } = useServices();
-  const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: () => session.accountApi.delete('/me/health-data'),
     async onSuccess() {
       // The data is deleted by now, and no read happens without consent even if this fails.
       await healthSource.revokePermissions().catch(crashReporter.recordError);
-      await purgeCachedChallenges(session, queryClient);
+      await purgeCachedChallenges(session);
       showToast(i18n.t('challenges.disconnect.done'), { icon: 'check' });
     },
   });

@@ -4,7 +4,7 @@ import { getDetailsKey, getListKey } from './queryKeys';
 import { ApiError } from '../api/ApiError';
 import { findTarget } from '../navigation/modules';
 
-/** @typedef {{queryKey: unknown[], state: {data: any}}} CachedQuery A live or a stored query. */
+/** @import { Query } from '@tanstack/react-query' */
 
 // The limit of POST /withdrawals/lookup.
 export const MAX_TARGET_COUNT = 1000;
@@ -25,7 +25,7 @@ function findDetailId(queryKey) {
   return partialMatchKey(queryKey, getDetailsKey(type)) ? id : undefined;
 }
 
-/** @param {CachedQuery} query */
+/** @param {Query} query */
 function listTargets({ queryKey, state: { data } }) {
   const [type] = queryKey;
   if (data === undefined || !findTarget(type)) return listTypedEntries(data);
@@ -40,7 +40,7 @@ function listTargets({ queryKey, state: { data } }) {
  * Returns the ids of the items in `queries` that the member can no longer see.
  *
  * @param {import('../api/createApiClient').ApiClient} api
- * @param {CachedQuery[]} queries
+ * @param {Query[]} queries
  */
 export async function fetchWithdrawnIds(api, queries) {
   const targetsById = new Map(queries.flatMap(listTargets).map((target) => [target.id, target]));
@@ -69,11 +69,11 @@ function isKeyedByAny({ queryKey }, ids) {
 }
 
 /**
- * Removes the items with `ids` from live `queries`. A query of such an item becomes a 404.
+ * Removes the items with `ids` from `queries`. A query of such an item becomes a 404.
  *
- * @param {import('@tanstack/react-query').Query[]} queries
+ * @param {Query[]} queries
  */
-export function removeFromLiveQueries(queries, ids) {
+export function removeFromQueries(queries, ids) {
   for (const query of queries) {
     const previousData = query.state.data;
     if (isKeyedByAny(query, ids)) {
@@ -92,17 +92,6 @@ export function removeFromLiveQueries(queries, ids) {
  */
 export function removeMissingData(missingQuery, queries) {
   const detailId = findDetailId(missingQuery.queryKey);
-  if (detailId) removeFromLiveQueries(queries, [detailId]);
+  if (detailId) removeFromQueries(queries, [detailId]);
   else missingQuery.setState({ data: undefined });
-}
-
-/**
- * Returns stored `queries` without the items with `ids`.
- *
- * @param {CachedQuery[]} queries
- */
-export function omitFromStoredQueries(queries, ids) {
-  return queries
-    .filter((query) => !isKeyedByAny(query, ids))
-    .map((query) => ({ ...query, state: omitItems(query.state, ids) }));
 }

@@ -10,6 +10,7 @@ import { createApiClient } from '../api/createApiClient';
 import { createConnection } from '../api/createConnection';
 import { createEmitter } from '../data/createEmitter';
 import { createJsonStorage } from '../data/jsonStorage';
+import { createQueryCaches } from '../queries/createQueryCaches';
 import { createUpdateStream } from '../queries/updates';
 
 const SESSION_KEY = 'session';
@@ -35,6 +36,7 @@ export function createSession(services) {
   const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
   const kioskMode = createKioskMode({ services, store, connection, publicApi, signIn, signOut });
   const retainedDrafts = createRetainedDrafts(services);
+  const queryCaches = createQueryCaches(services, getMembershipStorage);
   let restoration;
 
   function saveState(changes) {
@@ -51,11 +53,17 @@ export function createSession(services) {
     return listMemberships().some(({ id }) => id === membershipId);
   }
 
+  function getMembershipStorage(membershipId) {
+    const isActive = () => hasMembership(membershipId);
+    return createMembershipStorage(services.cacheStorage, membershipId, isActive);
+  }
+
   /** Applies `changes`, then erases the data of each membership that they ended. */
   async function changeAccount(changes, eraseOptions) {
     const previousMemberships = listMemberships();
     const saving = saveState(changes);
     const endedMemberships = previousMemberships.filter(({ id }) => !hasMembership(id));
+    for (const { id } of endedMemberships) queryCaches.closeCache(id);
     await Promise.all([
       saving,
       ...endedMemberships.map((membership) =>
@@ -157,10 +165,8 @@ export function createSession(services) {
     accountApi,
     createTenantApi,
     listMemberships,
-    getMembershipStorage: (membershipId) =>
-      createMembershipStorage(services.cacheStorage, membershipId, () =>
-        hasMembership(membershipId),
-      ),
+    getMembershipStorage,
+    queryCaches,
     restoreSession: () => (restoration ??= loadStoredState()),
     selectTenant: (tenantId) => saveState({ activeTenantId: tenantId }),
     setAccount,

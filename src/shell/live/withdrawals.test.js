@@ -104,6 +104,7 @@ describe('while another organisation is active', () => {
     expect(await readCache()).toContain(article.title);
 
     await emitFrames(services, buildFrame());
+    await advanceTime(BROADCAST_SPREAD_MS);
 
     expect(await readCache()).not.toContain(article.title);
   });

@@ -32,14 +32,15 @@ function getSlotTone(slot, isSelected) {
   return slot.isAvailable ? TONES.surface : TONES.inactive;
 }
 
-function SlotOption({ slot, title, caption, isSelected, onToggle }) {
+function SlotOption({ slot, title, caption, isSelected, hasClash, onToggle }) {
+  const { t } = useTranslation();
   const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
   const tone = getSlotTone(slot, isSelected);
   return (
     <View className={`p-1 ${hasLargeText ? 'w-1/2' : 'w-[33.3%]'}`}>
       <Touchable
         role="checkbox"
-        label={caption ? `${title}, ${caption}` : title}
+        label={[title, caption, hasClash && t('clashes.slot')].filter(Boolean).join(', ')}
         aria-checked={isSelected}
         disabled={!slot.isAvailable}
         onPress={() => onToggle(slot)}
@@ -58,6 +59,16 @@ function SlotOption({ slot, title, caption, isSelected, onToggle }) {
               {caption}
             </Text>
           )}
+          {hasClash && (
+            <Text
+              variant="badge"
+              weight="semibold"
+              color={isSelected ? tone.color : 'warning'}
+              className="text-center"
+            >
+              {t('clashes.slot')}
+            </Text>
+          )}
         </View>
       </Touchable>
     </View>
@@ -65,7 +76,7 @@ function SlotOption({ slot, title, caption, isSelected, onToggle }) {
 }
 
 /** @param {{page: import('@/lib/api/schema').components['schemas']['SlotPage']}} props */
-export function SlotGrid({ page, now, selectedRange, onToggle }) {
+export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
   const { t } = useTranslation();
   const isByDay = isBookedByDay(page.resource);
   const groups = groupUpcomingSlots(page, now);
@@ -105,6 +116,7 @@ export function SlotGrid({ page, now, selectedRange, onToggle }) {
               formatAvailability(slot, page.resource.capacity),
             )}
             isSelected={isSlotInRange(slot, selectedRange)}
+            hasClash={slot.isAvailable && hasClash(slot)}
             onToggle={onToggle}
           />
         ))}

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ClashWarning } from '@/components/ClashWarning';
 import {
   Headline,
   IconLabel,
@@ -12,6 +14,7 @@ import {
   SectionHeading,
   Text,
 } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { joinDetails } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
@@ -54,6 +57,17 @@ export function ResourceScreen() {
   const page = getAvailableData(dayQuery);
   const slots = page ? listPageSlots(page) : [];
   const bookableDraft = isRangeBookable(draft, slots, now) ? draft : null;
+  const findClashes = useClashFinder();
+  const footer = page && (
+    <>
+      {bookableDraft && (
+        <View aria-live="polite" className="items-center">
+          <ClashWarning clashes={findClashes(bookableDraft)} />
+        </View>
+      )}
+      <BookButton draft={bookableDraft} page={page} />
+    </>
+  );
 
   function handleToggle(slot) {
     const range = toggleSlot(bookableDraft, slot, slots);
@@ -61,11 +75,7 @@ export function ResourceScreen() {
   }
 
   return (
-    <Screen
-      query={dayQuery}
-      header={<ScreenHeader />}
-      footer={page && <BookButton draft={bookableDraft} page={page} />}
-    >
+    <Screen query={dayQuery} header={<ScreenHeader />} footer={footer}>
       <QueryScroll
         query={page ? dayQuery : initialQuery}
         errorTitle={t('bookings.slots.loadFailed')}
@@ -95,6 +105,7 @@ export function ResourceScreen() {
                 page={page}
                 now={now}
                 selectedRange={bookableDraft}
+                hasClash={(slot) => findClashes({ resourceId, ...slot }).length > 0}
                 onToggle={handleToggle}
               />
             ) : (

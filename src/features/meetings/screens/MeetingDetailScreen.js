@@ -1,11 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
+import { ClashWarning } from '@/components/ClashWarning';
 import { MessageCard } from '@/components/MessageCard';
 import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { joinDetails } from '@/lib/locale/text';
 import { formatPeriod } from '@/lib/time/periods';
@@ -35,6 +38,18 @@ function RepliesClosedCard({ meeting, now }) {
   );
 }
 
+function ReplyFooter({ meeting }) {
+  const findClashes = useClashFinder();
+  return (
+    <>
+      <View className="items-center">
+        <ClashWarning clashes={findClashes(meeting)} />
+      </View>
+      <ReplyButtons meeting={meeting} />
+    </>
+  );
+}
+
 export function MeetingDetailScreen() {
   const { t } = useTranslation();
   const now = useNow();
@@ -48,7 +63,7 @@ export function MeetingDetailScreen() {
   );
 
   return (
-    <Screen query={query} header={header} footer={canReply && <ReplyButtons meeting={meeting} />}>
+    <Screen query={query} header={header} footer={canReply && <ReplyFooter meeting={meeting} />}>
       <QueryScroll query={query} errorTitle={t('meetings.detailLoadFailed')}>
         {({ agendaItems, site }) => (
           <>

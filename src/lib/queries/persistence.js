@@ -1,8 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
-import { getAvailableData } from '@/lib/api/getAvailableData';
-import { STORED_QUERIES_KEY } from '@/lib/queries/storedQueries';
+import { getAvailableData } from '../api/getAvailableData';
 
+const STORED_QUERIES_KEY = 'queries';
 // Increment when a query's key or data changes incompatibly; older caches are refetched.
 const CACHE_FORMAT_VERSION = '2';
 // Android cannot read back an AsyncStorage entry above 2 MB. A character takes at most four

@@ -1,4 +1,4 @@
-import { MAX_CACHE_LENGTH, serializeBoundedCache } from './queryPersistence';
+import { MAX_CACHE_LENGTH, serializeBoundedCache } from './persistence';
 
 it('drops the oldest query when the cache exceeds MAX_CACHE_LENGTH', () => {
   const data = 'x'.repeat(MAX_CACHE_LENGTH * 0.4);

@@ -1,13 +1,12 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
-import { listServerQueries } from '@/lib/queries/invalidation';
-import { removeMissingData } from '@/lib/queries/withdrawals';
-import { showErrorToast } from '@/lib/ui/toast';
+import { listServerQueries } from './invalidation';
+import { removeMissingData } from './withdrawals';
+import { showErrorToast } from '../ui/toast';
 
 const STALE_TIME_MS = 15_000;
 
-function createQueryClient() {
+export function createQueryClient() {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error, query) {
@@ -34,11 +33,5 @@ function createQueryClient() {
       mutations: { networkMode: 'always' },
     },
   });
-  return queryClient;
-}
-
-/** Returns a query client that lives as long as the calling component. */
-export function useOwnedQueryClient() {
-  const [queryClient] = useState(createQueryClient);
   return queryClient;
 }

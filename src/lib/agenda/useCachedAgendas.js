@@ -1,0 +1,98 @@
+import { notifyManager } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { shallow, useShallow } from 'zustand/shallow';
+
+import { isModuleEnabled } from '../navigation/modules';
+import { cacheEntryDetails, isKnownEntry } from '../queries/agenda';
+import { AGENDA_KEY } from '../queries/queryKeys';
+import { useSession, useSessionState } from '../session/hooks';
+import { listActiveMemberships } from '../session/selectors';
+
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/**
+ * @typedef {object} CachedAgenda The state of the agenda query in one membership's cache.
+ * @property {Schemas['MembershipResponse']} membership
+ * @property {Awaited<ReturnType<typeof fetchAgenda>>} [data]
+ * @property {number} [dataUpdatedAt]
+ * @property {import('../api/ApiError').ApiError | null} [error]
+ */
+
+/** @param {import('../api/createApiClient').ApiClient} api */
+async function fetchAgenda(api, queryClient) {
+  const requestedAt = Date.now();
+  const { results, distantTasks, dueItems, waitlistedEventCount } = await api.get('/agenda');
+  const knownResults = results.filter(isKnownEntry);
+  cacheEntryDetails(queryClient, knownResults, requestedAt);
+  return { entries: [...knownResults, ...distantTasks], dueItems, waitlistedEventCount };
+}
+
+/** @param {import('../session/hooks').Session} session */
+export function buildAgendaQueryOptions(session, tenantId) {
+  return {
+    queryKey: AGENDA_KEY,
+    queryFn: ({ client }) => fetchAgenda(session.createTenantApi(tenantId), client),
+  };
+}
+
+export function selectAgendaMemberships({ account }) {
+  return listActiveMemberships(account).filter(({ tenant }) => isModuleEnabled(tenant, 'tasks'));
+}
+
+/** Sends a request only for an agenda that is missing, or that an update has marked stale. */
+async function refreshStaleAgenda(session, membership) {
+  const { queryClient, restoration } = session.queryCaches.getCache(membership.id);
+  await restoration;
+  const options = buildAgendaQueryOptions(session, membership.tenantId);
+  await queryClient.prefetchQuery({ ...options, staleTime: Infinity });
+}
+
+function createAgendaStateStore(queryClients) {
+  let states = [];
+  return {
+    subscribe(onChange) {
+      const unsubscribers = queryClients.map((queryClient) =>
+        queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    getStates() {
+      const nextStates = queryClients.map((queryClient) => queryClient.getQueryState(AGENDA_KEY));
+      if (!shallow(states, nextStates)) states = nextStates;
+      return states;
+    },
+  };
+}
+
+/**
+ * Returns the agenda of each organisation that has Tasks. Stale ones are fetched in the background
+ * when the screen gets focus.
+ *
+ * @returns {CachedAgenda[]}
+ */
+export function useCachedAgendas() {
+  const session = useSession();
+  const memberships = useSessionState(useShallow(selectAgendaMemberships));
+  const { subscribe, getStates } = useMemo(
+    () =>
+      createAgendaStateStore(
+        memberships.map(({ id }) => session.queryCaches.getCache(id).queryClient),
+      ),
+    [session, memberships],
+  );
+  const states = useSyncExternalStore(subscribe, getStates);
+
+  useFocusEffect(
+    useCallback(() => {
+      for (const membership of selectAgendaMemberships(session.store.getState())) {
+        refreshStaleAgenda(session, membership);
+      }
+    }, [session]),
+  );
+
+  return useMemo(
+    () => memberships.map((membership, index) => ({ membership, ...states[index] })),
+    [memberships, states],
+  );
+}
