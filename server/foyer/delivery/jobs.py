@@ -24,6 +24,7 @@ from foyer.tenants.scope import activate_tenant
 TIME_SLICE_SECONDS = 1
 # Longer, because each run opens an SMTP connection.
 MAIL_TIME_SLICE_SECONDS = 5
+MAX_BADGE_RETRY_COUNT = 30
 
 
 @shared_task(name=DELIVERY_JOB_NAME)
@@ -57,12 +58,14 @@ def send_due_pushes() -> None:
             return
 
 
-@shared_task(name=BADGE_JOB_NAME, bind=True, default_retry_delay=2, max_retries=30)
+@shared_task(
+    name=BADGE_JOB_NAME, bind=True, default_retry_delay=2, max_retries=MAX_BADGE_RETRY_COUNT
+)
 def update_badges(job: Task, user_id: str) -> None:
     with transaction.atomic():
         if try_lock(SendLock.BADGE):
             send_badge_count(UUID(user_id))
-        elif job.request.retries < job.max_retries:
+        elif job.request.retries < MAX_BADGE_RETRY_COUNT:
             raise job.retry()
 
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from django.db.models import DateTimeField, ExpressionWrapper, F, Q
+from django.db.models import DateTimeField, ExpressionWrapper, F, Q, Value
 
 from foyer.notifications.models import Notification
 from foyer.tasks.models import Task
@@ -16,7 +16,7 @@ BATCH_SIZE = 100
 
 def build_cutoff(now: datetime, setting_name: str) -> ExpressionWrapper:
     period = F(f"tenant__{setting_name}") * timedelta(days=1)
-    return ExpressionWrapper(now - period, DateTimeField())
+    return ExpressionWrapper(Value(now) - period, DateTimeField())
 
 
 def build_expiry_filters(now: datetime) -> dict[type[TenantModel], Q]:

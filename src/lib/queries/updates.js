@@ -8,7 +8,7 @@ export const WITHDRAWAL_UPDATE_TYPE = 'withdrawal';
 
 /** How long the requests of all apps are spread for, when all of them hear the same thing. */
 export const BROADCAST_SPREAD_MS = 3000;
-export const RECONNECTION_SPREAD_MS = 10_000;
+export const RECONNECTION_SPREAD_MS = 30_000;
 /** After a reconnection, the check of the cache follows the refetches, over a longer time. */
 export const CACHE_CHECK_SPREAD_MS = 60_000;
 
