@@ -6,12 +6,11 @@ test.use({ viewport: CONSOLE_VIEWPORT });
 
 async function captureVariants(page, name) {
   const variants = [
-    ['dark-320', 'dark', { width: 320, height: 720 }],
-    ['light', 'light', CONSOLE_VIEWPORT],
+    ['320', { width: 320, height: 720 }],
+    ['light', CONSOLE_VIEWPORT],
   ];
   await page.waitForLoadState('load');
-  for (const [suffix, colorScheme, viewport] of variants) {
-    await page.emulateMedia({ colorScheme });
+  for (const [suffix, viewport] of variants) {
     await page.setViewportSize(viewport);
     const path = `screenshots/console-${name}-${suffix}.png`;
     await page.screenshot({ path, animations: 'disabled' });

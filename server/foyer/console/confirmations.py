@@ -1,6 +1,5 @@
 import hashlib
 from collections.abc import Iterable, Sequence
-from datetime import datetime
 from operator import attrgetter
 from typing import Any
 
@@ -10,12 +9,10 @@ from django.db.models import QuerySet
 from django.db.models.deletion import Collector
 from django.http import HttpRequest
 from django.template.response import TemplateResponse
-from django.utils import timezone
-from django.utils.dateformat import format as format_date
 from django.utils.text import capfirst
 from unfold.admin import ModelAdmin
 
-from foyer.console.effects import Effect, describe_effects
+from foyer.console.effects import Effect, describe_effects, format_day_and_time
 from foyer.core.errors import ConflictError
 
 MAX_LISTED_ROW_COUNT = 50
@@ -39,10 +36,7 @@ class ConfirmationMixin(ModelAdmin):
 
     def describe_row(self, row: models.Model) -> str:
         value = attrgetter(self.row_date_attribute)(row) if self.row_date_attribute else None
-        if value is None:
-            return str(row)
-        pattern = "D j M Y, H:i" if isinstance(value, datetime) else "D j M Y"
-        return f"{row} ({format_date(timezone.template_localtime(value), pattern)})"
+        return f"{row} ({format_day_and_time(value)})" if value else str(row)
 
     def list_row_names(self, rows: Sequence[models.Model]) -> list[str]:
         remaining_count = len(rows) - MAX_LISTED_ROW_COUNT

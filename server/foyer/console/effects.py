@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 
 from django.db.models import Max, Min, QuerySet
 from django.utils import timezone
@@ -22,7 +22,13 @@ class Effect:
 
 
 def format_day(value: date) -> str:
-    return format_date(timezone.template_localtime(value), "j M Y")
+    return format_date(timezone.localdate(value) if isinstance(value, datetime) else value, "j M Y")
+
+
+def format_day_and_time(value: date) -> str:
+    if isinstance(value, datetime):
+        return format_date(timezone.localtime(value), "D j M Y, H:i")
+    return format_date(value, "D j M Y")
 
 
 def describe_period(rows: QuerySet, date_field: str) -> str:

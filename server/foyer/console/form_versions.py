@@ -72,6 +72,9 @@ def read_edited_values(
     for bound_field in list_value_fields(form):
         name, field = bound_field.name, bound_field.field
         value = field.widget.value_from_datadict(data, MultiValueDict(), prefix + name)
+        # The page had no such input, or none of its radio buttons was selected.
+        if value is None:
+            continue
         try:
             cleaned_value = field.clean(value)
         except ValidationError:
@@ -83,7 +86,7 @@ def read_edited_values(
 
 def show_values(form: BaseForm, values: dict[str, Any]) -> None:
     for name, value in values.items():
-        form[name].initial = value
+        form[name].initial = value  # type: ignore[misc]
         # A hidden copy of `value` would make the next POST count the field as unchanged.
         form.fields[name].show_hidden_initial = False
 

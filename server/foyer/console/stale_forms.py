@@ -14,11 +14,11 @@ from django.db import models
 from django.forms import BoundField, ModelForm
 from django.forms.utils import pretty_name
 from django.http import HttpRequest, HttpResponse
-from django.utils import formats, timezone
 from django.utils.html import strip_tags
 from django.utils.text import Truncator, capfirst
 from unfold.admin import ModelAdmin
 
+from foyer.console.effects import format_day_and_time
 from foyer.console.form_versions import MAIN_FORM_KEY, FormVersion, PageForms, PageVersion
 
 VERSION_FIELD = "form_version"
@@ -36,8 +36,10 @@ def format_value(field: forms.Field, value: Any) -> str:
             return ""
         case bool():
             return "on" if value else "off"
-        case date() | time():
-            return formats.localize(timezone.template_localtime(value))
+        case date():
+            return format_day_and_time(value)
+        case time():
+            return value.isoformat("minutes")
     if isinstance(field, forms.ModelChoiceField):
         return str(field.queryset.filter(pk=value).first() or "")  # type: ignore[union-attr]
     labels = {str(key): label for key, label in getattr(field, "choices", [])}
@@ -143,7 +145,7 @@ class StaleFormMixin(ModelAdmin):
     def read_typed_text(self, request: HttpRequest) -> dict[str, str]:
         """Return the submitted text by label, so that it can be copied after its row is deleted."""
         return {
-            field.verbose_name: request.POST[field.name]
+            str(field.verbose_name): request.POST[field.name]
             for field in self.opts.fields
             if isinstance(field, models.CharField | models.TextField)
             and not field.choices

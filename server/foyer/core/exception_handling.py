@@ -72,7 +72,8 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
             return Response(body, 401, headers={"WWW-Authenticate": "Bearer"})
         case exceptions.Throttled():
             body = ErrorResponse("too_many_requests", "Too many requests. Try again in a minute.")
-            return Response(body, 429, headers={"Retry-After": str(error.wait)})
+            headers = {"Retry-After": str(error.wait)}  # type: ignore[attr-defined]
+            return Response(body, 429, headers=headers)
         case exceptions.APIException():
             return Response(ErrorResponse(error.default_code, str(error)), error.status_code)
         case OperationalError() | InterfaceError():

@@ -92,7 +92,7 @@ def test_conflict_names_local_time(console_client):
     page = open_change_page(console_client, meeting)
     update_row(meeting, starts_at="2040-07-04T17:30Z")
 
-    assert page.submit_form() == ["Starts at is now “4 Jul 2040, 6:30 p.m.”."]
+    assert page.submit_form() == ["Starts at is now “Wed 4 Jul 2040, 18:30”."]
 
 
 def test_form_with_errors_keeps_opened_version(console_client, post):

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DEFAULT_RETRY_AFTER_MS } from '@/lib/api/createConnection';
 import { UPLOAD_IDLE_TIMEOUT_MS } from '@/lib/files/uploads';
 
 import { RETRY_DELAYS_MS } from './startOutbox';
@@ -298,4 +299,14 @@ describe('attachments', () => {
 
     expect(await screen.findByText(/no longer on your phone/)).toBeOnTheScreen();
   });
+});
+
+it('waits out the request limit without using an attempt', async () => {
+  const reply = jest.fn(() => buildErrorReply(429, 'too_many_requests'));
+  await fillAttachmentForm({ 'POST /uploads': reply });
+  await pressButton('Submit');
+
+  await advanceTime(3.5 * DEFAULT_RETRY_AFTER_MS);
+
+  expect(reply).toHaveBeenCalledTimes(4);
 });
