@@ -13,6 +13,7 @@ PUBLIC_ROUTES = {
     "auth/sign-out",
     "auth/start",
     "auth/verify",
+    "calendars/<str:token>.ics",
     "delete-data",
     "health",
     "health/ready",
@@ -24,7 +25,15 @@ PUBLIC_ROUTES = {
 # First path segments of routes that need a token and no membership.
 ACCOUNT_SEGMENTS = {"me"}
 # First path segments of tenant routes that no module switches off.
-MODULE_FREE_SEGMENTS = {"feedback", "home", "notifications", "search", "uploads", "withdrawals"}
+MODULE_FREE_SEGMENTS = {
+    "calendar-feed",
+    "feedback",
+    "home",
+    "notifications",
+    "search",
+    "uploads",
+    "withdrawals",
+}
 # First path segments of routes that take a kiosk token instead of a member's.
 KIOSK_SEGMENTS = {"kiosk"}
 

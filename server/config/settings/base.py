@@ -53,6 +53,7 @@ INSTALLED_APPS = [
     "foyer.visits",
     "foyer.challenges",
     "foyer.feedback",
+    "foyer.calendar_feed",
     "foyer.agenda",
     "foyer.members",
     "foyer.sites",

@@ -1,32 +1,36 @@
-"""Each module's agenda entries. `until` is the latest start that a list includes."""
+"""Turns each module's rows into agenda entries."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import datetime
+from typing import TypeVar
 
-from foyer.agenda.responses import AgendaEntry, BookingEntry, EventEntry, MeetingEntry, TaskEntry
-from foyer.bookings.queries import list_upcoming_bookings
+from foyer.agenda.responses import BaseEntry, BookingEntry, EventEntry, MeetingEntry, TaskEntry
+from foyer.bookings.models import Booking
 from foyer.bookings.responses import build_booking_response
-from foyer.events.responses import EventDetailResponse
-from foyer.meetings.queries import list_confirmed_meetings, load_action_items
+from foyer.events.models import Event
+from foyer.events.responses import load_event_details
+from foyer.meetings.queries import MeetingWithResponse, load_action_items
 from foyer.meetings.responses import build_meeting_detail
 from foyer.meetings.rules import get_effective_end
 from foyer.tasks.models import Task
 from foyer.tasks.responses import build_task_response
 from foyer.tenants.models import Membership
 
-
-def build_event_entry(event: EventDetailResponse) -> EventEntry:
-    return EventEntry(event.id, event.title, event.starts_at, event.ends_at, event)
+EntryT = TypeVar("EntryT", bound=BaseEntry)
 
 
-def build_task_entry(task: Task) -> TaskEntry:
-    return TaskEntry(task.id, task.title, task.due_at, None, build_task_response(task))
+def load_event_entries(
+    events: Iterable[Event], membership: Membership, now: datetime
+) -> list[EventEntry]:
+    return [
+        EventEntry(event.id, event.title, event.starts_at, event.ends_at, event)
+        for event in load_event_details(events, membership, now)
+    ]
 
 
-def list_meeting_entries(
-    membership: Membership, now: datetime, until: datetime
+def load_meeting_entries(
+    meetings: Sequence[MeetingWithResponse], membership: Membership, now: datetime
 ) -> list[MeetingEntry]:
-    meetings = list_confirmed_meetings(membership, now).filter(starts_at__lte=until)
     action_items = load_action_items(membership, [meeting.id for meeting in meetings])
     return [
         MeetingEntry(
@@ -40,21 +44,15 @@ def list_meeting_entries(
     ]
 
 
-def list_booking_entries(
-    membership: Membership, now: datetime, until: datetime
-) -> list[BookingEntry]:
-    return [
-        BookingEntry(
-            booking.id,
-            booking.resource.name,
-            booking.starts_at,
-            booking.ends_at,
-            build_booking_response(booking, now),
-        )
-        for booking in list_upcoming_bookings(membership, now).filter(starts_at__lte=until)
-    ]
+def build_booking_entry(booking: Booking, now: datetime) -> BookingEntry:
+    detail = build_booking_response(booking, now)
+    return BookingEntry(detail.id, detail.resource_name, detail.starts_at, detail.ends_at, detail)
 
 
-def sort_entries(entries: Iterable[AgendaEntry]) -> list[AgendaEntry]:
+def build_task_entry(task: Task) -> TaskEntry:
+    return TaskEntry(task.id, task.title, task.due_at, None, build_task_response(task))
+
+
+def sort_entries(entries: Iterable[EntryT]) -> list[EntryT]:
     """Order by start, with undated tasks last. Ties keep their order."""
     return sorted(entries, key=lambda entry: (entry.starts_at is None, entry.starts_at))

@@ -1,39 +1,73 @@
-"""A member's events, meetings, bookings and tasks as one list."""
+"""A member's events, meetings, bookings and tasks as one list, and what else they owe."""
 
-from datetime import datetime, timedelta
+from collections.abc import Callable
+from datetime import date, datetime, timedelta
+
+from django.db.models import Q, QuerySet
 
 from foyer.agenda.entries import (
-    build_event_entry,
+    build_booking_entry,
     build_task_entry,
-    list_booking_entries,
-    list_meeting_entries,
+    load_event_entries,
+    load_meeting_entries,
     sort_entries,
 )
-from foyer.agenda.responses import AgendaResponse
+from foyer.agenda.responses import AgendaResponse, DueItem, DueItemType
+from foyer.bookings.queries import list_upcoming_bookings
 from foyer.events.models import RsvpStatus
-from foyer.events.queries import list_joined_events
-from foyer.events.responses import load_event_details
+from foyer.events.queries import list_events_with_plan, select_response_fields
+from foyer.forms.queries import list_due_forms
+from foyer.knowledge.queries import list_unconfirmed_articles
+from foyer.meetings.queries import list_confirmed_meetings
 from foyer.tasks.queries import list_current_tasks
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 AGENDA_HORIZON = timedelta(days=60)
+DUE_QUERIES: dict[Module, tuple[DueItemType, Callable[[Membership], QuerySet]]] = {
+    Module.FORMS: ("form", list_due_forms),
+    Module.KNOWLEDGE: ("article", list_unconfirmed_articles),
+}
+
+
+def list_due_items(membership: Membership) -> list[DueItem]:
+    """Order by due day, with undated items last."""
+    items = [
+        DueItem(item_type, *values)
+        for module, (item_type, list_rows) in DUE_QUERIES.items()
+        if membership.tenant.has_module(module)
+        for values in list_rows(membership).values_list("id", "title", "due_on")
+    ]
+    return sorted(items, key=lambda item: (item.due_on or date.max, item.title))
 
 
 def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
     tenant = membership.tenant
     until = now + AGENDA_HORIZON
-    agenda = AgendaResponse(next=None, results=[], distant_tasks=[], waitlisted_event_count=0)
+    agenda = AgendaResponse(
+        next=None,
+        results=[],
+        distant_tasks=[],
+        due_items=list_due_items(membership),
+        waitlisted_event_count=0,
+    )
     if tenant.has_module(Module.EVENTS):
-        for event in load_event_details(list_joined_events(membership, now), membership, now):
-            if event.rsvp and event.rsvp.status == RsvpStatus.WAITLISTED:
-                agenda.waitlisted_event_count += 1
-            elif event.starts_at <= until:
-                agenda.results.append(build_event_entry(event))
+        events = select_response_fields(list_events_with_plan(membership, now)).filter(
+            Q(is_planned=True) | Q(rsvp_status=RsvpStatus.WAITLISTED)
+        )
+        planned_events = [
+            event for event in events if event.is_planned and event.starts_at <= until
+        ]
+        agenda.results += load_event_entries(planned_events, membership, now)
+        agenda.waitlisted_event_count = sum(
+            event.rsvp_status == RsvpStatus.WAITLISTED and event.starts_at > now for event in events
+        )
     if tenant.has_module(Module.MEETINGS):
-        agenda.results += list_meeting_entries(membership, now, until)
+        meetings = list_confirmed_meetings(membership, now).filter(starts_at__lte=until)
+        agenda.results += load_meeting_entries(list(meetings), membership, now)
     if tenant.has_module(Module.BOOKINGS):
-        agenda.results += list_booking_entries(membership, now, until)
+        bookings = list_upcoming_bookings(membership, now).filter(starts_at__lte=until)
+        agenda.results += [build_booking_entry(booking, now) for booking in bookings]
     if tenant.has_module(Module.TASKS):
         for task in list_current_tasks(membership, now):
             if task.due_at is None or task.due_at <= until:

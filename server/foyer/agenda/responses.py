@@ -1,4 +1,5 @@
-from datetime import datetime
+from datetime import date, datetime
+from typing import Literal
 from uuid import UUID
 
 from foyer.bookings.responses import BookingResponse
@@ -40,9 +41,25 @@ class TaskEntry(BaseEntry, tag="task"):
 AgendaEntry = EventEntry | MeetingEntry | BookingEntry | TaskEntry
 
 
+DueItemType = Literal["form", "article"]
+
+
+class DueItem(ApiStruct):
+    """A form to submit or an article to confirm. `dueOn` is the same day in every zone."""
+
+    type: DueItemType
+    id: UUID
+    title: str
+    due_on: date | None
+
+
 class AgendaResponse(Page):
-    """The whole agenda as one page. `distantTasks` are due after the 60 days of `results`."""
+    """The whole agenda as one page. `distantTasks` are due after the 60 days of `results`.
+
+    An event is one entry if the member is going, has claimed one of its duties, or both.
+    """
 
     results: list[AgendaEntry]
     distant_tasks: list[TaskEntry]
+    due_items: list[DueItem]
     waitlisted_event_count: int

@@ -157,6 +157,8 @@ class Booking(TenantModel):
     status = models.CharField(
         max_length=10, choices=BookingStatus.choices, default=BookingStatus.CONFIRMED
     )
+    # Rises with every move and with the cancellation, as iCalendar's SEQUENCE does.
+    sequence = models.PositiveIntegerField(default=0, editable=False)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     class Meta:

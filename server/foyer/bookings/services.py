@@ -136,7 +136,9 @@ def cancel_bookings(bookings: QuerySet[Booking]) -> list[Booking]:
         .order_by("id")
     )
     booking_ids = [booking.id for booking in cancelled_bookings]
-    Booking.objects.filter(id__in=booking_ids).update(status=BookingStatus.CANCELLED)
+    Booking.objects.filter(id__in=booking_ids).update(
+        status=BookingStatus.CANCELLED, sequence=F("sequence") + 1
+    )
     publish_booking_updates(cancelled_bookings)
     return cancelled_bookings
 
@@ -173,11 +175,10 @@ def release_inaccessible_bookings(membership_ids: Collection[UUID]) -> None:
 
 def announce_move(bookings: QuerySet[Booking]) -> None:
     """Tell each owner of `bookings` once, naming their next booking that has not ended."""
+    upcoming_bookings = bookings.filter(queries.build_upcoming_filter(timezone.now()))
+    upcoming_bookings.update(sequence=F("sequence") + 1)
     next_bookings = (
-        bookings.filter(
-            queries.build_upcoming_filter(timezone.now()),
-            membership__status=Membership.Status.ACTIVE,
-        )
+        upcoming_bookings.filter(membership__status=Membership.Status.ACTIVE)
         .select_related("resource__site")
         .order_by("membership_id", "starts_at")
         .distinct("membership_id")

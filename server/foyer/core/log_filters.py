@@ -1,13 +1,13 @@
 import logging
 import re
 
-SIGNED_URL_PATTERN = re.compile(r"/images/\S+")
+SIGNED_URL_PATTERN = re.compile(r"/(images|calendars)/\S+")
 
 
 class SignedUrlFilter(logging.Filter):
-    """Redacts signed image URLs, the only request paths that contain a credential."""
+    """Redacts the request paths that contain a credential."""
 
     def filter(self, record: logging.LogRecord) -> bool:
-        record.msg = SIGNED_URL_PATTERN.sub("/images/<token>", record.getMessage())
+        record.msg = SIGNED_URL_PATTERN.sub(r"/\1/<token>", record.getMessage())
         record.args = None
         return True

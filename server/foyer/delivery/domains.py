@@ -50,6 +50,7 @@ class Domain(NamedTuple):
 
 TITLE_FIELDS = {"title": "title"}
 EXCERPT_FIELDS = {"title": "title", "excerpt": "excerpt"}
+DUE_FIELDS = {"title": "title", "due_on": "due_on"}
 PLAN_FIELDS: dict[str, str | Expression] = {
     "title": "title",
     "starts_at": "starts_at",
@@ -86,12 +87,12 @@ DOMAINS: dict[str, Domain] = {
     ),
     TargetType.POST: Domain(news, list_visible_posts, EXCERPT_FIELDS),
     TargetType.ARTICLE: Domain(
-        knowledge, lambda member, now: list_visible_articles(member), EXCERPT_FIELDS
+        knowledge, lambda member, now: list_visible_articles(member), EXCERPT_FIELDS | DUE_FIELDS
     ),
     TargetType.FILE: Domain(
         files, lambda member, now: list_visible_files(member), {"name": "name"}
     ),
-    TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member), TITLE_FIELDS),
+    TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member), DUE_FIELDS),
     TargetType.SUBMISSION: Domain(
         forms,
         lambda member, now: list_own_submissions(member),

@@ -1,7 +1,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict
+from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict, TypeVar
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
@@ -10,7 +10,7 @@ from django.shortcuts import get_object_or_404
 
 from foyer.accounts.models import User
 from foyer.events.attendees import IS_NAMED_ATTENDEE
-from foyer.events.models import Duty, Event, Rsvp, RsvpStatus
+from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.tenants.models import Membership, build_audience_filter
 from foyer.tenants.modules import Module
 from foyer.tenants.queries import list_user_memberships
@@ -60,11 +60,19 @@ class ReminderAnnotations(TypedDict):
     reminder_offset_min: int
 
 
+class PlanAnnotations(TypedDict):
+    rsvp_status: RsvpStatus | None
+    # None, in SQL's three-valued logic, without an RSVP or a duty.
+    is_planned: bool | None
+
+
 class HelperAnnotations(TypedDict):
     helper_ids: list[UUID]
 
 
+EventT = TypeVar("EventT", bound=Event)
 EventWithReminder: TypeAlias = "WithAnnotations[Event, ReminderAnnotations]"
+EventWithPlan: TypeAlias = "WithAnnotations[Event, PlanAnnotations]"
 DutyWithHelpers: TypeAlias = "WithAnnotations[Duty, HelperAnnotations]"
 
 
@@ -86,7 +94,7 @@ def join_own_rsvp(membership: Membership) -> QuerySet[Event]:
     return list_visible_events(membership).alias(own_rsvp=own_rsvp)
 
 
-def select_response_fields(events: QuerySet[Event]) -> QuerySet[Event]:
+def select_response_fields(events: QuerySet[EventT]) -> QuerySet[EventT]:
     """Select what an EventResponse shows."""
     return events.select_related("site").only(*EVENT_FIELDS)
 
@@ -137,17 +145,20 @@ def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Ev
     return list_filtered_events(membership, EventFilter.UNANSWERED, now)
 
 
-def list_going_events(membership: Membership, now: datetime) -> QuerySet[Event]:
-    return select_response_fields(list_filtered_events(membership, EventFilter.GOING, now))
+def build_planned_filter(membership: Membership) -> Q:
+    """Match the events that the member attends or has a duty at. Needs `rsvp_status`."""
+    claims = DutyClaim.objects.filter(membership_id=membership.id)
+    return Q(rsvp_status=RsvpStatus.GOING) | Q(id__in=claims.values("duty__event_id"))
 
 
-def list_joined_events(membership: Membership, now: datetime) -> QuerySet[Event]:
-    """Return the events of the filters GOING and WAITLISTED."""
-    is_going = build_event_filter(EventFilter.GOING, now)
-    is_waitlisted = build_event_filter(EventFilter.WAITLISTED, now)
-    # Both conditions imply the bound on ends_at, which lets the index skip past events.
-    events = join_own_rsvp(membership).filter(is_going | is_waitlisted, ends_at__gt=now)
-    return select_response_fields(events)
+def list_events_with_plan(membership: Membership, now: datetime) -> QuerySet[EventWithPlan]:
+    """Return the events that are neither over nor cancelled, earliest first."""
+    return (
+        join_own_rsvp(membership)
+        .filter(ends_at__gt=now, cancelled_at=None)
+        .annotate(rsvp_status=F("own_rsvp__status"), is_planned=build_planned_filter(membership))
+        .order_by("starts_at", "id")
+    )
 
 
 def list_open_series_events(

@@ -56,12 +56,13 @@ class FormAdmin(TenantModelAdmin):
         "description",
         "audience_group_ids",
         "is_open",
+        "due_on",
         "requires_decision",
         "reviewer_ids",
         "notify_members",
     ]
     inlines = [FormFieldInline]
-    list_display = ["title", "is_open", "render_submissions_link"]
+    list_display = ["title", "is_open", "due_on", "render_submissions_link"]
     list_filter = ["is_open"]
     search_fields = ["title"]
     ordering = ["title"]

@@ -24,6 +24,13 @@ class Form(AudienceModel):
     title = models.CharField(max_length=200)
     description = models.TextField(blank=True, max_length=2000)
     is_open = models.BooleanField("open for answers", default=True)
+    due_on = models.DateField(
+        "due date",
+        null=True,
+        blank=True,
+        default=None,
+        help_text="With a date, the form stays in each member’s Tasks until they have sent it.",
+    )
     requires_decision = models.BooleanField(
         "ask for a decision",
         default=False,
@@ -37,11 +44,21 @@ class Form(AudienceModel):
     class Meta:
         indexes = [
             models.Index(fields=["tenant", "title", "id"], name="form_by_title"),
+            models.Index(fields=["tenant"], condition=Q(due_on__isnull=False), name="form_due"),
             *build_search_indexes("form"),
         ]
 
     def __str__(self) -> str:
         return self.title
+
+    @property
+    def is_due(self) -> bool:
+        return self.is_open and self.due_on is not None
+
+    def list_pending_memberships(self) -> models.QuerySet[Membership]:
+        """Return the members of the audience who have not submitted the form."""
+        members = self.list_audience_memberships().filter(is_guardian_only=False)
+        return members.exclude(id__in=self.submissions.values("membership_id"))
 
     def validate_field(self, field: models.Field) -> None:
         super().validate_field(field)

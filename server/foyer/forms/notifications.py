@@ -1,3 +1,6 @@
+from datetime import date
+
+from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from foyer.forms.models import Decision, Form, Submission
@@ -10,16 +13,26 @@ from foyer.notifications.kinds import (
 )
 from foyer.notifications.services import notify_individually, notify_members
 from foyer.tenants.formatting import Formatter
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
 
 
 class FormParameters(Parameters, frozen=True):
     title: str
+    due_on: date | None = None
 
 
 class SubmissionParameters(Parameters, frozen=True):
     title: str
     decision: Decision
+
+
+def render_due(form: FormParameters, formatter: Formatter) -> Message:
+    title = _("Please fill in: %(form)s") % {"form": form.title}
+    # The date follows the form, which can lose it.
+    if form.due_on is None:
+        return Message(title, _("A form is ready for you to fill in."))
+    return Message(title, _("Due %(due)s") % {"due": formatter.format_day(form.due_on)})
 
 
 def render_decided(submission: SubmissionParameters, formatter: Formatter) -> Message:
@@ -42,6 +55,13 @@ FORM_PUBLISHED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=FormParameters,
     render=lambda form, formatter: Message(form.title, _("A form is ready for you to fill in.")),
+)
+FORM_DUE = NotificationKind(
+    name="form_due",
+    target_type=TargetType.FORM,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=FormParameters,
+    render=render_due,
 )
 SUBMISSION_DECIDED = NotificationKind(
     name="submission_decided",
@@ -67,6 +87,10 @@ SUBMISSION_DELETED = NotificationKind(
 def notify_form_published(form: Form) -> None:
     members = form.list_audience_memberships()
     notify_members(members, FORM_PUBLISHED, form.id, FormParameters(form.title))
+
+
+def notify_form_due(form: Form, members: QuerySet[Membership]) -> None:
+    notify_members(members, FORM_DUE, form.id, FormParameters(form.title, form.due_on))
 
 
 def notify_submission_decided(submission: Submission) -> None:

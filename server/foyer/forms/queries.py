@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 
 from foyer.forms.models import Decision, Form, FormField, Submission
 from foyer.tenants.models import Membership, build_audience_filter
+
+FORM_FIELDS = ("title", "description", "due_on")
 
 
 def list_visible_forms(membership: Membership) -> QuerySet[Form]:
@@ -12,7 +14,7 @@ def list_visible_forms(membership: Membership) -> QuerySet[Form]:
 
 
 def list_form_summaries(membership: Membership) -> QuerySet[Form]:
-    return list_visible_forms(membership).only("title", "description")
+    return list_visible_forms(membership).only(*FORM_FIELDS)
 
 
 def load_form_fields(form_ids: Sequence[UUID]) -> dict[UUID, list[FormField]]:
@@ -25,6 +27,14 @@ def load_form_fields(form_ids: Sequence[UUID]) -> dict[UUID, list[FormField]]:
 
 def list_own_submissions(membership: Membership) -> QuerySet[Submission]:
     return Submission.objects.filter(membership_id=membership.id)
+
+
+def list_due_forms(membership: Membership) -> QuerySet[Form]:
+    """Return the open forms with a due date that the member has not submitted."""
+    if membership.is_guardian_only:
+        return Form.objects.none()
+    is_submitted = Exists(list_own_submissions(membership).filter(form_id=OuterRef("id")))
+    return list_visible_forms(membership).filter(~is_submitted, due_on__isnull=False)
 
 
 def list_submission_summaries(membership: Membership) -> QuerySet[Submission]:
@@ -41,4 +51,4 @@ def list_correction_forms(membership: Membership, submission: Submission) -> Que
 def find_correction_form(membership: Membership, submission: Submission) -> Form | None:
     if submission.decision != Decision.SENT_BACK:
         return None
-    return list_correction_forms(membership, submission).only("title", "description").first()
+    return list_correction_forms(membership, submission).only(*FORM_FIELDS).first()

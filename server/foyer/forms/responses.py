@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from msgspec.structs import asdict
@@ -35,6 +35,7 @@ class FormResponse(ApiStruct):
     id: UUID
     title: str
     description: str
+    due_on: date | None
     version: str
     fields: list[FormFieldResponse]
 
@@ -97,6 +98,7 @@ def build_form_response(form: Form, fields: list[FormField]) -> FormResponse:
         id=form.id,
         title=form.title,
         description=form.description,
+        due_on=form.due_on,
         version=compute_form_version(fields),
         fields=list(map(build_field_response, fields)),
     )

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from copy import copy
 from uuid import UUID
 
 from django.core.exceptions import ValidationError
@@ -40,9 +41,19 @@ def replace_form_fields(form: Form, rows: Sequence[Values]) -> None:
 
 
 def announce_form(form: Form, should_notify: bool) -> None:
-    if should_notify and form.is_open:
+    if should_notify and form.is_due:
+        notifications.notify_form_due(form, form.list_pending_memberships())
+    elif should_notify and form.is_open:
         notifications.notify_form_published(form)
     publish_update(TargetType.FORM, form.id)
+
+
+def notify_due_change(form: Form, previous: Form) -> None:
+    """Notify the members for whom `form` has become due, or is due on another day."""
+    members = form.list_pending_memberships()
+    if previous.is_due and previous.due_on == form.due_on:
+        members = members.exclude(id__in=previous.list_audience_memberships())
+    notifications.notify_form_due(form, members)
 
 
 @transaction.atomic
@@ -61,9 +72,13 @@ def update_form(form_id: UUID, changes: Values, *, should_notify: bool = False) 
     """`changes["fields"]`, if present, lists every FormField that the form keeps or gains."""
     form_changes = dict(changes)
     fields = form_changes.pop("fields", None)
-    form = save_values(lock_row(Form.objects.all(), form_id), form_changes)
+    form = lock_row(Form.objects.all(), form_id)
+    previous = copy(form)
+    save_values(form, form_changes)
     if fields is not None:
         replace_form_fields(form, fields)
+    if form.is_due and not should_notify:
+        notify_due_change(form, previous)
     announce_form(form, should_notify)
     publish_withdrawal(form_id)
 

@@ -1,13 +1,15 @@
 from uuid import UUID
 
 from django.contrib import admin
+from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import Effect
 from foyer.core.writes import Values
 from foyer.knowledge import services
-from foyer.knowledge.models import Article, Category
+from foyer.knowledge.admin_forms import ArticleForm
+from foyer.knowledge.models import Article, ArticleConfirmation, Category
 from foyer.richtext.admin import RichTextAdmin
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -34,18 +36,38 @@ class CategoryAdmin(TenantModelAdmin):
 @admin.register(Article)
 class ArticleAdmin(RichTextAdmin):
     module = Module.KNOWLEDGE
-    form = NotifyMembersForm
-    fields = ["title", "category", "body_html", "audience_group_ids", "notify_members"]
-    list_display = ["title", "category", "updated_at"]
+    form = ArticleForm
+    list_display = ["title", "category", "requires_confirmation", "updated_at"]
     list_filter = ["category"]
     list_select_related = ["category"]
     ordering = ["title", "id"]
+
+    def get_fields(self, request: HttpRequest, obj: Article | None = None) -> list[str]:
+        return [
+            "title",
+            "category",
+            "body_html",
+            "audience_group_ids",
+            "requires_confirmation",
+            "due_on",
+            *(["reset_confirmations"] if obj else []),
+            "notify_members",
+        ]
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Article:
         return services.create_article(values, should_notify=options["notify_members"])
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
-        services.update_article(row_id, changes, should_notify=options["notify_members"])
+        services.update_article(
+            row_id,
+            changes,
+            should_notify=options["notify_members"],
+            should_reset_confirmations=options["reset_confirmations"],
+        )
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        confirmations = ArticleConfirmation.objects.filter(article__in=rows)
+        return [Effect("Confirmations that are deleted too", confirmations, "confirmed_at")]
 
     def delete_model(self, request: HttpRequest, obj: Article) -> None:
         services.delete_article(obj.id)

@@ -1,9 +1,10 @@
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils import timezone
 
 from foyer.core.text_search import build_search_indexes
 from foyer.richtext.models import RichTextModel
-from foyer.tenants.models import TenantModel
+from foyer.tenants.models import Membership, TenantModel
 
 
 class Category(TenantModel):
@@ -21,6 +22,14 @@ class Category(TenantModel):
 class Article(RichTextModel):
     category = models.ForeignKey(Category, models.RESTRICT, related_name="articles", db_index=False)
     updated_at = models.DateTimeField(default=timezone.now, editable=False)
+    requires_confirmation = models.BooleanField(
+        "must be confirmed",
+        default=False,
+        help_text="It stays in each member’s Tasks until they tap “I’ve read this”.",
+    )
+    due_on = models.DateField("confirm by", null=True, blank=True, default=None)
+    # Rises when an administrator asks again. Only confirmations of this version count.
+    confirmation_version = models.PositiveIntegerField(default=1, editable=False)
 
     class Meta:
         indexes = [
@@ -29,5 +38,36 @@ class Article(RichTextModel):
             models.Index(
                 fields=["tenant", "category"], include=["audience_group_ids"], name="article_counts"
             ),
+            models.Index(
+                fields=["tenant"],
+                condition=models.Q(requires_confirmation=True),
+                name="article_to_confirm",
+            ),
             *build_search_indexes("article"),
+        ]
+
+    def clean(self) -> None:
+        if self.due_on and not self.requires_confirmation:
+            raise ValidationError({"due_on": "Turn on “Must be confirmed”, or clear this date."})
+
+    def list_pending_memberships(self) -> models.QuerySet[Membership]:
+        """Return the members of the audience who have not confirmed the current version."""
+        confirmations = self.confirmations.filter(version=self.confirmation_version)
+        members = self.list_audience_memberships().filter(is_guardian_only=False)
+        return members.exclude(id__in=confirmations.values("membership_id"))
+
+
+class ArticleConfirmation(TenantModel):
+    article = models.ForeignKey(Article, models.CASCADE, related_name="confirmations")
+    membership = models.ForeignKey(
+        Membership, models.CASCADE, related_name="article_confirmations", db_index=False
+    )
+    version = models.PositiveIntegerField(default=1)
+    confirmed_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["membership", "article", "version"], name="article_confirmation_unique"
+            )
         ]

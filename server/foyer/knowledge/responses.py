@@ -1,11 +1,11 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from msgspec.structs import asdict
 
 from foyer.core.responses import ApiStruct, Page
 from foyer.knowledge.models import Article
-from foyer.knowledge.queries import CategoryWithCount
+from foyer.knowledge.queries import ArticleWithConfirmation, CategoryWithCount
 from foyer.richtext.markup import sign_image_sources
 
 
@@ -28,9 +28,20 @@ class ArticleSummaryResponse(ApiStruct):
     category_name: str
 
 
+class ArticleConfirmationResponse(ApiStruct):
+    """`confirmedAt` is null until the member has confirmed this `version`."""
+
+    version: int
+    due_on: date | None
+    confirmed_at: datetime | None
+
+
 class ArticleResponse(ArticleSummaryResponse):
+    """`confirmation` is null unless the article must be confirmed."""
+
     body_html: str
     updated_at: datetime
+    confirmation: ArticleConfirmationResponse | None
 
 
 class ArticlePage(Page):
@@ -56,9 +67,13 @@ def build_article_summary(article: Article) -> ArticleSummaryResponse:
     )
 
 
-def build_article_response(article: Article) -> ArticleResponse:
+def build_article_response(article: ArticleWithConfirmation) -> ArticleResponse:
+    confirmation = ArticleConfirmationResponse(
+        article.confirmation_version, article.due_on, article.confirmed_at
+    )
     return ArticleResponse(
         **asdict(build_article_summary(article)),
         body_html=sign_image_sources(article.body_html),
         updated_at=article.updated_at,
+        confirmation=confirmation if article.requires_confirmation else None,
     )

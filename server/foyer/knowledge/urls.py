@@ -6,4 +6,5 @@ urlpatterns = [
     path("categories", views.CategoryListView.as_view()),
     path("categories/<uuid:id>/articles", views.ArticleListView.as_view()),
     path("articles/<uuid:id>", views.ArticleDetailView.as_view()),
+    path("articles/<uuid:id>/confirmation", views.ArticleConfirmationView.as_view()),
 ]

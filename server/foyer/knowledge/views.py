@@ -7,7 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
-from foyer.knowledge import queries
+from foyer.core.validation import validate_body
+from foyer.knowledge import queries, services
 from foyer.knowledge.responses import (
     ArticlePage,
     ArticleResponse,
@@ -16,8 +17,15 @@ from foyer.knowledge.responses import (
     build_article_summary,
     build_category_response,
 )
+from foyer.knowledge.serializers import ArticleConfirmationSerializer
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
+
+
+def render_article(membership: Membership, article_id: UUID) -> Response:
+    article = get_object_or_404(queries.list_article_details(membership), id=article_id)
+    return Response(build_article_response(article))
 
 
 class CategoryListView(TenantView):
@@ -54,5 +62,19 @@ class ArticleDetailView(TenantView):
 
     @extend_schema(operation_id="getArticle", responses=ArticleResponse)
     def get(self, request: Request, id: UUID) -> Response:
-        article = get_object_or_404(queries.list_article_details(self.membership), id=id)
-        return Response(build_article_response(article))
+        return render_article(self.membership, id)
+
+
+class ArticleConfirmationView(TenantView):
+    module = Module.KNOWLEDGE
+
+    @extend_schema(
+        operation_id="confirmArticle",
+        request=ArticleConfirmationSerializer,
+        responses=ArticleResponse,
+    )
+    def put(self, request: Request, id: UUID) -> Response:
+        """Answer 409 `article_changed` if it needs no confirmation, or one of a later version."""
+        values = validate_body(request, ArticleConfirmationSerializer)
+        services.confirm_article(self.membership, id, **values)
+        return render_article(self.membership, id)

@@ -36,6 +36,8 @@ class Meeting(AudienceModel):
     site = models.ForeignKey(Site, models.RESTRICT, null=True, blank=True, related_name="meetings")
     # A list of strings. PostgreSQL cannot generate a search vector from an array column.
     agenda_items = models.JSONField(default=list, blank=True)
+    # Rises with every move and with the cancellation, as iCalendar's SEQUENCE does.
+    sequence = models.PositiveIntegerField(default=0, editable=False)
     cancelled_at = models.DateTimeField(null=True, blank=True, editable=False)
     title_vector = build_search_vector_field("title")
     full_vector = build_search_vector_field("title", "agenda_items")

@@ -3,7 +3,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
@@ -98,6 +98,8 @@ def update_meeting(meeting_id: UUID, changes: Values, *, should_notify: bool = F
         publish_withdrawal(meeting_id)
 
     has_moved = (meeting.starts_at, meeting.ends_at, meeting.site_id) != previous_time_and_site
+    if has_moved:
+        Meeting.objects.filter(id=meeting_id).update(sequence=F("sequence") + 1)
     if has_moved and (was_upcoming_or_running or is_upcoming_or_running(meeting)):
         notifications.notify_meeting_moved(meeting, previous_start)
     elif should_notify and is_upcoming_or_running(meeting):
@@ -112,7 +114,8 @@ def cancel_meeting(meeting_id: UUID) -> bool:
     if not is_upcoming_or_running(meeting):
         return False
     meeting.cancelled_at = timezone.now()
-    meeting.save(update_fields=["cancelled_at"])
+    meeting.sequence += 1
+    meeting.save(update_fields=["cancelled_at", "sequence"])
     notifications.notify_meeting_cancelled(meeting)
     return True
 
@@ -127,4 +130,5 @@ def delete_meeting(meeting_id: UUID) -> None:
 
 def announce_site_move(site: Site) -> None:
     meetings = site.meetings.filter(build_upcoming_filter(timezone.now()), cancelled_at=None)
+    meetings.update(sequence=F("sequence") + 1)
     notifications.notify_site_moved(site, meetings.order_by("starts_at"))

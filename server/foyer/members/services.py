@@ -10,6 +10,7 @@ from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.bookings.services import release_inaccessible_bookings
+from foyer.calendar_feed.services import delete_feeds
 from foyer.challenges.releases import release_inaccessible_participants
 from foyer.core.errors import ConflictError
 from foyer.core.writes import (
@@ -114,6 +115,7 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
         invite_code_hash="",
     )
     Invitation.objects.filter(membership_id__in=membership_ids).delete()
+    delete_feeds(active_ids)
     guardianships = Guardianship.objects.filter(
         Q(guardian_id__in=membership_ids) | Q(dependant_id__in=membership_ids)
     )

@@ -5,9 +5,11 @@ from typing import Any
 
 from foyer.assets.models import Asset, AssetAssignment
 from foyer.bookings.models import Booking
+from foyer.calendar_feed.models import CalendarFeed
 from foyer.challenges.models import ChallengeEntry, ChallengeParticipant
 from foyer.events.models import DutyClaim, Rsvp
 from foyer.forms.models import Submission, SubmissionVersion
+from foyer.knowledge.models import ArticleConfirmation
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind
@@ -58,6 +60,8 @@ EXPORT_SECTIONS = {
     ),
     "bookings": ExportSection(Booking, ("resource__name", "starts_at", "ends_at", "status")),
     "posts_read": ExportSection(PostRead, ("post__title", "read_at")),
+    "articles_confirmed": ExportSection(ArticleConfirmation, ("article__title", "confirmed_at")),
+    "calendar_feed": ExportSection(CalendarFeed, ("created_at", "last_fetched_at")),
     "form_submissions": ExportSection(Submission, ("form_title", *VERSION_COLUMNS)),
     "earlier_form_submissions": ExportSection(
         SubmissionVersion, ("submission__form_title", *VERSION_COLUMNS), "submission__membership"

@@ -9,3 +9,11 @@ def test_signed_image_token_is_redacted():
     SignedUrlFilter().filter(record)
 
     assert record.getMessage() == "Service Unavailable: /images/<token>"
+
+
+def test_calendar_token_is_redacted():
+    record = logging.makeLogRecord({"msg": "Not Found: /calendars/a-b-c.ics"})
+
+    SignedUrlFilter().filter(record)
+
+    assert record.getMessage() == "Not Found: /calendars/<token>"

@@ -72,6 +72,17 @@ STORED_EXAMPLES = [
         {"name": "Map.pdf", "is_update": True},
         ("Map.pdf", "This file was updated."),
     ),
+    ("article_due", {"title": "Rules"}, ("Please read and confirm", "Rules")),
+    (
+        "article_due",
+        {"title": "Rules", "due_on": "2029-07-05"},
+        ("Please read and confirm", "Rules · Due Thursday 5 July"),
+    ),
+    (
+        "form_due",
+        {"title": "Consent", "due_on": "2029-07-05"},
+        ("Please fill in: Consent", "Due Thursday 5 July"),
+    ),
     ("form_published", {"title": "Consent"}, ("Consent", "A form is ready for you to fill in.")),
     (
         "submission_decided",
