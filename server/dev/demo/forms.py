@@ -117,7 +117,7 @@ def create_forms(definitions: FormDefinitions, **values: Any) -> list[Form]:
                 form=form,
                 key=key,
                 label=label,
-                kind=KIND_BY_FORMAT.get(field_type, field_type),
+                kind=KIND_BY_FORMAT.get(field_type) or field_type,
                 format=field_type if field_type in KIND_BY_FORMAT else "",
                 required=required,
                 options=options,

@@ -109,6 +109,9 @@ class OrganisationFeedbackAdmin(BaseFeedbackAdmin, TenantModelAdmin):
     def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
 
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
     @admin.display(description="Status", ordering="is_handled")
     def get_status(self, feedback: Feedback) -> str:
         if feedback.is_handled:

@@ -45,7 +45,7 @@ class FormFieldForm(forms.ModelForm):
     options = forms.CharField(
         label="Options of a choice, one per line",
         required=False,
-        widget=widgets.UnfoldAdminTextareaWidget({"rows": 3}),
+        widget=widgets.UnfoldAdminTextareaWidget({"rows": 4, "cols": 24}),
     )
     # Blank for a new row that has not been dragged.
     position = forms.IntegerField(required=False)
@@ -93,3 +93,5 @@ class DecisionForm(forms.ModelForm):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         self.initial["expected_revision"] = self.instance.revision
+        if self.instance.decision == Decision.PENDING:
+            self.initial["decision"] = None

@@ -50,9 +50,10 @@ class CheckboxAnswerField(serializers.Field):
 class MultipleChoiceAnswerField(serializers.MultipleChoiceField):
     def to_internal_value(self, data: Any) -> Any:
         """Return each chosen option once, in the order of the form."""
+        chosen_options = super().to_internal_value(data)
+        # The parent class also accepts an object, and reads its keys.
         if not isinstance(data, list):
             self.fail("not_a_list", input_type=type(data).__name__)
-        chosen_options = super().to_internal_value(data)
         return [option for option in self.choices if option in chosen_options]
 
 

@@ -123,7 +123,10 @@ def build_version_response(version: SubmissionContent) -> SubmissionVersionRespo
     }
     return SubmissionVersionResponse(
         submitted_at=version.submitted_at,
-        questions=[QuestionResponse(**{"format": None, **item}) for item in version.questions],
+        questions=[
+            QuestionResponse(item["key"], item["label"], item["kind"], item.get("format"))
+            for item in version.questions
+        ],
         answers=version.answers | attachments,
         attachment_urls=[attachment.url for attachment in attachments.values()],
         decision=Decision(version.decision) if version.decision else None,

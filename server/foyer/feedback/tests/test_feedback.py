@@ -99,8 +99,8 @@ def test_email_holds_message_and_screenshot(send_feedback, screenshot_url, mailo
 
 
 def test_line_break_in_name_stays_out_of_subject(send_feedback, membership, mailoutbox):
-    membership.user.display_name = "Alex\nMorgan"
-    membership.user.save()
+    membership.name = "Alex\nMorgan"
+    membership.save()
 
     send_feedback()
 
