@@ -119,3 +119,16 @@ test('moving an event in the console moves its reminder', async ({ page, context
     .poll(() => listPendingReminders(page, event))
     .toMatchObject([{ remindAt: Date.parse(event.startsAt) - 3 * HOUR_MS }]);
 });
+
+test('one reply to a series attends its open dates and waitlists its full one', async ({
+  page,
+  demo,
+}) => {
+  const event = await openEvent(demo, 'priya', 'Squad training');
+  await getVisibleText(page, 'All dates').click();
+
+  await page.getByRole('button', { name: /^Attend \d+ dates$/ }).click();
+
+  await expect(page.getByText(/^Going to \d+ dates · On the waitlist for 1 date$/)).toBeVisible();
+  await expect.poll(() => listPendingReminders(page, event)).toHaveLength(1);
+});

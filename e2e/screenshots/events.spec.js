@@ -19,6 +19,12 @@ test('event list', async ({ page, demo }) => {
   });
 });
 
+test('event list with covers', async ({ page, demo }) => {
+  await demo.openApp('alex', '/events?filter=going');
+  await getVisibleText(page, 'Two days on the lake').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'events-going');
+});
+
 test('past events', async ({ page, demo }) => {
   await demo.openApp('alex', '/events?filter=past');
   await getVisibleText(page, 'Quiz night').waitFor();
@@ -31,7 +37,7 @@ test('event month', async ({ page, demo }) => {
   // The event is two days ahead.
   const isInNextMonth = new Date(event.startsAt).getUTCDate() <= 2;
   if (isInNextMonth) await page.getByRole('button', { name: 'Next month' }).click();
-  const day = page.getByRole('button', { name: /2 events$/ });
+  const day = page.getByRole('button', { name: /2 events$/ }).first();
   await day.click();
   await getVisibleText(page, 'Capsize drill').waitFor();
   await captureScreen(page, 'events-month');
@@ -42,7 +48,7 @@ test('event month', async ({ page, demo }) => {
 
 test('event detail: open', async ({ page, demo }) => {
   const event = await openEvent(demo, 'alex', 'Sunrise sculling');
-  await getVisibleText(page, 'Where').waitFor();
+  await getVisibleText(page, 'About').waitFor();
   await captureStates(page, 'event-open', { apiPath: `/events/${event.id}` });
 });
 
@@ -50,10 +56,12 @@ for (const [name, title] of Object.entries({
   full: 'Capsize drill',
   cancelled: 'Long row to the weir',
   'multi-day': 'Training camp',
+  duties: 'Club dinner',
+  'all-day': 'Two days on the lake',
 })) {
   test(`event detail: ${name}`, async ({ page, demo }) => {
     await openEvent(demo, 'alex', title);
-    await getVisibleText(page, 'Where').waitFor();
+    await getVisibleText(page, 'About').waitFor();
     await captureScreen(page, `event-${name}`);
   });
 }
@@ -64,6 +72,37 @@ test('event detail: going and not going', async ({ page, demo }) => {
   await captureScreen(page, 'event-going');
   await getVisibleText(page, 'Not going').click();
   await captureScreen(page, 'event-not-going');
+});
+
+test('event detail: attendees', async ({ page, demo }) => {
+  await openEvent(demo, 'alex', 'Sunrise sculling');
+  await page.getByRole('button', { name: /^Who’s going/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByText(/^\S+ \S\.$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'event-attendees');
+});
+
+test('event detail: series', async ({ page, demo }) => {
+  await openEvent(demo, 'alex', 'Squad training');
+  await getVisibleText(page, 'Cox the four').waitFor();
+  await captureScreen(page, 'event-series');
+  await getVisibleText(page, 'All dates').click();
+  await getVisibleText(page, 'Full: you’ll join the waitlist').waitFor();
+  await captureScreen(page, 'event-series-sheet');
+});
+
+test('event detail: note', async ({ page, demo }) => {
+  await openEvent(demo, 'alex', 'Training camp');
+  await getVisibleText(page, 'Add a note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Arriving after lunch on the first day.');
+  await captureScreen(page, 'event-note-sheet');
+  await getVisibleText(page, 'Save').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await getVisibleText(page, 'About').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-scrolled');
 });
 
 test('event detail: waitlisted', async ({ page, demo }) => {

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { subSeconds } from 'date-fns/subSeconds';
 import { useTranslation } from 'react-i18next';
 
 import { toDate } from '@/lib/time/dates';
@@ -9,8 +10,16 @@ import { IconButton } from './ui';
 
 const DEFAULT_DURATION_HOURS = 1;
 
-/** Opens the phone's calendar form, filled in. `endsAt`, `site` and `notes` are optional. */
-export function AddToCalendarButton({ title, startsAt, endsAt, site, notes }) {
+/** Opens the phone's calendar form, filled in. Only `title` and `startsAt` are required. */
+export function AddToCalendarButton({
+  title,
+  startsAt,
+  endsAt,
+  isAllDay = false,
+  site,
+  address = '',
+  notes,
+}) {
   const { t } = useTranslation();
   const { deviceCalendar, linkOpener } = useServices();
 
@@ -24,12 +33,15 @@ export function AddToCalendarButton({ title, startsAt, endsAt, site, notes }) {
 
   function addEntry() {
     const startDate = toDate(startsAt);
+    const endDate = endsAt ? toDate(endsAt) : addHours(startDate, DEFAULT_DURATION_HOURS);
     deviceCalendar
       .addEntry({
         title,
         startDate,
-        endDate: endsAt ? toDate(endsAt) : addHours(startDate, DEFAULT_DURATION_HOURS),
-        location: site ? `${site.name}, ${site.address}` : '',
+        // The calendar's form includes the day of `endDate` in an all-day entry.
+        endDate: isAllDay ? subSeconds(endDate, 1) : endDate,
+        allDay: isAllDay,
+        location: site ? `${site.name}, ${site.address}` : address,
         notes: notes ?? '',
       })
       .then(showResult, () => showFailureToast(t('events.calendar.failed')));

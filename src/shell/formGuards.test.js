@@ -8,6 +8,7 @@ import { buildTaskEntry } from '@/features/tasks/taskChanges';
 import { buildAccount, buildMembership } from '../../dev/fixtures/account';
 import { buildAgenda } from '../../dev/fixtures/agenda';
 import { buildChallenge, buildParticipation } from '../../dev/fixtures/challenges';
+import { buildGoingEvent } from '../../dev/fixtures/events';
 import { buildField, buildForm } from '../../dev/fixtures/forms';
 import { generateId } from '../../dev/fixtures/ids';
 import { buildPage } from '../../dev/fixtures/pages';
@@ -21,12 +22,14 @@ import { pressButton, typeAnswer } from '../../dev/testing/renderForm';
 const FEATURES_DIRECTORY = path.resolve(__dirname, '../features');
 const FORM_PATTERN = /\b(handleSubmit|submitForm)\(/;
 
+const event = buildGoingEvent();
 const task = buildTask();
 const form = buildForm([buildField('Boat')]);
 const challenge = buildChallenge({ participation: buildParticipation({ entries: [] }) });
 const REPLIES = {
   'GET /agenda': buildAgenda([buildTaskEntry(task)]),
   'GET /challenges/{id}': challenge,
+  'GET /events/{id}': event,
   'GET /forms/{id}': form,
   'GET /kiosk/hosts': {
     results: [{ id: generateId(), displayName: 'Alex Morgan' }],
@@ -97,6 +100,13 @@ const SCENARIOS = {
     input: ['Title', 'Wash the boat'],
     submitLabel: 'Add task',
     operation: 'POST /tasks',
+  },
+  NoteRow: {
+    url: `/events/${event.id}`,
+    prepareForm: async () => fireEvent.press(await screen.findByText('Add a note')),
+    input: ['Note', 'Ten minutes late'],
+    submitLabel: 'Save',
+    operation: 'PATCH /events/{id}/rsvp',
   },
   VisitFormSheet: {
     url: '/visits',

@@ -6,6 +6,7 @@ import { OfflineBanner } from './OfflineBanner';
 
 const PAGE_MARGIN = 16;
 const TAB_BAR_CLEARANCE = 84;
+const FLOATING_HEADER_STYLE = { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 };
 
 const BottomPaddingContext = createContext(PAGE_MARGIN);
 
@@ -16,20 +17,24 @@ export function useContentPadding() {
 
 /**
  * The frame of every screen: safe areas, the keyboard, the Offline banner (dated from `query`),
- * a fixed `header`, and a `footer` for the main action.
+ * a fixed `header`, and a `footer` for the main action. With a `headerBackdrop`, the header floats
+ * on that element and the content starts at the top edge of the screen.
  */
-export function Screen({ query, header, footer, isTab = false, children }) {
+export function Screen({ query, header, headerBackdrop, footer, isTab = false, children }) {
   const insets = useSafeAreaInsets();
   const bottomClearance = insets.bottom + (isTab ? TAB_BAR_CLEARANCE : 0);
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="w-full max-w-2xl flex-1 self-center">
-          <OfflineBanner query={query} />
-          {header}
+          <View style={[{ paddingTop: insets.top }, headerBackdrop && FLOATING_HEADER_STYLE]}>
+            {headerBackdrop}
+            <OfflineBanner query={query} />
+            {header}
+          </View>
           <BottomPaddingContext value={PAGE_MARGIN + (footer ? 0 : bottomClearance)}>
             <View className="flex-1">{children}</View>
           </BottomPaddingContext>

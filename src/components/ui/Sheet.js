@@ -38,7 +38,7 @@ function SheetHandle() {
   );
 }
 
-function SheetContent({ isOpen, title, message, children }) {
+function SheetContent({ isOpen, eyebrow, title, message, children }) {
   return (
     <IsInSheetContext value={true}>
       <View
@@ -50,6 +50,11 @@ function SheetContent({ isOpen, title, message, children }) {
         style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
       >
         <View className="gap-1.5 px-1">
+          {Boolean(eyebrow) && (
+            <Text variant="label" color="primaryText" className="-mb-1">
+              {eyebrow}
+            </Text>
+          )}
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -62,7 +67,8 @@ function SheetContent({ isOpen, title, message, children }) {
 }
 
 /**
- * A bottom sheet with a `title`, an optional `message` and children, mounted only while shown.
+ * A bottom sheet with a `title` and children, mounted only while shown. `eyebrow`, `message` and
+ * `footer`, which stays in view while the children scroll, are optional.
  * It calls `onClose` when a drag, the backdrop or Android's Back dismisses it. While closing it
  * keeps its last content, so a caller may clear its state at once.
  */
@@ -74,6 +80,8 @@ export function Sheet(props) {
   const isPresentedRef = useRef(false);
   const [content, setContent] = useState(props);
   if (isOpen && content !== props) setContent(props);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + 16;
   useSheetRegistration(isOpen);
 
   useEffect(() => {
@@ -119,12 +127,31 @@ export function Sheet(props) {
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+        contentContainerStyle={{ paddingBottom: content.footer ? footerHeight + 4 : bottomPadding }}
       >
-        <SheetContent isOpen={isOpen} title={content.title} message={content.message}>
+        <SheetContent
+          isOpen={isOpen}
+          eyebrow={content.eyebrow}
+          title={content.title}
+          message={content.message}
+        >
           {content.children}
         </SheetContent>
       </BottomSheetScrollView>
+      {content.footer && (
+        <View
+          className="w-full max-w-2xl self-center bg-background px-4 pt-2.5"
+          // The sheet takes its height from the scrolled content, whose padding the footer covers.
+          style={{
+            marginTop: -footerHeight,
+            paddingBottom: bottomPadding,
+            pointerEvents: isOpen ? 'auto' : 'none',
+          }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {content.footer}
+        </View>
+      )}
     </BottomSheetModal>
   );
 }

@@ -36,7 +36,7 @@ export function SkeletonBlock({ className }) {
   return <View className={`rounded-card bg-surface-muted ${className}`} />;
 }
 
-function SkeletonRows({ rowCount }) {
+export function SkeletonRows({ rowCount }) {
   return (
     <RowGroup>
       {TITLE_WIDTH_CLASSES.slice(0, rowCount).map((widthClass) => (

@@ -1,8 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { addMonths } from 'date-fns/addMonths';
 import { useEffect } from 'react';
 
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { useNotificationPermission } from '@/lib/device/notificationPermission';
+import { UNFILTERED_EVENT_KEYS } from '@/lib/events/useRsvpMutation';
 import { useDetailQuery, useListQuery } from '@/lib/queries/hooks';
-import { getListKey } from '@/lib/queries/queryKeys';
+import { invalidateTarget } from '@/lib/queries/invalidation';
+import { buildItemPatches, buildTypePatches } from '@/lib/queries/patches';
+import { getDetailsKey, getListKey } from '@/lib/queries/queryKeys';
+import { useReminderSync } from '@/lib/reminders/useReminderSync';
+import { useApi, useSession } from '@/lib/session/hooks';
+import { triggerLightHaptic } from '@/lib/ui/haptics';
 
 export function useEventsQuery(filter) {
   return useListQuery(getListKey('event', filter), '/events', { query: { filter } });
@@ -24,6 +33,76 @@ export function useMonthEventsQuery(monthStart) {
   return query;
 }
 
+/** `duties` is undefined while the data is still the event's row from a list. */
 export function useEventQuery(id) {
   return useDetailQuery('event', '/events/{id}', id, { startsFromList: true });
+}
+
+/** Loads the open dates of the series of `event`. */
+export function useSeriesQuery({ id, series }) {
+  return useListQuery(getListKey('event', 'series', series.id), '/events/{id}/series', {
+    path: { id },
+  });
+}
+
+export function useAttendeesQuery({ id, rsvpVersion }) {
+  const query = useListQuery(['eventAttendees', id], '/events/{id}/attendees', { path: { id } });
+  const { refetch } = query;
+  // Another member's RSVP raises `rsvpVersion` in the cache and invalidates no query.
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [rsvpVersion, refetch]);
+  return query;
+}
+
+/** `mutate` takes `{status, eventIds}`. `id` is any date of the series. */
+export function useSeriesRsvpMutation(id) {
+  const api = useApi();
+  const { updates } = useSession();
+  const queryClient = useQueryClient();
+  const { syncReminders } = useReminderSync();
+  const { offerPermission } = useNotificationPermission();
+  return useApiMutation({
+    scope: { id },
+    mutationFn: (body) => api.put('/events/{id}/series/rsvp', { params: { path: { id } }, body }),
+    listPatches(_, page) {
+      if (!page) return [];
+      const datesById = new Map(page.results.map((date) => [date.id, date]));
+      return buildTypePatches('event', (event) => ({ ...event, ...datesById.get(event.id) }));
+    },
+    onMutate: triggerLightHaptic,
+    onSuccess({ results }, { status }) {
+      for (const date of results) updates.acknowledgeVersion(date.id, date.rsvpVersion);
+      invalidateTarget(queryClient, 'event', null, { patchedKeys: UNFILTERED_EVENT_KEYS });
+      syncReminders();
+      if (status === 'going') offerPermission();
+    },
+  });
+}
+
+/** `mutate` takes one of the duty's `permittedActions`. */
+export function useDutyMutation(eventId, dutyId) {
+  const api = useApi();
+  const { updates } = useSession();
+  const queryClient = useQueryClient();
+  const { syncReminders } = useReminderSync();
+  return useApiMutation({
+    scope: { id: eventId },
+    mutationFn(action) {
+      const sendRequest = action === 'claim' ? api.put : api.delete;
+      return sendRequest('/duties/{id}/claim', { params: { path: { id: dutyId } } });
+    },
+    listPatches: (_, savedEvent) =>
+      savedEvent ? buildItemPatches('event', eventId, () => savedEvent) : [],
+    onMutate: triggerLightHaptic,
+    onSuccess(savedEvent) {
+      updates.acknowledgeVersion(eventId, savedEvent.rsvpVersion);
+      const patchedKeys = [getDetailsKey('event'), getListKey('event')];
+      invalidateTarget(queryClient, 'event', eventId, { patchedKeys });
+      syncReminders();
+    },
+    onError() {
+      invalidateTarget(queryClient, 'event', eventId);
+    },
+  });
 }

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import {
+  buildAttendee,
+  buildDuty,
   buildEvent,
   buildFullEvent,
   buildGoingEvent,
@@ -153,6 +155,7 @@ it('passes the event to the device calendar', async () => {
       title: event.title,
       startDate: new Date(event.startsAt),
       endDate: new Date(event.endsAt),
+      allDay: false,
       location: 'Boathouse gym, 2 Towpath Lane',
       notes: 'Bring lights.',
     },
@@ -178,4 +181,107 @@ it('enables only the offsets that have not passed', async () => {
 
   expect(screen.getByRole('radio', { disabled: false, checked: true })).toHaveTextContent('15 min');
   expect(screen.getAllByRole('radio', { disabled: true })).toHaveLength(2);
+});
+
+it('passes an all-day event to the device calendar as its days', async () => {
+  const allDay = { firstDay: '2040-01-14', lastDay: '2040-01-15' };
+  const { services } = await renderEvent(buildEvent({ allDay }));
+
+  fireEvent.press(screen.getByLabelText('Add to calendar'));
+  await screen.findByText('Added to your calendar.');
+
+  expect(services.deviceCalendar.entries).toMatchObject([
+    { allDay: true, startDate: new Date(2040, 0, 14), endDate: new Date(2040, 0, 15, 23, 59, 59) },
+  ]);
+});
+
+it('opens directions to a typed address', async () => {
+  const { services } = await renderEvent(buildEvent({ address: 'Shore Road' }));
+
+  await pressText('Directions');
+
+  expect(services.linkOpener.openedUrls).toEqual([expect.stringContaining('Shore%20Road')]);
+});
+
+it('opens a link in the description', async () => {
+  const { services } = await renderEvent(buildEvent({ description: 'See example.org/river.' }));
+
+  await pressText('example.org/river');
+
+  expect(services.linkOpener.openedUrls).toEqual(['https://example.org/river']);
+});
+
+it('shows the cancellationReason', async () => {
+  const cancellation = { isCancelled: true, cancellationReason: 'Fog.', permittedActions: [] };
+
+  await renderEvent(buildEvent(cancellation));
+
+  expect(screen.getByText('Fog.')).toBeOnTheScreen();
+});
+
+it('saves a note without a status', async () => {
+  const { backend } = await renderEvent(buildGoingEvent());
+  await pressText('Add a note');
+
+  fireEvent.changeText(await screen.findByLabelText('Note'), ' Ten minutes late ');
+  await pressText('Save');
+
+  expect(backend.listRequests(PATCH_RSVP)[0].body).toEqual({ note: 'Ten minutes late' });
+});
+
+it('keeps a typed note when saving fails', async () => {
+  const { backend } = await renderEvent(buildGoingEvent());
+  backend.setReply(PATCH_RSVP, buildErrorReply(503, 'service_unavailable'));
+  await pressText('Add a note');
+
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Ten minutes late');
+  await pressText('Save');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Ten minutes late');
+});
+
+it('lists the attendees behind the faces', async () => {
+  const faces = [buildAttendee('Farah H.')];
+  const { backend } = await renderEvent(buildEvent({ faces, acceptedCount: 2 }));
+  backend.setReply('GET /events/{id}/attendees', { results: faces, next: null, unnamedCount: 1 });
+
+  await pressText('Farah and 1 other');
+
+  expect(await screen.findByText('Farah H.')).toBeOnTheScreen();
+  expect(screen.getByText('and 1 more, whose name isn’t shown')).toBeOnTheScreen();
+});
+
+describe('a duty', () => {
+  const openDuty = buildDuty();
+  const fullDuty = { ...openDuty, claimedCount: 1, permittedActions: [] };
+  const claimedDuty = { ...fullDuty, isClaimed: true, permittedActions: ['release'] };
+  const event = buildEvent({ duties: [openDuty] });
+
+  it('is claimed with one tap', async () => {
+    const { backend } = await renderEvent(event);
+    backend.setReply('PUT /duties/{id}/claim', { ...event, duties: [claimedDuty] });
+
+    await pressText('I’ll help');
+
+    expect(screen.getByText('You’re helping · 1 of 1')).toBeOnTheScreen();
+  });
+
+  it('is released with one tap', async () => {
+    const { backend } = await renderEvent({ ...event, duties: [claimedDuty] });
+    backend.setReply('DELETE /duties/{id}/claim', event);
+
+    await pressText('Withdraw');
+
+    expect(screen.getByText('0 of 1')).toBeOnTheScreen();
+  });
+
+  it('shows as covered after duty_full', async () => {
+    const { backend } = await renderEvent(event);
+    backend.setReply('PUT /duties/{id}/claim', buildErrorReply(409, 'duty_full'));
+    backend.setReply('GET /events/{id}', { ...event, duties: [fullDuty] });
+
+    await pressText('I’ll help');
+
+    expect(screen.getByText('Covered')).toBeOnTheScreen();
+  });
 });

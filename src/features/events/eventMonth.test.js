@@ -86,3 +86,13 @@ it('groups a running multi-day event under today', () => {
 
   expect(groupEventsByDay([runningEvent], '2040-01-14')[0].key).toBe('2040-01-14');
 });
+
+it('groups an all-day event under its firstDay in any time zone', () => {
+  const allDayEvent = {
+    startsAt: '2040-01-14T00:00:00+14:00',
+    endsAt: '2040-01-15T00:00:00+14:00',
+    allDay: { firstDay: '2040-01-14', lastDay: '2040-01-14' },
+  };
+
+  expect(groupEventsByDay([allDayEvent], '2040-01-01')[0].key).toBe('2040-01-14');
+});

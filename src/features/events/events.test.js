@@ -5,7 +5,9 @@ import { formatAvailability } from '@/lib/events/formatting';
 import {
   buildEvent,
   buildEventPage,
+  buildFullEvent,
   buildGoingEvent,
+  buildNotGoingEvent,
   buildWaitlistedEvent,
 } from '../../../dev/fixtures/events';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
@@ -53,6 +55,35 @@ it('renders Going after one tap on Attend', async () => {
   await pressAttend();
 
   expect(queryGoingRow()).toBeOnTheScreen();
+});
+
+it('declines with one tap', async () => {
+  const { backend } = await renderEventList();
+  backend.setReply(PUT_RSVP, replyNever);
+
+  fireEvent.press(screen.getByLabelText(`Not going: ${event.title}`));
+  await advanceTime(50);
+
+  expect(backend.listRequests(PUT_RSVP)[0].body).toEqual({ status: 'not_going' });
+});
+
+it('makes the event unanswered again with Undo', async () => {
+  const { backend } = await renderEventList();
+  backend.setReply(PUT_RSVP, buildNotGoingEvent(event));
+  backend.setReply('DELETE /events/{id}/rsvp', event);
+  fireEvent.press(screen.getByLabelText(`Not going: ${event.title}`));
+
+  fireEvent.press(await screen.findByText('Undo'));
+  await advanceTime(50);
+
+  expect(backend.listRequests('DELETE /events/{id}/rsvp')).toHaveLength(1);
+  expect(screen.getByLabelText(`Attend: ${event.title}`)).toBeOnTheScreen();
+});
+
+it('offers only Join waitlist for a full event', async () => {
+  await renderEventList([buildFullEvent()]);
+
+  expect(screen.getByLabelText(/: Sunrise sculling$/)).toHaveTextContent('Join waitlist');
 });
 
 it('renders only the answered row again in a list of 1,000', async () => {

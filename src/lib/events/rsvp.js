@@ -11,6 +11,7 @@ const STATUS_BY_ACTION = {
   join_waitlist: 'waitlisted',
   leave_waitlist: 'cancelled',
 };
+const ANSWERED_STATES = ['going', 'waitlisted', 'not_going'];
 const CLOSED_STATES = ['cancelled', 'ended', 'started'];
 
 /** @param {Event} event */
@@ -32,6 +33,14 @@ export function getEventState(event, now) {
 /** Cached `permittedActions` can outlive the event's start, so buttons check the state too. */
 export function isRsvpOpen(state) {
   return !CLOSED_STATES.includes(state);
+}
+
+export function isAnswered(state) {
+  return ANSWERED_STATES.includes(state);
+}
+
+export function isAwaitingAnswer(event, state) {
+  return isRsvpOpen(state) && !isAnswered(state) && event.permittedActions.length > 0;
 }
 
 export function isCurrentAnswer(event, action) {

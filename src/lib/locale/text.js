@@ -12,6 +12,12 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** 'Maja, Jonas and Ben'. Hermes has no Intl.ListFormat. */
+export function formatList(items) {
+  if (items.length < 2) return items.join('');
+  return i18n.t('common.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+}
+
 export function formatNumber(value, options) {
   return getFormatter('NumberFormat', options).format(value);
 }

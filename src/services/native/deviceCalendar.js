@@ -12,8 +12,8 @@ function isPermissionRequired() {
 export function createDeviceCalendar() {
   return {
     /**
-     * Opens the system's form for `{title, startDate, endDate, location, notes}`. Resolves with
-     * 'saved', 'denied' or 'closed'; Android does not report whether the entry was saved.
+     * Opens the system's form for `{title, startDate, endDate, allDay, location, notes}`. Resolves
+     * with 'saved', 'denied' or 'closed'; Android does not report whether the entry was saved.
      */
     async addEntry(entry) {
       if (isPermissionRequired() && !(await requestCalendarPermissionsAsync()).granted) {

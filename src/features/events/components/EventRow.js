@@ -1,56 +1,98 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CoverImage } from '@/components/CoverImage';
 import { EventPill } from '@/components/events/EventPill';
-import { Card, Text, Touchable } from '@/components/ui';
-import { formatAvailability } from '@/lib/events/formatting';
+import { QuickRsvpButtons } from '@/components/events/QuickRsvpButtons';
+import { AvatarStack, Card, Text, Touchable } from '@/components/ui';
+import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { formatAvailability, getLocationName } from '@/lib/events/formatting';
+import { isAwaitingAnswer } from '@/lib/events/rsvp';
 import { useTenant } from '@/lib/session/hooks';
-import { formatShortDay, formatTime } from '@/lib/time/dates';
-import { isMultiDay } from '@/lib/time/periods';
+import { formatTime } from '@/lib/time/dates';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
+import { formatLastDay } from '../formatting';
 import { DetailLine } from './DetailLine';
-import { OneTapRsvpButton } from './OneTapRsvpButton';
+import { EventFacts } from './EventFacts';
 
-/** Takes `state` instead of the current time, so that the clock renders only rows that change. */
-export const EventRow = memo(function EventRow({ event, state }) {
+const COVER_STYLE = { width: '100%', aspectRatio: 3, borderRadius: 18 };
+
+function EventHeading({ event }) {
+  const { t } = useTranslation();
   const { timeZone } = useTenant();
-  const isNarrow = useIsNarrow();
-  const action = (state === 'open' || state === 'full') && event.permittedActions[0];
-  const dayRange =
-    isMultiDay(event) && `${formatShortDay(event.startsAt)} – ${formatShortDay(event.endsAt)}`;
-  const color = state === 'cancelled' ? 'textMuted' : 'text';
-  const pill = <EventPill event={event} state={state} />;
+  const { startsAt, endsAt, allDay } = event;
+  const color = event.isCancelled ? 'textMuted' : 'text';
   return (
-    <Card className={isNarrow ? 'flex-col items-stretch gap-3' : 'flex-row items-center gap-2'}>
-      <Touchable
-        onPress={() => router.navigate(`/events/${event.id}`)}
-        className={`flex-row gap-3 ${isNarrow ? 'grow-0' : 'flex-1'}`}
-      >
-        <View className="min-w-12 gap-0.5">
-          <Text variant="rowTitle" weight="bold" color={color}>
-            {formatTime(event.startsAt)}
-          </Text>
-          <DetailLine text={formatTime(event.endsAt)} />
+    <View className="flex-row gap-2.5">
+      <View className="min-w-12 gap-0.5">
+        <Text variant="rowTitle" weight="bold" color={color}>
+          {allDay ? t('events.allDay.firstLine') : formatTime(startsAt)}
+        </Text>
+        <DetailLine text={allDay ? t('events.allDay.secondLine') : formatTime(endsAt)} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="rowTitle" color={color}>
+          {event.title}
+        </Text>
+        <EventFacts
+          details={[formatLastDay(getEventPeriod(event)), getLocationName(event)]}
+          series={event.series}
+        />
+        <DetailLine text={!allDay && formatTenantTime({ startsAt }, timeZone)} />
+      </View>
+    </View>
+  );
+}
+
+function Attendance({ event, state }) {
+  return (
+    <View className="min-w-40 flex-1 flex-row items-center gap-2">
+      {!event.isCancelled && <AvatarStack people={event.faces} />}
+      <View className="flex-1">
+        <DetailLine text={formatAvailability(event, state) ?? event.cancellationReason} />
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Takes `state` instead of the current time, so that the clock renders only rows that change.
+ * The answer replaces the buttons at the same height, so that the rows below it stay in position.
+ */
+export const EventRow = memo(function EventRow({ event, state }) {
+  const isNarrow = useIsNarrow();
+  const hasButtons = isAwaitingAnswer(event, state);
+  // The dates of a series share one cover, which would repeat down the list.
+  const hasCover = event.coverImage !== null && !event.series && !event.isCancelled;
+  const footer = (
+    <View className="mt-2.5 min-h-11 flex-row flex-wrap items-center gap-2">
+      <Attendance event={event} state={state} />
+      {hasButtons ? (
+        <View className={isNarrow ? 'w-full' : 'w-auto'}>
+          {/* The key discards a pending state when the list recycles this row. */}
+          <QuickRsvpButtons key={event.id} event={event} />
         </View>
-        <View className="flex-1 gap-1.5 items-start">
-          <View className="self-stretch">
-            <Text variant="rowTitle" color={color} className="pb-0.5">
-              {event.title}
-            </Text>
-            <DetailLine text={dayRange} />
-            <DetailLine text={formatTenantTime({ startsAt: event.startsAt }, timeZone)} />
-            <DetailLine text={event.site?.name} />
-            <DetailLine text={formatAvailability(event, state)} />
+      ) : (
+        <EventPill event={event} state={state} />
+      )}
+    </View>
+  );
+  return (
+    <Card>
+      <Touchable onPress={() => router.navigate(`/events/${event.id}`)}>
+        {hasCover && (
+          <View className="-mx-2 -mt-2 mb-3">
+            <CoverImage image={event.coverImage} style={COVER_STYLE} />
           </View>
-          {isNarrow && pill}
-        </View>
-        {!isNarrow && !action && <View className="justify-center">{pill}</View>}
+        )}
+        <EventHeading event={event} />
+        {!hasButtons && footer}
       </Touchable>
-      {/* The key discards a pending state when the list recycles this row. */}
-      {action && <OneTapRsvpButton key={event.id} event={event} action={action} />}
+      {hasButtons && footer}
     </Card>
   );
 });

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { CancelRsvpSheet } from '@/components/events/CancelRsvpSheet';
+import { getLocationName } from '@/lib/events/formatting';
 import { buildRsvpRequest } from '@/lib/events/rsvp';
 import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { openDirections } from '@/lib/navigation/directions';
@@ -20,7 +21,9 @@ export function LinkedAction({ event, state, isRefreshing }) {
   const clearAction = () => navigation.setParams({ action: undefined });
 
   const finishAction = useEffectEvent(() => {
-    if (action === 'directions' && event.site) openDirections(linkOpener, event.site);
+    if (action === 'directions' && getLocationName(event)) {
+      openDirections(linkOpener, event.site ?? event);
+    }
     clearAction();
   });
   // The cached site and RSVP may be out of date, so wait for the refresh.

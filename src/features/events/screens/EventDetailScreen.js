@@ -1,45 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { RsvpActions } from '@/components/events/RsvpActions';
-import { SiteCard } from '@/components/SiteCard';
-import { TenantTimeLabel } from '@/components/TenantTimeLabel';
-import { Headline, QueryScroll, Screen, ScreenHeader, Section, Text } from '@/components/ui';
+import { QueryScroll, Screen, ScreenHeader, Text } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { getEventPeriod } from '@/lib/events/eventPeriod';
 import { getEventState, isRsvpOpen } from '@/lib/events/rsvp';
 import { formatOrdinal } from '@/lib/locale/text';
-import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
 
 import { useEventQuery } from '../api';
+import { COVER_SCROLL_DISTANCE, CoverHeaderBackdrop } from '../components/EventCover';
+import { EventDetails } from '../components/EventDetails';
 import { LinkedAction } from '../components/LinkedAction';
-import { StatusCard } from '../components/StatusCard';
-import { ReminderCard } from '../reminders/ReminderCard';
-
-function EventDetails({ event, state, now }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Headline eyebrow={formatPeriod(event, now)} title={event.title} />
-      <TenantTimeLabel period={event} />
-      <StatusCard event={event} state={state} />
-      {(state === 'going' || state === 'waitlisted') && <ReminderCard event={event} now={now} />}
-      {event.description !== '' && (
-        <Section title={t('events.about')}>
-          <Text selectable className="px-1">
-            {event.description}
-          </Text>
-        </Section>
-      )}
-      {event.site && (
-        <Section title={t('events.where')}>
-          <SiteCard site={event.site} />
-        </Section>
-      )}
-    </>
-  );
-}
 
 function RsvpFooter({ event }) {
   const { t } = useTranslation();
@@ -60,22 +35,40 @@ export function EventDetailScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const query = useEventQuery(useLocalSearchParams().id);
+  const [isPastCover, setIsPastCover] = useState(false);
   const event = getAvailableData(query);
   const state = event && getEventState(event, now);
   const isOpen = event !== undefined && isRsvpOpen(state);
+
+  function handleScroll({ nativeEvent }) {
+    setIsPastCover(nativeEvent.contentOffset.y > COVER_SCROLL_DISTANCE);
+  }
 
   return (
     <Screen
       query={query}
       header={
         <ScreenHeader>
-          {isOpen && <AddToCalendarButton {...event} notes={event.description} />}
+          {isOpen && (
+            <AddToCalendarButton
+              {...event}
+              {...getEventPeriod(event)}
+              isAllDay={event.allDay !== null}
+              notes={event.description}
+            />
+          )}
         </ScreenHeader>
       }
-      footer={isOpen && <RsvpFooter event={event} />}
+      headerBackdrop={event?.coverImage && <CoverHeaderBackdrop isOpaque={isPastCover} />}
+      footer={isOpen && event.permittedActions.length > 0 && <RsvpFooter event={event} />}
     >
-      <QueryScroll query={query} errorTitle={t('events.detailLoadFailed')}>
-        {() => <EventDetails event={event} state={state} now={now} />}
+      <QueryScroll
+        query={query}
+        errorTitle={t('events.detailLoadFailed')}
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+      >
+        {() => <EventDetails key={event.id} event={event} state={state} now={now} />}
       </QueryScroll>
       {event && <LinkedAction event={event} state={state} isRefreshing={query.isFetching} />}
     </Screen>

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { LinkedText } from '@/components/LinkedText';
+import { TenantTimeLabel } from '@/components/TenantTimeLabel';
+import { Headline, RowGroup, Section } from '@/components/ui';
+import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { getLocationName } from '@/lib/events/formatting';
+import { isRsvpOpen } from '@/lib/events/rsvp';
+import { formatPeriod } from '@/lib/time/periods';
+
+import { DutyRow } from './DutyRow';
+import { EventCover } from './EventCover';
+import { LocationRow } from './LocationRow';
+import { SeriesRow } from './SeriesRow';
+import { StatusCard } from './StatusCard';
+import { ReminderCard } from '../reminders/ReminderCard';
+
+export function EventDetails({ event, state, now }) {
+  const { t } = useTranslation();
+  const isOpen = isRsvpOpen(state);
+  const hasLocation = getLocationName(event) !== '';
+  return (
+    <>
+      {event.coverImage && <EventCover image={event.coverImage} />}
+      <Headline eyebrow={formatPeriod(getEventPeriod(event), now)} title={event.title} />
+      {!event.allDay && <TenantTimeLabel period={event} />}
+      <StatusCard event={event} state={state} now={now} />
+      {(event.series || hasLocation) && (
+        <RowGroup>
+          {event.series && (
+            <SeriesRow
+              event={event}
+              canReply={isOpen && event.permittedActions.length > 0}
+              now={now}
+            />
+          )}
+          {hasLocation && <LocationRow event={event} />}
+        </RowGroup>
+      )}
+      {(state === 'going' || state === 'waitlisted') && <ReminderCard event={event} now={now} />}
+      {event.duties?.length > 0 && state !== 'cancelled' && (
+        <Section title={t('events.duties.title')}>
+          <RowGroup>
+            {event.duties.map((duty) => (
+              <DutyRow key={duty.id} eventId={event.id} duty={duty} isOpen={isOpen} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {event.description !== '' && (
+        <Section title={t('events.about')}>
+          <LinkedText text={event.description} className="px-1" />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { CheckCircle, Text, Touchable } from '@/components/ui';
+import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { joinDetails } from '@/lib/locale/text';
+import { formatLongDay, formatTime } from '@/lib/time/dates';
+
+import { formatDateStatus } from '../seriesReply';
+import { DetailLine } from './DetailLine';
+
+/** The row names the time of `date` only where it differs from that of `openedEvent`. */
+export function SeriesDateRow({ date, openedEvent, state, isSelected, onChange }) {
+  const { startsAt } = getEventPeriod(date);
+  const time = formatTime(startsAt);
+  const hasOwnTime = !date.allDay && time !== formatTime(openedEvent.startsAt);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => onChange(!isSelected)}
+      className="flex-row items-center gap-3 px-4 py-3"
+    >
+      <CheckCircle isChecked={isSelected} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="rowTitle">{joinDetails(formatLongDay(startsAt), hasOwnTime && time)}</Text>
+        <DetailLine text={formatDateStatus(date, state)} />
+      </View>
+    </Touchable>
+  );
+}

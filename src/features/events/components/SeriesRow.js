@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatShortDay } from '@/lib/time/dates';
+
+import { formatSeriesRule } from '../formatting';
+import { ActionRow } from './ActionRow';
+import { SeriesSheet } from './SeriesSheet';
+
+export function SeriesRow({ event, canReply, now }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+
+  function openSheet() {
+    setOpenCount(openCount + 1);
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      <ActionRow
+        icon="repeat"
+        title={formatSeriesRule(event.series)}
+        subtitle={t('events.until', { day: formatShortDay(event.series.endsOn) })}
+        action={canReply && { label: t('events.series.open'), onPress: openSheet }}
+      />
+      {/* The sheet fetches once it is mounted, and a new key resets its selection. */}
+      {openCount > 0 && (
+        <SeriesSheet
+          key={openCount}
+          event={event}
+          now={now}
+          isOpen={isOpen}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, ConfirmSheet, RowGroup, Sheet, Text } from '@/components/ui';
+import { getAvailableData } from '@/lib/api/getAvailableData';
+import { getEventState, isRsvpOpen, needsConfirmation } from '@/lib/events/rsvp';
+import { joinDetails } from '@/lib/locale/text';
+import { formatTime } from '@/lib/time/dates';
+import { showToast } from '@/lib/ui/toast';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
+
+import { useSeriesQuery, useSeriesRsvpMutation } from '../api';
+import { formatSeriesRule } from '../formatting';
+import { formatSeriesResult, listChangeableDates } from '../seriesReply';
+import { SeriesDateRow } from './SeriesDateRow';
+import { SheetPlaceholder } from './SheetPlaceholder';
+
+/** Replies to the selected dates of the series of `event` in one request. */
+export function SeriesSheet({ event, now, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const query = useSeriesQuery(event);
+  const mutation = useSeriesRsvpMutation(event.id);
+  const [selectionById, setSelectionById] = useState({});
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const page = getAvailableData(query);
+  const dates = page?.results.filter((date) => isRsvpOpen(getEventState(date, now))) ?? [];
+  const isSelected = (date) => selectionById[date.id] ?? date.rsvp?.status !== 'not_going';
+  const datesToAttend = listChangeableDates(dates, 'going').filter(isSelected);
+  const declinableDates = listChangeableDates(dates, 'not_going');
+  const datesToDecline = declinableDates.filter(isSelected);
+  const irreversibleCount = datesToDecline.filter((date) =>
+    date.permittedActions.some((action) => needsConfirmation(date, action)),
+  ).length;
+
+  function sendReply(status, selectedDates) {
+    const eventIds = selectedDates.map(({ id }) => id);
+    function showResult({ results }) {
+      const savedDates = results.filter(({ id }) => eventIds.includes(id));
+      onClose();
+      showToast(formatSeriesResult(savedDates, status), { icon: 'check' });
+    }
+    mutation.mutate({ status, eventIds }, { onSuccess: showResult });
+  }
+
+  const declineDates = () => sendReply('not_going', datesToDecline);
+  const pendingStatus = mutation.isPending && mutation.variables.status;
+  const footer = (
+    <View className={isNarrow ? 'flex-col-reverse gap-2' : 'flex-row gap-2'}>
+      <Button
+        label={
+          declinableDates.every(isSelected)
+            ? t('events.series.declineAll')
+            : t('events.series.decline', { count: datesToDecline.length })
+        }
+        tone="muted"
+        className="shrink grow"
+        requiresConnection
+        isDisabled={datesToDecline.length === 0}
+        isPending={pendingStatus === 'not_going'}
+        onPress={irreversibleCount > 0 ? () => setIsConfirming(true) : declineDates}
+      />
+      <Button
+        label={t('events.series.attend', { count: datesToAttend.length })}
+        className="shrink grow"
+        requiresConnection
+        isDisabled={datesToAttend.length === 0}
+        isPending={pendingStatus === 'going'}
+        onPress={() => sendReply('going', datesToAttend)}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        eyebrow={joinDetails(
+          formatSeriesRule(event.series),
+          !event.allDay && formatTime(event.startsAt),
+        )}
+        title={t('events.series.title')}
+        footer={dates.length > 0 && footer}
+        onClose={onClose}
+      >
+        {page === undefined ? (
+          <SheetPlaceholder query={query} errorTitle={t('events.series.loadFailed')} />
+        ) : (
+          <>
+            <RowGroup>
+              {dates.map((date) => (
+                <SeriesDateRow
+                  key={date.id}
+                  date={date}
+                  openedEvent={event}
+                  state={getEventState(date, now)}
+                  isSelected={isSelected(date)}
+                  onChange={(value) => setSelectionById({ ...selectionById, [date.id]: value })}
+                />
+              ))}
+            </RowGroup>
+            <Text variant="caption" color="textMuted" className="text-center">
+              {t(dates.length > 0 ? 'events.series.hint' : 'events.series.empty')}
+            </Text>
+          </>
+        )}
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('events.series.confirm.title', { count: irreversibleCount })}
+        message={t('events.series.confirm.message', { count: irreversibleCount })}
+        confirmLabel={t('events.series.confirm.confirm', { count: irreversibleCount })}
+        onConfirm={declineDates}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
