@@ -15,6 +15,7 @@ JOB_INTERVALS = {
     "foyer.privacy.jobs.apply_retention": timedelta(hours=6),
     "foyer.privacy.jobs.complete_due_deletions": timedelta(minutes=1),
     "foyer.richtext.jobs.delete_unused_images": timedelta(hours=6),
+    "foyer.tasks.jobs.create_missing_tasks": timedelta(minutes=10),
     "foyer.tasks.jobs.purge_deleted_tasks": timedelta(hours=1),
     "foyer.uploads.jobs.delete_expired_uploads": timedelta(hours=1),
     "foyer.visits.jobs.close_past_visits": timedelta(hours=1),

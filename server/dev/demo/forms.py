@@ -63,6 +63,16 @@ CLUB_FORMS: FormDefinitions = {
         ],
     ),
 }
+CLUB_DUE_FORMS: FormDefinitions = {
+    "Training camp consent": (
+        "We need one for everyone who comes to the lake.",
+        [
+            ("contact", "Who should we call in an emergency?", FieldKind.TEXT, True),
+            ("needs", "Allergies or medicines", FieldFormat.LONG_TEXT, False),
+            ("can_swim", "Can swim 50 metres in light clothing", FieldFormat.CHECKBOX, True),
+        ],
+    ),
+}
 WORKPLACE_FORMS: FormDefinitions = {
     "Expense claim": (
         "Approved claims are paid with your next salary.",
@@ -157,6 +167,7 @@ def seed_club_forms(organisation: DemoOrganisation) -> None:
     damage_report, expense_claim, kit_order, _ = create_forms(CLUB_FORMS)
     alex, priya = organisation.accounts["alex"], organisation.accounts["priya"]
     get_time = partial(organisation.get_local_time, clock_time="19:20")
+    create_forms(CLUB_DUE_FORMS, due_on=get_time(5).date())
     photo = create_upload(alex, BytesIO(draw_damaged_hull()), "Bow.jpg")
     seed_submission(
         alex,

@@ -69,12 +69,18 @@ ARTICLES = {
             "Finding your way around": "<p>Studios are on the first floor, quiet rooms above.</p>",
         },
         "Policies": {
+            "IT policy": """<p>These rules keep our clients’ work safe, in the studio and at
+                home.</p><h2>Your laptop</h2><p>Lock it when you step away, and install updates
+                within a week.</p><h2>If you lose a device</h2><p>Tell the office straight away,
+                at any hour.</p>""",
             "Time off": "<p>You have 28 days a year. Give two weeks’ notice where you can.</p>",
             "Expenses": "<p>Send receipts by the 20th to be repaid with that month’s salary.</p>",
             "Fire safety": "<p>Leave by the nearest stairs and meet across the square.</p>",
         },
     },
 }
+# The articles that must be confirmed, with the number of days until they are due.
+CONFIRMATION_DAY_OFFSETS = {"IT policy": 1, "Navigation rules": 12}
 
 
 def insert_image(organisation: DemoOrganisation, body_html: str) -> str:
@@ -96,6 +102,9 @@ def seed_knowledge(organisation: DemoOrganisation) -> None:
                 body_html=insert_image(organisation, body_html),
                 updated_at=timezone.now() - timedelta(days=9 * order),
             )
+            if day_offset := CONFIRMATION_DAY_OFFSETS.get(title):
+                article.requires_confirmation = True
+                article.due_on = organisation.get_local_time(day_offset, "12:00").date()
             article.derive_columns()
             articles.append(article)
     Article.objects.bulk_create(articles)

@@ -4,8 +4,10 @@ from django.utils import timezone
 
 from dev.demo.organisations import DemoOrganisation
 from foyer.meetings.models import ActionItem
-from foyer.tasks.models import Task, TaskSource
+from foyer.tasks.models import Task, TaskAssignment, TaskSource
 from foyer.tasks.services import build_due_values
+from foyer.tenants.models import Membership
+from foyer.tenants.models.audience import build_member_filter
 
 
 @dataclass(frozen=True)
@@ -15,6 +17,9 @@ class DemoTask:
     source: TaskSource = TaskSource.SELF
     is_done: bool = False
     account_key: str = "alex"
+    notes: str = ""
+    # Assigns the task to this group instead of the account.
+    group_name: str | None = None
 
 
 TASKS = {
@@ -28,24 +33,36 @@ TASKS = {
         DemoTask("Send the subscription reminders", 4, account_key="lena"),
     ],
     "workplace": [
-        DemoTask("Complete the fire safety refresher", 4, TaskSource.ASSIGNED),
+        DemoTask(
+            "Complete the fire safety refresher",
+            4,
+            TaskSource.ASSIGNED,
+            notes="It takes 15 minutes: https://example.org/fire-safety",
+        ),
         DemoTask("Send the print proofs", 2),
         DemoTask("Archive last year’s projects"),
     ],
     "choir": [
-        DemoTask("Learn the tenor line of Shenandoah", 6, TaskSource.ASSIGNED),
+        DemoTask(
+            "Learn the tenor line of Shenandoah",
+            6,
+            TaskSource.ASSIGNED,
+            notes="Sing along with https://example.org/shenandoah",
+            group_name="Tenors",
+        ),
         DemoTask("Buy an amber scarf", 14),
     ],
 }
 
 
-def build_task(organisation: DemoOrganisation, demo: DemoTask) -> Task:
+def build_task(organisation: DemoOrganisation, demo: DemoTask, membership: Membership) -> Task:
     due_on = None
     if demo.day_offset is not None:
         due_on = organisation.get_local_time(demo.day_offset, "12:00").date()
     task = Task(
-        membership=organisation.accounts[demo.account_key],
+        membership=membership,
         title=demo.title,
+        notes=demo.notes,
         source=demo.source,
         done=demo.is_done,
         completed_at=timezone.now() if demo.is_done else None,
@@ -57,5 +74,23 @@ def build_task(organisation: DemoOrganisation, demo: DemoTask) -> Task:
     return task
 
 
+def seed_task(organisation: DemoOrganisation, demo: DemoTask) -> None:
+    group_ids, members = [], [organisation.accounts[demo.account_key]]
+    if demo.group_name:
+        group_ids = [organisation.groups[demo.group_name].id]
+        members = list(Membership.objects.filter(build_member_filter(group_ids)))
+    tasks = [build_task(organisation, demo, member) for member in members]
+    if demo.source == TaskSource.ASSIGNED:
+        assignment = TaskAssignment.objects.create(
+            audience_group_ids=group_ids,
+            recipient_ids=[member.id for member in members],
+            **tasks[0].assigned_content._asdict(),
+        )
+        for task in tasks:
+            task.assignment = assignment
+    Task.objects.bulk_create(tasks)
+
+
 def seed_tasks(organisation: DemoOrganisation) -> None:
-    Task.objects.bulk_create(build_task(organisation, demo) for demo in TASKS[organisation.key])
+    for demo in TASKS[organisation.key]:
+        seed_task(organisation, demo)

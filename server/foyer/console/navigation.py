@@ -24,7 +24,8 @@ SECTIONS = {
         ("events.Rsvp", "Attendees", "how_to_reg"),
         ("meetings.Meeting", "Meetings", "forum"),
         ("meetings.MeetingResponse", "Meeting replies", "mark_chat_read"),
-        ("tasks.Task", "Assigned tasks", "task_alt"),
+        ("tasks.TaskAssignment", "Assigned tasks", "task_alt"),
+        ("tasks.Task", "Tasks by member", "checklist"),
         ("challenges.Challenge", "Competitions", "trophy"),
     ],
     "Content": [

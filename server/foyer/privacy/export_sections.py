@@ -49,7 +49,9 @@ EXPORT_SECTIONS = {
         Task,
         (
             "title",
+            "notes",
             "assigned_title",
+            "assigned_notes",
             "due_at",
             "due_on",
             "source",

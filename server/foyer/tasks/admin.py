@@ -3,17 +3,20 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.urls import reverse
+from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
+from foyer.core.expressions import RowCount
 from foyer.core.writes import Values
-from foyer.tasks import services
+from foyer.tasks import assignments
 from foyer.tasks.admin_forms import TaskAssignmentForm, TaskForm
-from foyer.tasks.models import IS_ASSIGNED, Task
-from foyer.tenants.models import Membership
+from foyer.tasks.models import IS_ASSIGNED, Task, TaskAssignment, TaskContentModel
+from foyer.tenants.models import Group, Membership
 from foyer.tenants.modules import Module
 
 
@@ -37,40 +40,100 @@ class TaskStatusFilter(admin.SimpleListFilter):
         return queryset.filter(self.conditions.get(self.value() or "", Q()))
 
 
+def list_withdrawal_effects(tasks: QuerySet[Task]) -> list[Effect]:
+    return [
+        Effect("Open tasks that are withdrawn", tasks.filter(done=False, deleted_at=None)),
+        Effect("Completed tasks that are deleted", tasks.filter(done=True), "completed_at"),
+    ]
+
+
+class TaskContentAdmin(TenantModelAdmin):
+    module = Module.TASKS
+    form = TaskForm
+    ordering = ["-created_at"]
+    deletion_warning = "Members who still have the task to do are told that it is withdrawn."
+
+    def get_fields(self, request: HttpRequest, obj: TaskContentModel | None = None) -> list[str]:
+        other_fields = self.readonly_fields if obj else ["members", "groups"]
+        return ["title", "notes", "due_date", "due_time", *other_fields]
+
+    @admin.display(description="Title")
+    def get_title(self, row: TaskContentModel) -> str:
+        return row.assigned_content.title
+
+
+@admin.register(TaskAssignment)
+class TaskAssignmentAdmin(TaskContentAdmin):
+    list_display = ["get_title", "get_due", "render_progress"]
+    readonly_fields = ["get_groups", "render_progress"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[TaskAssignment]:
+        tasks = Task.objects.filter(assignment_id=OuterRef("id"))
+        counts = {"task_count": RowCount(tasks), "done_count": RowCount(tasks.filter(done=True))}
+        return super().get_queryset(request).annotate(**counts)
+
+    def get_form(
+        self, request: HttpRequest, obj: TaskAssignment | None = None, **kwargs: Any
+    ) -> Any:
+        return super().get_form(
+            request, obj, form=TaskForm if obj else TaskAssignmentForm, **kwargs
+        )
+
+    @admin.display(description="Due", ordering="due_at")
+    def get_due(self, assignment: TaskAssignment) -> date | None:
+        return assignment.due_on or assignment.due_at
+
+    @admin.display(description="Groups")
+    def get_groups(self, assignment: TaskAssignment) -> str:
+        groups = Group.objects.filter(id__in=assignment.audience_group_ids)
+        return ", ".join(group.name for group in groups) or "Chosen members only"
+
+    @admin.display(description="Done")
+    def render_progress(self, assignment: Any) -> str:
+        url = reverse("admin:tasks_task_changelist", query={"assignment__id__exact": assignment.id})
+        counts = (assignment.done_count, assignment.task_count)
+        return format_html('<a class="text-link" href="{}">{} of {}</a>', url, *counts)
+
+    def create_row(self, actor: Membership, values: Values, options: Values) -> TaskAssignment:
+        membership_ids = [membership.id for membership in options["members"]]
+        task_values = {**values, **read_due_values(options)}
+        return assignments.create_assignment(task_values, membership_ids, options["groups"])
+
+    def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
+        assignments.update_assignment(row_id, {**changes, **read_due_values(options)})
+
+    def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
+        return list_withdrawal_effects(Task.objects.filter(assignment__in=rows))
+
+    def delete_model(self, request: HttpRequest, obj: TaskAssignment) -> None:
+        assignments.withdraw_assignment(obj.id)
+
+
 @admin.register(Task)
-class TaskAdmin(TenantModelAdmin):
+class TaskAdmin(TaskContentAdmin):
     """Assigned tasks only. Tasks that members make or take from a meeting are private."""
 
-    module = Module.TASKS
     list_display = ["get_title", "membership", "get_due", "get_status"]
     list_filter = [TaskStatusFilter]
     list_select_related = ["membership__user"]
     search_fields = ["membership__name", "membership__email"]
     search_help_text = "Search by member"
     sortable_by = ["get_due", "get_status"]
-    ordering = ["-created_at"]
     readonly_fields = ["membership", "get_status"]
-    deletion_warning = "Members who still have the task to do are told that it is withdrawn."
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Task]:
         return super().get_queryset(request).filter(IS_ASSIGNED)
 
-    def get_fields(self, request: HttpRequest, obj: Task | None = None) -> list[str]:
-        other_fields = self.readonly_fields if obj else ["members", "groups"]
-        return ["title", "due_date", "due_time", *other_fields]
+    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
 
-    def get_form(self, request: HttpRequest, obj: Task | None = None, **kwargs: Any) -> Any:
-        return super().get_form(
-            request, obj, form=TaskForm if obj else TaskAssignmentForm, **kwargs
-        )
-
-    @admin.display(description="Title")
-    def get_title(self, task: Task) -> str:
-        return task.assignment.title
+    def add_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+        """Tasks are added by assigning them."""
+        return self.admin_site.get_model_admin(TaskAssignment).add_view(request, *args, **kwargs)
 
     @admin.display(description="Due", ordering=Coalesce("assigned_due_at", "due_at"))
     def get_due(self, task: Task) -> date | None:
-        return task.assignment.due_on or task.assignment.due_at
+        return task.assigned_content.due_on or task.assigned_content.due_at
 
     @admin.display(description="Status", ordering="done")
     def get_status(self, task: Task) -> str:
@@ -78,22 +141,14 @@ class TaskAdmin(TenantModelAdmin):
             return "Done · Removed by the member" if task.done else "Removed by the member"
         return "Done" if task.done else "To do"
 
-    def create_row(self, actor: Membership, values: Values, options: Values) -> Task:
-        membership_ids = [membership.id for membership in options["members"]]
-        task_values = {**values, **read_due_values(options)}
-        return services.assign_tasks(task_values, membership_ids, options["groups"])[0]
-
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
-        services.update_assigned_task(row_id, {**changes, **read_due_values(options)})
+        assignments.update_assigned_task(row_id, {**changes, **read_due_values(options)})
 
     def describe_row(self, row: Any) -> str:
-        return f"{row.assignment.title}, for {row.membership}"
+        return f"{row}, for {row.membership}"
 
     def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
-        return [
-            Effect("Open tasks that are withdrawn", rows.filter(done=False, deleted_at=None)),
-            Effect("Completed tasks that are deleted", rows.filter(done=True), "completed_at"),
-        ]
+        return list_withdrawal_effects(rows)
 
     def delete_model(self, request: HttpRequest, obj: Task) -> None:
-        services.withdraw_task(obj.id)
+        assignments.withdraw_task(obj.id)

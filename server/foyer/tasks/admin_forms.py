@@ -10,7 +10,7 @@ from unfold import widgets
 
 from foyer.console.admin_forms import GroupIdsField
 from foyer.core.validators import validate_year
-from foyer.tasks.models import TASK_TITLE_MAX_LENGTH, Task
+from foyer.tasks.models import TASK_NOTES_MAX_LENGTH, TASK_TITLE_MAX_LENGTH, Task
 from foyer.tenants.models import Membership
 
 
@@ -19,6 +19,12 @@ class TaskForm(forms.ModelForm):
 
     title = forms.CharField(
         max_length=TASK_TITLE_MAX_LENGTH, widget=widgets.UnfoldAdminTextInputWidget
+    )
+    notes = forms.CharField(
+        required=False,
+        max_length=TASK_NOTES_MAX_LENGTH,
+        help_text="Links can be tapped in the app.",
+        widget=widgets.UnfoldAdminTextareaWidget({"rows": 4}),
     )
     due_date = forms.DateField(
         required=False, validators=[validate_year], widget=widgets.UnfoldAdminDateWidget
@@ -29,18 +35,14 @@ class TaskForm(forms.ModelForm):
         widget=widgets.UnfoldAdminTimeWidget,
     )
 
-    class Meta:
-        model = Task
-        fields = ["title"]
-
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        assignment = self.instance.assignment
-        self.initial["title"] = assignment.title
-        if assignment.due_on:
-            self.initial["due_date"] = assignment.due_on
-        elif assignment.due_at:
-            due_at = timezone.localtime(assignment.due_at)
+        content = self.instance.assigned_content
+        self.initial.update(title=content.title, notes=content.notes)
+        if content.due_on:
+            self.initial["due_date"] = content.due_on
+        elif content.due_at:
+            due_at = timezone.localtime(content.due_at)
             self.initial.update(due_date=due_at.date(), due_time=due_at.time())
 
     def clean(self) -> None:
@@ -61,4 +63,7 @@ class TaskAssignmentForm(TaskForm):
         required=False,
         widget=AutocompleteSelectMultiple(Task._meta.get_field("membership"), admin.site),
     )
-    groups = GroupIdsField(help_text="Everyone in a ticked group gets their own copy of the task.")
+    groups = GroupIdsField(
+        help_text="Everyone in a ticked group gets the task, and so does anyone who joins "
+        "the group before it is due."
+    )

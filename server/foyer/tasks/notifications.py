@@ -58,10 +58,15 @@ TASK_WITHDRAWN = NotificationKind(
 )
 
 
+def build_parameters(task: Task) -> TaskParameters:
+    content = task.assigned_content
+    return TaskParameters(content.title, content.due_at, content.due_on)
+
+
 def notify_assignees(kind: NotificationKind[TaskParameters], tasks: list[Task]) -> None:
     """Notify the owner of each of `tasks` that is neither done nor deleted."""
     targets = {
-        task.membership_id: (task.id, TaskParameters(*task.assignment))
+        task.membership_id: (task.id, build_parameters(task))
         for task in tasks
         if not task.done and task.deleted_at is None
     }

@@ -2,12 +2,13 @@ from datetime import datetime, timedelta
 
 from django.db.models import Q, QuerySet
 
-from foyer.tasks.models import Task
+from foyer.tasks.models import HAS_GROUPS, Task
 from foyer.tenants.models import Membership
 
 DONE_TASK_VISIBILITY = timedelta(days=7)
 TASK_FIELDS = (
     "title",
+    "notes",
     "due_at",
     "due_on",
     "source",
@@ -38,3 +39,8 @@ def list_open_tasks(membership: Membership, due_until: datetime) -> QuerySet[Tas
     return list_ordered_tasks(membership).filter(
         done=False, completed_at=None, due_at__lte=due_until
     )
+
+
+def build_open_assignment_filter(now: datetime) -> Q:
+    """Match the assignments that still reach new members of their groups."""
+    return HAS_GROUPS & (Q(due_at=None) | Q(due_at__gt=now))

@@ -10,6 +10,7 @@ class TaskResponse(ApiStruct):
 
     id: UUID
     title: str
+    notes: str
     due_at: datetime | None
     due_on: date | None
     source: TaskSource
@@ -23,6 +24,7 @@ def build_task_response(task: Task) -> TaskResponse:
     return TaskResponse(
         id=task.id,
         title=task.title,
+        notes=task.notes,
         due_at=task.due_at,
         due_on=task.due_on,
         source=TaskSource(task.source),

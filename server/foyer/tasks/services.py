@@ -1,9 +1,7 @@
-from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.utils import timezone
@@ -13,28 +11,22 @@ from foyer.core.errors import ConflictError
 from foyer.core.writes import (
     Values,
     assign_values,
-    attribute_errors_to,
     lock_row,
     require_field_names,
 )
 from foyer.notifications.live import publish_update
-from foyer.tasks import notifications
-from foyer.tasks.models import IS_ASSIGNED, Assignment, Task, TaskSource
+from foyer.tasks.models import IS_ASSIGNED, Task, TaskContent, TaskContentModel, TaskSource
 from foyer.tasks.queries import list_current_tasks, list_visible_tasks
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.models.membership import validate_group_ids
 from foyer.tenants.modules import TargetType
 from foyer.tenants.participation import lock_memberships
-from foyer.tenants.queries import get_active_tenant
 
 END_OF_DAY = time(23, 59, 59)
 DELETED_TASK_RETENTION = timedelta(hours=1)
-# Each assignee gets a task and a notification of their own within the request.
-MAX_ASSIGNEE_COUNT = 500
 # Open and recently completed tasks of one member. The agenda returns them all.
 MAX_CURRENT_TASK_COUNT = 2000
-CONTENT_FIELDS = ("title", "due_at", "due_on")
+CONTENT_FIELDS = TaskContent._fields
 
 
 def build_due_values(
@@ -65,11 +57,11 @@ def overwrite_tasks(tasks: QuerySet[Task], **values: str) -> None:
         publish_task_update(task)
 
 
-def build_assignment_values(assignment: Assignment) -> dict[str, Any]:
-    return {f"assigned_{name}": value for name, value in assignment._asdict().items()}
+def build_assigned_values(content: TaskContent) -> dict[str, Any]:
+    return {f"assigned_{name}": value for name, value in content._asdict().items()}
 
 
-def clean_task_values(task: Task, values: Values, tenant: Tenant) -> dict[str, Any]:
+def clean_task_values(task: TaskContentModel, values: Values, tenant: Tenant) -> dict[str, Any]:
     """Validate `values`. Either of `due_at` and `due_on` replaces the whole due date."""
     assign_values(task, values)
     cleaned_values = {name: getattr(task, name) for name in values}
@@ -103,10 +95,10 @@ def create_task(actor: Membership, values: Values, client_id: UUID | None = None
 def update_task(actor: Membership, task_id: UUID, changes: Values) -> Task:
     require_field_names(changes, [*CONTENT_FIELDS, "done"])
     task = lock_row(list_visible_tasks(actor), task_id)
-    was_done, assignment = task.done, task.assignment
+    was_done, assigned_content = task.done, task.assigned_content
     values = clean_task_values(task, changes, actor.tenant)
     if task.source == TaskSource.ASSIGNED and values.keys() & CONTENT_FIELDS:
-        values |= build_assignment_values(assignment)
+        values |= build_assigned_values(assigned_content)
     if task.done != was_done:
         values["completed_at"] = timezone.now() if task.done else None
     return write_task_values(task, **values)
@@ -136,70 +128,6 @@ def get_or_create_action_item_task(
     if is_created:
         publish_task_update(task)
     return task
-
-
-def list_assignees(membership_ids: Sequence[UUID], group_ids: Sequence[UUID]) -> list[Membership]:
-    """Return each chosen member and each active member of the groups once."""
-    with attribute_errors_to("groups"):
-        validate_group_ids(group_ids)
-    members = Membership.objects.filter(
-        Q(id__in=membership_ids) | Q(group_ids__overlap=list(group_ids)),
-        status=Membership.Status.ACTIVE,
-    )
-    assignees = list(members[: MAX_ASSIGNEE_COUNT + 1])
-    if len(assignees) > MAX_ASSIGNEE_COUNT:
-        message = f"Assign to at most {MAX_ASSIGNEE_COUNT} members at a time."
-        raise ValidationError({"groups": message})
-    if set(membership_ids) - {assignee.id for assignee in assignees}:
-        raise ValidationError({"members": "Choose only members who have joined."})
-    if not assignees:
-        message = "Choose at least one member, or a group that has members."
-        raise ValidationError({"members": message})
-    return assignees
-
-
-@transaction.atomic
-def assign_tasks(
-    values: Values, membership_ids: Sequence[UUID], group_ids: Sequence[UUID] = ()
-) -> list[Task]:
-    """Give each assignee their own task with `values`, and notify them."""
-    require_field_names(values, CONTENT_FIELDS)
-    memberships = list_assignees(membership_ids, group_ids)
-    values = clean_task_values(Task(membership=memberships[0]), values, get_active_tenant())
-    tasks = Task.objects.bulk_create(
-        Task(membership=membership, source=TaskSource.ASSIGNED, **values)
-        for membership in memberships
-    )
-    notifications.notify_assignees(notifications.TASK_ASSIGNED, tasks)
-    for task in tasks:
-        publish_task_update(task)
-    return tasks
-
-
-@transaction.atomic
-def update_assigned_task(task_id: UUID, changes: Values) -> None:
-    """A changed title or due date replaces the member's own edit of it, and no other edit."""
-    require_field_names(changes, CONTENT_FIELDS)
-    task = lock_row(Task.objects.filter(IS_ASSIGNED), task_id)
-    previous = task.assignment
-    assignment = previous._replace(**clean_task_values(task, changes, task.tenant))
-    if assignment == previous:
-        return
-    values = build_assignment_values(assignment)
-    if assignment.title != previous.title:
-        values["title"] = assignment.title
-    if (assignment.due_at, assignment.due_on) != (previous.due_at, previous.due_on):
-        values |= {"due_at": assignment.due_at, "due_on": assignment.due_on}
-    write_task_values(task, **values)
-    notifications.notify_assignees(notifications.TASK_CHANGED, [task])
-
-
-@transaction.atomic
-def withdraw_task(task_id: UUID) -> None:
-    task = lock_row(Task.objects.filter(IS_ASSIGNED), task_id)
-    notifications.notify_assignees(notifications.TASK_WITHDRAWN, [task])
-    publish_task_update(task)
-    task.delete()
 
 
 def build_purge_filter(now: datetime) -> Q:

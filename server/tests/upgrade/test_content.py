@@ -124,3 +124,7 @@ def test_asset_history_starts_with_the_current_assignment(console_client):
     response = console_client.get(f"/admin/assets/asset/{IDS['asset']}/change/")
 
     assert "20 Feb 2027, 12:00" in response.text
+
+
+def test_assigned_task_is_listed_as_assignment(console_client):
+    assert "Renew your licence" in console_client.get("/admin/tasks/taskassignment/").text

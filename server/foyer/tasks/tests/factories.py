@@ -1,7 +1,7 @@
 import factory
 from factory.django import DjangoModelFactory
 
-from foyer.tasks.models import Task
+from foyer.tasks.models import Task, TaskAssignment
 from foyer.tenants.tests.factories import MembershipFactory
 
 
@@ -11,3 +11,12 @@ class TaskFactory(DjangoModelFactory):
 
     membership = factory.SubFactory(MembershipFactory)
     title = factory.Sequence(lambda index: f"Task {index}")
+
+
+class TaskAssignmentFactory(DjangoModelFactory):
+    """Writes only the row. Use `create_assignment` where its tasks matter."""
+
+    class Meta:
+        model = TaskAssignment
+
+    title = factory.Sequence(lambda index: f"Assignment {index}")

@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime
 import pytest
 
 from foyer.delivery.tests.entries import get_bell_entry
-from foyer.tasks import services
+from foyer.tasks import assignments
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.scope import activate_tenant
@@ -75,7 +75,7 @@ def test_assigning_rejects_member_of_other_tenant(assign_task):
 
 
 def test_assigning_rejects_too_many_assignees(assign_task, monkeypatch):
-    monkeypatch.setattr(services, "MAX_ASSIGNEE_COUNT", 1)
+    monkeypatch.setattr(assignments, "MAX_ASSIGNEE_COUNT", 1)
     group = GroupFactory()
     MembershipFactory(group_ids=[group.id])
 

@@ -144,3 +144,10 @@ def test_create_past_limit_is_refused(member_client, task, monkeypatch):
 
     assert member_client.post("/tasks", {"title": "Task"}).json()["code"] == "task_limit_reached"
     assert Task.objects.get() == task
+
+
+def test_notes_survive_other_changes(member_client):
+    notes = "See https://example.org/radio\nCharge it first."
+    task_id = member_client.post("/tasks", {"title": "Radio", "notes": notes}).json()["id"]
+
+    assert member_client.patch(f"/tasks/{task_id}", {"done": True}).json()["notes"] == notes

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
-from foyer.tasks import services
+from foyer.tasks import assignments, services
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.tests.factories import TaskFactory
 
@@ -21,14 +21,14 @@ def task(membership, tenant):
 
 
 def test_new_due_date_notifies_urgently(task):
-    services.update_assigned_task(task.id, {"due_on": date(2030, 7, 2)})
+    assignments.update_assigned_task(task.id, {"due_on": date(2030, 7, 2)})
 
     entry = get_bell_entry(notification__is_urgent=True)
     assert entry.body == "Return the radio · Due Tuesday 2 July"
 
 
 def test_withdrawal_notifies_urgently(task):
-    services.withdraw_task(task.id)
+    assignments.withdraw_task(task.id)
 
     entry = get_bell_entry(notification__is_urgent=True)
     assert (entry.title, entry.body) == ("Task withdrawn", "Return the radio")
@@ -37,13 +37,13 @@ def test_withdrawal_notifies_urgently(task):
 def test_withdrawal_of_done_task_sends_no_notification(membership, task):
     services.update_task(membership, task.id, {"done": True})
 
-    services.withdraw_task(task.id)
+    assignments.withdraw_task(task.id)
 
     assert list_bell_entries() == []
 
 
 def test_unchanged_values_send_no_notification(task):
-    services.update_assigned_task(task.id, {"title": task.title, "due_on": DUE_ON})
+    assignments.update_assigned_task(task.id, {"title": task.title, "due_on": DUE_ON})
 
     assert list_bell_entries() == []
 
@@ -66,7 +66,7 @@ def test_member_rename_keeps_title_in_console_list(console_client, membership, t
 def test_new_due_date_keeps_member_title(membership, task):
     services.update_task(membership, task.id, {"title": "Mine"})
 
-    services.update_assigned_task(task.id, {"due_on": date(2030, 7, 2)})
+    assignments.update_assigned_task(task.id, {"due_on": date(2030, 7, 2)})
 
     assert Task.objects.values_list("title", "due_on").get() == ("Mine", date(2030, 7, 2))
 
@@ -74,7 +74,7 @@ def test_new_due_date_keeps_member_title(membership, task):
 def test_corrected_title_replaces_member_title(membership, task):
     services.update_task(membership, task.id, {"title": "Mine"})
 
-    services.update_assigned_task(task.id, {"title": "Return both radios"})
+    assignments.update_assigned_task(task.id, {"title": "Return both radios"})
 
     assert Task.objects.get().title == "Return both radios"
 
@@ -91,3 +91,9 @@ def test_purge_keeps_assigned_task(tenant, task):
     services.purge_deleted_tasks(tenant)
 
     assert Task.objects.get() == task
+
+
+def test_member_notes_stay_out_of_console_form(console_client, membership, task):
+    services.update_task(membership, task.id, {"notes": "My own wording"})
+
+    assert "My own wording" not in console_client.get(f"{LIST_PATH}{task.id}/change/").text
