@@ -4,17 +4,16 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-import pyvips
+from PIL import Image
 
-from foyer.core.image_decoding import SizeLimit, convert_image
+from foyer.core.image_conversion import convert_image
 
 IMAGE_MIME_TYPE = "image/jpeg"
-JPEG_QUALITY = 85
-WHITE = 255
 # The short side decides the scale, so that a tall screenshot or poster stays legible.
-SCREEN_SIZE_LIMIT = SizeLimit(short_side=1440, long_side=30_000)
+SCREEN_SHORT_SIDE = 1440
 # An A4 page keeps 248 dpi.
-DOCUMENT_SIZE_LIMIT = SizeLimit(short_side=2048, long_side=30_000)
+DOCUMENT_SHORT_SIDE = 2048
+MAX_LONG_SIDE = 30_000
 
 
 @dataclass(frozen=True)
@@ -28,14 +27,7 @@ class NormalizedImage:
         return len(self.content.getvalue())
 
 
-def encode_jpeg(image: pyvips.Image) -> NormalizedImage:
-    # A colour profile holds no personal data, and wide-gamut photos look dull without it.
-    content = image.jpegsave_buffer(Q=JPEG_QUALITY, background=WHITE, keep="icc")
-    return NormalizedImage(BytesIO(content), image.width, image.height)
-
-
-def normalize_image(
-    content: IO[bytes], size_limit: SizeLimit = SCREEN_SIZE_LIMIT
-) -> NormalizedImage:
+def normalize_image(content: IO[bytes], max_short_side: int = SCREEN_SHORT_SIDE) -> NormalizedImage:
     """Raises ValidationError with the code `image_invalid` or `image_too_large`."""
-    return convert_image(content, size_limit, encode_jpeg)
+    jpeg = convert_image(content, "JPEG", max_short_side, MAX_LONG_SIDE)
+    return NormalizedImage(BytesIO(jpeg), *Image.open(BytesIO(jpeg)).size)

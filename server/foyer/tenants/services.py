@@ -6,18 +6,18 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User, normalize_name
-from foyer.core.image_decoding import SizeLimit, convert_image
+from foyer.core.image_conversion import convert_image
 from foyer.core.writes import lock_row
 from foyer.tenants.models import Tenant
 from foyer.tenants.queries import list_active_user_memberships
 from foyer.tenants.scope import get_active_tenant_id
 
-LOGO_SIZE_LIMIT = SizeLimit(short_side=256, long_side=256)
+LOGO_SIZE_PX = 256
 
 
 def convert_logo(image_file: IO[bytes]) -> bytes:
     """Return a small PNG without metadata, because the logo is served publicly."""
-    return convert_image(image_file, LOGO_SIZE_LIMIT, lambda logo: logo.pngsave_buffer(keep="none"))
+    return convert_image(image_file, "PNG", LOGO_SIZE_PX, LOGO_SIZE_PX)
 
 
 @transaction.atomic

@@ -14,7 +14,7 @@ from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError, PayloadTooLargeError, RateLimitError
 from foyer.storage.downloads import BINARY_MIME_TYPE, sanitize_file_name
-from foyer.storage.images import DOCUMENT_SIZE_LIMIT, IMAGE_MIME_TYPE, normalize_image
+from foyer.storage.images import DOCUMENT_SHORT_SIDE, IMAGE_MIME_TYPE, normalize_image
 from foyer.storage.services import delete_files, delete_files_on_commit, save_file
 from foyer.tenants.encryption import get_tenant_cipher
 from foyer.tenants.models import Membership
@@ -41,7 +41,7 @@ def normalize_file(content: IO[bytes], file_name: str) -> tuple[IO[bytes], str, 
     """Return the content, name and MIME type to store. A photo is recognised by its bytes."""
     name = sanitize_file_name(file_name)
     try:
-        image = normalize_image(content, DOCUMENT_SIZE_LIMIT)
+        image = normalize_image(content, DOCUMENT_SHORT_SIDE)
     except ValidationError as error:
         mime_type = mimetypes.guess_type(name)[0] or BINARY_MIME_TYPE
         # A photo that was not converted could still hold its location.

@@ -4,7 +4,7 @@ import pytest
 from django.core.exceptions import ValidationError
 from PIL import ExifTags, Image
 
-from foyer.core.image_decoding import SizeLimit
+from foyer.core import image_conversion, image_decoder
 from foyer.storage.images import normalize_image
 from foyer.storage.tests.factories import build_image_file
 
@@ -33,9 +33,7 @@ def test_small_image_keeps_its_size(image_format):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_large_image_is_scaled_by_its_short_side(image_format):
-    size_limit = SizeLimit(short_side=100, long_side=1000)
-
-    image = normalize_image(build_image_file((900, 300), image_format), size_limit)
+    image = normalize_image(build_image_file((900, 300), image_format), max_short_side=100)
 
     assert (image.width, image.height) == (300, 100)
 
@@ -105,10 +103,18 @@ def test_image_above_decoding_limit_is_refused(size, image_format, mode, save_op
 
 
 def test_heif_above_decoding_limit_is_refused(monkeypatch):
-    monkeypatch.setattr("foyer.core.image_decoding.MAX_DECODING_BYTES", 1000)
+    monkeypatch.setattr(image_decoder, "MAX_DECODING_BYTES", 1000)
+    data = build_image_file(image_format="HEIF").read()
+
+    with pytest.raises(SystemExit, match="image_too_large"):
+        image_decoder.scale_image(data, image_decoder.SizeLimit(100, 100))
+
+
+def test_image_that_exceeds_decoder_timeout_is_refused(monkeypatch):
+    monkeypatch.setattr(image_conversion, "DECODER_TIMEOUT_SECONDS", 0)
 
     with pytest.raises(ValidationError, match="too many pixels"):
-        normalize_image(build_image_file(image_format="HEIF"))
+        normalize_image(build_image_file())
 
 
 @pytest.mark.parametrize(

@@ -1,27 +1,27 @@
-"""Scales an uploaded image within a fixed amount of memory.
+"""The program that image_conversion.py runs: scales the image on stdin and writes it to stdout.
+
+Arguments: the output format, and the limits of the short and of the long side. A refusal
+exits with its error code as the last line of stderr.
 
 libvips decodes most files a strip at a time. A file whose header shows that it needs more than
 MAX_DECODING_BYTES is refused before any pixel is decoded.
 """
 
 import math
-from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
+import sys
 from dataclasses import dataclass
-from typing import IO, TypeVar
 
 import pillow_heif
 import pyvips
-from django.core.exceptions import ValidationError
-from django.utils.translation import gettext as _
 
-Encoded = TypeVar("Encoded")
+# A colour profile holds no personal data, and wide-gamut photos look dull without it.
+SAVE_OPTIONS = {"JPEG": ".jpg[Q=85,background=255,keep=icc]", "PNG": ".png[keep=none]"}
 
 # Bounds the time. An A3 page scanned at 600 dpi has 69.6 million pixels.
 MAX_INPUT_PIXEL_COUNT = 70_000_000
 MAX_OUTPUT_PIXEL_COUNT = 16_000_000
 # Admits a phone's 24-megapixel HEIC photo, and a progressive JPEG of an A4 page at 600 dpi.
-# benchmarks/stress/memory.py measures the worker's peak.
+# benchmarks/stress/memory.py measures the process's peak.
 MAX_DECODING_BYTES = 130_000_000
 
 # Measured with libvips 8.18 and pillow-heif 1.10, and rounded up.
@@ -39,10 +39,6 @@ for format_name in ("Jpeg", "Png", "Webp", "Nsgif"):
 pyvips.cache_set_max(0)
 pyvips.concurrency_set(1)
 pillow_heif.options.DECODE_THREADS = 1
-
-# One thread decodes every image. The allocator keeps freed memory per thread, so decoding on
-# the request threads would multiply a process's peak by their number.
-DECODER = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
 
 
 @dataclass(frozen=True)
@@ -63,8 +59,7 @@ class SizeLimit:
 
 def validate_decoding_cost(pixel_count: int, decoding_bytes: float) -> None:
     if pixel_count > MAX_INPUT_PIXEL_COUNT or decoding_bytes > MAX_DECODING_BYTES:
-        message = _("That picture has too many pixels. Choose a smaller one.")
-        raise ValidationError(message, code="image_too_large")
+        sys.exit("image_too_large")
 
 
 def get_column_bytes(has_alpha: bool) -> int:
@@ -123,22 +118,15 @@ def scale_image(data: bytes, size_limit: SizeLimit) -> pyvips.Image:
     return pyvips.Image.thumbnail_buffer(data, long_side, option_string="fail_on=truncated")
 
 
-def convert_image(
-    content: IO[bytes], size_limit: SizeLimit, encode_image: Callable[[pyvips.Image], Encoded]
-) -> Encoded:
-    """Scale `content` down to `size_limit`, and return the result of `encode_image`.
-
-    Raises ValidationError with the code `image_invalid` or `image_too_large`.
-    """
-
-    def run_conversion() -> Encoded:
-        # Read on the decoder's thread, so that waiting requests hold no file in memory.
-        content.seek(0)
-        return encode_image(scale_image(content.read(), size_limit))
-
+def convert_standard_input(output_format: str, short_side: str, long_side: str) -> None:
+    size_limit = SizeLimit(int(short_side), int(long_side))
     try:
-        return DECODER.submit(run_conversion).result()
+        image = scale_image(sys.stdin.buffer.read(), size_limit)
+        sys.stdout.buffer.write(image.write_to_buffer(SAVE_OPTIONS[output_format]))
     # pillow-heif raises the last four for malformed input.
-    except (pyvips.Error, EOFError, RuntimeError, SyntaxError, ValueError) as error:
-        message = _("That file can’t be read as a picture. Use a JPEG, PNG, HEIC, WebP or GIF.")
-        raise ValidationError(message, code="image_invalid") from error
+    except (pyvips.Error, EOFError, RuntimeError, SyntaxError, ValueError):
+        sys.exit("image_invalid")
+
+
+if __name__ == "__main__":
+    convert_standard_input(*sys.argv[1:])
