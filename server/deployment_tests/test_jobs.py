@@ -71,7 +71,7 @@ def test_scheduler_pushes_reminder_that_no_phone_reported(stack, tenant):
     event = EventFactory(starts_at=now + timedelta(minutes=50))
     member.put_rsvp(event, "going").raise_for_status()
 
-    event.rsvps.update(reminder_offset_min=60, updated_at=now - timedelta(days=1))
+    event.rsvps.update(updated_at=now - timedelta(days=1))
 
     assert wait_until(member.count_pushes, "the reminder's push") == 1
     assert member.membership.notifications.get().notification.kind == "event_reminder"

@@ -15,6 +15,7 @@ GLOBAL_MODEL_LABELS = {
     "mail.OutgoingMail",
     "notifications.PushToken",
     "privacy.DeletionRequest",
+    "reminders.ScheduledReminder",
     "tenants.PlatformKey",
     "tenants.Tenant",
 }

@@ -30,6 +30,7 @@ MODULE_FREE_SEGMENTS = {
     "feedback",
     "home",
     "notifications",
+    "reminders",
     "search",
     "uploads",
     "withdrawals",

@@ -6,7 +6,7 @@ from django.utils import timezone
 from foyer.assets.tests.factories import AssetFactory
 from foyer.bookings.tests.factories import BookingFactory, ResourceFactory
 from foyer.challenges.tests.factories import ChallengeParticipantFactory
-from foyer.events.tests.factories import DutyFactory, EventFactory
+from foyer.events.tests.factories import DutyFactory, EventFactory, RsvpFactory
 from foyer.feedback.tests.factories import FeedbackFactory
 from foyer.files.tests.factories import FileItemFactory
 from foyer.forms.tests.factories import FormFactory, SubmissionFactory
@@ -46,6 +46,7 @@ PRIVATE_ROW_CREATORS = {
     "me/deletion-requests": lambda owner: DeletionRequestFactory(user=owner.user),
     "me/memberships": lambda owner: owner,
     "notifications": lambda owner: NotificationRecordFactory(membership=owner),
+    "reminders": lambda owner: RsvpFactory(membership=owner).event,
     "submissions": lambda owner: SubmissionFactory(membership=owner),
     "tasks": lambda owner: TaskFactory(membership=owner),
     "uploads": lambda owner: UploadFactory(membership=owner),
@@ -59,6 +60,7 @@ REQUEST_BODIES = {
     "PUT /events/<uuid:id>/rsvp": {"status": "going"},
     "PUT /events/<uuid:id>/series/rsvp": {"status": "going", "eventIds": []},
     "PUT /meetings/<uuid:id>/response": {"status": "confirmed"},
+    "PUT /reminders/<uuid:id>": {"targetType": "event", "reminderOffsetMin": 15},
 }
 
 

@@ -37,6 +37,7 @@ INSTALLED_APPS = [
     "foyer.storage",
     "foyer.mail",
     "foyer.notifications",
+    "foyer.reminders",
     "foyer.uploads",
     "foyer.authentication",
     "foyer.richtext",

@@ -71,7 +71,6 @@ def build_rsvps(event: Event, memberships: list[Membership]) -> Iterator[Rsvp]:
             membership=membership,
             status=RsvpStatus.GOING if is_going else RsvpStatus.WAITLISTED,
             waitlist_position=None if is_going else index + 1 - event.accepted_count,
-            reminder_offset_min=60,
             is_face=is_going and index < FACE_COUNT,
         )
 

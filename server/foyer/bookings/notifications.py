@@ -1,6 +1,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from itertools import zip_longest
 from zoneinfo import ZoneInfo
 
@@ -12,6 +12,7 @@ from foyer.notifications.kinds import (
     NotificationKind,
     Parameters,
     PreferenceGroup,
+    RecipientRule,
     join_details,
 )
 from foyer.notifications.services import notify_individually
@@ -63,6 +64,13 @@ def render_cancelled(booking: BookingParameters, formatter: Formatter) -> Messag
     return Message(_("Booking cancelled: %(resource)s") % {"resource": booking.resource_name}, body)
 
 
+def render_reminder(booking: BookingParameters, formatter: Formatter) -> Message:
+    return Message(
+        _("Reminder: %(resource)s") % {"resource": booking.resource_name},
+        join_details(format_start(booking, formatter), booking.site_name),
+    )
+
+
 BOOKING_CREATED = NotificationKind(
     name="booking_created",
     target_type=TargetType.BOOKING,
@@ -78,6 +86,7 @@ BOOKING_MOVED = NotificationKind(
     parameters_type=BookingParameters,
     render=render_moved,
     is_urgent=True,
+    invalidates_reminders=True,
 )
 BOOKING_CANCELLED = NotificationKind(
     name="booking_cancelled",
@@ -87,6 +96,17 @@ BOOKING_CANCELLED = NotificationKind(
     render=render_cancelled,
     is_urgent=True,
     is_cancellation=True,
+    invalidates_reminders=True,
+)
+BOOKING_REMINDER = NotificationKind(
+    name="booking_reminder",
+    target_type=TargetType.BOOKING,
+    group=PreferenceGroup.PLANS,
+    parameters_type=BookingParameters,
+    render=render_reminder,
+    is_urgent=True,
+    expiry=timedelta(days=1),
+    recipient_rule=RecipientRule.MEMBER,
 )
 
 

@@ -13,10 +13,12 @@ from foyer.delivery.locks import SendLock, try_lock
 from foyer.delivery.outbox import build_due_filter, process_next_push, process_next_socket_delivery
 from foyer.delivery.push import PUSH_JOB_NAME, send_badge_count
 from foyer.delivery.relay import Relay
+from foyer.delivery.reminders.plan_types import PLAN_TYPES
 from foyer.delivery.smtp import process_next_mail
 from foyer.mail.services import MAIL_JOB_NAME
 from foyer.notifications.models import PendingDelivery
 from foyer.notifications.services import BADGE_JOB_NAME, DELIVERY_JOB_NAME
+from foyer.reminders.scan import send_reminders
 from foyer.tenants.iteration import list_due_tenant_ids
 from foyer.tenants.scope import activate_tenant
 
@@ -83,3 +85,8 @@ def send_outgoing_mail() -> None:
         # Closing sends QUIT, which fails on a broken connection.
         with suppress(OSError):
             connection.close()
+
+
+@shared_task
+def send_due_reminders() -> None:
+    send_reminders(PLAN_TYPES)

@@ -15,7 +15,6 @@ from foyer.events.notifications import (
     EVENT_MOVED,
     EVENT_PROMOTED,
     EVENT_PUBLISHED,
-    EVENT_REMINDER,
     EVENT_REPLY_DUE,
     EventParameters,
     build_parameters,
@@ -141,9 +140,3 @@ def notify_reply_due(event: Event) -> None:
     members = list_invited_members(event).exclude(id__in=event.rsvps.values("membership_id"))
     parameters = build_parameters(event, reply_by=event.reply_by)
     notify_members(members, EVENT_REPLY_DUE, event.id, parameters)
-
-
-def notify_reminder_due(event: Event, membership_ids: Iterable[UUID], should_deliver: bool) -> None:
-    members = Membership.objects.filter(id__in=membership_ids)
-    parameters = build_parameters(event)
-    notify_members(members, EVENT_REMINDER, event.id, parameters, should_deliver=should_deliver)

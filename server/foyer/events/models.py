@@ -9,7 +9,6 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
-from foyer.accounts.models import DeviceSession
 from foyer.core.text_search import build_search_indexes, build_search_vector_field
 from foyer.events.local_times import build_all_day_period, get_all_day_range
 from foyer.locations.models import Site
@@ -17,7 +16,6 @@ from foyer.storage.models import StoredImage
 from foyer.tenants.fields import EncryptedTextField
 from foyer.tenants.models import AudienceModel, Membership, TenantModel
 
-REMINDER_OFFSETS_MIN = (15, 60, 1440)
 NOTE_MAX_LENGTH = 200
 CANCELLATION_REASON_MAX_LENGTH = 200
 
@@ -119,13 +117,6 @@ class Rsvp(TenantModel):
     membership = models.ForeignKey(Membership, models.CASCADE, related_name="rsvps", db_index=False)
     status = models.CharField(max_length=10, choices=RsvpStatus.choices)
     waitlist_position = models.PositiveIntegerField(null=True, blank=True)
-    reminder_offset_min = models.PositiveSmallIntegerField(null=True, blank=True)
-    # The member's default offset, while it is too late for it. A postponement applies it.
-    missed_reminder_offset_min = models.PositiveSmallIntegerField(
-        null=True, default=None, editable=False
-    )
-    # The reminder time that is already in the bell. A new start or offset gives a new time.
-    reminded_for = models.DateTimeField(null=True, blank=True, editable=False)
     # Only the member and the organisers see it.
     note = EncryptedTextField(max_length=NOTE_MAX_LENGTH, blank=True, default="")
     # See attendees.py.
@@ -152,21 +143,6 @@ class Rsvp(TenantModel):
 
     def __str__(self) -> str:
         return f"{self.membership}, {self.event}"
-
-
-class ScheduledReminder(TenantModel):
-    """A device's report that it has scheduled a local notification for `remind_at`."""
-
-    rsvp = models.ForeignKey(Rsvp, models.CASCADE, related_name="+", db_index=False)
-    device_session = models.ForeignKey(DeviceSession, models.CASCADE, related_name="+")
-    remind_at = models.DateTimeField()
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                fields=["rsvp", "remind_at", "device_session"], name="scheduled_reminder_unique"
-            )
-        ]
 
 
 class Duty(TenantModel):
@@ -196,6 +172,7 @@ class DutyClaim(TenantModel):
     membership = models.ForeignKey(
         Membership, models.CASCADE, related_name="duty_claims", db_index=False
     )
+    claimed_at = models.DateTimeField(default=timezone.now, editable=False)
 
     class Meta:
         constraints = [

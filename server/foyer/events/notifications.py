@@ -36,7 +36,7 @@ class EventParameters(Parameters, frozen=True):
     reason: str = ""
     # The member's reply was cancelled, and the event was not.
     is_removal: bool = False
-    # The member's claim on this duty was revoked, and the event was not cancelled.
+    # The member's duty. In a cancellation, only their claim on it was revoked.
     duty_title: str = ""
     # This site moved to this address, and the event is the member's next one there.
     moved_site_name: str = ""
@@ -116,7 +116,8 @@ def render_cancelled(event: EventParameters, formatter: Formatter) -> Message:
 
 
 def render_reminder(event: EventParameters, formatter: Formatter) -> Message:
-    return build_message(_("Reminder: %(event)s"), "%(period)s", event, formatter)
+    body = "%(duty)s · %(period)s" if event.duty_title else "%(period)s"
+    return build_message(_("Reminder: %(event)s"), body, event, formatter)
 
 
 EVENT_PUBLISHED = NotificationKind(

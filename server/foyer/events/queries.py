@@ -8,18 +8,14 @@ from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import F, FilteredRelation, Q, QuerySet, TextChoices
 from django.shortcuts import get_object_or_404
 
-from foyer.accounts.models import User
 from foyer.events.attendees import IS_NAMED_ATTENDEE
-from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus
+from foyer.events.models import ACTIVE_RSVP_STATUSES, Duty, DutyClaim, Event, Rsvp, RsvpStatus
+from foyer.reminders.offsets import resolve_offset
+from foyer.reminders.queries import get_default_offset, select_stored_offset
 from foyer.tenants.models import Membership, build_audience_filter
-from foyer.tenants.modules import Module
-from foyer.tenants.queries import list_user_memberships
 
 if TYPE_CHECKING:
     from django_stubs_ext import WithAnnotations
-
-# A phone schedules 60; the surplus covers reminders that have fired before their event.
-MAX_REMINDER_COUNT = 100
 
 EVENT_FIELDS = (
     "title",
@@ -51,13 +47,10 @@ class RsvpRow(NamedTuple):
     membership__name: str
     status: RsvpStatus
     waitlist_position: int | None
+    # The reader's own offset, also in the row of a dependant.
     reminder_offset_min: int | None
     note: str
     is_face: bool
-
-
-class ReminderAnnotations(TypedDict):
-    reminder_offset_min: int
 
 
 class PlanAnnotations(TypedDict):
@@ -71,7 +64,6 @@ class HelperAnnotations(TypedDict):
 
 
 EventT = TypeVar("EventT", bound=Event)
-EventWithReminder: TypeAlias = "WithAnnotations[Event, ReminderAnnotations]"
 EventWithPlan: TypeAlias = "WithAnnotations[Event, PlanAnnotations]"
 DutyWithHelpers: TypeAlias = "WithAnnotations[Duty, HelperAnnotations]"
 
@@ -104,10 +96,19 @@ def load_rsvp_rows(membership: Membership, events: Sequence[Event]) -> dict[UUID
     is_shown = Q(membership_id=membership.id)
     if membership.tenant.shows_attendees:
         is_shown |= Q(is_face=True) & IS_NAMED_ATTENDEE
-    rsvps = Rsvp.objects.filter(is_shown, event_id__in=[event.id for event in events])
+    starts_at_by_event_id = {event.id: event.starts_at for event in events}
+    rsvps = Rsvp.objects.filter(is_shown, event_id__in=starts_at_by_event_id).annotate(
+        reminder_offset_min=select_stored_offset(membership, "event_id")
+    )
+    default_offset_min = get_default_offset(membership)
     rows_by_event_id = defaultdict(list)
-    for row in map(RsvpRow._make, rsvps.values_list(*RsvpRow._fields)):
-        rows_by_event_id[row.event_id].append(row)
+    for updated_at, *values in rsvps.values_list("updated_at", *RsvpRow._fields):
+        row = RsvpRow._make(values)
+        lead_time = starts_at_by_event_id[row.event_id] - updated_at
+        offset_min = None
+        if row.status in ACTIVE_RSVP_STATUSES:
+            offset_min = resolve_offset(row.reminder_offset_min, default_offset_min, lead_time)
+        rows_by_event_id[row.event_id].append(row._replace(reminder_offset_min=offset_min))
     return rows_by_event_id
 
 
@@ -183,22 +184,3 @@ def load_duties(event_ids: Sequence[UUID]) -> dict[UUID, list[DutyWithHelpers]]:
     for duty in duties.annotate(helper_ids=helper_ids).order_by("created_at"):
         duties_by_event_id[duty.event_id].append(duty)
     return duties_by_event_id
-
-
-def list_event_memberships(user: User) -> QuerySet[Membership]:
-    """Return the user's active memberships of tenants with the events module. Needs no scope."""
-    return list_user_memberships(user).filter(
-        status=Membership.Status.ACTIVE, tenant__enabled_modules__contains=[Module.EVENTS]
-    )
-
-
-def list_reminder_events(membership: Membership, now: datetime) -> QuerySet[EventWithReminder]:
-    """Return the earliest future events that the member attends with a reminder."""
-    return (
-        list_filtered_events(membership, EventFilter.GOING, now)
-        .select_related("site")
-        .only("tenant", "title", "starts_at", "address", "site__name")
-        .annotate(reminder_offset_min=F("own_rsvp__reminder_offset_min"))
-        .filter(starts_at__gt=now, reminder_offset_min__isnull=False)
-        .order_by("starts_at", "id")[:MAX_REMINDER_COUNT]
-    )

@@ -8,7 +8,7 @@ from foyer.core.responses import ApiStruct, Page
 from foyer.events import queries, rules
 from foyer.events.attendees import AttendeeResponse, build_attendee, sort_faces
 from foyer.events.models import Event, RsvpStatus
-from foyer.events.queries import DutyWithHelpers, EventWithReminder, RsvpRow
+from foyer.events.queries import DutyWithHelpers, RsvpRow
 from foyer.locations.responses import SiteResponse, build_site_response
 from foyer.storage.responses import CoverImageResponse, build_cover_response
 from foyer.tenants.models import Membership
@@ -96,25 +96,6 @@ class AttendeePreferenceResponse(ApiStruct):
 
     is_name_hidden: bool
     shows_attendees: bool
-
-
-class ReminderResponse(ApiStruct):
-    """`siteName` is the typed address of an event that has one."""
-
-    tenant_id: UUID
-    event_id: UUID
-    title: str
-    starts_at: datetime
-    site_name: str | None
-    reminder_offset_min: int
-
-
-class ReminderListResponse(ApiStruct):
-    results: list[ReminderResponse]
-
-
-class ReminderPreferenceResponse(ApiStruct):
-    default_offset_min: int | None
 
 
 def find_rsvp_response(rows: list[RsvpRow], membership: Membership) -> RsvpResponse | None:
@@ -217,14 +198,3 @@ def load_event_details(
         ]
         details.append(EventDetailResponse(**asdict(summary), duties=duties))
     return details
-
-
-def build_reminder_response(event: EventWithReminder) -> ReminderResponse:
-    return ReminderResponse(
-        tenant_id=event.tenant_id,
-        event_id=event.id,
-        title=event.title,
-        starts_at=event.starts_at,
-        site_name=event.location_name or None,
-        reminder_offset_min=event.reminder_offset_min,
-    )

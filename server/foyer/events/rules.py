@@ -1,10 +1,10 @@
 """Pure RSVP rules, shared by the write path and the permitted actions in responses."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Literal
 
 from foyer.core.errors import ConflictError
-from foyer.events.models import REMINDER_OFFSETS_MIN, Rsvp, RsvpStatus
+from foyer.events.models import RsvpStatus
 
 EventAction = Literal["attend", "decline", "join_waitlist", "leave_waitlist"]
 DutyAction = Literal["claim", "release"]
@@ -49,23 +49,3 @@ def resolve_rsvp_status(current_status: str, requested_status: str, is_full: boo
     if requested_status == RsvpStatus.GOING:
         raise ConflictError("event_full", "This event is full.")
     return RsvpStatus.WAITLISTED
-
-
-def choose_default_offset(default_offset_min: int | None, time_to_start: timedelta) -> int | None:
-    """Return `default_offset_min`, or the longest shorter offset when its time has passed."""
-    if default_offset_min is None:
-        return None
-    offsets_min = [
-        offset_min
-        for offset_min in REMINDER_OFFSETS_MIN
-        if offset_min <= default_offset_min and timedelta(minutes=offset_min) < time_to_start
-    ]
-    return max(offsets_min, default=None)
-
-
-def apply_default_offset(
-    rsvp: Rsvp, default_offset_min: int | None, time_to_start: timedelta
-) -> None:
-    rsvp.reminder_offset_min = choose_default_offset(default_offset_min, time_to_start)
-    is_missed = rsvp.reminder_offset_min != default_offset_min
-    rsvp.missed_reminder_offset_min = default_offset_min if is_missed else None

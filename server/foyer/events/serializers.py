@@ -1,11 +1,10 @@
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateTimeField
-from foyer.events.models import NOTE_MAX_LENGTH, REMINDER_OFFSETS_MIN, RsvpStatus
+from foyer.events.models import NOTE_MAX_LENGTH, RsvpStatus
 from foyer.events.queries import EventFilter
 from foyer.events.recurrence import MAX_SERIES_LENGTH
-
-MAX_REPORTED_REMINDERS = 200
+from foyer.reminders.serializers import ReminderOffsetField
 
 
 class EventListQuerySerializer(serializers.Serializer):
@@ -15,16 +14,6 @@ class EventListQuerySerializer(serializers.Serializer):
 class EventCalendarQuerySerializer(serializers.Serializer):
     endsAfter = BoundedDateTimeField(source="ends_after")
     startsBefore = BoundedDateTimeField(source="starts_before")
-
-
-class ReminderOffsetField(serializers.IntegerField):
-    """One of REMINDER_OFFSETS_MIN, or null for no reminder."""
-
-    def to_internal_value(self, data: int | str | float) -> int:
-        offset_min = super().to_internal_value(data)
-        if offset_min not in REMINDER_OFFSETS_MIN:
-            raise serializers.ValidationError("Choose 15, 60 or 1440 minutes.")
-        return offset_min
 
 
 class RsvpDetailsSerializer(serializers.Serializer):
@@ -55,20 +44,3 @@ class SeriesRsvpSerializer(serializers.Serializer):
 
 class AttendeePreferenceSerializer(serializers.Serializer):
     isNameHidden = serializers.BooleanField(source="is_name_hidden")
-
-
-class ReminderPreferenceSerializer(serializers.Serializer):
-    defaultOffsetMin = ReminderOffsetField(
-        source="offset_min", allow_null=True, help_text="15, 60, 1440 or null."
-    )
-
-
-class ScheduledReminderSerializer(serializers.Serializer):
-    eventId = serializers.UUIDField(source="event_id")
-    remindAt = BoundedDateTimeField(source="remind_at")
-
-
-class ReminderReportSerializer(serializers.Serializer):
-    reminders = serializers.ListField(
-        child=ScheduledReminderSerializer(), max_length=MAX_REPORTED_REMINDERS
-    )

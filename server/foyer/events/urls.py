@@ -1,6 +1,6 @@
 from django.urls import path
 
-from foyer.events import attendee_views, reminder_views, views
+from foyer.events import attendee_views, views
 
 urlpatterns = [
     path("duties/<uuid:id>/claim", views.DutyClaimView.as_view()),
@@ -12,7 +12,4 @@ urlpatterns = [
     path("events/<uuid:id>/attendees", attendee_views.AttendeeListView.as_view()),
     path("events/<uuid:id>/series", views.SeriesView.as_view()),
     path("events/<uuid:id>/series/rsvp", views.SeriesRsvpView.as_view()),
-    path("me/reminders", reminder_views.ReminderListView.as_view()),
-    path("me/reminder-preference", reminder_views.ReminderPreferenceView.as_view()),
-    path("me/scheduled-reminders", reminder_views.ScheduledRemindersView.as_view()),
 ]

@@ -9,7 +9,7 @@ from django.utils import timezone
 from foyer.events import announcements, live
 from foyer.events.attendees import fill_faces
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
-from foyer.events.rules import apply_default_offset, get_remaining_capacity
+from foyer.events.rules import get_remaining_capacity
 from foyer.tenants.participation import build_access_filter
 
 COUNT_FIELDS = ("accepted_count", "waitlist_count", "rsvp_version")
@@ -44,33 +44,14 @@ def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
     elif status == RsvpStatus.WAITLISTED:
         event.waitlist_count += 1
         rsvp.waitlist_position = event.waitlist_count
-    else:
-        rsvp.reminder_offset_min = None
     rsvp.save()
     record_rsvp_change(event, [rsvp.membership_id])
 
 
 def save_rsvp_details(event: Event, rsvp: Rsvp) -> None:
     """Save a change to `rsvp` that leaves its status as it is."""
-    if rsvp.status not in ACTIVE_RSVP_STATUSES:
-        rsvp.reminder_offset_min = None
     rsvp.save()
     record_rsvp_change(event, [rsvp.membership_id])
-    event.save(update_fields=COUNT_FIELDS)
-
-
-def restore_missed_reminders(event: Event) -> None:
-    """Apply each default offset that was too late before `event` was postponed."""
-    time_to_start = event.starts_at - timezone.now()
-    active_rsvps = event.rsvps.filter(status__in=ACTIVE_RSVP_STATUSES)
-    rsvps = list(active_rsvps.exclude(missed_reminder_offset_min=None))
-    if not rsvps:
-        return
-    for rsvp in rsvps:
-        apply_default_offset(rsvp, rsvp.missed_reminder_offset_min, time_to_start)
-    offset_fields = ["reminder_offset_min", "missed_reminder_offset_min"]
-    Rsvp.objects.bulk_update(rsvps, offset_fields, batch_size=UPDATE_BATCH_SIZE)
-    record_rsvp_change(event, [rsvp.membership_id for rsvp in rsvps])
     event.save(update_fields=COUNT_FIELDS)
 
 
@@ -99,7 +80,6 @@ def cancel_inaccessible_rsvps(event: Event) -> list[UUID]:
     event.rsvps.filter(membership_id__in=membership_ids).update(
         status=RsvpStatus.CANCELLED,
         waitlist_position=None,
-        reminder_offset_min=None,
         is_face=False,
         updated_at=timezone.now(),
     )

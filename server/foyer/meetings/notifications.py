@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -71,6 +71,10 @@ def render_cancelled(meeting: MeetingParameters, formatter: Formatter) -> Messag
     return build_message(_("Cancelled: %(meeting)s"), meeting, formatter)
 
 
+def render_reminder(meeting: MeetingParameters, formatter: Formatter) -> Message:
+    return build_message(_("Reminder: %(meeting)s"), meeting, formatter)
+
+
 def render_item_assigned(item: ActionItemParameters, formatter: Formatter) -> Message:
     return Message(_("New action item for you"), join_details(item.text, item.meeting_title))
 
@@ -94,6 +98,7 @@ MEETING_MOVED = NotificationKind(
     parameters_type=MeetingParameters,
     render=render_moved,
     is_urgent=True,
+    invalidates_reminders=True,
 )
 MEETING_CANCELLED = NotificationKind(
     name="meeting_cancelled",
@@ -103,6 +108,16 @@ MEETING_CANCELLED = NotificationKind(
     render=render_cancelled,
     is_urgent=True,
     is_cancellation=True,
+    invalidates_reminders=True,
+)
+MEETING_REMINDER = NotificationKind(
+    name="meeting_reminder",
+    target_type=TargetType.MEETING,
+    group=PreferenceGroup.PLANS,
+    parameters_type=MeetingParameters,
+    render=render_reminder,
+    is_urgent=True,
+    expiry=timedelta(days=1),
 )
 ACTION_ITEM_ASSIGNED = NotificationKind(
     name="action_item_assigned",

@@ -13,6 +13,7 @@ from foyer.knowledge.models import ArticleConfirmation
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind
+from foyer.reminders.models import Reminder
 from foyer.tasks.models import Task
 from foyer.tenants.models import Guardianship, Membership, TenantModel
 from foyer.visits.models import Visit
@@ -36,7 +37,7 @@ EXPORT_SECTIONS = {
     "dependants": ExportSection(Guardianship, ("dependant__name",), "guardian"),
     "event_replies": ExportSection(
         Rsvp,
-        ("event__title", "event__starts_at", "status", "note", "reminder_offset_min", "updated_at"),
+        ("event__title", "event__starts_at", "status", "note", "updated_at"),
     ),
     "duties": ExportSection(
         DutyClaim, ("duty__title", "duty__event__title", "duty__event__starts_at")
@@ -79,5 +80,6 @@ EXPORT_SECTIONS = {
     "challenge_entries": ExportSection(
         ChallengeEntry, ("challenge__title", "day", "value", "source")
     ),
+    "reminders": ExportSection(Reminder, ("target_type", "target_id", "offset_min")),
     "muted_notifications": ExportSection(MutedKind, ("kind",)),
 }

@@ -92,6 +92,8 @@ class Task(TaskContentModel):
     done = models.BooleanField(default=False)
     completed_at = models.DateTimeField(null=True, blank=True)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
+    # When the task was created, or its member last changed the due time.
+    scheduled_at = models.DateTimeField(default=timezone.now, editable=False)
     # A deleted task keeps its row until a job purges it, so that Undo restores every field.
     # An assigned task is not purged.
     deleted_at = models.DateTimeField(null=True, blank=True, editable=False)
@@ -100,6 +102,11 @@ class Task(TaskContentModel):
         verbose_name_plural = "tasks by member"
         indexes = [
             models.Index(fields=["membership", "completed_at"], name="task_by_completion"),
+            models.Index(
+                fields=["due_at"],
+                condition=Q(done=False, due_on=None),
+                name="task_open_by_due_time",
+            ),
             models.Index(
                 fields=["tenant", "-created_at"],
                 condition=IS_ASSIGNED,

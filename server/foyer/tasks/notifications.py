@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 
 from django.utils.translation import gettext as _
 
@@ -45,6 +45,7 @@ TASK_CHANGED = NotificationKind(
     render=lambda task, formatter: Message(_("Task changed"), describe_task(task, formatter)),
     is_urgent=True,
     recipient_rule=RecipientRule.MEMBER,
+    invalidates_reminders=True,
 )
 TASK_WITHDRAWN = NotificationKind(
     name="task_withdrawn",
@@ -55,6 +56,17 @@ TASK_WITHDRAWN = NotificationKind(
     is_urgent=True,
     recipient_rule=RecipientRule.MEMBER,
     is_cancellation=True,
+    invalidates_reminders=True,
+)
+TASK_REMINDER = NotificationKind(
+    name="task_reminder",
+    target_type=TargetType.TASK,
+    group=PreferenceGroup.PLANS,
+    parameters_type=TaskParameters,
+    render=lambda task, formatter: Message(_("Task reminder"), describe_task(task, formatter)),
+    is_urgent=True,
+    expiry=timedelta(days=1),
+    recipient_rule=RecipientRule.MEMBER,
 )
 
 

@@ -95,10 +95,12 @@ def create_task(actor: Membership, values: Values, client_id: UUID | None = None
 def update_task(actor: Membership, task_id: UUID, changes: Values) -> Task:
     require_field_names(changes, [*CONTENT_FIELDS, "done"])
     task = lock_row(list_visible_tasks(actor), task_id)
-    was_done, assigned_content = task.done, task.assigned_content
+    was_done, previous_due_at, assigned_content = task.done, task.due_at, task.assigned_content
     values = clean_task_values(task, changes, actor.tenant)
     if task.source == TaskSource.ASSIGNED and values.keys() & CONTENT_FIELDS:
         values |= build_assigned_values(assigned_content)
+    if task.due_at != previous_due_at:
+        values["scheduled_at"] = timezone.now()
     if task.done != was_done:
         values["completed_at"] = timezone.now() if task.done else None
     return write_task_values(task, **values)

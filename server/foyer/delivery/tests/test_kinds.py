@@ -38,6 +38,13 @@ STORED_EXAMPLES = [
         ("You’re off the list: Regatta", f"An administrator cancelled your reply for {PERIOD}"),
     ),
     ("event_reminder", EVENT, ("Reminder: Regatta", PERIOD)),
+    ("meeting_reminder", MEETING, ("Reminder: AGM", START)),
+    ("booking_reminder", BOOKING, ("Reminder: Desk", "Thu 5 Jul, 18:00")),
+    (
+        "task_reminder",
+        {"title": "Sweep", "due_at": "2029-07-05T17:00:00Z"},
+        ("Task reminder", "Sweep · Due Thu 5 Jul, 18:00"),
+    ),
     ("meeting_published", MEETING, ("New meeting: AGM", START)),
     ("meeting_moved", MEETING, ("Moved: AGM", START)),
     ("meeting_cancelled", MEETING, ("Cancelled: AGM", START)),

@@ -72,8 +72,6 @@ def save_edits(previous_by_event: dict[Event, Event]) -> None:
         if event.reply_by and event.reply_by - REPLY_REMINDER_LEAD > timezone.now():
             event.is_reply_reminder_sent = False
         event.save()
-        if is_open(event) and event.starts_at > previous.starts_at:
-            waitlist.restore_missed_reminders(event)
         publish_update(TargetType.EVENT, event.id)
 
     open_events = list(filter(is_open, previous_by_event))

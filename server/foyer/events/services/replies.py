@@ -13,7 +13,9 @@ from foyer.events import announcements, rules, waitlist
 from foyer.events.models import ACTIVE_RSVP_STATUSES, NOTE_MAX_LENGTH, Event, Rsvp, RsvpStatus
 from foyer.events.queries import list_open_series_events
 from foyer.events.services.locks import lock_events, lock_member, lock_open_event, require_open_rsvp
+from foyer.reminders.services import store_offset
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import TargetType
 
 
 class RsvpDetails(TypedDict, total=False):
@@ -33,10 +35,10 @@ def load_rsvp(event: Event, membership: Membership) -> Rsvp:
     return rsvp
 
 
-def assign_details(rsvp: Rsvp, details: RsvpDetails) -> None:
+def apply_details(actor: Membership, rsvp: Rsvp, details: RsvpDetails) -> None:
+    """The reminder is the actor's own. The caller saves `rsvp`."""
     if "reminder_offset_min" in details:
-        rsvp.reminder_offset_min = details["reminder_offset_min"]
-        rsvp.missed_reminder_offset_min = None
+        store_offset(actor, TargetType.EVENT, rsvp.event_id, details["reminder_offset_min"])
     if "note" in details:
         with attribute_errors_to("note"):
             validate_text(details["note"], NOTE_MAX_LENGTH)
@@ -49,10 +51,7 @@ def write_rsvp(
     rsvp = load_rsvp(event, membership)
     is_full = rules.get_remaining_capacity(event.capacity, event.accepted_count) == 0
     status = rules.resolve_rsvp_status(rsvp.status, status, is_full)
-    if rsvp.status not in ACTIVE_RSVP_STATUSES:
-        default_offset_min = actor.get_user().default_reminder_offset_min
-        rules.apply_default_offset(rsvp, default_offset_min, event.starts_at - timezone.now())
-    assign_details(rsvp, details)
+    apply_details(actor, rsvp, details)
     if status != rsvp.status:
         waitlist.change_rsvp_status(event, rsvp, status)
     elif details:
@@ -67,7 +66,6 @@ def set_rsvp(
     status: str,
     **details: Unpack[RsvpDetails],
 ) -> None:
-    """A member who was not going or waitlisted gets the actor's default reminder."""
     write_rsvp(actor, membership, lock_open_event(actor, membership, event_id), status, details)
 
 
@@ -98,7 +96,7 @@ def update_rsvp(
     event = lock_open_event(actor, membership, event_id)
     rsvp = load_rsvp(event, membership)
     if rsvp.status:
-        assign_details(rsvp, details)
+        apply_details(actor, rsvp, details)
         waitlist.save_rsvp_details(event, rsvp)
 
 

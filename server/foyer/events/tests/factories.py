@@ -4,7 +4,7 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory
 
-from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus, ScheduledReminder
+from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.tenants.tests.factories import MembershipFactory
 
 
@@ -26,19 +26,6 @@ class RsvpFactory(DjangoModelFactory):
     event = factory.SubFactory(EventFactory)
     membership = factory.SubFactory(MembershipFactory)
     status = RsvpStatus.GOING
-
-
-class ScheduledReminderFactory(DjangoModelFactory):
-    class Meta:
-        model = ScheduledReminder
-
-    rsvp = factory.SubFactory(RsvpFactory, reminder_offset_min=60)
-    device_session = factory.LazyAttribute(
-        lambda report: report.rsvp.membership.user.device_sessions.create()
-    )
-    remind_at = factory.LazyAttribute(
-        lambda report: report.rsvp.event.starts_at - timedelta(hours=1)
-    )
 
 
 class DutyFactory(DjangoModelFactory):

@@ -4,7 +4,7 @@ from operator import call
 
 import pytest
 
-from foyer.events.jobs import send_due_reminders
+from foyer.delivery.jobs import send_due_reminders
 from foyer.events.tests.factories import DutyFactory, EventFactory
 from foyer.events.tests.helpers import (
     add_attendees,

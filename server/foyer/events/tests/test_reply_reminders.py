@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from foyer.events.jobs import send_due_reminders
+from foyer.events.jobs import send_due_reply_reminders
 from foyer.events.services import cancel_events, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.events.tests.helpers import get_going_members, list_recipients
@@ -19,7 +19,7 @@ def event(membership):
 def run_scan(time_machine):
     def run_scan_before_deadline(hour_count):
         time_machine.move_to(REPLY_BY - timedelta(hours=hour_count))
-        send_due_reminders()
+        send_due_reply_reminders()
         return list_recipients("event_reply_due")
 
     return run_scan_before_deadline

@@ -3,8 +3,8 @@ from datetime import date, datetime, timedelta
 import pytest
 from django.core.exceptions import ValidationError
 
+from foyer.delivery.jobs import send_due_reminders
 from foyer.delivery.tests.entries import get_bell_entry
-from foyer.events.jobs import send_due_reminders
 from foyer.events.services import cancel_events, delete_events, update_event
 from foyer.events.tests.helpers import (
     LONDON,

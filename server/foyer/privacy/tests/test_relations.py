@@ -33,6 +33,7 @@ EXPECTED_DELETION_RULES = {
     "notifications.NotificationRecord.membership": "CASCADE",
     "notifications.PushToken.user": "CASCADE",
     "privacy.DeletionRequest.user": "CASCADE",
+    "reminders.Reminder.membership": "CASCADE",
     "tasks.Task.membership": "CASCADE",
     "tenants.Guardianship.dependant": "CASCADE",
     "tenants.Guardianship.guardian": "CASCADE",
