@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatAvailability, formatWaitlistPosition } from '@/lib/events/formatting';
+import { hasActiveRsvp } from '@/lib/events/rsvp';
 import { joinDetails } from '@/lib/locale/text';
 
 const ACTIONS_BY_STATUS = {
@@ -12,6 +13,11 @@ export function listChangeableDates(dates, status) {
   return dates.filter(({ permittedActions }) =>
     permittedActions.some((action) => ACTIONS_BY_STATUS[status].includes(action)),
   );
+}
+
+/** A date that was declined, or that is unanswered and has `clashes`, starts unselected. */
+export function isSelectedByDefault(date, clashes) {
+  return hasActiveRsvp(date) || (date.rsvp?.status !== 'not_going' && clashes.length === 0);
 }
 
 /** The current answer to `date`, or else what attending it would give. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ClashWarning } from '@/components/ClashWarning';
 import { EventPill } from '@/components/events/EventPill';
 import { RsvpActions } from '@/components/events/RsvpActions';
 import { AvatarStack, Card, Text, Touchable } from '@/components/ui';
@@ -14,7 +15,7 @@ import { DetailLine } from './DetailLine';
 import { EventFacts } from './EventFacts';
 
 /** An event with all its RSVP buttons, below the month grid and in the day's sheet. */
-export function DayEventCard({ event, now, onOpen }) {
+export function DayEventCard({ event, now, clashes, onOpen }) {
   const { timeZone } = useTenant();
   const state = getEventState(event, now);
   const isOpen = isRsvpOpen(state);
@@ -39,6 +40,7 @@ export function DayEventCard({ event, now, onOpen }) {
         <EventFacts details={details} series={event.series} />
         <DetailLine text={!event.allDay && formatTenantTime(event, timeZone)} />
         <DetailLine text={event.cancellationReason} />
+        <ClashWarning clashes={clashes} />
       </Touchable>
       {isOpen && event.permittedActions.length > 0 && <RsvpActions event={event} size="small" />}
     </Card>

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ClashWarning } from '@/components/ClashWarning';
 import { LinkedText } from '@/components/LinkedText';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, RowGroup, Section } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
 import { getLocationName } from '@/lib/events/formatting';
 import { isRsvpOpen } from '@/lib/events/rsvp';
 import { formatPeriod } from '@/lib/time/periods';
 
 import { DutyRow } from './DutyRow';
+import { listEventClashes } from '../eventClashes';
 import { EventCover } from './EventCover';
 import { LocationRow } from './LocationRow';
 import { SeriesRow } from './SeriesRow';
@@ -17,6 +21,7 @@ import { ReminderCard } from '../reminders/ReminderCard';
 
 export function EventDetails({ event, state, now }) {
   const { t } = useTranslation();
+  const clashes = listEventClashes(event, now, useClashFinder());
   const isOpen = isRsvpOpen(state);
   const hasLocation = getLocationName(event) !== '';
   return (
@@ -24,6 +29,11 @@ export function EventDetails({ event, state, now }) {
       {event.coverImage && <EventCover image={event.coverImage} />}
       <Headline eyebrow={formatPeriod(getEventPeriod(event), now)} title={event.title} />
       {!event.allDay && <TenantTimeLabel period={event} />}
+      {clashes.length > 0 && (
+        <View className="px-1 pb-1">
+          <ClashWarning clashes={clashes} />
+        </View>
+      )}
       <StatusCard event={event} state={state} now={now} />
       {(event.series || hasLocation) && (
         <RowGroup>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ClashWarning } from '@/components/ClashWarning';
 import { CoverImage } from '@/components/CoverImage';
 import { EventPill } from '@/components/events/EventPill';
 import { QuickRsvpButtons } from '@/components/events/QuickRsvpButtons';
@@ -21,7 +22,7 @@ import { EventFacts } from './EventFacts';
 
 const COVER_STYLE = { width: '100%', aspectRatio: 3, borderRadius: 18 };
 
-function EventHeading({ event }) {
+function EventHeading({ event, children }) {
   const { t } = useTranslation();
   const { timeZone } = useTenant();
   const { startsAt, endsAt, allDay } = event;
@@ -43,6 +44,7 @@ function EventHeading({ event }) {
           series={event.series}
         />
         <DetailLine text={!allDay && formatTenantTime({ startsAt }, timeZone)} />
+        {children}
       </View>
     </View>
   );
@@ -63,7 +65,7 @@ function Attendance({ event, state }) {
  * Takes `state` instead of the current time, so that the clock renders only rows that change.
  * The answer replaces the buttons at the same height, so that the rows below it stay in position.
  */
-export const EventRow = memo(function EventRow({ event, state }) {
+export const EventRow = memo(function EventRow({ event, state, clashes }) {
   const isNarrow = useIsNarrow();
   const hasButtons = isAwaitingAnswer(event, state);
   // The dates of a series share one cover, which would repeat down the list.
@@ -89,7 +91,9 @@ export const EventRow = memo(function EventRow({ event, state }) {
             <CoverImage image={event.coverImage} style={COVER_STYLE} />
           </View>
         )}
-        <EventHeading event={event} />
+        <EventHeading event={event}>
+          <ClashWarning clashes={clashes} />
+        </EventHeading>
         {!hasButtons && footer}
       </Touchable>
       {hasButtons && footer}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ClashWarning } from '@/components/ClashWarning';
 import { CheckCircle, Text, Touchable } from '@/components/ui';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
 import { joinDetails } from '@/lib/locale/text';
@@ -9,7 +10,7 @@ import { formatDateStatus } from '../seriesReply';
 import { DetailLine } from './DetailLine';
 
 /** The row names the time of `date` only where it differs from that of `openedEvent`. */
-export function SeriesDateRow({ date, openedEvent, state, isSelected, onChange }) {
+export function SeriesDateRow({ date, openedEvent, state, clashes, isSelected, onChange }) {
   const { startsAt } = getEventPeriod(date);
   const time = formatTime(startsAt);
   const hasOwnTime = !date.allDay && time !== formatTime(openedEvent.startsAt);
@@ -24,6 +25,7 @@ export function SeriesDateRow({ date, openedEvent, state, isSelected, onChange }
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{joinDetails(formatLongDay(startsAt), hasOwnTime && time)}</Text>
         <DetailLine text={formatDateStatus(date, state)} />
+        <ClashWarning clashes={clashes} />
       </View>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, ConfirmSheet, RowGroup, Sheet, Text } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { getEventState, isRsvpOpen, needsConfirmation } from '@/lib/events/rsvp';
 import { joinDetails } from '@/lib/locale/text';
@@ -12,7 +13,7 @@ import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { useSeriesQuery, useSeriesRsvpMutation } from '../api';
 import { formatSeriesRule } from '../formatting';
-import { formatSeriesResult, listChangeableDates } from '../seriesReply';
+import { formatSeriesResult, isSelectedByDefault, listChangeableDates } from '../seriesReply';
 import { SeriesDateRow } from './SeriesDateRow';
 import { SheetPlaceholder } from './SheetPlaceholder';
 
@@ -20,6 +21,7 @@ import { SheetPlaceholder } from './SheetPlaceholder';
 export function SeriesSheet({ event, now, isOpen, onClose }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const findClashes = useClashFinder();
   const query = useSeriesQuery(event);
   const mutation = useSeriesRsvpMutation(event.id);
   const [selectionById, setSelectionById] = useState({});
@@ -27,7 +29,8 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
 
   const page = getAvailableData(query);
   const dates = page?.results.filter((date) => isRsvpOpen(getEventState(date, now))) ?? [];
-  const isSelected = (date) => selectionById[date.id] ?? date.rsvp?.status !== 'not_going';
+  const isSelected = (date) =>
+    selectionById[date.id] ?? isSelectedByDefault(date, findClashes(date));
   const datesToAttend = listChangeableDates(dates, 'going').filter(isSelected);
   const declinableDates = listChangeableDates(dates, 'not_going');
   const datesToDecline = declinableDates.filter(isSelected);
@@ -96,6 +99,7 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
                   date={date}
                   openedEvent={event}
                   state={getEventState(date, now)}
+                  clashes={findClashes(date)}
                   isSelected={isSelected(date)}
                   onChange={(value) => setSelectionById({ ...selectionById, [date.id]: value })}
                 />

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList, Screen } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getEventState } from '@/lib/events/rsvp';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { toDayKey } from '@/lib/time/dates';
@@ -14,11 +15,13 @@ import { EventFilters } from '../components/EventFilters';
 import { EventListSkeleton } from '../components/EventListSkeleton';
 import { EventRow } from '../components/EventRow';
 import { EventsHeader } from '../components/EventsHeader';
+import { listEventClashes } from '../eventClashes';
 import { groupEventsByDay } from '../eventDays';
 
 export function EventListScreen({ filter }) {
   const { t } = useTranslation();
   const now = useNow();
+  const findClashes = useClashFinder();
   const listRef = useTabScrollRef();
   const query = useEventsQuery(filter);
   const events = query.data?.results;
@@ -36,7 +39,13 @@ export function EventListScreen({ filter }) {
         sections={sections}
         layout="cards"
         renderHeading={(section) => <DayHeading dayKey={section.key} now={now} />}
-        renderItem={(event) => <EventRow event={event} state={getEventState(event, now)} />}
+        renderItem={(event) => (
+          <EventRow
+            event={event}
+            state={getEventState(event, now)}
+            clashes={listEventClashes(event, now, findClashes)}
+          />
+        )}
         skeleton={<EventListSkeleton />}
         errorTitle={t('events.loadFailed')}
         empty={{

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, QueryList, Screen, Sheet, Text } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { formatLongDay, toDayKey } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
@@ -16,6 +17,7 @@ import { DayHeading } from '../components/DayHeading';
 import { EventListSkeleton } from '../components/EventListSkeleton';
 import { EventsHeader } from '../components/EventsHeader';
 import { MonthGrid } from '../components/MonthGrid';
+import { listEventClashes } from '../eventClashes';
 import { mapMonthDaysToEvents } from '../eventDays';
 
 function EmptyDayCard() {
@@ -32,6 +34,7 @@ function EmptyDayCard() {
 export function EventMonthScreen() {
   const { t } = useTranslation();
   const now = useNow();
+  const findClashes = useClashFinder();
   const listRef = useTabScrollRef();
   const [monthStart, setMonthStart] = useState(() => startOfMonth(now));
   const [dayKey, setDayKey] = useState(() => toDayKey(now));
@@ -61,7 +64,13 @@ export function EventMonthScreen() {
   }
 
   const renderEvent = (event) => (
-    <DayEventCard key={event.id} event={event} now={now} onOpen={openEvent} />
+    <DayEventCard
+      key={event.id}
+      event={event}
+      now={now}
+      clashes={listEventClashes(event, now, findClashes)}
+      onOpen={openEvent}
+    />
   );
 
   return (
