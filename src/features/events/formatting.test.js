@@ -29,9 +29,9 @@ describe.each([
 
 it.each([
   [1, 1, 'Farah is going'],
-  [1, 2, 'Farah and 1 other'],
+  [1, 2, 'Farah and 1\u00a0other'],
   [3, 3, 'Farah, Ben and Alessia'],
-  [3, 6, 'Farah, Ben and 4 others'],
+  [3, 6, 'Farah, Ben and 4\u00a0others'],
 ])('names %i faces of %i attendees', (faceCount, acceptedCount, expectedText) => {
   const faces = ['Farah H.', 'Ben W.', 'Alessia S.'].slice(0, faceCount).map(buildAttendee);
 
@@ -41,7 +41,7 @@ it.each([
 it.each([
   [new Date(2040, 0, 12, 8), /^Please reply soon$/],
   [new Date(2040, 0, 12, 18), /^Reply by 18:00 today$/],
-  [new Date(2040, 0, 15, 18), /^Reply by Sunday$/],
+  [new Date(2040, 0, 15, 18), /^Reply by Sun$/],
   [new Date(2040, 0, 19, 18), /^Reply by Thu,? 19 Jan/],
 ])('formats replyBy %s', (replyBy, expectedPattern) => {
   expect(formatReplyBy(replyBy, new Date(2040, 0, 12, 9))).toMatch(expectedPattern);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import {
   buildEvent,
   buildEventPage,
@@ -21,6 +22,7 @@ function buildDate(buildItem, day, overrides) {
 
 const openDate = buildDate(buildEvent, 14);
 const fullDate = buildDate(buildFullEvent, 21);
+const otherPlan = buildDate(buildGoingEvent, 28, { title: 'Design critique', series: null });
 
 async function pressText(text) {
   fireEvent.press(await screen.findByText(text));
@@ -31,6 +33,7 @@ async function renderSeriesSheet(dates, savedDates = dates) {
   const { backend } = renderApp({
     url: `/events/${dates[0].id}`,
     replies: {
+      'GET /agenda': buildAgenda([buildAgendaEntry('event', otherPlan)]),
       'GET /events/{id}': dates[0],
       'GET /events/{id}/series': buildEventPage(dates),
       [PUT_SERIES_RSVP]: buildEventPage(savedDates),
@@ -69,6 +72,20 @@ it('starts with a declined date unselected', async () => {
   await renderSeriesSheet([openDate, buildDate(buildNotGoingEvent, 21)]);
 
   expect(screen.getByRole('checkbox', { name: /21 January/ })).not.toBeChecked();
+});
+
+it('starts with a clashing date unselected', async () => {
+  await renderSeriesSheet([openDate, buildDate(buildEvent, 28)]);
+
+  expect(screen.getByRole('checkbox', { name: /Overlaps with Design critique/ })).not.toBeChecked();
+});
+
+it('clears the selection with one tap', async () => {
+  await renderSeriesSheet([openDate, fullDate]);
+
+  await pressText('Untick all');
+
+  expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
 });
 
 it('reports the statuses that the server saved', async () => {

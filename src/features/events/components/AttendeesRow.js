@@ -51,7 +51,7 @@ export function AttendeesRow({ event, subtitle }) {
     <>
       <ListRow
         label={joinDetails(t('events.attendees.title'), names, subtitle)}
-        leading={<AvatarStack people={event.faces} size={36} />}
+        leading={<AvatarStack people={event.faces} size={32} />}
         title={names}
         subtitle={subtitle}
         onPress={() => setIsOpen(true)}

@@ -52,7 +52,7 @@ function EventHeading({ event, children }) {
 
 function Attendance({ event, state }) {
   return (
-    <View className="min-w-40 flex-1 flex-row items-center gap-2">
+    <View className="min-h-11 min-w-40 flex-1 flex-row items-center gap-2">
       {!event.isCancelled && <AvatarStack people={event.faces} />}
       <View className="flex-1">
         <DetailLine text={formatAvailability(event, state) ?? event.cancellationReason} />
@@ -71,7 +71,7 @@ export const EventRow = memo(function EventRow({ event, state, clashes }) {
   // The dates of a series share one cover, which would repeat down the list.
   const hasCover = event.coverImage !== null && !event.series && !event.isCancelled;
   const footer = (
-    <View className="mt-2.5 min-h-11 flex-row flex-wrap items-center gap-2">
+    <View className="mt-2 flex-row flex-wrap items-center gap-x-2">
       <Attendance event={event} state={state} />
       {hasButtons ? (
         <View className={isNarrow ? 'w-full' : 'w-auto'}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet, RowGroup, Sheet, Text } from '@/components/ui';
+import { Button, ConfirmSheet, RowGroup, Sheet, Text, Touchable } from '@/components/ui';
 import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { getEventState, isRsvpOpen, needsConfirmation } from '@/lib/events/rsvp';
@@ -16,6 +16,22 @@ import { formatSeriesRule } from '../formatting';
 import { formatSeriesResult, isSelectedByDefault, listChangeableDates } from '../seriesReply';
 import { SeriesDateRow } from './SeriesDateRow';
 import { SheetPlaceholder } from './SheetPlaceholder';
+
+function SelectionBar({ isAllSelected, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <View className="-my-3 flex-row items-center gap-2 px-1">
+      <Text variant="caption" color="textMuted" className="flex-1">
+        {t('events.series.hint')}
+      </Text>
+      <Touchable onPress={() => onChange(!isAllSelected)} className="justify-center">
+        <Text variant="caption" weight="bold" color="primaryText">
+          {t(isAllSelected ? 'events.series.selectNone' : 'events.series.selectAll')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
 
 /** Replies to the selected dates of the series of `event` in one request. */
 export function SeriesSheet({ event, now, isOpen, onClose }) {
@@ -37,6 +53,10 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
   const irreversibleCount = datesToDecline.filter((date) =>
     date.permittedActions.some((action) => needsConfirmation(date, action)),
   ).length;
+
+  function selectAll(value) {
+    setSelectionById(Object.fromEntries(dates.map(({ id }) => [id, value])));
+  }
 
   function sendReply(status, selectedDates) {
     const eventIds = selectedDates.map(({ id }) => id);
@@ -92,6 +112,13 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
           <SheetPlaceholder query={query} errorTitle={t('events.series.loadFailed')} />
         ) : (
           <>
+            {dates.length > 0 ? (
+              <SelectionBar isAllSelected={dates.every(isSelected)} onChange={selectAll} />
+            ) : (
+              <Text color="textMuted" className="px-1">
+                {t('events.series.empty')}
+              </Text>
+            )}
             <RowGroup>
               {dates.map((date) => (
                 <SeriesDateRow
@@ -105,9 +132,6 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
                 />
               ))}
             </RowGroup>
-            <Text variant="caption" color="textMuted" className="text-center">
-              {t(dates.length > 0 ? 'events.series.hint' : 'events.series.empty')}
-            </Text>
           </>
         )}
       </Sheet>
