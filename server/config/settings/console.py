@@ -53,20 +53,11 @@ UNFOLD = {
     "SHOW_VIEW_ON_SITE": False,
     "SIDEBAR": {"navigation": "foyer.console.navigation.build_sidebar"},
     "DASHBOARD_CALLBACK": "foyer.console.navigation.extend_start_context",
-    "STYLES": [f"{STATIC_URL}console/console.css"],
-    "COLORS": {
-        "primary": {
-            "50": "#EDFAF6",
-            "100": "#D2F3E9",
-            "200": "#A7E6D4",
-            "300": "#70D2B9",
-            "400": "#3DB89B",
-            "500": "#1E9D81",
-            "600": "#0E7C66",
-            "700": "#0D6554",
-            "800": "#0E5144",
-            "900": "#0D4339",
-            "950": "#062621",
-        }
-    },
+    "STYLES": [
+        f"{STATIC_URL}public/palette.css",
+        f"{STATIC_URL}console/theme.css",
+        f"{STATIC_URL}console/components.css",
+        f"{STATIC_URL}console/console.css",
+    ],
+    "COLORS": {"brand": "foyer.console.theme.get_brand_colors"},
 }

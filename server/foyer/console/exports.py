@@ -67,6 +67,22 @@ class ExportStream(Iterator[bytes]):
         self.exit_stack.close()
 
 
+def build_export_response(
+    queryset: QuerySet, columns: ExportColumns, name: str, extension: str
+) -> StreamingHttpResponse:
+    row_count = queryset.count()
+    if extension == "xlsx":
+        check_xlsx_size(row_count, len(columns))
+    stream_table, content_type = FORMATS[extension]
+    chunks = stream_table(read_table(queryset, columns))
+    file_name = f"{slugify(name)}-{timezone.localdate()}.{extension}"
+    return StreamingHttpResponse(
+        ExportStream(chunks, is_large=row_count > BATCH_ROW_COUNT),
+        content_type=content_type,
+        headers={"Content-Disposition": content_disposition_header(True, file_name)},
+    )
+
+
 class ExportMixin(ModelAdmin):
     """Exports the filtered list, or the selected rows, as CSV or XLSX.
 
@@ -118,14 +134,5 @@ class ExportMixin(ModelAdmin):
         self, request: HttpRequest, queryset: QuerySet, extension: str
     ) -> StreamingHttpResponse:
         columns = self.get_export_columns(request, queryset)
-        row_count = queryset.count()
-        if extension == "xlsx":
-            check_xlsx_size(row_count, len(columns))
-        stream_table, content_type = FORMATS[extension]
-        chunks = stream_table(read_table(queryset, columns))
-        file_name = f"{slugify(self.opts.verbose_name_plural)}-{timezone.localdate()}.{extension}"
-        return StreamingHttpResponse(
-            ExportStream(chunks, is_large=row_count > BATCH_ROW_COUNT),
-            content_type=content_type,
-            headers={"Content-Disposition": content_disposition_header(True, file_name)},
-        )
+        name = str(self.opts.verbose_name_plural)
+        return build_export_response(queryset, columns, name, extension)

@@ -31,6 +31,14 @@ class ConsoleSite(UnfoldAdminSite):
     index_title = "Start"
     index_template = "console/index.html"
 
+    def __init__(self, name: str = "admin") -> None:
+        super().__init__(name)
+        self.page_urls: list[URLPattern] = []
+
+    def register_page(self, route: str, view: Callable, name: str) -> None:
+        """Serve `view`, which belongs to no model's admin, at `route` under /admin/."""
+        self.page_urls.append(path(route, self.admin_view(view), name=name))
+
     def has_permission(self, request: HttpRequest) -> bool:
         return get_access(request).is_allowed
 
@@ -38,6 +46,7 @@ class ConsoleSite(UnfoldAdminSite):
         return [
             path("login/code/", views.CodeView.as_view(), name="login_code"),
             path("switch/", self.admin_view(views.switch_tenant), name="switch_tenant"),
+            *self.page_urls,
             *(
                 pattern
                 for pattern in super().get_urls()

@@ -13,8 +13,8 @@
 }
 
 .weekday-hours-row [type='time'] {
-  background: var(--console-surface);
-  border: 1px solid var(--console-border);
+  background: var(--surface);
+  border: 1px solid var(--surface-muted);
   border-radius: 6px;
   min-width: 0;
   padding: 8px;
@@ -26,7 +26,7 @@
 
 .weekday-hours-row label,
 .conflict-confirmation {
-  accent-color: var(--console-accent);
+  accent-color: var(--primary-text);
   align-items: center;
   display: flex;
   gap: 6px;
@@ -34,7 +34,7 @@
 }
 
 .conflict-confirmation {
-  color: var(--console-heading);
+  color: var(--text);
   font-weight: 600;
   gap: 12px;
 }

@@ -1,22 +1,4 @@
 /* Unfold ships only the utility classes that it uses, so the console's own pages are styled here. */
-:root {
-  --console-border: var(--color-base-200);
-  --console-surface: white;
-  --console-hover: var(--color-base-100);
-  --console-heading: var(--color-base-900);
-  --console-accent: var(--color-primary-600);
-  --console-danger: #b3261e;
-}
-
-:root.dark {
-  --console-border: var(--color-base-800);
-  --console-surface: var(--color-base-900);
-  --console-hover: var(--color-base-700);
-  --console-heading: var(--color-base-100);
-  --console-accent: var(--color-primary-400);
-  --console-danger: #ff9c8f;
-}
-
 .console-page {
   display: flex;
   flex-direction: column;
@@ -25,13 +7,13 @@
 }
 
 .console-title {
-  color: var(--console-heading);
+  color: var(--text);
   font-size: 20px;
   font-weight: 600;
 }
 
 .console-link {
-  color: var(--console-accent);
+  color: var(--primary-text);
   font-weight: 500;
 }
 
@@ -50,18 +32,19 @@
   cursor: pointer;
   display: flex;
   gap: 12px;
+  min-height: 44px;
   padding: 10px 16px;
   text-align: left;
   width: 100%;
 }
 
 .console-menu-item:hover {
-  background: var(--console-hover);
+  background: var(--surface-muted);
 }
 
 .console-brand {
   align-items: center;
-  border-bottom: 1px solid var(--console-border);
+  border-bottom: 1px solid var(--surface-muted);
   display: flex;
   flex: none;
   height: 65px;
@@ -72,7 +55,7 @@
 
 .console-brand > a {
   align-items: center;
-  color: var(--console-heading);
+  color: var(--text);
   display: flex;
   flex: 1;
   font-weight: 600;
@@ -99,8 +82,8 @@
 }
 
 .console-brand > form {
-  background: var(--console-surface);
-  border: 1px solid var(--console-border);
+  background: var(--surface);
+  border: 1px solid var(--surface-muted);
   border-radius: 8px;
   box-shadow: 0 8px 24px rgb(0 0 0 / 12%);
   inset: 70px 12px auto;
@@ -116,8 +99,8 @@
 }
 
 .console-card {
-  border: 1px solid var(--console-border);
-  border-radius: 8px;
+  background: var(--surface);
+  border-radius: 24px;
   display: flex;
   flex-direction: column;
   gap: 8px;
@@ -125,12 +108,12 @@
 }
 
 .console-conflict {
-  border-color: var(--console-danger);
+  border: 1px solid var(--danger);
   margin-bottom: 24px;
 }
 
 .console-card.console-conflict h3 {
-  color: var(--console-danger);
+  color: var(--danger);
 }
 
 .console-list {
@@ -155,18 +138,18 @@
 .console-table caption,
 .console-table th,
 .console-card h3 {
-  color: var(--console-heading);
+  color: var(--text);
   font-weight: 600;
   text-align: left;
 }
 
 .console-table :is(caption, th, td) {
-  border-bottom: 1px solid var(--console-border);
+  border-bottom: 1px solid var(--surface-muted);
   padding: 10px 16px 10px 0;
 }
 
 .console-error {
-  color: var(--console-danger);
+  color: var(--danger);
 }
 
 .console-row-button {
@@ -185,16 +168,12 @@ section.console-card > .console-link {
 
 .console-shortcut {
   align-items: center;
-  color: var(--console-heading);
+  color: var(--text);
   flex-direction: row;
   gap: 12px;
   padding: 14px 20px;
 }
 
 .console-shortcut:hover {
-  background: var(--console-hover);
-}
-
-#nav-sidebar-apps li > a {
-  height: 32px;
+  background: var(--surface-muted);
 }

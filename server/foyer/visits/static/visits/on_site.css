@@ -1,5 +1,5 @@
 .on-site ul {
-  border: 1px solid var(--console-border);
+  border: 1px solid var(--surface-muted);
   border-radius: 12px;
   max-width: 640px;
 }
@@ -14,18 +14,18 @@
 }
 
 .on-site li + li {
-  border-top: 1px solid var(--console-border);
+  border-top: 1px solid var(--surface-muted);
 }
 
 .on-site strong {
-  color: var(--console-heading);
+  color: var(--text);
   font-size: 16px;
   font-weight: 600;
   margin-right: 4px;
 }
 
 .on-site button {
-  background: var(--console-hover);
+  background: var(--surface-muted);
   border-radius: 22px;
   cursor: pointer;
   min-height: 44px;
