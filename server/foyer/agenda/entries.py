@@ -38,7 +38,7 @@ def load_meeting_entries(
             meeting.title,
             meeting.starts_at,
             get_effective_end(meeting.starts_at, meeting.ends_at),
-            build_meeting_detail(meeting, action_items[meeting.id], now),
+            build_meeting_detail(meeting, action_items[meeting.id], membership, now),
         )
         for meeting in meetings
     ]

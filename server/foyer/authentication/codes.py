@@ -20,7 +20,7 @@ from foyer.authentication.hashing import hash_secret
 from foyer.authentication.mail import build_code_message, send_messages
 from foyer.authentication.models import CodePurpose, SignInCode
 from foyer.core.errors import RateLimitError, UnavailableError
-from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.queries import list_addressed_memberships
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -57,7 +57,7 @@ def check_send_limits(row: SignInCode) -> None:
 
 def is_known_address(email: str) -> bool:
     user = User.objects.filter(email=email).first()
-    return user is not None and (user.is_operator or list_user_memberships(user).exists())
+    return user is not None and (user.is_operator or list_addressed_memberships(user).exists())
 
 
 def is_send_suppressed(row: SignInCode) -> bool:

@@ -15,11 +15,12 @@ from django.utils.translation import gettext as _
 from foyer.accounts.models import User, normalize_name
 from foyer.accounts.services import lock_user
 from foyer.authentication.hashing import hash_secret
+from foyer.core.errors import ConflictError
 from foyer.core.writes import lock_row
 from foyer.mail.services import enqueue_text_mail
 from foyer.tenants.formatting import activate_user_language
 from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.queries import list_addressed_memberships, list_user_memberships
 from foyer.tenants.services import rename_user
 
 # Omits 0, 1, I, L and O, which are easily confused.
@@ -75,11 +76,15 @@ def accept_invitation(user: User, membership_id: UUID) -> None:
     """
     # Lock the user row so that a concurrent rename or deletion cannot miss the membership.
     lock_user(user)
-    memberships = list_user_memberships(user).exclude(status=Membership.Status.REMOVED)
+    memberships = list_addressed_memberships(user).exclude(status=Membership.Status.REMOVED)
     membership = lock_row(memberships, membership_id)
-    if membership.status == Membership.Status.ACTIVE:
+    if not membership.is_invited:
         return
-    memberships.filter(id=membership_id).update(status=Membership.Status.ACTIVE, email=user.email)
+    if list_user_memberships(user).filter(tenant=membership.tenant).exclude(id=membership_id):
+        raise ConflictError("already_member", _("This address belongs to another member here."))
+    memberships.filter(id=membership_id).update(
+        status=Membership.Status.ACTIVE, user=user, invited_user=None, email=user.email
+    )
     if name := normalize_name(user.display_name) or normalize_name(membership.name):
         rename_user(user, name)
     cancel_conflicting_deletions(user, membership.tenant)

@@ -1,16 +1,24 @@
+from django.db.models import Count
+
 from foyer.accounts.models import User
-from foyer.authentication.responses import AccountResponse, MembershipResponse, UserResponse
+from foyer.authentication.responses import (
+    AccountResponse,
+    DependantResponse,
+    MembershipResponse,
+    UserResponse,
+)
 from foyer.notifications.queries import load_unread_entries
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.queries import list_addressed_memberships
 from foyer.tenants.responses import build_tenant_response
 from foyer.tenants.scope import activate_tenant
 
 
-def build_membership_response(membership: Membership) -> MembershipResponse:
-    is_active = membership.status == Membership.Status.ACTIVE
+def build_membership_response(membership: Membership, has_dependants: bool) -> MembershipResponse:
+    is_active = not membership.is_invited
     with activate_tenant(membership.tenant_id):
         unread_entries, unread_count = load_unread_entries(membership) if is_active else ([], 0)
+        dependants = membership.dependants if is_active and has_dependants else []
     return MembershipResponse(
         id=membership.id,
         tenant_id=membership.tenant_id,
@@ -19,14 +27,20 @@ def build_membership_response(membership: Membership) -> MembershipResponse:
         tenant=build_tenant_response(membership.tenant),
         unread_count=unread_count,
         unread_entries=unread_entries,
+        is_guardian_only=membership.is_guardian_only,
+        dependants=[
+            DependantResponse(dependant.id, dependant.name, dependant.user_id is not None)
+            for dependant in dependants
+        ],
     )
 
 
 def get_account(user: User, requested_tenant_id: str) -> AccountResponse:
     """`tenant` is `requested_tenant_id` if the user is active there, else their first tenant."""
+    rows = list_addressed_memberships(user).exclude(status=Membership.Status.REMOVED)
     memberships = [
-        build_membership_response(membership)
-        for membership in list_user_memberships(user).exclude(status=Membership.Status.REMOVED)
+        build_membership_response(row, has_dependants=row.dependant_count > 0)
+        for row in rows.annotate(dependant_count=Count("dependant_links"))
     ]
     active_tenants = {
         str(membership.tenant_id): membership.tenant

@@ -23,6 +23,14 @@ class UserResponse(ApiStruct):
     display_name: str
 
 
+class DependantResponse(ApiStruct):
+    """`id` is the dependant's membership id."""
+
+    id: UUID
+    name: str
+    has_sign_in: bool
+
+
 class MembershipResponse(ApiStruct):
     id: UUID
     tenant_id: UUID
@@ -31,6 +39,8 @@ class MembershipResponse(ApiStruct):
     tenant: TenantResponse
     unread_count: int
     unread_entries: list[UnreadEntryResponse] = []
+    is_guardian_only: bool = False
+    dependants: list[DependantResponse] = []
 
 
 class AccountResponse(ApiStruct):

@@ -8,7 +8,7 @@ from foyer.authentication.codes import consume_code
 from foyer.authentication.invitations import accept_invitation
 from foyer.authentication.models import CodePurpose
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_user_invitations, list_user_memberships
+from foyer.tenants.queries import list_addressed_memberships, list_user_invitations
 
 
 def find_implied_invitation(user: User, invited_membership_id: UUID | None) -> Membership | None:
@@ -16,7 +16,7 @@ def find_implied_invitation(user: User, invited_membership_id: UUID | None) -> M
     invitations = list_user_invitations(user)
     if invited_membership_id:
         return invitations.filter(id=invited_membership_id).first()
-    if list_user_memberships(user).count() == 1:
+    if list_addressed_memberships(user).count() == 1:
         return invitations.filter(has_left=False).first()
     return None
 

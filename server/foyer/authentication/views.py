@@ -31,7 +31,7 @@ class SignInStartView(PublicView):
         body = validate_body(request, serializers.SignInStartSerializer)
         if "invite_code" in body:
             membership = invitations.get_invited_membership(body["invite_code"])
-            email, membership_id = membership.get_user().email, membership.id
+            email, membership_id = membership.get_addressee().email, membership.id
             email_hint = mask_email(email)
         else:
             email, membership_id = normalize_email(body["email"]), None
@@ -110,7 +110,7 @@ class InviteCodeLookupView(AccountView):
     def post(self, request: Request) -> Response:
         """Tell whom a code was issued to. It changes nothing; POST keeps the code out of logs."""
         body = validate_body(request, serializers.InviteCodeSerializer)
-        membership = invitations.get_invited_membership(**body)
-        email_hint = mask_email(membership.get_user().email)
-        is_own = membership.user_id == self.user.id
+        addressee = invitations.get_invited_membership(**body).get_addressee()
+        email_hint = mask_email(addressee.email)
+        is_own = addressee.id == self.user.id
         return Response(InviteCodeResponse(is_own=is_own, email_hint=email_hint))

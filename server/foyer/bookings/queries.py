@@ -4,7 +4,7 @@ from django.db.models import Q, QuerySet
 from django.db.models.functions import Collate
 
 from foyer.bookings.models import Booking, BookingStatus, Resource
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import Membership, build_own_audience_filter
 
 # Created by this app's migration.
 NATURAL_COLLATION = "foyer_natural"
@@ -36,7 +36,7 @@ def list_current_resources() -> QuerySet[Resource]:
 
 
 def list_visible_resources(membership: Membership) -> QuerySet[Resource]:
-    return list_current_resources().filter(build_audience_filter(membership))
+    return list_current_resources().filter(build_own_audience_filter(membership))
 
 
 def list_resource_summaries(membership: Membership) -> QuerySet[Resource]:

@@ -5,7 +5,7 @@ from django.db.models.functions import Rank
 
 from foyer.accounts.models import User
 from foyer.challenges.models import Challenge, ChallengeEntry, ChallengeParticipant, EntrySource
-from foyer.tenants.models import Membership, build_audience_filter, build_member_filter
+from foyer.tenants.models import Membership, build_member_filter, build_own_audience_filter
 from foyer.tenants.queries import list_user_memberships
 from foyer.tenants.scope import activate_tenant
 
@@ -30,7 +30,8 @@ RankedParticipant: TypeAlias = "WithAnnotations[ChallengeParticipant, RankAnnota
 
 
 def list_visible_challenges(membership: Membership) -> QuerySet[Challenge]:
-    return Challenge.objects.filter(build_audience_filter(membership))
+    """A dependant's groups do not count, because a leaderboard shows health data."""
+    return Challenge.objects.filter(build_own_audience_filter(membership))
 
 
 def list_challenges_with_participation(

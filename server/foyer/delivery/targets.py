@@ -32,15 +32,27 @@ def load_visible_targets(
     }
 
 
+def load_group_keys(membership_ids: Collection[UUID]) -> dict[UUID, Hashable]:
+    """Return a key per member that is equal where own and dependants' groups are equal."""
+    rows = Membership.objects.filter(id__in=membership_ids).values_list(
+        "id", "group_ids", "dependant_links__dependant__group_ids"
+    )
+    own_groups = {}
+    dependant_groups: dict[UUID, frozenset[UUID]] = defaultdict(frozenset)
+    for membership_id, group_ids, dependant_group_ids in rows:
+        own_groups[membership_id] = frozenset(group_ids)
+        dependant_groups[membership_id] |= frozenset(dependant_group_ids or [])
+    return {id: (group_ids, dependant_groups[id]) for id, group_ids in own_groups.items()}
+
+
 def load_target_by_member(
     notification: Notification, membership_ids: Collection[UUID], now: datetime
 ) -> dict[UUID, TargetValues]:
     """Return an item per member who can open the target, with a query per set of groups."""
     target_type, target_id = notification.target_type, notification.target_id
     equivalent_ids: dict[Hashable, list[UUID]] = defaultdict(list)
-    memberships = Membership.objects.filter(id__in=membership_ids)
-    for membership_id, group_ids in memberships.values_list("id", "group_ids"):
-        key = membership_id if DOMAINS[target_type].is_personal else frozenset(group_ids)
+    for membership_id, groups in load_group_keys(membership_ids).items():
+        key = membership_id if DOMAINS[target_type].is_personal else groups
         equivalent_ids[key].append(membership_id)
 
     values_by_member: dict[UUID, TargetValues] = {}

@@ -3,16 +3,18 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 
 from foyer.accounts.names import abbreviate_name
 from foyer.core.responses import ApiStruct
 from foyer.events.models import Event, RsvpStatus
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Guardianship, Membership
 
 FACE_COUNT = 3
 
+IS_DEPENDANT = Exists(Guardianship.objects.filter(dependant_id=OuterRef("membership_id")))
 IS_NAMED_ATTENDEE = Q(
+    ~Q(IS_DEPENDANT, event__audience_group_ids=[]),
     status=RsvpStatus.GOING,
     membership__status=Membership.Status.ACTIVE,
     membership__is_name_hidden=False,

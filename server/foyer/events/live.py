@@ -10,6 +10,7 @@ from foyer.events.models import Event, RsvpStatus
 from foyer.notifications.frames import UpdateFrame
 from foyer.notifications.live import publish_frame, publish_update
 from foyer.tenants.modules import TargetType
+from foyer.tenants.participation import include_guardians
 
 
 class RsvpSummary(ApiStruct):
@@ -30,7 +31,7 @@ class RsvpSummaryFrame(UpdateFrame):
 
 
 class OwnRsvpFrame(UpdateFrame):
-    """The recipient's own RSVP changed in `rsvpVersion`."""
+    """The RSVP of the recipient or of a dependant changed in `rsvpVersion`."""
 
     rsvp_version: int
 
@@ -52,21 +53,22 @@ def build_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> RsvpSumma
 
 
 def publish_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> None:
-    """After commit, send the event's counts and faces to its audience."""
+    """After commit, send the event's counts and faces to its audience and their guardians."""
     audience_ids = None
     if event.audience_group_ids:
-        audience_ids = event.list_audience_memberships().values_list("id", flat=True)
+        audience = event.list_audience_memberships()
+        audience_ids = include_guardians(audience.values_list("id", flat=True))
     summary = build_rsvp_summary(event, faces)
     frame = RsvpSummaryFrame(event.tenant_id, TargetType.EVENT.value, event.id, summary)
     publish_frame(frame, audience_ids)
 
 
 def publish_own_rsvp_change(event: Event, membership_ids: Iterable[UUID]) -> None:
-    """After commit, tell the devices of `membership_ids` to refetch the event and their plans."""
+    """After commit, tell the members and their guardians to refetch the event and their plans."""
     frame = OwnRsvpFrame(event.tenant_id, TargetType.EVENT.value, event.id, event.rsvp_version)
-    publish_frame(frame, membership_ids)
+    publish_frame(frame, include_guardians(membership_ids))
 
 
 def publish_position_change(event: Event, membership_ids: Iterable[UUID]) -> None:
     """After commit, tell the members who moved up the waitlist to refetch the event."""
-    publish_update(TargetType.EVENT, event.id, membership_ids)
+    publish_update(TargetType.EVENT, event.id, include_guardians(membership_ids))

@@ -12,7 +12,7 @@ from foyer.events.rules import get_remaining_capacity
 from foyer.home.responses import ReplyEntry
 from foyer.meetings import queries as meeting_queries
 from foyer.meetings.models import MeetingResponseStatus
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Membership, build_participant_filter
 from foyer.tenants.modules import Module
 
 
@@ -48,7 +48,9 @@ def list_event_candidates(membership: Membership, now: datetime) -> list[Candida
 
 def list_meeting_candidates(membership: Membership, now: datetime) -> list[Candidate]:
     meetings = meeting_queries.join_own_response(membership).filter(
-        meeting_queries.build_upcoming_filter(now), cancelled_at=None
+        build_participant_filter(membership),
+        meeting_queries.build_upcoming_filter(now),
+        cancelled_at=None,
     )
     return [
         Candidate(

@@ -5,7 +5,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 
 from foyer.core.expressions import RowCount
 from foyer.knowledge.models import Article, ArticleConfirmation, Category
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter, build_participant_filter
 
 if TYPE_CHECKING:
     from django_stubs_ext import WithAnnotations
@@ -61,7 +61,7 @@ def list_article_details(membership: Membership) -> QuerySet[ArticleWithConfirma
 
 
 def list_unconfirmed_articles(membership: Membership) -> QuerySet[Article]:
-    if membership.is_guardian_only:
-        return Article.objects.none()
     is_confirmed = Exists(list_own_confirmations(membership))
-    return list_visible_articles(membership).filter(~is_confirmed, requires_confirmation=True)
+    return Article.objects.filter(
+        build_participant_filter(membership), ~is_confirmed, requires_confirmation=True
+    )

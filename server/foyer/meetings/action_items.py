@@ -16,7 +16,7 @@ from foyer.meetings.notifications import (
     ACTION_ITEM_CHANGED,
     notify_action_item,
 )
-from foyer.meetings.queries import list_visible_meetings
+from foyer.meetings.queries import list_invited_meetings
 from foyer.notifications.services import correct_parameter
 from foyer.tasks.models import Task
 from foyer.tasks.services import get_or_create_action_item_task, overwrite_tasks
@@ -25,7 +25,7 @@ from foyer.tenants.models import Membership
 
 @transaction.atomic
 def add_action_item_to_tasks(membership: Membership, action_item_id: UUID) -> Task:
-    visible_items = ActionItem.objects.filter(meeting__in=list_visible_meetings(membership))
+    visible_items = ActionItem.objects.filter(meeting__in=list_invited_meetings(membership))
     # The lock makes a concurrent correction either precede the new task or update it.
     item = lock_row(visible_items.select_related("meeting"), action_item_id)
     if item.meeting.cancelled_at is not None:

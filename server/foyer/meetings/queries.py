@@ -8,12 +8,20 @@ from django.db.models import F, FilteredRelation, OuterRef, Q, QuerySet
 from foyer.meetings.models import LAST_TIME, ActionItem, Meeting, MeetingResponseStatus
 from foyer.meetings.rules import DEFAULT_MEETING_DURATION
 from foyer.tasks.queries import list_visible_tasks
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter, build_participant_filter
 
 if TYPE_CHECKING:
     from django_stubs_ext import WithAnnotations
 
-MEETING_FIELDS = ("title", "starts_at", "ends_at", "site", "agenda_items", "cancelled_at")
+MEETING_FIELDS = (
+    "title",
+    "starts_at",
+    "ends_at",
+    "site",
+    "agenda_items",
+    "cancelled_at",
+    "audience_group_ids",
+)
 
 
 class OwnResponseAnnotations(TypedDict):
@@ -32,6 +40,10 @@ ActionItemWithTask: TypeAlias = "WithAnnotations[ActionItem, OwnTaskAnnotations]
 
 def list_visible_meetings(membership: Membership) -> QuerySet[Meeting]:
     return Meeting.objects.filter(build_audience_filter(membership))
+
+
+def list_invited_meetings(membership: Membership) -> QuerySet[Meeting]:
+    return Meeting.objects.filter(build_participant_filter(membership))
 
 
 def join_own_response(membership: Membership) -> QuerySet[Meeting]:
@@ -68,15 +80,6 @@ def list_confirmed_meetings(membership: Membership, now: datetime) -> QuerySet[M
         build_upcoming_filter(now),
         response_status=MeetingResponseStatus.CONFIRMED,
         cancelled_at=None,
-    )
-
-
-def list_unanswered_meetings(membership: Membership, now: datetime) -> QuerySet[Meeting]:
-    if membership.is_guardian_only:
-        return Meeting.objects.none()
-    is_pending = Q(own_response__status=MeetingResponseStatus.PENDING)
-    return join_own_response(membership).filter(
-        Q(own_response__status=None) | is_pending, starts_at__gt=now, cancelled_at=None
     )
 
 

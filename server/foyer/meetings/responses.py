@@ -7,6 +7,7 @@ from foyer.locations.responses import SiteResponse, build_site_response
 from foyer.meetings.models import MeetingResponseStatus
 from foyer.meetings.queries import ActionItemWithTask, MeetingWithResponse
 from foyer.meetings.rules import is_reply_open
+from foyer.tenants.models import Membership
 
 
 class ActionItemResponse(ApiStruct):
@@ -21,6 +22,8 @@ class ActionItemResponse(ApiStruct):
 
 
 class MeetingDetailResponse(ApiStruct):
+    """`isInvited` is false for a guardian who can read the meeting but not take part."""
+
     id: UUID
     title: str
     starts_at: datetime
@@ -31,6 +34,7 @@ class MeetingDetailResponse(ApiStruct):
     is_reply_open: bool
     response_status: MeetingResponseStatus
     action_items: list[ActionItemResponse]
+    is_invited: bool = True
 
 
 class MeetingPage(Page):
@@ -51,7 +55,10 @@ def build_action_item_response(action_item: ActionItemWithTask) -> ActionItemRes
 
 
 def build_meeting_detail(
-    meeting: MeetingWithResponse, action_items: Iterable[ActionItemWithTask], now: datetime
+    meeting: MeetingWithResponse,
+    action_items: Iterable[ActionItemWithTask],
+    membership: Membership,
+    now: datetime,
 ) -> MeetingDetailResponse:
     return MeetingDetailResponse(
         id=meeting.id,
@@ -64,4 +71,5 @@ def build_meeting_detail(
         is_reply_open=is_reply_open(meeting.starts_at, meeting.cancelled_at, now),
         response_status=meeting.response_status or MeetingResponseStatus.PENDING,
         action_items=list(map(build_action_item_response, action_items)),
+        is_invited=meeting.is_participant(membership),
     )

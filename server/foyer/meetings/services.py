@@ -13,7 +13,7 @@ from foyer.locations.models import Site
 from foyer.meetings import notifications
 from foyer.meetings.action_items import rename_task_sources, replace_action_items
 from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
-from foyer.meetings.queries import build_upcoming_filter, list_visible_meetings
+from foyer.meetings.queries import build_upcoming_filter, list_invited_meetings
 from foyer.meetings.rules import get_effective_end, is_reply_open
 from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
@@ -30,7 +30,7 @@ def is_upcoming_or_running(meeting: Meeting) -> bool:
 @transaction.atomic
 def set_meeting_response(membership: Membership, meeting_id: UUID, status: str) -> None:
     lock_participant(membership)
-    meetings = list_visible_meetings(membership).only("starts_at", "cancelled_at")
+    meetings = list_invited_meetings(membership).only("starts_at", "cancelled_at")
     meeting = lock_row(meetings, meeting_id)
     if not is_reply_open(meeting.starts_at, meeting.cancelled_at, timezone.now()):
         raise ConflictError("meeting_closed", _("Replies to this meeting have closed."))

@@ -25,7 +25,7 @@ from foyer.tenants.views import TenantView, require_module
 def render_meeting(membership: Membership, meeting_id: UUID) -> Response:
     meeting = get_object_or_404(queries.list_meetings_with_response(membership), id=meeting_id)
     action_items = queries.load_action_items(membership, [meeting.id])[meeting.id]
-    return Response(build_meeting_detail(meeting, action_items, timezone.now()))
+    return Response(build_meeting_detail(meeting, action_items, membership, timezone.now()))
 
 
 class MeetingListView(TenantView):
@@ -47,7 +47,10 @@ class MeetingListView(TenantView):
             ordering = ("-starts_at", "-id")
         page, next_url = paginate_rows(request, meetings, ordering)
         action_items = queries.load_action_items(self.membership, [meeting.id for meeting in page])
-        results = [build_meeting_detail(meeting, action_items[meeting.id], now) for meeting in page]
+        results = [
+            build_meeting_detail(meeting, action_items[meeting.id], self.membership, now)
+            for meeting in page
+        ]
         return Response(MeetingPage(results=results, next=next_url))
 
 

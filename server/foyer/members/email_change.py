@@ -17,7 +17,12 @@ from foyer.members.models import Invitation
 from foyer.members.services import end_memberships
 from foyer.tenants.formatting import activate_user_language
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_active_user_memberships, list_user_memberships
+from foyer.tenants.queries import (
+    list_active_user_memberships,
+    list_addressed_memberships,
+    list_user_invitations,
+    list_user_memberships,
+)
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
 
@@ -90,10 +95,10 @@ def change_email(user: User, new_email: str) -> None:
         return
     if has_been_used(placeholder):
         raise ConflictError("email_in_use", _("That address already has an account of its own."))
-    memberships = list_user_memberships(user)
     # The invite codes were sent to the old address, whose next owner must not use them.
-    memberships.update(invite_code_hash="")
-    memberships.filter(status=Membership.Status.ACTIVE).update(email=new_email)
+    list_addressed_memberships(user).update(invite_code_hash="")
+    list_active_user_memberships([user.id]).update(email=new_email)
+    list_user_invitations(placeholder).filter(user=None).update(invited_user=user)
     for invitation in list_user_memberships(placeholder).order_by("tenant_id"):
         with activate_tenant(invitation.tenant_id):
             transfer_invitation(invitation, user)

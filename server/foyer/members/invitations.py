@@ -17,7 +17,7 @@ from foyer.mail.services import enqueue_mail
 from foyer.members.mail import INVITATION_MAIL
 from foyer.members.models import Invitation
 from foyer.members.queries import map_statuses_by_email
-from foyer.tenants.models import Membership
+from foyer.tenants.models import IS_INVITED, Membership
 from foyer.tenants.scope import get_active_tenant_id
 from foyer.tenants.services import lock_active_tenant
 
@@ -30,6 +30,7 @@ class Invitee:
     name: str = ""
     role: str = Membership.Role.MEMBER
     group_ids: list[UUID] = field(default_factory=list)
+    is_guardian_only: bool = False
 
 
 def queue_invitations(membership_ids: Iterable[UUID]) -> int:
@@ -49,7 +50,7 @@ def queue_invitations(membership_ids: Iterable[UUID]) -> int:
 @transaction.atomic
 def resend_invitations(memberships: QuerySet[Membership]) -> int:
     """Queue a new invitation for those of `memberships` who have not joined; return the count."""
-    invited_memberships = memberships.filter(status=Membership.Status.INVITED, user__isnull=False)
+    invited_memberships = memberships.filter(IS_INVITED).exclude(email="")
     return queue_invitations(invited_memberships.values_list("id", flat=True))
 
 
@@ -70,6 +71,7 @@ def invite_new_members(invitees: Iterable[Invitee]) -> int:
             name=normalize_name(invitees_by_email[email].name),
             role=invitees_by_email[email].role,
             group_ids=invitees_by_email[email].group_ids,
+            is_guardian_only=invitees_by_email[email].is_guardian_only,
         )
         for email, user_id in User.objects.filter(email__in=emails).values_list("email", "id")
     ]
@@ -88,7 +90,7 @@ def check_not_listed(email: str) -> None:
 
 
 def correct_invited_address(membership: Membership, email: str) -> None:
-    """Point the locked, unaccepted `membership` at the account of `email`, and invite that."""
+    """Invite the account of `email` to the locked `membership`, which has no sign-in yet."""
     email = clean_email(email)
     if email == membership.email:
         return
@@ -96,9 +98,20 @@ def correct_invited_address(membership: Membership, email: str) -> None:
     user, _ = User.objects.get_or_create(email=email)
     if Membership.objects.filter(user=user).exclude(id=membership.id).exists():
         raise ValidationError({"email": f"{email} was invited before. Use “Add member”."})
-    membership.user, membership.email, membership.invite_code_hash = user, email, ""
-    membership.save(update_fields=["user", "email", "invite_code_hash"])
+    if membership.status == Membership.Status.ACTIVE:
+        membership.invited_user = user
+    else:
+        membership.user = user
+    membership.email, membership.invite_code_hash = email, ""
+    membership.save(update_fields=["user", "invited_user", "email", "invite_code_hash"])
     queue_invitations([membership.id])
+
+
+def withdraw_address(dependant: Membership) -> None:
+    """Take back the invitation of the locked `dependant`, who stays a member with no sign-in."""
+    dependant.invited_user, dependant.email, dependant.invite_code_hash = None, "", ""
+    dependant.save(update_fields=["invited_user", "email", "invite_code_hash"])
+    Invitation.objects.filter(membership=dependant).delete()
 
 
 @transaction.atomic
@@ -115,6 +128,7 @@ def invite_member(invitee: Invitee) -> Membership:
         "name": invitee.name or membership.name,
         "role": invitee.role,
         "group_ids": invitee.group_ids,
+        "is_guardian_only": invitee.is_guardian_only,
     }
     save_values(membership, values)
     queue_invitations([membership.id])

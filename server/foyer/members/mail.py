@@ -14,13 +14,13 @@ from foyer.mail.kinds import MailKind, MailParameters
 from foyer.members.models import Invitation
 from foyer.tenants.branding import build_branding_context
 from foyer.tenants.formatting import activate_locale
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import IS_INVITED, Membership, Tenant
 from foyer.tenants.queries import get_active_tenant
 
 
 def build_invitation_message(tenant: Tenant, membership: Membership) -> mail.EmailMessage:
     invite_code = issue_invite_code(membership)
-    email = membership.get_user().email
+    email = membership.get_addressee().email
     # Browsers do not send the fragment, so the code reaches no server or proxy log.
     invite_path = reverse("invite", query={"organisation": str(tenant.id)}, fragment=invite_code)
     context = {
@@ -51,7 +51,7 @@ def list_queued_invitations(membership_id: str) -> QuerySet[Invitation]:
 def prepare_invitation(parameters: MailParameters) -> mail.EmailMessage | None:
     """Return None if the person has joined, was removed, or got a repeat of this e-mail."""
     membership_id = parameters["membership_id"]
-    memberships = Membership.objects.filter(id=membership_id, status=Membership.Status.INVITED)
+    memberships = Membership.objects.filter(IS_INVITED, id=membership_id)
     membership = memberships.select_for_update(no_key=True).first()
     invitations = list_queued_invitations(membership_id)
     if membership is None or not invitations.exists():

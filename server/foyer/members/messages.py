@@ -1,5 +1,6 @@
 """E-mails about a change to a membership."""
 
+from collections import defaultdict
 from dataclasses import replace
 from uuid import UUID
 
@@ -11,16 +12,59 @@ from django.utils.translation import gettext as _
 from foyer.core.locales import ClientLocale
 from foyer.mail.services import TEXT_MAIL, enqueue_mail, enqueue_text_mail
 from foyer.tenants.formatting import activate_locale
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import Guardianship, Membership, Tenant
 from foyer.tenants.queries import get_active_tenant, list_active_administrators
 
 
-def enqueue_decline_messages(tenant: Tenant, membership: Membership) -> None:
-    """Tell the administrators, in English as in the console, why the person left their list."""
-    subject = f"An invitation to {tenant.name} was declined"
-    body = f"{membership.email} declined your invitation and is no longer on the member list.\n"
+def enqueue_administrator_messages(subject: str, body: str) -> None:
+    """These messages are in English, as the console is."""
     for email in list_active_administrators().values_list("email", flat=True):
         enqueue_text_mail(email, subject, body)
+
+
+def enqueue_decline_messages(tenant: Tenant, membership: Membership) -> None:
+    if membership.invited_user_id:
+        body = f"{membership.email} declined your invitation to sign in as {membership}.\n"
+    else:
+        body = f"{membership.email} declined your invitation and is no longer on the member list.\n"
+    enqueue_administrator_messages(f"An invitation to {tenant.name} was declined", body)
+
+
+def enqueue_no_guardian_messages(dependants: QuerySet[Membership]) -> None:
+    lines = [
+        f"{dependant}: {settings.PUBLIC_URL}"
+        + reverse("admin:tenants_membership_change", args=[dependant.id])
+        for dependant in dependants.order_by("name")
+    ]
+    if lines:
+        enqueue_administrator_messages(
+            f"Members of {get_active_tenant().name} without a guardian",
+            "Nobody can reply for these members any more, so their places are released. "
+            "Give each of them a guardian or an e-mail address, or remove them.\n\n"
+            + "".join(f"{line}\n" for line in lines),
+        )
+
+
+def enqueue_guardian_messages(guardianships: QuerySet[Guardianship], has_ended: bool) -> None:
+    """Send each active guardian one message about all of their `guardianships`."""
+    names_by_email = defaultdict(list)
+    rows = guardianships.filter(guardian__status=Membership.Status.ACTIVE)
+    for email, name in rows.values_list("guardian__email", "dependant__name"):
+        names_by_email[email].append(name)
+    if not names_by_email:
+        return
+    tenant = get_active_tenant()
+    parameter_sets = []
+    with activate_locale(ClientLocale(), tenant) as formatter:
+        subject = _("Your family at %(name)s has changed") % {"name": tenant.name}
+        if has_ended:
+            body = _("You no longer reply for %(names)s at %(name)s, or get their reminders.\n")
+        else:
+            body = _("You can now reply and fill in forms for %(names)s at %(name)s.\n")
+        for email, names in names_by_email.items():
+            values = {"name": tenant.name, "names": formatter.format_list(sorted(names))}
+            parameter_sets.append({"email": email, "subject": subject, "body": body % values})
+    enqueue_mail(replace(TEXT_MAIL, is_bulk=True), tenant.id, parameter_sets)
 
 
 def enqueue_member_messages(

@@ -21,18 +21,21 @@ from foyer.core.writes import (
 )
 from foyer.events.services import release_inaccessible_rsvps
 from foyer.meetings.services import release_inaccessible_responses
-from foyer.members.invitations import correct_invited_address
+from foyer.members.invitations import correct_invited_address, withdraw_address
 from foyer.members.messages import (
     enqueue_decline_messages,
+    enqueue_guardian_messages,
+    enqueue_no_guardian_messages,
     enqueue_removal_messages,
     enqueue_role_messages,
 )
 from foyer.members.models import Invitation
 from foyer.notifications.access_changes import publish_access_change
+from foyer.notifications.guardians import remove_dependants_from_records
 from foyer.notifications.live import close_member_sockets
 from foyer.tenants.models import Guardianship, Membership
-from foyer.tenants.participation import lock_memberships
-from foyer.tenants.queries import list_active_administrators, list_user_memberships
+from foyer.tenants.participation import include_guardians, lock_memberships
+from foyer.tenants.queries import list_active_administrators, list_addressed_memberships
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
 
@@ -40,7 +43,8 @@ ACCESS_FIELDS = ("role", "group_ids", "is_guardian_only")
 
 
 def release_inaccessible_rows(membership_ids: Collection[UUID]) -> None:
-    """Free what these members can no longer use. Every loss of a member's access ends here."""
+    """Free what the members and their guardians can no longer use. Every loss of access ends here."""
+    membership_ids = include_guardians(membership_ids)
     lock_memberships(membership_ids)
     release_inaccessible_rsvps(membership_ids)
     release_inaccessible_responses(membership_ids)
@@ -65,7 +69,7 @@ def check_administrator_remains(memberships: QuerySet[Membership]) -> None:
 def list_editable_fields(membership: Membership) -> list[str]:
     """The name and address of a member who has joined with an account are theirs to change."""
     if membership.user_id is None:
-        return [*ACCESS_FIELDS, "name"]
+        return [*ACCESS_FIELDS, "name", "email"]
     if membership.status == Membership.Status.ACTIVE:
         return [*ACCESS_FIELDS]
     # Another address would give a former member's history to another person.
@@ -83,19 +87,34 @@ def update_membership(membership_id: UUID, changes: Values) -> None:
     if changes.get("role", membership.role) != membership.role:
         enqueue_role_messages(current_members.filter(id=membership_id), changes["role"])
     values = dict(changes)
-    if "email" in values:
-        correct_invited_address(membership, values.pop("email"))
+    email = values.pop("email", None)
+    if email == "" and membership.user_id is None:
+        withdraw_address(membership)
+    elif email is not None:
+        correct_invited_address(membership, email)
     save_values(membership, values)
     release_inaccessible_rows([membership.id])
+
+
+def unlink_relatives(guardianships: QuerySet[Guardianship]) -> set[UUID]:
+    """Delete `guardianships`. The caller releases the rows of the returned membership ids."""
+    id_pairs = set(guardianships.values_list("guardian_id", "dependant_id"))
+    if not id_pairs:
+        return set()
+    enqueue_guardian_messages(guardianships, has_ended=True)
+    guardianships.delete()
+    remove_dependants_from_records(id_pairs)
+    relative_ids = {membership_id for id_pair in id_pairs for membership_id in id_pair}
+    relatives = Membership.objects.filter(id__in=relative_ids, status=Membership.Status.ACTIVE)
+    enqueue_no_guardian_messages(relatives.filter(user=None, guardian_links=None))
+    return relative_ids
 
 
 @transaction.atomic
 def delete_guardianships(guardianships: QuerySet[Guardianship]) -> None:
     """A dependant who has no user loses their replies and bookings with their last guardian."""
     lock_active_tenant()
-    dependant_ids = set(guardianships.values_list("dependant_id", flat=True))
-    guardianships.delete()
-    release_inaccessible_rows(dependant_ids)
+    release_inaccessible_rows(unlink_relatives(guardianships))
 
 
 @transaction.atomic
@@ -112,6 +131,7 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
         status=Membership.Status.REMOVED,
         role=Membership.Role.MEMBER,
         group_ids=[],
+        invited_user=None,
         invite_code_hash="",
     )
     Invitation.objects.filter(membership_id__in=membership_ids).delete()
@@ -119,10 +139,9 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
     guardianships = Guardianship.objects.filter(
         Q(guardian_id__in=membership_ids) | Q(dependant_id__in=membership_ids)
     )
-    dependant_ids = list(guardianships.values_list("dependant_id", flat=True))
-    guardianships.delete()
+    relative_ids = unlink_relatives(guardianships)
     # One call locks every membership before any event, which prevents a deadlock with an RSVP.
-    release_inaccessible_rows({*active_ids, *dependant_ids})
+    release_inaccessible_rows({*active_ids, *relative_ids})
     close_member_sockets(active_ids)
 
 
@@ -139,13 +158,18 @@ def remove_membership(membership: Membership) -> None:
 
 def decline_invitation(user: User, membership_id: UUID) -> None:
     """End an invited membership of `user` and tell its administrators. Idempotent."""
-    tenant = get_object_or_404(list_user_memberships(user), id=membership_id).tenant
+    tenant = get_object_or_404(list_addressed_memberships(user), id=membership_id).tenant
     with activate_tenant(tenant.id), transaction.atomic():
         lock_active_tenant()
-        memberships = Membership.objects.filter(user=user)
-        membership = lock_row(memberships, membership_id)
-        if membership.status == Membership.Status.ACTIVE:
+        memberships = Membership.objects.filter(id=membership_id)
+        membership = lock_row(
+            memberships.filter(Q(user=user) | Q(invited_user=user)), membership_id
+        )
+        if membership.invited_user_id:
+            enqueue_decline_messages(tenant, membership)
+            withdraw_address(membership)
+        elif membership.status == Membership.Status.ACTIVE:
             raise ConflictError("already_joined", _("You have already accepted this invitation."))
-        if membership.status == Membership.Status.INVITED:
+        elif membership.status == Membership.Status.INVITED:
             end_memberships(memberships)
             enqueue_decline_messages(tenant, membership)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from foyer.notifications.frames import TenantFrame, WithdrawalFrame
 from foyer.notifications.live import publish_frame
+from foyer.tenants.participation import include_guardians
 from foyer.tenants.scope import get_active_tenant_id
 
 
@@ -17,6 +18,7 @@ def publish_withdrawal(row_id: UUID | None, membership_ids: Collection[UUID] | N
 
 
 def publish_access_change(membership_ids: Collection[UUID]) -> None:
-    """After commit, have the apps of `membership_ids` refetch, and check all that they cache."""
-    publish_frame(TenantFrame(get_active_tenant_id()), membership_ids)
-    publish_withdrawal(None, membership_ids)
+    """After commit, have the members' and their guardians' apps refetch and check their caches."""
+    recipient_ids = include_guardians(membership_ids)
+    publish_frame(TenantFrame(get_active_tenant_id()), recipient_ids)
+    publish_withdrawal(None, recipient_ids)

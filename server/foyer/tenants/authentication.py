@@ -37,20 +37,28 @@ def authenticate_membership(
     memberships = (
         Membership.unscoped.select_related("tenant", "user")
         .only(*AUTHENTICATED_FIELDS)
-        .filter(user__device_sessions=device_session_id)
+        .filter(
+            user__device_sessions=device_session_id,
+            tenant_id=tenant_id,
+            status=Membership.Status.ACTIVE,
+        )
         .annotate(
             device_language_tag=F("user__device_sessions__language_tag"),
             device_time_zone=F("user__device_sessions__time_zone"),
+            any_dependant_id=F("dependant_links__dependant_id"),
         )
     )
     try:
-        membership = memberships.get(tenant_id=tenant_id, status=Membership.Status.ACTIVE)
-    except Membership.DoesNotExist:
+        # The join returns a row per dependant.
+        membership = memberships[0]
+    except IndexError:
         if not DeviceSession.objects.filter(id=device_session_id).exists():
             raise AuthenticationFailed from None
         raise ForbiddenError(
             "membership_removed", "You are no longer a member of this organisation."
         ) from None
+    if membership.any_dependant_id is None:
+        membership.dependants = []
     stored_locale = ClientLocale(membership.device_language_tag, membership.device_time_zone)
     update_client_locale(device_session_id, stored_locale, client_locale)
     return membership

@@ -1,10 +1,10 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from foyer.accounts.models import User
-from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.models import IS_INVITED, Membership, Tenant
 from foyer.tenants.scope import get_active_tenant_id
 
 
@@ -17,8 +17,14 @@ def list_user_memberships(user: User) -> QuerySet[Membership]:
     return Membership.unscoped.filter(user=user).select_related("tenant").order_by("created_at")
 
 
+def list_addressed_memberships(user: User) -> QuerySet[Membership]:
+    """Like `list_user_memberships`, with the dependants that `user` is invited to sign in as."""
+    memberships = Membership.unscoped.filter(Q(user=user) | Q(invited_user=user))
+    return memberships.select_related("tenant").order_by("created_at")
+
+
 def list_user_invitations(user: User) -> QuerySet[Membership]:
-    return list_user_memberships(user).filter(status=Membership.Status.INVITED)
+    return list_addressed_memberships(user).filter(IS_INVITED)
 
 
 def list_active_administrators() -> QuerySet[Membership]:

@@ -36,6 +36,10 @@ class TenantView(APIView):
     def membership(self) -> Membership:
         return cast(Membership, self.request.auth)
 
+    def pop_family_member(self, values: dict[str, Any]) -> Membership:
+        """Take the member that a FamilyMemberSerializer names out of its validated `values`."""
+        return self.membership.get_family_member(values.pop("membership_id", None))
+
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         # DRF authenticates in initial(), so the scope opens there and closes here.
         with ExitStack() as self.exit_stack:

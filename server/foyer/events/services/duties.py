@@ -9,22 +9,35 @@ from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
-from foyer.core.writes import Values, replace_child_rows
+from foyer.core.writes import Values, lock_row, replace_child_rows
 from foyer.events import announcements, waitlist
 from foyer.events.models import Duty, DutyClaim, Event
-from foyer.events.services.locks import is_upcoming_or_running, lock_open_event
+from foyer.events.queries import list_visible_events
+from foyer.events.services.locks import is_upcoming_or_running, require_open_rsvp
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
-from foyer.tenants.participation import build_access_filter
+from foyer.tenants.participation import (
+    build_visibility_filter,
+    list_represented_members,
+    lock_membership,
+    require_acting_for,
+)
 
 MAX_DUTY_COUNT = 30
 
 
 def lock_duty(actor: Membership, membership: Membership, duty_id: UUID) -> Duty:
-    """Lock the duty's event, and return the duty as it is after the wait."""
+    """Lock the duty's event, and return the duty as it is after the wait.
+
+    Any member who sees the event can help, also a guardian who is not in its audience.
+    """
+    lock_membership(membership, list_represented_members())
+    require_acting_for(actor, membership)
     event_id = get_object_or_404(Duty.objects.only("event"), id=duty_id).event_id
-    return get_object_or_404(lock_open_event(actor, membership, event_id).duties, id=duty_id)
+    event = lock_row(list_visible_events(membership), event_id)
+    require_open_rsvp(event)
+    return get_object_or_404(event.duties, id=duty_id)
 
 
 def publish_claim_change(event: Event, membership: Membership) -> None:
@@ -55,7 +68,7 @@ def release_duty(actor: Membership, membership: Membership, duty_id: UUID) -> Du
 
 
 def list_inaccessible_claims() -> QuerySet[DutyClaim]:
-    return DutyClaim.objects.exclude(build_access_filter("duty__event"))
+    return DutyClaim.objects.exclude(build_visibility_filter("duty__event"))
 
 
 def revoke_claims(claims: QuerySet[DutyClaim]) -> None:

@@ -26,6 +26,12 @@ class AudienceModel(TenantModel):
     def list_audience_memberships(self) -> models.QuerySet[Membership]:
         return Membership.objects.filter(build_member_filter(self.audience_group_ids))
 
+    def is_participant(self, membership: Membership) -> bool:
+        """Return whether `membership` is in the audience as a member in their own right."""
+        audience = set(self.audience_group_ids)
+        is_in_audience = not audience or not audience.isdisjoint(membership.group_ids)
+        return is_in_audience and not membership.is_guardian_only
+
 
 def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
     """Match the memberships that a row with `audience_group_ids` is shared with."""
@@ -35,8 +41,25 @@ def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
     return is_active & models.Q(group_ids__overlap=list(audience_group_ids))
 
 
-def build_audience_filter(membership: Membership) -> models.Q:
-    """Match the rows shared with `membership`."""
+def build_group_filter(group_ids: Sequence[UUID]) -> models.Q:
+    """Match the rows shared with everyone or with one of `group_ids`."""
     # A Value is one SQL parameter; Django compiles a list as an expression per element.
-    group_ids = models.Value(membership.group_ids, ArrayField(models.UUIDField()))
-    return models.Q(audience_group_ids=[]) | models.Q(audience_group_ids__overlap=group_ids)
+    parameter = models.Value(group_ids, ArrayField(models.UUIDField()))
+    return models.Q(audience_group_ids=[]) | models.Q(audience_group_ids__overlap=parameter)
+
+
+def build_audience_filter(membership: Membership) -> models.Q:
+    """Match the rows that `membership` sees: those shared with them or with a dependant."""
+    return build_group_filter([id for member in membership.family for id in member.group_ids])
+
+
+def build_own_audience_filter(membership: Membership) -> models.Q:
+    """Match the rows shared with `membership`, ignoring the groups of their dependants."""
+    return build_group_filter(membership.group_ids)
+
+
+def build_participant_filter(membership: Membership) -> models.Q:
+    """Match the rows for which `is_participant(membership)` is true."""
+    if membership.is_guardian_only:
+        return models.Q(id__in=[])
+    return build_own_audience_filter(membership)

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from functools import cached_property
 from typing import Any, ClassVar
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.core.exceptions import ValidationError
 from django.db import models
+from django.http import Http404
 from django.utils import timezone
 
 from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, User, normalize_name
@@ -54,6 +56,10 @@ class Membership(TenantModel):
     # None for a dependant who has no sign-in.
     user = models.ForeignKey(
         User, models.CASCADE, related_name="memberships", null=True, blank=True
+    )
+    # The account that becomes `user` on accepting. The dependant stays active in the meantime.
+    invited_user = models.ForeignKey(
+        User, models.SET_NULL, related_name="+", null=True, default=None, editable=False
     )
     role = models.CharField(max_length=10, choices=Role.choices, default=Role.MEMBER)
     status = models.CharField(max_length=10, choices=Status.choices, default=Status.INVITED)
@@ -116,6 +122,36 @@ class Membership(TenantModel):
         if self.user is None:
             raise ValueError(f"membership_id={self.id} has no user.")
         return self.user
+
+    def get_addressee(self) -> User:
+        """Return the account that this membership's invitation is for."""
+        return self.invited_user or self.get_user()
+
+    @property
+    def is_invited(self) -> bool:
+        return self.status == self.Status.INVITED or self.invited_user_id is not None
+
+    @cached_property
+    def dependants(self) -> list["Membership"]:
+        """The active dependants by name. Assign [] to skip the query if there are known to be none."""
+        dependants = Membership.objects.filter(
+            guardian_links__guardian_id=self.id, status=self.Status.ACTIVE
+        )
+        return list(dependants.order_by("name", "id"))
+
+    @property
+    def family(self) -> list["Membership"]:
+        return [self, *self.dependants]
+
+    def get_family_member(self, membership_id: UUID | None) -> "Membership":
+        """Return this membership (also for None) or a dependant. Any other id raises Http404."""
+        for member in self.family:
+            if membership_id in (None, member.id):
+                return member
+        raise Http404
+
+
+IS_INVITED = models.Q(status=Membership.Status.INVITED) | models.Q(invited_user__isnull=False)
 
 
 class Guardianship(TenantModel):

@@ -50,3 +50,11 @@ def create_membership_elsewhere(user, **values):
     """Create a membership of `user` in a new tenant."""
     with activate_tenant(TenantFactory().id):
         return MembershipFactory(user=user, **values)
+
+
+def create_dependant(*guardians, **values):
+    """Create a dependant of `guardians`, by default with no sign-in."""
+    dependant = MembershipFactory(**{"user": None, **values})
+    for guardian in guardians:
+        GuardianshipFactory(guardian=guardian, dependant=dependant)
+    return dependant
