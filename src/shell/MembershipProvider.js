@@ -8,7 +8,7 @@ import { MembershipContext, useSession } from '@/lib/session/hooks';
 
 /** Provides one membership's API client, storage and caches. Key it by `membership.id`. */
 export function MembershipProvider({ user, membership, children }) {
-  const { id: membershipId, role, tenant } = membership;
+  const { id: membershipId, role, tenant, isGuardianOnly = false, dependants } = membership;
   const session = useSession();
   const [{ api, storage, queryClient, restoration }] = useState(() => ({
     api: session.createTenantApi(tenant.id),
@@ -20,8 +20,17 @@ export function MembershipProvider({ user, membership, children }) {
     restoration.then(() => setIsRestoring(false));
   }, [restoration]);
   const value = useMemo(
-    () => ({ user, tenant, membershipId, role, api, storage }),
-    [user, tenant, membershipId, role, api, storage],
+    () => ({
+      user,
+      tenant,
+      membershipId,
+      role,
+      isGuardianOnly,
+      dependants: dependants ?? [],
+      api,
+      storage,
+    }),
+    [user, tenant, membershipId, role, isGuardianOnly, dependants, api, storage],
   );
   return (
     <MembershipContext value={value}>

@@ -14,7 +14,6 @@ from foyer.agenda.entries import (
 )
 from foyer.agenda.responses import AgendaResponse, DueItem, DueItemType
 from foyer.bookings.queries import list_upcoming_bookings
-from foyer.events.models import RsvpStatus
 from foyer.events.queries import list_events_with_plan, select_response_fields
 from foyer.forms.queries import list_due_forms
 from foyer.knowledge.queries import list_unconfirmed_articles
@@ -53,14 +52,14 @@ def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
     )
     if tenant.has_module(Module.EVENTS):
         events = select_response_fields(list_events_with_plan(membership, now)).filter(
-            Q(is_planned=True) | Q(rsvp_status=RsvpStatus.WAITLISTED)
+            Q(is_planned=True) | Q(is_waitlisted=True)
         )
         planned_events = [
             event for event in events if event.is_planned and event.starts_at <= until
         ]
         agenda.results += load_event_entries(planned_events, membership, now)
         agenda.waitlisted_event_count = sum(
-            event.rsvp_status == RsvpStatus.WAITLISTED and event.starts_at > now for event in events
+            1 for event in events if event.is_waitlisted and event.starts_at > now
         )
     if tenant.has_module(Module.MEETINGS):
         meetings = list_confirmed_meetings(membership, now).filter(starts_at__lte=until)

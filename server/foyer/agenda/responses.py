@@ -56,7 +56,8 @@ class DueItem(ApiStruct):
 class AgendaResponse(Page):
     """The whole agenda as one page. `distantTasks` are due after the 60 days of `results`.
 
-    An event is one entry if the member is going, has claimed one of its duties, or both.
+    An event is one entry if any family member is going or has claimed one of its duties. The
+    `family` of its `detail`, and of each duty there, names them.
     """
 
     results: list[AgendaEntry]

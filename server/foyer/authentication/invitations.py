@@ -83,7 +83,11 @@ def accept_invitation(user: User, membership_id: UUID) -> None:
     if list_user_memberships(user).filter(tenant=membership.tenant).exclude(id=membership_id):
         raise ConflictError("already_member", _("This address belongs to another member here."))
     memberships.filter(id=membership_id).update(
-        status=Membership.Status.ACTIVE, user=user, invited_user=None, email=user.email
+        status=Membership.Status.ACTIVE,
+        user=user,
+        invited_user=None,
+        email=user.email,
+        deletion_due_at=None,
     )
     if name := normalize_name(user.display_name) or normalize_name(membership.name):
         rename_user(user, name)

@@ -29,7 +29,12 @@ def build_membership_response(membership: Membership, has_dependants: bool) -> M
         unread_entries=unread_entries,
         is_guardian_only=membership.is_guardian_only,
         dependants=[
-            DependantResponse(dependant.id, dependant.name, dependant.user_id is not None)
+            DependantResponse(
+                dependant.id,
+                dependant.name,
+                dependant.user_id is not None,
+                dependant.deletion_due_at,
+            )
             for dependant in dependants
         ],
     )

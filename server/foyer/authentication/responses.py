@@ -29,6 +29,7 @@ class DependantResponse(ApiStruct):
     id: UUID
     name: str
     has_sign_in: bool
+    deletion_due_at: datetime | None
 
 
 class MembershipResponse(ApiStruct):

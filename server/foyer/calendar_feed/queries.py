@@ -1,16 +1,19 @@
 """The plans in a member's feed. Cancelled ones stay, so that calendars learn of it."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.contrib.postgres.aggregates import ArrayAgg
+
+from foyer.accounts.names import abbreviate_name
 from foyer.bookings.models import Booking, BookingStatus
 from foyer.bookings.queries import list_visible_bookings
 from foyer.events.local_times import get_all_day_range
 from foyer.events.models import Duty, Event, RsvpStatus
-from foyer.events.queries import join_own_rsvp, list_visible_events
+from foyer.events.queries import list_visible_events
 from foyer.locations.models import Site
 from foyer.meetings.models import MeetingResponseStatus
 from foyer.meetings.queries import build_upcoming_filter, join_own_response
@@ -72,23 +75,42 @@ def build_booking_entry(booking: Booking, zone: ZoneInfo) -> FeedEntry:
     )
 
 
+def add_names(title: str, member_ids: Collection[UUID], membership: Membership) -> str:
+    """Append the first names of `member_ids`, unless the plan is the reader's alone."""
+    if set(member_ids) == {membership.id}:
+        return title
+    names = [
+        abbreviate_name(member.name) for member in membership.family if member.id in member_ids
+    ]
+    return join_details(title, ", ".join(names))
+
+
 def list_event_entries(membership: Membership, since: datetime) -> list[FeedEntry]:
-    events = join_own_rsvp(membership).filter(own_rsvp__status=RsvpStatus.GOING, ends_at__gt=since)
+    events = list_visible_events(membership).filter(
+        rsvps__membership__in=membership.family, rsvps__status=RsvpStatus.GOING, ends_at__gt=since
+    )
+    rows = events.select_related("site").only(*EVENT_FIELDS)
     return [
-        build_event_entry(event, membership.tenant.zone_info)
-        for event in events.select_related("site").only(*EVENT_FIELDS)
+        build_event_entry(event, membership.tenant.zone_info)._replace(
+            title=add_names(event.title, event.member_ids, membership)
+        )
+        for event in rows.annotate(member_ids=ArrayAgg("rsvps__membership_id"))
     ]
 
 
 def list_duty_entries(membership: Membership, since: datetime) -> list[FeedEntry]:
     events = list_visible_events(membership).filter(ends_at__gt=since)
-    duties = Duty.objects.filter(claims__membership_id=membership.id, event__in=events)
+    duties = Duty.objects.filter(claims__membership__in=membership.family, event__in=events)
     event_fields = [f"event__{name}" for name in EVENT_FIELDS]
+    rows = duties.select_related("event__site").only("title", *event_fields)
     return [
         build_event_entry(duty.event, membership.tenant.zone_info)._replace(
-            id=duty.id, title=join_details(duty.title, duty.event.title)
+            id=duty.id,
+            title=add_names(
+                join_details(duty.title, duty.event.title), duty.member_ids, membership
+            ),
         )
-        for duty in duties.select_related("event__site").only("title", *event_fields)
+        for duty in rows.annotate(member_ids=ArrayAgg("claims__membership_id"))
     ]
 
 

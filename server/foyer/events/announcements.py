@@ -33,7 +33,9 @@ def list_invited_members(event: Event) -> QuerySet[Membership]:
 
 
 def list_invited_ids(event: Event) -> set[UUID]:
-    return set(list_invited_members(event).values_list("id", flat=True))
+    """Return the audience and the helpers, who can be guardians from outside it."""
+    helper_ids = DutyClaim.objects.filter(duty__event=event).values_list("membership_id", flat=True)
+    return set(list_invited_members(event).values_list("id", flat=True).union(helper_ids))
 
 
 def list_attendee_ids(events: Collection[Event]) -> set[UUID]:

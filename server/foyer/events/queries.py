@@ -5,14 +5,14 @@ from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict, TypeVar
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import F, FilteredRelation, Q, QuerySet, TextChoices
+from django.db.models import FilteredRelation, Q, QuerySet, TextChoices
 from django.shortcuts import get_object_or_404
 
 from foyer.events.attendees import IS_NAMED_ATTENDEE
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.reminders.offsets import resolve_offset
 from foyer.reminders.queries import get_default_offset, select_stored_offset
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter, build_participant_filter
 
 if TYPE_CHECKING:
     from django_stubs_ext import WithAnnotations
@@ -36,6 +36,7 @@ EVENT_FIELDS = (
     "series_id",
     "series_ends_on",
     "recurrence",
+    "audience_group_ids",
 )
 
 
@@ -54,9 +55,11 @@ class RsvpRow(NamedTuple):
 
 
 class PlanAnnotations(TypedDict):
-    rsvp_status: RsvpStatus | None
-    # None, in SQL's three-valued logic, without an RSVP or a duty.
+    """Each is true if it holds for any family member. SQL's three-valued logic allows None."""
+
     is_planned: bool | None
+    is_waitlisted: bool | None
+    is_unanswered: bool | None
 
 
 class HelperAnnotations(TypedDict):
@@ -80,10 +83,34 @@ def list_visible_events(membership: Membership) -> QuerySet[Event]:
     return Event.objects.filter(build_audience_filter(membership))
 
 
-def join_own_rsvp(membership: Membership) -> QuerySet[Event]:
-    """Return the visible events, with the member's RSVP as the relation `own_rsvp`."""
-    own_rsvp = FilteredRelation("rsvps", condition=Q(rsvps__membership_id=membership.id))
-    return list_visible_events(membership).alias(own_rsvp=own_rsvp)
+def list_invited_events(membership: Membership) -> QuerySet[Event]:
+    """Return the events that `membership` can attend in their own right."""
+    return Event.objects.filter(build_participant_filter(membership))
+
+
+def join_rsvps(events: QuerySet[Event], members: Sequence[Membership]) -> QuerySet[Event]:
+    """Join the RSVP of `members[index]` as the relation `rsvp_<index>`."""
+    relations = {
+        f"rsvp_{index}": FilteredRelation("rsvps", condition=Q(rsvps__membership_id=member.id))
+        for index, member in enumerate(members)
+    }
+    return events.alias(**relations)
+
+
+def build_status_filter(members: Sequence[Membership], status: RsvpStatus) -> Q:
+    """Match, on `join_rsvps`, the events to which any of `members` has replied with `status`."""
+    conditions = [(f"rsvp_{index}__status", status) for index in range(len(members))]
+    return Q(*conditions, _connector=Q.OR)
+
+
+def build_unanswered_filter(members: Sequence[Membership]) -> Q:
+    """Match, on `join_rsvps`, the events to which any of `members` has yet to reply."""
+    # Testing the join column lets PostgreSQL plan an anti-join.
+    conditions = [
+        build_participant_filter(member) & Q((f"rsvp_{index}__event_id", None))
+        for index, member in enumerate(members)
+    ]
+    return Q(*conditions, _connector=Q.OR)
 
 
 def select_response_fields(events: QuerySet[EventT]) -> QuerySet[EventT]:
@@ -92,8 +119,8 @@ def select_response_fields(events: QuerySet[EventT]) -> QuerySet[EventT]:
 
 
 def load_rsvp_rows(membership: Membership, events: Sequence[Event]) -> dict[UUID, list[RsvpRow]]:
-    """Return by event id the member's own RSVP and those of the faces, in one query."""
-    is_shown = Q(membership_id=membership.id)
+    """Return by event id the family's RSVPs and those of the faces, in one query."""
+    is_shown = Q(membership_id__in=[member.id for member in membership.family])
     if membership.tenant.shows_attendees:
         is_shown |= Q(is_face=True) & IS_NAMED_ATTENDEE
     starts_at_by_event_id = {event.id: event.starts_at for event in events}
@@ -116,57 +143,61 @@ def build_open_filter(now: datetime) -> Q:
     return Q(starts_at__gt=now, cancelled_at=None)
 
 
-def build_event_filter(event_filter: str, now: datetime) -> Q:
-    """Return the condition on `join_own_rsvp` for an EventFilter value."""
+def build_event_filter(event_filter: str, now: datetime, members: Sequence[Membership] = ()) -> Q:
+    """Return the condition for an EventFilter value. All but the periods need `join_rsvps`."""
     match event_filter:
         case EventFilter.GOING:
-            return Q(ends_at__gt=now, cancelled_at=None, own_rsvp__status=RsvpStatus.GOING)
+            is_going = build_status_filter(members, RsvpStatus.GOING)
+            return Q(is_going, ends_at__gt=now, cancelled_at=None)
         case EventFilter.WAITLISTED:
-            return build_open_filter(now) & Q(own_rsvp__status=RsvpStatus.WAITLISTED)
+            return build_open_filter(now) & build_status_filter(members, RsvpStatus.WAITLISTED)
         case EventFilter.UNANSWERED:
-            # Testing the join column lets PostgreSQL plan an anti-join.
-            return build_open_filter(now) & Q(own_rsvp__event_id=None)
+            return build_open_filter(now) & build_unanswered_filter(members)
         case EventFilter.PAST:
             return Q(starts_at__lt=now, ends_at__lte=now)
         case _:
             return Q(ends_at__gt=now)
 
 
+def list_family_events(membership: Membership, member_id: UUID | None) -> QuerySet[Event]:
+    """Return the events of the family member `member_id`, or all visible ones for None."""
+    if member_id is None:
+        return list_visible_events(membership)
+    return list_invited_events(membership.get_family_member(member_id))
+
+
 def list_filtered_events(
-    membership: Membership, event_filter: str, now: datetime
+    membership: Membership, event_filter: str, now: datetime, member_id: UUID | None = None
 ) -> QuerySet[Event]:
-    is_period = event_filter in (EventFilter.ALL, EventFilter.PAST)
-    events = list_visible_events(membership) if is_period else join_own_rsvp(membership)
-    if event_filter == EventFilter.UNANSWERED and membership.is_guardian_only:
-        return events.none()
-    return events.filter(build_event_filter(event_filter, now))
-
-
-def list_unanswered_events(membership: Membership, now: datetime) -> QuerySet[Event]:
-    return list_filtered_events(membership, EventFilter.UNANSWERED, now)
-
-
-def build_planned_filter(membership: Membership) -> Q:
-    """Match the events that the member attends or has a duty at. Needs `rsvp_status`."""
-    claims = DutyClaim.objects.filter(membership_id=membership.id)
-    return Q(rsvp_status=RsvpStatus.GOING) | Q(id__in=claims.values("duty__event_id"))
+    """Apply `event_filter` to the family member `member_id`, or to any of them for None."""
+    members = [membership.get_family_member(member_id)] if member_id else membership.family
+    events = list_family_events(membership, member_id)
+    if event_filter not in (EventFilter.ALL, EventFilter.PAST):
+        events = join_rsvps(events, members)
+    return events.filter(build_event_filter(event_filter, now, members))
 
 
 def list_events_with_plan(membership: Membership, now: datetime) -> QuerySet[EventWithPlan]:
     """Return the events that are neither over nor cancelled, earliest first."""
+    family = membership.family
+    claims = DutyClaim.objects.filter(membership_id__in=[member.id for member in family])
+    has_duty = Q(id__in=claims.values("duty__event_id"))
     return (
-        join_own_rsvp(membership)
+        join_rsvps(list_visible_events(membership), family)
         .filter(ends_at__gt=now, cancelled_at=None)
-        .annotate(rsvp_status=F("own_rsvp__status"), is_planned=build_planned_filter(membership))
+        .annotate(
+            is_planned=build_status_filter(family, RsvpStatus.GOING) | has_duty,
+            is_waitlisted=build_status_filter(family, RsvpStatus.WAITLISTED),
+            is_unanswered=build_unanswered_filter(family),
+        )
         .order_by("starts_at", "id")
     )
 
 
 def list_open_series_events(
-    membership: Membership, event_id: UUID, now: datetime
+    events: QuerySet[Event], event_id: UUID, now: datetime
 ) -> QuerySet[Event]:
     """Return the open dates of the series of `event_id`. A single event is its only date."""
-    events = list_visible_events(membership)
     series_id = get_object_or_404(events.only("series_id"), id=event_id).series_id
     is_in_series = Q(series_id=series_id) if series_id else Q(id=event_id)
     return events.filter(is_in_series, build_open_filter(now))

@@ -26,7 +26,7 @@ ACTIVE_RSVPS = CommitmentSource(
 )
 DUTY_CLAIMS = CommitmentSource(
     DutyClaim,
-    Q(duty__event__cancelled_at=None) & build_audience_condition("duty__event"),
+    Q(duty__event__cancelled_at=None),
     CommitmentColumns(
         target_id="duty__event_id",
         title="duty__event__title",

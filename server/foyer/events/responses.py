@@ -12,6 +12,7 @@ from foyer.events.queries import DutyWithHelpers, RsvpRow
 from foyer.locations.responses import SiteResponse, build_site_response
 from foyer.storage.responses import CoverImageResponse, build_cover_response
 from foyer.tenants.models import Membership
+from foyer.tenants.responses import FamilyMemberResponse
 
 
 class RsvpResponse(ApiStruct):
@@ -19,6 +20,11 @@ class RsvpResponse(ApiStruct):
     waitlist_position: int | None
     reminder_offset_min: int | None
     note: str
+
+
+class FamilyRsvpResponse(FamilyMemberResponse):
+    rsvp: RsvpResponse | None
+    permitted_actions: list[rules.EventAction]
 
 
 class AllDayResponse(ApiStruct):
@@ -42,7 +48,11 @@ class SeriesResponse(ApiStruct):
 
 
 class EventResponse(ApiStruct):
-    """`faces` are up to three members who are going, or null if the tenant shows no attendees."""
+    """`faces` are up to three members who are going, or null if the tenant shows no attendees.
+
+    `rsvp` and `permittedActions` are the reader's own. `family` has an item for each family member
+    in the audience, the reader first, and is empty for a reader with no dependants.
+    """
 
     id: UUID
     title: str
@@ -65,18 +75,27 @@ class EventResponse(ApiStruct):
     rsvp: RsvpResponse | None
     rsvp_version: int
     permitted_actions: list[rules.EventAction]
+    family: list[FamilyRsvpResponse] = []
+
+
+class FamilyClaimResponse(FamilyMemberResponse):
+    is_claimed: bool
+    permitted_actions: list[rules.DutyAction]
 
 
 class DutyResponse(ApiStruct):
+    """For a reader with dependants, `family` has the reader and the dependants in the audience."""
+
     id: UUID
     title: str
     capacity: int
     claimed_count: int
     is_claimed: bool
     permitted_actions: list[rules.DutyAction]
+    family: list[FamilyClaimResponse] = []
 
 
-class EventDetailResponse(EventResponse):
+class EventDetailResponse(EventResponse, kw_only=True):
     duties: list[DutyResponse]
 
 
@@ -119,18 +138,24 @@ def build_series_response(event: Event) -> SeriesResponse | None:
     return SeriesResponse(event.series_id, event.series_ends_on, **event.recurrence)
 
 
-def can_reply(event: Event, membership: Membership, now: datetime) -> bool:
-    is_open = rules.is_rsvp_open(event.starts_at, event.cancelled_at, now)
-    return is_open and not membership.is_guardian_only
+def build_family_rsvp(
+    event: Event, rsvp_rows: list[RsvpRow], member: Membership, now: datetime
+) -> FamilyRsvpResponse:
+    rsvp = find_rsvp_response(rsvp_rows, member)
+    actions: list[rules.EventAction] = []
+    if rules.is_rsvp_open(event.starts_at, event.cancelled_at, now) and event.is_participant(
+        member
+    ):
+        is_full = rules.get_remaining_capacity(event.capacity, event.accepted_count) == 0
+        actions = rules.list_permitted_actions(rsvp.status if rsvp else None, is_full)
+    return FamilyRsvpResponse(member.id, member.name, rsvp, actions)
 
 
 def build_event_response(
     event: Event, rsvp_rows: list[RsvpRow], membership: Membership, now: datetime
 ) -> EventResponse:
     tenant = membership.tenant
-    rsvp = find_rsvp_response(rsvp_rows, membership)
-    remaining_capacity = rules.get_remaining_capacity(event.capacity, event.accepted_count)
-    actions = rules.list_permitted_actions(rsvp.status if rsvp else None, remaining_capacity == 0)
+    own_rsvp = build_family_rsvp(event, rsvp_rows, membership, now)
     return EventResponse(
         id=event.id,
         title=event.title,
@@ -146,15 +171,19 @@ def build_event_response(
         address=event.address,
         capacity=event.capacity,
         accepted_count=event.accepted_count,
-        remaining_capacity=remaining_capacity,
+        remaining_capacity=rules.get_remaining_capacity(event.capacity, event.accepted_count),
         waitlist_count=event.waitlist_count,
         faces=list_faces(rsvp_rows) if tenant.shows_attendees else None,
         reply_by=event.reply_by,
         is_cancelled=event.cancelled_at is not None,
         cancellation_reason=event.cancellation_reason,
-        rsvp=rsvp,
+        rsvp=own_rsvp.rsvp,
         rsvp_version=event.rsvp_version,
-        permitted_actions=actions if can_reply(event, membership, now) else [],
+        permitted_actions=own_rsvp.permitted_actions,
+        family=[
+            build_family_rsvp(event, rsvp_rows, member, now)
+            for member in event.list_family_participants(membership)
+        ],
     )
 
 
@@ -171,13 +200,28 @@ def load_event_responses(
     ]
 
 
+def build_family_claim(
+    duty: DutyWithHelpers, member: Membership, is_open: bool
+) -> FamilyClaimResponse:
+    is_claimed = member.id in duty.helper_ids
+    actions = rules.list_duty_actions(is_claimed, is_full=len(duty.helper_ids) >= duty.capacity)
+    return FamilyClaimResponse(member.id, member.name, is_claimed, actions if is_open else [])
+
+
 def build_duty_response(
-    duty: DutyWithHelpers, membership: Membership, can_act: bool
+    duty: DutyWithHelpers, event: Event, membership: Membership, now: datetime
 ) -> DutyResponse:
-    claimed_count, is_claimed = len(duty.helper_ids), membership.id in duty.helper_ids
-    actions = rules.list_duty_actions(is_claimed, is_full=claimed_count >= duty.capacity)
+    is_open = rules.is_rsvp_open(event.starts_at, event.cancelled_at, now)
+    helpers = [membership, *filter(event.is_participant, membership.dependants)]
+    claims = [build_family_claim(duty, member, is_open) for member in helpers]
     return DutyResponse(
-        duty.id, duty.title, duty.capacity, claimed_count, is_claimed, actions if can_act else []
+        id=duty.id,
+        title=duty.title,
+        capacity=duty.capacity,
+        claimed_count=len(duty.helper_ids),
+        is_claimed=claims[0].is_claimed,
+        permitted_actions=claims[0].permitted_actions,
+        family=claims if membership.dependants else [],
     )
 
 
@@ -185,16 +229,15 @@ def load_event_details(
     events: Iterable[Event], membership: Membership, now: datetime
 ) -> list[EventDetailResponse]:
     """Like `load_event_responses`, with another query for the duties."""
-    summaries = load_event_responses(events, membership, now)
-    if not summaries:
+    events = list(events)
+    if not events:
         return []
-    duties_by_event_id = queries.load_duties([summary.id for summary in summaries])
+    duties_by_event_id = queries.load_duties([event.id for event in events])
     details = []
-    for summary in summaries:
-        can_act = bool(summary.permitted_actions)
+    for event, summary in zip(events, load_event_responses(events, membership, now), strict=True):
         duties = [
-            build_duty_response(duty, membership, can_act)
-            for duty in duties_by_event_id[summary.id]
+            build_duty_response(duty, event, membership, now)
+            for duty in duties_by_event_id[event.id]
         ]
         details.append(EventDetailResponse(**asdict(summary), duties=duties))
     return details

@@ -5,18 +5,19 @@ from foyer.events.models import NOTE_MAX_LENGTH, RsvpStatus
 from foyer.events.queries import EventFilter
 from foyer.events.recurrence import MAX_SERIES_LENGTH
 from foyer.reminders.serializers import ReminderOffsetField
+from foyer.tenants.serializers import FamilyMemberSerializer
 
 
-class EventListQuerySerializer(serializers.Serializer):
+class EventListQuerySerializer(FamilyMemberSerializer):
     filter = serializers.ChoiceField(EventFilter.values, default=EventFilter.ALL.value)
 
 
-class EventCalendarQuerySerializer(serializers.Serializer):
+class EventCalendarQuerySerializer(FamilyMemberSerializer):
     endsAfter = BoundedDateTimeField(source="ends_after")
     startsBefore = BoundedDateTimeField(source="starts_before")
 
 
-class RsvpDetailsSerializer(serializers.Serializer):
+class RsvpDetailsSerializer(FamilyMemberSerializer):
     reminderOffsetMin = ReminderOffsetField(
         source="reminder_offset_min",
         allow_null=True,
@@ -35,7 +36,7 @@ class RsvpSerializer(RsvpDetailsSerializer):
     status = serializers.ChoiceField(RsvpStatus.values)
 
 
-class SeriesRsvpSerializer(serializers.Serializer):
+class SeriesRsvpSerializer(FamilyMemberSerializer):
     eventIds = serializers.ListField(
         source="event_ids", child=serializers.UUIDField(), max_length=MAX_SERIES_LENGTH
     )

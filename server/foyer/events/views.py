@@ -24,6 +24,7 @@ from foyer.events.serializers import (
 )
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
+from foyer.tenants.serializers import FamilyMemberSerializer
 from foyer.tenants.views import TenantView
 
 EARLIEST_FIRST = ("starts_at", "id")
@@ -40,7 +41,10 @@ def render_event(membership: Membership, event_id: UUID) -> Response:
 
 def render_series(membership: Membership, event_id: UUID) -> Response:
     now = timezone.now()
-    events = queries.list_open_series_events(membership, event_id, now).order_by(*EARLIEST_FIRST)
+    visible_events = queries.list_visible_events(membership)
+    events = queries.list_open_series_events(visible_events, event_id, now).order_by(
+        *EARLIEST_FIRST
+    )
     results = load_event_responses(queries.select_response_fields(events), membership, now)
     return Response(EventPage(results=results, next=None))
 
@@ -55,9 +59,10 @@ class EventListView(TenantView):
     )
     def get(self, request: Request) -> Response:
         """List events that have not ended, earliest first, or past events, latest first."""
-        event_filter = validate_query(request, EventListQuerySerializer)["filter"]
+        query = validate_query(request, EventListQuerySerializer)
+        event_filter, member_id = query["filter"], query.get("membership_id")
         now = timezone.now()
-        events = queries.list_filtered_events(self.membership, event_filter, now)
+        events = queries.list_filtered_events(self.membership, event_filter, now, member_id)
         ordering = LATEST_FIRST if event_filter == queries.EventFilter.PAST else EARLIEST_FIRST
         page, next_url = paginate_rows(request, queries.select_response_fields(events), ordering)
         results = load_event_responses(page, self.membership, now)
@@ -74,10 +79,10 @@ class EventCalendarView(TenantView):
     )
     def get(self, request: Request) -> Response:
         """List the events that overlap a period, such as a month in the phone's time zone."""
-        period = validate_query(request, EventCalendarQuerySerializer)
+        query = validate_query(request, EventCalendarQuerySerializer)
         now = timezone.now()
-        events = queries.list_visible_events(self.membership).filter(
-            ends_at__gt=period["ends_after"], starts_at__lt=period["starts_before"]
+        events = queries.list_family_events(self.membership, query.get("membership_id")).filter(
+            ends_at__gt=query["ends_after"], starts_at__lt=query["starts_before"]
         )
         page, next_url = paginate_rows(
             request, queries.select_response_fields(events), EARLIEST_FIRST, CALENDAR_PAGE_SIZE
@@ -100,9 +105,9 @@ class RsvpView(TenantView):
     @extend_schema(operation_id="setRsvp", request=RsvpSerializer, responses=EventDetailResponse)
     def put(self, request: Request, id: UUID) -> Response:
         """Answer 409 `event_full` or `rsvp_closed` when the status cannot be set."""
-        services.set_rsvp(
-            self.membership, self.membership, id, **validate_body(request, RsvpSerializer)
-        )
+        body = validate_body(request, RsvpSerializer)
+        member = self.pop_family_member(body)
+        services.set_rsvp(self.membership, member, id, **body)
         return render_event(self.membership, id)
 
     @extend_schema(
@@ -110,15 +115,20 @@ class RsvpView(TenantView):
     )
     def patch(self, request: Request, id: UUID) -> Response:
         """Change a reply's details and leave its status as it is."""
-        services.update_rsvp(
-            self.membership, self.membership, id, **validate_body(request, RsvpDetailsSerializer)
-        )
+        body = validate_body(request, RsvpDetailsSerializer)
+        member = self.pop_family_member(body)
+        services.update_rsvp(self.membership, member, id, **body)
         return render_event(self.membership, id)
 
-    @extend_schema(operation_id="deleteRsvp", responses={200: EventDetailResponse})
+    @extend_schema(
+        operation_id="deleteRsvp",
+        parameters=[FamilyMemberSerializer],
+        responses={200: EventDetailResponse},
+    )
     def delete(self, request: Request, id: UUID) -> Response:
         """Undo the reply, so that the event is unanswered again."""
-        services.delete_rsvp(self.membership, self.membership, id)
+        member = self.pop_family_member(validate_query(request, FamilyMemberSerializer))
+        services.delete_rsvp(self.membership, member, id)
         return render_event(self.membership, id)
 
 
@@ -140,22 +150,30 @@ class SeriesRsvpView(TenantView):
 
         `going` joins the waitlist of a full date. An id that is no open date is skipped.
         """
-        services.set_series_rsvps(
-            self.membership, self.membership, id, **validate_body(request, SeriesRsvpSerializer)
-        )
+        body = validate_body(request, SeriesRsvpSerializer)
+        member = self.pop_family_member(body)
+        services.set_series_rsvps(self.membership, member, id, **body)
         return render_series(self.membership, id)
 
 
 class DutyClaimView(TenantView):
     module = Module.EVENTS
 
-    @extend_schema(operation_id="claimDuty", request=None, responses=EventDetailResponse)
+    @extend_schema(
+        operation_id="claimDuty", request=FamilyMemberSerializer, responses=EventDetailResponse
+    )
     def put(self, request: Request, id: UUID) -> Response:
         """Answer 409 `duty_full` or `rsvp_closed` when the duty cannot be claimed."""
-        duty = services.claim_duty(self.membership, self.membership, id)
+        member = self.pop_family_member(validate_body(request, FamilyMemberSerializer))
+        duty = services.claim_duty(self.membership, member, id)
         return render_event(self.membership, duty.event_id)
 
-    @extend_schema(operation_id="releaseDuty", responses={200: EventDetailResponse})
+    @extend_schema(
+        operation_id="releaseDuty",
+        parameters=[FamilyMemberSerializer],
+        responses={200: EventDetailResponse},
+    )
     def delete(self, request: Request, id: UUID) -> Response:
-        duty = services.release_duty(self.membership, self.membership, id)
+        member = self.pop_family_member(validate_query(request, FamilyMemberSerializer))
+        duty = services.release_duty(self.membership, member, id)
         return render_event(self.membership, duty.event_id)

@@ -30,7 +30,7 @@ class Candidate(NamedTuple):
 
 def list_event_candidates(membership: Membership, now: datetime) -> list[Candidate]:
     rows = list_events_with_plan(membership, now).values_list(
-        "id", "starts_at", "is_planned", "rsvp_status", "capacity", "accepted_count", "series_id"
+        "id", "starts_at", "is_planned", "is_unanswered", "capacity", "accepted_count", "series_id"
     )
     return [
         Candidate(
@@ -38,11 +38,11 @@ def list_event_candidates(membership: Membership, now: datetime) -> list[Candida
             id,
             starts_at,
             is_planned=bool(is_planned),
-            is_unanswered=status is None,
+            is_unanswered=bool(is_unanswered),
             is_full=get_remaining_capacity(capacity, accepted_count) == 0,
             series_id=series_id,
         )
-        for id, starts_at, is_planned, status, capacity, accepted_count, series_id in rows
+        for id, starts_at, is_planned, is_unanswered, capacity, accepted_count, series_id in rows
     ]
 
 
@@ -75,7 +75,7 @@ def load_meetings(membership: Membership, ids: list[UUID], now: datetime) -> Seq
 
 
 def list_candidates(membership: Membership, now: datetime) -> list[Candidate]:
-    """Return the member's events and meetings, earliest first."""
+    """Return the family's events and the member's meetings, earliest first."""
     candidates = []
     if membership.tenant.has_module(Module.EVENTS):
         candidates += list_event_candidates(membership, now)

@@ -79,7 +79,7 @@ def get_home(membership: Membership, now: datetime) -> HomeResponse:
     unanswered = [
         candidate
         for candidate in candidates
-        if candidate.is_unanswered and candidate.starts_at > now and not membership.is_guardian_only
+        if candidate.is_unanswered and candidate.starts_at > now
     ]
     replies = select_reply_candidates(unanswered, now)
     cards = replies[:MAX_REPLY_ENTRY_COUNT]

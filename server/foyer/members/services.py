@@ -43,7 +43,7 @@ ACCESS_FIELDS = ("role", "group_ids", "is_guardian_only")
 
 
 def release_inaccessible_rows(membership_ids: Collection[UUID]) -> None:
-    """Free what the members and their guardians can no longer use. Every loss of access ends here."""
+    """Free what the members and their guardians can no longer use. All access changes end here."""
     membership_ids = include_guardians(membership_ids)
     lock_memberships(membership_ids)
     release_inaccessible_rsvps(membership_ids)

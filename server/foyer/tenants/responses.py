@@ -5,6 +5,13 @@ from foyer.tenants.models import Tenant
 from foyer.tenants.modules import Module
 
 
+class FamilyMemberResponse(ApiStruct):
+    """The reader or one of their dependants."""
+
+    membership_id: UUID
+    name: str
+
+
 class TenantResponse(ApiStruct):
     id: UUID
     name: str

@@ -12,6 +12,8 @@ import { selectIsOffline } from '../api/createConnection';
  * @property {Schemas['TenantResponse']} tenant
  * @property {string} membershipId
  * @property {Schemas['MembershipResponse']['role']} role
+ * @property {boolean} isGuardianOnly
+ * @property {Schemas['DependantResponse'][]} dependants
  * @property {import('../api/createApiClient').ApiClient} api
  * @property {ReturnType<typeof import('../data/jsonStorage').createJsonStorage>} storage
  */

@@ -99,12 +99,12 @@ def test_leaving_group_is_announced_to_that_member(tenant, membership, publish_f
     remove_from_group(Membership.objects.all(), group.id)
 
     assert publish_frame.call_args_list == [
-        call(TenantFrame(tenant.id), [group_member.id]),
-        call(WithdrawalFrame(tenant.id, None), [group_member.id]),
+        call(TenantFrame(tenant.id), {group_member.id}),
+        call(WithdrawalFrame(tenant.id, None), {group_member.id}),
     ]
 
 
 def test_joining_group_refreshes_that_member(tenant, membership, publish_frame):
     add_to_group(Membership.objects.all(), GroupFactory().id)
 
-    publish_frame.assert_any_call(TenantFrame(tenant.id), [membership.id])
+    publish_frame.assert_any_call(TenantFrame(tenant.id), {membership.id})

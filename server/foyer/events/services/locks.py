@@ -8,7 +8,8 @@ from foyer.core.errors import ConflictError
 from foyer.core.writes import lock_row
 from foyer.events import rules
 from foyer.events.models import Event
-from foyer.tenants.models import Membership, build_participant_filter
+from foyer.events.queries import list_invited_events
+from foyer.tenants.models import Membership
 from foyer.tenants.participation import lock_participant, require_acting_for
 
 
@@ -49,7 +50,7 @@ def lock_member(actor: Membership, membership: Membership) -> None:
 def lock_open_event(actor: Membership, membership: Membership, event_id: UUID) -> Event:
     """Take the locks, and make the checks, with which every reply starts."""
     lock_member(actor, membership)
-    event = lock_row(Event.objects.filter(build_participant_filter(membership)), event_id)
+    event = lock_row(list_invited_events(membership), event_id)
     require_open_rsvp(event)
     # Saves the query that would load it.
     event.tenant = actor.tenant

@@ -11,7 +11,7 @@ from foyer.core.validators import validate_text
 from foyer.core.writes import attribute_errors_to, lock_row
 from foyer.events import announcements, rules, waitlist
 from foyer.events.models import ACTIVE_RSVP_STATUSES, NOTE_MAX_LENGTH, Event, Rsvp, RsvpStatus
-from foyer.events.queries import list_open_series_events
+from foyer.events.queries import list_invited_events, list_open_series_events
 from foyer.events.services.locks import lock_events, lock_member, lock_open_event, require_open_rsvp
 from foyer.reminders.services import store_offset
 from foyer.tenants.models import Membership
@@ -82,7 +82,7 @@ def set_series_rsvps(
     A member who asks to go joins the waitlist of each date that is full.
     """
     lock_member(actor, membership)
-    events = list_open_series_events(membership, event_id, timezone.now())
+    events = list_open_series_events(list_invited_events(membership), event_id, timezone.now())
     requested_status = RsvpStatus.WAITLISTED if status == RsvpStatus.GOING else status
     for event in lock_events(events.filter(id__in=event_ids)):
         write_rsvp(actor, membership, event, requested_status, details={})

@@ -32,6 +32,7 @@ def test_repeated_claim_counts_once(member_client):
         "claimedCount": 1,
         "isClaimed": True,
         "permittedActions": ["release"],
+        "family": [],
     }
 
 

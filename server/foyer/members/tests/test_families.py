@@ -45,7 +45,7 @@ def test_created_dependant_is_in_guardian_account(membership, member_client):
     [dependant] = create_dependants([Dependant("Maja Morgan", [membership.id])])
 
     assert member_client.get("/me").json()["memberships"][0]["dependants"] == [
-        {"id": str(dependant.id), "name": "Maja Morgan", "hasSignIn": False}
+        {"id": str(dependant.id), "name": "Maja Morgan", "hasSignIn": False, "deletionDueAt": None}
     ]
 
 

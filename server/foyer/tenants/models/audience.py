@@ -32,6 +32,10 @@ class AudienceModel(TenantModel):
         is_in_audience = not audience or not audience.isdisjoint(membership.group_ids)
         return is_in_audience and not membership.is_guardian_only
 
+    def list_family_participants(self, membership: Membership) -> list[Membership]:
+        """Return the participants in the member's family, or [] if they have no dependants."""
+        return list(filter(self.is_participant, membership.family)) if membership.dependants else []
+
 
 def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
     """Match the memberships that a row with `audience_group_ids` is shared with."""

@@ -77,6 +77,8 @@ class Membership(TenantModel):
     group_ids = ArrayField(models.UUIDField(), default=list, blank=True, verbose_name="groups")
     invite_code_hash = models.CharField(max_length=64, blank=True, db_index=True, editable=False)
     invite_expires_at = models.DateTimeField(null=True, blank=True, editable=False)
+    # When a guardian's request erases this membership, unless it has a `user` by then.
+    deletion_due_at = models.DateTimeField(null=True, default=None, editable=False)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     # Crosses tenants. tests/test_model_guards.py lists the modules that may use it.
@@ -90,6 +92,11 @@ class Membership(TenantModel):
             GinIndex(WordVector("name"), name="membership_name_search"),
             models.Index(
                 fields=["tenant"], condition=~models.Q(status="active"), name="membership_inactive"
+            ),
+            models.Index(
+                fields=["deletion_due_at"],
+                condition=models.Q(deletion_due_at__isnull=False),
+                name="membership_deletion_due",
             ),
         ]
         constraints = [
@@ -133,7 +140,7 @@ class Membership(TenantModel):
 
     @cached_property
     def dependants(self) -> list["Membership"]:
-        """The active dependants by name. Assign [] to skip the query if there are known to be none."""
+        """The active dependants by name. Authentication assigns [] to skip the query."""
         dependants = Membership.objects.filter(
             guardian_links__guardian_id=self.id, status=self.Status.ACTIVE
         )

@@ -24,4 +24,17 @@ class Migration(migrations.Migration):
                 to=settings.AUTH_USER_MODEL,
             ),
         ),
+        migrations.AddField(
+            model_name="membership",
+            name="deletion_due_at",
+            field=models.DateTimeField(default=None, editable=False, null=True),
+        ),
+        migrations.AddIndex(
+            model_name="membership",
+            index=models.Index(
+                condition=models.Q(("deletion_due_at__isnull", False)),
+                fields=["deletion_due_at"],
+                name="membership_deletion_due",
+            ),
+        ),
     ]
