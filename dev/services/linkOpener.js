@@ -1,8 +1,18 @@
-/** Records what a phone would open outside the app. */
+/** Records what a phone would open or share outside the app. */
 export function createLinkOpener() {
   const openedUrls = [];
+  const sharedUrls = [];
   async function openUrl(url) {
     openedUrls.push(url);
   }
-  return { openedUrls, openUrl, openSettings: () => openUrl('app-settings:') };
+  async function shareUrl(url) {
+    sharedUrls.push(url);
+  }
+  return {
+    openedUrls,
+    sharedUrls,
+    openUrl,
+    shareUrl,
+    openSettings: () => openUrl('app-settings:'),
+  };
 }

@@ -35,11 +35,13 @@ test('home states', async ({ page, demo }) => {
   await getVisibleText(page, 'Next up').waitFor();
   await captureStates(page, 'home-club', {
     apiPath: '/home',
-    empty: { text: 'Nothing planned yet', body: { entries: [] } },
+    empty: { text: 'Nothing planned yet', body: { entries: [], replyEntries: [] } },
   });
   await captureWithRoute(page, 'home-club-long-title', {
     apiPath: '/home',
     handleRoute: transformResponse((home) => ({
+      ...home,
+      replyEntries: home.replyEntries.map((entry) => ({ ...entry, title: LONG_TITLE })),
       entries: home.entries.map((entry) => ({ ...entry, title: LONG_TITLE })),
       unreadNotificationCount: 240,
       badgeCounts: { news: 100, events: 100, meetings: 12, visits: 0 },

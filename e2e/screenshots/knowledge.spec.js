@@ -31,3 +31,13 @@ test('article with merged cells and nested lists', async ({ page }) => {
   await page.frameLocator('iframe').getByText('Before you tow').waitFor();
   await captureScreen(page, 'article-formatting');
 });
+
+test('article to confirm', async ({ page }) => {
+  await getVisibleText(page, 'On the water').click();
+  await getVisibleText(page, 'Navigation rules').click();
+  await page.frameLocator('iframe').getByText('Please read and confirm').waitFor();
+  await captureScreen(page, 'article-to-confirm');
+  await getVisibleText(page, 'I’ve read this').click();
+  await page.frameLocator('iframe').getByText('You’ve confirmed this').waitFor();
+  await captureScreen(page, 'article-confirmed');
+});

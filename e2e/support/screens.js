@@ -48,6 +48,7 @@ export async function listMemberScreens(member) {
     buildScreen('/settings/organisations', 'Member · Current'),
     buildScreen('/settings/notifications', 'A place comes free'),
     buildScreen('/settings/reminders', 'Remind me'),
+    buildScreen('/settings/calendar', 'Subscribe'),
     buildScreen('/settings/offline-files', 'Offline files'),
     buildScreen('/settings/privacy', 'Download my data'),
     buildScreen('/settings/health-data', 'Synced from Health Connect'),

@@ -59,10 +59,10 @@ function RichTextView({ itemId, content }) {
  *
  * @param {(data: object) => object} props.getContent Returns buildRichTextDocument's content.
  */
-export function RichTextScreen({ query, errorTitle, getContent }) {
+export function RichTextScreen({ query, errorTitle, getContent, footer }) {
   const data = getAvailableData(query);
   return (
-    <Screen query={query} header={<ScreenHeader />}>
+    <Screen query={query} header={<ScreenHeader />} footer={footer}>
       {data ? (
         <RichTextView itemId={data.id} content={getContent(data)} />
       ) : (

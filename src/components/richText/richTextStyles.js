@@ -35,6 +35,15 @@ export function buildRichTextStyles({ palette, fontScale, paddingBottom }) {
       text-transform: uppercase; ${formatFont(TEXT_STYLES.label)}
     }
     header h1 { margin: 0; ${formatFont(TEXT_STYLES.title, MAX_TITLE_FONT_SCALE)} }
+    aside { display: flex; align-items: center; gap: 12px; margin: 0 -4px 16px; padding: 16px; border-radius: 24px; }
+    aside.warning { background: ${palette.warningSoft}; }
+    aside.success { background: ${palette.successSoft}; }
+    aside svg {
+      flex: none; overflow: visible; width: 44px; height: 44px; padding: 11px; border-radius: 50%; background: ${palette.surface};
+      fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round;
+    }
+    aside strong { display: block; ${formatFont(TEXT_STYLES.rowTitle)} }
+    aside p { color: ${palette.textMuted}; ${formatFont(TEXT_STYLES.caption)} }
     h1, h2 { margin: 26px 0 8px; ${formatFont(TEXT_STYLES.heading)} }
     h3, h4, h5, h6 { margin: 20px 0 6px; ${formatFont(TEXT_STYLES.rowTitle)} }
     main p, ul, ol, dl { margin: 10px 0; }

@@ -4,18 +4,21 @@ import { findNextEntry, formatSummary } from './summary';
 import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildHome } from '../../../dev/fixtures/home';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { buildPost } from '../../../dev/fixtures/news';
 import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const NOW = new Date('2040-01-10T12:00:00Z');
-const meetingEntry = buildAgendaEntry('meeting', buildMeeting());
+const meetingEntry = buildAgendaEntry('meeting', buildMeeting({ responseStatus: 'confirmed' }));
+const pendingEntry = buildAgendaEntry('meeting', buildMeeting());
 const overdueEntry = buildAgendaEntry('task', buildTask({ dueAt: '2040-01-01T12:00:00Z' }));
 
 it.each([
-  ['1 visitor due today.', { badgeCounts: { visits: 1, events: 3 } }],
-  ['3 events need a reply.', { badgeCounts: { events: 3, meetings: 1, news: 3 } }],
-  ['99+ events need a reply.', { badgeCounts: { events: 100 } }],
+  ['1 visitor due today.', { badgeCounts: { visits: 1 }, replyEntries: [pendingEntry] }],
+  ['1 thing needs a reply.', { badgeCounts: { events: 58 }, replyEntries: [pendingEntry] }],
+  ['3 things need a reply.', { replyEntries: [pendingEntry], omittedReplyCount: 2 }],
+  ['99+ new posts to read.', { badgeCounts: { news: 100 } }],
   ['1 task is overdue.', { entries: [overdueEntry] }],
   ['You’re all caught up.', { entries: [meetingEntry] }],
 ])('formats the summary "%s"', (expectedText, overrides) => {
@@ -44,6 +47,23 @@ it('opens Next up from its embedded detail', async () => {
   fireEvent.press(await screen.findByText('Next up'));
 
   expect(await screen.findByText('Spring regatta budget')).toBeOnTheScreen();
+});
+
+it('opens a latest post', async () => {
+  const post = buildPost();
+  renderApp({ replies: { 'GET /home': buildHome({ posts: [post] }), 'GET /posts/{id}': post } });
+
+  fireEvent.press(await screen.findByText(post.title));
+
+  expect(await screen.findByTestId('HtmlView')).toBeOnTheScreen();
+});
+
+it('opens the switcher from the name of the organisation', async () => {
+  renderApp({ replies: { 'GET /home': buildHome() } });
+
+  fireEvent.press(await screen.findByText('Riverside Rowing Club'));
+
+  expect(await screen.findByText('Member · Current')).toBeOnTheScreen();
 });
 
 describe('when GET /home fails', () => {

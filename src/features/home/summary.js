@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n';
+import { listParticipants } from '@/lib/agenda/participants';
 import { hasEntryEnded, isEntryOverdue } from '@/lib/queries/agenda';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['HomeResponse']} Home */
@@ -8,7 +9,27 @@ const MAX_EXACT_COUNT = 99;
 
 /** @param {Home} home */
 export function findNextEntry({ entries }, now) {
-  return entries.find((entry) => !hasEntryEnded(entry, now) && !isEntryOverdue(entry, now));
+  return entries.find(
+    (entry) =>
+      listParticipants(entry).length > 0 &&
+      !hasEntryEnded(entry, now) &&
+      !isEntryOverdue(entry, now),
+  );
+}
+
+function needsReply({ type, startsAt, detail }, now) {
+  if (new Date(startsAt) <= now) return false;
+  if (type === 'meeting') return detail.responseStatus === 'pending';
+  return type === 'event' && detail.rsvp === null && detail.permittedActions.includes('attend');
+}
+
+/**
+ * Omits the entries that have been answered, have filled up or have started since the response.
+ *
+ * @param {Home} home
+ */
+export function listReplyEntries({ replyEntries }, now) {
+  return replyEntries.filter((entry) => needsReply(entry, now));
 }
 
 /**
@@ -16,11 +37,11 @@ export function findNextEntry({ entries }, now) {
  *
  * @param {Home} home
  */
-export function formatSummary({ badgeCounts, entries }, now) {
+export function formatSummary(home, now) {
+  const { badgeCounts, entries, omittedReplyCount } = home;
   const counts = [
     ['visits', badgeCounts.visits],
-    ['events', badgeCounts.events],
-    ['meetings', badgeCounts.meetings],
+    ['replies', listReplyEntries(home, now).length + omittedReplyCount],
     ['overdueTasks', entries.filter((entry) => isEntryOverdue(entry, now)).length],
     ['news', badgeCounts.news],
   ];

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildArticle, buildCategory, buildImageUrl } from '../../../dev/fixtures/knowledge';
 import { buildPage } from '../../../dev/fixtures/pages';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { FILE_BASE64 } from '../../../dev/testing/fakeFileStore';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
@@ -78,4 +79,40 @@ it('embeds the images of an earlier visit after an offline restart', async () =>
 
   const { html } = (await screen.findByTestId('HtmlView')).props;
   expect(html).toContain(`<img alt="Weir" src="data:image/jpeg;base64,${FILE_BASE64}">`);
+});
+
+describe('an article that must be confirmed', () => {
+  const PUT_CONFIRMATION = 'PUT /articles/{id}/confirmation';
+  const confirmation = { version: 2, dueOn: null, confirmedAt: null };
+  const article = buildArticle({ confirmation });
+
+  function renderPolicy(confirmationReply) {
+    return renderApp({
+      url: `/knowledge/articles/${article.id}`,
+      replies: { 'GET /articles/{id}': article, [PUT_CONFIRMATION]: confirmationReply },
+    });
+  }
+
+  it('sends the version that was read, and removes the button', async () => {
+    const confirmedAt = new Date().toISOString();
+    const { backend } = renderPolicy({
+      ...article,
+      confirmation: { ...confirmation, confirmedAt },
+    });
+
+    fireEvent.press(await screen.findByText('I’ve read this'));
+    await advanceTime(100);
+
+    expect(backend.listRequests(PUT_CONFIRMATION)[0].body).toEqual({ version: 2 });
+    expect(screen.queryByText('I’ve read this')).toBeNull();
+  });
+
+  it('reloads after article_changed', async () => {
+    const { backend } = renderPolicy(buildErrorReply(409, 'article_changed'));
+
+    fireEvent.press(await screen.findByText('I’ve read this'));
+    await advanceTime(100);
+
+    expect(backend.listRequests('GET /articles/{id}')).toHaveLength(2);
+  });
 });

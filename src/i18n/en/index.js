@@ -1,6 +1,7 @@
 export { default as assets } from './assets.json';
 export { default as auth } from './auth.json';
 export { default as bookings } from './bookings.json';
+export { default as calendarFeed } from './calendarFeed.json';
 export { default as challenges } from './challenges.json';
 export { default as clashes } from './clashes.json';
 export { default as common } from './common.json';

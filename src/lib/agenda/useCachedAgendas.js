@@ -67,11 +67,11 @@ function createAgendaStateStore(queryClients) {
 
 /**
  * Returns the agenda of each organisation that has Tasks. Stale ones are fetched in the background
- * when the screen gets focus.
+ * when the screen gets focus, unless `shouldFetch` is false.
  *
  * @returns {CachedAgenda[]}
  */
-export function useCachedAgendas() {
+export function useCachedAgendas({ shouldFetch = true } = {}) {
   const session = useSession();
   const memberships = useSessionState(useShallow(selectAgendaMemberships));
   const { subscribe, getStates } = useMemo(
@@ -85,10 +85,11 @@ export function useCachedAgendas() {
 
   useFocusEffect(
     useCallback(() => {
+      if (!shouldFetch) return;
       for (const membership of selectAgendaMemberships(session.store.getState())) {
         refreshStaleAgenda(session, membership);
       }
-    }, [session]),
+    }, [session, shouldFetch]),
   );
 
   return useMemo(

@@ -6,13 +6,13 @@ import { useTenant } from '../session/hooks';
 
 /**
  * Returns a function from a period of the active organisation to the plans that overlap it, in all
- * organisations: the member's own plans, or those of `dependant`.
+ * organisations: the member's own plans, or those of `dependant`. `options` are useCachedAgendas's.
  *
  * @returns {(period: import('./clashes').Period, dependant?: {name: string} | null) =>
  *   import('./clashes').Clash[]}
  */
-export function useClashFinder() {
-  const agendas = useCachedAgendas();
+export function useClashFinder(options) {
+  const agendas = useCachedAgendas(options);
   const { timeZone } = useTenant();
   return useMemo(() => {
     const plans = listPlans(agendas);

@@ -64,8 +64,12 @@ export const MODULES = [
     path: '/forms',
     icon: 'edit-3',
     targets: [
-      { type: 'form' },
-      { type: 'submission', getPath: (id) => `/forms/submissions/${id}` },
+      { type: 'form', dependentKeys: [AGENDA_KEY] },
+      {
+        type: 'submission',
+        getPath: (id) => `/forms/submissions/${id}`,
+        dependentKeys: [AGENDA_KEY],
+      },
     ],
   },
   { key: 'challenges', path: '/challenges', icon: 'award', targets: [{ type: 'challenge' }] },
@@ -74,7 +78,13 @@ export const MODULES = [
     key: 'knowledge',
     path: '/knowledge',
     icon: 'book-open',
-    targets: [{ type: 'article', getPath: (id) => `/knowledge/articles/${id}` }],
+    targets: [
+      {
+        type: 'article',
+        getPath: (id) => `/knowledge/articles/${id}`,
+        dependentKeys: [AGENDA_KEY],
+      },
+    ],
   },
   // Metro reserves /assets.
   { key: 'assets', path: '/my-assets', icon: 'package', targets: [{ type: 'asset' }] },

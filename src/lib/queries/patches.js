@@ -20,11 +20,16 @@ export function buildTypePatches(type, updateItem) {
   const updateEntry = (entry) =>
     entry.type === type ? { ...entry, detail: updateItem(entry.detail) } : entry;
   const updateEntries = (data) => ({ ...data, entries: data.entries.map(updateEntry) });
+  const updateHome = (home) => ({
+    ...updateEntries(home),
+    replyEntries: home.replyEntries.map(updateEntry),
+    postEntries: home.postEntries.map(updateEntry),
+  });
   return [
     { queryKey: getDetailsKey(type), updateData: updateItem },
     { queryKey: getListKey(type), updateData: (list) => mapPages(list, updatePage) },
     { queryKey: AGENDA_KEY, updateData: updateEntries },
-    { queryKey: HOME_KEY, updateData: updateEntries },
+    { queryKey: HOME_KEY, updateData: updateHome },
   ];
 }
 

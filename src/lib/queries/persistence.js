@@ -4,7 +4,7 @@ import { getAvailableData } from '../api/getAvailableData';
 
 const STORED_QUERIES_KEY = 'queries';
 // Increment when a query's key or data changes incompatibly; older caches are refetched.
-const CACHE_FORMAT_VERSION = '2';
+const CACHE_FORMAT_VERSION = '3';
 // Android cannot read back an AsyncStorage entry above 2 MB. A character takes at most four
 // bytes once encoded as UTF-8 and then Base64.
 export const MAX_CACHE_LENGTH = 450_000;

@@ -16,6 +16,8 @@ import {
 } from '@/components/ui';
 import { useHasDraftWriteError } from '@/lib/drafts/hooks';
 import { joinDetails } from '@/lib/locale/text';
+import { formatDeadline } from '@/lib/time/deadlines';
+import { useNow } from '@/lib/time/useNow';
 
 import { AnswerList } from './AnswerList';
 import { DecisionCard } from './DecisionCard';
@@ -65,6 +67,7 @@ function OrphanedAnswers({ draft, form }) {
 /** `editor` comes from useDraftEditor. */
 export function FormEditor({ query, form, editor }) {
   const { t } = useTranslation();
+  const now = useNow();
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const fieldViewsRef = useRef({});
@@ -142,7 +145,7 @@ export function FormEditor({ query, form, editor }) {
           <View className="gap-1">
             <Headline
               eyebrow={joinDetails(
-                t('forms.form'),
+                form.dueOn ? formatDeadline(form.dueOn, now) : t('forms.form'),
                 t('forms.questionCount', { count: form.fields.length }),
               )}
               title={form.title}

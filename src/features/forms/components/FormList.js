@@ -2,13 +2,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryList } from '@/components/ui';
+import { joinDetails } from '@/lib/locale/text';
+import { formatDeadline } from '@/lib/time/deadlines';
+import { useNow } from '@/lib/time/useNow';
 
 import { SubmissionPill } from './SubmissionPill';
 
 export function FormList({ query, drafts }) {
   const { t } = useTranslation();
+  const now = useNow();
 
-  function renderForm({ id, title, fields }) {
+  function renderForm({ id, title, dueOn, fields }) {
     const draft = drafts.find(
       ({ form, status, review }) => form.id === id && status === 'editing' && !review,
     );
@@ -17,7 +21,10 @@ export function FormList({ query, drafts }) {
         icon="clipboard"
         iconTone="soft"
         title={title}
-        subtitle={t('forms.questionCount', { count: fields.length })}
+        subtitle={joinDetails(
+          dueOn && formatDeadline(dueOn, now),
+          t('forms.questionCount', { count: fields.length }),
+        )}
         trailing={draft && <SubmissionPill draft={draft} />}
         onPress={() => router.navigate(`/forms/${id}`)}
       />

@@ -1,41 +1,52 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { CountBadge, IconCircle, Section, Text, Touchable } from '@/components/ui';
+import { CountBadge, IconCircle, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { listEnabledModules } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
-import { useIsNarrow } from '@/lib/ui/useIsNarrow';
+
+// The share of the window that the longest label needs at the default text size.
+const MIN_COLUMN_WIDTH = 90;
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 4;
+const LABEL_STYLE = { fontSize: 12 };
+
+function useColumnCount(tileCount) {
+  const { width, fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  return Math.min(Math.max(fittingCount, MIN_COLUMN_COUNT), MAX_COLUMN_COUNT, tileCount);
+}
 
 /** `badgeCounts` maps a module key to the number on its tile. */
 export function ModuleTiles({ badgeCounts = {} }) {
   const { t } = useTranslation();
-  const widthClass = useIsNarrow() ? 'w-1/2' : 'w-1/3';
   const tileModules = listEnabledModules(useTenant()).filter(({ hasTab }) => !hasTab);
+  const columnCount = useColumnCount(tileModules.length);
   if (tileModules.length === 0) return null;
 
   return (
-    <Section title={t('home.modules')}>
-      <View className="-m-1 flex-row flex-wrap">
-        {tileModules.map(({ key, path, icon }) => (
-          <View key={key} className={`p-1 ${widthClass}`}>
-            <Touchable
-              label={joinDetails(t(`modules.${key}`), badgeCounts[key])}
-              onPress={() => router.navigate(path)}
-              className="gap-2.5 rounded-card bg-surface py-3 pl-3"
-            >
-              <View className="flex-row items-start justify-between pr-3">
-                <IconCircle icon={icon} />
+    <View className="flex-row flex-wrap rounded-card bg-surface px-1 py-2">
+      {tileModules.map(({ key, path, icon }) => (
+        <View key={key} style={{ width: `${100 / columnCount}%` }}>
+          <Touchable
+            label={joinDetails(t(`modules.${key}`), badgeCounts[key])}
+            onPress={() => router.navigate(path)}
+            className="items-center gap-1 py-1.5"
+          >
+            <View>
+              <IconCircle icon={icon} />
+              <View className="absolute -right-2 -top-1">
                 <CountBadge count={badgeCounts[key]} />
               </View>
-              <Text variant="caption" weight="bold" numberOfLines={1}>
-                {t(`modules.${key}`)}
-              </Text>
-            </Touchable>
-          </View>
-        ))}
-      </View>
-    </Section>
+            </View>
+            <Text variant="caption" weight="bold" numberOfLines={1} style={LABEL_STYLE}>
+              {t(`modules.${key}`)}
+            </Text>
+          </Touchable>
+        </View>
+      ))}
+    </View>
   );
 }

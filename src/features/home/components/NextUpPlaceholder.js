@@ -11,12 +11,12 @@ import { useTenant } from '@/lib/session/hooks';
 function NextUpSkeleton() {
   return (
     <Skeleton>
-      <View className="gap-3.5 rounded-lead bg-surface p-[18px]">
+      <View className="gap-2.5 rounded-lead bg-surface px-[18px] py-4">
         <View className="flex-row items-center justify-between">
           <SkeletonBlock className="h-6 w-2/5" />
-          <SkeletonBlock className="h-11 w-11" />
+          <SkeletonBlock className="h-[30px] w-[30px]" />
         </View>
-        <SkeletonBlock className="h-6 w-3/4" />
+        <SkeletonBlock className="h-5 w-3/4" />
         <SkeletonBlock className="h-3.5 w-1/2" />
       </View>
     </Skeleton>

@@ -1,21 +1,25 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TenantHeader } from '@/components/TenantHeader';
-import { Headline, Screen, ScrollContent, SkeletonBlock } from '@/components/ui';
+import { Screen, ScrollContent, SkeletonBlock, Text } from '@/components/ui';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { getFirstName } from '@/lib/locale/text';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { useMembership } from '@/lib/session/hooks';
-import { formatLongDay, getDayPeriod } from '@/lib/time/dates';
+import { getDayPeriod } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
 import { useHomeQuery } from '../api';
 import { BellButton } from '../components/BellButton';
+import { LatestPosts } from '../components/LatestPosts';
 import { ModuleTiles } from '../components/ModuleTiles';
 import { NextUpCard } from '../components/NextUpCard';
 import { NextUpPlaceholder } from '../components/NextUpPlaceholder';
+import { ReplyCarousel } from '../components/ReplyCarousel';
 import { SearchBar } from '../components/SearchBar';
-import { findNextEntry, formatSummary } from '../summary';
+import { findNextEntry, formatSummary, listReplyEntries } from '../summary';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -26,11 +30,12 @@ export function HomeScreen() {
   const scrollRef = useTabScrollRef();
   const home = query.data;
   const nextEntry = home && findNextEntry(home, now);
+  const replyEntries = home ? listReplyEntries(home, now) : [];
   const greeting = t(`home.greeting.${getDayPeriod(now.getHours())}`, {
     name: getFirstName(user.displayName),
   });
   const header = (
-    <TenantHeader tenant={tenant}>
+    <TenantHeader tenant={tenant} onSwitch={() => router.navigate('/settings/organisations')}>
       <BellButton home={home} />
     </TenantHeader>
   );
@@ -38,19 +43,28 @@ export function HomeScreen() {
   return (
     <Screen isTab query={query} header={header}>
       <ScrollContent ref={scrollRef} refreshControl={refreshControl}>
-        <Headline
-          eyebrow={formatLongDay(now)}
-          title={greeting}
-          subtitle={home && formatSummary(home, now)}
-        />
-        {query.isPending && <SkeletonBlock className="-mt-2 mb-2 ml-1 h-[27px] w-2/3" />}
+        <View className="px-1">
+          <Text role="heading" variant="title">
+            {greeting}
+          </Text>
+          {home && (
+            <Text variant="title" weight="light">
+              {formatSummary(home, now)}
+            </Text>
+          )}
+          {query.isPending && <SkeletonBlock className="my-1 h-6 w-2/3" />}
+        </View>
         <SearchBar />
         {nextEntry ? (
           <NextUpCard entry={nextEntry} now={now} />
         ) : (
           <NextUpPlaceholder query={query} />
         )}
+        {replyEntries.length > 0 && (
+          <ReplyCarousel entries={replyEntries} omittedCount={home.omittedReplyCount} now={now} />
+        )}
         <ModuleTiles badgeCounts={home?.badgeCounts} />
+        {home && <LatestPosts entries={home.postEntries} now={now} />}
       </ScrollContent>
     </Screen>
   );

@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
+import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { formatPeriod } from '@/lib/time/periods';
 
 import { MeetingStatusPill } from './MeetingStatusPill';
-import { ReplyButtons } from './ReplyButtons';
 import { getMeetingStatus } from '../status';
 
 /** A meeting's card. One that awaits a reply offers Confirm and Decline in place. */
@@ -37,7 +37,7 @@ export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
       {getMeetingStatus(meeting, now) === 'pending' && (
         <View className="px-4 pb-4">
           {/* The key stops a recycled row from showing another meeting's pending reply. */}
-          <ReplyButtons key={id} meeting={meeting} size="small" />
+          <MeetingReplyButtons key={id} meeting={meeting} size="small" />
         </View>
       )}
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { ClashWarning } from '@/components/ClashWarning';
+import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { MessageCard } from '@/components/MessageCard';
 import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
@@ -17,7 +18,6 @@ import { useNow } from '@/lib/time/useNow';
 import { useMeetingQuery } from '../api';
 import { ActionItemsSection } from '../components/ActionItemsSection';
 import { AgendaSection } from '../components/AgendaSection';
-import { ReplyButtons } from '../components/ReplyButtons';
 import { getMeetingStatus, isReplyOpen } from '../status';
 
 function MeetingHeadline({ meeting, now }) {
@@ -45,7 +45,7 @@ function ReplyFooter({ meeting }) {
       <View className="items-center">
         <ClashWarning clashes={findClashes(meeting)} />
       </View>
-      <ReplyButtons meeting={meeting} />
+      <MeetingReplyButtons meeting={meeting} />
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeadPostCard, PostRow } from '@/components/PostCards';
 import { Button, QueryList, Screen, ScreenHeader } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
 import { useNow } from '@/lib/time/useNow';
 
 import { useMarkAllReadMutation, usePostsQuery } from '../api';
 import { NewsSkeleton } from '../components/NewsSkeleton';
-import { LeadPostCard, PostRow } from '../components/PostCards';
 
 function NewsHeader({ unreadCount }) {
   const { t } = useTranslation();

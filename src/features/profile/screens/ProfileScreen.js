@@ -26,6 +26,7 @@ import { SignOutSheet } from '../components/SignOutSheet';
 const SETTINGS_LINKS = [
   { name: 'notifications', icon: 'bell', path: '/settings/notifications' },
   { name: 'reminders', icon: 'clock', path: '/settings/reminders', moduleKey: 'events' },
+  { name: 'calendar', icon: 'calendar', path: '/settings/calendar' },
   { name: 'offlineFiles', icon: 'download', path: '/settings/offline-files', moduleKey: 'files' },
   { name: 'feedback', icon: 'message-square', path: '/feedback' },
 ];

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CoverImage } from '@/components/CoverImage';
-import { Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
+
+import { CoverImage } from './CoverImage';
+import { Text, Touchable } from './ui';
 
 const LEAD_COVER_STYLE = { width: '100%', aspectRatio: 2, borderRadius: 18 };
 const THUMBNAIL_STYLE = { width: 72, height: 72, borderRadius: 16 };

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui';
-
-import { useMeetingReplyMutation } from '../api';
+import { useMeetingReplyMutation } from '@/lib/meetings/mutations';
 
 const REPLIES = [
   { status: 'declined', icon: 'x', tone: 'muted', selectedTone: 'inverse' },
   { status: 'confirmed', icon: 'check', tone: 'primary', selectedTone: 'primary' },
 ];
 
-export function ReplyButtons({ meeting, size }) {
+export function MeetingReplyButtons({ meeting, size, onSaved }) {
   const { t } = useTranslation();
-  const reply = useMeetingReplyMutation(meeting.id);
+  const reply = useMeetingReplyMutation(meeting.id, { onSaved });
 
   function renderButton({ status, icon, tone, selectedTone }) {
     const isSelected = status === meeting.responseStatus;
