@@ -1,5 +1,6 @@
 """Groups and who is in them."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from django.apps import apps
@@ -16,6 +17,7 @@ from foyer.members.services import release_inaccessible_rows
 from foyer.notifications.access_changes import publish_access_change
 from foyer.tenants.models import AudienceModel, Group, Membership
 from foyer.tenants.models.membership import validate_group_ids
+from foyer.tenants.participation import include_guardians, lock_memberships
 from foyer.tenants.services import lock_active_tenant
 
 
@@ -53,6 +55,26 @@ def remove_from_group(memberships: QuerySet[Membership], group_id: UUID) -> int:
     group_members.update(group_ids=Func(F("group_ids"), Value(group_id), function="array_remove"))
     release_inaccessible_rows(membership_ids)
     return len(membership_ids)
+
+
+def write_group_ids(group_ids_by_member: Mapping[UUID, list[UUID]]) -> None:
+    """Only write the column, inside a transaction. `replace_groups` also acts on the change."""
+    lock_memberships(include_guardians(group_ids_by_member))
+    memberships = list(Membership.objects.filter(id__in=group_ids_by_member))
+    for membership in memberships:
+        membership.group_ids = group_ids_by_member[membership.id]
+    # Every row conflicts and is updated. `bulk_update` would compile a CASE branch per row.
+    Membership.objects.bulk_create(
+        memberships, update_conflicts=True, unique_fields=["id"], update_fields=["group_ids"]
+    )
+
+
+@transaction.atomic
+def replace_groups(group_ids_by_member: Mapping[UUID, list[UUID]]) -> None:
+    lock_active_tenant()
+    validate_group_ids(list(set().union(*group_ids_by_member.values())))
+    write_group_ids(group_ids_by_member)
+    release_inaccessible_rows(group_ids_by_member)
 
 
 def is_group_in_use(group: Group) -> bool:

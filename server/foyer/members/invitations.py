@@ -16,7 +16,6 @@ from foyer.core.writes import (
 from foyer.mail.services import enqueue_mail
 from foyer.members.mail import INVITATION_MAIL
 from foyer.members.models import Invitation
-from foyer.members.queries import map_statuses_by_email
 from foyer.tenants.models import IS_INVITED, Membership
 from foyer.tenants.scope import get_active_tenant_id
 from foyer.tenants.services import lock_active_tenant
@@ -55,12 +54,12 @@ def resend_invitations(memberships: QuerySet[Membership]) -> int:
 
 
 @transaction.atomic
-def invite_new_members(invitees: Iterable[Invitee]) -> int:
-    """Invite the addresses that have no membership of any status, and return their count."""
+def create_invited_members(invitees: Iterable[Invitee]) -> list[Membership]:
+    """Add addresses that have no membership of any status. `queue_invitations` e-mails them."""
     lock_active_tenant()
     invitees_by_email = {normalize_email(invitee.email): invitee for invitee in invitees}
     # Sorted, so that two tenants importing the same addresses cannot deadlock.
-    emails = sorted(invitees_by_email.keys() - map_statuses_by_email().keys())
+    emails = sorted(invitees_by_email)
     User.objects.bulk_create(
         [User(email=email) for email in emails], INSERT_BATCH_SIZE, ignore_conflicts=True
     )
@@ -75,8 +74,7 @@ def invite_new_members(invitees: Iterable[Invitee]) -> int:
         )
         for email, user_id in User.objects.filter(email__in=emails).values_list("email", "id")
     ]
-    Membership.objects.bulk_create(memberships)
-    return queue_invitations(membership.id for membership in memberships)
+    return Membership.objects.bulk_create(memberships)
 
 
 def clean_email(email: str) -> str:

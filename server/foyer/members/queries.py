@@ -1,7 +1,7 @@
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Func, OuterRef, QuerySet, UUIDField
 
-from foyer.tenants.models import Group, Membership
+from foyer.tenants.models import IS_INVITED, Group, Membership
 
 
 def list_current_members() -> QuerySet[Membership]:
@@ -21,12 +21,6 @@ def list_current_members() -> QuerySet[Membership]:
     )
 
 
-def map_statuses_by_email() -> dict[str, str]:
-    """Map each address that has a membership to its status, for skipping it in an import."""
-    memberships = Membership.objects.exclude(user=None).order_by("created_at")
-    # The two addresses differ if the account's changed while the membership was not active.
-    return {
-        email: status
-        for status, *emails in memberships.values_list("status", "email", "user__email")
-        for email in emails
-    }
+def list_members_awaiting_invitation() -> QuerySet[Membership]:
+    """Return the members whose invitation an import has deferred."""
+    return Membership.objects.filter(IS_INVITED, invitation=None).exclude(email="")

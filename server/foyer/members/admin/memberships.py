@@ -16,18 +16,20 @@ from unfold.decorators import display
 
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
-from foyer.console.exports import ExportMixin
+from foyer.console.exports import ExportColumns, ExportMixin
 from foyer.console.site import redirect_back
 from foyer.core.writes import Values
 from foyer.members import services
+from foyer.members.admin.family_columns import list_family_columns
 from foyer.members.admin.filters import GroupFilter, StatusFilter
 from foyer.members.admin.removal import list_removal_effects
 from foyer.members.admin_forms import MembershipForm
 from foyer.members.groups import add_to_group, remove_from_group
+from foyer.members.importing.cells import format_group_names
 from foyer.members.importing.views import preview_member_list, upload_member_list
 from foyer.members.invitations import Invitee, invite_member, resend_invitations
 from foyer.members.models import Invitation
-from foyer.members.queries import list_current_members
+from foyer.members.queries import list_current_members, list_members_awaiting_invitation
 from foyer.tenants.models import Group, Membership
 
 GROUP_ACTION_LABELS = {add_to_group: "Add to group", remove_from_group: "Take out of group"}
@@ -59,6 +61,13 @@ def resend_invitation(request: HttpRequest, model_admin: Any, id: UUID) -> HttpR
     return redirect_back(request)
 
 
+@require_POST
+def send_deferred_invitations(request: HttpRequest, model_admin: Any) -> HttpResponse:
+    count = resend_invitations(list_members_awaiting_invitation())
+    messages.success(request, f"Sending {count:,} invitation{pluralize(count)}.")
+    return redirect_back(request)
+
+
 def run_group_action(
     change_groups: Any, group: Group, model_admin: Any, request: HttpRequest, queryset: QuerySet
 ) -> None:
@@ -87,12 +96,13 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     custom_urls = (
         ("import/", "member_import", upload_member_list),
         ("import/<uuid:id>/", "member_import_preview", preview_member_list),
+        ("invite/", "member_invite", send_deferred_invitations),
         ("<uuid:id>/resend/", "member_resend", resend_invitation),
     )
     export_columns = [
         ("Email", lambda row: row.email),
         ("Name", lambda row: row.name),
-        ("Groups", lambda row: ", ".join(row.group_names)),
+        ("Groups", lambda row: format_group_names(row.group_names)),
         ("Role", lambda row: row.get_role_display()),
         ("Status", describe_status),
     ]
@@ -101,6 +111,12 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
         if request.resolver_match and request.resolver_match.url_name == "autocomplete":
             return list_current_members().filter(status=Membership.Status.ACTIVE)
         return list_current_members()
+
+    def get_export_columns(self, request: HttpRequest, queryset: QuerySet) -> ExportColumns:
+        return [*self.export_columns, *list_family_columns(queryset)]
+
+    def count_deferred_invitations(self) -> int:
+        return list_members_awaiting_invitation().count()
 
     def get_actions(self, request: HttpRequest) -> dict[str, Any]:
         actions = super().get_actions(request)
@@ -160,9 +176,11 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     def render_invitation(self, membership: Membership) -> str:
         if membership.status == Membership.Status.ACTIVE:
             return ""
+        invitation = getattr(membership, "invitation", None)
         return format_html(
             '{} <button class="console-link console-row-button" formaction="{}" formnovalidate>'
-            "Resend</button>",
-            describe_invitation(getattr(membership, "invitation", None)),
+            "{}</button>",
+            describe_invitation(invitation),
             reverse("admin:member_resend", args=[membership.id]),
+            "Resend" if invitation else "Send",
         )

@@ -1,28 +1,58 @@
-"""Stores an uploaded member list, compares it with the tenant's members and imports it."""
+"""Stores an uploaded member list, previews it and imports it."""
 
+import hashlib
 from dataclasses import dataclass
 
 from django.core.exceptions import ValidationError
 from django.core.files import File
 from django.db import transaction
 
-from foyer.members.importing.parsing import MemberEntry, Options, RowError, parse_member_list
-from foyer.members.importing.tables import MAX_FILE_BYTES
-from foyer.members.invitations import Invitee, invite_new_members
+from foyer.members.importing.columns import Column, find_column_error, list_columns
+from foyer.members.importing.layout import read_layout
+from foyer.members.importing.parsing import parse_rows
+from foyer.members.importing.planning import ImportPlan, build_plan
+from foyer.members.importing.releases import describe_releases
+from foyer.members.importing.roster import Roster
+from foyer.members.importing.tables import MAX_FILE_BYTES, Options
+from foyer.members.importing.writing import write_plan
 from foyer.members.models import MemberImport
-from foyer.members.queries import map_statuses_by_email
 from foyer.tenants.encryption import decrypt_bytes, encrypt_bytes, get_tenant_cipher
-from foyer.tenants.models import Group, Membership
 from foyer.tenants.services import lock_active_tenant
+
+DEFER_OPTION = "defer_invitations"
+# The digest of the preview that was confirmed. A script has seen none, and omits it.
+DIGEST_OPTION = "preview_digest"
 
 
 @dataclass(frozen=True)
-class ImportPlan:
-    new_entries: list[MemberEntry]
-    existing_count: int
-    errors: list[RowError]
-    new_group_names: list[str]
-    ignored_labels: list[str]
+class ImportPreview:
+    columns: list[Column]
+    # While this is set, `plan` is empty.
+    column_error: str
+    plan: ImportPlan
+    release_lines: list[str]
+
+    def compute_digest(self) -> str:
+        """Return a value that differs whenever the import would write something else."""
+        changes = [
+            (
+                change.membership.id,
+                change.added_group_names,
+                change.removed_groups,
+                change.added_guardians,
+            )
+            for change in self.plan.changes
+        ]
+        writes = (self.plan.new_people, self.plan.new_group_names, changes, self.release_lines)
+        return hashlib.sha256(repr(writes).encode()).hexdigest()
+
+
+class UnconfirmedImportError(Exception):
+    """The administrator has not seen and confirmed `preview`."""
+
+    def __init__(self, preview: ImportPreview) -> None:
+        super().__init__(f"{DIGEST_OPTION} does not match an importable preview.")
+        self.preview = preview
 
 
 def validate_member_list_size(file: File) -> None:
@@ -38,50 +68,26 @@ def store_member_import(file: File) -> MemberImport:
     return MemberImport.objects.create(encrypted_content=encrypted_content)
 
 
-def list_new_group_names(entries: list[MemberEntry]) -> list[str]:
-    """Compare without case, and keep the first spelling of each name."""
-    existing_keys = {name.casefold() for name in Group.objects.values_list("name", flat=True)}
-    names_by_key: dict[str, str] = {}
-    for entry in entries:
-        for name in entry.group_names:
-            names_by_key.setdefault(name.casefold(), name)
-    return [name for key, name in names_by_key.items() if key not in existing_keys]
-
-
-def plan_import(member_import: MemberImport, options: Options) -> ImportPlan:
+def preview_import(member_import: MemberImport, roster: Roster, options: Options) -> ImportPreview:
+    """Raises ImportFileError when the file as a whole is unusable or ambiguous."""
     content = decrypt_bytes(get_tenant_cipher(), bytes(member_import.encrypted_content))
-    member_list = parse_member_list(content, options)
-    statuses = map_statuses_by_email()
-    entries = member_list.entries.values()
-    new_entries = [entry for entry in entries if entry.email not in statuses]
-    removal_errors = [
-        RowError(entry.row_number, f"{entry.email} was removed. Use “Add member” to invite again.")
-        for entry in entries
-        if statuses.get(entry.email) == Membership.Status.REMOVED
-    ]
-    return ImportPlan(
-        new_entries=new_entries,
-        existing_count=len(entries) - len(new_entries) - len(removal_errors),
-        errors=sorted(member_list.errors + removal_errors),
-        new_group_names=list_new_group_names(new_entries),
-        ignored_labels=member_list.ignored_labels,
-    )
+    layout = read_layout(content, options)
+    columns = list_columns(layout, options)
+    if column_error := find_column_error(columns):
+        return ImportPreview(columns, column_error, ImportPlan(), [])
+    plan = build_plan(parse_rows(layout, columns), roster, options)
+    return ImportPreview(columns, "", plan, describe_releases(plan.changes, roster))
 
 
 @transaction.atomic
-def apply_import(member_import: MemberImport, options: Options) -> int:
-    """Invite the new addresses and return their count. Existing members are left unchanged."""
+def apply_import(member_import: MemberImport, options: Options) -> ImportPlan:
+    """Write exactly what was previewed and delete the file, or raise UnconfirmedImportError."""
     lock_active_tenant()
-    plan = plan_import(member_import, options)
-    Group.objects.bulk_create(Group(name=name) for name in plan.new_group_names)
-    group_ids = {group.name.casefold(): group.id for group in Group.objects.all()}
-    invited_count = invite_new_members(
-        Invitee(
-            entry.email,
-            entry.name,
-            group_ids=list({group_ids[name.casefold()] for name in entry.group_names}),
-        )
-        for entry in plan.new_entries
-    )
+    roster = Roster()
+    preview = preview_import(member_import, roster, options)
+    digest = preview.compute_digest()
+    if preview.column_error or options.get(DIGEST_OPTION, digest) != digest:
+        raise UnconfirmedImportError(preview)
+    write_plan(preview.plan, roster, should_invite=not options.get(DEFER_OPTION))
     member_import.delete()
-    return invited_count
+    return preview.plan

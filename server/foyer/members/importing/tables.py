@@ -3,7 +3,7 @@
 import csv
 import re
 import unicodedata
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from io import BytesIO, StringIO
 from itertools import islice
@@ -13,9 +13,12 @@ from zipfile import ZipFile
 from openpyxl import load_workbook
 from openpyxl.utils import get_column_letter
 
+from foyer.console.spreadsheets import FORMULA_PREFIXES
+
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_UNZIPPED_BYTES = 60 * 1024 * 1024
 MAX_ROW_COUNT = 20_000
+MAX_COLUMN_COUNT = 300
 # The header is among this many non-empty rows.
 HEADER_SEARCH_ROW_COUNT = 50
 XLSX_ROW_LIMIT = 1_048_576
@@ -42,6 +45,9 @@ ENCODING_LABELS = {
 }
 UNREADABLE_MESSAGE = "This file can’t be read. Save it as CSV or .xlsx, without a password."
 
+# The administrator's choices, by the name of their form field.
+Options = Mapping[str, str]
+
 
 class ImportFileError(Exception):
     """The whole file is refused. The message is for the administrator."""
@@ -61,6 +67,9 @@ class Row(NamedTuple):
     number: int
     cells: list[str]
 
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
 
 @dataclass(frozen=True)
 class Table:
@@ -72,6 +81,9 @@ class Table:
 
 def clean_cell(value: Any) -> str:
     text = "" if value is None else INVISIBLE_PATTERN.sub("", str(value))
+    # Reverses `escape_csv_value`, so that an export is read as it was stored.
+    if text.startswith("'") and text[1:].startswith(FORMULA_PREFIXES):
+        text = text[1:]
     return unicodedata.normalize("NFC", text).strip()
 
 

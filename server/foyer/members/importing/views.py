@@ -4,22 +4,26 @@ from uuid import UUID
 from django.contrib import messages
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
-from django.template.defaultfilters import pluralize
 from django.template.response import TemplateResponse
 from unfold.admin import ModelAdmin
 
 from foyer.members.admin_forms import MemberListUploadForm
+from foyer.members.importing.presentation import build_preview_context, describe_result
+from foyer.members.importing.roster import Roster
 from foyer.members.importing.services import (
-    ImportPlan,
+    ImportPreview,
+    UnconfirmedImportError,
     apply_import,
-    plan_import,
+    preview_import,
     store_member_import,
 )
-from foyer.members.importing.tables import ImportFileError
+from foyer.members.importing.tables import ImportFileError, Options
 from foyer.members.models import MemberImport
 
-PREVIEW_ENTRY_COUNT = 20
-PREVIEW_ERROR_COUNT = 500
+UNCONFIRMED_MESSAGE = (
+    "Nothing has been imported yet, because your choices or the member list changed after the "
+    "last preview. Check this one and confirm again."
+)
 
 
 def render_step(
@@ -41,33 +45,31 @@ def upload_member_list(request: HttpRequest, model_admin: ModelAdmin) -> HttpRes
     return redirect("admin:member_import_preview", member_import.id)
 
 
-def build_preview_context(plan: ImportPlan) -> dict[str, Any]:
-    # Names with non-ASCII letters are preferred, because they reveal an incorrect encoding.
-    entries = sorted(plan.new_entries, key=lambda entry: entry.name.isascii())
-    return {
-        "plan": plan,
-        "entries": sorted(entries[:PREVIEW_ENTRY_COUNT]),
-        "row_errors": plan.errors[:PREVIEW_ERROR_COUNT],
-    }
+def render_preview(
+    request: HttpRequest, model_admin: ModelAdmin, preview: ImportPreview, options: Options
+) -> TemplateResponse:
+    context = build_preview_context(preview, options)
+    return render_step(request, model_admin, "members/import_preview.html", **context)
 
 
 def preview_member_list(request: HttpRequest, model_admin: ModelAdmin, id: UUID) -> HttpResponse:
-    """GET previews and POST imports. The query string holds the administrator's choices."""
+    """A POST imports, unless it has `refresh`. The query string holds the encoding and sheet."""
     member_import = MemberImport.objects.filter(id=id).first()
     if member_import is None:
         messages.info(request, "That file has already been imported, or has expired.")
         return redirect("admin:tenants_membership_changelist")
-    options = {name: request.GET.get(name, "") for name in request.GET}
+    options = {name: data.get(name, "") for data in (request.GET, request.POST) for name in data}
     try:
-        if request.method != "POST":
-            context = build_preview_context(plan_import(member_import, options))
-            return render_step(request, model_admin, "members/import_preview.html", **context)
-        count = apply_import(member_import, options)
+        if request.method != "POST" or "refresh" in options:
+            preview = preview_import(member_import, Roster(), options)
+            return render_preview(request, model_admin, preview, options)
+        plan = apply_import(member_import, options)
     except ImportFileError as error:
         return render_step(
-            request, model_admin, "members/import_error.html", file_error=error, options=options
+            request, model_admin, "members/import_error.html", file_error=error, options=request.GET
         )
-    messages.success(
-        request, f"Added {count:,} member{pluralize(count)}. Invitations are on their way."
-    )
+    except UnconfirmedImportError as error:
+        messages.warning(request, UNCONFIRMED_MESSAGE)
+        return render_preview(request, model_admin, error.preview, options)
+    messages.success(request, describe_result(plan, options))
     return redirect("admin:tenants_membership_changelist")
