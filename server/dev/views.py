@@ -1,5 +1,6 @@
 import secrets
 
+from django.core.mail import EmailMessage
 from django.core.management import call_command
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,6 +8,11 @@ from rest_framework.response import Response
 from dev.demo.seed import seed_demo
 from dev.mailbox import sent_messages
 from foyer.core.views import PublicView
+
+
+def find_html_part(message: EmailMessage) -> str | None:
+    alternatives = getattr(message, "alternatives", [])
+    return alternatives[0].content if alternatives else None
 
 
 class MailboxView(PublicView):
@@ -17,7 +23,12 @@ class MailboxView(PublicView):
         recipient = request.query_params.get("to")
         return Response(
             [
-                {"to": message.recipients(), "subject": message.subject, "body": message.body}
+                {
+                    "to": message.recipients(),
+                    "subject": message.subject,
+                    "body": message.body,
+                    "html": find_html_part(message),
+                }
                 for message in list(sent_messages)
                 if recipient is None or recipient in message.recipients()
             ]

@@ -19,8 +19,11 @@ PUBLIC_ROUTES = {
     "health/ready",
     "images/<str:token>",
     "invite",
+    "open",
     "privacy",
+    "reply/<str:token>",
     "tenants/<uuid:id>/logo",
+    "unsubscribe/<str:token>",
 }
 # First path segments of routes that need a token and no membership.
 ACCOUNT_SEGMENTS = {"me"}

@@ -1,3 +1,4 @@
+from datetime import time
 from typing import Any, ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -31,6 +32,10 @@ class User(UuidModel, AbstractBaseUser):
     default_reminder_offset_min = models.PositiveSmallIntegerField(
         null=True, blank=True, default=60
     )
+    # In each device's own zone. The times are kept while quiet hours are off.
+    has_quiet_hours = models.BooleanField(default=False)
+    quiet_hours_start = models.TimeField(default=time(22))
+    quiet_hours_end = models.TimeField(default=time(7))
 
     USERNAME_FIELD = "email"
 

@@ -13,3 +13,9 @@ def abbreviate_name(display_name: str) -> str:
     untitled_words = TITLES_PATTERN.sub("", display_name).split()
     words = untitled_words if len(untitled_words) > 1 else display_name.split()
     return f"{words[0]} {words[-1][0]}." if len(words) > 1 else display_name
+
+
+def get_first_name(display_name: str) -> str:
+    """Return "Priya" for "Dr Priya Nair". "Dr Nair" has no first name, and stays whole."""
+    untitled_words = TITLES_PATTERN.sub("", display_name).split()
+    return untitled_words[0] if len(untitled_words) > 1 else display_name

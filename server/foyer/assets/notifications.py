@@ -69,7 +69,7 @@ ASSET_DUE_CHANGED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=AssetParameters,
     render=render_due_changed,
-    is_urgent=True,
+    has_email_fallback=True,
 )
 ASSET_UNASSIGNED = NotificationKind(
     name="asset_unassigned",

@@ -1,7 +1,7 @@
 import logging
 import re
 
-SIGNED_URL_PATTERN = re.compile(r"/(images|calendars)/\S+")
+SIGNED_URL_PATTERN = re.compile(r"/(images|calendars|reply|unsubscribe)/\S+")
 
 
 class SignedUrlFilter(logging.Filter):

@@ -10,7 +10,7 @@ from django.utils.text import Truncator
 
 from foyer.core.locales import ClientLocale
 from foyer.delivery.domains import KINDS
-from foyer.delivery.rendering import load_concerned_names, render_message
+from foyer.delivery.rendering import append_concerned_names, load_concerned_names, render_message
 from foyer.delivery.targets import TargetValues, load_target_by_member
 from foyer.notifications.frames import NotificationPayload
 from foyer.notifications.kinds import Message, NotificationKind
@@ -43,18 +43,22 @@ class Batch:
     message_cache: dict[tuple[ClientLocale, tuple[str, ...]], Message] = field(default_factory=dict)
 
     def render_message(self, recipient: Recipient, formatter: Formatter) -> Message:
+        message = render_message(self.notification, self.target_values, formatter)
         names = recipient.concerned_names
-        return render_message(self.notification, self.target_values, names, formatter)
+        return append_concerned_names(message, self.notification, names, formatter)
 
     def render_short_message(self, recipient: Recipient, client_locale: ClientLocale) -> Message:
-        cache_key = (client_locale, recipient.concerned_names)
+        """Shorten the text before the names are appended, so that they are never cut off."""
+        names = recipient.concerned_names
+        cache_key = (client_locale, names)
         if cache_key not in self.message_cache:
             with activate_locale(client_locale, self.tenant) as formatter:
-                message = self.render_message(recipient, formatter)
-            self.message_cache[cache_key] = Message(
-                Truncator(message.title).chars(MAX_TITLE_LENGTH),
-                Truncator(message.body).chars(MAX_BODY_LENGTH),
-            )
+                title, body = render_message(self.notification, self.target_values, formatter)
+                message = Message(
+                    Truncator(title).chars(MAX_TITLE_LENGTH), Truncator(body).chars(MAX_BODY_LENGTH)
+                )
+                message = append_concerned_names(message, self.notification, names, formatter)
+            self.message_cache[cache_key] = message
         return self.message_cache[cache_key]
 
     def build_payload(
@@ -75,6 +79,7 @@ class Batch:
 
 def list_unread_recipients(kind_name: str, record_ids: Collection[UUID]) -> list[Recipient]:
     """Return the active members who have neither read their record nor muted `kind_name`."""
+    mutes = MutedKind.objects.filter(kind=kind_name, is_email_only=False)
     rows = list(
         NotificationRecord.objects.filter(
             id__in=record_ids,
@@ -82,7 +87,7 @@ def list_unread_recipients(kind_name: str, record_ids: Collection[UUID]) -> list
             membership__status=Membership.Status.ACTIVE,
             membership__user__isnull=False,
         )
-        .exclude(membership_id__in=MutedKind.objects.filter(kind=kind_name).values("membership_id"))
+        .exclude(membership_id__in=mutes.values("membership_id"))
         .values_list("id", "membership_id", "membership__user_id", "concerned_membership_ids")
     )
     name_lists = load_concerned_names([concerned_ids for *_, concerned_ids in rows])

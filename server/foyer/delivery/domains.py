@@ -42,7 +42,8 @@ class Domain(NamedTuple):
     # The domain's notifications.py, which defines its kinds.
     notifications: ModuleType
     list_visible_rows: Callable[[Membership, datetime], QuerySet[Any]]
-    # The parameters that follow a correction of the target, each with the column that holds it.
+    # The parameters that follow a correction of the target, and the values that invitations.py
+    # reads, each with the column that holds it.
     target_fields: Mapping[str, str | Expression]
     # Visibility of a personal target depends on the member; of any other, only on their groups.
     is_personal: bool = False
@@ -56,6 +57,8 @@ PLAN_FIELDS: dict[str, str | Expression] = {
     "starts_at": "starts_at",
     "ends_at": "ends_at",
     "site_name": Coalesce("site__name", Value("")),
+    "cancelled_at": "cancelled_at",
+    "audience_group_ids": "audience_group_ids",
 }
 EVENT_FIELDS: dict[str, str | Expression] = {
     **PLAN_FIELDS,
@@ -63,6 +66,8 @@ EVENT_FIELDS: dict[str, str | Expression] = {
     "is_all_day": "is_all_day",
     "time_zone": "tenant__time_zone",
     "reply_by": "reply_by",
+    "capacity": "capacity",
+    "accepted_count": "accepted_count",
 }
 
 # By target type, in the order of the app's notification settings.
@@ -132,3 +137,7 @@ def get_expiry_time(notification: Notification) -> datetime:
 def is_cancellation(notification: Notification) -> bool:
     # A row with `stored_message` may have no kind.
     return notification.kind in KINDS and KINDS[notification.kind].is_cancellation
+
+
+def is_answerable(notification: Notification) -> bool:
+    return notification.kind in KINDS and KINDS[notification.kind].is_answerable

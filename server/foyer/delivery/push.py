@@ -7,7 +7,8 @@ from django.utils import timezone
 from foyer.core.job_queue import enqueue_job_on_commit
 from foyer.delivery.batches import Batch
 from foyer.delivery.domains import get_expiry_time
-from foyer.delivery.mail import enqueue_fallback_emails
+from foyer.delivery.email.messages import enqueue_fallback_emails
+from foyer.delivery.quiet_hours import is_in_quiet_hours
 from foyer.delivery.relay import PushResult, Relay
 from foyer.notifications.frames import NotificationPayload, SyncRequestPayload
 from foyer.notifications.kinds import join_details
@@ -111,10 +112,15 @@ def request_android_sync(relay: Relay, tokens: list[PushToken]) -> None:
 def send_pushes(relay: Relay, delivery: PendingDelivery, batch: Batch) -> list[UUID]:
     """Return the record ids to retry, and add the accepted tokens to `delivery`."""
     record_ids_by_user = {recipient.user_id: recipient.record_id for recipient in batch.recipients}
-    tokens = list(
-        PushToken.objects.filter(user_id__in=record_ids_by_user).select_related("device_session")
-    )
+    tokens = PushToken.objects.filter(user_id__in=record_ids_by_user)
+    tokens = tokens.select_related("device_session", "user")
     accepted_ids = delivery.accepted_token_ids
+    if not batch.notification.is_urgent:
+        # A skipped device counts as reached, so it gets no retry and its owner no e-mail.
+        now = timezone.now()
+        accepted_ids += [
+            token.id for token in tokens if is_in_quiet_hours(token, batch.tenant, now)
+        ]
     pending_tokens = [token for token in tokens if token.id not in accepted_ids]
 
     results = relay.send_contents(build_contents(batch, pending_tokens))

@@ -6,8 +6,10 @@ from typing import NamedTuple
 from uuid import UUID
 
 import msgspec
+from django.utils.text import Truncator
 from django.utils.translation import gettext as _
 
+from foyer.accounts.names import get_first_name
 from foyer.core.locales import ClientLocale
 from foyer.delivery.domains import KINDS, is_cancellation
 from foyer.delivery.targets import TargetValues, load_record_targets
@@ -16,19 +18,23 @@ from foyer.notifications.models import Notification, NotificationRecord
 from foyer.tenants.formatting import Formatter, activate_locale
 from foyer.tenants.models import Membership
 
+MAX_NAMES_LENGTH = 60
+
 
 class BellEntry(NamedTuple):
     record: NotificationRecord
     message: Message
-    is_withdrawn: bool = False
+    # None when the target is withdrawn.
+    target_values: TargetValues | None
 
 
 def load_concerned_names(id_lists: Sequence[Iterable[UUID]]) -> list[tuple[str, ...]]:
-    """Return the current names for each list of membership ids, in at most one query."""
+    """Return the current first names for each list of membership ids, in at most one query."""
     all_ids = {membership_id for ids in id_lists for membership_id in ids}
     if not all_ids:
         return [()] * len(id_lists)
-    names = dict(Membership.objects.filter(id__in=all_ids).values_list("id", "name"))
+    rows = Membership.objects.filter(id__in=all_ids).values_list("id", "name")
+    names = {membership_id: get_first_name(name) for membership_id, name in rows}
     return [tuple(filter(None, map(names.get, ids))) for ids in id_lists]
 
 
@@ -38,10 +44,7 @@ def is_corrected(notification: Notification, target_values: TargetValues) -> boo
 
 
 def render_message(
-    notification: Notification,
-    target_values: TargetValues,
-    concerned_names: Sequence[str],
-    formatter: Formatter,
+    notification: Notification, target_values: TargetValues, formatter: Formatter
 ) -> Message:
     """Call inside the `activate_locale` block that yielded `formatter`."""
     kind = KINDS.get(notification.kind)
@@ -50,11 +53,17 @@ def render_message(
     ):
         return Message(**notification.stored_message)
     parameters = msgspec.convert(notification.parameters | target_values, kind.parameters_type)
-    message = kind.render(parameters, formatter)
+    return kind.render(parameters, formatter)
+
+
+def append_concerned_names(
+    message: Message, notification: Notification, names: Sequence[str], formatter: Formatter
+) -> Message:
     # Published content is the same whichever family member it was shared with.
-    if not concerned_names or kind.group is PreferenceGroup.CONTENT:
+    if not names or KINDS[notification.kind].group is PreferenceGroup.CONTENT:
         return message
-    names_text = _("For %(names)s") % {"names": formatter.format_list(concerned_names)}
+    name_list = Truncator(formatter.format_list(names)).chars(MAX_NAMES_LENGTH)
+    names_text = _("For %(names)s") % {"names": name_list}
     return Message(message.title, join_details(message.body, names_text))
 
 
@@ -75,6 +84,7 @@ def render_records(
             if values is None:
                 message = Message(_("No longer available."), "")
             else:
-                message = render_message(notification, values, concerned_names, formatter)
-            entries.append(BellEntry(record, message, is_withdrawn=values is None))
+                message = render_message(notification, values, formatter)
+                message = append_concerned_names(message, notification, concerned_names, formatter)
+            entries.append(BellEntry(record, message, values))
     return entries

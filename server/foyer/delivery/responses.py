@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
+from foyer.delivery.invitations import BellInvitationResponse
 from foyer.delivery.rendering import BellEntry
 from foyer.notifications.kinds import PreferenceGroup
 
@@ -24,6 +25,7 @@ class NotificationResponse(ApiStruct):
     sent_at: datetime
     concerned_membership_ids: list[UUID] = []
     is_withdrawn: bool = False
+    invitation: BellInvitationResponse | None = None
 
 
 class NotificationPage(Page):
@@ -32,18 +34,32 @@ class NotificationPage(Page):
 
 
 class NotificationPreferenceResponse(ApiStruct):
+    """`isEmailEnabled` is false after the member unsubscribed from the kind's e-mail."""
+
     kind: str
     group: PreferenceGroup
     is_time_critical: bool
     is_enabled: bool
+    is_email_enabled: bool
+
+
+class QuietHoursResponse(ApiStruct):
+    """They apply to all of the account's organisations. The times are local, as "22:00"."""
+
+    is_enabled: bool
+    start_time: str
+    end_time: str
 
 
 class NotificationPreferencePage(Page):
     results: list[NotificationPreferenceResponse]
+    quiet_hours: QuietHoursResponse
 
 
-def build_notification_response(entry: BellEntry) -> NotificationResponse:
-    record, message, is_withdrawn = entry
+def build_notification_response(
+    entry: BellEntry, invitation: BellInvitationResponse | None
+) -> NotificationResponse:
+    record, message, target_values = entry
     notification = record.notification
     return NotificationResponse(
         id=record.id,
@@ -56,5 +72,6 @@ def build_notification_response(entry: BellEntry) -> NotificationResponse:
         read=record.read,
         sent_at=notification.sent_at,
         concerned_membership_ids=record.concerned_membership_ids,
-        is_withdrawn=is_withdrawn,
+        is_withdrawn=target_values is None,
+        invitation=invitation,
     )

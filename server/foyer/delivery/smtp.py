@@ -8,8 +8,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from foyer.delivery.email.messages import NOTIFICATION_MAIL
 from foyer.delivery.locks import SendLock, try_lock
-from foyer.delivery.mail import NOTIFICATION_MAIL
 from foyer.delivery.retries import schedule_retry
 from foyer.feedback.mail import FEEDBACK_MAIL
 from foyer.forms.mail import SUBMISSION_MAIL

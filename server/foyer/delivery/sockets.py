@@ -7,7 +7,7 @@ from django.conf import settings
 from foyer.accounts.models import DeviceSession
 from foyer.core.locales import ClientLocale
 from foyer.delivery.batches import Batch
-from foyer.delivery.mail import enqueue_fallback_emails
+from foyer.delivery.email.messages import enqueue_fallback_emails
 from foyer.delivery.push import enqueue_pushes
 from foyer.notifications.frames import NotificationFrame
 from foyer.notifications.live import get_shard_group

@@ -126,6 +126,7 @@ EVENT_PUBLISHED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=EventParameters,
     render=render_published,
+    is_answerable=True,
 )
 EVENT_REPLY_DUE = NotificationKind(
     name="event_reply_due",
@@ -133,6 +134,8 @@ EVENT_REPLY_DUE = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=EventParameters,
     render=render_reply_due,
+    has_email_fallback=True,
+    is_answerable=True,
     expiry=timedelta(days=1),
 )
 EVENT_PROMOTED = NotificationKind(

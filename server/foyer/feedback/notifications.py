@@ -21,6 +21,6 @@ FEEDBACK_ANSWERED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=Parameters,
     render=render_answered,
-    is_urgent=True,
+    has_email_fallback=True,
     recipient_rule=RecipientRule.MEMBER,
 )

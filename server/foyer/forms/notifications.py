@@ -69,7 +69,7 @@ SUBMISSION_DECIDED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=SubmissionParameters,
     render=render_decided,
-    is_urgent=True,
+    has_email_fallback=True,
     recipient_rule=RecipientRule.MEMBER,
 )
 SUBMISSION_DELETED = NotificationKind(
@@ -78,7 +78,7 @@ SUBMISSION_DELETED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=FormParameters,
     render=render_deleted,
-    is_urgent=True,
+    has_email_fallback=True,
     recipient_rule=RecipientRule.MEMBER,
     is_cancellation=True,
 )

@@ -90,6 +90,7 @@ MEETING_PUBLISHED = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=MeetingParameters,
     render=render_published,
+    is_answerable=True,
 )
 MEETING_MOVED = NotificationKind(
     name="meeting_moved",

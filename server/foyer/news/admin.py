@@ -20,7 +20,15 @@ from foyer.tenants.modules import Module
 class PostAdmin(RichTextAdmin):
     module = Module.NEWS
     form = PostForm
-    fields = ["title", "body_html", "cover", "published_at", "audience_group_ids", "notify_members"]
+    fields = [
+        "title",
+        "body_html",
+        "cover",
+        "published_at",
+        "audience_group_ids",
+        "notify_members",
+        "is_urgent",
+    ]
     list_display = ["title", "published_at", "get_status"]
     ordering = ["-published_at", "-id"]
     row_date_attribute = "published_at"

@@ -14,6 +14,7 @@ class Post(RichTextModel):
     cover_image = models.ForeignKey(
         StoredImage, models.SET_NULL, null=True, blank=True, editable=False, related_name="+"
     )
+    is_urgent = models.BooleanField("urgent", default=False)
     # True from saving with a future date until the periodic job has announced the post.
     is_scheduled = models.BooleanField(default=False, editable=False)
     is_notification_pending = models.BooleanField(default=False, editable=False)

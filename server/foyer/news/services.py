@@ -46,8 +46,9 @@ def publish_post(post: Post) -> None:
 def create_post(
     values: Values, *, cover: NormalizedImage | None = None, should_notify: bool = False
 ) -> Post:
-    post = Post(is_notification_pending=should_notify)
+    post = Post()
     apply_values(post, values)
+    post.is_notification_pending = should_notify or post.is_urgent
     if cover:
         post.cover_image = store_image(cover)
     publish_post(post)
@@ -65,12 +66,15 @@ def update_post(
 ) -> None:
     """With `should_notify=None`, a scheduled post keeps its pending notification."""
     post = lock_row(Post.objects.all(), post_id)
+    was_urgent = post.is_urgent
     apply_values(post, changes)
     if cover:
         post.cover_image = store_image(cover)
     elif should_remove_cover:
         post.cover_image = None
-    if should_notify is not None:
+    if post.is_urgent and (post.is_scheduled or not was_urgent):
+        post.is_notification_pending = True
+    elif should_notify is not None:
         post.is_notification_pending = should_notify
     publish_post(post)
     publish_withdrawal(post_id)

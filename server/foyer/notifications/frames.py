@@ -24,6 +24,13 @@ class SyncRequestPayload(ApiStruct):
     is_sync_request: bool
 
 
+class DeliveryTestPayload(ApiStruct):
+    """The `data.body` of the push of `POST /notifications/test`. It has no bell entry."""
+
+    membership_id: UUID
+    is_test: bool
+
+
 class AuthenticationFrame(ApiStruct):
     """The only frame that the app sends."""
 

@@ -48,8 +48,12 @@ class NotificationKind(Generic[ParametersT]):
     parameters_type: type[ParametersT]
     # Runs with the reader's language active, and runs no query.
     render: Callable[[ParametersT, Formatter], Message]
-    # An urgent notification is sent first, and by e-mail to a member whom no push reaches.
+    # An urgent notification is sent first, also in quiet hours, and has an e-mail fallback.
     is_urgent: bool = False
+    # It goes by e-mail to a member whom no push reaches, although it is not urgent.
+    has_email_fallback: bool = False
+    # The bell offers the replies to its event or meeting.
+    is_answerable: bool = False
     # How long a failed push or e-mail is retried.
     expiry: timedelta = timedelta(days=3)
     recipient_rule: RecipientRule = RecipientRule.BOTH

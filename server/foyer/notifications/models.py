@@ -22,7 +22,9 @@ class Notification(TenantModel):
     parameters = EncryptedJsonField(null=True, default=None)
     # The `title` and `body` of a row that was stored as text. Shown until the target is corrected.
     stored_message = EncryptedJsonField(null=True, default=None)
+    # Copied from the kind, so that a sender can override them with `dataclasses.replace`.
     is_urgent = models.BooleanField(default=False)
+    has_email_fallback = models.BooleanField(default=False)
     sent_at = models.DateTimeField(default=timezone.now)
 
 
@@ -65,7 +67,7 @@ class PendingDelivery(TenantModel):
     notification = models.ForeignKey(Notification, models.CASCADE, related_name="+")
     route = models.CharField(max_length=10, choices=Route.choices, default=Route.SOCKET)
     record_ids = ArrayField(models.UUIDField())
-    # A retry skips the PushTokens that the relay has accepted.
+    # A retry skips the PushTokens that the relay has accepted, or that were in quiet hours.
     accepted_token_ids = ArrayField(models.UUIDField(), default=list)
     failure_count = models.PositiveIntegerField(default=0)
     due_at = models.DateTimeField(default=timezone.now)
@@ -78,10 +80,14 @@ class MutedKind(TenantModel):
         Membership, models.CASCADE, related_name="muted_kinds", db_index=False
     )
     kind = models.CharField(max_length=KIND_MAX_LENGTH)
+    # The member unsubscribed from the kind's e-mail. Its banners and pushes continue.
+    is_email_only = models.BooleanField(default=False)
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["membership", "kind"], name="muted_kind_unique")
+            models.UniqueConstraint(
+                fields=["membership", "kind", "is_email_only"], name="muted_kind_unique"
+            )
         ]
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from django.db.models import Count, QuerySet, Window
 
-from foyer.notifications.models import NotificationRecord
+from foyer.notifications.models import MutedKind, NotificationRecord
 from foyer.notifications.responses import UnreadEntryResponse
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import MODULE_BY_TARGET_TYPE
@@ -68,3 +68,8 @@ def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:
             for membership_id, unread_count in unread_counts:
                 totals[user_id_by_membership[membership_id]] += unread_count
     return totals
+
+
+def is_unsubscribed(membership_id: UUID, kind: str) -> bool:
+    mutes = MutedKind.objects.filter(membership_id=membership_id, kind=kind)
+    return mutes.filter(is_email_only=True).exists()

@@ -1,5 +1,5 @@
-from collections.abc import Mapping
-from datetime import datetime
+from collections.abc import Collection, Mapping
+from datetime import datetime, time
 from itertools import chain
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from django.db.models import F, Func, Q, QuerySet, Value
 from django.http import Http404
 from rest_framework.exceptions import AuthenticationFailed
 
-from foyer.accounts.models import DeviceSession
+from foyer.accounts.models import DeviceSession, User
 from foyer.core.job_queue import enqueue_job_on_commit
 from foyer.notifications.fan_out import insert_records
 from foyer.notifications.kinds import NotificationKind, ParametersT
@@ -41,6 +41,7 @@ def build_notification(
         target_id=target_id,
         parameters=msgspec.to_builtins(parameters),
         is_urgent=kind.is_urgent,
+        has_email_fallback=kind.has_email_fallback,
     )
 
 
@@ -157,11 +158,21 @@ def mark_target_notifications_read(
     mark_records_read(membership, records)
 
 
-def set_preference(membership: Membership, kind: str, is_enabled: bool) -> None:
+def set_preferences(
+    membership: Membership, kinds: Collection[str], is_enabled: bool, *, is_email_only: bool = False
+) -> None:
+    values = {"membership": membership, "is_email_only": is_email_only}
     if is_enabled:
-        MutedKind.objects.filter(membership=membership, kind=kind).delete()
+        MutedKind.objects.filter(kind__in=kinds, **values).delete()
     else:
-        MutedKind.objects.get_or_create(membership=membership, kind=kind)
+        rows = [MutedKind(kind=kind, **values) for kind in kinds]
+        MutedKind.objects.bulk_create(rows, ignore_conflicts=True)
+
+
+def set_quiet_hours(user: User, is_enabled: bool, start_time: time, end_time: time) -> None:
+    User.objects.filter(id=user.id).update(
+        has_quiet_hours=is_enabled, quiet_hours_start=start_time, quiet_hours_end=end_time
+    )
 
 
 @transaction.atomic

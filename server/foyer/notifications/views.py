@@ -49,3 +49,16 @@ class PushTokenView(AccountView):
     def delete(self, request: Request) -> Response:
         services.delete_push_token(self.device_session)
         return Response(status=204)
+
+
+class QuietHoursView(AccountView):
+    @extend_schema(
+        operation_id="setQuietHours",
+        request=serializers.QuietHoursSerializer,
+        responses={204: None},
+    )
+    def put(self, request: Request) -> Response:
+        """In these hours of a device's own zone, only urgent notifications are pushed to it."""
+        body = validate_body(request, serializers.QuietHoursSerializer)
+        services.set_quiet_hours(self.user, **body)
+        return Response(status=204)

@@ -96,6 +96,11 @@ def build_export_archive(user: User) -> ZipStream:
         "email": user.email,
         "name": user.display_name,
         "default_reminder_offset_min": user.default_reminder_offset_min,
+        "quiet_hours": {
+            "is_enabled": user.has_quiet_hours,
+            "start": user.quiet_hours_start,
+            "end": user.quiet_hours_end,
+        },
         "devices": list(
             user.device_sessions.values("created_at", "refreshed_at", "language_tag", "time_zone")
         ),

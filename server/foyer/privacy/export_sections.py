@@ -81,5 +81,5 @@ EXPORT_SECTIONS = {
         ChallengeEntry, ("challenge__title", "day", "value", "source")
     ),
     "reminders": ExportSection(Reminder, ("target_type", "target_id", "offset_min")),
-    "muted_notifications": ExportSection(MutedKind, ("kind",)),
+    "muted_notifications": ExportSection(MutedKind, ("kind", "is_email_only")),
 }

@@ -110,3 +110,7 @@ def sign_image_sources(sanitized_html: str) -> str:
     return IMAGE_SOURCE_PATTERN.sub(
         lambda match: f'src="{build_signed_image_url(UUID(match[1]))}"', sanitized_html
     )
+
+
+def remove_images(sanitized_html: str) -> str:
+    return nh3.clean(sanitized_html, tags=(BLOCK_TAGS | INLINE_TAGS) - {"img"})

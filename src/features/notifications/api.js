@@ -11,15 +11,25 @@ import { useServices } from '@/services/ServicesContext';
 /** @typedef {import('@/lib/api/schema').components['schemas']['NotificationResponse']} Notification */
 
 const LIST_KEY = getListKey(BELL_UPDATE_TYPE);
+const UNREAD_LIST_KEY = getListKey(BELL_UPDATE_TYPE, 'unread');
 const PREFERENCES_KEY = ['notificationPreferences'];
 
-export function useNotificationsQuery() {
+function holdsAllUnread(list) {
+  if (!list) return false;
+  const { results, unreadCount } = mergePages(list);
+  return results.filter(({ read }) => !read).length >= unreadCount;
+}
+
+/** With `isUnreadOnly` the results can still include read entries, which the caller omits. */
+export function useNotificationsQuery(isUnreadOnly) {
   const { api, membershipId } = useMembership();
   const session = useSession();
   const queryClient = useQueryClient();
+  // The whole list usually holds every unread entry, so the filter needs no request or network.
+  const unread = isUnreadOnly && !holdsAllUnread(queryClient.getQueryData(LIST_KEY));
 
   async function fetchPage(cursor) {
-    const page = await api.get('/notifications', { params: { query: { cursor } } });
+    const page = await api.get('/notifications', { params: { query: { cursor, unread } } });
     const membership = session.listMemberships().find(({ id }) => id === membershipId);
     // A different count means that a live update was missed, so Home and the badge are stale.
     if (page.unreadCount !== membership?.unreadCount) {
@@ -29,7 +39,7 @@ export function useNotificationsQuery() {
     return page;
   }
 
-  return usePagedQuery(LIST_KEY, fetchPage);
+  return usePagedQuery(unread ? UNREAD_LIST_KEY : LIST_KEY, fetchPage);
 }
 
 /** Marks record `id` as read, or every record when `id` is undefined. */
@@ -45,6 +55,20 @@ function markListRead(list, id) {
 
 export function buildReadPatch(id) {
   return { queryKey: LIST_KEY, updateData: (list) => markListRead(list, id) };
+}
+
+/** Sets the status of `membershipId` in every entry that invites them to `targetId`. */
+export function buildReplyPatch(targetId, membershipId, status) {
+  function updateEntry(entry) {
+    if (entry.targetId !== targetId || !entry.invitation) return entry;
+    const replies = entry.invitation.replies.map((reply) =>
+      reply.membershipId === membershipId ? { ...reply, status } : reply,
+    );
+    return { ...entry, invitation: { ...entry.invitation, replies } };
+  }
+
+  const updatePage = (page) => ({ ...page, results: page.results.map(updateEntry) });
+  return { queryKey: LIST_KEY, updateData: (list) => mapPages(list, updatePage) };
 }
 
 /** `mutate` takes `{id}` for one record, or `{sentUntil}` for all records up to that time. */
@@ -80,25 +104,45 @@ export function usePreferencesQuery() {
   });
 }
 
-function applyPreference(page, { kind, isEnabled }) {
-  const results = page.results.map((item) => (item.kind === kind ? { ...item, isEnabled } : item));
-  return { ...page, results };
-}
-
-/** `mutate` takes `{kind, isEnabled}`. */
-export function usePreferenceMutation() {
+/** `updatePage(page, body)` returns the preferences as they are after `PUT apiPath`. */
+function useSettingMutation(apiPath, updatePage) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useApiMutation({
     // The scope sends quick toggles in order.
     scope: { id: 'notificationPreferences' },
-    mutationFn: (body) => api.put('/notifications/preferences', { body }),
+    mutationFn: (body) => api.put(apiPath, { body }),
     listPatches: (body) => [
-      { queryKey: PREFERENCES_KEY, updateData: (page) => applyPreference(page, body) },
+      { queryKey: PREFERENCES_KEY, updateData: (page) => updatePage(page, body) },
     ],
     // A request that times out may still have been applied.
     onError() {
       queryClient.invalidateQueries({ queryKey: PREFERENCES_KEY });
     },
   });
+}
+
+function updatePreferences(page, isMatch, changes) {
+  const results = page.results.map((item) => (isMatch(item) ? { ...item, ...changes } : item));
+  return { ...page, results };
+}
+
+/** `mutate` takes `{kind, isEnabled}`, and `isEmailOnly` to change only the kind's e-mail. */
+export function usePreferenceMutation() {
+  return useSettingMutation('/notifications/preferences', (page, body) => {
+    const changes = { [body.isEmailOnly ? 'isEmailEnabled' : 'isEnabled']: body.isEnabled };
+    return updatePreferences(page, ({ kind }) => kind === body.kind, changes);
+  });
+}
+
+/** `mutate` takes `{group, isEnabled}`. */
+export function useGroupPreferenceMutation() {
+  return useSettingMutation('/notifications/preferences/group', (page, { group, isEnabled }) =>
+    updatePreferences(page, (item) => item.group === group, { isEnabled }),
+  );
+}
+
+/** `mutate` takes `{isEnabled, startTime, endTime}`. */
+export function useQuietHoursMutation() {
+  return useSettingMutation('/me/quiet-hours', (page, quietHours) => ({ ...page, quietHours }));
 }

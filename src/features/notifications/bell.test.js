@@ -38,7 +38,7 @@ it('groups entries under Today and Earlier', async () => {
 it('labels only unread entries as unread', async () => {
   await renderBell([notification, buildNotification({ read: true })]);
 
-  expect(screen.getAllByLabelText(/^Unread/)).toHaveLength(1);
+  expect(screen.getAllByLabelText(/^Unread ·/)).toHaveLength(1);
 });
 
 it('marks a tapped entry read', async () => {
@@ -128,6 +128,33 @@ it('refreshes the badge when the list reports a different unreadCount', async ()
   expect(services.pushGateway.state.badgeCount).toBe(2);
 });
 
+describe('the Unread filter', () => {
+  const readNotification = buildNotification({ title: 'Older', read: true });
+
+  function selectUnread() {
+    return runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name: 'Unread' })));
+  }
+
+  it('omits read entries with no request when every unread one is loaded', async () => {
+    const { backend } = await renderBell([notification, readNotification]);
+
+    await selectUnread();
+
+    expect(screen.queryByText('Older')).toBeNull();
+    expect(backend.listRequests('GET /notifications')).toHaveLength(1);
+  });
+
+  it('fetches unread entries that are not on the loaded pages', async () => {
+    const firstPage = buildNotificationPage([readNotification], { unreadCount: 1 });
+    const { backend } = await renderBell([notification], { 'GET /notifications': firstPage });
+    backend.setReply('GET /notifications', buildNotificationPage([notification]));
+
+    await selectUnread();
+
+    expect(screen.getByText(notification.title)).toBeOnTheScreen();
+  });
+});
+
 describe('Mark all read', () => {
   it('shows every entry as read before the server answers', async () => {
     await renderBell([notification], { [READ_ALL_OPERATION]: () => new Promise(() => {}) });
@@ -135,7 +162,7 @@ describe('Mark all read', () => {
     await pressButton('Mark all read');
 
     expect(screen.getByText('All caught up')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Unread/)).toBeNull();
+    expect(screen.queryByLabelText(/^Unread ·/)).toBeNull();
   });
 
   it('sends the sentAt of the newest listed entry', async () => {

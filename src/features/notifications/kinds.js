@@ -22,6 +22,7 @@ const ICON_BY_KIND = new Map([
   ['booking_cancelled', 'x-circle'],
   ['booking_reminder', 'bell'],
   ['post_published', 'radio'],
+  ['post_urgent', 'alert-triangle'],
   ['article_published', 'book-open'],
   ['article_due', 'bookmark'],
   ['file_published', 'file-text'],
@@ -39,6 +40,7 @@ const ICON_BY_KIND = new Map([
   ['challenge_changed', 'award'],
   ['challenge_cancelled', 'x-circle'],
 ]);
+const DANGER_ICONS = ['x-circle', 'alert-triangle'];
 
 // A broadcast announces new content to an audience; other kinds concern the member directly.
 const BROADCAST_KINDS = new Set([
@@ -59,8 +61,8 @@ export function getKindIcon(kind) {
   return ICON_BY_KIND.get(kind) ?? 'bell';
 }
 
-export function isBroadcastKind(kind) {
-  return BROADCAST_KINDS.has(kind);
+export function getUnreadTone(kind) {
+  return DANGER_ICONS.includes(getKindIcon(kind)) ? 'danger' : 'primary';
 }
 
 /** Returns Android's channels. The server sends each push on the channel named after its kind. */
@@ -68,6 +70,6 @@ export function listChannels() {
   return [...ICON_BY_KIND.keys()].map((kind) => ({
     id: kind,
     name: i18n.t(`notifications.kinds.${kind}`),
-    isUrgent: !isBroadcastKind(kind),
+    isUrgent: !BROADCAST_KINDS.has(kind),
   }));
 }

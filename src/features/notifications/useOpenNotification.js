@@ -15,7 +15,7 @@ function appendAction(path, action) {
 
 /**
  * Returns the function that marks a bell entry or push read and opens its target. It also takes a
- * local reminder's data, which has no `id`.
+ * local reminder's data, a test push or an e-mail's link, which have no `id`.
  */
 export function useOpenNotification() {
   const { t } = useTranslation();
@@ -23,10 +23,12 @@ export function useOpenNotification() {
   const markEntryRead = useMarkEntryRead();
 
   return useCallback(
-    ({ id, read, isWithdrawn, targetType, targetId, action }) => {
+    ({ id, read, isTest, isWithdrawn, targetType, targetId, action }) => {
       if (id && !read) markEntryRead(id);
       const target = findTarget(targetType);
-      if (target && !isWithdrawn && isModuleEnabled(tenant, target.moduleKey)) {
+      if (isTest) {
+        navigateTo('/settings/notifications');
+      } else if (target && !isWithdrawn && isModuleEnabled(tenant, target.moduleKey)) {
         navigateTo(appendAction(target.getPath(targetId), action));
       } else {
         showToast(t('common.unavailable.title'));

@@ -1,5 +1,6 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { addEventListener, getLinkingURL } from 'expo-linking';
+import { router, useGlobalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -65,6 +66,17 @@ export function usePendingLinkCapture() {
   useEffect(() => {
     if (canOpen && link?.membershipId) activateLinkTenant(session, link);
   }, [session, canOpen, link]);
+}
+
+/** An e-mail links to the bell with these parameters. Its target opens as a tapped push does. */
+export function useEmailLinkCapture() {
+  const { membershipId, targetType, targetId } = useGlobalSearchParams();
+
+  useEffect(() => {
+    if (!membershipId || !targetType || !targetId) return;
+    router.setParams({ membershipId: undefined, targetType: undefined, targetId: undefined });
+    setPendingLink({ membershipId, targetType, targetId });
+  }, [membershipId, targetType, targetId]);
 }
 
 /** Opens the held link once its membership's screens are mounted. */

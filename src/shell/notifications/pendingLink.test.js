@@ -98,3 +98,20 @@ it('renders "No longer available." for a tap that belongs to another account', a
   expect(screen).toHavePathname('/');
   expect(screen.getByText('No longer available.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['the active tenant', push],
+  ['another tenant', otherPush],
+])(
+  'opens the target of an e-mail link from %s',
+  async (_, { membershipId, tenantId, targetId }) => {
+    const url = `/notifications?membershipId=${membershipId}&targetType=event&targetId=${targetId}`;
+
+    const { backend } = await renderSettledApp({ account, url });
+
+    expect(screen).toHavePathname(`/events/${targetId}`);
+    expect(backend.listRequests('GET /events/{id}')).toMatchObject([
+      { headers: { 'X-Tenant-Id': tenantId } },
+    ]);
+  },
+);

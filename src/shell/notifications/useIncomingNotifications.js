@@ -17,6 +17,7 @@ export function useIncomingNotifications() {
 
   const receiveNotification = useCallback(
     (notification) => {
+      if (notification.isTest) return;
       const { id, kind, membershipId, tenantId, targetType, targetId } = notification;
       const state = session.store.getState();
       // Delivery is at least once, and a push can still arrive for an account that signed out.

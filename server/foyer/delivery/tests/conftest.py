@@ -1,6 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from django.test import Client
 from django.utils import timezone
 
 from foyer.delivery.jobs import enqueue_due_deliveries, send_due_pushes, send_outgoing_mail
@@ -64,3 +65,21 @@ def run_delivery(tenant):
                 send_outgoing_mail()
 
     return run_delivery
+
+
+@pytest.fixture
+def send_email(create_notification, run_delivery, mailoutbox):
+    """Like `create_notification`, and returns the e-mail that results without a relay."""
+
+    def send_email(*memberships, **options):
+        create_notification(*memberships, **options)
+        run_delivery()
+        return mailoutbox[-1]
+
+    return send_email
+
+
+@pytest.fixture
+def browser():
+    """A client with no session and no CSRF cookie."""
+    return Client(enforce_csrf_checks=True)

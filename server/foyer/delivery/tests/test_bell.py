@@ -32,6 +32,13 @@ def test_list_omits_other_members_records(member_client):
     assert member_client.get("/notifications").json()["results"] == []
 
 
+def test_unread_filter_omits_read_records(membership, member_client):
+    unread_record = NotificationRecordFactory(membership=membership)
+    NotificationRecordFactory(membership=membership, read=True)
+
+    assert list_ids(member_client.get("/notifications?unread=true").json()) == [unread_record.id]
+
+
 def test_pages_cover_records_with_equal_sent_at_once(membership, member_client):
     records = NotificationRecordFactory.create_batch(
         PAGE_SIZE + 2, membership=membership, notification__sent_at=timezone.now()

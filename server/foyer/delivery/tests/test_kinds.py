@@ -90,6 +90,7 @@ STORED_EXAMPLES = [
         {"title": "Consent", "due_on": "2029-07-05"},
         ("Please fill in: Consent", "Due Thursday 5 July"),
     ),
+    ("post_urgent", {"title": "Closed", "excerpt": "Flood"}, ("Urgent: Closed", "Flood")),
     ("form_published", {"title": "Consent"}, ("Consent", "A form is ready for you to fill in.")),
     (
         "submission_decided",
@@ -152,7 +153,7 @@ def test_stored_parameters_render(kind_name, parameters, expected_message):
     notification = Notification(kind=kind_name, parameters=parameters)
 
     with activate_locale(ClientLocale("en-GB", "Europe/London"), Tenant()) as formatter:
-        assert render_message(notification, {}, [], formatter) == expected_message
+        assert render_message(notification, {}, formatter) == expected_message
 
 
 def test_every_kind_has_a_stored_example():

@@ -21,9 +21,9 @@ def test_list_omits_kinds_of_disabled_modules(tenant, member_client):
     tenant.enabled_modules = [Module.VISITS]
     tenant.save()
 
-    assert member_client.get(PATH).json()["results"] == [
-        {"kind": "visit_arrived", "group": "visitors", "isTimeCritical": True, "isEnabled": True}
-    ]
+    preferences = member_client.get(PATH).json()["results"]
+
+    assert [row["kind"] for row in preferences] == ["feedback_answered", "visit_arrived"]
 
 
 def test_repeated_put_disables_one_kind(member_client):
@@ -55,3 +55,18 @@ def test_put_rejects_unknown_kind(member_client):
     response = member_client.put(PATH, {"kind": "unknown", "isEnabled": False})
 
     assert list(response.json()["fieldErrors"]) == ["kind"]
+
+
+def test_group_put_disables_its_kinds_only(member_client):
+    member_client.put(f"{PATH}/group", {"group": "plans", "isEnabled": False})
+
+    expected_kinds = [name for name, kind in KINDS.items() if kind.group == "plans"]
+    assert list_disabled_kinds(member_client) == expected_kinds
+
+
+def test_group_put_enables_singly_disabled_kind(member_client):
+    member_client.put(PATH, {"kind": "post_published", "isEnabled": False})
+
+    member_client.put(f"{PATH}/group", {"group": "content", "isEnabled": True})
+
+    assert list_disabled_kinds(member_client) == []

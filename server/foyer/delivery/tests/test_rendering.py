@@ -64,11 +64,23 @@ def test_stored_message_is_shown_unchanged(membership, member_client):
 
 
 def test_guardians_entry_names_every_dependant(membership, create_notification):
-    dependants = [create_dependant(membership, name) for name in ["Maja", "Jonas"]]
+    dependants = [create_dependant(membership, name) for name in ["Maja Berg", "Jonas Berg"]]
 
     create_notification(*dependants, kind=EVENT_REMINDER)
 
     assert get_bell_entry().body == "Wed 31 Mar, 18:00–19:00 · For Jonas and Maja"
+
+
+def test_push_with_long_text_still_names_dependant(
+    membership, event, push_token, relay, create_notification, run_delivery
+):
+    event.address = "x" * 300
+    event.save()
+    create_notification(create_dependant(membership, "Maja"))
+
+    run_delivery()
+
+    assert relay.accepted_notifications[0]["message"].endswith("… · For Maja")
 
 
 def test_guardians_entry_identifies_dependant(membership, member_client, create_notification):

@@ -84,7 +84,7 @@ def test_mail_holds_no_answer(send_claim, administrator, mailoutbox):
 
 
 def test_decision_notifies_member_urgently(returned_claim, membership):
-    entry = get_bell_entry(membership=membership, notification__is_urgent=True)
+    entry = get_bell_entry(membership=membership, notification__has_email_fallback=True)
 
     assert entry.title == "Sent back: Claim"
 

@@ -5,19 +5,23 @@ import { View } from 'react-native';
 import { IconCircle, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 
-import { getKindIcon } from '../kinds';
+import { formatAge } from '../formatting';
+import { getKindIcon, getUnreadTone } from '../kinds';
 
-/** @param {{notification: import('../api').Notification, age: string}} props */
-export const NotificationRow = memo(function NotificationRow({ notification, age, onOpen }) {
+const EXCERPT_TARGET_TYPES = ['post', 'article'];
+
+/** @param {{notification: import('../api').Notification, now: Date}} props */
+export const NotificationRow = memo(function NotificationRow({ notification, now, onOpen }) {
   const { t } = useTranslation();
-  const { kind, title, body, read } = notification;
+  const { id, kind, title, body, read, sentAt, targetType } = notification;
+  const age = formatAge(sentAt, now);
   return (
     <Touchable
       label={joinDetails(!read && t('notifications.unread'), title, body, age)}
       onPress={() => onOpen(notification)}
       className="flex-row items-start gap-3 px-4 py-3"
     >
-      <IconCircle icon={getKindIcon(kind)} tone={read ? 'muted' : 'primary'} />
+      <IconCircle icon={getKindIcon(kind)} tone={read ? 'muted' : getUnreadTone(kind)} />
       <View className="min-h-11 flex-1 justify-center gap-0.5">
         <View className="flex-row items-start gap-2">
           <Text variant="rowTitle" className="flex-1">
@@ -31,7 +35,11 @@ export const NotificationRow = memo(function NotificationRow({ notification, age
           </View>
         </View>
         {Boolean(body) && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={EXCERPT_TARGET_TYPES.includes(targetType) ? 2 : undefined}
+          >
             {body}
           </Text>
         )}

@@ -1,17 +1,24 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { IconButton, QueryList, Screen, ScreenHeader } from '@/components/ui';
+import { ChipGroup, IconButton, QueryList, Screen, ScreenHeader } from '@/components/ui';
 import { groupItems } from '@/lib/data/collections';
 import { useTenant } from '@/lib/session/hooks';
 import { useNow } from '@/lib/time/useNow';
 
 import { useMarkReadMutation, useNotificationsQuery } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
-import { formatAge, getSectionKey } from '../formatting';
+import { getSectionKey } from '../formatting';
 import { isKnownKind } from '../kinds';
 import { useOpenNotification } from '../useOpenNotification';
+
+const FILTERS = ['all', 'unread'];
+
+function openSettings() {
+  router.navigate('/settings/notifications');
+}
 
 function NotificationsHeader({ page }) {
   const { t } = useTranslation();
@@ -37,36 +44,47 @@ function NotificationsHeader({ page }) {
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const now = useNow();
-  const query = useNotificationsQuery();
+  const [filter, setFilter] = useState('all');
+  const isUnreadOnly = filter === 'unread';
+  const query = useNotificationsQuery(isUnreadOnly);
   const openNotification = useOpenNotification();
   const notifications = query.data?.results;
   const sections = useMemo(() => {
-    const knownNotifications = notifications?.filter(({ kind }) => isKnownKind(kind)) ?? [];
-    return groupItems(knownNotifications, ({ sentAt }) => getSectionKey(sentAt, now)).map(
+    const isShown = ({ kind, read }) => isKnownKind(kind) && !(isUnreadOnly && read);
+    const shownNotifications = notifications?.filter(isShown) ?? [];
+    return groupItems(shownNotifications, ({ sentAt }) => getSectionKey(sentAt, now)).map(
       (section) => ({ ...section, title: t(`notifications.sections.${section.key}`) }),
     );
-  }, [notifications, now, t]);
+  }, [notifications, isUnreadOnly, now, t]);
+
+  const filterChips = (
+    <View className="pb-1">
+      <ChipGroup
+        label={t('notifications.filters.label')}
+        options={FILTERS.map((value) => ({ value, label: t(`notifications.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </View>
+  );
 
   return (
     <Screen query={query} header={<NotificationsHeader page={query.data} />}>
       <QueryList
         query={query}
+        header={filterChips}
         sections={sections}
         renderItem={(notification) => (
-          <NotificationRow
-            notification={notification}
-            age={formatAge(notification.sentAt, now)}
-            onOpen={openNotification}
-          />
+          <NotificationRow notification={notification} now={now} onOpen={openNotification} />
         )}
         errorTitle={t('notifications.loadFailed')}
         empty={{
-          icon: 'bell',
-          title: t('notifications.empty.title'),
-          message: t('notifications.empty.message'),
+          icon: isUnreadOnly ? 'check' : 'bell',
+          title: t(`notifications.empty.${filter}.title`),
+          message: t(`notifications.empty.${filter}.message`),
           action: {
-            label: t('notifications.empty.action'),
-            onPress: () => router.navigate('/settings/notifications'),
+            label: t(`notifications.empty.${filter}.action`),
+            onPress: isUnreadOnly ? () => setFilter('all') : openSettings,
           },
         }}
       />

@@ -3,20 +3,17 @@
 
 {% block heading %}{% blocktranslate with organisation=tenant.name %}Join {{ organisation }}{% endblocktranslate %}{% endblock %}
 
-{% block introduction %}
-  {% if name %}
-    {% blocktranslate %}Hello {{ name }}, you’re invited to the {{ app_name }} app for members.{% endblocktranslate %}
-  {% else %}
-    {% translate "Hello, you’re invited to the {{ app_name }} app for members." %}
-  {% endif %}
-  {% translate "Open this e-mail on your phone to join." %}
-{% endblock %}
-
-{% block button_url %}{{ invite_url }}{% endblock %}
-
-{% block button_label %}{% blocktranslate %}Open the {{ app_name }} app{% endblocktranslate %}{% endblock %}
-
-{% block details %}
+{% block content %}
+  <p>
+    {% if name %}
+      {% blocktranslate %}Hello {{ name }}, you’re invited to the {{ app_name }} app for members.{% endblocktranslate %}
+    {% else %}
+      {% blocktranslate %}Hello, you’re invited to the {{ app_name }} app for members.{% endblocktranslate %}
+    {% endif %}
+    {% translate "Open this e-mail on your phone to join." %}
+  </p>
+  {% blocktranslate asvar label %}Open the {{ app_name }} app{% endblocktranslate %}
+  {% include "public/email_button.html" with url=invite_url %}
   <p>
     {% translate "Or enter this invite code in the app:" %}<br>
     <strong style="font: 600 22px/2 ui-monospace, Menlo, Consolas, monospace;">{{ invite_code }}</strong>

@@ -40,6 +40,10 @@ dd, .caption { color: var(--text-muted); }
 
 .card.lead { gap: 14px; padding-top: 22px; border-radius: 28px; }
 
+.cover { width: calc(100% + 16px); aspect-ratio: 2; margin: -14px -8px 0; border-radius: 20px; object-fit: cover; }
+
+.heading { display: grid; gap: 6px; }
+
 .rows > * + * { padding-top: 12px; border-top: 1px solid var(--surface-muted); }
 
 .button { display: grid; place-items: center; min-height: 52px; padding: 8px 20px; border: 0; border-radius: 26px; background: var(--surface-muted); color: var(--text); font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
@@ -61,6 +65,8 @@ dd, .caption { color: var(--text-muted); }
 .warning { background: var(--warning-soft); color: var(--warning); }
 
 .danger { background: var(--danger-soft); color: var(--danger); }
+
+.muted { background: var(--background); }
 
 .note { padding: 12px 14px; border-radius: 16px; font-weight: 600; }
 

@@ -1,0 +1,1 @@
+export { NotificationKindsScreen as default } from '@/features/notifications/screens/NotificationKindsScreen';

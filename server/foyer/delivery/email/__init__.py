@@ -1,0 +1,1 @@
+"""Notifications by e-mail, and the public pages that their links open."""

@@ -1,0 +1,1 @@
+<a href="{{ url }}" style="display: block; margin: 12px 0 0; padding: 14px; border-radius: 26px; background: {{ tenant.primary_color }}; color: {{ button_text_color }}; font-weight: 600; text-align: center; text-decoration: none;">{{ label }}</a>
