@@ -13,7 +13,7 @@ const EXCERPT_TARGET_TYPES = ['post', 'article'];
 /** @param {{notification: import('../api').Notification, now: Date}} props */
 export const NotificationRow = memo(function NotificationRow({ notification, now, onOpen }) {
   const { t } = useTranslation();
-  const { id, kind, title, body, read, sentAt, targetType } = notification;
+  const { kind, title, body, read, sentAt, targetType } = notification;
   const age = formatAge(sentAt, now);
   return (
     <Touchable
