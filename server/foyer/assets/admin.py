@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from foyer.assets import services
 from foyer.assets.models import Asset, AssetAssignment
+from foyer.assets.queries import build_overdue_filter
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
 from foyer.console.exports import ExportMixin
@@ -28,7 +29,7 @@ class AssetStatusFilter(admin.SimpleListFilter):
         conditions = {
             "available": Q(assignee=None),
             "assigned": Q(assignee__isnull=False),
-            "overdue": Q(assignee__isnull=False, due_back__lt=timezone.localdate()),
+            "overdue": build_overdue_filter(timezone.localdate()),
         }
         return queryset.filter(conditions.get(self.value() or "", Q()))
 

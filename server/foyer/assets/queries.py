@@ -1,4 +1,6 @@
-from django.db.models import QuerySet
+from datetime import date
+
+from django.db.models import Q, QuerySet
 
 from foyer.assets.models import Asset
 from foyer.tenants.models import Membership
@@ -6,3 +8,7 @@ from foyer.tenants.models import Membership
 
 def list_visible_assets(membership: Membership) -> QuerySet[Asset]:
     return Asset.objects.filter(assignee_id=membership.id)
+
+
+def build_overdue_filter(today: date) -> Q:
+    return Q(assignee__isnull=False, due_back__lt=today)
