@@ -76,7 +76,7 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    "foyer.console.middleware.AdministratorScopeMiddleware",
+    "foyer.console.middleware.OrganiserScopeMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"

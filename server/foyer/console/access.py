@@ -1,8 +1,9 @@
-"""Who may use the console, and for which tenant."""
+"""Who may use the console, and for which tenant. An organiser is an administrator or a leader."""
 
 from dataclasses import dataclass, field
 
 from django.core.exceptions import PermissionDenied
+from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 
 from foyer.accounts.models import User
@@ -14,7 +15,7 @@ TENANT_SESSION_KEY = "tenant_id"
 
 @dataclass(frozen=True)
 class ConsoleAccess:
-    """`memberships` holds the user's active administrator memberships."""
+    """`memberships` holds the user's active organiser memberships."""
 
     memberships: list[Membership] = field(default_factory=list)
     selected_tenant_id: str | None = None
@@ -25,7 +26,11 @@ class ConsoleAccess:
         return self.is_operator or bool(self.memberships)
 
     @property
-    def administrator(self) -> Membership | None:
+    def is_leader(self) -> bool:
+        return self.organiser is not None and not self.organiser.is_administrator
+
+    @property
+    def organiser(self) -> Membership | None:
         """The membership in the selected tenant, or the oldest one if there is no such tenant."""
         for membership in self.memberships:
             if str(membership.tenant_id) == self.selected_tenant_id:
@@ -33,10 +38,20 @@ class ConsoleAccess:
         return self.memberships[0] if self.memberships else None
 
 
+def filter_organisers(memberships: QuerySet[Membership]) -> QuerySet[Membership]:
+    is_organiser = Q(role=Membership.Role.ADMIN) | Q(leaderships__isnull=False)
+    return memberships.filter(is_organiser, status=Membership.Status.ACTIVE).distinct()
+
+
+def require_unchanged_access(organiser: Membership) -> None:
+    """Raise PermissionDenied if `organiser` has lost the role that it was loaded with."""
+    memberships = Membership.objects.filter(id=organiser.id, role=organiser.role)
+    if not filter_organisers(memberships).exists():
+        raise PermissionDenied
+
+
 def load_access(user: User, selected_tenant_id: str | None = None) -> ConsoleAccess:
-    memberships = list_user_memberships(user).filter(
-        role=Membership.Role.ADMIN, status=Membership.Status.ACTIVE
-    )
+    memberships = filter_organisers(list_user_memberships(user))
     return ConsoleAccess(list(memberships), selected_tenant_id, user.is_operator)
 
 
@@ -44,9 +59,9 @@ def get_access(request: HttpRequest) -> ConsoleAccess:
     return getattr(request, "console_access", ConsoleAccess())
 
 
-def get_administrator(request: HttpRequest) -> Membership:
-    """Return the signed-in administrator's membership, with `tenant` loaded."""
-    administrator = get_access(request).administrator
-    if administrator is None:
+def get_organiser(request: HttpRequest) -> Membership:
+    """Return the signed-in organiser's membership, with `tenant` loaded."""
+    organiser = get_access(request).organiser
+    if organiser is None:
         raise PermissionDenied
-    return administrator
+    return organiser

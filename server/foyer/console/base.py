@@ -1,22 +1,25 @@
 """The classes that every admin.py builds on. Register them with `django.contrib.admin.register`."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from functools import wraps
 from typing import Any, ClassVar
 
+from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.urls import URLPattern
 from unfold.admin import StackedInline, TabularInline
 
-from foyer.console.access import get_access
+from foyer.console.access import get_access, get_organiser
 from foyer.console.confirmations import ConfirmationMixin
 from foyer.console.exports import ExportMixin
-from foyer.console.fields import TenantFieldsMixin
+from foyer.console.fields import TenantFieldsMixin, limit_choices
 from foyer.console.file_inputs import UnsavedFilesMixin
 from foyer.console.history import HistoryMixin
-from foyer.console.permissions import AccessMixin, ReadOnlyMixin
+from foyer.console.permissions import AccessMixin, LeaderAccess, ReadOnlyMixin
 from foyer.console.saving import ServiceWriteMixin
+from foyer.console.scope import filter_managed, list_managed_rows
 from foyer.console.stale_forms import StaleFormMixin
+from foyer.tenants.models import Group
 from foyer.tenants.modules import Module
 
 
@@ -60,12 +63,41 @@ class TenantModelAdmin(TenantFieldsMixin, ConsoleModelAdmin):
     """
 
     module: ClassVar[Module | None]
+    leader_access = LeaderAccess.NONE
 
     def is_accessible(self, request: HttpRequest) -> bool:
-        administrator = get_access(request).administrator
-        if administrator is None:
+        organiser = get_access(request).organiser
+        if organiser is None or not organiser.tenant.has_module(self.module):
             return False
-        return self.module is None or administrator.tenant.has_module(self.module)
+        return organiser.is_administrator or self.leader_access != LeaderAccess.NONE
+
+    def is_writable(self, request: HttpRequest) -> bool:
+        is_permitted = self.leader_access == LeaderAccess.WRITE or not get_access(request).is_leader
+        return is_permitted and self.is_accessible(request)
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        return filter_managed(get_organiser(request), super().get_queryset(request))
+
+    def get_form(
+        self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
+    ) -> Any:
+        form_class = super().get_form(request, obj, change, **kwargs)
+        limit_choices(form_class, get_organiser(request))
+        return form_class
+
+    def get_formsets_with_inlines(self, request: HttpRequest, obj: Any = None) -> Iterator[Any]:
+        for formset_class, inline in super().get_formsets_with_inlines(request, obj):
+            limit_choices(formset_class.form, get_organiser(request))
+            yield formset_class, inline
+
+    def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
+        """Preselect the audience for a leader of one group."""
+        initial: dict[str, Any] = super().get_changeform_initial_data(request)
+        if get_access(request).is_leader:
+            groups = list_managed_rows(get_organiser(request), Group)
+            if len(groups) == 1:
+                initial.setdefault("audience_group_ids", [groups[0].id])
+        return initial
 
 
 class ReadOnlyExportAdmin(ReadOnlyMixin, ExportMixin, TenantModelAdmin):

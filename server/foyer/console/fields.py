@@ -1,3 +1,4 @@
+from copy import deepcopy
 from datetime import UTC, datetime
 from typing import Any
 
@@ -7,9 +8,11 @@ from django.db import models
 from django.http import HttpRequest
 from django.utils import timezone
 
+from foyer.console.access import get_access
 from foyer.console.admin_forms import GroupIdsField
+from foyer.console.scope import filter_managed, list_managed_rows
 from foyer.core.validators import validate_year
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Group, Membership
 
 
 class LocalDateTimeField(forms.SplitDateTimeField):
@@ -27,6 +30,31 @@ class LocalDateTimeField(forms.SplitDateTimeField):
         return timestamp
 
 
+def build_audience_field(is_required: bool) -> GroupIdsField:
+    field = GroupIdsField(
+        label="Audience", error_messages={"required": "Tick at least one of your groups."}
+    )
+    field.required = is_required
+    if not is_required:
+        field.help_text = "With no group ticked, every member can see this."
+    return field
+
+
+def limit_choices(form_class: Any, actor: Membership) -> None:
+    """Offer only the groups and members that `actor` manages. `form_class` is this request's."""
+    if actor.is_administrator:
+        return
+    # Declared fields are shared with the class that `form_class` derives from.
+    form_class.base_fields = deepcopy(form_class.base_fields)
+    for field in form_class.base_fields.values():
+        if isinstance(field, GroupIdsField):
+            field.choices = list_managed_rows(actor, Group).values_list("id", "name")
+        elif isinstance(field, forms.ModelChoiceField):
+            rows = field.queryset
+            if rows is not None and rows.model is Membership:
+                field.queryset = filter_managed(actor, rows)
+
+
 class TenantFieldsMixin:
     """Shows an audience as a choice of groups, and a member as an autocomplete of active ones."""
 
@@ -40,9 +68,7 @@ class TenantFieldsMixin:
 
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.name == "audience_group_ids":
-            return GroupIdsField(
-                label="Audience", help_text="With no group ticked, every member can see this."
-            )
+            return build_audience_field(is_required=get_access(request).is_leader)
         if isinstance(db_field, models.DateTimeField):
             kwargs.setdefault("form_class", LocalDateTimeField)
         is_member_field = db_field.related_model is Membership

@@ -4,9 +4,12 @@ from typing import Any
 
 from django.contrib.admin.models import ADDITION, CHANGE, DELETION, LogEntry
 from django.contrib.admin.options import get_content_type_for_model
+from django.core.exceptions import PermissionDenied
 from django.db import models
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
 from unfold.admin import ModelAdmin
+
+from foyer.console.access import get_access
 
 
 def write_log_entries(
@@ -27,6 +30,12 @@ def write_log_entries(
 
 class HistoryMixin(ModelAdmin):
     """Logs who changed which fields of a row, and none of the row's text."""
+
+    def history_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+        # The log names organisers who are outside a leader's groups.
+        if get_access(request).is_leader:
+            raise PermissionDenied
+        return super().history_view(request, *args, **kwargs)
 
     def construct_change_message(
         self, request: HttpRequest, form: Any, formsets: Any, add: bool = False

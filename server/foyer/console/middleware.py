@@ -10,7 +10,7 @@ from foyer.tenants.scope import activate_tenant
 Handler = Callable[[HttpRequest], HttpResponseBase]
 
 
-class AdministratorScopeMiddleware:
+class OrganiserScopeMiddleware:
     """Rechecks the membership on each console request, and activates its tenant and time zone."""
 
     def __init__(self, get_response: Handler) -> None:
@@ -21,9 +21,9 @@ class AdministratorScopeMiddleware:
             return self.get_response(request)
         access = load_access(request.user, request.session.get(TENANT_SESSION_KEY))
         request.console_access = access  # type: ignore[attr-defined]
-        if access.administrator is None:
+        if access.organiser is None:
             return self.get_response(request)
-        tenant = access.administrator.tenant
+        tenant = access.organiser.tenant
         if access.selected_tenant_id != str(tenant.id):
             select_tenant(request, str(tenant.id))
         with activate_tenant(tenant.id), timezone.override(tenant.zone_info):

@@ -90,11 +90,11 @@ def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
 
 
 def extend_start_context(request: HttpRequest, context: dict[str, Any]) -> dict[str, Any]:
-    administrator = get_access(request).administrator
-    if administrator is None:
+    organiser = get_access(request).organiser
+    if organiser is None:
         return context
     member_counts = Membership.objects.aggregate(
         active_count=Count("id", filter=Q(status=Membership.Status.ACTIVE)),
         invited_count=Count("id", filter=Q(status=Membership.Status.INVITED)),
     )
-    return {**context, **member_counts, "tenant": administrator.tenant}
+    return {**context, **member_counts, "tenant": organiser.tenant}

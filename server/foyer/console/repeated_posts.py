@@ -12,7 +12,7 @@ from django.contrib.messages.storage.cookie import MessageDecoder, MessageEncode
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, HttpResponseRedirect
 from django.template.response import TemplateResponse
 
-from foyer.console.access import get_access
+from foyer.console.access import get_access, require_unchanged_access
 from foyer.console.models import PostReceipt
 from foyer.tenants.services import lock_active_tenant
 
@@ -78,15 +78,16 @@ def run_post_once(view: Callable) -> Callable:
 
     @wraps(view)
     def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
-        administrator = get_access(request).administrator
-        if request.method != "POST" or administrator is None:
+        organiser = get_access(request).organiser
+        if request.method != "POST" or organiser is None:
             return view(request, *args, **kwargs)
         lock_active_tenant()
+        require_unchanged_access(organiser)
         # A script sends its CSRF token in a header, and has no page.
         if PAGE_TOKEN_FIELD not in request.POST:
             return view(request, *args, **kwargs)
 
-        page_id = uuid5(administrator.id, request.POST[PAGE_TOKEN_FIELD])
+        page_id = uuid5(organiser.id, request.POST[PAGE_TOKEN_FIELD])
         request_digest = compute_request_digest(request)
         if receipt := PostReceipt.objects.filter(id=page_id, request_digest=request_digest).first():
             return replay_response(request, receipt.response_json)

@@ -10,9 +10,10 @@ from django.db.models import Model, QuerySet
 from django.http import HttpRequest, HttpResponse
 from unfold.admin import ModelAdmin
 
-from foyer.console.access import get_administrator
+from foyer.console.access import get_organiser
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 from foyer.console.form_input import FormInput
+from foyer.console.scope import require_managed
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 
@@ -45,13 +46,21 @@ class ServiceWriteMixin(ModelAdmin):
         for row in queryset.order_by("pk"):
             self.delete_model(request, row)
 
+    def list_updated_ids(self, row_id: UUID, options: Values) -> list[UUID]:
+        """Return the id of every row that `update_row` will change."""
+        return [row_id]
+
     def write_form(self, actor: Membership, form_input: FormInput) -> None:
-        """Call the service. Every saved form passes through here, inside its transaction."""
-        row = form_input.form.instance
+        """Call the service. Every saved form passes through here, under the tenant's lock."""
+        row, options = form_input.form.instance, form_input.options
         if row._state.adding:
-            row.pk = self.create_row(actor, form_input.values, form_input.options).pk
+            row.pk = self.create_row(actor, form_input.values, options).pk
+            written_rows = self.model.objects.filter(pk=row.pk)
         else:
-            self.update_row(actor, row.pk, form_input.changes, form_input.options)
+            written_rows = self.model.objects.filter(pk__in=self.list_updated_ids(row.pk, options))
+            require_managed(actor, written_rows)
+            self.update_row(actor, row.pk, form_input.changes, options)
+        require_managed(actor, written_rows)
         # The admin's log entry, message and redirect read the form's instance.
         row.refresh_from_db()
 
@@ -61,7 +70,7 @@ class ServiceWriteMixin(ModelAdmin):
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
         form_input = FormInput(form, formsets)
         try:
-            self.write_form(get_administrator(request), form_input)
+            self.write_form(get_organiser(request), form_input)
         except SERVICE_ERRORS as error:
             raise RejectedFormError(convert_service_error(error), form_input) from error
 

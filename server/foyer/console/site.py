@@ -14,6 +14,7 @@ from unfold.sites import UnfoldAdminSite
 
 from foyer.console import views
 from foyer.console.access import get_access
+from foyer.console.autocomplete import MemberAutocompleteView
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 from foyer.console.repeated_posts import run_post_once
 
@@ -57,6 +58,9 @@ class ConsoleSite(UnfoldAdminSite):
     def login(self, request: HttpRequest, extra_context: Any = None) -> HttpResponseBase:
         return views.EmailView.as_view()(request)
 
+    def autocomplete_view(self, request: HttpRequest) -> HttpResponseBase:
+        return MemberAutocompleteView.as_view(admin_site=self)(request)
+
     def get_log_entries(self, request: HttpRequest) -> QuerySet:
         """Disable "Recent actions", which would mix the tenants of one administrator."""
         return super().get_log_entries(request).none()
@@ -79,8 +83,8 @@ class ConsoleSite(UnfoldAdminSite):
                 return self.render_unavailable(request, 400)
             except Http404:
                 return self.render_unavailable(request, 404)
-            except PermissionDenied:
-                return self.render_unavailable(request, 403)
+            except PermissionDenied as error:
+                return self.render_unavailable(request, 403, reason=str(error))
             except SERVICE_ERRORS as error:
                 reasons = convert_service_error(error).messages
                 if request.method == "POST":
@@ -91,7 +95,12 @@ class ConsoleSite(UnfoldAdminSite):
         return super().admin_view(run_view, cacheable)
 
     def render_unavailable(
-        self, request: HttpRequest, status: int, typed_text: dict[str, str] | None = None
+        self,
+        request: HttpRequest,
+        status: int,
+        typed_text: dict[str, str] | None = None,
+        reason: str = "",
     ) -> TemplateResponse:
-        context = {**self.each_context(request), "title": "Not available", "typed_text": typed_text}
+        context = self.each_context(request)
+        context.update(title="Not available", typed_text=typed_text, reason=reason)
         return TemplateResponse(request, "console/unavailable.html", context, status=status)

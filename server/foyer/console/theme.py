@@ -7,6 +7,6 @@ from foyer.tenants.models import Tenant
 
 def get_brand_colors(request: HttpRequest) -> dict[str, str]:
     """Unfold writes these as CSS variables, from which theme.css derives every colour."""
-    administrator = get_access(request).administrator
-    color = (administrator.tenant if administrator else Tenant()).primary_color
+    organiser = get_access(request).organiser
+    color = (organiser.tenant if organiser else Tenant()).primary_color
     return {"fill": color, "text": select_text_color(color)}

@@ -27,8 +27,8 @@ from foyer.console.middleware import select_tenant
 from foyer.tenants.models import Membership
 
 SIGN_IN_SESSION_KEY = "sign_in"
-NOT_ADMINISTRATOR_MESSAGE = (
-    "This address isn’t an administrator of any organisation. Members sign in with the app."
+NOT_ORGANISER_MESSAGE = (
+    "This address isn’t an administrator or a group leader. Members sign in with the app."
 )
 
 
@@ -83,7 +83,7 @@ class CodeView(SignInStepView):
         user = verify_sign_in(UUID(self.sign_in["id"]), code, [Membership.Role.ADMIN])
         has_invitations = list_administrator_invitations(user).exists()
         if not has_invitations and not load_access(user).is_allowed:
-            raise PermissionDenied(NOT_ADMINISTRATOR_MESSAGE)
+            raise PermissionDenied(NOT_ORGANISER_MESSAGE)
         del self.request.session[SIGN_IN_SESSION_KEY]
         auth.login(self.request, user)
         return redirect("console_invitations" if has_invitations else self.get_success_url())

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.contrib import admin
 from django.core.exceptions import ValidationError
-from django.db.models import QuerySet
+from django.db.models import Prefetch, QuerySet
 from django.http import HttpRequest
 from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
@@ -13,8 +13,11 @@ from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html
 
+from foyer.console.access import get_organiser
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect
+from foyer.console.permissions import LeaderAccess
+from foyer.console.scope import list_visible_members, require_managed
 from foyer.core.writes import Values
 from foyer.events import services
 from foyer.events.admin_forms import (
@@ -23,10 +26,12 @@ from foyer.events.admin_forms import (
     build_change_fieldsets,
     choose_form_class,
 )
-from foyer.events.models import Duty, Event, Rsvp, RsvpStatus
+from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.events.queries import EventFilter, build_event_filter
 from foyer.events.recurrence import Repetition, describe_recurrence
 from foyer.events.series import Scope
+from foyer.events.services.editing import list_later_dates
+from foyer.events.services.locks import lock_series
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.tenants.scope import ACTIVE_TENANT_ID
@@ -55,7 +60,9 @@ class DutyInline(TenantTabularInline):
     hide_title = True
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
-        return super().get_queryset(request).prefetch_related("claims__membership")
+        helpers = list_visible_members(get_organiser(request))
+        claims = DutyClaim.objects.filter(membership__in=helpers).select_related("membership")
+        return super().get_queryset(request).prefetch_related(Prefetch("claims", claims))
 
     @admin.display(description="Helping")
     def format_helpers(self, duty: Duty) -> str:
@@ -65,6 +72,7 @@ class DutyInline(TenantTabularInline):
 @admin.register(Event)
 class EventAdmin(TenantModelAdmin):
     module = Module.EVENTS
+    leader_access = LeaderAccess.WRITE
     inlines = [DutyInline]
     list_display = ["format_title", "starts_at", "get_location", "render_attendee_link"]
     list_select_related = ["site"]
@@ -134,6 +142,12 @@ class EventAdmin(TenantModelAdmin):
             should_notify=options["notify_members"],
         )
 
+    def list_updated_ids(self, row_id: UUID, options: Values) -> list[UUID]:
+        if options.get("scope") != Scope.FOLLOWING:
+            return [row_id]
+        later_dates = list_later_dates(Event.objects.get(id=row_id), lock_series([row_id]))
+        return [row_id, *(event.id for event in later_dates)]
+
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         services.update_event(
             row_id,
@@ -183,6 +197,10 @@ class EventAdmin(TenantModelAdmin):
         form = CancellationForm(event_ids, request.POST)
         if not form.is_valid():
             raise ValidationError(form.errors.as_data())
+        scoped_events = services.list_scoped_events(
+            event_ids, form.cleaned_data.get("scope", Scope.SINGLE)
+        )
+        require_managed(get_organiser(request), scoped_events)
         event_count = services.cancel_events(event_ids, **form.cleaned_data)
         self.message_user(request, f"Cancelled {event_count} event{pluralize(event_count)}.")
         return None
@@ -191,6 +209,7 @@ class EventAdmin(TenantModelAdmin):
 @admin.register(Rsvp)
 class AttendeeAdmin(ReadOnlyExportAdmin):
     module = Module.EVENTS
+    leader_access = LeaderAccess.WRITE
     list_display = [
         "get_member_name",
         "event",

@@ -11,6 +11,7 @@ from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect
+from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
 from foyer.meetings import services
 from foyer.meetings.admin_forms import MeetingForm
@@ -36,6 +37,7 @@ class ActionItemInline(TenantTabularInline):
 @admin.register(Meeting)
 class MeetingAdmin(TenantModelAdmin):
     module = Module.MEETINGS
+    leader_access = LeaderAccess.WRITE
     form = MeetingForm
     fields = [
         "title",
@@ -132,6 +134,7 @@ class MeetingAdmin(TenantModelAdmin):
 @admin.register(MeetingResponse)
 class MeetingResponseAdmin(ReadOnlyExportAdmin):
     module = Module.MEETINGS
+    leader_access = LeaderAccess.WRITE
     list_display = ["membership", "meeting", "status", "updated_at"]
     list_filter = ["status"]
     list_select_related = ["meeting", "membership__user"]

@@ -12,7 +12,7 @@ from django.utils.translation import gettext as _
 from foyer.core.locales import ClientLocale
 from foyer.mail.services import TEXT_MAIL, enqueue_mail, enqueue_text_mail
 from foyer.tenants.formatting import activate_locale
-from foyer.tenants.models import Guardianship, Membership, Tenant
+from foyer.tenants.models import Group, Guardianship, Membership, Tenant
 from foyer.tenants.queries import get_active_tenant, list_active_administrators
 
 
@@ -101,4 +101,19 @@ def enqueue_role_messages(memberships: QuerySet[Membership], role: str) -> None:
             body = _("You are now an administrator of %(name)s. Sign in at %(url)s\n")
         else:
             body = _("You are no longer an administrator of %(name)s. You are still a member.\n")
+    enqueue_member_messages(memberships, tenant.id, subject % values, body % values)
+
+
+def enqueue_leadership_messages(
+    memberships: QuerySet[Membership], group: Group, has_ended: bool
+) -> None:
+    tenant = get_active_tenant()
+    url = settings.PUBLIC_URL + reverse("admin:index")
+    values = {"name": tenant.name, "group": group.name, "url": url}
+    with activate_locale(ClientLocale(), tenant):
+        subject = _("Your role at %(name)s has changed")
+        if has_ended:
+            body = _("You no longer lead %(group)s at %(name)s. You are still a member.\n")
+        else:
+            body = _("You now lead %(group)s at %(name)s. To organise it, sign in at %(url)s\n")
     enqueue_member_messages(memberships, tenant.id, subject % values, body % values)

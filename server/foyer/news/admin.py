@@ -7,6 +7,7 @@ from django.utils import timezone
 from unfold.decorators import display
 
 from foyer.console.effects import Effect
+from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
 from foyer.news import services
 from foyer.news.admin_forms import PostForm
@@ -19,6 +20,7 @@ from foyer.tenants.modules import Module
 @admin.register(Post)
 class PostAdmin(RichTextAdmin):
     module = Module.NEWS
+    leader_access = LeaderAccess.WRITE
     form = PostForm
     fields = [
         "title",

@@ -15,7 +15,7 @@ from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind
 from foyer.reminders.models import Reminder
 from foyer.tasks.models import Task
-from foyer.tenants.models import Guardianship, Membership, TenantModel
+from foyer.tenants.models import Guardianship, Leadership, Membership, TenantModel
 from foyer.visits.models import Visit
 
 
@@ -35,6 +35,7 @@ VERSION_COLUMNS = ("questions", "answers", "submitted_at", "decision", "decision
 EXPORT_SECTIONS = {
     "guardians": ExportSection(Guardianship, ("guardian__name",), "dependant"),
     "dependants": ExportSection(Guardianship, ("dependant__name",), "guardian"),
+    "led_groups": ExportSection(Leadership, ("group__name",)),
     "event_replies": ExportSection(
         Rsvp,
         ("event__title", "event__starts_at", "status", "note", "updated_at"),

@@ -11,6 +11,7 @@ from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
+from foyer.console.permissions import LeaderAccess
 from foyer.core.expressions import RowCount
 from foyer.core.writes import Values
 from foyer.tasks import assignments
@@ -49,6 +50,7 @@ def list_withdrawal_effects(tasks: QuerySet[Task]) -> list[Effect]:
 
 class TaskContentAdmin(TenantModelAdmin):
     module = Module.TASKS
+    leader_access = LeaderAccess.WRITE
     form = TaskForm
     ordering = ["-created_at"]
     deletion_warning = "Members who still have the task to do are told that it is withdrawn."

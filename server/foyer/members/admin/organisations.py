@@ -7,7 +7,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.utils.html import format_html
 
-from foyer.console.access import get_administrator
+from foyer.console.access import get_organiser
 from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
 from foyer.console.permissions import ReadOnlyMixin
 from foyer.core.writes import Values
@@ -37,7 +37,7 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
         return self.is_accessible(request)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
-        return super().get_queryset(request).filter(id=get_administrator(request).tenant_id)
+        return super().get_queryset(request).filter(id=get_organiser(request).tenant_id)
 
     def get_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
         logo_fields = ["render_logo", "remove_logo"] if obj and obj.logo else []
@@ -60,7 +60,7 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
         return format_html('<img src="{}" alt="Current logo" width="72">', tenant.logo_url)
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
-        tenant_id = get_administrator(request).tenant_id
+        tenant_id = get_organiser(request).tenant_id
         return redirect("admin:members_organisationsettings_change", tenant_id)
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:

@@ -5,7 +5,7 @@ from foyer.tenants.models.audience import (
     build_own_audience_filter,
     build_participant_filter,
 )
-from foyer.tenants.models.membership import IS_INVITED, Group, Guardianship, Membership
+from foyer.tenants.models.membership import IS_INVITED, Group, Guardianship, Leadership, Membership
 from foyer.tenants.models.scoped import TenantManager, TenantModel
 from foyer.tenants.models.tenant import Language, PlatformKey, Tenant
 
@@ -15,6 +15,7 @@ __all__ = [
     "Group",
     "Guardianship",
     "Language",
+    "Leadership",
     "Membership",
     "PlatformKey",
     "Tenant",

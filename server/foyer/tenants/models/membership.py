@@ -135,6 +135,10 @@ class Membership(TenantModel):
         return self.invited_user or self.get_user()
 
     @property
+    def is_administrator(self) -> bool:
+        return self.role == self.Role.ADMIN
+
+    @property
     def is_invited(self) -> bool:
         return self.status == self.Status.INVITED or self.invited_user_id is not None
 
@@ -181,3 +185,18 @@ class Guardianship(TenantModel):
 
     def __str__(self) -> str:
         return f"{self.guardian}, guardian of {self.dependant}"
+
+
+class Leadership(TenantModel):
+    """`membership` leads `group`. console/scope.py defines what that permits."""
+
+    membership = models.ForeignKey(Membership, models.CASCADE, related_name="leaderships")
+    group = models.ForeignKey(Group, models.CASCADE, related_name="leaderships")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["membership", "group"], name="leadership_unique_pair")
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.membership}, leader of {self.group}"

@@ -2,7 +2,7 @@ import factory
 from factory.django import DjangoModelFactory
 
 from foyer.accounts.models import User
-from foyer.tenants.models import Group, Guardianship, Membership, Tenant
+from foyer.tenants.models import Group, Guardianship, Leadership, Membership, Tenant
 from foyer.tenants.scope import activate_tenant
 
 
@@ -58,3 +58,9 @@ def create_dependant(*guardians, **values):
     for guardian in guardians:
         GuardianshipFactory(guardian=guardian, dependant=dependant)
     return dependant
+
+
+def create_leader(*groups, **values):
+    leader = MembershipFactory(**values)
+    Leadership.objects.bulk_create(Leadership(membership=leader, group=group) for group in groups)
+    return leader

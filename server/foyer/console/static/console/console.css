@@ -177,3 +177,11 @@ section.console-card > .console-link {
 .console-shortcut:hover {
   background: var(--surface-muted);
 }
+
+.console-group-members {
+  display: grid;
+  gap: 8px;
+  grid-template-columns: minmax(0, 1fr);
+  margin-top: 16px;
+  overflow-wrap: anywhere;
+}

@@ -1,6 +1,6 @@
 {% load console %}
 
-{% with membership=request.console_access.administrator %}
+{% with membership=request.console_access.organiser %}
   <div class="console-bar console-phone-bar">
     <button type="button" class="console-button round surface" aria-label="Open menu" x-on:click="sidebarMobileOpen = true">{% render_icon "menu" %}</button>
     <a class="console-row-title console-grow truncate" href="{% url 'admin:index' %}">{{ membership.tenant.name|default:site_title }}</a>

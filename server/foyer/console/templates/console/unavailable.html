@@ -3,7 +3,13 @@
 {% block content %}
   <div class="console-page">
     <h2 class="console-title">This page isn’t available</h2>
-    <p>It may have been deleted, or belong to a module that is switched off.</p>
+    {% if reason %}
+      <p>{{ reason }}</p>
+    {% elif request.console_access.is_leader %}
+      <p>It may have been deleted, or concern more than the groups that you lead.</p>
+    {% else %}
+      <p>It may have been deleted, or belong to a module that is switched off.</p>
+    {% endif %}
     {% if typed_text %}
       <p>Nothing was saved. You can copy what you typed:</p>
       <section class="console-card">

@@ -1,4 +1,4 @@
-{% with access=request.console_access tenant=request.console_access.administrator.tenant %}
+{% with access=request.console_access tenant=request.console_access.organiser.tenant %}
   <div class="console-brand" x-data="{ isSwitchOpen: false }">
     <a href="{% url 'admin:index' %}">
       {% if tenant.logo_url %}<img src="{{ tenant.logo_url }}" alt="">{% endif %}
