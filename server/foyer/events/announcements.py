@@ -16,6 +16,7 @@ from foyer.events.notifications import (
     EVENT_PROMOTED,
     EVENT_PUBLISHED,
     EVENT_REPLY_DUE,
+    EVENT_REPLY_RECORDED,
     EventParameters,
     build_parameters,
 )
@@ -111,14 +112,16 @@ def notify_site_moved(events: Sequence[Event], site: Site) -> None:
     notify_once(EVENT_MOVED, attendee_ids, moved_site_name=site.name, site_address=site.address)
 
 
+def list_affected_ids(event: Event) -> set[UUID]:
+    """Return all who have not declined, and the helpers among those who have."""
+    declined_rsvps = event.rsvps.filter(status=RsvpStatus.NOT_GOING)
+    declined_ids = set(declined_rsvps.values_list("membership_id", flat=True))
+    unaffected_ids = declined_ids - list_attendee_ids([event])
+    return list_invited_ids(event) - unaffected_ids
+
+
 def notify_events_cancelled(events: Sequence[Event], reason: str) -> None:
-    """Tell all who have not declined, and the helpers among those who have."""
-    member_ids_by_event = {}
-    for event in events:
-        declined_rsvps = event.rsvps.filter(status=RsvpStatus.NOT_GOING)
-        declined_ids = set(declined_rsvps.values_list("membership_id", flat=True))
-        unaffected_ids = declined_ids - list_attendee_ids([event])
-        member_ids_by_event[event] = list_invited_ids(event) - unaffected_ids
+    member_ids_by_event = {event: list_affected_ids(event) for event in events}
     notify_change(EVENT_CANCELLED, member_ids_by_event, reason=reason)
 
 
@@ -128,6 +131,10 @@ def notify_attendees_promoted(member_ids_by_event: MemberIdsByEvent) -> None:
 
 def notify_attendees_removed(member_ids_by_event: MemberIdsByEvent) -> None:
     notify_once(EVENT_CANCELLED, member_ids_by_event, is_removal=True)
+
+
+def notify_reply_recorded(rsvp: Rsvp) -> None:
+    notify_once(EVENT_REPLY_RECORDED, {rsvp.event: [rsvp.membership_id]}, rsvp_status=rsvp.status)
 
 
 def notify_claims_revoked(claims: Sequence[DutyClaim]) -> None:

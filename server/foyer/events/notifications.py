@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
 from foyer.events.local_times import get_all_day_range
-from foyer.events.models import Event
+from foyer.events.models import Event, RsvpStatus
 from foyer.notifications.kinds import (
     Message,
     NotificationKind,
@@ -41,6 +41,8 @@ class EventParameters(Parameters, frozen=True):
     # This site moved to this address, and the event is the member's next one there.
     moved_site_name: str = ""
     site_address: str = ""
+    # The reply that an organiser gave for the member.
+    rsvp_status: str = ""
 
 
 def build_parameters(event: Event, **details: Any) -> EventParameters:
@@ -91,6 +93,16 @@ def render_reply_due(event: EventParameters, formatter: Formatter) -> Message:
     return Message(message.title, join_details(message.body, deadline))
 
 
+def render_reply_recorded(event: EventParameters, formatter: Formatter) -> Message:
+    title_by_status: dict[str, str] = {
+        RsvpStatus.GOING: _("Going: %(event)s"),
+        RsvpStatus.WAITLISTED: _("On the waitlist: %(event)s"),
+    }
+    title = title_by_status.get(event.rsvp_status, _("Not going: %(event)s"))
+    body = _("An organiser entered this reply for %(period)s")
+    return build_message(title, body, event, formatter)
+
+
 def render_promoted(event: EventParameters, formatter: Formatter) -> Message:
     body = _("A place came free for %(period)s")
     return build_message(_("You’re in: %(event)s"), body, event, formatter)
@@ -137,6 +149,15 @@ EVENT_REPLY_DUE = NotificationKind(
     has_email_fallback=True,
     is_answerable=True,
     expiry=timedelta(days=1),
+)
+EVENT_REPLY_RECORDED = NotificationKind(
+    name="event_reply_recorded",
+    target_type=TargetType.EVENT,
+    group=PreferenceGroup.PLANS,
+    parameters_type=EventParameters,
+    render=render_reply_recorded,
+    is_urgent=True,
+    invalidates_reminders=True,
 )
 EVENT_PROMOTED = NotificationKind(
     name="event_promoted",

@@ -37,6 +37,15 @@ TASK_ASSIGNED = NotificationKind(
     render=lambda task, formatter: Message(_("New task for you"), describe_task(task, formatter)),
     recipient_rule=RecipientRule.MEMBER,
 )
+TASK_DUE = NotificationKind(
+    name="task_due",
+    target_type=TargetType.TASK,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=TaskParameters,
+    render=lambda task, formatter: Message(_("Still to do"), describe_task(task, formatter)),
+    has_email_fallback=True,
+    recipient_rule=RecipientRule.MEMBER,
+)
 TASK_CHANGED = NotificationKind(
     name="task_changed",
     target_type=TargetType.TASK,

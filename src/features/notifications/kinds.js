@@ -3,6 +3,7 @@ import { i18n } from '@/i18n';
 const ICON_BY_KIND = new Map([
   ['event_published', 'calendar'],
   ['event_reply_due', 'help-circle'],
+  ['event_reply_recorded', 'user-check'],
   ['event_promoted', 'calendar'],
   ['event_moved', 'clock'],
   ['event_cancelled', 'x-circle'],
@@ -14,6 +15,7 @@ const ICON_BY_KIND = new Map([
   ['action_item_assigned', 'check-circle'],
   ['action_item_changed', 'edit-3'],
   ['task_assigned', 'check-circle'],
+  ['task_due', 'check-circle'],
   ['task_changed', 'clock'],
   ['task_withdrawn', 'x-circle'],
   ['task_reminder', 'bell'],

@@ -29,6 +29,11 @@ STORED_EXAMPLES = [
         {**EVENT, "reply_by": "2029-07-03T11:00:00Z"},
         ("Are you coming? Regatta", f"{PERIOD} · Reply by Tue 3 Jul, 12:00"),
     ),
+    (
+        "event_reply_recorded",
+        {**EVENT, "rsvp_status": "not_going"},
+        ("Not going: Regatta", f"An organiser entered this reply for {PERIOD}"),
+    ),
     ("event_promoted", EVENT, ("You’re in: Regatta", f"A place came free for {PERIOD}")),
     ("event_moved", EVENT, ("Regatta has moved", f"Now {PERIOD}")),
     ("event_cancelled", EVENT, ("Cancelled: Regatta", f"It was planned for {PERIOD}")),
@@ -55,6 +60,7 @@ STORED_EXAMPLES = [
         {"title": "Sweep", "due_at": "2029-07-05T17:00:00Z"},
         ("Task changed", "Sweep · Due Thu 5 Jul, 18:00"),
     ),
+    ("task_due", {"title": "Sweep"}, ("Still to do", "Sweep")),
     ("task_withdrawn", {"title": "Sweep"}, ("Task withdrawn", "Sweep")),
     ("task_assigned", {"title": "Sweep"}, ("New task for you", "Sweep")),
     (

@@ -6,11 +6,17 @@ Locks are taken in one order, which prevents deadlocks: the tenant, memberships,
 from foyer.events.services.access import release_inaccessible_rsvps, set_name_hidden
 from foyer.events.services.cancellation import cancel_events, delete_events, list_scoped_events
 from foyer.events.services.duties import claim_duty, release_duty
-from foyer.events.services.editing import announce_site_move, create_event, update_event
+from foyer.events.services.editing import (
+    announce_site_move,
+    create_event,
+    duplicate_event,
+    update_event,
+)
 from foyer.events.services.replies import (
     delete_rsvp,
     remove_attendee,
     set_rsvp,
+    set_rsvp_as_organiser,
     set_series_rsvps,
     update_rsvp,
 )
@@ -22,12 +28,14 @@ __all__ = [
     "create_event",
     "delete_events",
     "delete_rsvp",
+    "duplicate_event",
     "list_scoped_events",
     "release_duty",
     "release_inaccessible_rsvps",
     "remove_attendee",
     "set_name_hidden",
     "set_rsvp",
+    "set_rsvp_as_organiser",
     "set_series_rsvps",
     "update_event",
     "update_rsvp",

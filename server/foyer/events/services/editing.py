@@ -1,15 +1,18 @@
 """Creating and changing events. `duties` among the values replace the event's duties."""
 
 from copy import copy
+from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F
 from django.http import Http404
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from foyer.core.writes import Values, apply_values
 from foyer.events import announcements, series, waitlist
+from foyer.events.local_times import add_local_time, get_local_difference
 from foyer.events.models import Event
 from foyer.events.recurrence import Pattern, Repetition, validate_repetition
 from foyer.events.reply_reminders import REPLY_REMINDER_LEAD
@@ -25,6 +28,14 @@ from foyer.storage.signed_images import store_image
 from foyer.tenants.modules import TargetType
 
 NO_REPETITION = Repetition()
+DUPLICATED_FIELDS = (
+    "description",
+    "is_all_day",
+    "site",
+    "address",
+    "capacity",
+    "audience_group_ids",
+)
 
 
 def omit_duties(values: Values) -> Values:
@@ -58,6 +69,27 @@ def create_event(
         announcements.notify_events_published(upcoming_events)
     publish_update(TargetType.EVENT, first.id)
     return first
+
+
+@transaction.atomic
+def duplicate_event(
+    event_id: UUID, title: str, starts_at: datetime, *, should_notify: bool = False
+) -> Event:
+    """Create a single event with the same length, content and duties, and no replies."""
+    source = get_object_or_404(Event, id=event_id)
+    zone = source.tenant.zone_info
+    length = get_local_difference(source.starts_at, source.ends_at, zone)
+    values = {name: getattr(source, name) for name in DUPLICATED_FIELDS} | {
+        "title": title,
+        "starts_at": starts_at,
+        "ends_at": add_local_time(starts_at, length, zone),
+        "reply_by": series.move_reply_by(source, starts_at, zone),
+        "duties": list(source.duties.values("title", "capacity")),
+    }
+    event = create_event(values, should_notify=should_notify)
+    event.cover_image_id = source.cover_image_id
+    event.save(update_fields=["cover_image"])
+    return event
 
 
 def save_edits(previous_by_event: dict[Event, Event]) -> None:

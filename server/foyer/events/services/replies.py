@@ -70,6 +70,17 @@ def set_rsvp(
 
 
 @transaction.atomic
+def set_rsvp_as_organiser(membership: Membership, event_id: UUID, status: str) -> None:
+    """Reply under the rules of the member's own reply, and tell them if that changes it."""
+    event = lock_open_event(membership, membership, event_id)
+    previous_status = load_rsvp(event, membership).status
+    write_rsvp(membership, membership, event, status, details={})
+    rsvp = load_rsvp(event, membership)
+    if rsvp.status != previous_status:
+        announcements.notify_reply_recorded(rsvp)
+
+
+@transaction.atomic
 def set_series_rsvps(
     actor: Membership,
     membership: Membership,
