@@ -3,6 +3,7 @@ import { expect, getButton, getVisibleText, setConnected, test } from './support
 import { waitForLiveSocket } from './support/pushes';
 
 const ASSIGNED_TITLE = 'Return the club radio';
+const TIMED_TITLE = 'Enter the spring head race';
 
 async function findTask(member, title) {
   const { results } = await member.callApi('GET', '/agenda');
@@ -111,10 +112,56 @@ test('the waitlist line opens the waitlisted events', async ({ page, demo }) => 
   await expect(page).toHaveURL('/events?filter=waitlisted');
 });
 
+test('another organisation’s task is ticked in the list of all', async ({ page, demo }) => {
+  const checkbox = page.getByRole('checkbox', { name: 'Send the print proofs' });
+  await page.setViewportSize({ width: 390, height: 2400 });
+  await demo.openApp('alex', '/tasks');
+  await page.getByRole('radio', { name: 'All organisations' }).click();
+
+  const [response] = await Promise.all([
+    page.waitForResponse((candidate) => candidate.request().method() === 'PATCH'),
+    checkbox.click(),
+  ]);
+
+  expect(await response.json()).toMatchObject({ done: true });
+  await expect(checkbox).toBeChecked();
+});
+
+test('another organisation’s event opens there, and Back returns to all', async ({
+  page,
+  demo,
+}) => {
+  await demo.openApp('alex', '/tasks');
+  await page.getByRole('radio', { name: 'All organisations' }).click();
+
+  await page
+    .getByRole('button', { name: /^Full rehearsal/ })
+    .first()
+    .click();
+  await getVisibleText(page, /Please bring a pencil/).waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('radio', { name: 'All organisations' })).toBeChecked();
+});
+
+test('ticking a timed task removes its reminder', async ({ page, demo }) => {
+  const listReminderTitles = () =>
+    page.evaluate(async () => {
+      const reminders = await window.foyerDev.services.reminderScheduler.listReminders();
+      return reminders.map(({ title }) => title);
+    });
+  await demo.openApp('alex', '/tasks');
+  await expect.poll(listReminderTitles).toContain(TIMED_TITLE);
+
+  await page.getByRole('checkbox', { name: TIMED_TITLE }).click();
+
+  await expect.poll(listReminderTitles).not.toContain(TIMED_TITLE);
+});
+
 test('a task assigned in the console reaches its member', async ({ page, demo }) => {
-  await signInToConsole(page, demo.emails.lena, '/admin/tasks/task/add/');
+  await signInToConsole(page, demo.emails.lena, '/admin/tasks/taskassignment/add/');
   await page.locator('[name=title]').fill('Sweep the boathouse');
-  await page.locator('.select2-search__field').pressSequentially('Ortega');
+  await page.locator('.select2-search__field').first().pressSequentially('Ortega');
   await page.getByRole('option', { name: 'Tomás Ortega' }).click();
   await page.locator('[name=_save]').click();
   await page.getByText('was added successfully').waitFor();

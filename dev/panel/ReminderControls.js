@@ -3,9 +3,8 @@ import { useEffect, useState } from 'react';
 const POLL_INTERVAL_MS = 1000;
 
 function ReminderItem({ reminder, services }) {
-  const { title, body, remindAt, hasSite, hasFired, data } = reminder;
+  const { title, body, remindAt, actions, hasFired, data } = reminder;
   const { labels } = services.reminderScheduler.state;
-  const actions = hasSite ? ['directions', 'decline'] : ['decline'];
   return (
     <p>
       {hasFired ? 'Fired' : 'Due'} {new Date(remindAt).toLocaleString()}

@@ -1,6 +1,11 @@
 import { signInToConsole } from '../support/console';
 import { getVisibleText, test } from '../support/fixtures';
-import { captureScreen, captureStates } from '../support/screenshots';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  failWithServerError,
+} from '../support/screenshots';
 
 const LONG_TITLE =
   'Collect the repaired riggers from the boatbuilder and bring them to the clubhouse';
@@ -10,8 +15,55 @@ test('task list', async ({ page, demo }) => {
   await getVisibleText(page, 'Return the club radio').waitFor();
   await captureStates(page, 'tasks', {
     apiPath: '/agenda',
-    empty: { text: 'Nothing coming up', body: { distantTasks: [], waitlistedEventCount: 0 } },
+    empty: {
+      text: 'Nothing coming up',
+      body: { distantTasks: [], dueItems: [], waitlistedEventCount: 0 },
+    },
   });
+});
+
+test('all organisations', async ({ page, demo }) => {
+  await demo.openApp('alex', '/tasks');
+  await page.getByRole('radio', { name: 'All organisations' }).click();
+  await getVisibleText(page, 'Full rehearsal').first().waitFor();
+  await captureScreen(page, 'tasks-all');
+
+  await page.mouse.move(195, 300);
+  await page.mouse.wheel(0, 560);
+  await captureScreen(page, 'tasks-all-later');
+
+  let failingTenantId;
+  await captureWithRoute(page, 'tasks-all-failure', {
+    apiPath: '/agenda',
+    handleRoute(route, request) {
+      failingTenantId ??= request.headers()['x-tenant-id'];
+      const shouldFail = request.headers()['x-tenant-id'] === failingTenantId;
+      return shouldFail ? failWithServerError(route) : route.continue();
+    },
+    readyLocator: page.getByRole('button', { name: /We couldn’t load/ }),
+  });
+});
+
+test('reminders and clashes', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex', '/tasks');
+  await getVisibleText(page, 'Enter the spring head race').click();
+  await getVisibleText(page, 'Remind me').waitFor();
+  await captureScreen(page, 'task-timed');
+
+  const { results: entries } = await alex.callApi('GET', '/agenda');
+  await page.goto(`/meetings/${entries.find(({ type }) => type === 'meeting').id}`);
+  await getVisibleText(page, 'Remind me').waitFor();
+  await captureScreen(page, 'meeting-reminder');
+
+  const { results: resources } = await alex.callApi('GET', '/resources');
+  const { id } = resources.find(({ name }) => name === 'Technique clinic');
+  const date = entries.find(({ title }) => title === 'Winter erg session').startsAt.slice(0, 10);
+  await page.goto(`/bookings/resources/${id}?date=${date}`);
+  await page
+    .getByRole('checkbox', { name: /You’re busy/ })
+    .first()
+    .click();
+  await captureScreen(page, 'slots-clash');
 });
 
 test('task sheets', async ({ page, demo }) => {
@@ -38,6 +90,6 @@ test('task sheets', async ({ page, demo }) => {
 
 test('task administration', async ({ page, demo }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
-  await signInToConsole(page, demo.emails.lena, '/admin/tasks/task/add/');
+  await signInToConsole(page, demo.emails.lena, '/admin/tasks/taskassignment/add/');
   await page.screenshot({ path: 'screenshots/admin-task.png', fullPage: true });
 });

@@ -8,10 +8,15 @@ export function formatClashes([{ title }, ...otherClashes]) {
   return i18n.t(count === 0 ? 'clashes.withPlan' : 'clashes.withPlans', { title, count });
 }
 
-/** One line for the `clashes` of useClashFinder. Renders nothing when there are none. */
-export function ClashWarning({ clashes }) {
+/** One line for the `clashes` of useClashFinder, or nothing. `label` replaces their titles. */
+export function ClashWarning({ clashes, label }) {
   if (clashes.length === 0) return null;
   return (
-    <IconLabel icon="alert-triangle" label={formatClashes(clashes)} color="warning" weight="bold" />
+    <IconLabel
+      icon="alert-triangle"
+      label={label ?? formatClashes(clashes)}
+      color="warning"
+      weight="bold"
+    />
   );
 }

@@ -1,7 +1,7 @@
-import { ReminderRuntime } from '@/features/events/reminders/ReminderRuntime';
 import { RsvpSummaryRuntime } from '@/features/events/RsvpSummaryRuntime';
 import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
+import { ReminderRuntime } from '@/features/reminders/ReminderRuntime';
 
 import { LiveUpdates } from './live/LiveUpdates';
 import { WithdrawalRuntime } from './live/WithdrawalRuntime';

@@ -1,4 +1,4 @@
-import { createReminderSync } from '@/features/events/reminders/reminderSync';
+import { createReminderSync } from '@/features/reminders/reminderSync';
 import { createDraftStore } from '@/lib/drafts/createDraftStore';
 import { createSession } from '@/lib/session/createSession';
 

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { registerReminderTasks } from '@/features/events/reminders/reminderSync';
+import { registerReminderTasks } from '@/features/reminders/reminderSync';
 import { setLocaleSource } from '@/lib/locale/locale';
 
 import { AppProviders } from './AppProviders';

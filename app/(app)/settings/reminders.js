@@ -1,1 +1,1 @@
-export { ReminderSettingsScreen as default } from '@/features/events/screens/ReminderSettingsScreen';
+export { ReminderSettingsScreen as default } from '@/features/reminders/screens/ReminderSettingsScreen';

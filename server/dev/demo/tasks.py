@@ -18,6 +18,7 @@ class DemoTask:
     is_done: bool = False
     account_key: str = "alex"
     notes: str = ""
+    clock_time: str | None = None
     # Assigns the task to this group instead of the account.
     group_name: str | None = None
 
@@ -26,6 +27,12 @@ TASKS = {
     "club": [
         DemoTask("Return the club radio", -2, TaskSource.ASSIGNED),
         DemoTask("Pay race entry", 0, is_done=True),
+        DemoTask(
+            "Enter the spring head race",
+            1,
+            notes="Entries open at noon: https://example.org/spring-head",
+            clock_time="12:00",
+        ),
         DemoTask("Get a trailer quote", 3, TaskSource.ACTION_ITEM),
         DemoTask("Renew first-aid certificate"),
         DemoTask("Renew racing licence", 85),
@@ -56,9 +63,10 @@ TASKS = {
 
 
 def build_task(organisation: DemoOrganisation, demo: DemoTask, membership: Membership) -> Task:
-    due_on = None
+    due_at = due_on = None
     if demo.day_offset is not None:
-        due_on = organisation.get_local_time(demo.day_offset, "12:00").date()
+        due_at = organisation.get_local_time(demo.day_offset, demo.clock_time or "12:00")
+        due_on = None if demo.clock_time else due_at.date()
     task = Task(
         membership=membership,
         title=demo.title,
@@ -66,7 +74,7 @@ def build_task(organisation: DemoOrganisation, demo: DemoTask, membership: Membe
         source=demo.source,
         done=demo.is_done,
         completed_at=timezone.now() if demo.is_done else None,
-        **build_due_values(organisation.tenant, due_on=due_on),
+        **build_due_values(organisation.tenant, due_at, due_on),
     )
     if demo.source == TaskSource.ACTION_ITEM:
         action_item = ActionItem.objects.select_related("meeting").get(text=demo.title)

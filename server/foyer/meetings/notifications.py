@@ -119,6 +119,7 @@ MEETING_REMINDER = NotificationKind(
     render=render_reminder,
     is_urgent=True,
     expiry=timedelta(days=1),
+    recipient_rule=RecipientRule.MEMBER,
 )
 ACTION_ITEM_ASSIGNED = NotificationKind(
     name="action_item_assigned",

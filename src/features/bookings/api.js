@@ -4,6 +4,7 @@ import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useDetailQuery, useListQuery, useScreenQuery } from '@/lib/queries/hooks';
 import { invalidateTarget } from '@/lib/queries/invalidation';
 import { getDetailKey, getListKey } from '@/lib/queries/queryKeys';
+import { useReminderSync } from '@/lib/reminders/useReminderSync';
 import { useApi } from '@/lib/session/hooks';
 import { triggerLightHaptic } from '@/lib/ui/haptics';
 
@@ -39,11 +40,13 @@ export function useBookingQuery(id) {
  */
 function useBookingMutation(mutationFn) {
   const queryClient = useQueryClient();
+  const { syncReminders } = useReminderSync();
   return useApiMutation({
     mutationFn,
     onMutate: triggerLightHaptic,
     onSuccess(booking) {
       queryClient.setQueryData(getDetailKey('booking', booking.id), booking);
+      syncReminders();
     },
     onSettled(booking, error, { id, resourceId }) {
       const patchedKeys = booking && [getDetailKey('booking', booking.id)];

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { UPDATE_BATCH_MS } from './reminders/ReminderRuntime';
+import { UPDATE_BATCH_MS } from '@/lib/reminders/useReminderSync';
+
 import { buildAccount } from '../../../dev/fixtures/account';
 import {
   buildEvent,

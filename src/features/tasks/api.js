@@ -1,29 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { cacheEntryDetails, isKnownEntry } from '@/lib/queries/agenda';
-import { useScreenQuery } from '@/lib/queries/hooks';
 import { invalidateTarget } from '@/lib/queries/invalidation';
 import { AGENDA_KEY } from '@/lib/queries/queryKeys';
-import { useApi } from '@/lib/session/hooks';
+import { useReminderMutation } from '@/lib/reminders/api';
+import { useReminderSync } from '@/lib/reminders/useReminderSync';
+import { useMembership, useSession } from '@/lib/session/hooks';
 
-import { applyTaskChange } from './taskChanges';
+import { applyTaskChange, isTimedTask } from './taskChanges';
 
 /** @import { TaskChange } from './taskChanges' */
-
-export function useAgendaQuery() {
-  const api = useApi();
-  return useScreenQuery({
-    queryKey: AGENDA_KEY,
-    async queryFn({ client }) {
-      const requestedAt = Date.now();
-      const { results, distantTasks, waitlistedEventCount } = await api.get('/agenda');
-      const knownResults = results.filter(isKnownEntry);
-      cacheEntryDetails(client, knownResults, requestedAt);
-      return { entries: [...knownResults, ...distantTasks], waitlistedEventCount };
-    },
-  });
-}
 
 /**
  * @param {import('@/lib/api/createApiClient').ApiClient} api
@@ -37,24 +21,36 @@ function sendTaskChange(api, { operation, task, body }) {
   return api.delete('/tasks/{id}', { params });
 }
 
-/** @param {TaskChange} change */
-function listTaskPatches({ operation, task }, savedTask) {
-  const change = { operation, task: savedTask ?? task };
-  const updateData = (agenda) => ({ ...agenda, entries: applyTaskChange(agenda.entries, change) });
-  return [{ queryKey: AGENDA_KEY, updateData }];
-}
-
 /** `mutate` takes a {@link TaskChange}. */
 export function useTaskMutation() {
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const session = useSession();
+  const { membershipId, tenant } = useMembership();
+  const { syncReminders } = useReminderSync();
+  const reminderMutation = useReminderMutation();
+  const getQueryClient = ({ membership }) =>
+    session.queryCaches.getCache(membership?.id ?? membershipId).queryClient;
+
   return useApiMutation({
     // Mutations of one scope run in order, so that Undo cannot overtake its deletion.
     scope: { id: 'tasks' },
-    mutationFn: (change) => sendTaskChange(api, change),
-    listPatches: listTaskPatches,
-    onSettled(savedTask, error, { task }) {
-      invalidateTarget(queryClient, 'task', task.id);
+    mutationFn: (change) =>
+      sendTaskChange(session.createTenantApi(change.membership?.tenantId ?? tenant.id), change),
+    listPatches(change, savedTask) {
+      const savedChange = { ...change, task: savedTask ?? change.task };
+      const updateData = (agenda) => ({
+        ...agenda,
+        entries: applyTaskChange(agenda.entries, savedChange),
+      });
+      return [{ queryClient: getQueryClient(change), queryKey: AGENDA_KEY, updateData }];
+    },
+    onSuccess(savedTask, { task, wasTimed, reminderChoice }) {
+      if (wasTimed || isTimedTask(task)) syncReminders();
+      if (reminderChoice && isTimedTask(task)) {
+        reminderMutation.mutate({ targetType: 'task', targetId: task.id, ...reminderChoice });
+      }
+    },
+    onSettled(savedTask, error, change) {
+      invalidateTarget(getQueryClient(change), 'task', change.task.id);
     },
   });
 }

@@ -1,18 +1,26 @@
-import { daysInWeek } from 'date-fns/constants';
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/lib/locale/text';
+import { formatParticipants, hasAttendee, listClaimedDuties } from '@/lib/agenda/participants';
+import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { formatList, joinDetails } from '@/lib/locale/text';
 import { getEntryTime } from '@/lib/queries/agenda';
+import { getRemindAt } from '@/lib/reminders/offsets';
 import {
   formatDate,
   formatDayDistance,
   formatRelativeDay,
+  formatTime,
   formatTimeRange,
   formatTimestamp,
   isAllDay,
+  toDate,
 } from '@/lib/time/dates';
 import { formatPeriodTimes, isMultiDay } from '@/lib/time/periods';
+
+import { isTimedTask } from './taskChanges';
 
 /** 'Today', 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
 function formatDay(time, now) {
@@ -39,25 +47,81 @@ export function formatTaskSource({ source, sourceTitle }) {
   return i18n.t(`tasks.sources.${source}`, { title: sourceTitle });
 }
 
-/** 'Fri · From Committee meeting' or 'Done today'. */
-export function formatTaskDetails(entry, now) {
+/** 'Fri 17:00', 'No date' or 'Done today'. */
+export function formatTaskTime(entry, now) {
   const task = entry.detail;
-  if (!task.done) return joinDetails(formatDue(entry, now), formatTaskSource(task));
+  if (!task.done) return formatDue(entry, now);
   const day = formatDayDistance(task.completedAt ?? now, now).toLowerCase();
   return i18n.t('tasks.doneOn', { day });
 }
 
-/** 'Wed 19:00 · Meeting · Clubhouse', for an event, meeting or booking. */
-export function formatScheduledDetails(entry, now) {
-  const { endsAt, site } = entry.detail;
-  const start = getEntryTime(entry);
-  const isBooking = entry.type === 'booking';
-  let timeText;
-  if (isBooking && start > now && isMultiDay(entry.detail))
-    timeText = formatPeriodTimes(entry.detail);
-  else if (start > now) timeText = formatDayAndTime(start, now, isBooking && endsAt);
-  else if (isAllDay(start, endsAt)) timeText = formatPeriodTimes(entry.detail);
-  else if (endsAt) timeText = i18n.t('tasks.nowUntil', { time: formatTimestamp(endsAt, now) });
-  else timeText = i18n.t('tasks.now');
-  return joinDetails(timeText, i18n.t(`tasks.types.${entry.type}`), !isBooking && site?.name);
+/** '16:00', with the day if that is not the task's. Returns null when no reminder is ahead. */
+export function formatReminderTime(task, offsetMin, now) {
+  if (offsetMin === null || task.done || !isTimedTask(task)) return null;
+  const remindAt = getRemindAt(task.dueAt, offsetMin);
+  if (remindAt <= now) return null;
+  const timeText = formatTime(remindAt);
+  return isSameDay(remindAt, task.dueAt) ? timeText : `${formatDay(remindAt, now)} ${timeText}`;
+}
+
+/** 'Due today', 'Due Fri' or 'No date', for a form or an article. */
+function formatDueDay(entry, now) {
+  const time = getEntryTime(entry);
+  if (time === null || time < now) return formatDue(entry, now);
+  const context = ['today', 'tomorrow'][differenceInCalendarDays(time, now)];
+  return i18n.t('tasks.dueOn', { day: formatDay(time, now), context });
+}
+
+/** 'Wed 19:00', 'Sat · All day' or 'Now, until 20:00'. A booking also names its end. */
+function formatPlanTime({ type, detail }, now) {
+  const period = getEventPeriod(detail);
+  const [start, end] = [toDate(period.startsAt), period.endsAt];
+  const isBooking = type === 'booking';
+  const hasWholeDays = isAllDay(start, end);
+  if (isMultiDay(period) && (hasWholeDays || (isBooking && start > now))) {
+    return formatPeriodTimes(period);
+  }
+  if (hasWholeDays)
+    return joinDetails(start > now && formatDay(start, now), i18n.t('dates.allDay'));
+  if (start > now) return formatDayAndTime(start, now, isBooking && end);
+  return end ? i18n.t('tasks.nowUntil', { time: formatTimestamp(end, now) }) : i18n.t('tasks.now');
+}
+
+/** True for an event at which the family only helps. */
+export function isDutyOnly({ type, detail }) {
+  return type === 'event' && !hasAttendee(detail);
+}
+
+function formatDuties(entry) {
+  return formatList(listClaimedDuties(entry.detail).map(({ title }) => title));
+}
+
+export function formatEntryTitle(entry) {
+  return isDutyOnly(entry) ? formatDuties(entry) : entry.title;
+}
+
+/**
+ * 'Wed 19:00 · Meeting · Clubhouse', or with `showsTenant` 'Wed 19:00 · Riverside Rowing Club'.
+ *
+ * @param {import('./agendaItems').AgendaItem} item
+ */
+export function formatEntryDetails({ entry, membership, participants }, now, showsTenant) {
+  const { type, detail } = entry;
+  const timeText = entry.startsAt ? formatPlanTime(entry, now) : formatDueDay(entry, now);
+  const dutyText = isDutyOnly(entry) ? entry.title : formatDuties(entry);
+  const details = [timeText, formatParticipants(participants)];
+  if (showsTenant) return joinDetails(...details, dutyText, membership.tenant.name);
+  const locationName = type !== 'booking' && (detail.site?.name ?? detail.address);
+  return joinDetails(...details, dutyText || i18n.t(`tasks.types.${type}`), locationName);
+}
+
+/** 'Overlaps by 1 h 30 min'. */
+export function formatOverlap(overlapMin) {
+  const hours = Math.floor(overlapMin / minutesInHour);
+  const minutes = overlapMin % minutesInHour;
+  if (hours === 0) return i18n.t('clashes.byMinutes', { minutes });
+  return i18n.t(minutes === 0 ? 'clashes.byHours' : 'clashes.byHoursAndMinutes', {
+    hours,
+    minutes,
+  });
 }

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { endOfWeek } from 'date-fns/endOfWeek';
 
-import { getEntryTime, hasEntryEnded } from '@/lib/queries/agenda';
+import { getEntryTime, hasEntryEnded, isEntryOverdue } from '@/lib/queries/agenda';
 
 export const AGENDA_DAY_COUNT = 60;
 const DONE_TASK_DAY_COUNT = 7;
@@ -26,32 +26,32 @@ export function createGroupSelector(now, weekStartsOn) {
 function getRank(entry, time, now, pinnedTaskIds) {
   if (entry.detail.done && !pinnedTaskIds.includes(entry.id)) return RANKS.done;
   if (time === null) return RANKS.undated;
-  return entry.type === 'task' && time < now ? RANKS.overdue : RANKS.dated;
+  return isEntryOverdue(entry, now) ? RANKS.overdue : RANKS.dated;
 }
 
 /** The server applies these rules too, but a cached agenda keeps ageing while offline. */
-function listCurrentEntries(entries, now) {
-  const completionCutoff = addDays(now, -DONE_TASK_DAY_COUNT);
-  return entries.filter((entry) => {
-    const { completedAt } = entry.detail;
-    return completedAt ? new Date(completedAt) > completionCutoff : !hasEntryEnded(entry, now);
-  });
+function isEntryCurrent(entry, now) {
+  const { completedAt } = entry.detail;
+  if (!completedAt) return !hasEntryEnded(entry, now);
+  return new Date(completedAt) > addDays(now, -DONE_TASK_DAY_COUNT);
 }
 
 /**
- * Sorts `entries` into `{today, thisWeek, later, distant}` in the phone's zone.
+ * Sorts `items` into `{today, thisWeek, later, distant}` in the phone's zone.
  *
+ * @param {import('./agendaItems').AgendaItem[]} items
  * @param {string[]} [options.pinnedTaskIds] Tasks that keep their position when done.
  */
-export function groupAgendaEntries(entries, now, { weekStartsOn, pinnedTaskIds = [] }) {
+export function groupAgendaItems(items, now, { weekStartsOn, pinnedTaskIds = [] }) {
   const selectGroup = createGroupSelector(now, weekStartsOn);
-  const rankedEntries = listCurrentEntries(entries, now)
-    .map((entry) => {
-      const time = getEntryTime(entry);
-      return { entry, time, rank: getRank(entry, time, now, pinnedTaskIds) };
+  const rankedItems = items
+    .filter(({ entry }) => isEntryCurrent(entry, now))
+    .map((item) => {
+      const time = getEntryTime(item.entry);
+      return { item, time, rank: getRank(item.entry, time, now, pinnedTaskIds) };
     })
     .sort((first, second) => first.rank - second.rank || first.time - second.time);
   const groups = { today: [], thisWeek: [], later: [], distant: [] };
-  for (const { entry, time } of rankedEntries) groups[selectGroup(time)].push(entry);
+  for (const { item, time } of rankedItems) groups[selectGroup(time)].push(item);
   return groups;
 }

@@ -1,4 +1,4 @@
-import { groupAgendaEntries } from './grouping';
+import { groupAgendaItems } from './grouping';
 import { buildTaskEntry } from './taskChanges';
 import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildEvent } from '../../../dev/fixtures/events';
@@ -17,11 +17,12 @@ function buildEventEntry(title, startsAt, endsAt) {
 
 /** Returns the titles of each group that has entries. */
 function groupTitles(entries, { now = TUESDAY_NOON, ...options } = {}) {
-  const groups = groupAgendaEntries(entries, now, { weekStartsOn: 1, ...options });
+  const agendaItems = entries.map((entry) => ({ entry }));
+  const groups = groupAgendaItems(agendaItems, now, { weekStartsOn: 1, ...options });
   return Object.fromEntries(
     Object.entries(groups)
       .filter(([, items]) => items.length > 0)
-      .map(([key, items]) => [key, items.map(({ title }) => title)]),
+      .map(([key, items]) => [key, items.map(({ entry }) => entry.title)]),
   );
 }
 
@@ -72,6 +73,17 @@ it.each(['+14:00', '-11:00'])('groups by dueOn for a tenant at UTC%s', (offset) 
   );
 
   expect(groupTitles(entries)).toEqual({ today: ['2040-01-10'], thisWeek: ['2040-01-11'] });
+});
+
+it.each(['+14:00', '-11:00'])('groups an all-day event by its day at UTC%s', (offset) => {
+  const event = buildEvent({
+    title: 'regatta',
+    startsAt: `2040-01-11T00:00${offset}`,
+    endsAt: `2040-01-12T00:00${offset}`,
+    allDay: { firstDay: '2040-01-11', lastDay: '2040-01-11' },
+  });
+
+  expect(groupTitles([buildAgendaEntry('event', event)])).toEqual({ thisWeek: ['regatta'] });
 });
 
 describe('a done task', () => {

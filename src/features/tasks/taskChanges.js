@@ -5,6 +5,9 @@
  * @property {'create' | 'update' | 'delete' | 'restore'} operation
  * @property {Task} task The task as it is expected to be after the change.
  * @property {object} [body] The request body.
+ * @property {{id: string, tenantId: string}} [membership] Defaults to the active one.
+ * @property {boolean} [wasTimed] The task had a time before the change.
+ * @property {{reminderOffsetMin: number | null} | null} [reminderChoice] Saved after the task.
  */
 
 const NEW_TASK_DEFAULTS = {
@@ -15,13 +18,18 @@ const NEW_TASK_DEFAULTS = {
   completedAt: null,
 };
 
+export function isTimedTask({ dueAt, dueOn }) {
+  return dueAt !== null && dueOn === null;
+}
+
 export function buildCreation(id, values) {
   const body = { id, ...values };
   return { operation: 'create', task: { ...NEW_TASK_DEFAULTS, ...body }, body };
 }
 
 export function buildUpdate(task, values) {
-  return { operation: 'update', task: { ...task, ...values }, body: values };
+  const wasTimed = isTimedTask(task);
+  return { operation: 'update', task: { ...task, ...values }, body: values, wasTimed };
 }
 
 export function buildDoneToggle(task) {

@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 
 import * as formatting from './formatting';
 import { buildTaskEntry } from './taskChanges';
+import { buildAccount } from '../../../dev/fixtures/account';
 import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { generateId } from '../../../dev/fixtures/ids';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { emitFrames } from '../../../dev/testing/notifications';
@@ -96,8 +98,29 @@ describe('the list', () => {
     expect(await screen.findByText(task.title)).toBeOnTheScreen();
   });
 
+  it('offers a member of one organisation no choice of organisations', async () => {
+    await renderTasks();
+
+    expect(screen.queryByText('All organisations')).toBeNull();
+  });
+
+  it('shows the reminder time of a timed task', async () => {
+    const account = buildAccount();
+    const timedTask = buildTaskDueAt('2023-01-10T17:00');
+    const target = { targetType: 'task', targetId: timedTask.id, startsAt: timedTask.dueAt };
+    const results = [buildReminderPlan(account.memberships[0], target)];
+
+    await renderTasks({
+      account,
+      tasks: [timedTask],
+      replies: { 'GET /me/reminders': { results } },
+    });
+
+    expect(screen.getByText(/^17:00 · .*16:00$/)).toBeOnTheScreen();
+  });
+
   it('opens the detail of an entry offline', async () => {
-    const meeting = buildMeeting({ startsAt: '2023-01-12T19:00:00Z' });
+    const meeting = buildMeeting({ startsAt: '2023-01-12T19:00:00Z', responseStatus: 'confirmed' });
     const agenda = buildAgenda([buildAgendaEntry('meeting', meeting)]);
     const { services } = await renderTasks({ replies: { 'GET /agenda': agenda } });
     act(() => services.networkMonitor.setConnected(false));
@@ -142,7 +165,7 @@ describe('ticking', () => {
     const { backend } = await renderTasks({ tasks, replies: { 'PATCH /tasks/{id}': doneTask } });
     backend.setReply('GET /agenda', buildTaskAgenda(tasks.with(2, doneTask)));
     // TaskRow calls this once per render.
-    const formatSpy = jest.spyOn(formatting, 'formatTaskDetails');
+    const formatSpy = jest.spyOn(formatting, 'formatTaskTime');
 
     fireEvent.press(getCheckbox('Task 2'));
     await advanceTime(1000);
@@ -178,6 +201,22 @@ describe('adding', () => {
     expect(body).toMatchObject({ dueOn: null, dueAt: new Date('2023-01-17T17:45').toISOString() });
   });
 
+  it('saves the reminder that was chosen for a timed task', async () => {
+    const { backend } = await renderTasks({
+      replies: { 'POST /tasks': task, 'GET /me/reminder-preference': { defaultOffsetMin: 60 } },
+    });
+    await enterNewTask('Wash the boat');
+    fireEvent.press(screen.getByRole('radio', { name: 'Next week' }));
+    await pressButton('Time: Any time');
+    fireEvent(screen.getByTestId('DateTimePicker'), 'change', new Date('2023-01-10T17:45'));
+    fireEvent.press(await screen.findByText('1 day'));
+
+    await pressButton('Add task');
+
+    const [{ body }] = backend.listRequests('PUT /reminders/{id}');
+    expect(body).toEqual({ targetType: 'task', reminderOffsetMin: 1440 });
+  });
+
   it('flags a blank title', async () => {
     await renderTasks();
     await enterNewTask('  ');
@@ -196,6 +235,39 @@ describe('adding', () => {
 
     const [firstRequest, secondRequest] = backend.listRequests('POST /tasks');
     expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+});
+
+describe('notes', () => {
+  const notes = 'Pay at https://example.org/fees';
+
+  async function openTask(source) {
+    const notedTask = buildTask({ source, notes });
+    return renderTasks({ tasks: [notedTask], url: `/tasks?taskId=${notedTask.id}` });
+  }
+
+  it.each(['self', 'assigned'])('of a task from %s open their link', async (source) => {
+    const { services } = await openTask(source);
+
+    fireEvent.press(await screen.findByRole('link'));
+
+    expect(services.linkOpener.openedUrls).toEqual(['https://example.org/fees']);
+  });
+
+  it('of the member’s own task are saved', async () => {
+    const { backend } = await openTask('self');
+    fireEvent.changeText(await screen.findByLabelText('Notes'), 'Paid half');
+
+    await pressButton('Save');
+
+    expect(backend.listRequests('PATCH /tasks/{id}')[0].body.notes).toBe('Paid half');
+  });
+
+  it('of an assigned task cannot be edited', async () => {
+    await openTask('assigned');
+    await screen.findByLabelText('Title');
+
+    expect(screen.queryByLabelText('Notes')).toBeNull();
   });
 });
 

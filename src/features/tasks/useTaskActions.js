@@ -23,22 +23,22 @@ export function useTaskActions(listRef) {
   useFocusEffect(useCallback(() => () => setPinnedTaskIds([]), []));
 
   const toggleTask = useCallback(
-    (task) => {
+    (task, membership) => {
       triggerLightHaptic();
       if (!task.done) setPinnedTaskIds((ids) => [...ids, task.id]);
-      mutateDone(buildDoneToggle(task));
+      mutateDone({ ...buildDoneToggle(task), membership });
     },
     [mutateDone],
   );
 
   const deleteTask = useCallback(
-    (task) => {
+    (task, membership) => {
       function mutateWithAnimation(operation, options) {
         if (!isMotionReduced) {
           listRef.current?.prepareForLayoutAnimationRender();
           LayoutAnimation.easeInEaseOut();
         }
-        mutateDeletion({ operation, task }, options);
+        mutateDeletion({ operation, task, membership }, options);
       }
       const action = {
         label: i18n.t('common.undo'),

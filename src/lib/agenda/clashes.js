@@ -50,7 +50,7 @@ export function listPlans(agendas) {
       const { type, id, title, detail } = entry;
       const interval = type !== 'task' && getInterval(detail, membership.tenant.timeZone);
       if (!interval) return [];
-      return listParticipants(entry).map((participant) => ({
+      return listParticipants(entry, membership.id).map((participant) => ({
         id,
         title,
         participant,

@@ -1,11 +1,11 @@
-import { notifyManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { shallow, useShallow } from 'zustand/shallow';
+import { useCallback, useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 
 import { isModuleEnabled } from '../navigation/modules';
 import { cacheEntryDetails, isKnownEntry } from '../queries/agenda';
 import { AGENDA_KEY } from '../queries/queryKeys';
+import { useQueryStates } from '../queries/useQueryStates';
 import { useSession, useSessionState } from '../session/hooks';
 import { listActiveMemberships } from '../session/selectors';
 
@@ -48,23 +48,6 @@ async function refreshStaleAgenda(session, membership) {
   await queryClient.prefetchQuery({ ...options, staleTime: Infinity });
 }
 
-function createAgendaStateStore(queryClients) {
-  let states = [];
-  return {
-    subscribe(onChange) {
-      const unsubscribers = queryClients.map((queryClient) =>
-        queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
-      );
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    getStates() {
-      const nextStates = queryClients.map((queryClient) => queryClient.getQueryState(AGENDA_KEY));
-      if (!shallow(states, nextStates)) states = nextStates;
-      return states;
-    },
-  };
-}
-
 /**
  * Returns the agenda of each organisation that has Tasks. Stale ones are fetched in the background
  * when the screen gets focus, unless `shouldFetch` is false.
@@ -74,14 +57,7 @@ function createAgendaStateStore(queryClients) {
 export function useCachedAgendas({ shouldFetch = true } = {}) {
   const session = useSession();
   const memberships = useSessionState(useShallow(selectAgendaMemberships));
-  const { subscribe, getStates } = useMemo(
-    () =>
-      createAgendaStateStore(
-        memberships.map(({ id }) => session.queryCaches.getCache(id).queryClient),
-      ),
-    [session, memberships],
-  );
-  const states = useSyncExternalStore(subscribe, getStates);
+  const states = useQueryStates(memberships, AGENDA_KEY);
 
   useFocusEffect(
     useCallback(() => {

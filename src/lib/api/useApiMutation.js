@@ -36,8 +36,8 @@ export function useApiMutation({ listPatches = () => [], onMutate, onSuccess, ..
       const patches = listPatches(variables, response);
       commitPatches(queryClient, patches);
       // A request in flight may predate the change, and its response would revert it.
-      for (const { queryKey } of patches) {
-        queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+      for (const { queryKey, queryClient: patchedClient = queryClient } of patches) {
+        patchedClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
       }
       return onSuccess?.(response, variables);
     },

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../api/useApiMutation';
 import { invalidateTarget } from '../queries/invalidation';
 import { buildItemPatches } from '../queries/patches';
+import { useReminderSync } from '../reminders/useReminderSync';
 import { useApi } from '../session/hooks';
 import { triggerLightHaptic } from '../ui/haptics';
 
@@ -26,10 +27,14 @@ export function useMeetingMutation(meetingId, { mutationFn, updateMeeting, onSuc
 /** `mutate` takes 'confirmed', 'declined' or 'pending'. `onSaved` receives the server's meeting. */
 export function useMeetingReplyMutation(id, { onSaved } = {}) {
   const api = useApi();
+  const { syncReminders } = useReminderSync();
   return useMeetingMutation(id, {
     mutationFn: (status) =>
       api.put('/meetings/{id}/response', { params: { path: { id } }, body: { status } }),
     updateMeeting: (meeting, responseStatus) => ({ ...meeting, responseStatus }),
-    onSuccess: onSaved,
+    onSuccess(savedMeeting) {
+      syncReminders();
+      onSaved?.(savedMeeting);
+    },
   });
 }

@@ -1,11 +1,13 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
 import { getDetailKey } from './queryKeys';
+import { getEventPeriod } from '../events/eventPeriod';
 import { toDate } from '../time/dates';
 
 /** @typedef {import('../api/schema').components['schemas']['AgendaResponse']['results'][0]} AgendaEntry */
 
 const ENTRY_TYPES = ['event', 'meeting', 'booking', 'task'];
+const DUE_TYPES = ['task', 'form', 'article'];
 
 /** A newer server can send types that this version of the app cannot draw. */
 export function isKnownEntry({ type }) {
@@ -20,15 +22,17 @@ export function isKnownEntry({ type }) {
  */
 export function getEntryTime({ startsAt, detail }) {
   if (detail.dueOn) return endOfDay(toDate(detail.dueOn));
+  if (detail.allDay) return getEventPeriod(detail).startsAt;
   return startsAt ? new Date(startsAt) : null;
 }
 
-export function hasEntryEnded(entry, now) {
-  return entry.endsAt !== null && new Date(entry.endsAt) <= now;
+export function hasEntryEnded({ endsAt, detail }, now) {
+  if (detail.allDay) return getEventPeriod(detail).endsAt <= now;
+  return endsAt !== null && new Date(endsAt) <= now;
 }
 
 export function isEntryOverdue(entry, now) {
-  if (entry.type !== 'task' || entry.detail.done) return false;
+  if (!DUE_TYPES.includes(entry.type) || entry.detail.done) return false;
   const dueTime = getEntryTime(entry);
   return dueTime !== null && dueTime < now;
 }

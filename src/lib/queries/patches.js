@@ -1,4 +1,9 @@
-import { partialMatchKey, replaceEqualDeep, useMutationState } from '@tanstack/react-query';
+import {
+  partialMatchKey,
+  replaceEqualDeep,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { mapPages } from './pagination';
@@ -6,6 +11,8 @@ import { AGENDA_KEY, getDetailsKey, getListKey, HOME_KEY } from './queryKeys';
 
 /**
  * @typedef {object} Patch A change to the data of every query under `queryKey`.
+ * @property {import('@tanstack/react-query').QueryClient} [queryClient] Defaults to that of the
+ *   active membership.
  * @property {unknown[]} queryKey
  * @property {(data: any) => any} updateData Returns new data, and leaves its argument unchanged.
  */
@@ -41,11 +48,11 @@ export function buildItemPatches(type, id, updateItem) {
 /**
  * Writes confirmed `patches` to the cache. Unlike `setQueryData`, it leaves a stale query stale.
  *
- * @param {import('@tanstack/react-query').QueryClient} queryClient
+ * @param {import('@tanstack/react-query').QueryClient} activeClient
  * @param {Patch[]} patches
  */
-export function commitPatches(queryClient, patches) {
-  for (const { queryKey, updateData } of patches) {
+export function commitPatches(activeClient, patches) {
+  for (const { queryClient = activeClient, queryKey, updateData } of patches) {
     for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
       const previousData = query.state.data;
       if (previousData === undefined) continue;
@@ -61,6 +68,7 @@ export function commitPatches(queryClient, patches) {
  * needs no rollback.
  */
 export function usePendingOverlay(queryKey) {
+  const activeClient = useQueryClient();
   const listMatchingPatches = ({ state }) =>
     state.context?.patches.filter((patch) => partialMatchKey(queryKey, patch.queryKey)) ?? [];
   const patchLists = useMutationState({
@@ -71,8 +79,11 @@ export function usePendingOverlay(queryKey) {
     select: listMatchingPatches,
   });
   return useCallback(
-    (confirmedData) =>
-      patchLists.flat().reduce((data, { updateData }) => updateData(data), confirmedData),
-    [patchLists],
+    (confirmedData, queryClient = activeClient) =>
+      patchLists
+        .flat()
+        .filter((patch) => (patch.queryClient ?? activeClient) === queryClient)
+        .reduce((data, { updateData }) => updateData(data), confirmedData),
+    [patchLists, activeClient],
   );
 }

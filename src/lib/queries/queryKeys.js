@@ -2,6 +2,8 @@
 
 export const AGENDA_KEY = ['agenda'];
 export const HOME_KEY = ['home'];
+/** Only the reminder sync fetches these, for all memberships in one request. */
+export const REMINDER_PLANS_KEY = ['reminderPlans'];
 
 /** The key of a paged list of `type`. Without `parameters`, the prefix of all such lists. */
 export function getListKey(type, ...parameters) {

@@ -12,20 +12,23 @@ import {
 import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
-const CATEGORY_ID = 'eventReminder';
-const CATEGORY_ID_WITHOUT_SITE = 'eventReminderWithoutSite';
+const ACTIONS_BY_CATEGORY_ID = {
+  eventReminder: ['directions', 'decline'],
+  eventReminderWithoutSite: ['decline'],
+};
 const ANDROID_12_API_LEVEL = 31;
 
 /** Registers the Android channel and the action buttons under the given labels. */
 async function configureLabels(labels) {
   // An action that stays in the background never reaches a terminated app.
-  const [directions, decline] = ['directions', 'decline'].map((identifier) => ({
+  const buildAction = (identifier) => ({
     identifier,
     buttonTitle: labels[identifier],
     options: { opensAppToForeground: true },
-  }));
-  await setNotificationCategoryAsync(CATEGORY_ID, [directions, decline]);
-  await setNotificationCategoryAsync(CATEGORY_ID_WITHOUT_SITE, [decline]);
+  });
+  for (const [categoryId, actions] of Object.entries(ACTIONS_BY_CATEGORY_ID)) {
+    await setNotificationCategoryAsync(categoryId, actions.map(buildAction));
+  }
   if (Platform.OS === 'android') {
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: labels.channel,
@@ -35,7 +38,10 @@ async function configureLabels(labels) {
 }
 
 /** Replaces any pending reminder with the same `id`. */
-function scheduleReminder({ id, remindAt, title, body, hasSite, data }) {
+function scheduleReminder({ id, remindAt, title, body, actions, data }) {
+  const categoryIdentifier = Object.keys(ACTIONS_BY_CATEGORY_ID).find(
+    (categoryId) => ACTIONS_BY_CATEGORY_ID[categoryId].join() === actions.join(),
+  );
   return scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -43,7 +49,7 @@ function scheduleReminder({ id, remindAt, title, body, hasSite, data }) {
       body,
       // iOS reports a date trigger back as an interval, so the time travels in `data`.
       data: { ...data, remindAt },
-      categoryIdentifier: hasSite ? CATEGORY_ID : CATEGORY_ID_WITHOUT_SITE,
+      ...(categoryIdentifier && { categoryIdentifier }),
       sound: true,
       interruptionLevel: 'timeSensitive',
     },
@@ -53,8 +59,8 @@ function scheduleReminder({ id, remindAt, title, body, hasSite, data }) {
 
 function parseRequest({ identifier, content }) {
   const { remindAt, ...data } = content.data;
-  const hasSite = content.categoryIdentifier === CATEGORY_ID;
-  return { id: identifier, remindAt, title: content.title, body: content.body, hasSite, data };
+  const actions = ACTIONS_BY_CATEGORY_ID[content.categoryIdentifier] ?? [];
+  return { id: identifier, remindAt, title: content.title, body: content.body, actions, data };
 }
 
 async function listReminders() {

@@ -30,7 +30,7 @@ function buildReminder(tenantId) {
     remindAt: Date.parse('2040-01-12T17:00:00Z'),
     title: 'Winter erg session',
     body: 'Thu 12 Jan at 18:00',
-    hasSite: true,
+    actions: ['directions', 'decline'],
     data: { tenantId, isReminder: true },
   };
 }
@@ -55,6 +55,13 @@ it('lists reminders as scheduled, without other notifications', async () => {
   await scheduler.scheduleReminder(buildReminder('club'));
 
   expect(await scheduler.listReminders()).toEqual([buildReminder('club')]);
+});
+
+it('gives a reminder without actions no category', async () => {
+  await scheduler.scheduleReminder({ ...buildReminder('club'), actions: [] });
+
+  const [{ content }] = scheduleNotificationAsync.mock.lastCall;
+  expect(content).not.toHaveProperty('categoryIdentifier');
 });
 
 it('cancels the reminders of one tenant', async () => {

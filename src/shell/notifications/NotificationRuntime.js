@@ -1,7 +1,8 @@
 import { NotificationBanner } from '@/features/notifications/components/NotificationBanner';
+import { setPendingLink } from '@/lib/navigation/pendingLinkStore';
 import { useSessionState } from '@/lib/session/hooks';
 
-import { setPendingLink, usePendingLinkCapture } from './pendingLink';
+import { usePendingLinkCapture } from './pendingLink';
 import { findMembership } from './selectors';
 import { useAppBadge } from './useAppBadge';
 import { useIncomingNotifications } from './useIncomingNotifications';

@@ -3,11 +3,11 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 import { router, useGlobalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
 
 import { useOpenNotification } from '@/features/notifications/useOpenNotification';
 import { i18n } from '@/i18n';
 import { navigateHome, navigateTo } from '@/lib/navigation/navigation';
+import { linkStore, setPendingLink } from '@/lib/navigation/pendingLinkStore';
 import { useMembership, useSession, useSessionState } from '@/lib/session/hooks';
 import { selectSessionPhase } from '@/lib/session/selectors';
 import { showToast } from '@/lib/ui/toast';
@@ -16,16 +16,9 @@ import { useServices } from '@/services/ServicesContext';
 import { getDeferredPath } from './deepLinks';
 import { findMembership, selectCanOpenNotifications } from './selectors';
 
-/** `link` is a tapped notification's data or a deep link's `{path}`, held until it can open. */
-const linkStore = createStore(() => ({ link: null }));
-
-export function setPendingLink(link) {
-  linkStore.setState({ link });
-}
-
 function deferDeepLink(session, url) {
   const path = getDeferredPath(url, selectSessionPhase(session.store.getState()));
-  if (path) setPendingLink({ path });
+  if (path) setPendingLink({ paths: [path] });
 }
 
 async function activateLinkTenant(session, link) {
@@ -87,10 +80,10 @@ export function usePendingLinkNavigation() {
   const { link } = useStore(linkStore);
 
   useEffect(() => {
-    if (!link?.path && link?.membershipId !== membershipId) return;
+    if (!link || (link.membershipId && link.membershipId !== membershipId)) return;
     setPendingLink(null);
     dismissSheets();
-    if (link.path) navigateTo(link.path);
+    if (link.paths) link.paths.forEach(navigateTo);
     else openNotification(link);
   }, [link, membershipId, dismissSheets, openNotification]);
 }

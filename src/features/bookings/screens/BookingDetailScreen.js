@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { ConfirmButton } from '@/components/ConfirmButton';
+import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SiteCard } from '@/components/SiteCard';
 import {
   Button,
@@ -91,6 +92,7 @@ export function BookingDetailScreen() {
               title={resourceName}
             />
             <BookingCard booking={booking} now={now} />
+            {state === 'confirmed' && <ReminderCard targetId={booking.id} now={now} />}
             {site && <SiteCard site={site} />}
             {resourceDescription !== '' && (
               <Section title={t('bookings.detail.about')}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ClashWarning } from '@/components/ClashWarning';
 import { LinkedText } from '@/components/LinkedText';
+import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, RowGroup, Section } from '@/components/ui';
 import { useClashFinder } from '@/lib/agenda/useClashFinder';
@@ -17,7 +18,6 @@ import { EventCover } from './EventCover';
 import { LocationRow } from './LocationRow';
 import { SeriesRow } from './SeriesRow';
 import { StatusCard } from './StatusCard';
-import { ReminderCard } from '../reminders/ReminderCard';
 
 export function EventDetails({ event, state, now }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function EventDetails({ event, state, now }) {
           {hasLocation && <LocationRow event={event} />}
         </RowGroup>
       )}
-      {(state === 'going' || state === 'waitlisted') && <ReminderCard event={event} now={now} />}
+      {isOpen && <ReminderCard targetId={event.id} now={now} />}
       {event.duties?.length > 0 && state !== 'cancelled' && (
         <Section title={t('events.duties.title')}>
           <RowGroup>

@@ -6,6 +6,7 @@ import { AddToCalendarButton } from '@/components/AddToCalendarButton';
 import { ClashWarning } from '@/components/ClashWarning';
 import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { MessageCard } from '@/components/MessageCard';
+import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SiteCard } from '@/components/SiteCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, QueryScroll, Screen, ScreenHeader, Section } from '@/components/ui';
@@ -70,6 +71,9 @@ export function MeetingDetailScreen() {
             <MeetingHeadline meeting={meeting} now={now} />
             <TenantTimeLabel period={meeting} />
             {!canReply && <RepliesClosedCard meeting={meeting} now={now} />}
+            {canReply && meeting.responseStatus === 'confirmed' && (
+              <ReminderCard targetId={meeting.id} now={now} />
+            )}
             <AgendaSection agendaItems={agendaItems} />
             <ActionItemsSection meeting={meeting} />
             {site && (

@@ -6,28 +6,45 @@ import { getLocaleSettings } from '@/lib/locale/locale';
 import { formatShortDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
-import { ScheduledRow } from './ScheduledRow';
+import { AgendaBanners } from './AgendaBanners';
+import { EntryRow } from './EntryRow';
 import { TaskRow } from './TaskRow';
-import { WaitlistLink } from './WaitlistLink';
-import { AGENDA_DAY_COUNT, groupAgendaEntries } from '../grouping';
+import { listAgendaItems } from '../agendaItems';
+import { AGENDA_DAY_COUNT, groupAgendaItems } from '../grouping';
 
-const DISTANT_TASKS_TOGGLE = { id: 'toggle' };
+const DISTANT_TASKS_TOGGLE = { entry: { id: 'toggle' } };
 
-function listDistantItems(distantTasks, isExpanded) {
-  if (distantTasks.length === 0) return [];
-  return isExpanded ? [DISTANT_TASKS_TOGGLE, ...distantTasks] : [DISTANT_TASKS_TOGGLE];
+function getItemKey({ entry }) {
+  return entry.id;
 }
 
-/** `taskHandlers` are TaskRow's callbacks. They must be stable for rows to skip rendering. */
-export function AgendaList({ ref, query, pinnedTaskIds, onAdd, ...taskHandlers }) {
+function listDistantItems(distantItems, isExpanded) {
+  if (distantItems.length === 0) return [];
+  return isExpanded ? [DISTANT_TASKS_TOGGLE, ...distantItems] : [DISTANT_TASKS_TOGGLE];
+}
+
+/**
+ * `query`, `agendas` and `plans` come from useAgendas. `onOpen` and `taskHandlers` must be stable
+ * for task rows to skip rendering.
+ */
+export function AgendaList({
+  ref,
+  query,
+  agendas,
+  plans,
+  showsAll,
+  pinnedTaskIds,
+  onAdd,
+  onOpen,
+  ...taskHandlers
+}) {
   const { t } = useTranslation();
   const now = useNow();
   const { weekStartsOn } = getLocaleSettings();
   const [isExpanded, setIsExpanded] = useState(false);
-  const entries = query.data?.entries;
   const { today, thisWeek, later, distant } = useMemo(
-    () => groupAgendaEntries(entries ?? [], now, { weekStartsOn, pinnedTaskIds }),
-    [entries, now, weekStartsOn, pinnedTaskIds],
+    () => groupAgendaItems(listAgendaItems(query.data ?? []), now, { weekStartsOn, pinnedTaskIds }),
+    [query.data, now, weekStartsOn, pinnedTaskIds],
   );
   const sections = [
     { key: 'today', title: t('dates.today'), detail: formatShortDay(now), items: today },
@@ -37,8 +54,19 @@ export function AgendaList({ ref, query, pinnedTaskIds, onAdd, ...taskHandlers }
   ];
 
   function renderItem(item) {
-    if (item.type === 'task') return <TaskRow entry={item} now={now} {...taskHandlers} />;
-    if (item !== DISTANT_TASKS_TOGGLE) return <ScheduledRow entry={item} now={now} />;
+    const rowProps = { showsTenant: showsAll, now, onOpen };
+    if (item.entry.type === 'task') {
+      return (
+        <TaskRow
+          entry={item.entry}
+          membership={item.membership}
+          reminderOffsetMin={item.reminderOffsetMin}
+          {...rowProps}
+          {...taskHandlers}
+        />
+      );
+    }
+    if (item !== DISTANT_TASKS_TOGGLE) return <EntryRow item={item} plans={plans} {...rowProps} />;
     return (
       <ListRow
         icon="fast-forward"
@@ -57,7 +85,8 @@ export function AgendaList({ ref, query, pinnedTaskIds, onAdd, ...taskHandlers }
       query={query}
       sections={sections}
       renderItem={renderItem}
-      header={<WaitlistLink eventCount={query.data?.waitlistedEventCount} />}
+      getItemKey={getItemKey}
+      header={query.data && <AgendaBanners agendas={agendas} />}
       errorTitle={t('tasks.loadFailed')}
       empty={{
         icon: 'check-circle',

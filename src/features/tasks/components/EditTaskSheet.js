@@ -3,13 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button, Sheet } from '@/components/ui';
+import { LinkedText } from '@/components/LinkedText';
+import { Button, Card, Sheet } from '@/components/ui';
 
 import { TaskFields } from './TaskFields';
 import { useTaskMutation } from '../api';
 import { formatTaskSource } from '../formatting';
 import { buildUpdate } from '../taskChanges';
-import { buildFormValues, buildTaskValues } from '../taskForm';
+import { buildFormValues, buildTaskValues, hasEditableNotes } from '../taskForm';
 
 function TaskEditor({ task, isOpen, onClose, onDelete }) {
   const { t } = useTranslation();
@@ -30,14 +31,21 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
     onDelete(task);
   }
 
-  const submitForm = handleSubmit((formValues) =>
-    mutation.mutate(buildUpdate(task, buildTaskValues(formValues)), { onSuccess: closeSheet }),
-  );
+  const submitForm = handleSubmit((formValues) => {
+    const update = buildUpdate(task, buildTaskValues(formValues, task));
+    const change = { ...update, reminderChoice: formValues.reminderChoice };
+    mutation.mutate(change, { onSuccess: closeSheet });
+  });
   const message = task.source === 'assigned' ? t('tasks.form.assigned') : formatTaskSource(task);
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('tasks.form.editTitle')} message={message}>
-      <TaskFields control={control} onSubmit={submitForm} />
+      {!hasEditableNotes(task) && Boolean(task.notes) && (
+        <Card>
+          <LinkedText text={task.notes} />
+        </Card>
+      )}
+      <TaskFields control={control} task={task} onSubmit={submitForm} />
       <View className="flex-row gap-2">
         <Button
           requiresConnection

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { Button, Sheet } from '@/components/ui';
 import { getLocaleSettings } from '@/lib/locale/locale';
 import { getEntryTime } from '@/lib/queries/agenda';
+import { useTenant } from '@/lib/session/hooks';
 import { showToast } from '@/lib/ui/toast';
 
 import { TaskFields } from './TaskFields';
@@ -14,8 +15,9 @@ import { buildCreation, buildTaskEntry } from '../taskChanges';
 import { buildFormValues, buildTaskValues } from '../taskForm';
 
 /** The form outlives the sheet, so a dismissed draft is still there when the sheet reopens. */
-export function NewTaskSheet({ isOpen, onClose }) {
+export function NewTaskSheet({ isOpen, showsTenant, onClose }) {
   const { t } = useTranslation();
+  const tenant = useTenant();
   const mutation = useTaskMutation();
   const { control, handleSubmit, reset } = useForm({ defaultValues: buildFormValues() });
 
@@ -32,11 +34,17 @@ export function NewTaskSheet({ isOpen, onClose }) {
   const submitForm = handleSubmit((formValues) => {
     const values = buildTaskValues(formValues);
     const id = mutation.getClientId(values);
-    mutation.mutate(buildCreation(id, values), { onSuccess: handleCreated });
+    const change = { ...buildCreation(id, values), reminderChoice: formValues.reminderChoice };
+    mutation.mutate(change, { onSuccess: handleCreated });
   });
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('tasks.form.newTitle')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('tasks.form.newTitle')}
+      message={showsTenant ? t('tasks.form.inTenant', { name: tenant.name }) : undefined}
+    >
       <TaskFields autoFocus control={control} onSubmit={submitForm} />
       <Button
         requiresConnection

@@ -4,9 +4,12 @@ import { FormTextField } from '@/components/ui';
 import { requireText } from '@/lib/ui/formRules';
 
 import { DueFields } from './DueFields';
-import { TITLE_MAX_LENGTH } from '../taskForm';
+import { NotesField } from './NotesField';
+import { ReminderField } from './ReminderField';
+import { hasEditableNotes, TITLE_MAX_LENGTH } from '../taskForm';
 
-export function TaskFields({ control, autoFocus = false, onSubmit }) {
+/** `task` is undefined for a new one. */
+export function TaskFields({ control, task, autoFocus = false, onSubmit }) {
   const { t } = useTranslation();
   return (
     <>
@@ -22,7 +25,9 @@ export function TaskFields({ control, autoFocus = false, onSubmit }) {
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
       />
+      {hasEditableNotes(task) && <NotesField control={control} />}
       <DueFields control={control} />
+      {!task?.done && <ReminderField control={control} taskId={task?.id} />}
     </>
   );
 }

@@ -1,38 +1,67 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { ChipGroup, IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { selectAgendaMemberships } from '@/lib/agenda/useCachedAgendas';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
+import { useSessionState } from '@/lib/session/hooks';
 
-import { useAgendaQuery } from '../api';
 import { AgendaList } from '../components/AgendaList';
 import { EditTaskSheet } from '../components/EditTaskSheet';
 import { NewTaskSheet } from '../components/NewTaskSheet';
 import { AGENDA_DAY_COUNT } from '../grouping';
+import { useAgendas } from '../useAgendas';
+import { useOpenEntry } from '../useOpenEntry';
 import { useSelectedTask } from '../useSelectedTask';
 import { useTaskActions } from '../useTaskActions';
+
+const SCOPES = ['current', 'all'];
+
+function ScopeChips({ showsAll }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="px-4 pb-2">
+      <ChipGroup
+        label={t('tasks.scope.label')}
+        options={SCOPES.map((value) => ({ value, label: t(`tasks.scope.${value}`) }))}
+        value={showsAll ? 'all' : 'current'}
+        onChange={(scope) => navigation.setParams({ scope })}
+      />
+    </View>
+  );
+}
 
 export function TasksScreen() {
   const { t } = useTranslation();
   const listRef = useTabScrollRef();
-  const query = useAgendaQuery();
+  const { scope } = useLocalSearchParams();
+  const hasSeveral = useSessionState((state) => selectAgendaMemberships(state).length > 1);
+  const showsAll = hasSeveral && scope === 'all';
+  const { agendas, query, plans } = useAgendas(showsAll);
   const { toggleTask, deleteTask, pinnedTaskIds } = useTaskActions(listRef);
   const [selectedTask, selectTask] = useSelectedTask(query);
+  const openEntry = useOpenEntry(selectTask);
   const [isAdding, setIsAdding] = useState(false);
   const openNewTask = () => setIsAdding(true);
   const header = (
-    <ScreenHeader
-      hasBack={false}
-      eyebrow={t('tasks.eyebrow', { dayCount: AGENDA_DAY_COUNT })}
-      title={t('modules.tasks')}
-    >
-      <IconButton
-        icon="plus"
-        tone="primary"
-        label={t('tasks.form.newTitle')}
-        onPress={openNewTask}
-      />
-    </ScreenHeader>
+    <>
+      <ScreenHeader
+        hasBack={false}
+        eyebrow={t('tasks.eyebrow', { dayCount: AGENDA_DAY_COUNT })}
+        title={t('modules.tasks')}
+      >
+        <IconButton
+          icon="plus"
+          tone="primary"
+          label={t('tasks.form.newTitle')}
+          onPress={openNewTask}
+        />
+      </ScreenHeader>
+      {hasSeveral && <ScopeChips showsAll={showsAll} />}
+    </>
   );
 
   return (
@@ -40,13 +69,16 @@ export function TasksScreen() {
       <AgendaList
         ref={listRef}
         query={query}
+        agendas={agendas}
+        plans={plans}
+        showsAll={showsAll}
         pinnedTaskIds={pinnedTaskIds}
         onAdd={openNewTask}
-        onOpen={selectTask}
+        onOpen={openEntry}
         onToggle={toggleTask}
         onDelete={deleteTask}
       />
-      <NewTaskSheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
+      <NewTaskSheet isOpen={isAdding} showsTenant={showsAll} onClose={() => setIsAdding(false)} />
       <EditTaskSheet
         task={selectedTask}
         onClose={() => selectTask(undefined)}

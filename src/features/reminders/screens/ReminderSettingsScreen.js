@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { OffsetPicker } from '@/components/reminders/OffsetPicker';
+import { PermissionWarning } from '@/components/reminders/PermissionWarning';
 import {
   ListRow,
   QueryScroll,
@@ -9,15 +11,9 @@ import {
   Section,
   Text,
 } from '@/components/ui';
+import { useReminderPreferenceMutation, useReminderPreferenceQuery } from '@/lib/reminders/api';
+import { listOffsetOptions } from '@/lib/reminders/offsets';
 import { useServices } from '@/services/ServicesContext';
-
-import { OffsetPicker } from '../reminders/OffsetPicker';
-import { listOffsetOptions } from '../reminders/offsets';
-import { PermissionWarning } from '../reminders/PermissionWarning';
-import {
-  useReminderPreferenceMutation,
-  useReminderPreferenceQuery,
-} from '../reminders/preferenceApi';
 
 function DefaultOffsetSection({ preference }) {
   const { t } = useTranslation();

@@ -1,18 +1,38 @@
 import { i18n } from '@/i18n';
+import { listClaimedDuties } from '@/lib/agenda/participants';
 import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
+import { getLocationName } from '@/lib/events/formatting';
+import { hasActiveRsvp } from '@/lib/events/rsvp';
+import { REMINDER_PLANS_KEY } from '@/lib/queries/queryKeys';
 
-import {
-  computeExpectedReminders,
-  getReminderId,
-  MAX_SCHEDULED_REMINDERS,
-} from './computeExpectedReminders';
+import { computeExpectedReminders } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
 
-/** Returns what GET /me/reminders lists for `event`: one source or none. */
-function listEventSources(tenantId, { id, title, startsAt, site, rsvp }) {
-  if (rsvp?.status !== 'going' || rsvp.reminderOffsetMin === null) return [];
-  const { reminderOffsetMin } = rsvp;
-  return [{ tenantId, eventId: id, title, startsAt, siteName: site?.name, reminderOffsetMin }];
+/** @import { ReminderPlan } from '@/lib/reminders/api' */
+
+/**
+ * Returns what GET /me/reminders lists for an `event` with no dependants and no claimed duty.
+ *
+ * @returns {ReminderPlan[]} One plan or none.
+ */
+function listRsvpPlans(tenantId, event) {
+  if (!hasActiveRsvp(event)) return [];
+  const { id, title, startsAt, rsvp } = event;
+  const plan = {
+    tenantId,
+    targetType: 'event',
+    targetId: id,
+    eventId: id,
+    title,
+    startsAt,
+    siteName: getLocationName(event) || null,
+    reminderOffsetMin: rsvp.reminderOffsetMin,
+    isWaitlisted: rsvp.status === 'waitlisted',
+    isOwn: true,
+    dependantNames: [],
+    dutyTitles: [],
+  };
+  return [plan];
 }
 
 /** @param {import('@/lib/session/hooks').Session} session */
@@ -21,6 +41,8 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
   let queuedSync = null;
   let isConfigured = false;
   let lastReportJson = null;
+  /** @type {ReminderPlan[] | null} The plans of all organisations. Null until they are fetched. */
+  let currentPlans = null;
 
   /** Runs tasks one at a time, so that an older response never replaces a newer one. */
   function enqueueTask(runTask) {
@@ -34,7 +56,7 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     return queue;
   }
 
-  async function scheduleSources(sources, retainedReminders = []) {
+  async function schedulePlans(plans) {
     if (!isConfigured) {
       await reminderScheduler.configureLabels(i18n.t('reminders.labels', { returnObjects: true }));
       isConfigured = true;
@@ -42,14 +64,13 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     // Without permission the phone shows nothing, so it must not report anything as scheduled.
     const isPermitted = (await pushGateway.getPermissionStatus()) === 'granted';
     const now = Date.now();
-    const reminders = computeExpectedReminders(sources, session.listMemberships(), now);
-    const expectedReminders = isPermitted ? [...retainedReminders, ...reminders] : [];
-    await reconcileReminders(reminderScheduler, expectedReminders, now);
+    const reminders = computeExpectedReminders(plans, session.listMemberships(), now);
+    await reconcileReminders(reminderScheduler, isPermitted ? reminders : [], now);
   }
 
   async function reportPendingReminders() {
     const reminders = (await reminderScheduler.listReminders()).map(({ data, remindAt }) => ({
-      eventId: data.targetId,
+      targetId: data.targetId,
       remindAt: new Date(remindAt).toISOString(),
     }));
     const reportJson = JSON.stringify(reminders);
@@ -60,6 +81,17 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     lastReportJson = reportJson;
   }
 
+  /** Hands `plans` to the screens and the scheduler, and reports what the scheduler holds. */
+  async function applyPlans(plans) {
+    currentPlans = plans;
+    for (const { id, tenantId } of session.listMemberships()) {
+      const tenantPlans = plans.filter((plan) => plan.tenantId === tenantId);
+      session.queryCaches.getCache(id).queryClient.setQueryData(REMINDER_PLANS_KEY, tenantPlans);
+    }
+    await schedulePlans(plans);
+    await reportPendingReminders();
+  }
+
   async function fetchAndSchedule() {
     queuedSync = null;
     // A background task starts the app without rendering it.
@@ -67,10 +99,11 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     const { isSignedIn, account } = session.store.getState();
     if (!isSignedIn) {
       lastReportJson = null;
-      await scheduleSources([]);
+      currentPlans = null;
+      await schedulePlans([]);
     } else if (account) {
-      await scheduleSources((await session.accountApi.get('/me/reminders')).results);
-      await reportPendingReminders();
+      const params = { query: { allPlans: true } };
+      await applyPlans((await session.accountApi.get('/me/reminders', { params })).results);
     }
   }
 
@@ -80,17 +113,24 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     return queuedSync;
   }
 
-  /** Applies the response to an RSVP, without fetching the other reminders again. */
+  /**
+   * Applies a change that the server has confirmed, without fetching the other plans again.
+   *
+   * @param {(plans: ReminderPlan[]) => ReminderPlan[]} changePlans
+   */
+  function updatePlans(changePlans) {
+    return enqueueTask(() =>
+      currentPlans ? applyPlans(changePlans(currentPlans)) : fetchAndSchedule(),
+    );
+  }
+
+  /** Applies the response to an RSVP. Only the server combines a family's replies and duties. */
   function applyRsvp(tenantId, event) {
-    return enqueueTask(async () => {
-      const reminderId = getReminderId(tenantId, event.id);
-      const pendingReminders = await reminderScheduler.listReminders();
-      const otherReminders = pendingReminders.filter(({ id }) => id !== reminderId);
-      await scheduleSources(listEventSources(tenantId, event), otherReminders);
-      // At the limit, only the server's list tells which reminder enters or leaves the set.
-      if (pendingReminders.length >= MAX_SCHEDULED_REMINDERS) await fetchAndSchedule();
-      else await reportPendingReminders();
-    });
+    if (event.family?.length > 0 || listClaimedDuties(event).length > 0) return syncReminders();
+    return updatePlans((plans) => [
+      ...plans.filter(({ targetId }) => targetId !== event.id),
+      ...listRsvpPlans(tenantId, event),
+    ]);
   }
 
   /**
@@ -105,7 +145,7 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     });
   }
 
-  return { syncReminders, applyRsvp, restoreAlarms };
+  return { syncReminders, updatePlans, applyRsvp, restoreAlarms };
 }
 
 /** Call this from the entry point: the system looks a task up before anything renders. */

@@ -1,18 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { UPDATE_BATCH_MS } from './ReminderRuntime';
-import { buildAccount } from '../../../../dev/fixtures/account';
-import { buildReminderSource } from '../../../../dev/fixtures/events';
-import { createPushGateway } from '../../../../dev/services/pushGateway';
-import { mockAppState } from '../../../../dev/testing/notifications';
-import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
+import { UPDATE_BATCH_MS } from '@/lib/reminders/useReminderSync';
+
+import { buildAccount } from '../../../dev/fixtures/account';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
+import { createPushGateway } from '../../../dev/services/pushGateway';
+import { mockAppState } from '../../../dev/testing/notifications';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 const account = buildAccount();
-const source = buildReminderSource(account.memberships[0]);
+const plan = buildReminderPlan(account.memberships[0]);
 const eventUpdate = {
-  tenantId: source.tenantId,
+  tenantId: plan.tenantId,
   type: 'event',
-  id: source.eventId,
+  id: plan.targetId,
   isPersonal: true,
 };
 
@@ -39,7 +40,7 @@ it.each([
   ['a return to the foreground', ({ setAppState }) => setAppState('active')],
 ])('reconciles after %s', async (description, emitTrigger) => {
   const app = await renderSettings();
-  app.backend.setReply('GET /me/reminders', { results: [source] });
+  app.backend.setReply('GET /me/reminders', { results: [plan] });
 
   await emitTrigger(app);
   await advanceTime(UPDATE_BATCH_MS + 50);
@@ -49,9 +50,9 @@ it.each([
 
 it('reconciles after an edit of an event with a pending reminder', async () => {
   const { session, services, backend, setAppState } = await renderSettings();
-  backend.setReply('GET /me/reminders', { results: [source] });
+  backend.setReply('GET /me/reminders', { results: [plan] });
   await setAppState('active');
-  backend.setReply('GET /me/reminders', { results: [{ ...source, title: 'Renamed' }] });
+  backend.setReply('GET /me/reminders', { results: [{ ...plan, title: 'Renamed' }] });
 
   act(() => session.updates.emit({ ...eventUpdate, isPersonal: false }));
   await advanceTime(UPDATE_BATCH_MS + 50);

@@ -5,16 +5,17 @@ import { createSession } from '@/lib/session/createSession';
 import { computeExpectedReminders } from './computeExpectedReminders';
 import { reconcileReminders } from './reconcileReminders';
 import { createReminderSync, registerReminderTasks } from './reminderSync';
-import { buildAccount, buildMembership } from '../../../../dev/fixtures/account';
-import { buildEvent, buildGoingEvent, buildReminderSource } from '../../../../dev/fixtures/events';
-import { createTestServices } from '../../../../dev/testing/createTestServices';
-import { buildErrorReply } from '../../../../dev/testing/fakeBackend';
+import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
+import { buildEvent, buildGoingEvent } from '../../../dev/fixtures/events';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 
 const GET_REMINDERS = 'GET /me/reminders';
 const memberships = [buildMembership(), buildMembership()];
 const [club, choir] = memberships;
-const clubSource = buildReminderSource(club);
-const choirSource = buildReminderSource(choir, { reminderOffsetMin: 15 });
+const clubPlan = buildReminderPlan(club);
+const choirPlan = buildReminderPlan(choir, { reminderOffsetMin: 15 });
 const CLUB_TIME = '2040-01-12T17:00:00.000Z';
 const CHOIR_TIME = '2040-01-12T17:45:00.000Z';
 
@@ -31,7 +32,7 @@ beforeEach(() => {
   reminderSync = createReminderSync(session, services);
 });
 
-function syncSources(results) {
+function syncPlans(results) {
   services.backend.setReply(GET_REMINDERS, { results });
   return reminderSync.syncReminders();
 }
@@ -50,13 +51,13 @@ function listReports() {
 }
 
 it('schedules at startsAt minus the offset for every organisation', async () => {
-  await syncSources([clubSource, choirSource]);
+  await syncPlans([clubPlan, choirPlan]);
 
   expect(await listPendingTimes()).toEqual([CLUB_TIME, CHOIR_TIME]);
 });
 
 it('names the organisation, absolute start and site', async () => {
-  await syncSources([{ ...clubSource, startsAt: new Date(2040, 0, 12, 18).toISOString() }]);
+  await syncPlans([{ ...clubPlan, startsAt: new Date(2040, 0, 12, 18).toISOString() }]);
 
   const [reminder] = await scheduler.listReminders();
   expect(reminder).toMatchObject({
@@ -66,30 +67,30 @@ it('names the organisation, absolute start and site', async () => {
 });
 
 it('targets the event in its membership', async () => {
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
 
   const [{ data }] = await scheduler.listReminders();
   expect(data).toMatchObject({
     membershipId: club.id,
     targetType: 'event',
-    targetId: clubSource.eventId,
+    targetId: clubPlan.targetId,
   });
 });
 
 it('holds one reminder at 15:00 after a move to 16:00 and two reconciliations', async () => {
-  await syncSources([clubSource]);
-  const movedSource = { ...clubSource, startsAt: '2040-01-12T16:00:00Z' };
+  await syncPlans([clubPlan]);
+  const movedPlan = { ...clubPlan, startsAt: '2040-01-12T16:00:00Z' };
 
-  await syncSources([movedSource]);
-  await syncSources([movedSource]);
+  await syncPlans([movedPlan]);
+  await syncPlans([movedPlan]);
 
   expect(await listPendingTimes()).toEqual(['2040-01-12T15:00:00.000Z']);
 });
 
 it('replaces the text after a change of site', async () => {
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
 
-  await syncSources([{ ...clubSource, siteName: 'Clubhouse' }]);
+  await syncPlans([{ ...clubPlan, siteName: 'Clubhouse' }]);
 
   expect(await scheduler.listReminders()).toMatchObject([
     { body: expect.stringContaining('Clubhouse') },
@@ -97,9 +98,9 @@ it('replaces the text after a change of site', async () => {
 });
 
 it('holds no reminder after the event is cancelled', async () => {
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
 
-  await syncSources([]);
+  await syncPlans([]);
 
   expect(await listPendingTimes()).toEqual([]);
 });
@@ -108,7 +109,7 @@ it.each([
   ['a switch of organisation', () => session.selectTenant(choir.tenantId)],
   ['a failed fetch', failFetches],
 ])('drops no reminder after %s', async (description, applyChange) => {
-  await syncSources([clubSource, choirSource]);
+  await syncPlans([clubPlan, choirPlan]);
 
   await applyChange();
   await reminderSync.syncReminders();
@@ -117,10 +118,10 @@ it.each([
 });
 
 it.each([
-  ['schedules', buildGoingEvent({ startsAt: clubSource.startsAt }), [CHOIR_TIME, CLUB_TIME]],
-  ['cancels', buildEvent({ id: choirSource.eventId }), []],
+  ['schedules', buildGoingEvent({ startsAt: clubPlan.startsAt }), [CHOIR_TIME, CLUB_TIME]],
+  ['cancels', buildEvent({ id: choirPlan.targetId }), []],
 ])('%s from the RSVP response when the next fetch fails', async (verb, event, expectedTimes) => {
-  await syncSources([choirSource]);
+  await syncPlans([choirPlan]);
   failFetches();
 
   await reminderSync.applyRsvp(choir.tenantId, event);
@@ -128,39 +129,81 @@ it.each([
   expect(await listPendingTimes()).toEqual(expectedTimes);
 });
 
-it('schedules only the earliest 60', async () => {
-  const sources = Array.from({ length: 70 }, (_, dayIndex) =>
-    buildReminderSource(club, { startsAt: addDays(clubSource.startsAt, dayIndex).toISOString() }),
+it('schedules and reports the earliest 60 of 70 mixed reminders', async () => {
+  const variants = [
+    { targetType: 'event' },
+    { targetType: 'event', dutyTitles: ['Run the bar'] },
+    { targetType: 'meeting' },
+    { targetType: 'booking' },
+    { targetType: 'task' },
+  ];
+  const plans = Array.from({ length: 70 }, (_, index) =>
+    buildReminderPlan(memberships[index % memberships.length], {
+      ...variants[index % variants.length],
+      startsAt: addDays(clubPlan.startsAt, index).toISOString(),
+    }),
   );
 
-  await syncSources(sources.toReversed());
+  await syncPlans(plans.toReversed());
 
-  const scheduledIds = (await scheduler.listReminders()).map(({ data }) => data.targetId);
-  expect(scheduledIds).toEqual(sources.slice(0, 60).map(({ eventId }) => eventId));
+  const expectedIds = plans.slice(0, 60).map(({ targetId }) => targetId);
+  expect((await scheduler.listReminders()).map(({ data }) => data.targetId)).toEqual(expectedIds);
+  expect(listReports()[0].map(({ targetId }) => targetId)).toEqual(expectedIds);
+});
+
+it.each([{ reminderOffsetMin: null }, { isWaitlisted: true }])(
+  'schedules nothing for a plan with %j',
+  async (values) => {
+    await syncPlans([{ ...clubPlan, ...values }]);
+
+    expect(await listPendingTimes()).toEqual([]);
+  },
+);
+
+it.each([
+  [{ isOwn: false, dependantNames: ['Jonas Morgan', 'Maja Morgan'] }, 'For Jonas and Maja'],
+  [{ dependantNames: ['Maja Morgan'] }, 'For you and Maja'],
+  [{ dutyTitles: ['Run the bar'] }, 'Run the bar'],
+])('starts the text of a plan with %j with "%s"', async (values, expectedText) => {
+  await syncPlans([{ ...clubPlan, ...values }]);
+
+  const [{ body }] = await scheduler.listReminders();
+  expect(body.split(' · ')[0]).toBe(expectedText);
+});
+
+it.each([
+  [{}, ['directions', 'decline']],
+  [{ siteName: null }, ['decline']],
+  [{ dependantNames: ['Maja Morgan'] }, []],
+  [{ targetType: 'task' }, []],
+])('gives a plan with %j the actions %j', async (values, actions) => {
+  await syncPlans([{ ...clubPlan, ...values }]);
+
+  expect(await scheduler.listReminders()).toMatchObject([{ actions }]);
 });
 
 it('does not schedule a fired reminder again', async () => {
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
   jest.setSystemTime(new Date('2040-01-12T17:10:00Z'));
 
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
 
   expect(scheduler.listFiredReminders()).toHaveLength(1);
 });
 
 it('keeps an overdue alarm that the system has not fired', async () => {
   const now = Date.parse('2040-01-12T17:10:00Z');
-  const reminders = computeExpectedReminders([clubSource], memberships, Date.now());
+  const reminders = computeExpectedReminders([clubPlan], memberships, Date.now());
   const lateScheduler = { listReminders: async () => reminders, cancelReminder: jest.fn() };
 
-  const expectedReminders = computeExpectedReminders([clubSource], memberships, now);
+  const expectedReminders = computeExpectedReminders([clubPlan], memberships, now);
   await reconcileReminders(lateScheduler, expectedReminders, now);
 
   expect(lateScheduler.cancelReminder).not.toHaveBeenCalled();
 });
 
 it('holds no reminder after sign-out', async () => {
-  await syncSources([clubSource, choirSource]);
+  await syncPlans([clubPlan, choirPlan]);
 
   await Promise.all([reminderSync.syncReminders(), session.signOut()]);
 
@@ -168,10 +211,10 @@ it('holds no reminder after sign-out', async () => {
 });
 
 it('reports an unchanged pending set once', async () => {
-  await syncSources([clubSource]);
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
+  await syncPlans([clubPlan]);
 
-  expect(listReports()).toEqual([[{ eventId: clubSource.eventId, remindAt: CLUB_TIME }]]);
+  expect(listReports()).toEqual([[{ targetId: clubPlan.targetId, remindAt: CLUB_TIME }]]);
 });
 
 it.each([
@@ -180,13 +223,13 @@ it.each([
 ])('reports no reminder when %s', async (description, applyFailure) => {
   applyFailure();
 
-  await syncSources([clubSource]);
+  await syncPlans([clubPlan]);
 
   expect(listReports()).toEqual([[]]);
 });
 
 it('schedules from the background task without a rendered app', async () => {
-  services.backend.setReply(GET_REMINDERS, { results: [clubSource] });
+  services.backend.setReply(GET_REMINDERS, { results: [clubPlan] });
   await registerReminderTasks(reminderSync, services);
 
   await services.backgroundTasks.runTasks();

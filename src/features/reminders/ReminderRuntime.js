@@ -2,30 +2,36 @@ import { useEffect } from 'react';
 
 import { useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
-import { isModuleEnabled } from '@/lib/navigation/modules';
 import { FULL_UPDATE_TYPE } from '@/lib/queries/updates';
-import { useReminderSync } from '@/lib/reminders/useReminderSync';
+import { UPDATE_BATCH_MS, useReminderSync } from '@/lib/reminders/useReminderSync';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships } from '@/lib/session/selectors';
 import { useServices } from '@/services/ServicesContext';
 
-export const UPDATE_BATCH_MS = 2000;
+const PERSONAL_PLAN_TYPES = ['meeting', 'booking', 'task'];
 
-/** @param {import('@/lib/queries/updates').Update} update */
+/**
+ * Everyone hears of every event, so only one that concerns the member is a reason to fetch.
+ *
+ * @param {import('@/lib/queries/updates').Update} update
+ */
 function canChangeReminders({ type, id, isPersonal }, pendingReminders) {
-  if (type === 'event') {
-    return isPersonal || pendingReminders.some(({ data }) => data.targetId === id);
-  }
+  if (pendingReminders.some(({ data }) => data.targetId === id)) return true;
+  if (type === 'event') return isPersonal;
   if (type === 'site') return pendingReminders.length > 0;
-  return type === FULL_UPDATE_TYPE;
+  return type === FULL_UPDATE_TYPE || PERSONAL_PLAN_TYPES.includes(type);
 }
 
-/** Changes when an organisation with events is joined, left or renamed. */
+/** Changes when an organisation is joined, left or renamed, or its modules or the family change. */
 function selectTenantsKey({ account }) {
-  return listActiveMemberships(account)
-    .filter(({ tenant }) => isModuleEnabled(tenant, 'events'))
-    .map(({ id, tenant }) => id + tenant.name)
-    .join();
+  return JSON.stringify(
+    listActiveMemberships(account).map(({ id, tenant, dependants }) => [
+      id,
+      tenant.name,
+      tenant.enabledModules,
+      dependants,
+    ]),
+  );
 }
 
 /** Reconciles the phone's reminders whenever they may have become stale. */

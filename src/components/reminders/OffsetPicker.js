@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentedControl, SwitchRow } from '@/components/ui';
-
-import { STANDARD_OFFSET_MIN } from './offsets';
+import { STANDARD_OFFSET_MIN } from '@/lib/reminders/offsets';
 
 /** A reminder switch with its offsets. `offsetMin` is null when off; one option must be enabled. */
 export function OffsetPicker({ title, subtitle, options, offsetMin, onChange }) {

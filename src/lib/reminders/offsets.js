@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { i18n } from '@/i18n';
-import { toDate } from '@/lib/time/dates';
+
+import { toDate } from '../time/dates';
 
 const OFFSETS_MIN = [15, 60, 1440];
 
@@ -16,4 +17,11 @@ export function getRemindAt(startsAt, offsetMin) {
 /** Returns `{value, label}` for each offset, shortest first. */
 export function listOffsetOptions() {
   return OFFSETS_MIN.map((value) => ({ value, label: i18n.t(`reminders.offsets.${value}`) }));
+}
+
+/** Returns `defaultOffsetMin`, or the longest shorter offset that is still ahead, as the server does. */
+export function chooseDefaultOffset(defaultOffsetMin, startsAt, now) {
+  if (defaultOffsetMin === null) return null;
+  const isUsable = (value) => value <= defaultOffsetMin && getRemindAt(startsAt, value) > now;
+  return OFFSETS_MIN.findLast(isUsable) ?? null;
 }

@@ -1,13 +1,13 @@
-import { buildAccount } from '../../../../dev/fixtures/account';
-import { buildReminderSource } from '../../../../dev/fixtures/events';
-import { createTestServices } from '../../../../dev/testing/createTestServices';
-import { mockAppState, renderSettledApp } from '../../../../dev/testing/notifications';
+import { buildAccount } from '../../../dev/fixtures/account';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { mockAppState, renderSettledApp } from '../../../dev/testing/notifications';
 
 const setAppState = mockAppState();
 
 async function renderWithPendingReminder() {
   const account = buildAccount();
-  const results = [buildReminderSource(account.memberships[0])];
+  const results = [buildReminderPlan(account.memberships[0])];
   const services = createTestServices({ account, replies: { 'GET /me/reminders': { results } } });
   const { unmount } = await renderSettledApp({ services });
   const [reminder] = await services.reminderScheduler.listReminders();
