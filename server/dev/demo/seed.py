@@ -6,6 +6,7 @@ from dev.demo.assets import seed_assets
 from dev.demo.bookings import seed_bookings
 from dev.demo.challenges import seed_challenges
 from dev.demo.events import seed_events
+from dev.demo.families import seed_families
 from dev.demo.feedback import seed_feedback
 from dev.demo.files import seed_files
 from dev.demo.forms import seed_forms
@@ -57,6 +58,7 @@ def seed_demo(organisation_keys: list[str], email_tag: str = "") -> DemoSummary:
         organisation = seed_organisation(key, email_tag)
         with activate_tenant(organisation.tenant.id), transaction.atomic():
             seed_content(organisation)
+            seed_families(organisation, email_tag)
         summary.tenant_ids[key] = organisation.tenant.id
         for account_key, membership in organisation.accounts.items():
             summary.emails[account_key] = membership.email

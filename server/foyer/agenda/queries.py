@@ -1,9 +1,8 @@
 """A member's events, meetings, bookings and tasks as one list, and what else they owe."""
 
-from collections.abc import Callable
 from datetime import date, datetime, timedelta
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q
 
 from foyer.agenda.entries import (
     build_booking_entry,
@@ -12,10 +11,11 @@ from foyer.agenda.entries import (
     load_meeting_entries,
     sort_entries,
 )
-from foyer.agenda.responses import AgendaResponse, DueItem, DueItemType
+from foyer.agenda.responses import AgendaResponse, DueItem
 from foyer.bookings.queries import list_upcoming_bookings
 from foyer.events.queries import list_events_with_plan, select_response_fields
 from foyer.forms.queries import list_due_forms
+from foyer.forms.responses import load_form_families
 from foyer.knowledge.queries import list_unconfirmed_articles
 from foyer.meetings.queries import list_confirmed_meetings
 from foyer.tasks.queries import list_current_tasks
@@ -23,20 +23,30 @@ from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 AGENDA_HORIZON = timedelta(days=60)
-DUE_QUERIES: dict[Module, tuple[DueItemType, Callable[[Membership], QuerySet]]] = {
-    Module.FORMS: ("form", list_due_forms),
-    Module.KNOWLEDGE: ("article", list_unconfirmed_articles),
-}
+
+
+def list_form_items(membership: Membership) -> list[DueItem]:
+    forms = list(list_due_forms(membership).only("title", "due_on", "audience_group_ids"))
+    family_by_form_id = load_form_families(forms, membership)
+    items = []
+    for form in forms:
+        pending_members = [
+            FamilyMemberResponse(member.membership_id, member.name)
+            for member in family_by_form_id[form.id]
+            if member.submitted_at is None
+        ]
+        items.append(DueItem("form", form.id, form.title, form.due_on, pending_members))
+    return items
 
 
 def list_due_items(membership: Membership) -> list[DueItem]:
     """Order by due day, with undated items last."""
-    items = [
-        DueItem(item_type, *values)
-        for module, (item_type, list_rows) in DUE_QUERIES.items()
-        if membership.tenant.has_module(module)
-        for values in list_rows(membership).values_list("id", "title", "due_on")
-    ]
+    items = []
+    if membership.tenant.has_module(Module.FORMS):
+        items += list_form_items(membership)
+    if membership.tenant.has_module(Module.KNOWLEDGE):
+        articles = list_unconfirmed_articles(membership).values_list("id", "title", "due_on")
+        items += [DueItem("article", *values) for values in articles]
     return sorted(items, key=lambda item: (item.due_on or date.max, item.title))
 
 

@@ -7,6 +7,7 @@ from foyer.core.responses import ApiStruct, Page
 from foyer.events.responses import EventDetailResponse
 from foyer.meetings.responses import MeetingDetailResponse
 from foyer.tasks.responses import TaskResponse
+from foyer.tenants.responses import FamilyMemberResponse
 
 
 class BaseEntry(ApiStruct, tag_field="type"):
@@ -45,12 +46,16 @@ DueItemType = Literal["form", "article"]
 
 
 class DueItem(ApiStruct):
-    """A form to submit or an article to confirm. `dueOn` is the same day in every zone."""
+    """A form to submit or an article to confirm. `dueOn` is the same day in every zone.
+
+    For a reader with dependants, a form's `family` has the family members who still owe it.
+    """
 
     type: DueItemType
     id: UUID
     title: str
     due_on: date | None
+    family: list[FamilyMemberResponse] = []
 
 
 class AgendaResponse(Page):

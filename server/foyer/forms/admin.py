@@ -16,7 +16,7 @@ from foyer.console.exports import ExportColumns, ExportMixin
 from foyer.core.writes import Values
 from foyer.forms import services
 from foyer.forms.admin_forms import DecisionForm, FormFieldForm, FormSettingsForm
-from foyer.forms.exports import DECISION_COLUMNS, build_answer_columns, parse_answer
+from foyer.forms.exports import DECISION_COLUMNS, GUARDIAN_COLUMNS, build_answer_columns, parse_answer
 from foyer.forms.models import (
     MAX_FIELD_COUNT,
     OPEN_DECISIONS,
@@ -103,7 +103,7 @@ class SubmissionAdmin(ExportMixin, TenantModelAdmin):
     ]
     list_display = ["form_title", "get_member_name", "submitted_at", "decision"]
     list_filter = ["decision", "form"]
-    list_select_related = ["membership", "decided_by"]
+    list_select_related = ["membership", "guardian", "decided_by"]
     search_fields = ["form_title", "membership__name", "membership__email"]
     ordering = ["-submitted_at", "-id"]
     row_date_attribute = "submitted_at"
@@ -130,6 +130,8 @@ class SubmissionAdmin(ExportMixin, TenantModelAdmin):
 
     @admin.display(description="Member")
     def get_member_name(self, submission: Submission) -> str:
+        if submission.guardian:
+            return f"{submission.membership} (sent by {submission.guardian})"
         return str(submission.membership)
 
     @admin.display(description="Decided by")
@@ -149,8 +151,9 @@ class SubmissionAdmin(ExportMixin, TenantModelAdmin):
     def get_export_columns(self, request: HttpRequest, queryset: QuerySet) -> ExportColumns:
         return [
             ("Form", lambda submission: submission.form_title),
-            ("Member", self.get_member_name),
-            ("E-mail", lambda submission: submission.membership.email),
+            ("Member", lambda submission: str(submission.membership)),
+            *(GUARDIAN_COLUMNS if queryset.exclude(guardian=None).exists() else []),
+            ("E-mail", lambda submission: submission.sender.email),
             ("Submitted", lambda submission: submission.submitted_at),
             *build_answer_columns(queryset),
             *(DECISION_COLUMNS if queryset.exclude(decision="").exists() else []),

@@ -136,7 +136,7 @@ def assign_answers(
     """Validate `answers`, attach their uploads and assign them to `submission`, without saving."""
     values = validate_answers(fields, answers)
     upload_ids = {key: value for key, value in values.items() if isinstance(value, UUID)}
-    uploads = attach_uploads(submission.membership, upload_ids, submission.id)
+    uploads = attach_uploads(submission.sender, upload_ids, submission.id)
     check_photo_uploads(fields, uploads)
     submission.questions = list(map(describe_question, fields))
     submission.answers = {key: serialize_answer(value) for key, value in (values | uploads).items()}

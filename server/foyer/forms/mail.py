@@ -16,7 +16,9 @@ def prepare_reviewer_email(parameters: MailParameters) -> EmailMessage | None:
     if submission is None or reviewer is None:
         return None
     verb = "corrected" if submission.earlier_versions.exists() else "sent"
-    summary = f"{submission.membership} {verb} “{submission.form_title}”"
+    summary = f"{submission.sender} {verb} “{submission.form_title}”"
+    if submission.guardian:
+        summary += f" for {submission.membership}"
     prompt = "Read it and decide" if submission.decision else "Read it"
     url = settings.PUBLIC_URL + reverse("admin:forms_submission_change", args=[submission.id])
     return EmailMessage(

@@ -1,5 +1,7 @@
 import secrets
 
+from uuid import UUID
+
 from django.contrib.postgres.fields import ArrayField
 from django.core.exceptions import ValidationError
 from django.core.validators import ProhibitNullCharactersValidator
@@ -186,6 +188,10 @@ class Submission(SubmissionContent):
     membership = models.ForeignKey(
         Membership, models.CASCADE, related_name="submissions", db_index=False
     )
+    # Set if a guardian sent it for `membership`. Only the sender reads the answers in the app.
+    guardian = models.ForeignKey(
+        Membership, models.CASCADE, null=True, default=None, editable=False, related_name="+"
+    )
     form_title = models.CharField(max_length=200, default="")
     status = models.CharField(
         max_length=10, choices=SubmissionStatus.choices, default=SubmissionStatus.SUBMITTED
@@ -210,6 +216,14 @@ class Submission(SubmissionContent):
 
     def __str__(self) -> str:
         return self.form_title
+
+    @property
+    def sender(self) -> Membership:
+        return self.guardian or self.membership
+
+    @property
+    def sender_id(self) -> UUID:
+        return self.guardian_id or self.membership_id
 
     def clean(self) -> None:
         if self.decision != Decision.SENT_BACK:

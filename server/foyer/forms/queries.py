@@ -1,16 +1,22 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, Max, OuterRef, Q, QuerySet
 
 from foyer.forms.models import Decision, Form, FormField, Submission
-from foyer.tenants.models import Membership, build_audience_filter
+from foyer.tenants.models import Membership, build_audience_filter, build_own_audience_filter, build_participant_filter
 
-FORM_FIELDS = ("title", "description", "due_on")
+FORM_FIELDS = ("title", "description", "due_on", "audience_group_ids")
 
 
 def list_visible_forms(membership: Membership) -> QuerySet[Form]:
     return Form.objects.filter(build_audience_filter(membership), is_open=True)
+
+
+def list_submittable_forms(membership: Membership) -> QuerySet[Form]:
+    """Return the forms that can be sent for `membership`."""
+    return Form.objects.filter(build_own_audience_filter(membership), is_open=True)
 
 
 def list_form_summaries(membership: Membership) -> QuerySet[Form]:
@@ -26,26 +32,39 @@ def load_form_fields(form_ids: Sequence[UUID]) -> dict[UUID, list[FormField]]:
 
 
 def list_own_submissions(membership: Membership) -> QuerySet[Submission]:
-    return Submission.objects.filter(membership_id=membership.id)
+    """Return what `membership` has sent, for themselves or for a current dependant."""
+    is_for_dependant = Q(membership__in=membership.dependants, guardian_id=membership.id)
+    return Submission.objects.filter(Q(membership_id=membership.id, guardian=None) | is_for_dependant)
+
+
+def load_submission_times(
+    members: Sequence[Membership], forms: Sequence[Form]
+) -> dict[tuple[UUID | None, UUID], datetime]:
+    """Return the time of the latest submission by (form_id, membership_id), whoever sent it."""
+    submissions = Submission.objects.filter(membership__in=members, form__in=forms)
+    rows = submissions.values_list("form_id", "membership_id").annotate(latest=Max("submitted_at"))
+    return {(form_id, membership_id): latest for form_id, membership_id, latest in rows}
 
 
 def list_due_forms(membership: Membership) -> QuerySet[Form]:
-    """Return the open forms with a due date that the member has not submitted."""
-    if membership.is_guardian_only:
-        return Form.objects.none()
-    is_submitted = Exists(list_own_submissions(membership).filter(form_id=OuterRef("id")))
-    return list_visible_forms(membership).filter(~is_submitted, due_on__isnull=False)
+    """Return the open forms with a due date that any family member still owes."""
+    is_owed = Q()
+    for member in membership.family:
+        submissions = Submission.objects.filter(membership_id=member.id, form_id=OuterRef("id"))
+        is_owed |= build_participant_filter(member) & ~Exists(submissions)
+    return Form.objects.filter(is_owed, is_open=True, due_on__isnull=False)
 
 
 def list_submission_summaries(membership: Membership) -> QuerySet[Submission]:
     return list_own_submissions(membership).only(
-        "form", "form_title", "status", "submitted_at", "decision"
+        "form", "membership", "guardian", "form_title", "status", "submitted_at", "decision"
     )
 
 
 def list_correction_forms(membership: Membership, submission: Submission) -> QuerySet[Form]:
-    """Return the submission's form if the member may still correct it, even once it is closed."""
-    return Form.objects.filter(build_audience_filter(membership)).filter(submissions=submission)
+    """Return the submission's form if its sender may still correct it, even once it is closed."""
+    member = membership.get_family_member(submission.membership_id)
+    return Form.objects.filter(build_own_audience_filter(member)).filter(submissions=submission)
 
 
 def find_correction_form(membership: Membership, submission: Submission) -> Form | None:

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from uuid import UUID
 
@@ -15,7 +15,10 @@ from foyer.forms.models import (
     SubmissionContent,
     SubmissionStatus,
 )
+from foyer.forms.queries import load_form_fields, load_submission_times
 from foyer.forms.versions import compute_form_version
+from foyer.tenants.models import Membership
+from foyer.tenants.responses import FamilyMemberResponse
 from foyer.uploads.responses import UploadResponse, build_upload_response
 
 
@@ -31,13 +34,22 @@ class FormFieldResponse(QuestionResponse):
     options: list[str]
 
 
+class FamilySubmissionResponse(FamilyMemberResponse):
+    """`submittedAt` is when anyone last sent the form for this member."""
+
+    submitted_at: datetime | None
+
+
 class FormResponse(ApiStruct):
+    """`family` has the family members in the audience, and is empty without dependants."""
+
     id: UUID
     title: str
     description: str
     due_on: date | None
     version: str
     fields: list[FormFieldResponse]
+    family: list[FamilySubmissionResponse] = []
 
 
 class FormPage(Page):
@@ -45,12 +57,15 @@ class FormPage(Page):
 
 
 class SubmissionSummary(ApiStruct):
+    """`dependantId` is set if the reader sent it for a dependant."""
+
     id: UUID
     form_id: UUID | None
     form_title: str
     status: SubmissionStatus
     submitted_at: datetime
     decision: Decision | None
+    dependant_id: UUID | None = None
 
 
 class SubmissionPage(Page):
@@ -80,6 +95,7 @@ class SubmissionResponse(SubmissionVersionResponse):
     revision: int
     earlier_versions: list[SubmissionVersionResponse]
     correction_form: FormResponse | None
+    dependant_id: UUID | None = None
 
 
 def build_field_response(field: FormField) -> FormFieldResponse:
@@ -93,15 +109,35 @@ def build_field_response(field: FormField) -> FormFieldResponse:
     )
 
 
-def build_form_response(form: Form, fields: list[FormField]) -> FormResponse:
-    return FormResponse(
-        id=form.id,
-        title=form.title,
-        description=form.description,
-        due_on=form.due_on,
-        version=compute_form_version(fields),
-        fields=list(map(build_field_response, fields)),
-    )
+def load_form_families(
+    forms: Sequence[Form], membership: Membership
+) -> dict[UUID, list[FamilySubmissionResponse]]:
+    """Return each form's `family` by form id. A member with no dependants costs no query."""
+    times = load_submission_times(membership.family, forms) if membership.dependants else {}
+    return {
+        form.id: [
+            FamilySubmissionResponse(member.id, member.name, times.get((form.id, member.id)))
+            for member in form.list_family_participants(membership)
+        ]
+        for form in forms
+    }
+
+
+def load_form_responses(forms: Sequence[Form], membership: Membership) -> list[FormResponse]:
+    fields_by_form_id = load_form_fields([form.id for form in forms])
+    family_by_form_id = load_form_families(forms, membership)
+    return [
+        FormResponse(
+            id=form.id,
+            title=form.title,
+            description=form.description,
+            due_on=form.due_on,
+            version=compute_form_version(fields_by_form_id[form.id]),
+            fields=list(map(build_field_response, fields_by_form_id[form.id])),
+            family=family_by_form_id[form.id],
+        )
+        for form in forms
+    ]
 
 
 def build_submission_summary(submission: Submission) -> SubmissionSummary:
@@ -112,6 +148,7 @@ def build_submission_summary(submission: Submission) -> SubmissionSummary:
         status=SubmissionStatus(submission.status),
         submitted_at=submission.submitted_at,
         decision=Decision(submission.decision) if submission.decision else None,
+        dependant_id=submission.membership_id if submission.guardian_id else None,
     )
 
 

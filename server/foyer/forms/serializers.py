@@ -1,9 +1,11 @@
 from rest_framework import serializers
 
+from foyer.tenants.serializers import FamilyMemberSerializer
+
 MAX_REVISION = 1_000_000
 
 
-class SubmissionSerializer(serializers.Serializer):
+class SubmissionSerializer(FamilyMemberSerializer):
     id = serializers.UUIDField(source="client_id", required=False)
     revision = serializers.IntegerField(
         required=False,

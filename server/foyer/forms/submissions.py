@@ -30,6 +30,7 @@ from foyer.notifications.live import publish_update
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
+from foyer.tenants.participation import include_guardians
 from foyer.uploads.models import Upload
 from foyer.uploads.services import delete_uploads
 
@@ -47,7 +48,9 @@ VERSION_FIELDS = (
 
 
 def publish_submission_update(submission: Submission) -> None:
-    publish_update(TargetType.SUBMISSION, submission.id, [submission.membership_id])
+    publish_update(TargetType.SUBMISSION, submission.id, [submission.sender_id])
+    if submission.form_id:
+        publish_update(TargetType.FORM, submission.form_id, include_guardians([submission.membership_id]))
 
 
 def enforce_daily_limit(membership: Membership) -> None:
@@ -107,32 +110,36 @@ def write_version(
 
 @transaction.atomic
 def submit_form(
-    membership: Membership,
+    actor: Membership,
     form_id: UUID,
     answers: Mapping[str, Any],
     client_id: UUID | None = None,
     form_version: str | None = None,
     revision: int | None = None,
+    membership_id: UUID | None = None,
 ) -> Submission:
     """Create the submission `client_id`, or give it a new version if `revision` is higher.
 
     A new version corrects a submission that was sent back, or whose response was lost.
+    `membership_id` is the dependant for whom `actor` sends it, if any.
     """
+    member = actor.get_family_member(membership_id)
+    guardian = None if member == actor else actor
     # Claim the id first: a repeated request waits for the original and returns its submission,
     # even if the form has changed since.
-    own_submissions = queries.list_own_submissions(membership).select_for_update(no_key=True)
+    own_submissions = queries.list_own_submissions(actor).filter(membership=member)
     submission, is_created = get_or_create_by_client_id(
-        own_submissions, client_id, membership=membership
+        own_submissions.select_for_update(no_key=True), client_id, membership=member, guardian=guardian
     )
     answers_digest = compute_answers_digest(answers)
     if is_created:
-        enforce_daily_limit(membership)
-        forms = queries.list_visible_forms(membership)
+        enforce_daily_limit(actor)
+        forms = queries.list_submittable_forms(member)
     elif revision is None or is_repeated_request(submission, revision, answers_digest):
         return submission
     else:
         archive_current_version(submission, revision)
-        forms = queries.list_correction_forms(membership, submission)
+        forms = queries.list_correction_forms(actor, submission)
     submission.revision, submission.answers_digest = revision or 1, answers_digest
     form = get_object_or_404(forms.only("title", "requires_decision", "reviewer_ids"), id=form_id)
     write_version(submission, form, answers, form_version)
@@ -167,6 +174,6 @@ def delete_submission(submission_id: UUID) -> None:
     if submission.decision in OPEN_DECISIONS:
         notifications.notify_submission_deleted(submission)
     publish_submission_update(submission)
-    publish_withdrawal(submission.id, [submission.membership_id])
+    publish_withdrawal(submission.id, [submission.sender_id])
     delete_uploads(Upload.objects.filter(parent_id=submission.id))
     submission.delete()

@@ -14,9 +14,9 @@ from foyer.forms.responses import (
     FormResponse,
     SubmissionPage,
     SubmissionResponse,
-    build_form_response,
     build_submission_response,
     build_submission_summary,
+    load_form_responses,
 )
 from foyer.forms.serializers import SubmissionSerializer
 from foyer.forms.submissions import submit_form
@@ -30,7 +30,7 @@ def describe_submission(membership: Membership, submission: Submission) -> Submi
     return build_submission_response(
         submission,
         submission.earlier_versions.select_related("decided_by"),
-        build_form_response(form, list(form.fields.all())) if form else None,
+        load_form_responses([form], membership)[0] if form else None,
     )
 
 
@@ -42,8 +42,7 @@ class FormListView(TenantView):
         """Each form comes with its fields, so that a cached list can be filled in offline."""
         forms = queries.list_form_summaries(self.membership)
         page, next_url = paginate_rows(request, forms, ordering=("title", "id"))
-        fields_by_form_id = queries.load_form_fields([form.id for form in page])
-        results = [build_form_response(form, fields_by_form_id[form.id]) for form in page]
+        results = load_form_responses(page, self.membership)
         return Response(FormPage(results=results, next=next_url))
 
 
@@ -53,7 +52,7 @@ class FormDetailView(TenantView):
     @extend_schema(operation_id="getForm", responses=FormResponse)
     def get(self, request: Request, id: UUID) -> Response:
         form = get_object_or_404(queries.list_form_summaries(self.membership), id=id)
-        return Response(build_form_response(form, list(form.fields.all())))
+        return Response(load_form_responses([form], self.membership)[0])
 
 
 class FormSubmissionView(TenantView):
