@@ -11,6 +11,7 @@ from django.urls import reverse
 from foyer.console.exports import ExportColumns
 from foyer.forms.models import FieldFormat, FieldKind, Submission
 
+GUARDIAN_COLUMNS: ExportColumns = [("Sent by", lambda submission: str(submission.sender))]
 DECISION_COLUMNS: ExportColumns = [
     ("Decision", lambda submission: submission.get_decision_display()),
     ("Note", lambda submission: submission.decision_note),

@@ -3,9 +3,12 @@ import logging
 from celery import shared_task
 from django.utils import timezone
 
+from foyer.privacy.dependants import services as dependant_services
 from foyer.privacy.queries import list_due_requests
 from foyer.privacy.retention import build_expiry_filters, delete_expired_rows
 from foyer.privacy.services import complete_deletion
+from foyer.tenants.iteration import run_for_due_tenants
+from foyer.tenants.models import Membership
 
 logger = logging.getLogger(__name__)
 
@@ -17,6 +20,8 @@ def complete_due_deletions() -> None:
             complete_deletion(request_id)
         except Exception:
             logger.exception("Deletion will be retried: request_id=%s", request_id)
+    is_due = dependant_services.build_due_filter(timezone.now())
+    run_for_due_tenants(Membership, is_due, lambda tenant: dependant_services.complete_deletions())
 
 
 @shared_task

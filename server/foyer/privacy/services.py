@@ -14,16 +14,18 @@ from foyer.authentication.models import SignInCode
 from foyer.core.errors import ConflictError
 from foyer.feedback.models import Feedback
 from foyer.feedback.services import delete_feedback, delete_user_feedback
+from foyer.members.invitations import withdraw_address
 from foyer.members.services import end_memberships
 from foyer.notifications.services import delete_member_notifications
 from foyer.privacy import mail, queries
 from foyer.privacy.models import DeletionRequest, DeletionStatus
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_active_administrators, list_user_memberships
+from foyer.tenants.queries import list_active_administrators, list_user_invitations, list_user_memberships
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
-from foyer.uploads.services import delete_member_uploads
+from foyer.uploads.models import Upload
+from foyer.uploads.services import delete_member_uploads, delete_uploads
 
 
 def list_affected_memberships(user: User, tenant_id: UUID | None) -> QuerySet[Membership]:
@@ -89,6 +91,8 @@ def erase_membership(membership: Membership) -> None:
     with activate_tenant(membership.tenant_id):
         end_memberships(Membership.objects.filter(id=membership.id))
         delete_member_uploads(membership)
+        # What guardians attached for a dependant belongs to the guardians' memberships.
+        delete_uploads(Upload.objects.filter(parent_id__in=membership.submissions.values("id")))
         delete_member_notifications(membership)
         if membership.user:
             delete_user_feedback(membership.user, membership.tenant_id)
@@ -134,4 +138,7 @@ def complete_deletion(request_id: UUID) -> None:
     request.user = None
     request.save()
     if request.tenant_id is None:
+        for dependant in list_user_invitations(user):
+            with activate_tenant(dependant.tenant_id):
+                withdraw_address(dependant)
         erase_accounts(User.objects.filter(id=user.id))

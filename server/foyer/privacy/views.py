@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.http import StreamingHttpResponse
@@ -13,6 +14,14 @@ from foyer.privacy.export import build_export_archive
 from foyer.privacy.responses import DeletionPage, DeletionResponse, build_deletion_response
 from foyer.privacy.serializers import DeletionSerializer
 from foyer.tenants.responses import build_tenant_response
+
+
+def build_archive_response(archive: Iterable[bytes], file_name: str) -> StreamingHttpResponse:
+    headers = {
+        "Cache-Control": "private, no-store",
+        "Content-Disposition": f'attachment; filename="{file_name}"',
+    }
+    return StreamingHttpResponse(archive, content_type="application/zip", headers=headers)
 
 
 class DeletionListView(AccountView):
@@ -50,11 +59,4 @@ class ExportView(AccountView):
         operation_id="exportData", responses={(200, "application/zip"): OpenApiTypes.BINARY}
     )
     def get(self, request: Request) -> StreamingHttpResponse:
-        return StreamingHttpResponse(
-            build_export_archive(self.user),
-            content_type="application/zip",
-            headers={
-                "Cache-Control": "private, no-store",
-                "Content-Disposition": 'attachment; filename="my-data.zip"',
-            },
-        )
+        return build_archive_response(build_export_archive(self.user), "my-data.zip")

@@ -5,6 +5,7 @@ import { buildInputs } from './answers';
  * @property {string} id
  * @property {string} membershipId
  * @property {string} tenantId
+ * @property {string} [dependantId] Set if the member fills it in for a dependant.
  * @property {import('./api').Form} form The form as it was when started or last submitted.
  * @property {object} inputs By `getInputKey`. An uploaded Attachment also has its `url`;
  *   one that was kept from the corrected submission has no `path`.
@@ -48,6 +49,7 @@ export function buildCorrectionDraft(membership, submission, generateUuid) {
   const { id, revision, decision, decisionNote, decidedByName, decidedAt } = submission;
   return {
     ...buildDraft(membership, submission.correctionForm, generateUuid),
+    dependantId: submission.dependantId ?? undefined,
     submissionId: id,
     revision,
     inputs: buildInputs(submission),
@@ -55,10 +57,17 @@ export function buildCorrectionDraft(membership, submission, generateUuid) {
   };
 }
 
+/** Whether `draft` is what opening `formId` for `dependantId` (undefined: the member) resumes. */
+export function isResumable(draft, formId, dependantId) {
+  const isUnsent = draft.status === 'editing' && !draft.review;
+  return isUnsent && draft.form.id === formId && draft.dependantId === dependantId;
+}
+
 /** @param {Draft} draft */
-export function getDraftPath({ id, form, status, submissionId }) {
-  if (status === 'editing') return `/forms/${form.id}?draftId=${id}`;
-  return `/forms/submissions/${submissionId}`;
+export function getDraftPath({ id, form, status, submissionId, dependantId }) {
+  if (status !== 'editing') return `/forms/submissions/${submissionId}`;
+  const path = `/forms/${form.id}?draftId=${id}`;
+  return dependantId ? `${path}&memberId=${dependantId}` : path;
 }
 
 /** Removes the draft before its files, so that no stored draft refers to a missing file. */

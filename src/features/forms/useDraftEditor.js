@@ -5,7 +5,7 @@ import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 import { getInputKey } from './answers';
-import { buildDraft, QUEUED_STATE } from './drafts';
+import { buildDraft, isResumable, QUEUED_STATE } from './drafts';
 
 function omitKey(object, omittedKey) {
   return Object.fromEntries(Object.entries(object).filter(([key]) => key !== omittedKey));
@@ -14,9 +14,9 @@ function omitKey(object, omittedKey) {
 /**
  * Edits the member's draft of `formId`, preferring `draftId` when there are several. The draft
  * store is the only form state, so nothing on screen is unsaved. No input means no draft.
- * A correction opens only by its `draftId`.
+ * A correction opens only by its `draftId`. With `dependantId` it is that dependant's draft.
  */
-export function useDraftEditor(formId, draftId) {
+export function useDraftEditor(formId, draftId, dependantId) {
   const { fileStore, generateUuid } = useServices();
   const membership = useMembership();
   const draftStore = useDraftStore();
@@ -32,13 +32,13 @@ export function useDraftEditor(formId, draftId) {
         draft.form.id === formId &&
         draft.status === 'editing',
     );
-    return candidates.find(({ id }) => id === draftId) ?? candidates.find(({ review }) => !review);
+    return candidates.find(({ id }) => id === draftId) ?? candidates.find((draft) => isResumable(draft, formId, dependantId));
   }
 
   function getOrCreateDraft(form) {
     const existingDraft = selectDraft(draftStore.store.getState());
     if (existingDraft) return existingDraft;
-    const draft = buildDraft(membership, form, generateUuid);
+    const draft = { ...buildDraft(membership, form, generateUuid), dependantId };
     draftStore.addDraft(draft);
     return draft;
   }
@@ -78,6 +78,7 @@ export function useDraftEditor(formId, draftId) {
   const editedDraft = useDraftState(selectDraft);
   return {
     draft: queuedDraft ?? editedDraft,
+    dependantId,
     isQueued: queuedDraft !== null,
     saveInput,
     queueDraft,

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { downloadAuthorizedFile } from '@/lib/files/downloads';
 import { useScreenQuery } from '@/lib/queries/hooks';
-import { useMembership, useSession } from '@/lib/session/hooks';
+import { useApi, useMembership, useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 const DELETION_REQUESTS_KEY = ['deletionRequests'];
@@ -46,15 +46,35 @@ export function useCancelDeletionMutation(onSuccess) {
   });
 }
 
-/** Downloads the member's data archive and opens the share sheet with it. */
-export function useExportMutation() {
+/** `mutate` takes whether the deletion is requested. The account holds the result. */
+export function useDependantDeletionMutation(id, onSuccess) {
+  const api = useApi();
+  const { syncWithServer } = useSession();
+  const options = { params: { path: { id } } };
+  return useApiMutation({
+    mutationFn: (isRequested) =>
+      isRequested ? api.put('/dependants/{id}/deletion', options) : api.delete('/dependants/{id}/deletion', options),
+    onSuccess,
+    onSettled: () => syncWithServer(),
+  });
+}
+
+/** Downloads a data archive and opens the share sheet with it. */
+function useArchiveMutation(api, apiPath, fileName) {
   const services = useServices();
-  const { accountApi } = useSession();
-  const path = `${useMembership().membershipId}/my-data.zip`;
+  const path = `${useMembership().membershipId}/${fileName}`;
   return useApiMutation({
     async mutationFn() {
-      await downloadAuthorizedFile(services, accountApi, { apiPath: '/me/export', path });
+      await downloadAuthorizedFile(services, api, { apiPath, path });
       await services.fileStore.shareFile(path, { mimeType: 'application/zip' });
     },
   });
+}
+
+export function useExportMutation() {
+  return useArchiveMutation(useSession().accountApi, '/me/export', 'my-data.zip');
+}
+
+export function useDependantExportMutation(id) {
+  return useArchiveMutation(useApi(), `/dependants/${id}/export`, 'dependant-data.zip');
 }

@@ -24,6 +24,7 @@ EXPECTED_DELETION_RULES = {
     "calendar_feed.CalendarFeed.membership": "CASCADE",
     "challenges.ChallengeEntry.membership": "CASCADE",
     "challenges.ChallengeParticipant.membership": "CASCADE",
+    "forms.Submission.guardian": "CASCADE",
     "forms.Submission.membership": "CASCADE",
     "knowledge.ArticleConfirmation.membership": "CASCADE",
     "meetings.MeetingResponse.membership": "CASCADE",

@@ -59,7 +59,7 @@ export function SentSubmission({ id }) {
         {() => (
           <>
             <SubmissionContent
-              title={submission.formTitle}
+              title={submission.formTitle} dependantId={submission.dependantId}
               questions={submission.questions}
               answers={submission.answers}
             >

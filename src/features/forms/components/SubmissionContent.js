@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { MessageCard } from '@/components/MessageCard';
 import { Headline, Section } from '@/components/ui';
+import { joinDetails } from '@/lib/locale/text';
 
 import { AnswerList } from './AnswerList';
+import { useDependantLabel } from '../family';
 import { STATUS_STYLES } from '../statusStyles';
 
 export function StatusCard({ status, message, children }) {
@@ -16,11 +18,12 @@ export function StatusCard({ status, message, children }) {
 }
 
 /** Children go between the title and the answers. */
-export function SubmissionContent({ title, questions, answers, children }) {
+export function SubmissionContent({ title, dependantId, questions, answers, children }) {
+  const dependantLabel = useDependantLabel(dependantId);
   const { t } = useTranslation();
   return (
     <>
-      <Headline eyebrow={t('forms.submission')} title={title} />
+      <Headline eyebrow={joinDetails(t('forms.submission'), dependantLabel)} title={title} />
       {children}
       <Section title={t('forms.answers')}>
         <AnswerList questions={questions} answers={answers} />

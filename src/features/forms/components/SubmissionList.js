@@ -4,15 +4,18 @@ import { View } from 'react-native';
 
 import { Button, Icon, QueryList, RowGroup, Section, Text, Touchable } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
+import { joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
 import { SubmissionPill } from './SubmissionPill';
 import { getDraftPath, QUEUED_STATE } from '../drafts';
+import { useDependantLabel } from '../family';
 
-function SubmissionRow({ title, day, path, draft, decision }) {
+function SubmissionRow({ title, dependantId, day, path, draft, decision }) {
   const { t } = useTranslation();
   const { updateDraft } = useDraftStore();
+  const dependantLabel = useDependantLabel(dependantId);
   const isFailed = draft?.status === 'failed';
   return (
     <View className="flex-row items-center gap-3 pr-4">
@@ -25,7 +28,7 @@ function SubmissionRow({ title, day, path, draft, decision }) {
           <View className="flex-row flex-wrap items-center gap-2">
             <SubmissionPill draft={draft} decision={decision} />
             <Text variant="caption" color="textMuted">
-              {day}
+{joinDetails(dependantLabel, day)}
             </Text>
           </View>
         </View>
@@ -56,7 +59,7 @@ export function SubmissionList({ query, drafts, onBrowseForms }) {
           {drafts.map((draft) => (
             <SubmissionRow
               key={draft.id}
-              title={draft.form.title}
+              title={draft.form.title} dependantId={draft.dependantId}
               day={formatRelativeDay(draft.updatedAt, now)}
               path={getDraftPath(draft)}
               draft={draft}
@@ -78,9 +81,9 @@ export function SubmissionList({ query, drafts, onBrowseForms }) {
       query={query}
       header={hasDrafts ? draftSection : null}
       sections={[{ key: 'sent', title: t('forms.sent'), items: query.data?.results ?? [] }]}
-      renderItem={({ id, formTitle, submittedAt, decision }) => (
+      renderItem={({ id, formTitle, dependantId, submittedAt, decision }) => (
         <SubmissionRow
-          title={formTitle}
+          title={formTitle} dependantId={dependantId}
           day={formatRelativeDay(submittedAt, now)}
           path={`/forms/submissions/${id}`}
           decision={decision}

@@ -59,6 +59,7 @@ export async function sendDraft({ services, session, draftStore }, draft, onProg
       params: { path: { id: form.id } },
       body: {
         id: draft.submissionId,
+        membershipId: draft.dependantId,
         revision: draft.revision,
         formVersion: form.version,
         answers: { ...answers, ...urls },

@@ -11,10 +11,12 @@ import {
   SkeletonBlock,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { useMembership } from '@/lib/session/hooks';
 
 import { useFormQuery } from '../api';
 import { DraftsGate } from '../components/DraftsGate';
 import { FormEditor } from '../components/FormEditor';
+import { MemberChoice } from '../components/MemberChoice';
 import { useDraftEditor } from '../useDraftEditor';
 
 const LABEL_WIDTH_CLASSES = ['w-24', 'w-40', 'w-32', 'w-36'];
@@ -36,11 +38,14 @@ function FormSkeleton() {
 
 export function FormScreen() {
   const { t } = useTranslation();
-  const { id, draftId } = useLocalSearchParams();
+  const { id, draftId, memberId } = useLocalSearchParams();
+  const { membershipId } = useMembership();
   const query = useFormQuery(id);
-  const editor = useDraftEditor(id, draftId);
+  const editor = useDraftEditor(id, draftId, memberId === membershipId ? undefined : memberId);
   // A draft has its own copy of the form, so it opens even when the form does not load.
   const form = getAvailableData(query) ?? editor.draft?.form;
+  const isForDependants = form?.family?.some((member) => member.membershipId !== membershipId);
+  if (isForDependants && !memberId && !draftId) return <MemberChoice query={query} form={form} />;
   return (
     <DraftsGate>
       {form ? (

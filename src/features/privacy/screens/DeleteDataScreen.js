@@ -12,24 +12,29 @@ import {
 import { useMembership } from '@/lib/session/hooks';
 
 import { useDeletionRequestsQuery } from '../api';
-import { DeletionOption } from '../components/DeletionOption';
-import { PendingDeletionCard } from '../components/PendingDeletionCard';
+import { DeletionOption, DependantDeletionOption } from '../components/DeletionOption';
+import { PendingDeletionCard, PendingDependantDeletionCard } from '../components/PendingDeletionCard';
+import { useManagedDependants } from '../useManagedDependants';
 
 function DeletionRequests({ requests, formerTenants = [] }) {
   const { t } = useTranslation();
   // A person without an organisation reaches this screen too.
   const tenant = useMembership()?.tenant;
+  const dependants = useManagedDependants();
+  const scheduledDependants = dependants.filter(({ deletionDueAt }) => deletionDueAt);
+  const otherDependants = dependants.filter(({ deletionDueAt }) => !deletionDueAt);
   const isRequested = (tenantId) => requests.some((request) => request.tenantId === tenantId);
   return (
     <>
       <Text color="textMuted" className="px-1">
         {t('privacy.deletion.intro')}
       </Text>
-      {requests.length > 0 && (
+      {requests.length + scheduledDependants.length > 0 && (
         <Section title={t('privacy.deletion.pending')}>
           {requests.map((request) => (
             <PendingDeletionCard key={request.id} request={request} />
           ))}
+{scheduledDependants.map((dependant) => (<PendingDependantDeletionCard key={dependant.id} dependant={dependant} />))}
         </Section>
       )}
       {!isRequested(null) && (
@@ -43,6 +48,14 @@ function DeletionRequests({ requests, formerTenants = [] }) {
               ))}
             <DeletionOption scope="account" />
           </RowGroup>
+        </Section>
+      )}
+      {otherDependants.length > 0 && (
+        <Section title={t('privacy.family.title')}>
+          <RowGroup>
+            {otherDependants.map((dependant) => (<DependantDeletionOption key={dependant.id} dependant={dependant} />))}
+          </RowGroup>
+          <Text variant="caption" color="textMuted" className="px-1">{t('privacy.family.ownDeletion')}</Text>
         </Section>
       )}
     </>

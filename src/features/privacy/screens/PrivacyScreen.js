@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 
 import { useExportMutation } from '../api';
+import { FamilyExports } from '../components/FamilyExports';
 
 const FACT_ICONS_BY_SECTION = {
   stored: { account: 'user', activity: 'check-circle', phone: 'smartphone' },
@@ -45,6 +46,7 @@ export function PrivacyScreen() {
             subtitle={t('privacy.promise.text')}
           />
         </View>
+        <FamilyExports />
         {Object.entries(FACT_ICONS_BY_SECTION).map(([section, factIcons]) => (
           <Section key={section} title={t(`privacy.sections.${section}`)}>
             <RowGroup>

@@ -46,6 +46,10 @@
       <dd>{% translate "Your name and e-mail address, replies, bookings, form answers, guests, assets, tasks they assign and feedback you send them. No organisation sees what you do in another." %}</dd>
     </div>
     <div>
+      <dt>{% translate "Guardians" %}</dt>
+      <dd>{% translate "A member’s guardians see their name, event replies and duties, and that a form was sent for them. Only the guardian who sent a form reads its answers. Guardians never see the member’s tasks or health values, or each other’s details. Until the member has a sign-in, a guardian can download or delete their data in the app." %}</dd>
+    </div>
+    <div>
       <dt>{% translate "Other members and visitors" %}</dt>
       <dd>{% translate "Your name and total in competitions you join, and your name at events you attend if your organisation shows who’s going. A visitor can find your name at reception." %}</dd>
     </div>

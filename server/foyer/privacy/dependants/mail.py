@@ -1,0 +1,42 @@
+from typing import TYPE_CHECKING, NamedTuple
+
+from django.utils.translation import gettext_lazy as _
+
+from foyer.accounts.models import User
+from foyer.mail.services import enqueue_text_mail
+from foyer.tenants.formatting import activate_user_language
+from foyer.tenants.models import Membership
+
+if TYPE_CHECKING:
+    from django_stubs_ext import StrPromise
+
+
+class MailText(NamedTuple):
+    subject: "StrPromise"
+    body: "StrPromise"
+
+
+DELETION_REQUESTED = MailText(
+    _("The data of %(dependant)s will be deleted"),
+    _(
+        "A guardian asked us to delete the membership and data of %(dependant)s at %(name)s. "
+        "That happens in seven days.\n\n"
+        "To keep them, cancel the request before then: in the app, under Profile.\n"
+    ),
+)
+DELETION_CANCELLED = MailText(
+    _("The data of %(dependant)s stays"),
+    _("A guardian cancelled the request to delete the data of %(dependant)s at %(name)s.\n"),
+)
+DELETION_COMPLETED = MailText(
+    _("The data of %(dependant)s has been deleted"),
+    _("As requested, the membership and data of %(dependant)s at %(name)s have been deleted.\n"),
+)
+
+
+def enqueue_guardian_mail(dependant: Membership, text: MailText) -> None:
+    values = {"dependant": dependant.name, "name": dependant.tenant.name}
+    links = dependant.guardian_links.filter(guardian__status=Membership.Status.ACTIVE)
+    for user in User.objects.filter(id__in=links.values("guardian__user_id")):
+        with activate_user_language(user):
+            enqueue_text_mail(user.email, text.subject % values, text.body % values)
