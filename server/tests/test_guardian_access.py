@@ -7,6 +7,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from foyer.challenges.tests.factories import ChallengeParticipantFactory
 from foyer.events.services import cancel_events, set_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.files.tests.factories import FileItemFactory
@@ -16,12 +17,19 @@ from foyer.knowledge.tests.factories import ArticleFactory
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.members.families import set_guardians
 from foyer.news.tests.factories import PostFactory
-from foyer.challenges.tests.factories import ChallengeParticipantFactory
 from foyer.notifications.frames import TenantFrame, WithdrawalFrame
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, create_dependant
 
-PATHS_WITH_DEPENDANT = ["/me", "/me/reminders", "/home", "/agenda", "/events", "/forms", "/notifications"]
+PATHS_WITH_DEPENDANT = [
+    "/me",
+    "/me/reminders",
+    "/home",
+    "/agenda",
+    "/events",
+    "/forms",
+    "/notifications",
+]
 SHARED_ROW_FACTORIES = {
     "articles": ArticleFactory,
     "events": EventFactory,
@@ -37,7 +45,9 @@ def family(membership):
     """Maja is going to one event of her group, and another has been cancelled."""
     partner = MembershipFactory()
     audience = {"audience_group_ids": [GroupFactory().id]}
-    maja = create_dependant(membership, partner, name="Maja Berg", group_ids=audience["audience_group_ids"])
+    maja = create_dependant(
+        membership, partner, name="Maja Berg", group_ids=audience["audience_group_ids"]
+    )
     set_rsvp(partner, maja, EventFactory(title="Junior training", **audience).id, "going")
     cancel_events([EventFactory(title="Junior regatta", **audience).id])
     FormFactory(title="Junior consent", **audience)
@@ -69,7 +79,9 @@ def test_calendar_feed_names_dependant_until_guardianship_ends(member_client, fa
 
 
 @pytest.mark.parametrize("collection", SHARED_ROW_FACTORIES)
-def test_row_of_dependant_group_is_visible_until_guardianship_ends(member_client, family, collection):
+def test_row_of_dependant_group_is_visible_until_guardianship_ends(
+    member_client, family, collection
+):
     path = f"/{collection}/{SHARED_ROW_FACTORIES[collection](**family.audience).id}"
     assert member_client.get(path).status_code == 200
 
@@ -90,7 +102,9 @@ def test_end_of_guardianship_is_published_to_guardian(membership, family):
     with patch("foyer.notifications.access_changes.publish_frame") as publish_frame:
         remove_guardianship(family)
 
-    frame_types = [type(call.args[0]) for call in publish_frame.call_args_list if membership.id in call.args[1]]
+    frame_types = [
+        type(call.args[0]) for call in publish_frame.call_args_list if membership.id in call.args[1]
+    ]
     assert frame_types == [TenantFrame, WithdrawalFrame]
 
 
@@ -101,7 +115,9 @@ def test_guardian_cannot_read_task_of_dependant(member_client, family):
 
 
 def test_guardian_cannot_read_challenge_of_dependant_group(member_client, family):
-    participant = ChallengeParticipantFactory(membership=family.maja, challenge__audience_group_ids=family.maja.group_ids)
+    participant = ChallengeParticipantFactory(
+        membership=family.maja, challenge__audience_group_ids=family.maja.group_ids
+    )
 
     assert member_client.get(f"/challenges/{participant.challenge_id}").status_code == 404
 

@@ -30,6 +30,7 @@ ACCOUNT_SEGMENTS = {"me"}
 # First path segments of tenant routes that no module switches off.
 MODULE_FREE_SEGMENTS = {
     "calendar-feed",
+    "dependants",
     "feedback",
     "home",
     "notifications",

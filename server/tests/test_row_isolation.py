@@ -17,7 +17,7 @@ from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.privacy.tests.factories import DeletionRequestFactory
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.scope import activate_tenant
-from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
+from foyer.tenants.tests.factories import MembershipFactory, TenantFactory, create_dependant
 from foyer.uploads.tests.factories import UploadFactory
 from foyer.visits.tests.factories import VisitFactory
 from tests.routes import list_operations
@@ -40,6 +40,7 @@ SHARED_ROW_CREATORS = {
 PRIVATE_ROW_CREATORS = {
     "assets": lambda owner: AssetFactory(assignee=owner),
     "bookings": lambda owner: BookingFactory(membership=owner),
+    "dependants": create_dependant,
     "feedback": lambda owner: FeedbackFactory(
         user=owner.user, screenshot_key=UploadFactory().storage_key
     ),

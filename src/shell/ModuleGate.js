@@ -1,11 +1,11 @@
-import { findRouteModule, isModuleEnabled } from '@/lib/navigation/modules';
-import { useTenant } from '@/lib/session/hooks';
+import { findRouteModule, listAvailableModules } from '@/lib/navigation/modules';
+import { useMembership } from '@/lib/session/hooks';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
-/** Replaces the screen at `routeName` when its module is switched off. */
+/** Replaces the screen at `routeName` when its module is not available to the member. */
 export function ModuleGate({ routeName, children }) {
-  const tenant = useTenant();
+  const modules = listAvailableModules(useMembership());
   const routeModule = findRouteModule(routeName);
-  return !routeModule || isModuleEnabled(tenant, routeModule.key) ? children : <NotFoundScreen />;
+  return !routeModule || modules.includes(routeModule) ? children : <NotFoundScreen />;
 }

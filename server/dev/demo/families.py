@@ -59,7 +59,9 @@ def seed_juniors(organisation: DemoOrganisation, email_tag: str) -> list[Members
     values = {"status": Membership.Status.ACTIVE, "group_ids": [organisation.groups[SQUAD_NAME].id]}
     guardians, juniors, links = [], [], []
     for guardian_name, junior_names in JUNIOR_NAMES.items():
-        guardian = build_membership(f"{slugify(guardian_name)}@example.org", guardian_name, email_tag)
+        guardian = build_membership(
+            f"{slugify(guardian_name)}@example.org", guardian_name, email_tag
+        )
         guardian.is_guardian_only = True
         dependants = [Membership(name=name, **values) for name in junior_names]
         guardians.append(guardian)

@@ -21,6 +21,7 @@ from foyer.meetings.queries import list_confirmed_meetings
 from foyer.tasks.queries import list_current_tasks
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
+from foyer.tenants.responses import FamilyMemberResponse
 
 AGENDA_HORIZON = timedelta(days=60)
 

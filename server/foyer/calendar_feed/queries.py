@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.aggregates import ArrayAgg
 
-from foyer.accounts.names import abbreviate_name
+from foyer.accounts.names import get_first_name
 from foyer.bookings.models import Booking, BookingStatus
 from foyer.bookings.queries import list_visible_bookings
 from foyer.events.local_times import get_all_day_range
@@ -79,9 +79,7 @@ def add_names(title: str, member_ids: Collection[UUID], membership: Membership) 
     """Append the first names of `member_ids`, unless the plan is the reader's alone."""
     if set(member_ids) == {membership.id}:
         return title
-    names = [
-        abbreviate_name(member.name) for member in membership.family if member.id in member_ids
-    ]
+    names = [get_first_name(member.name) for member in membership.family if member.id in member_ids]
     return join_details(title, ", ".join(names))
 
 

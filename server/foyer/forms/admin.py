@@ -16,7 +16,12 @@ from foyer.console.exports import ExportColumns, ExportMixin
 from foyer.core.writes import Values
 from foyer.forms import services
 from foyer.forms.admin_forms import DecisionForm, FormFieldForm, FormSettingsForm
-from foyer.forms.exports import DECISION_COLUMNS, GUARDIAN_COLUMNS, build_answer_columns, parse_answer
+from foyer.forms.exports import (
+    DECISION_COLUMNS,
+    GUARDIAN_COLUMNS,
+    build_answer_columns,
+    parse_answer,
+)
 from foyer.forms.models import (
     MAX_FIELD_COUNT,
     OPEN_DECISIONS,

@@ -1,5 +1,4 @@
 import secrets
-
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField

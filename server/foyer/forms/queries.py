@@ -5,7 +5,12 @@ from uuid import UUID
 from django.db.models import Exists, Max, OuterRef, Q, QuerySet
 
 from foyer.forms.models import Decision, Form, FormField, Submission
-from foyer.tenants.models import Membership, build_audience_filter, build_own_audience_filter, build_participant_filter
+from foyer.tenants.models import (
+    Membership,
+    build_audience_filter,
+    build_own_audience_filter,
+    build_participant_filter,
+)
 
 FORM_FIELDS = ("title", "description", "due_on", "audience_group_ids")
 
@@ -34,7 +39,9 @@ def load_form_fields(form_ids: Sequence[UUID]) -> dict[UUID, list[FormField]]:
 def list_own_submissions(membership: Membership) -> QuerySet[Submission]:
     """Return what `membership` has sent, for themselves or for a current dependant."""
     is_for_dependant = Q(membership__in=membership.dependants, guardian_id=membership.id)
-    return Submission.objects.filter(Q(membership_id=membership.id, guardian=None) | is_for_dependant)
+    return Submission.objects.filter(
+        Q(membership_id=membership.id, guardian=None) | is_for_dependant
+    )
 
 
 def load_submission_times(

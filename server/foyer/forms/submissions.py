@@ -50,7 +50,9 @@ VERSION_FIELDS = (
 def publish_submission_update(submission: Submission) -> None:
     publish_update(TargetType.SUBMISSION, submission.id, [submission.sender_id])
     if submission.form_id:
-        publish_update(TargetType.FORM, submission.form_id, include_guardians([submission.membership_id]))
+        publish_update(
+            TargetType.FORM, submission.form_id, include_guardians([submission.membership_id])
+        )
 
 
 def enforce_daily_limit(membership: Membership) -> None:
@@ -129,7 +131,10 @@ def submit_form(
     # even if the form has changed since.
     own_submissions = queries.list_own_submissions(actor).filter(membership=member)
     submission, is_created = get_or_create_by_client_id(
-        own_submissions.select_for_update(no_key=True), client_id, membership=member, guardian=guardian
+        own_submissions.select_for_update(no_key=True),
+        client_id,
+        membership=member,
+        guardian=guardian,
     )
     answers_digest = compute_answers_digest(answers)
     if is_created:

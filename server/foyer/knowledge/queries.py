@@ -17,6 +17,7 @@ DETAIL_FIELDS = (
     "requires_confirmation",
     "due_on",
     "confirmation_version",
+    "audience_group_ids",
 )
 
 

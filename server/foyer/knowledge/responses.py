@@ -7,6 +7,7 @@ from foyer.core.responses import ApiStruct, Page
 from foyer.knowledge.models import Article
 from foyer.knowledge.queries import ArticleWithConfirmation, CategoryWithCount
 from foyer.richtext.markup import sign_image_sources
+from foyer.tenants.models import Membership
 
 
 class CategoryResponse(ApiStruct):
@@ -37,7 +38,7 @@ class ArticleConfirmationResponse(ApiStruct):
 
 
 class ArticleResponse(ArticleSummaryResponse):
-    """`confirmation` is null unless the article must be confirmed."""
+    """`confirmation` is null unless the member must confirm the article."""
 
     body_html: str
     updated_at: datetime
@@ -67,7 +68,10 @@ def build_article_summary(article: Article) -> ArticleSummaryResponse:
     )
 
 
-def build_article_response(article: ArticleWithConfirmation) -> ArticleResponse:
+def build_article_response(
+    article: ArticleWithConfirmation, membership: Membership
+) -> ArticleResponse:
+    must_confirm = article.requires_confirmation and article.is_participant(membership)
     confirmation = ArticleConfirmationResponse(
         article.confirmation_version, article.due_on, article.confirmed_at
     )
@@ -75,5 +79,5 @@ def build_article_response(article: ArticleWithConfirmation) -> ArticleResponse:
         **asdict(build_article_summary(article)),
         body_html=sign_image_sources(article.body_html),
         updated_at=article.updated_at,
-        confirmation=confirmation if article.requires_confirmation else None,
+        confirmation=confirmation if must_confirm else None,
     )

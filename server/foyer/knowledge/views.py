@@ -25,7 +25,7 @@ from foyer.tenants.views import TenantView
 
 def render_article(membership: Membership, article_id: UUID) -> Response:
     article = get_object_or_404(queries.list_article_details(membership), id=article_id)
-    return Response(build_article_response(article))
+    return Response(build_article_response(article, membership))
 
 
 class CategoryListView(TenantView):

@@ -1,13 +1,16 @@
 from typing import Any
 
 from django import forms
+from django.contrib import admin
+from django.contrib.admin.widgets import AutocompleteSelectMultiple
 from unfold import widgets
 
 from foyer.console.admin_forms import GroupIdsField
 from foyer.core.locales import list_time_zone_names
 from foyer.members.importing.services import validate_member_list_size
+from foyer.members.queries import list_guardian_candidates
 from foyer.storage.validators import validate_file_size
-from foyer.tenants.models import Language, Membership, Tenant
+from foyer.tenants.models import Guardianship, Language, Membership, Tenant
 from foyer.tenants.modules import Module
 
 
@@ -52,6 +55,13 @@ class OrganisationSettingsForm(forms.ModelForm):
 
 class MembershipForm(forms.ModelForm):
     group_ids = GroupIdsField(label="Groups")
+    guardians = forms.ModelMultipleChoiceField(
+        list_guardian_candidates(),
+        required=False,
+        help_text="They reply and fill in forms for this member, who then needs no e-mail address. "
+        "A member with neither a guardian nor a sign-in loses their places at events.",
+        widget=AutocompleteSelectMultiple(Guardianship._meta.get_field("guardian"), admin.site),
+    )
 
     class Meta:
         model = Membership
@@ -59,12 +69,17 @@ class MembershipForm(forms.ModelForm):
         help_texts = {
             "email": "Saving a new address sends it an invitation. Any earlier code stops working.",
             "role": "Administrators can sign in here and change everything.",
+            "is_guardian_only": "For a parent who isn’t a member themselves. They aren’t asked to "
+            "reply, and can’t book or receive visitors.",
         }
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         if "email" in self.fields:
-            self.fields["email"].required = True
+            self.fields["email"].required = self.instance.user_id is not None
+        if not self.instance._state.adding:
+            guardians = Membership.objects.filter(dependant_links__dependant=self.instance)
+            self.initial["guardians"] = list(guardians)
 
 
 class MemberListUploadForm(forms.Form):

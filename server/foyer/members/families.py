@@ -10,9 +10,10 @@ from django.db.models import F, Q
 
 from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, normalize_name
 from foyer.core.validators import validate_text
-from foyer.core.writes import attribute_errors_to
+from foyer.core.writes import Values, attribute_errors_to
+from foyer.members.invitations import Invitee, invite_member
 from foyer.members.messages import enqueue_guardian_messages
-from foyer.members.services import delete_guardianships
+from foyer.members.services import delete_guardianships, update_membership
 from foyer.notifications.access_changes import publish_access_change
 from foyer.tenants.models import Guardianship, Membership
 from foyer.tenants.models.membership import validate_group_ids
@@ -110,3 +111,26 @@ def create_dependants(dependants: Sequence[Dependant]) -> list[Membership]:
         }
     )
     return memberships
+
+
+@transaction.atomic
+def add_member(invitee: Invitee, guardian_ids: Collection[UUID]) -> Membership:
+    """Invite `invitee`, or create a dependant with no sign-in if its `email` is empty."""
+    if invitee.email:
+        membership = invite_member(invitee)
+        add_guardians({membership.id: guardian_ids})
+        return membership
+    if not guardian_ids:
+        raise ValidationError({"email": "Enter an e-mail address, or choose a guardian below."})
+    [membership] = create_dependants([Dependant(invitee.name, guardian_ids, invitee.group_ids)])
+    # This refuses the values that need a sign-in.
+    update_membership(
+        membership.id, {"role": invitee.role, "is_guardian_only": invitee.is_guardian_only}
+    )
+    return membership
+
+
+@transaction.atomic
+def update_member(membership_id: UUID, changes: Values, guardian_ids: Collection[UUID]) -> None:
+    update_membership(membership_id, changes)
+    set_guardians(membership_id, guardian_ids)

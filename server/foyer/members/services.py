@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
@@ -76,6 +77,13 @@ def list_editable_fields(membership: Membership) -> list[str]:
     return [*ACCESS_FIELDS, "name"] if membership.has_left else [*ACCESS_FIELDS, "name", "email"]
 
 
+def validate_dependant(membership: Membership) -> None:
+    if not membership.name:
+        raise ValidationError({"name": "Enter a name."})
+    if membership.is_guardian_only:
+        raise ValidationError({"is_guardian_only": "A dependant can’t be a guardian."})
+
+
 @transaction.atomic
 def update_membership(membership_id: UUID, changes: Values) -> None:
     lock_active_tenant()
@@ -93,6 +101,8 @@ def update_membership(membership_id: UUID, changes: Values) -> None:
     elif email is not None:
         correct_invited_address(membership, email)
     save_values(membership, values)
+    if membership.user_id is None or membership.guardian_links.exists():
+        validate_dependant(membership)
     release_inaccessible_rows([membership.id])
 
 

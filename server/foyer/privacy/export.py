@@ -1,6 +1,6 @@
 """A user's data as a ZIP archive: data.json and the files that they uploaded."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import closing
 from typing import Any
 from zipfile import ZIP_DEFLATED
@@ -37,6 +37,11 @@ def add_stored_file(archive: ZipStream, cipher: AESGCM, storage_key: str, path: 
     return path
 
 
+def add_data_file(archive: ZipStream, data: dict[str, Any]) -> None:
+    content = msgspec.json.format(msgspec.json.encode(data))
+    archive.add(content, "data.json", compress_type=ZIP_DEFLATED)
+
+
 def export_notifications(membership: Membership) -> list[dict[str, Any]]:
     records = list(membership.notifications.select_related("notification").order_by("notification"))
     # Without the reader's zone the text names its own, which a file that is kept needs.
@@ -47,28 +52,36 @@ def export_notifications(membership: Membership) -> list[dict[str, Any]]:
     ]
 
 
+def export_profile(membership: Membership) -> dict[str, Any]:
+    return {
+        "organisation": membership.tenant.name,
+        "role": membership.role,
+        "status": membership.status,
+        "name": membership.name,
+        "is_name_hidden": membership.is_name_hidden,
+        "is_guardian_only": membership.is_guardian_only,
+        "email": membership.email,
+        "invited_at": membership.created_at,
+        "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],
+    }
+
+
+def export_uploads(archive: ZipStream, uploads: Iterable[Upload]) -> list[str]:
+    return [
+        add_stored_file(
+            archive, get_tenant_cipher(), upload.storage_key, f"uploads/{upload.id}/{upload.name}"
+        )
+        for upload in uploads
+    ]
+
+
 def export_membership(archive: ZipStream, membership: Membership) -> dict[str, Any]:
     with activate_tenant(membership.tenant_id):
         return {
-            "organisation": membership.tenant.name,
-            "role": membership.role,
-            "status": membership.status,
-            "name": membership.name,
-            "is_name_hidden": membership.is_name_hidden,
-            "email": membership.email,
-            "invited_at": membership.created_at,
-            "groups": [group.name for group in Group.objects.filter(id__in=membership.group_ids)],
+            **export_profile(membership),
             **{name: section.list_rows(membership) for name, section in EXPORT_SECTIONS.items()},
             "notifications": export_notifications(membership),
-            "uploads": [
-                add_stored_file(
-                    archive,
-                    get_tenant_cipher(),
-                    upload.storage_key,
-                    f"uploads/{upload.id}/{upload.name}",
-                )
-                for upload in Upload.objects.filter(membership=membership)
-            ],
+            "uploads": export_uploads(archive, Upload.objects.filter(membership=membership)),
         }
 
 
@@ -113,6 +126,5 @@ def build_export_archive(user: User) -> ZipStream:
         ],
         "feedback": [export_feedback(archive, feedback) for feedback in list_user_feedback(user)],
     }
-    content = msgspec.json.format(msgspec.json.encode(data))
-    archive.add(content, "data.json", compress_type=ZIP_DEFLATED)
+    add_data_file(archive, data)
     return archive

@@ -21,7 +21,11 @@ from foyer.privacy import mail, queries
 from foyer.privacy.models import DeletionRequest, DeletionStatus
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_active_administrators, list_user_invitations, list_user_memberships
+from foyer.tenants.queries import (
+    list_active_administrators,
+    list_user_invitations,
+    list_user_memberships,
+)
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
 from foyer.uploads.models import Upload

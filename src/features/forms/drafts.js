@@ -57,17 +57,11 @@ export function buildCorrectionDraft(membership, submission, generateUuid) {
   };
 }
 
-/** Whether `draft` is what opening `formId` for `dependantId` (undefined: the member) resumes. */
-export function isResumable(draft, formId, dependantId) {
-  const isUnsent = draft.status === 'editing' && !draft.review;
-  return isUnsent && draft.form.id === formId && draft.dependantId === dependantId;
-}
-
 /** @param {Draft} draft */
 export function getDraftPath({ id, form, status, submissionId, dependantId }) {
   if (status !== 'editing') return `/forms/submissions/${submissionId}`;
-  const path = `/forms/${form.id}?draftId=${id}`;
-  return dependantId ? `${path}&memberId=${dependantId}` : path;
+  if (dependantId) return `/forms/fill/${form.id}?draftId=${id}&memberId=${dependantId}`;
+  return `/forms/${form.id}?draftId=${id}`;
 }
 
 /** Removes the draft before its files, so that no stored draft refers to a missing file. */

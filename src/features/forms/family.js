@@ -10,7 +10,11 @@ export function useDependantLabel(dependantId) {
 }
 
 /** 'Sent for Jonas and Maja', or undefined if the form was sent for no family member. */
-export function describeFamilySubmissions({ family = [] }) {
-  const names = family.filter(({ submittedAt }) => submittedAt).map(({ name }) => getFirstName(name));
-  return names.length > 0 ? i18n.t('forms.family.sentFor', { names: formatList(names) }) : undefined;
+export function describeFamilySubmissions(family = []) {
+  const names = family
+    .filter(({ submittedAt }) => submittedAt)
+    .map(({ name }) => getFirstName(name));
+  return names.length > 0
+    ? i18n.t('forms.family.sentFor', { names: formatList(names) })
+    : undefined;
 }

@@ -5,7 +5,7 @@ import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 import { getInputKey } from './answers';
-import { buildDraft, isResumable, QUEUED_STATE } from './drafts';
+import { buildDraft, QUEUED_STATE } from './drafts';
 
 function omitKey(object, omittedKey) {
   return Object.fromEntries(Object.entries(object).filter(([key]) => key !== omittedKey));
@@ -29,10 +29,11 @@ export function useDraftEditor(formId, draftId, dependantId) {
     const candidates = drafts.filter(
       (draft) =>
         draft.membershipId === membership.membershipId &&
+        draft.dependantId === dependantId &&
         draft.form.id === formId &&
         draft.status === 'editing',
     );
-    return candidates.find(({ id }) => id === draftId) ?? candidates.find((draft) => isResumable(draft, formId, dependantId));
+    return candidates.find(({ id }) => id === draftId) ?? candidates.find(({ review }) => !review);
   }
 
   function getOrCreateDraft(form) {

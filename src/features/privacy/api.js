@@ -53,7 +53,9 @@ export function useDependantDeletionMutation(id, onSuccess) {
   const options = { params: { path: { id } } };
   return useApiMutation({
     mutationFn: (isRequested) =>
-      isRequested ? api.put('/dependants/{id}/deletion', options) : api.delete('/dependants/{id}/deletion', options),
+      isRequested
+        ? api.put('/dependants/{id}/deletion', options)
+        : api.delete('/dependants/{id}/deletion', options),
     onSuccess,
     onSettled: () => syncWithServer(),
   });

@@ -12,9 +12,11 @@ import { AGENDA_KEY, getDetailsKey, getListKey, HOME_KEY } from '../queries/quer
 const PLAN_KEYS = [AGENDA_KEY, HOME_KEY];
 
 /**
- * Every module, in display order. A module without a tab has a tile on Home.
+ * Every module, in display order. A module without a tab has a tile on Home. One that
+ * `excludesGuardians` has nothing for a guardian who is not a member in their own right.
  *
- * @type {{key: string, path: string, icon: string, hasTab?: boolean, targets: Target[]}[]}
+ * @type {{key: string, path: string, icon: string, hasTab?: boolean,
+ *   excludesGuardians?: boolean, targets: Target[]}[]}
  */
 export const MODULES = [
   {
@@ -53,6 +55,7 @@ export const MODULES = [
   {
     key: 'bookings',
     path: '/bookings',
+    excludesGuardians: true,
     icon: 'clock',
     targets: [
       { type: 'booking', dependentKeys: PLAN_KEYS },
@@ -97,6 +100,7 @@ export const MODULES = [
   {
     key: 'visits',
     path: '/visits',
+    excludesGuardians: true,
     icon: 'user-check',
     targets: [{ type: 'visit', dependentKeys: [HOME_KEY] }],
   },
@@ -129,8 +133,11 @@ export function isModuleEnabled(tenant, moduleKey) {
   return moduleKey === null || tenant.enabledModules.includes(moduleKey);
 }
 
-export function listEnabledModules(tenant) {
-  return MODULES.filter(({ key }) => isModuleEnabled(tenant, key));
+export function listAvailableModules({ tenant, isGuardianOnly }) {
+  return MODULES.filter(
+    ({ key, excludesGuardians }) =>
+      isModuleEnabled(tenant, key) && !(excludesGuardians && isGuardianOnly),
+  );
 }
 
 /** Returns the module that owns `routeName`, such as 'events/[id]', if any does. */

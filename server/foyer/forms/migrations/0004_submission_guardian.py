@@ -9,6 +9,13 @@ class Migration(migrations.Migration):
         migrations.AddField(
             model_name="submission",
             name="guardian",
-            field=models.ForeignKey(default=None, editable=False, null=True, on_delete=django.db.models.deletion.CASCADE, related_name="+", to="tenants.membership"),
+            field=models.ForeignKey(
+                default=None,
+                editable=False,
+                null=True,
+                on_delete=django.db.models.deletion.CASCADE,
+                related_name="+",
+                to="tenants.membership",
+            ),
         ),
     ]

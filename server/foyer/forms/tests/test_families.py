@@ -51,7 +51,11 @@ def test_other_guardian_sees_that_form_was_sent(form, family, submission):
 
     assert items == [
         {"membershipId": str(family.jonas.id), "name": "Jonas", "submittedAt": None},
-        {"membershipId": str(family.maja.id), "name": "Maja", "submittedAt": submission["submittedAt"]},
+        {
+            "membershipId": str(family.maja.id),
+            "name": "Maja",
+            "submittedAt": submission["submittedAt"],
+        },
     ]
 
 

@@ -6,14 +6,17 @@ from django.http import HttpRequest
 
 from foyer.console.admin_forms import list_group_choices
 from foyer.members.models import Invitation
-from foyer.tenants.models import Membership
+from foyer.tenants.models import IS_INVITED, Guardianship, Membership
 
-IS_INVITED = Q(status=Membership.Status.INVITED)
 IS_NOT_DELIVERED = IS_INVITED & Q(invitation__status=Invitation.Status.FAILED)
+IS_DEPENDANT = Q(id__in=Guardianship.objects.values("dependant_id"))
 STATUS_FILTERS = {
-    "active": ("Joined", Q(status=Membership.Status.ACTIVE)),
+    "active": ("Joined", Q(status=Membership.Status.ACTIVE, user__isnull=False)),
     "invited": ("Not joined yet", IS_INVITED),
     "failed": ("Not delivered", IS_NOT_DELIVERED),
+    "guardian": ("Guardian", Q(id__in=Guardianship.objects.values("guardian_id"))),
+    "dependant": ("Dependant", IS_DEPENDANT),
+    "no_guardian": ("Needs a guardian", Q(user=None) & ~IS_DEPENDANT),
 }
 
 

@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from contextlib import suppress
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -10,7 +11,7 @@ from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
 from django.urls import reverse
 from django.utils import timezone
-from django.utils.html import format_html
+from django.utils.html import format_html, format_html_join
 from django.views.decorators.http import require_POST
 from unfold.decorators import display
 
@@ -19,7 +20,7 @@ from foyer.console.effects import Effect
 from foyer.console.exports import ExportColumns, ExportMixin
 from foyer.console.site import redirect_back
 from foyer.core.writes import Values
-from foyer.members import services
+from foyer.members import families, services
 from foyer.members.admin.family_columns import list_family_columns
 from foyer.members.admin.filters import GroupFilter, StatusFilter
 from foyer.members.admin.removal import list_removal_effects
@@ -27,16 +28,37 @@ from foyer.members.admin_forms import MembershipForm
 from foyer.members.groups import add_to_group, remove_from_group
 from foyer.members.importing.cells import format_group_names
 from foyer.members.importing.views import preview_member_list, upload_member_list
-from foyer.members.invitations import Invitee, invite_member, resend_invitations
+from foyer.members.invitations import Invitee, resend_invitations
 from foyer.members.models import Invitation
-from foyer.members.queries import list_current_members, list_members_awaiting_invitation
+from foyer.members.queries import (
+    list_current_members,
+    list_guardian_candidates,
+    list_members_awaiting_invitation,
+)
 from foyer.tenants.models import Group, Membership
 
+STATUS_TONES = {"Joined": "success", "Not joined yet": "warning", "Needs a guardian": "danger"}
 GROUP_ACTION_LABELS = {add_to_group: "Add to group", remove_from_group: "Take out of group"}
 
 
-def describe_status(membership: Membership) -> str:
-    return "Joined" if membership.status == Membership.Status.ACTIVE else "Not joined yet"
+def describe_status(membership: Any) -> str:
+    if membership.is_invited:
+        return "Not joined yet"
+    if membership.user_id:
+        return "Joined"
+    return "No sign-in" if membership.guardian_names else "Needs a guardian"
+
+
+def list_family_fields(membership: Membership) -> list[str]:
+    """No member is both a guardian and a dependant."""
+    if membership.user_id is None or membership.guardian_links.exists():
+        return ["guardians"]
+    guardian_fields = ["render_dependants", "is_guardian_only"]
+    return guardian_fields if membership.dependants else ["guardians", *guardian_fields]
+
+
+def read_guardian_ids(options: Values) -> list[UUID]:
+    return [guardian.id for guardian in options.get("guardians", [])]
 
 
 def describe_invitation(invitation: Invitation | None) -> str:
@@ -84,13 +106,14 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
         "get_email",
         "role",
         "get_groups",
+        "get_family",
         "get_status",
         "render_invitation",
     ]
     list_filter = [StatusFilter, "role", GroupFilter]
     list_before_template = "members/list_buttons.html"
     search_fields = ["name__unaccent", "email"]
-    readonly_fields = ["get_name", "get_email"]
+    readonly_fields = ["get_name", "get_email", "render_dependants"]
     actions = [resend_selected, *ExportMixin.actions]
     deletion_warning = "They lose access at once. What they did in the past is kept."
     custom_urls = (
@@ -109,6 +132,8 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         if request.resolver_match and request.resolver_match.url_name == "autocomplete":
+            if request.GET.get("field_name") == "guardian":
+                return list_guardian_candidates()
             return list_current_members().filter(status=Membership.Status.ACTIVE)
         return list_current_members()
 
@@ -131,17 +156,23 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
 
     def get_fields(self, request: HttpRequest, obj: Membership | None = None) -> list[str]:
         if obj is None:
-            return ["email", "name", "role", "group_ids"]
+            return ["email", "name", "role", "group_ids", "guardians", "is_guardian_only"]
         editable_names = services.list_editable_fields(obj)
         email_field = "email" if "email" in editable_names else "get_email"
         name_field = "name" if "name" in editable_names else "get_name"
-        return [email_field, name_field, "role", "group_ids"]
+        return [email_field, name_field, "role", "group_ids", *list_family_fields(obj)]
+
+    def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
+        initial_data: dict[str, Any] = super().get_changeform_initial_data(request)
+        with suppress(ValueError):
+            initial_data["guardians"] = [UUID(initial_data.pop("guardians", ""))]
+        return initial_data
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Membership:
-        return invite_member(Invitee(**values))
+        return families.add_member(Invitee(**values), read_guardian_ids(options))
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
-        services.update_membership(row_id, changes)
+        families.update_member(row_id, changes, read_guardian_ids(options))
 
     def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
         return list_removal_effects(rows)
@@ -168,13 +199,31 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     def get_groups(self, membership: Any) -> str:
         return ", ".join(membership.group_names)
 
-    @display(description="Status", label={"Joined": "success", "Not joined yet": "warning"})
+    @display(description="Family")
+    def get_family(self, membership: Any) -> str:
+        if membership.dependant_names:
+            return f"Guardian of {', '.join(membership.dependant_names)}"
+        if membership.guardian_names:
+            return f"Dependant of {', '.join(membership.guardian_names)}"
+        return ""
+
+    @display(description="Dependants")
+    def render_dependants(self, membership: Membership) -> str:
+        links = [
+            (reverse("admin:tenants_membership_change", args=[dependant.id]), dependant.name)
+            for dependant in membership.dependants
+        ]
+        add_url = reverse("admin:tenants_membership_add", query={"guardians": str(membership.id)})
+        links.append((add_url, "Add a dependant"))
+        return format_html_join(" · ", '<a class="console-link" href="{}">{}</a>', links)
+
+    @display(description="Status", label=STATUS_TONES)
     def get_status(self, membership: Membership) -> str:
         return describe_status(membership)
 
     @display(description="Invitation")
     def render_invitation(self, membership: Membership) -> str:
-        if membership.status == Membership.Status.ACTIVE:
+        if not membership.is_invited:
             return ""
         invitation = getattr(membership, "invitation", None)
         return format_html(

@@ -14,8 +14,15 @@ from foyer.visits.models import Visit
 def list_removal_effects(members: QuerySet[Membership]) -> list[Effect]:
     now = timezone.now()
     is_own = Q(membership__in=members)
+    remaining_links = Guardianship.objects.exclude(guardian__in=members)
+    unrepresented_members = Membership.objects.filter(
+        user=None, id__in=Guardianship.objects.filter(guardian__in=members).values("dependant_id")
+    ).exclude(Q(id__in=remaining_links.values("dependant_id")) | Q(id__in=members.values("id")))
     rsvps = Rsvp.objects.filter(
-        is_own, status__in=ACTIVE_RSVP_STATUSES, event__starts_at__gt=now, event__cancelled_at=None
+        is_own | Q(membership__in=unrepresented_members),
+        status__in=ACTIVE_RSVP_STATUSES,
+        event__starts_at__gt=now,
+        event__cancelled_at=None,
     )
     responses = MeetingResponse.objects.filter(
         is_own, meeting__starts_at__gt=now, meeting__cancelled_at=None
@@ -27,6 +34,7 @@ def list_removal_effects(members: QuerySet[Membership]) -> list[Effect]:
         Effect("Meeting replies that are deleted", responses, "meeting__starts_at"),
         Effect("Bookings that are cancelled", bookings, "starts_at"),
         Effect("Links between guardians and dependants that end", guardianships),
+        Effect("Dependants who are left without a guardian", unrepresented_members),
         Effect("Assets that stay assigned to them", Asset.objects.filter(assignee__in=members)),
         Effect("Submissions that are kept", Submission.objects.filter(is_own), "submitted_at"),
         Effect("Visits that are kept", Visit.objects.filter(host__in=members), "occurs_at"),

@@ -15,7 +15,9 @@ from foyer.tenants.services import lock_active_tenant
 
 
 def list_managed_dependants(guardian: Membership) -> QuerySet[Membership]:
-    return Membership.objects.filter(user=None, id__in=guardian.dependant_links.values("dependant_id"))
+    return Membership.objects.filter(
+        user=None, id__in=guardian.dependant_links.values("dependant_id")
+    )
 
 
 def save_deletion_time(dependant: Membership, due_at: datetime | None) -> None:

@@ -17,12 +17,15 @@ class DependantExportView(TenantView):
     module = None
 
     @extend_schema(
-        operation_id="exportDependantData", responses={(200, "application/zip"): OpenApiTypes.BINARY}
+        operation_id="exportDependantData",
+        responses={(200, "application/zip"): OpenApiTypes.BINARY},
     )
     def get(self, request: Request, id: UUID) -> StreamingHttpResponse:
         """Answer 404 unless `id` is a dependant of the member and has no sign-in."""
         dependant = get_object_or_404(services.list_managed_dependants(self.membership), id=id)
-        return build_archive_response(build_dependant_archive(self.membership, dependant), "dependant-data.zip")
+        return build_archive_response(
+            build_dependant_archive(self.membership, dependant), "dependant-data.zip"
+        )
 
 
 class DependantDeletionView(TenantView):

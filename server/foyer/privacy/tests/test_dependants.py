@@ -27,7 +27,9 @@ def dependant(membership, partner):
 
 
 def create_submission(guardian, dependant, answer):
-    submission = SubmissionFactory(membership=dependant, guardian=guardian, answers={"boat": answer})
+    submission = SubmissionFactory(
+        membership=dependant, guardian=guardian, answers={"boat": answer}
+    )
     return UploadFactory(membership=guardian, parent_id=submission.id)
 
 
@@ -39,7 +41,9 @@ def expire_grace_period():
     Membership.objects.exclude(deletion_due_at=None).update(deletion_due_at=timezone.now())
 
 
-def test_export_has_answers_and_attachments_that_guardian_sent(membership, member_client, dependant):
+def test_export_has_answers_and_attachments_that_guardian_sent(
+    membership, member_client, dependant
+):
     upload = create_submission(membership, dependant, "Heron")
 
     archive = download_archive(member_client, f"/dependants/{dependant.id}/export")
@@ -82,12 +86,16 @@ def test_dependant_with_sign_in_returns_404(membership, member_client, method, s
     assert response.status_code == 404
 
 
-def test_repeated_request_emails_each_guardian_once(membership, member_client, partner, dependant, mailoutbox):
+def test_repeated_request_emails_each_guardian_once(
+    membership, member_client, partner, dependant, mailoutbox
+):
     member_client.put(f"/dependants/{dependant.id}/deletion")
     member_client.put(f"/dependants/{dependant.id}/deletion")
     send_outgoing_mail()
 
-    assert sorted(message.to[0] for message in mailoutbox) == sorted([membership.email, partner.email])
+    assert sorted(message.to[0] for message in mailoutbox) == sorted(
+        [membership.email, partner.email]
+    )
 
 
 def test_dependant_stays_during_grace_period(member_client, dependant):
@@ -98,7 +106,9 @@ def test_dependant_stays_during_grace_period(member_client, dependant):
     assert Membership.objects.contains(dependant)
 
 
-def test_due_deletion_erases_dependant_and_attachments(membership, member_client, partner, dependant):
+def test_due_deletion_erases_dependant_and_attachments(
+    membership, member_client, partner, dependant
+):
     create_submission(partner, dependant, "Heron")
     member_client.put(f"/dependants/{dependant.id}/deletion")
     expire_grace_period()

@@ -16,6 +16,7 @@ import {
 } from '@/components/ui';
 import { useHasDraftWriteError } from '@/lib/drafts/hooks';
 import { joinDetails } from '@/lib/locale/text';
+import { useMembership } from '@/lib/session/hooks';
 import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
 
@@ -25,6 +26,7 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { FieldInput } from './FieldInput';
 import { getInputKey, validateInputs } from '../answers';
 import { getDraftPath } from '../drafts';
+import { useDependantLabel } from '../family';
 import { describeFieldChange, listOrphanedAnswers } from '../formChanges';
 
 function SaveStatus() {
@@ -72,13 +74,17 @@ export function FormEditor({ query, form, editor }) {
   const contentRef = useRef(null);
   const fieldViewsRef = useRef({});
   const [hasPressedSubmit, setHasPressedSubmit] = useState(false);
-  const { draft } = editor;
+  const { draft, dependantId } = editor;
+  const { dependants } = useMembership();
+  const dependantLabel = useDependantLabel(dependantId);
+  const isForFormerDependant =
+    Boolean(dependantId) && !dependants.some(({ id }) => id === dependantId);
   const inputs = draft?.inputs ?? {};
   const { answers, errors } = validateInputs(form.fields, inputs);
   const visibleErrors = { ...draft?.fieldErrors, ...(hasPressedSubmit && errors) };
   const review = draft?.review;
   // A closed form still takes corrections.
-  const isClosed = query.error?.status === 404 && !review;
+  const isClosed = (query.error?.status === 404 && !review) || isForFormerDependant;
   const hasChanged = draft !== undefined && draft.form.version !== form.version;
 
   function revealField({ key, label }) {
@@ -145,7 +151,7 @@ export function FormEditor({ query, form, editor }) {
           <View className="gap-1">
             <Headline
               eyebrow={joinDetails(
-                form.dueOn ? formatDeadline(form.dueOn, now) : t('forms.form'),
+                dependantLabel ?? (form.dueOn ? formatDeadline(form.dueOn, now) : t('forms.form')),
                 t('forms.questionCount', { count: form.fields.length }),
               )}
               title={form.title}

@@ -7,12 +7,13 @@ import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
 
 import { SubmissionPill } from './SubmissionPill';
+import { describeFamilySubmissions } from '../family';
 
 export function FormList({ query, drafts }) {
   const { t } = useTranslation();
   const now = useNow();
 
-  function renderForm({ id, title, dueOn, fields }) {
+  function renderForm({ id, title, dueOn, fields, family }) {
     const draft = drafts.find(
       ({ form, status, review }) => form.id === id && status === 'editing' && !review,
     );
@@ -23,7 +24,7 @@ export function FormList({ query, drafts }) {
         title={title}
         subtitle={joinDetails(
           dueOn && formatDeadline(dueOn, now),
-          t('forms.questionCount', { count: fields.length }),
+          describeFamilySubmissions(family) ?? t('forms.questionCount', { count: fields.length }),
         )}
         trailing={draft && <SubmissionPill draft={draft} />}
         onPress={() => router.navigate(`/forms/${id}`)}

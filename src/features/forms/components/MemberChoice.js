@@ -1,9 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Headline, ListRow, RowGroup, Screen, ScreenHeader, ScrollContent, Section, Text } from '@/components/ui';
+import {
+  Avatar,
+  Headline,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Section,
+  Text,
+} from '@/components/ui';
 import { useDraftState } from '@/lib/drafts/hooks';
-import { joinDetails } from '@/lib/locale/text';
 import { useMembership } from '@/lib/session/hooks';
 import { formatLongDay } from '@/lib/time/dates';
 import { formatDeadline } from '@/lib/time/deadlines';
@@ -17,16 +26,22 @@ function MemberRow({ form, member }) {
   const { membershipId } = useMembership();
   const { membershipId: memberId, name, submittedAt } = member;
   const draft = useDraftState(({ drafts }) =>
-    drafts.find((item) => item.form.id === form.id && (item.dependantId ?? item.membershipId) === memberId),
+    drafts.find(
+      (item) => item.form.id === form.id && (item.dependantId ?? item.membershipId) === memberId,
+    ),
   );
-  const path = draft ? getDraftPath(draft) : `/forms/${form.id}?memberId=${memberId}`;
+  const path = draft ? getDraftPath(draft) : `/forms/fill/${form.id}?memberId=${memberId}`;
   return (
     <ListRow
       leading={<Avatar id={memberId} name={name} />}
       title={memberId === membershipId ? t('forms.family.you') : name}
-      subtitle={submittedAt ? t('forms.family.sentOn', { day: formatLongDay(submittedAt) }) : t('forms.family.notSent')}
+      subtitle={
+        submittedAt
+          ? t('forms.family.sentOn', { day: formatLongDay(submittedAt) })
+          : t('forms.family.notSent')
+      }
       trailing={draft || submittedAt ? <SubmissionPill draft={draft} /> : undefined}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
     />
   );
 }
@@ -38,7 +53,10 @@ export function MemberChoice({ query, form }) {
   return (
     <Screen query={query} header={<ScreenHeader />}>
       <ScrollContent>
-        <Headline eyebrow={joinDetails(t('forms.form'), form.dueOn && formatDeadline(form.dueOn, now))} title={form.title} />
+        <Headline
+          eyebrow={form.dueOn ? formatDeadline(form.dueOn, now) : t('forms.form')}
+          title={form.title}
+        />
         {form.description !== '' && (
           <Text color="textMuted" className="px-1">
             {form.description}

@@ -71,7 +71,8 @@ export function QueuedSubmission({ draft }) {
     >
       <ScrollContent>
         <SubmissionContent
-          title={draft.form.title} dependantId={draft.dependantId}
+          title={draft.form.title}
+          dependantId={draft.dependantId}
           questions={draft.form.fields}
           answers={draft.answers}
         >

@@ -59,7 +59,8 @@ export function SentSubmission({ id }) {
         {() => (
           <>
             <SubmissionContent
-              title={submission.formTitle} dependantId={submission.dependantId}
+              title={submission.formTitle}
+              dependantId={submission.dependantId}
               questions={submission.questions}
               answers={submission.answers}
             >

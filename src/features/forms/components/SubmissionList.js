@@ -28,7 +28,7 @@ function SubmissionRow({ title, dependantId, day, path, draft, decision }) {
           <View className="flex-row flex-wrap items-center gap-2">
             <SubmissionPill draft={draft} decision={decision} />
             <Text variant="caption" color="textMuted">
-{joinDetails(dependantLabel, day)}
+              {joinDetails(dependantLabel, day)}
             </Text>
           </View>
         </View>
@@ -59,7 +59,8 @@ export function SubmissionList({ query, drafts, onBrowseForms }) {
           {drafts.map((draft) => (
             <SubmissionRow
               key={draft.id}
-              title={draft.form.title} dependantId={draft.dependantId}
+              title={draft.form.title}
+              dependantId={draft.dependantId}
               day={formatRelativeDay(draft.updatedAt, now)}
               path={getDraftPath(draft)}
               draft={draft}
@@ -83,7 +84,8 @@ export function SubmissionList({ query, drafts, onBrowseForms }) {
       sections={[{ key: 'sent', title: t('forms.sent'), items: query.data?.results ?? [] }]}
       renderItem={({ id, formTitle, dependantId, submittedAt, decision }) => (
         <SubmissionRow
-          title={formTitle} dependantId={dependantId}
+          title={formTitle}
+          dependantId={dependantId}
           day={formatRelativeDay(submittedAt, now)}
           path={`/forms/submissions/${id}`}
           decision={decision}

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { CountBadge, IconCircle, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
-import { listEnabledModules } from '@/lib/navigation/modules';
-import { useTenant } from '@/lib/session/hooks';
+import { listAvailableModules } from '@/lib/navigation/modules';
+import { useMembership } from '@/lib/session/hooks';
 
 // The share of the window that the longest label needs at the default text size.
 const MIN_COLUMN_WIDTH = 90;
@@ -22,7 +22,7 @@ function useColumnCount(tileCount) {
 /** `badgeCounts` maps a module key to the number on its tile. */
 export function ModuleTiles({ badgeCounts = {} }) {
   const { t } = useTranslation();
-  const tileModules = listEnabledModules(useTenant()).filter(({ hasTab }) => !hasTab);
+  const tileModules = listAvailableModules(useMembership()).filter(({ hasTab }) => !hasTab);
   const columnCount = useColumnCount(tileModules.length);
   if (tileModules.length === 0) return null;
 

@@ -22,7 +22,7 @@ function TaskControl({ meeting, item }) {
     const label = t(item.isDone ? 'common.done' : 'meetings.inTasks');
     return <StatusPill label={label} icon="check" tone="success" />;
   }
-  if (meeting.isCancelled) return null;
+  if (meeting.isCancelled || meeting.isInvited === false) return null;
   return (
     <Button
       requiresConnection

@@ -10,6 +10,7 @@ const APPEARANCE_BY_STATUS = {
   confirmed: { tone: 'success', icon: 'check' },
   declined: { tone: 'muted', icon: 'x' },
   closed: { tone: 'muted' },
+  uninvited: { tone: 'muted', icon: 'info' },
   cancelled: { tone: 'danger', icon: 'slash' },
 };
 

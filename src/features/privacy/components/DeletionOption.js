@@ -35,16 +35,27 @@ function DeletionRow({ scope, name, leading, isPending, onConfirm }) {
 export function DeletionOption({ scope, tenant }) {
   const deletion = useRequestDeletionMutation();
   return (
-    <DeletionRow scope={scope} name={tenant?.name}
-      leading={tenant ? <TenantLogo tenant={tenant} /> : <IconCircle icon="trash-2" tone="danger" />}
-      isPending={deletion.isPending} onConfirm={() => deletion.mutate(tenant?.id ?? null)} />
+    <DeletionRow
+      scope={scope}
+      name={tenant?.name}
+      leading={
+        tenant ? <TenantLogo tenant={tenant} /> : <IconCircle icon="trash-2" tone="danger" />
+      }
+      isPending={deletion.isPending}
+      onConfirm={() => deletion.mutate(tenant?.id ?? null)}
+    />
   );
 }
 
 export function DependantDeletionOption({ dependant: { id, name } }) {
   const deletion = useDependantDeletionMutation(id);
   return (
-    <DeletionRow scope="dependant" name={name} leading={<Avatar id={id} name={name} />}
-      isPending={deletion.isPending} onConfirm={() => deletion.mutate(true)} />
+    <DeletionRow
+      scope="dependant"
+      name={name}
+      leading={<Avatar id={id} name={name} />}
+      isPending={deletion.isPending}
+      onConfirm={() => deletion.mutate(true)}
+    />
   );
 }

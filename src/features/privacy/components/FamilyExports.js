@@ -26,7 +26,9 @@ export function FamilyExports() {
   return (
     <Section title={t('privacy.family.title')}>
       <RowGroup>
-        {dependants.map((dependant) => (<ExportRow key={dependant.id} dependant={dependant} />))}
+        {dependants.map((dependant) => (
+          <ExportRow key={dependant.id} dependant={dependant} />
+        ))}
       </RowGroup>
     </Section>
   );

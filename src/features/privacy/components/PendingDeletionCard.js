@@ -20,11 +20,21 @@ function DeletionCard({ title, status, detail, isCancelling, onCancel }) {
         <IconCircle icon="clock" tone="warning" />
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" weight="bold" color="warning">{status}</Text>
-          <Text variant="caption" color="textMuted">{detail}</Text>
+          <Text variant="caption" weight="bold" color="warning">
+            {status}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
         </View>
       </View>
-      <Button label={t('privacy.deletion.cancel')} size="small" requiresConnection isPending={isCancelling} onPress={onCancel} />
+      <Button
+        label={t('privacy.deletion.cancel')}
+        size="small"
+        requiresConnection
+        isPending={isCancelling}
+        onPress={onCancel}
+      />
     </Card>
   );
 }
@@ -36,7 +46,11 @@ export function PendingDeletionCard({ request }) {
   return (
     <DeletionCard
       title={t(`privacy.deletion.${scope}.title`, { name: request.tenantName })}
-      status={request.isPostponed ? t('privacy.deletion.postponed') : t('privacy.deletion.completesOn', { date: formatLongDay(request.completesAt) })}
+      status={
+        request.isPostponed
+          ? t('privacy.deletion.postponed')
+          : t('privacy.deletion.completesOn', { date: formatLongDay(request.completesAt) })
+      }
       detail={t('privacy.deletion.requestedOn', { date: formatLongDay(request.requestedAt) })}
       isCancelling={cancellation.isPending}
       onCancel={() => cancellation.mutate(request.id)}

@@ -13,7 +13,10 @@ import { useMembership } from '@/lib/session/hooks';
 
 import { useDeletionRequestsQuery } from '../api';
 import { DeletionOption, DependantDeletionOption } from '../components/DeletionOption';
-import { PendingDeletionCard, PendingDependantDeletionCard } from '../components/PendingDeletionCard';
+import {
+  PendingDeletionCard,
+  PendingDependantDeletionCard,
+} from '../components/PendingDeletionCard';
 import { useManagedDependants } from '../useManagedDependants';
 
 function DeletionRequests({ requests, formerTenants = [] }) {
@@ -34,7 +37,9 @@ function DeletionRequests({ requests, formerTenants = [] }) {
           {requests.map((request) => (
             <PendingDeletionCard key={request.id} request={request} />
           ))}
-{scheduledDependants.map((dependant) => (<PendingDependantDeletionCard key={dependant.id} dependant={dependant} />))}
+          {scheduledDependants.map((dependant) => (
+            <PendingDependantDeletionCard key={dependant.id} dependant={dependant} />
+          ))}
         </Section>
       )}
       {!isRequested(null) && (
@@ -53,9 +58,13 @@ function DeletionRequests({ requests, formerTenants = [] }) {
       {otherDependants.length > 0 && (
         <Section title={t('privacy.family.title')}>
           <RowGroup>
-            {otherDependants.map((dependant) => (<DependantDeletionOption key={dependant.id} dependant={dependant} />))}
+            {otherDependants.map((dependant) => (
+              <DependantDeletionOption key={dependant.id} dependant={dependant} />
+            ))}
           </RowGroup>
-          <Text variant="caption" color="textMuted" className="px-1">{t('privacy.family.ownDeletion')}</Text>
+          <Text variant="caption" color="textMuted" className="px-1">
+            {t('privacy.family.ownDeletion')}
+          </Text>
         </Section>
       )}
     </>

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SwitchRow } from '@/components/ui';
+import { useMembership } from '@/lib/session/hooks';
 
 import {
   useAttendeePreferenceMutation,
   useAttendeePreferenceQuery,
 } from '../attendeePreferenceApi';
 
-/** Renders nothing in an organisation that shows no attendees. */
+/** Renders nothing in an organisation that shows no attendees, or for a member who attends nothing. */
 export function AttendeeNameSwitch() {
   const { t } = useTranslation();
   const { data: preference } = useAttendeePreferenceQuery();
   const mutation = useAttendeePreferenceMutation();
-  if (!preference?.showsAttendees) return null;
+  const { isGuardianOnly } = useMembership();
+  if (!preference?.showsAttendees || isGuardianOnly) return null;
   return (
     <RowGroup>
       <SwitchRow

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AlertCard } from '@/components/AlertCard';
-import { useSessionState } from '@/lib/session/hooks';
+import { useMembership, useSessionState } from '@/lib/session/hooks';
 import { formatLongDay } from '@/lib/time/dates';
 
 export function PendingDeletionAlert() {
   const { t } = useTranslation();
-  const dueAt = useSessionState((state) => state.account?.deletionDueAt);
+  const ownDueAt = useSessionState((state) => state.account?.deletionDueAt);
+  const dependant = useMembership()?.dependants.find(({ deletionDueAt }) => deletionDueAt);
+  const dueAt = ownDueAt ?? dependant?.deletionDueAt;
   if (!dueAt) return null;
   return (
     <AlertCard
