@@ -3,6 +3,7 @@ import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
 import { ReminderRuntime } from '@/features/reminders/ReminderRuntime';
 
+import { GuardianshipRuntime } from './live/GuardianshipRuntime';
 import { LiveUpdates } from './live/LiveUpdates';
 import { WithdrawalRuntime } from './live/WithdrawalRuntime';
 import { MembershipNotifications } from './notifications/MembershipNotifications';
@@ -16,6 +17,7 @@ export function AppRuntimes() {
       <NotificationRuntime />
       <ReminderRuntime />
       <OutboxRuntime />
+      <GuardianshipRuntime />
       <TimeZoneRuntime />
     </>
   );

@@ -34,7 +34,7 @@ from foyer.members.models import Invitation
 from foyer.notifications.access_changes import publish_access_change
 from foyer.notifications.guardians import remove_dependants_from_records
 from foyer.notifications.live import close_member_sockets
-from foyer.tenants.models import Guardianship, Membership
+from foyer.tenants.models import Guardianship, Leadership, Membership
 from foyer.tenants.participation import include_guardians, lock_memberships
 from foyer.tenants.queries import list_active_administrators, list_addressed_memberships
 from foyer.tenants.scope import activate_tenant
@@ -145,6 +145,7 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
         invite_code_hash="",
     )
     Invitation.objects.filter(membership_id__in=membership_ids).delete()
+    Leadership.objects.filter(membership_id__in=membership_ids).delete()
     delete_feeds(active_ids)
     guardianships = Guardianship.objects.filter(
         Q(guardian_id__in=membership_ids) | Q(dependant_id__in=membership_ids)

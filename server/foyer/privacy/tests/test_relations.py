@@ -38,6 +38,7 @@ EXPECTED_DELETION_RULES = {
     "tasks.Task.membership": "CASCADE",
     "tenants.Guardianship.dependant": "CASCADE",
     "tenants.Guardianship.guardian": "CASCADE",
+    "tenants.Leadership.membership": "CASCADE",
     "tenants.Membership.invited_user": "SET_NULL",
     "tenants.Membership.user": "CASCADE",
     "visits.Visit.host": "CASCADE",

@@ -21,6 +21,12 @@ import { ActionItemsSection } from '../components/ActionItemsSection';
 import { AgendaSection } from '../components/AgendaSection';
 import { getMeetingStatus, isReplyOpen } from '../status';
 
+const CLOSED_CARDS = {
+  cancelled: { icon: 'slash', tone: 'danger', titleKey: 'meetings.cancelledTitle' },
+  closed: { icon: 'clock', tone: 'muted', titleKey: 'meetings.closedTitle' },
+  uninvited: { icon: 'info', tone: 'muted', titleKey: 'meetings.uninvitedTitle' },
+};
+
 function MeetingHeadline({ meeting, now }) {
   const eyebrow = joinDetails(formatPeriod(meeting, now), meeting.site?.name);
   return <Headline eyebrow={eyebrow} title={meeting.title} />;
@@ -28,13 +34,14 @@ function MeetingHeadline({ meeting, now }) {
 
 function RepliesClosedCard({ meeting, now }) {
   const { t } = useTranslation();
-  const { isCancelled } = meeting;
+  const status = getMeetingStatus(meeting, now);
+  const { icon, tone, titleKey } = CLOSED_CARDS[status] ?? CLOSED_CARDS.closed;
   return (
     <MessageCard
-      icon={isCancelled ? 'slash' : 'clock'}
-      tone={isCancelled ? 'danger' : 'muted'}
-      title={t(isCancelled ? 'meetings.cancelledTitle' : 'meetings.closedTitle')}
-      message={t(`meetings.closedMessage.${getMeetingStatus(meeting, now)}`)}
+      icon={icon}
+      tone={tone}
+      title={t(titleKey)}
+      message={t(`meetings.closedMessage.${status}`)}
     />
   );
 }
