@@ -59,6 +59,7 @@ INSTALLED_APPS = [
     "foyer.members",
     "foyer.sites",
     "foyer.delivery",
+    "foyer.organising",
     "foyer.home",
     "foyer.search",
     "foyer.privacy",

@@ -57,6 +57,10 @@ def render_published(meeting: MeetingParameters, formatter: Formatter) -> Messag
     return build_message(_("New meeting: %(meeting)s"), meeting, formatter)
 
 
+def render_reply_due(meeting: MeetingParameters, formatter: Formatter) -> Message:
+    return build_message(_("Are you coming? %(meeting)s"), meeting, formatter)
+
+
 def render_moved(meeting: MeetingParameters, formatter: Formatter) -> Message:
     if meeting.site_address:
         title = _("%(site)s has a new address") % {"site": meeting.moved_site_name}
@@ -91,6 +95,17 @@ MEETING_PUBLISHED = NotificationKind(
     parameters_type=MeetingParameters,
     render=render_published,
     is_answerable=True,
+)
+MEETING_REPLY_DUE = NotificationKind(
+    name="meeting_reply_due",
+    target_type=TargetType.MEETING,
+    group=PreferenceGroup.REQUESTS,
+    parameters_type=MeetingParameters,
+    render=render_reply_due,
+    has_email_fallback=True,
+    is_answerable=True,
+    expiry=timedelta(days=1),
+    recipient_rule=RecipientRule.MEMBER,
 )
 MEETING_MOVED = NotificationKind(
     name="meeting_moved",

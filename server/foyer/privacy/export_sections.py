@@ -13,6 +13,7 @@ from foyer.knowledge.models import ArticleConfirmation
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind
+from foyer.organising.models import Attendance
 from foyer.reminders.models import Reminder
 from foyer.tasks.models import Task
 from foyer.tenants.models import Guardianship, Leadership, Membership, TenantModel
@@ -40,6 +41,7 @@ EXPORT_SECTIONS = {
         Rsvp,
         ("event__title", "event__starts_at", "status", "note", "updated_at"),
     ),
+    "attendance": ExportSection(Attendance, ("event__title", "event__starts_at")),
     "duties": ExportSection(
         DutyClaim, ("duty__title", "duty__event__title", "duty__event__starts_at")
     ),

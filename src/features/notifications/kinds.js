@@ -9,6 +9,7 @@ const ICON_BY_KIND = new Map([
   ['event_cancelled', 'x-circle'],
   ['event_reminder', 'bell'],
   ['meeting_published', 'users'],
+  ['meeting_reply_due', 'help-circle'],
   ['meeting_moved', 'clock'],
   ['meeting_cancelled', 'x-circle'],
   ['meeting_reminder', 'bell'],

@@ -51,6 +51,7 @@ STORED_EXAMPLES = [
         ("Task reminder", "Sweep · Due Thu 5 Jul, 18:00"),
     ),
     ("meeting_published", MEETING, ("New meeting: AGM", START)),
+    ("meeting_reply_due", MEETING, ("Are you coming? AGM", START)),
     ("meeting_moved", MEETING, ("Moved: AGM", START)),
     ("meeting_cancelled", MEETING, ("Cancelled: AGM", START)),
     ("action_item_assigned", ACTION_ITEM, ("New action item for you", "Sweep · AGM")),
