@@ -52,16 +52,22 @@ class Domain(NamedTuple):
 TITLE_FIELDS = {"title": "title"}
 EXCERPT_FIELDS = {"title": "title", "excerpt": "excerpt"}
 DUE_FIELDS = {"title": "title", "due_on": "due_on"}
-PLAN_FIELDS: dict[str, str | Expression] = {
-    "title": "title",
-    "starts_at": "starts_at",
-    "ends_at": "ends_at",
+MEETING_REPLY_FIELDS = ("title", "starts_at", "cancelled_at", "audience_group_ids")
+MEETING_FIELDS: dict[str, str | Expression] = {
+    **{name: name for name in MEETING_REPLY_FIELDS},
+    "meeting_title": "title",
     "site_name": Coalesce("site__name", Value("")),
-    "cancelled_at": "cancelled_at",
-    "audience_group_ids": "audience_group_ids",
 }
+EVENT_REPLY_FIELDS = (
+    *MEETING_REPLY_FIELDS,
+    "ends_at",
+    "capacity",
+    "accepted_count",
+    "waitlist_count",
+    "rsvp_version",
+)
 EVENT_FIELDS: dict[str, str | Expression] = {
-    **PLAN_FIELDS,
+    **{name: name for name in EVENT_REPLY_FIELDS},
     "site_name": Coalesce("site__name", "address"),
     "is_all_day": "is_all_day",
     "time_zone": "tenant__time_zone",
@@ -74,9 +80,7 @@ EVENT_FIELDS: dict[str, str | Expression] = {
 DOMAINS: dict[str, Domain] = {
     TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member), EVENT_FIELDS),
     TargetType.MEETING: Domain(
-        meetings,
-        lambda member, now: list_visible_meetings(member),
-        {**PLAN_FIELDS, "meeting_title": "title"},
+        meetings, lambda member, now: list_visible_meetings(member), MEETING_FIELDS
     ),
     TargetType.TASK: Domain(
         tasks,

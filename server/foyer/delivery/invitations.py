@@ -1,127 +1,150 @@
-"""The replies that the bell offers and shows for an event or a meeting."""
+"""The replies that the bell offers and shows. They are built from the values of its targets."""
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Literal
 from uuid import UUID
 
-import msgspec
-
 from foyer.core.responses import ApiStruct
-from foyer.delivery.domains import is_answerable
+from foyer.delivery.domains import EVENT_REPLY_FIELDS, MEETING_REPLY_FIELDS, is_answerable
 from foyer.delivery.rendering import BellEntry
-from foyer.events import rules as event_rules
-from foyer.events.models import Rsvp
-from foyer.meetings import rules as meeting_rules
-from foyer.meetings.models import MeetingResponse
+from foyer.delivery.targets import TargetValues
+from foyer.events import rules
+from foyer.events.models import Event, Rsvp, RsvpStatus
+from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
+from foyer.meetings.rules import is_reply_open
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
-
-ReplyAction = Literal[event_rules.EventAction, "confirm"]
-REPLY_MODELS: dict[str, type[Rsvp | MeetingResponse]] = {
-    TargetType.EVENT: Rsvp,
-    TargetType.MEETING: MeetingResponse,
-}
+from foyer.tenants.responses import FamilyMemberResponse
 
 
-class MemberReplyResponse(ApiStruct):
-    """`status` is that of the member's RSVP or meeting response, or null if they have none."""
-
-    membership_id: UUID
-    name: str
-    status: str | None
-    permitted_actions: Sequence[ReplyAction]
+class BellRsvpResponse(ApiStruct):
+    status: RsvpStatus
+    waitlist_position: int | None
 
 
-class BellInvitationResponse(ApiStruct):
-    """An event or meeting whose replies are open, with a reply per family member concerned."""
+class BellFamilyRsvpResponse(FamilyMemberResponse):
+    rsvp: BellRsvpResponse | None
+    permitted_actions: list[rules.EventAction]
 
+
+class BellEventResponse(ApiStruct):
+    """The fields of EventResponse that replying needs."""
+
+    id: UUID
     title: str
     starts_at: datetime
-    replies: list[MemberReplyResponse]
+    ends_at: datetime
+    capacity: int | None
+    accepted_count: int
+    remaining_capacity: int | None
+    waitlist_count: int
+    rsvp: BellRsvpResponse | None
+    rsvp_version: int
+    permitted_actions: list[rules.EventAction]
+    family: list[BellFamilyRsvpResponse]
 
 
-class Plan(msgspec.Struct):
-    """The target values that decide who can reply, and how."""
+class BellMeetingResponse(ApiStruct):
+    """The fields of MeetingDetailResponse that replying needs."""
 
+    id: UUID
     title: str
     starts_at: datetime
-    cancelled_at: datetime | None
-    audience_group_ids: list[UUID]
-    capacity: int | None = None
-    accepted_count: int = 0
+    response_status: MeetingResponseStatus
 
 
-def find_open_plan(entry: BellEntry, now: datetime) -> Plan | None:
-    notification = entry.record.notification
-    if entry.target_values is None or not is_answerable(notification):
-        return None
-    plan = msgspec.convert(entry.target_values, Plan)
-    is_event = notification.target_type == TargetType.EVENT
-    is_open = event_rules.is_rsvp_open if is_event else meeting_rules.is_reply_open
-    return plan if is_open(plan.starts_at, plan.cancelled_at, now) else None
+# By event id and membership id.
+Rsvps = dict[tuple[UUID, UUID], BellRsvpResponse]
 
 
-def list_permitted_actions(
-    target_type: str, plan: Plan, status: str | None
-) -> Sequence[ReplyAction]:
-    if target_type == TargetType.MEETING:
-        return ["confirm", "decline"]
-    is_full = event_rules.get_remaining_capacity(plan.capacity, plan.accepted_count) == 0
-    return event_rules.list_permitted_actions(status, is_full)
+def list_answerable_targets(
+    entries: Sequence[BellEntry], target_type: TargetType, field_names: Sequence[str]
+) -> list[TargetValues]:
+    targets = {
+        record.notification.target_id: values
+        for record, _, values in entries
+        if values
+        and record.notification.target_type == target_type
+        and is_answerable(record.notification)
+    }
+    return [
+        {"id": target_id} | {name: values[name] for name in field_names}
+        for target_id, values in targets.items()
+    ]
 
 
-def load_family(reader: Membership, entries: Sequence[BellEntry]) -> list[Membership]:
-    if not any(entry.record.concerned_membership_ids for entry in entries):
-        return [reader]
-    dependants = Membership.objects.filter(
-        guardian_links__guardian_id=reader.id, status=Membership.Status.ACTIVE
+def build_member_rsvp(event: Event, member: Membership, rsvps: Rsvps) -> BellFamilyRsvpResponse:
+    rsvp = rsvps.get((event.id, member.id))
+    is_full = rules.get_remaining_capacity(event.capacity, event.accepted_count) == 0
+    actions = rules.list_permitted_actions(rsvp.status if rsvp else None, is_full)
+    return BellFamilyRsvpResponse(
+        member.id, member.name, rsvp, actions if event.is_participant(member) else []
     )
-    return [reader, *dependants.order_by("name")]
 
 
-def is_invited(member: Membership, plan: Plan) -> bool:
-    group_ids = set(plan.audience_group_ids)
-    is_in_audience = not group_ids or not group_ids.isdisjoint(member.group_ids)
-    return is_in_audience and not member.is_guardian_only
+def build_bell_event(event: Event, reader: Membership, rsvps: Rsvps) -> BellEventResponse:
+    own_rsvp = build_member_rsvp(event, reader, rsvps)
+    family = event.list_family_participants(reader)
+    return BellEventResponse(
+        id=event.id,
+        title=event.title,
+        starts_at=event.starts_at,
+        ends_at=event.ends_at,
+        capacity=event.capacity,
+        accepted_count=event.accepted_count,
+        remaining_capacity=rules.get_remaining_capacity(event.capacity, event.accepted_count),
+        waitlist_count=event.waitlist_count,
+        rsvp=own_rsvp.rsvp,
+        rsvp_version=event.rsvp_version,
+        permitted_actions=own_rsvp.permitted_actions,
+        family=[build_member_rsvp(event, member, rsvps) for member in family],
+    )
 
 
-def load_statuses(
-    family: Sequence[Membership], entries: Sequence[BellEntry]
-) -> dict[tuple[UUID, UUID], str]:
-    """Return the status by target id and membership id, with a query per target type."""
-    notifications = [entry.record.notification for entry in entries]
-    statuses = {}
-    for target_type in {notification.target_type for notification in notifications}:
-        column = f"{target_type}_id"
-        target_ids = [item.target_id for item in notifications if item.target_type == target_type]
-        replies = REPLY_MODELS[target_type].objects.filter(
-            membership_id__in=[member.id for member in family], **{f"{column}__in": target_ids}
-        )
-        for target_id, membership_id, status in replies.values_list(
-            column, "membership_id", "status"
-        ):
-            statuses[target_id, membership_id] = status
-    return statuses
-
-
-def load_invitations(
+def load_bell_events(
     reader: Membership, entries: Sequence[BellEntry], now: datetime
-) -> dict[UUID, BellInvitationResponse]:
-    """Return by record id the invitations among `entries`."""
-    plans = {entry.record.id: plan for entry in entries if (plan := find_open_plan(entry, now))}
-    entries = [entry for entry in entries if entry.record.id in plans]
-    family = load_family(reader, entries)
-    statuses = load_statuses(family, entries)
-    invitations = {}
-    for record, *_ in entries:
-        plan, notification = plans[record.id], record.notification
-        concerned_ids = record.concerned_membership_ids or [reader.id]
-        replies = []
-        for member in family:
-            if member.id in concerned_ids and is_invited(member, plan):
-                status = statuses.get((notification.target_id, member.id))
-                actions = list_permitted_actions(notification.target_type, plan, status)
-                replies.append(MemberReplyResponse(member.id, member.name, status, actions))
-        invitations[record.id] = BellInvitationResponse(plan.title, plan.starts_at, replies)
-    return invitations
+) -> dict[UUID, BellEventResponse]:
+    """Return by id the open events that `entries` ask about, in at most one query."""
+    events = [
+        Event(**values)
+        for values in list_answerable_targets(entries, TargetType.EVENT, EVENT_REPLY_FIELDS)
+        if rules.is_rsvp_open(values["starts_at"], values["cancelled_at"], now)
+    ]
+    if not events:
+        return {}
+    rows = Rsvp.objects.filter(
+        event_id__in=[event.id for event in events],
+        membership_id__in=[member.id for member in reader.family],
+    ).values_list("event_id", "membership_id", "status", "waitlist_position")
+    rsvps = {
+        (event_id, membership_id): BellRsvpResponse(RsvpStatus(status), position)
+        for event_id, membership_id, status, position in rows
+    }
+    return {event.id: build_bell_event(event, reader, rsvps) for event in events}
+
+
+def load_bell_meetings(
+    reader: Membership, entries: Sequence[BellEntry], now: datetime
+) -> dict[UUID, BellMeetingResponse]:
+    """Like `load_bell_events`. A guardian does not reply to a dependant's meeting."""
+    open_meetings = (
+        Meeting(**values)
+        for values in list_answerable_targets(entries, TargetType.MEETING, MEETING_REPLY_FIELDS)
+        if is_reply_open(values["starts_at"], values["cancelled_at"], now)
+    )
+    meetings = [meeting for meeting in open_meetings if meeting.is_participant(reader)]
+    if not meetings:
+        return {}
+    rows = MeetingResponse.objects.filter(
+        meeting_id__in=[meeting.id for meeting in meetings], membership_id=reader.id
+    ).values_list("meeting_id", "status")
+    statuses = {meeting_id: MeetingResponseStatus(status) for meeting_id, status in rows}
+    return {
+        meeting.id: BellMeetingResponse(
+            meeting.id,
+            meeting.title,
+            meeting.starts_at,
+            statuses.get(meeting.id, MeetingResponseStatus.PENDING),
+        )
+        for meeting in meetings
+    }

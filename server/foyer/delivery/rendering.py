@@ -40,7 +40,8 @@ def load_concerned_names(id_lists: Sequence[Iterable[UUID]]) -> list[tuple[str, 
 
 def is_corrected(notification: Notification, target_values: TargetValues) -> bool:
     parameters = notification.parameters or {}
-    return any(target_values.get(name, value) != value for name, value in parameters.items())
+    current_values = msgspec.to_builtins(target_values)
+    return any(current_values.get(name, value) != value for name, value in parameters.items())
 
 
 def render_message(

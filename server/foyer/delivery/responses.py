@@ -1,8 +1,10 @@
+from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
-from foyer.delivery.invitations import BellInvitationResponse
+from foyer.delivery.domains import is_answerable
+from foyer.delivery.invitations import BellEventResponse, BellMeetingResponse
 from foyer.delivery.rendering import BellEntry
 from foyer.notifications.kinds import PreferenceGroup
 
@@ -12,6 +14,7 @@ class NotificationResponse(ApiStruct):
 
     `concernedMembershipIds` is empty when the notification concerns only the reader.
     With `isWithdrawn`, the reader can no longer open the target, and the text does not name it.
+    An invitation or a reminder to reply has `event` or `meeting` while replies are open.
     """
 
     id: UUID
@@ -25,7 +28,8 @@ class NotificationResponse(ApiStruct):
     sent_at: datetime
     concerned_membership_ids: list[UUID] = []
     is_withdrawn: bool = False
-    invitation: BellInvitationResponse | None = None
+    event: BellEventResponse | None = None
+    meeting: BellMeetingResponse | None = None
 
 
 class NotificationPage(Page):
@@ -57,7 +61,9 @@ class NotificationPreferencePage(Page):
 
 
 def build_notification_response(
-    entry: BellEntry, invitation: BellInvitationResponse | None
+    entry: BellEntry,
+    events: Mapping[UUID, BellEventResponse],
+    meetings: Mapping[UUID, BellMeetingResponse],
 ) -> NotificationResponse:
     record, message, target_values = entry
     notification = record.notification
@@ -73,5 +79,6 @@ def build_notification_response(
         sent_at=notification.sent_at,
         concerned_membership_ids=record.concerned_membership_ids,
         is_withdrawn=target_values is None,
-        invitation=invitation,
+        event=events.get(notification.target_id) if is_answerable(notification) else None,
+        meeting=meetings.get(notification.target_id) if is_answerable(notification) else None,
     )

@@ -6,14 +6,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-import msgspec
-
 from foyer.delivery.domains import DOMAINS, is_cancellation
 from foyer.notifications.models import Notification, NotificationRecord
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
 
-# The current values of a domain's `target_fields`, in the form of stored parameters.
+# The current values of a domain's `target_fields`.
 TargetValues = dict[str, Any]
 
 
@@ -27,7 +25,7 @@ def load_visible_targets(
     domain = DOMAINS[target_type]
     targets = domain.list_visible_rows(membership, now).filter(id__in=target_ids).order_by()
     return {
-        target_id: dict(zip(domain.target_fields, msgspec.to_builtins(values), strict=True))
+        target_id: dict(zip(domain.target_fields, values, strict=True))
         for target_id, *values in targets.values_list("id", *domain.target_fields.values())
     }
 

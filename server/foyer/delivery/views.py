@@ -11,7 +11,7 @@ from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.validation import validate_body, validate_query
 from foyer.delivery.diagnostics import DeliveryTestResponse, run_delivery_test
 from foyer.delivery.domains import KINDS
-from foyer.delivery.invitations import load_invitations
+from foyer.delivery.invitations import load_bell_events, load_bell_meetings
 from foyer.delivery.queries import list_preferences, load_quiet_hours
 from foyer.delivery.rendering import render_records
 from foyer.delivery.responses import (
@@ -50,13 +50,11 @@ class NotificationListView(TenantView):
         )
         now = timezone.now()
         entries = render_records(self.membership, records, read_client_locale(request), now)
-        invitations = load_invitations(self.membership, entries, now)
+        events = load_bell_events(self.membership, entries, now)
+        meetings = load_bell_meetings(self.membership, entries, now)
         return Response(
             NotificationPage(
-                results=[
-                    build_notification_response(entry, invitations.get(entry.record.id))
-                    for entry in entries
-                ],
+                results=[build_notification_response(entry, events, meetings) for entry in entries],
                 next=next_url,
                 unread_count=count_unread_notifications(self.membership),
             )

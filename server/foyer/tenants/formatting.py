@@ -46,6 +46,8 @@ class Formatter:
         day_text = self.format_skeleton("MMMEd", timestamp)
         return _("%(day)s, %(time)s") % {"day": day_text, "time": self.format_time(timestamp)}
 
+    # A whole audience reads the same periods. `locale` also determines gettext's language.
+    @lru_cache(maxsize=4096)  # noqa: B019
     def format_period(self, starts_at: datetime, ends_at: datetime | None = None) -> str:
         """Return "Mon 5 Jul, 18:00-19:00", with the zone's name unless it is the reader's."""
         text = self.format_day_and_time(starts_at)

@@ -13,6 +13,7 @@ from foyer.accounts.queries import get_latest_client_locale
 from foyer.delivery.batches import Batch, Recipient, load_batch
 from foyer.delivery.domains import get_expiry_time
 from foyer.delivery.email.links import build_item_url, build_reply_url, build_unsubscribe_url
+from foyer.events.models import Event
 from foyer.mail.kinds import MailKind, MailParameters
 from foyer.mail.services import enqueue_mail
 from foyer.news.models import Post
@@ -45,22 +46,32 @@ def build_branded_email(
     return email
 
 
+def list_replying_members(
+    batch: Batch, recipient: Recipient, reader: Membership
+) -> list[Membership]:
+    """Return the members concerned who can reply. A helper can be outside the audience."""
+    if batch.notification.target_type != TargetType.EVENT or batch.kind.is_cancellation:
+        return []
+    event = Event.objects.only("audience_group_ids").get(id=batch.notification.target_id)
+    concerned_ids = recipient.concerned_ids or [reader.id]
+    concerned_members = (member for member in reader.family if member.id in concerned_ids)
+    return list(filter(event.is_participant, concerned_members))
+
+
+def build_reply_button(batch: Batch, reader: Membership, member: Membership) -> Button:
+    if member != reader:
+        label = _("Reply for %(name)s") % {"name": get_first_name(member.name)}
+    else:
+        label = _("Give your reply") if batch.kind.is_answerable else _("See or change your reply")
+    return Button(label, build_reply_url(reader, member.id, batch.notification.target_id))
+
+
 def list_buttons(batch: Batch, recipient: Recipient, reader: Membership) -> list[Button]:
     """An event has a reply page per member concerned. Any other target opens in the app."""
-    notification = batch.notification
-    if notification.target_type != TargetType.EVENT or batch.kind.is_cancellation:
-        label = _("Open in the %(app)s app") % {"app": settings.APP_NAME}
-        return [Button(label, build_item_url(reader, notification))]
-    if not recipient.concerned_ids:
-        label = _("Reply") if batch.kind.is_answerable else _("See or change your reply")
-        return [Button(label, build_reply_url(reader, reader.id, notification.target_id))]
-    return [
-        Button(
-            _("Reply for %(name)s") % {"name": get_first_name(member.name)},
-            build_reply_url(reader, member.id, notification.target_id),
-        )
-        for member in Membership.objects.filter(id__in=recipient.concerned_ids).order_by("name")
-    ]
+    if members := list_replying_members(batch, recipient, reader):
+        return [build_reply_button(batch, reader, member) for member in members]
+    label = _("Open in the %(app)s app") % {"app": settings.APP_NAME}
+    return [Button(label, build_item_url(reader, batch.notification))]
 
 
 def load_post_context(batch: Batch) -> dict[str, str]:

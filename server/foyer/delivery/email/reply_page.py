@@ -1,6 +1,7 @@
 """The page on which a member replies to an event without the app."""
 
 from typing import NamedTuple
+from uuid import UUID
 
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
@@ -12,16 +13,15 @@ from foyer.accounts.names import get_first_name
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 from foyer.delivery.email.pages import SignedLinkPage
 from foyer.events import rules
-from foyer.events.announcements import list_invited_members
 from foyer.events.models import Event, RsvpStatus
 from foyer.events.notifications import build_parameters, format_period
+from foyer.events.queries import list_invited_events
 from foyer.events.services.replies import load_rsvp, set_rsvp
 from foyer.notifications.kinds import join_details
 from foyer.notifications.services import mark_target_notifications_read
 from foyer.storage.responses import build_cover_response
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module, TargetType
-from foyer.tenants.participation import require_acting_for
 
 STATUS_BY_ACTION = {
     "attend": RsvpStatus.GOING,
@@ -40,10 +40,9 @@ def load_invitation(recipient: Membership, membership_id: str, event_id: str) ->
     """Raise Http404 unless `recipient` may still reply to `event_id` for `membership_id`."""
     if not recipient.tenant.has_module(Module.EVENTS):
         raise Http404
-    event = get_object_or_404(Event.objects.select_related("site", "tenant"), id=event_id)
-    member = get_object_or_404(list_invited_members(event), id=membership_id)
-    require_acting_for(recipient, member)
-    return Invitation(member, event)
+    member = recipient.get_family_member(UUID(membership_id))
+    events = list_invited_events(member).select_related("site", "tenant")
+    return Invitation(member, get_object_or_404(events, id=event_id))
 
 
 def format_availability(remaining_capacity: int | None) -> str:

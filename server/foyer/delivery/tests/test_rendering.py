@@ -100,11 +100,11 @@ def test_published_content_names_no_dependant(membership):
     assert get_bell_entry().body == post.excerpt
 
 
-def test_names_of_all_entries_take_one_more_query(
+def test_dependants_and_their_names_take_two_more_queries(
     membership, member_client, create_notification, django_assert_num_queries
 ):
     for name in ["Maja", "Jonas", "Ida"]:
         create_notification(create_dependant(membership, name))
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(6):
         member_client.get("/notifications")
