@@ -1,4 +1,4 @@
-"""One narrow query per module, from which Home takes its entries, its cards and its counts."""
+"""One narrow query per module gives Home's counts, and the few rows that it loads whole."""
 
 from collections.abc import Sequence
 from datetime import datetime
