@@ -132,3 +132,15 @@ test('one reply to a series attends its open dates and waitlists its full one', 
   await expect(page.getByText(/^Going to \d+ dates · On the waitlist for 1 date$/)).toBeVisible();
   await expect.poll(() => listPendingReminders(page, event)).toHaveLength(1);
 });
+
+test('a guardian releases one child’s capacity, and the waitlisted sibling is promoted', async ({
+  page,
+  demo,
+}) => {
+  const { title } = await openEvent(demo, 'nina', 'Junior capsize drill');
+
+  await page.getByRole('button', { name: `Not going, for Maja: ${title}` }).click();
+  await getVisibleText(page, 'Give up the place').click();
+
+  await expect(page.getByRole('button', { name: `Not going, for Jonas: ${title}` })).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui';
+import { getDependantOptions } from '@/lib/events/family';
 import { formatWaitlistPosition } from '@/lib/events/formatting';
 import { isOverCapacity } from '@/lib/events/rsvp';
 
@@ -9,13 +10,18 @@ export function CancelRsvpSheet({ event, ...sheetProps }) {
   const { t } = useTranslation();
   const position = formatWaitlistPosition(event);
   const keyPrefix = `events.cancelRsvp.${position ? 'waitlisted' : 'going'}`;
-  const context = isOverCapacity(event) ? 'overCapacity' : undefined;
+  const messageKey = !position && isOverCapacity(event) ? 'overCapacityMessage' : 'message';
+  const options = getDependantOptions(event);
   return (
     <ConfirmSheet
-      title={t(`${keyPrefix}.title`)}
-      message={t(`${keyPrefix}.message`, { position, context, count: event.waitlistCount })}
-      confirmLabel={t(`${keyPrefix}.confirm`)}
-      cancelLabel={t(`${keyPrefix}.cancel`)}
+      title={t(`${keyPrefix}.title`, options)}
+      message={t(`${keyPrefix}.${messageKey}`, {
+        ...options,
+        position,
+        count: event.waitlistCount,
+      })}
+      confirmLabel={t(`${keyPrefix}.confirm`, options)}
+      cancelLabel={t(`${keyPrefix}.cancel`, options)}
       {...sheetProps}
     />
   );

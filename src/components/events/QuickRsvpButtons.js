@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatSavedRsvp } from '@/lib/events/formatting';
+import { formatActionLabel, formatSavedRsvp } from '@/lib/events/formatting';
 import { buildRsvpRequest, CLEAR_RSVP_REQUEST } from '@/lib/events/rsvp';
 import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { showToast } from '@/lib/ui/toast';
@@ -27,7 +27,7 @@ export function QuickRsvpButtons({ event }) {
         <IconButton
           icon="x"
           tone="muted"
-          label={t('events.actionFor', { action: t('events.actions.decline'), title: event.title })}
+          label={formatActionLabel(event, 'decline')}
           onPress={() => rsvp.mutate(buildRsvpRequest('decline'))}
         />
       )}

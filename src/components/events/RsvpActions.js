@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { buildRsvpRequest, isCurrentAnswer, needsConfirmation } from '@/lib/events/rsvp';
-import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
-import { useIsOffline } from '@/lib/session/hooks';
+import { isCurrentAnswer } from '@/lib/events/rsvp';
+import { useRsvpActions } from '@/lib/events/useRsvpActions';
 
 import { CancelRsvpSheet } from './CancelRsvpSheet';
 import { RsvpButton } from './RsvpButton';
@@ -15,22 +13,14 @@ const ANSWER_ACTIONS = ['decline', 'attend'];
  * server's event.
  */
 export function RsvpActions({ event, size = 'large', onSaved }) {
-  const rsvp = useRsvpMutation(event, { onSaved });
-  const isOffline = useIsOffline();
-  const [unconfirmedAction, setUnconfirmedAction] = useState(null);
+  const { requestAction, isActionPending, confirmationProps } = useRsvpActions(event, { onSaved });
   const { permittedActions } = event;
   const actions = ANSWER_ACTIONS.includes(permittedActions[0]) ? ANSWER_ACTIONS : permittedActions;
-
-  function requestAction(action) {
-    // Offline, `mutate` explains that at once, instead of after a confirmation.
-    if (needsConfirmation(event, action) && !isOffline) setUnconfirmedAction(action);
-    else rsvp.mutate(buildRsvpRequest(action));
-  }
 
   function getButtonProps(action) {
     if (isCurrentAnswer(event, action)) return { isSelected: true };
     return {
-      isPending: rsvp.isPending && rsvp.variables.status === buildRsvpRequest(action).status,
+      isPending: isActionPending(action),
       onPress: () => requestAction(action),
       ...(action === 'join_waitlist' && size === 'large' && { tone: 'primary' }),
     };
@@ -48,12 +38,7 @@ export function RsvpActions({ event, size = 'large', onSaved }) {
           {...getButtonProps(action)}
         />
       ))}
-      <CancelRsvpSheet
-        event={event}
-        isOpen={unconfirmedAction !== null}
-        onConfirm={() => rsvp.mutate(buildRsvpRequest(unconfirmedAction))}
-        onClose={() => setUnconfirmedAction(null)}
-      />
+      <CancelRsvpSheet {...confirmationProps} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import { formatActionLabel } from '@/lib/events/formatting';
 
 const TONE_BY_ACTION = {
   attend: 'primary',
@@ -17,14 +18,16 @@ const SELECTED_APPEARANCE = {
 export function RsvpButton({ event, action, isSelected = false, ...buttonProps }) {
   const { t } = useTranslation();
   const label = t(`events.${isSelected ? 'answers' : 'actions'}.${action}`);
-  const labelKey = isSelected ? 'events.answerFor' : 'events.actionFor';
+  const accessibilityLabel = isSelected
+    ? t('events.answerFor', { action: label, title: event.title })
+    : formatActionLabel(event, action);
   const appearance = isSelected
     ? SELECTED_APPEARANCE[action]
     : { tone: TONE_BY_ACTION[action], requiresConnection: true };
   return (
     <Button
       label={label}
-      accessibilityLabel={t(labelKey, { action: label, title: event.title })}
+      accessibilityLabel={accessibilityLabel}
       {...appearance}
       {...buttonProps}
     />

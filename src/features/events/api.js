@@ -13,18 +13,22 @@ import { useReminderSync } from '@/lib/reminders/useReminderSync';
 import { useApi, useSession } from '@/lib/session/hooks';
 import { triggerLightHaptic } from '@/lib/ui/haptics';
 
-export function useEventsQuery(filter) {
-  return useListQuery(getListKey('event', filter), '/events', { query: { filter } });
+/** With `membershipId`, only that family member's events. */
+export function useEventsQuery(filter, membershipId) {
+  return useListQuery(getListKey('event', filter, { membershipId }), '/events', {
+    query: { filter, membershipId },
+  });
 }
 
 /** Loads every event that overlaps the month beginning at `monthStart`. */
-export function useMonthEventsQuery(monthStart) {
-  const period = {
+export function useMonthEventsQuery(monthStart, membershipId) {
+  const parameters = {
+    membershipId,
     endsAfter: monthStart.toISOString(),
     startsBefore: addMonths(monthStart, 1).toISOString(),
   };
-  const query = useListQuery(getListKey('event', 'month', period), '/events/calendar', {
-    query: period,
+  const query = useListQuery(getListKey('event', 'month', parameters), '/events/calendar', {
+    query: parameters,
   });
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   useEffect(() => {
@@ -55,7 +59,7 @@ export function useAttendeesQuery({ id, rsvpVersion }) {
   return query;
 }
 
-/** `mutate` takes `{status, eventIds}`. `id` is any date of the series. */
+/** `mutate` takes `{status, eventIds, membershipId?}`. `id` is any date of the series. */
 export function useSeriesRsvpMutation(id) {
   const api = useApi();
   const { updates } = useSession();
@@ -80,8 +84,8 @@ export function useSeriesRsvpMutation(id) {
   });
 }
 
-/** `mutate` takes one of the duty's `permittedActions`. */
-export function useDutyMutation(eventId, dutyId) {
+/** `mutate` takes one of the duty's `permittedActions`. `membershipId` names a dependant. */
+export function useDutyMutation(eventId, dutyId, membershipId) {
   const api = useApi();
   const { updates } = useSession();
   const queryClient = useQueryClient();
@@ -89,8 +93,10 @@ export function useDutyMutation(eventId, dutyId) {
   return useApiMutation({
     scope: { id: eventId },
     mutationFn(action) {
-      const sendRequest = action === 'claim' ? api.put : api.delete;
-      return sendRequest('/duties/{id}/claim', { params: { path: { id: dutyId } } });
+      const path = { id: dutyId };
+      return action === 'claim'
+        ? api.put('/duties/{id}/claim', { params: { path }, body: { membershipId } })
+        : api.delete('/duties/{id}/claim', { params: { path, query: { membershipId } } });
     },
     listPatches: (_, savedEvent) =>
       savedEvent ? buildItemPatches('event', eventId, () => savedEvent) : [],

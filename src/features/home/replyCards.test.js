@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount } from '../../../dev/fixtures/account';
 import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildEvent, buildGoingEvent, buildRsvpSummary } from '../../../dev/fixtures/events';
+import { buildDependant, buildFamilyRsvp } from '../../../dev/fixtures/families';
 import { buildHome } from '../../../dev/fixtures/home';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
@@ -96,4 +97,17 @@ it('requests no agenda for its clash warnings', async () => {
   const { backend } = await renderHome(eventHome);
 
   expect(backend.listRequests('GET /agenda')).toEqual([]);
+});
+
+it('keeps an event while one family member has not answered', async () => {
+  const family = [
+    buildFamilyRsvp(account.memberships[0], 'going'),
+    buildFamilyRsvp(buildDependant('Maja Morgan')),
+  ];
+
+  await renderHome(
+    buildHome({ replyEntries: [buildAgendaEntry('event', buildGoingEvent({ family }))] }),
+  );
+
+  expect(screen.getByLabelText(`Attend, for Maja: ${event.title}`)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { listParticipants } from '@/lib/agenda/participants';
+import { listReplies } from '@/lib/events/family';
 import { hasEntryEnded, isEntryOverdue } from '@/lib/queries/agenda';
 
 /** @typedef {import('@/lib/api/schema').components['schemas']['HomeResponse']} Home */
@@ -20,7 +21,12 @@ export function findNextEntry({ entries }, now) {
 function needsReply({ type, startsAt, detail }, now) {
   if (new Date(startsAt) <= now) return false;
   if (type === 'meeting') return detail.responseStatus === 'pending';
-  return type === 'event' && detail.rsvp === null && detail.permittedActions.includes('attend');
+  return (
+    type === 'event' &&
+    listReplies(detail).some(
+      ({ rsvp, permittedActions }) => rsvp === null && permittedActions.includes('attend'),
+    )
+  );
 }
 
 /**

@@ -1,7 +1,8 @@
 import { i18n } from '@/i18n';
 
+import { getDependantOptions } from './family';
 import { isRsvpOpen } from './rsvp';
-import { formatOrdinal, joinDetails } from '../locale/text';
+import { formatOrdinal, getFirstName, joinDetails } from '../locale/text';
 
 /** The site's name, the typed address or ''. */
 export function getLocationName({ site, address }) {
@@ -40,5 +41,16 @@ export function formatWaitlistPosition({ rsvp }) {
 /** 'You’re going to Club dinner.', for an event that has an RSVP. */
 export function formatSavedRsvp(event) {
   const values = { title: event.title, position: formatWaitlistPosition(event) };
-  return i18n.t(`events.saved.${event.rsvp.status}`, values);
+  return i18n.t(`events.saved.${event.rsvp.status}`, { ...values, ...getDependantOptions(event) });
+}
+
+/** 'Attend: Club dinner' or 'Attend, for Maja: Junior training', for screen readers. */
+export function formatActionLabel(event, action) {
+  const values = { action: i18n.t(`events.actions.${action}`), title: event.title };
+  return i18n.t('events.actionFor', { ...values, ...getDependantOptions(event) });
+}
+
+/** 'You' or 'Maja'. */
+export function formatMemberName({ name, isSelf }) {
+  return isSelf ? i18n.t('events.family.you') : getFirstName(name);
 }

@@ -19,6 +19,12 @@ export function hasActiveRsvp({ rsvp }) {
   return rsvp?.status === 'going' || rsvp?.status === 'waitlisted';
 }
 
+/** The value of getEventState while replies are open. */
+export function getAnswerState({ rsvp, remainingCapacity }) {
+  if (rsvp && rsvp.status !== 'cancelled') return rsvp.status;
+  return remainingCapacity === 0 ? 'full' : 'open';
+}
+
 /**
  * @returns {'cancelled' | 'ended' | 'started' | 'going' | 'waitlisted' | 'not_going' | 'full' | 'open'}
  */
@@ -26,8 +32,7 @@ export function getEventState(event, now) {
   if (event.isCancelled) return 'cancelled';
   if (toDate(event.endsAt) <= now) return 'ended';
   if (toDate(event.startsAt) <= now) return 'started';
-  if (event.rsvp && event.rsvp.status !== 'cancelled') return event.rsvp.status;
-  return event.remainingCapacity === 0 ? 'full' : 'open';
+  return getAnswerState(event);
 }
 
 /** Cached `permittedActions` can outlive the event's start, so buttons check the state too. */
@@ -95,8 +100,11 @@ export function predictEvent(event, request) {
 export function applyRsvpSummary(event, summary) {
   if (!summary || summary.rsvpVersion <= event.rsvpVersion) return event;
   const { permittedActionsByStatus, ...values } = summary;
-  // The summary is the same for the whole audience, which includes guardians who cannot reply.
-  if (event.permittedActions.length === 0) return { ...event, ...values };
-  const permittedActions = permittedActionsByStatus[event.rsvp?.status ?? 'unanswered'];
-  return { ...event, ...values, permittedActions };
+  function updateActions(reply) {
+    // The summary is the same for the whole audience, which includes guardians who cannot reply.
+    if (reply.permittedActions.length === 0) return reply;
+    const permittedActions = permittedActionsByStatus[reply.rsvp?.status ?? 'unanswered'];
+    return { ...reply, permittedActions };
+  }
+  return { ...updateActions(event), ...values, family: event.family?.map(updateActions) };
 }

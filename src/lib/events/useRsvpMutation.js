@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { findMemberEvent, getDependant, updateMemberEvent } from './family';
 import { buildRsvpRequest, CLEAR_RSVP_REQUEST, hasActiveRsvp, predictEvent } from './rsvp';
 import { getErrorMessage } from '../api/errorMessages';
 import { useApiMutation } from '../api/useApiMutation';
@@ -23,19 +24,23 @@ export const UNFILTERED_EVENT_KEYS = [
 ];
 
 /** @param {import('../api/createApiClient').ApiClient} api */
-function sendRsvpRequest(api, id, body) {
-  const params = { path: { id } };
-  if (body.status === CLEAR_RSVP_REQUEST.status) return api.delete('/events/{id}/rsvp', { params });
+function sendRsvpRequest(api, event, request) {
+  const membershipId = getDependant(event)?.id;
+  const params = { path: { id: event.id } };
+  const body = { ...request, membershipId };
+  if (body.status === CLEAR_RSVP_REQUEST.status) {
+    return api.delete('/events/{id}/rsvp', { params: { ...params, query: { membershipId } } });
+  }
   if (body.status) return api.put('/events/{id}/rsvp', { params, body });
   return api.patch('/events/{id}/rsvp', { params, body });
 }
 
 /**
  * `mutate` takes `{status}`, CLEAR_RSVP_REQUEST, or `{reminderOffsetMin}` or `{note}`, which leave
- * the server's status as it is. `onSaved` receives the server's event.
+ * the server's status as it is. `onSaved` receives the server's event, for the same family member.
  *
- * @param {import('./rsvp').Event} event
- * @param {{onSaved?: (savedEvent: import('./rsvp').Event) => void}} [options]
+ * @param {import('./family').MemberEvent} event
+ * @param {{onSaved?: (savedEvent: import('./family').MemberEvent) => void}} [options]
  */
 export function useRsvpMutation(event, { onSaved } = {}) {
   const { t } = useTranslation();
@@ -44,28 +49,31 @@ export function useRsvpMutation(event, { onSaved } = {}) {
   const queryClient = useQueryClient();
   const reminderSync = useReminderSync();
   const { offerPermission } = useNotificationPermission();
-  const { id } = event;
+  const { id, member } = event;
 
   const mutation = useApiMutation({
     // A new key detaches a pending request when a recycled row passes another event.
-    mutationKey: ['rsvp', id],
+    mutationKey: ['rsvp', id, member?.id],
     // A scope sends quick successive changes in order.
     scope: { id },
     meta: { hasOwnErrorDisplay: true },
-    mutationFn: (request) => sendRsvpRequest(api, id, request),
+    mutationFn: (request) => sendRsvpRequest(api, event, request),
     listPatches: (request, savedEvent) =>
       buildItemPatches(
         'event',
         id,
-        (cachedEvent) => savedEvent ?? predictEvent(cachedEvent, request),
+        (cachedEvent) =>
+          savedEvent ??
+          updateMemberEvent(cachedEvent, member, (item) => predictEvent(item, request)),
       ),
     onMutate: triggerLightHaptic,
     onSuccess(savedEvent) {
       updates.acknowledgeVersion(id, savedEvent.rsvpVersion);
       invalidateTarget(queryClient, 'event', id, { patchedKeys: UNFILTERED_EVENT_KEYS });
       reminderSync.applyRsvp(tenant.id, savedEvent);
-      if (hasActiveRsvp(savedEvent)) offerPermission();
-      onSaved?.(savedEvent);
+      const memberEvent = findMemberEvent(savedEvent, member) ?? savedEvent;
+      if (hasActiveRsvp(memberEvent)) offerPermission();
+      onSaved?.(memberEvent);
     },
     onError(error) {
       invalidateTarget(queryClient, 'event', id);

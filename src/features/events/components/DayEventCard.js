@@ -2,9 +2,11 @@ import { View } from 'react-native';
 
 import { ClashWarning } from '@/components/ClashWarning';
 import { EventPill } from '@/components/events/EventPill';
+import { FamilyReplies } from '@/components/events/FamilyReplies';
 import { RsvpActions } from '@/components/events/RsvpActions';
 import { AvatarStack, Card, Text, Touchable } from '@/components/ui';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { hasFamily, omitFamilyReply } from '@/lib/events/family';
 import { formatAvailability, getLocationName } from '@/lib/events/formatting';
 import { getEventState, isRsvpOpen } from '@/lib/events/rsvp';
 import { useTenant } from '@/lib/session/hooks';
@@ -17,7 +19,8 @@ import { EventFacts } from './EventFacts';
 /** An event with all its RSVP buttons, below the month grid and in the day's sheet. */
 export function DayEventCard({ event, now, clashes, onOpen }) {
   const { timeZone } = useTenant();
-  const state = getEventState(event, now);
+  const ownEvent = omitFamilyReply(event);
+  const state = getEventState(ownEvent, now);
   const isOpen = isRsvpOpen(state);
   const details = [
     formatPeriodTimes(getEventPeriod(event)),
@@ -34,15 +37,16 @@ export function DayEventCard({ event, now, clashes, onOpen }) {
           {isOpen && state !== 'waitlisted' ? (
             <AvatarStack people={event.faces} size={26} />
           ) : (
-            <EventPill event={event} state={state} />
+            <EventPill event={ownEvent} state={state} />
           )}
         </View>
         <EventFacts details={details} series={event.series} />
         <DetailLine text={!event.allDay && formatTenantTime(event, timeZone)} />
         <DetailLine text={event.cancellationReason} />
-        <ClashWarning clashes={clashes} />
+        {!hasFamily(event) && <ClashWarning clashes={clashes} />}
       </Touchable>
-      {isOpen && event.permittedActions.length > 0 && <RsvpActions event={event} size="small" />}
+      {isOpen && ownEvent.permittedActions.length > 0 && <RsvpActions event={event} size="small" />}
+      <FamilyReplies event={event} state={state} clashes={clashes} isEditable />
     </Card>
   );
 }

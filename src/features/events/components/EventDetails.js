@@ -2,26 +2,34 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ClashWarning } from '@/components/ClashWarning';
+import { FamilyReplies } from '@/components/events/FamilyReplies';
 import { LinkedText } from '@/components/LinkedText';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { TenantTimeLabel } from '@/components/TenantTimeLabel';
 import { Headline, RowGroup, Section } from '@/components/ui';
-import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { hasFamily, omitFamilyReply, splitByMember } from '@/lib/events/family';
 import { getLocationName } from '@/lib/events/formatting';
-import { isRsvpOpen } from '@/lib/events/rsvp';
+import { getEventState, isAnswered, isRsvpOpen } from '@/lib/events/rsvp';
+import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
+import { useMembership } from '@/lib/session/hooks';
 import { formatPeriod } from '@/lib/time/periods';
 
 import { DutyRow } from './DutyRow';
-import { listEventClashes } from '../eventClashes';
 import { EventCover } from './EventCover';
 import { LocationRow } from './LocationRow';
+import { NoteRow } from './NoteRow';
 import { SeriesRow } from './SeriesRow';
 import { StatusCard } from './StatusCard';
 
 export function EventDetails({ event, state, now }) {
   const { t } = useTranslation();
-  const clashes = listEventClashes(event, now, useClashFinder());
+  const findClashes = useEventClashFinder(now);
+  const clashes = findClashes(event);
+  const memberEvents = splitByMember(event, useMembership().membershipId);
+  const familyAnswers = memberEvents.filter(
+    (memberEvent) => memberEvent.member && isAnswered(getEventState(memberEvent, now)),
+  );
   const isOpen = isRsvpOpen(state);
   const hasLocation = getLocationName(event) !== '';
   return (
@@ -29,18 +37,27 @@ export function EventDetails({ event, state, now }) {
       {event.coverImage && <EventCover image={event.coverImage} />}
       <Headline eyebrow={formatPeriod(getEventPeriod(event), now)} title={event.title} />
       {!event.allDay && <TenantTimeLabel period={event} />}
-      {clashes.length > 0 && (
+      {clashes.length > 0 && !hasFamily(event) && (
         <View className="px-1 pb-1">
           <ClashWarning clashes={clashes} />
         </View>
       )}
-      <StatusCard event={event} state={state} now={now} />
+      <FamilyReplies
+        event={event}
+        state={state}
+        clashes={clashes}
+        isEditable
+        className="rounded-card bg-surface px-4 py-3"
+      />
+      <StatusCard event={omitFamilyReply(event)} state={state} now={now} />
       {(event.series || hasLocation) && (
         <RowGroup>
           {event.series && (
             <SeriesRow
               event={event}
-              canReply={isOpen && event.permittedActions.length > 0}
+              canReply={
+                isOpen && memberEvents.some(({ permittedActions }) => permittedActions.length > 0)
+              }
               now={now}
             />
           )}
@@ -48,6 +65,13 @@ export function EventDetails({ event, state, now }) {
         </RowGroup>
       )}
       {isOpen && <ReminderCard targetId={event.id} now={now} />}
+      {familyAnswers.length > 0 && (
+        <RowGroup>
+          {familyAnswers.map((memberEvent) => (
+            <NoteRow key={memberEvent.member.id} event={memberEvent} />
+          ))}
+        </RowGroup>
+      )}
       {event.duties?.length > 0 && state !== 'cancelled' && (
         <Section title={t('events.duties.title')}>
           <RowGroup>

@@ -6,11 +6,13 @@ import { View } from 'react-native';
 import { ClashWarning } from '@/components/ClashWarning';
 import { CoverImage } from '@/components/CoverImage';
 import { EventPill } from '@/components/events/EventPill';
+import { FamilyReplies } from '@/components/events/FamilyReplies';
 import { QuickRsvpButtons } from '@/components/events/QuickRsvpButtons';
 import { AvatarStack, Card, Text, Touchable } from '@/components/ui';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { hasFamily, omitFamilyReply } from '@/lib/events/family';
 import { formatAvailability, getLocationName } from '@/lib/events/formatting';
-import { isAwaitingAnswer } from '@/lib/events/rsvp';
+import { isAwaitingAnswer, isRsvpOpen } from '@/lib/events/rsvp';
 import { useTenant } from '@/lib/session/hooks';
 import { formatTime } from '@/lib/time/dates';
 import { formatTenantTime } from '@/lib/time/tenantTime';
@@ -22,7 +24,7 @@ import { EventFacts } from './EventFacts';
 
 const COVER_STYLE = { width: '100%', aspectRatio: 3, borderRadius: 18 };
 
-function EventHeading({ event, children }) {
+function EventHeading({ event, availability, children }) {
   const { t } = useTranslation();
   const { timeZone } = useTenant();
   const { startsAt, endsAt, allDay } = event;
@@ -40,7 +42,7 @@ function EventHeading({ event, children }) {
           {event.title}
         </Text>
         <EventFacts
-          details={[formatLastDay(getEventPeriod(event)), getLocationName(event)]}
+          details={[formatLastDay(getEventPeriod(event)), getLocationName(event), availability]}
           series={event.series}
         />
         <DetailLine text={!allDay && formatTenantTime({ startsAt }, timeZone)} />
@@ -67,10 +69,12 @@ function Attendance({ event, state }) {
  */
 export const EventRow = memo(function EventRow({ event, state, clashes }) {
   const isNarrow = useIsNarrow();
-  const hasButtons = isAwaitingAnswer(event, state);
+  const ownEvent = omitFamilyReply(event);
+  const hasButtons = isAwaitingAnswer(ownEvent, state);
+  const hasFooter = !hasFamily(event) || !isRsvpOpen(state);
   // The dates of a series share one cover, which would repeat down the list.
   const hasCover = event.coverImage !== null && !event.series && !event.isCancelled;
-  const footer = (
+  const footer = hasFooter && (
     <View className="mt-2 flex-row flex-wrap items-center gap-x-2">
       <Attendance event={event} state={state} />
       {hasButtons ? (
@@ -79,7 +83,7 @@ export const EventRow = memo(function EventRow({ event, state, clashes }) {
           <QuickRsvpButtons key={event.id} event={event} />
         </View>
       ) : (
-        <EventPill event={event} state={state} />
+        <EventPill event={ownEvent} state={state} />
       )}
     </View>
   );
@@ -91,12 +95,13 @@ export const EventRow = memo(function EventRow({ event, state, clashes }) {
             <CoverImage image={event.coverImage} style={COVER_STYLE} />
           </View>
         )}
-        <EventHeading event={event}>
-          <ClashWarning clashes={clashes} />
+        <EventHeading event={event} availability={!hasFooter && formatAvailability(event, state)}>
+          {!hasFamily(event) && <ClashWarning clashes={clashes} />}
         </EventHeading>
         {!hasButtons && footer}
       </Touchable>
       {hasButtons && footer}
+      <FamilyReplies event={event} state={state} clashes={clashes} className="mt-2" />
     </Card>
   );
 });

@@ -2,22 +2,29 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { CancelRsvpSheet } from '@/components/events/CancelRsvpSheet';
+import { splitByMember } from '@/lib/events/family';
 import { getLocationName } from '@/lib/events/formatting';
-import { buildRsvpRequest } from '@/lib/events/rsvp';
+import { buildRsvpRequest, isRsvpOpen } from '@/lib/events/rsvp';
 import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { openDirections } from '@/lib/navigation/directions';
+import { useMembership } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 /**
  * Performs `?action=directions` or `?action=decline` from a reminder's buttons. Any link can carry
- * the parameter, so declining always asks first.
+ * the parameter, so declining always asks first. If several of a family are going, it only opens
+ * the event, where each has a line.
  */
 export function LinkedAction({ event, state, isRefreshing }) {
   const { action } = useLocalSearchParams();
   const navigation = useNavigation();
   const { linkOpener } = useServices();
-  const rsvp = useRsvpMutation(event);
-  const isConfirming = action === 'decline' && state === 'going';
+  const goingEvents = splitByMember(event, useMembership().membershipId).filter(
+    (memberEvent) => memberEvent.rsvp?.status === 'going',
+  );
+  const [goingEvent = event] = goingEvents;
+  const rsvp = useRsvpMutation(goingEvent);
+  const isConfirming = action === 'decline' && isRsvpOpen(state) && goingEvents.length === 1;
   const clearAction = () => navigation.setParams({ action: undefined });
 
   const finishAction = useEffectEvent(() => {
@@ -34,7 +41,7 @@ export function LinkedAction({ event, state, isRefreshing }) {
 
   return (
     <CancelRsvpSheet
-      event={event}
+      event={goingEvent}
       isOpen={isConfirming}
       onConfirm={() => rsvp.mutate(buildRsvpRequest('decline'))}
       onClose={clearAction}

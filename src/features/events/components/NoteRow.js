@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, FormTextField, ListRow, Sheet } from '@/components/ui';
+import { getDependantOptions } from '@/lib/events/family';
 import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 
 const NOTE_MAX_LENGTH = 200;
@@ -13,6 +14,7 @@ const FIELD_STYLE = { minHeight: 96 };
 export function NoteRow({ event }) {
   const { t } = useTranslation();
   const { note } = event.rsvp;
+  const textOptions = getDependantOptions(event);
   const [isOpen, setIsOpen] = useState(false);
   const { control, formState, handleSubmit, reset } = useForm({ defaultValues: { note } });
   const { isDirty } = formState;
@@ -34,16 +36,20 @@ export function NoteRow({ event }) {
     <>
       <ListRow
         icon="message-square"
-        title={t(note === '' ? 'events.note.add' : 'events.note.title')}
-        subtitle={note || t('events.note.hint')}
+        title={t(note === '' ? 'events.note.add' : 'events.note.title', textOptions)}
+        subtitle={note || t('events.note.hint', textOptions)}
         onPress={startEditing}
       />
-      <Sheet isOpen={isOpen} title={t('events.note.title')} onClose={() => setIsOpen(false)}>
+      <Sheet
+        isOpen={isOpen}
+        title={t('events.note.title', textOptions)}
+        onClose={() => setIsOpen(false)}
+      >
         <FormTextField
           control={control}
           name="note"
           label={t('events.note.field')}
-          hint={t('events.note.hint')}
+          hint={t('events.note.hint', textOptions)}
           placeholder={t('events.note.placeholder', { context: event.rsvp.status })}
           maxLength={NOTE_MAX_LENGTH}
           style={FIELD_STYLE}

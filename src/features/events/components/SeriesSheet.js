@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet, RowGroup, Sheet, Text, Touchable } from '@/components/ui';
+import { Button, ChipGroup, ConfirmSheet, RowGroup, Sheet, Text, Touchable } from '@/components/ui';
 import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { findMemberEvent, getDependant, splitByMember } from '@/lib/events/family';
+import { formatMemberName } from '@/lib/events/formatting';
 import { getEventState, isRsvpOpen, needsConfirmation } from '@/lib/events/rsvp';
 import { joinDetails } from '@/lib/locale/text';
+import { useMembership } from '@/lib/session/hooks';
 import { formatTime } from '@/lib/time/dates';
 import { showToast } from '@/lib/ui/toast';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
@@ -14,6 +17,7 @@ import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 import { useSeriesQuery, useSeriesRsvpMutation } from '../api';
 import { formatSeriesRule } from '../formatting';
 import { formatSeriesResult, isSelectedByDefault, listChangeableDates } from '../seriesReply';
+import { buildMemberOption } from './MemberChips';
 import { SeriesDateRow } from './SeriesDateRow';
 import { SheetPlaceholder } from './SheetPlaceholder';
 
@@ -33,26 +37,38 @@ function SelectionBar({ isAllSelected, onChange }) {
   );
 }
 
-/** Replies to the selected dates of the series of `event` in one request. */
+/** Replies to the selected dates of the series of `event` in one request, for one person. */
 export function SeriesSheet({ event, now, isOpen, onClose }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const findClashes = useClashFinder();
   const query = useSeriesQuery(event);
   const mutation = useSeriesRsvpMutation(event.id);
+  const memberEvents = splitByMember(event, useMembership().membershipId);
+  const [memberId, setMemberId] = useState(memberEvents.find(({ rsvp }) => !rsvp)?.member?.id);
+  const memberEvent = memberEvents.find(({ member }) => member?.id === memberId) ?? memberEvents[0];
+  const { member } = memberEvent;
+  const dependant = getDependant(memberEvent);
   const [selectionById, setSelectionById] = useState({});
   const [isConfirming, setIsConfirming] = useState(false);
 
   const page = getAvailableData(query);
-  const dates = page?.results.filter((date) => isRsvpOpen(getEventState(date, now))) ?? [];
+  const dates = (page?.results ?? [])
+    .flatMap((date) => findMemberEvent(date, member) ?? [])
+    .filter((date) => isRsvpOpen(getEventState(date, now)));
   const isSelected = (date) =>
-    selectionById[date.id] ?? isSelectedByDefault(date, findClashes(date));
+    selectionById[date.id] ?? isSelectedByDefault(date, findClashes(date, dependant));
   const datesToAttend = listChangeableDates(dates, 'going').filter(isSelected);
   const declinableDates = listChangeableDates(dates, 'not_going');
   const datesToDecline = declinableDates.filter(isSelected);
   const irreversibleCount = datesToDecline.filter((date) =>
     date.permittedActions.some((action) => needsConfirmation(date, action)),
   ).length;
+
+  function selectMember(id) {
+    setMemberId(id);
+    setSelectionById({});
+  }
 
   function selectAll(value) {
     setSelectionById(Object.fromEntries(dates.map(({ id }) => [id, value])));
@@ -61,11 +77,19 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
   function sendReply(status, selectedDates) {
     const eventIds = selectedDates.map(({ id }) => id);
     function showResult({ results }) {
-      const savedDates = results.filter(({ id }) => eventIds.includes(id));
-      onClose();
-      showToast(formatSeriesResult(savedDates, status), { icon: 'check' });
+      const savedDates = results
+        .filter(({ id }) => eventIds.includes(id))
+        .flatMap((date) => findMemberEvent(date, member) ?? []);
+      const message = joinDetails(
+        dependant && formatMemberName(dependant),
+        formatSeriesResult(savedDates, status),
+      );
+      // The sheet stays open for the next family member, and the toast clear of its buttons.
+      const isFinished = memberEvents.length === 1;
+      if (isFinished) onClose();
+      showToast(message, { icon: 'check', position: isFinished ? 'bottom' : 'top' });
     }
-    mutation.mutate({ status, eventIds }, { onSuccess: showResult });
+    mutation.mutate({ status, eventIds, membershipId: dependant?.id }, { onSuccess: showResult });
   }
 
   const declineDates = () => sendReply('not_going', datesToDecline);
@@ -108,6 +132,14 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
         footer={dates.length > 0 && footer}
         onClose={onClose}
       >
+        {member && (
+          <ChipGroup
+            label={t('events.family.label')}
+            options={memberEvents.map((item) => buildMemberOption(item.member))}
+            value={member.id}
+            onChange={selectMember}
+          />
+        )}
         {page === undefined ? (
           <SheetPlaceholder query={query} errorTitle={t('events.series.loadFailed')} />
         ) : (
@@ -126,7 +158,7 @@ export function SeriesSheet({ event, now, isOpen, onClose }) {
                   date={date}
                   openedEvent={event}
                   state={getEventState(date, now)}
-                  clashes={findClashes(date)}
+                  clashes={findClashes(date, dependant)}
                   isSelected={isSelected(date)}
                   onChange={(value) => setSelectionById({ ...selectionById, [date.id]: value })}
                 />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { STATE_APPEARANCE } from '@/components/events/stateAppearance';
 import { ListRow, ProgressBar, RowGroup } from '@/components/ui';
+import { hasFamily, listReplies } from '@/lib/events/family';
 import {
   formatAttendance,
   formatAvailability,
@@ -18,6 +19,10 @@ import { NoteRow } from './NoteRow';
 function StateRow({ event, state, replyByText }) {
   const { t } = useTranslation();
   const { icon, tone } = STATE_APPEARANCE[state];
+  const title = t(`events.state.${state}`, {
+    position: formatWaitlistPosition(event),
+    context: hasFamily(event) ? 'family' : undefined,
+  });
   const subtitle = isRsvpOpen(state)
     ? joinDetails(formatAttendance(event), replyByText)
     : event.cancellationReason || t(`events.closed.${state}`, { context: event.rsvp?.status });
@@ -27,7 +32,7 @@ function StateRow({ event, state, replyByText }) {
       aria-live="polite"
       icon={icon}
       iconTone={tone}
-      title={t(`events.state.${state}`, { position: formatWaitlistPosition(event) })}
+      title={title}
       subtitle={subtitle}
     />
   );
@@ -38,7 +43,8 @@ export function StatusCard({ event, state, now }) {
   const { t } = useTranslation();
   const hasFaces = event.faces?.length > 0 && state !== 'cancelled';
   const hasLeadingFaces = hasFaces && state === 'open';
-  const replyByText = state === 'open' && formatReplyBy(event.replyBy, now);
+  const isReplyMissing = listReplies(event).some(({ rsvp }) => rsvp === null);
+  const replyByText = state === 'open' && isReplyMissing && formatReplyBy(event.replyBy, now);
   return (
     <RowGroup>
       <View className="py-1">

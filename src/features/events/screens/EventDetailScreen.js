@@ -7,6 +7,7 @@ import { RsvpActions } from '@/components/events/RsvpActions';
 import { QueryScroll, Screen, ScreenHeader, Text } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { omitFamilyReply } from '@/lib/events/family';
 import { getEventState, isRsvpOpen } from '@/lib/events/rsvp';
 import { formatOrdinal } from '@/lib/locale/text';
 import { useNow } from '@/lib/time/useNow';
@@ -37,7 +38,8 @@ export function EventDetailScreen() {
   const query = useEventQuery(useLocalSearchParams().id);
   const [isPastCover, setIsPastCover] = useState(false);
   const event = getAvailableData(query);
-  const state = event && getEventState(event, now);
+  const ownEvent = event && omitFamilyReply(event);
+  const state = event && getEventState(ownEvent, now);
   const isOpen = event !== undefined && isRsvpOpen(state);
 
   function handleScroll({ nativeEvent }) {
@@ -60,7 +62,7 @@ export function EventDetailScreen() {
         </ScreenHeader>
       }
       headerBackdrop={event?.coverImage && <CoverHeaderBackdrop isOpaque={isPastCover} />}
-      footer={isOpen && event.permittedActions.length > 0 && <RsvpFooter event={event} />}
+      footer={isOpen && ownEvent.permittedActions.length > 0 && <RsvpFooter event={event} />}
     >
       <QueryScroll
         query={query}

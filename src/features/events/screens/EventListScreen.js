@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList, Screen } from '@/components/ui';
-import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getEventState } from '@/lib/events/rsvp';
+import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { toDayKey } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
@@ -15,36 +15,37 @@ import { EventFilters } from '../components/EventFilters';
 import { EventListSkeleton } from '../components/EventListSkeleton';
 import { EventRow } from '../components/EventRow';
 import { EventsHeader } from '../components/EventsHeader';
-import { listEventClashes } from '../eventClashes';
 import { groupEventsByDay } from '../eventDays';
+import { selectMemberLines, useMemberFilter } from '../useMemberFilter';
 
 export function EventListScreen({ filter }) {
   const { t } = useTranslation();
   const now = useNow();
-  const findClashes = useClashFinder();
+  const findClashes = useEventClashFinder(now);
+  const { selectedId } = useMemberFilter();
   const listRef = useTabScrollRef();
-  const query = useEventsQuery(filter);
-  const events = query.data?.results;
+  const query = useEventsQuery(filter, selectedId);
+  const results = query.data?.results;
+  const events = useMemo(
+    () => results && selectMemberLines(results, selectedId),
+    [results, selectedId],
+  );
   const todayKey = toDayKey(now);
   const sections = useMemo(() => groupEventsByDay(events ?? [], todayKey), [events, todayKey]);
   const suggestedFilter = filter === 'all' ? 'past' : 'all';
 
   return (
     <Screen isTab query={query} header={<EventsHeader view="list" month={now} />}>
-      <EventFilters filter={filter} query={query} />
+      <EventFilters filter={filter} events={events} hasNextPage={query.hasNextPage} />
       <QueryList
         ref={listRef}
-        key={filter}
+        key={`${filter}:${selectedId}`}
         query={query}
         sections={sections}
         layout="cards"
         renderHeading={(section) => <DayHeading dayKey={section.key} now={now} />}
         renderItem={(event) => (
-          <EventRow
-            event={event}
-            state={getEventState(event, now)}
-            clashes={listEventClashes(event, now, findClashes)}
-          />
+          <EventRow event={event} state={getEventState(event, now)} clashes={findClashes(event)} />
         )}
         skeleton={<EventListSkeleton />}
         errorTitle={t('events.loadFailed')}

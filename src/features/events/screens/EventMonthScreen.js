@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, QueryList, Screen, Sheet, Text } from '@/components/ui';
-import { useClashFinder } from '@/lib/agenda/useClashFinder';
+import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { formatLongDay, toDayKey } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
@@ -16,9 +16,10 @@ import { DayEventCard } from '../components/DayEventCard';
 import { DayHeading } from '../components/DayHeading';
 import { EventListSkeleton } from '../components/EventListSkeleton';
 import { EventsHeader } from '../components/EventsHeader';
+import { MemberChips } from '../components/MemberChips';
 import { MonthGrid } from '../components/MonthGrid';
-import { listEventClashes } from '../eventClashes';
 import { mapMonthDaysToEvents } from '../eventDays';
+import { selectMemberLines, useMemberFilter } from '../useMemberFilter';
 
 function EmptyDayCard() {
   const { t } = useTranslation();
@@ -34,13 +35,18 @@ function EmptyDayCard() {
 export function EventMonthScreen() {
   const { t } = useTranslation();
   const now = useNow();
-  const findClashes = useClashFinder();
+  const findClashes = useEventClashFinder(now);
+  const { selectedId } = useMemberFilter();
   const listRef = useTabScrollRef();
   const [monthStart, setMonthStart] = useState(() => startOfMonth(now));
   const [dayKey, setDayKey] = useState(() => toDayKey(now));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const query = useMonthEventsQuery(monthStart);
-  const events = query.data?.results;
+  const query = useMonthEventsQuery(monthStart, selectedId);
+  const results = query.data?.results;
+  const events = useMemo(
+    () => results && selectMemberLines(results, selectedId),
+    [results, selectedId],
+  );
   const eventsByDay = useMemo(
     () => mapMonthDaysToEvents(events ?? [], monthStart),
     [events, monthStart],
@@ -68,13 +74,14 @@ export function EventMonthScreen() {
       key={event.id}
       event={event}
       now={now}
-      clashes={listEventClashes(event, now, findClashes)}
+      clashes={findClashes(event)}
       onOpen={openEvent}
     />
   );
 
   return (
     <Screen isTab query={query} header={<EventsHeader view="month" month={monthStart} />}>
+      <MemberChips />
       <QueryList
         ref={listRef}
         query={query}

@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import { ClashWarning } from '@/components/ClashWarning';
 import { CoverImage } from '@/components/CoverImage';
 import { DateTile } from '@/components/DateTile';
+import { FamilyReplies } from '@/components/events/FamilyReplies';
 import { RsvpActions } from '@/components/events/RsvpActions';
 import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { Card, Text, Touchable } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
+import { hasFamily } from '@/lib/events/family';
 import { formatAttendance, formatSavedRsvp, getLocationName } from '@/lib/events/formatting';
-import { CLEAR_RSVP_REQUEST } from '@/lib/events/rsvp';
+import { CLEAR_RSVP_REQUEST, getEventState } from '@/lib/events/rsvp';
 import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
 import { joinDetails } from '@/lib/locale/text';
 import { useMeetingReplyMutation } from '@/lib/meetings/mutations';
@@ -57,7 +59,7 @@ function ReplyCardFrame({ entry, caption, clashes, now, children }) {
   );
 }
 
-export function EventReplyCard({ entry, ...frameProps }) {
+export function EventReplyCard({ entry, clashes, now }) {
   const event = entry.detail;
   const undo = useRsvpMutation(event);
 
@@ -66,8 +68,17 @@ export function EventReplyCard({ entry, ...frameProps }) {
   }
 
   return (
-    <ReplyCardFrame entry={entry} caption={formatAttendance(event)} {...frameProps}>
-      <RsvpActions event={event} size="small" onSaved={offerUndo} />
+    <ReplyCardFrame
+      entry={entry}
+      caption={formatAttendance(event)}
+      clashes={hasFamily(event) ? [] : clashes}
+      now={now}
+    >
+      {hasFamily(event) ? (
+        <FamilyReplies event={event} state={getEventState(event, now)} clashes={clashes} />
+      ) : (
+        <RsvpActions event={event} size="small" onSaved={offerUndo} />
+      )}
     </ReplyCardFrame>
   );
 }

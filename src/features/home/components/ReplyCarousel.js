@@ -5,6 +5,7 @@ import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { Section } from '@/components/ui';
 import { useClashFinder } from '@/lib/agenda/useClashFinder';
+import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
 import { useDebouncedValue } from '@/lib/ui/useDebouncedValue';
 
 import { EventReplyCard, MeetingReplyCard } from './ReplyCards';
@@ -22,7 +23,10 @@ export function ReplyCarousel({ entries, omittedCount, now }) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [scrollIndex, setScrollIndex] = useState(0);
-  const findClashes = useClashFinder({ shouldFetch: false });
+  const clashFinderByType = {
+    event: useEventClashFinder(now, { shouldFetch: false }),
+    meeting: useClashFinder({ shouldFetch: false }),
+  };
   const idsKey = entries.map(({ id }) => id).join();
   const isSettled = useDebouncedValue(idsKey, PRESS_BLOCK_DURATION_MS) === idsKey;
   const cardWidth = width - 2 * PAGE_MARGIN - (entries.length > 1 ? PREVIEW_WIDTH : 0);
@@ -37,6 +41,7 @@ export function ReplyCarousel({ entries, omittedCount, now }) {
 
   function renderCard(entry) {
     const ReplyCard = CARD_BY_TYPE[entry.type];
+    const findClashes = clashFinderByType[entry.type];
     return (
       <Animated.View
         key={entry.id}

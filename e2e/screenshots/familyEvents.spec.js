@@ -1,0 +1,34 @@
+import { openEvent } from '../support/events';
+import { dismissSheet, getVisibleText, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('family event list', async ({ page, demo }) => {
+  await demo.openApp('nina', '/events');
+  await page.getByRole('button', { name: 'Attend, for Maja: Winter erg session' }).click();
+  await getVisibleText(page, 'Going').waitFor();
+  await captureScreen(page, 'family-events');
+});
+
+test('family event detail', async ({ page, demo }) => {
+  await openEvent(demo, 'nina', 'Junior training');
+  await getVisibleText(page, 'Help on the bank').waitFor();
+  await captureScreen(page, 'family-event');
+  await getVisibleText(page, 'We’ll help').click();
+  await captureScreen(page, 'family-event-duty');
+  await dismissSheet(page);
+  await getVisibleText(page, 'All dates').click();
+  await page.getByRole('checkbox').first().waitFor();
+  await captureScreen(page, 'family-event-series');
+});
+
+test('family event that is full', async ({ page, demo }) => {
+  await openEvent(demo, 'nina', 'Junior capsize drill');
+  await getVisibleText(page, 'Waitlist · 1st').waitFor();
+  await captureScreen(page, 'family-event-full');
+});
+
+test('family reply cards on Home', async ({ page, demo }) => {
+  await demo.openApp('nina');
+  await getVisibleText(page, 'Needs your reply').waitFor();
+  await captureScreen(page, 'family-home');
+});
