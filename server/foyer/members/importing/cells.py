@@ -18,8 +18,8 @@ NAMED_ADDRESS_PATTERN = re.compile(r"([^<>@]*)<([^<>]*)>[;,]?")
 DAMAGED_TEXT_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f-\x9f\ufffd]")
 # A name in quotation marks, or the text up to a separator. Google Contacts separates with ":::".
 GROUP_NAME_PATTERN = re.compile(r' *(?:"((?:[^"]|"")+)" *|(.*?))(?:[,;|\n]|:::|$)')
-# Google Contacts marks its own labels so, as in "* myContacts".
-SYSTEM_LABEL_PREFIX = "* "
+# Google Contacts adds these to the labels that its user made.
+SYSTEM_LABELS = {"* myContacts", "* My Contacts", "* starred", "* Starred"}
 
 DASHES = {"-", "--", "\N{EN DASH}", "\N{EM DASH}"}
 PLACEHOLDERS = DASHES | {"?", "n/a", "#n/a", "none", "null", "keine", "aucun", "ninguno"}
@@ -101,7 +101,7 @@ def parse_group_names(text: str) -> list[str]:
     names = (
         parse_group_name(quoted_name.replace('""', '"') or drop_placeholder(plain_name.strip()))
         for quoted_name, plain_name in GROUP_NAME_PATTERN.findall(text)
-        if not plain_name.startswith(SYSTEM_LABEL_PREFIX)
+        if plain_name.strip() not in SYSTEM_LABELS
     )
     return list(filter(None, names))
 

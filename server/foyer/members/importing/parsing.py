@@ -1,5 +1,6 @@
 """Turns the rows of a member list into people and errors. It needs no database."""
 
+import re
 from collections import defaultdict
 from dataclasses import dataclass, field
 from typing import NamedTuple
@@ -96,6 +97,19 @@ def parse_group_cell(text: str, column: Column) -> list[str]:
     return [cells.parse_group_name(column.heading)] if is_ticked else []
 
 
+def find_guardian_warning(member: Contact, guardian: Contact) -> str:
+    if not guardian.email:
+        return guardian.name and f"{guardian} has no e-mail address, so isn’t added as a guardian."
+    if guardian.email == member.email and guardian.name:
+        own_words = set(member.name.casefold().split()) - set(guardian.name.casefold().split())
+        if own_words.intersection(re.split(r"[\W\d_]", member.email.partition("@")[0])):
+            return (
+                f"{member.email} looks like the address of {member}, but is used for {guardian}. "
+                "Put guardians’ addresses in a column of their own."
+            )
+    return ""
+
+
 class RowParser:
     def __init__(self, layout: Layout, columns: list[Column]) -> None:
         self.layout = layout
@@ -119,9 +133,13 @@ class RowParser:
                 title = cells.quote_value(column.title)
                 raise ValidationError(f"The cell under {title} has a damaged character. Retype it.")
 
-    def parse_guardians(self, row: Row, member: Contact) -> list[Contact]:
+    def parse_contacts(self, row: Row) -> tuple[Contact, list[Contact]]:
+        """Return the member and their guardians."""
+        member = parse_contact(row, self.member_indexes)
         contacts = [parse_contact(row, indexes) for indexes in self.guardian_indexes]
         # Adults who fill in a form for all ages enter themselves as the guardian.
+        if not self.member_indexes[ColumnUse.EMAIL]:
+            member = next((contact for contact in contacts if contact.name == member.name), member)
         own_contacts = {(email, member.name.casefold()) for email in ("", member.email)}
         guardians = [
             contact
@@ -129,14 +147,14 @@ class RowParser:
             if any(contact) and (contact.email, contact.name.casefold()) not in own_contacts
         ]
         if self.has_guardian_email_column or not guardians:
-            return guardians
+            return member, guardians
         # The row's only address is a guardian's. With two names, the file does not say whose.
-        return [Contact(member.email, guardians[0].name if len(guardians) == 1 else "")]
+        return member, [Contact(member.email, guardians[0].name if len(guardians) == 1 else "")]
 
     def parse_row(self, row: Row) -> tuple[Person, list[str]]:
         """Return the person and the row's warnings, or raise ValidationError."""
         self.validate_cells(row)
-        member = parse_contact(row, self.member_indexes)
+        member, guardians = self.parse_contacts(row)
         person = Person(row.number, member.email, member.name)
         for column in self.group_columns:
             if text := row.get_cell(column.index):
@@ -145,15 +163,13 @@ class RowParser:
             cells.parse_flag(row.get_cell(column.index), column.title)
             for column in self.guardian_only_columns
         )
-        warnings = []
-        for guardian in self.parse_guardians(row, member):
+        for guardian in guardians:
             if guardian.email:
                 person.add_guardian(guardian)
-            elif guardian.name:
-                warnings.append(f"{guardian} has no e-mail address, so isn’t added as a guardian.")
         if person.guardians and not person.email and not person.name:
             raise ValidationError("A member without their own e-mail address needs a name.")
-        return person, warnings
+        warnings = (find_guardian_warning(member, guardian) for guardian in guardians)
+        return person, list(filter(None, warnings))
 
 
 def parse_rows(layout: Layout, columns: list[Column]) -> MemberList:

@@ -31,6 +31,8 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # The soft hyphen, zero-width spaces, direction marks and the byte-order mark.
 INVISIBLE_PATTERN = re.compile("[\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+# No-break and other typographic spaces.
+SPACE_PATTERN = re.compile("[\xa0\u2000-\u200a\u202f\u3000]")
 
 DEFAULT_ENCODING = "utf-8-sig"
 ENCODING_LABELS = {
@@ -84,7 +86,7 @@ def clean_cell(value: Any) -> str:
     # Reverses `escape_csv_value`, so that an export is read as it was stored.
     if text.startswith("'") and text[1:].startswith(FORMULA_PREFIXES):
         text = text[1:]
-    return unicodedata.normalize("NFC", text).strip()
+    return unicodedata.normalize("NFC", SPACE_PATTERN.sub(" ", text)).strip()
 
 
 def collect_rows(records: Iterable[Iterable[Any]]) -> list[Row]:

@@ -20,6 +20,8 @@ EQUIVALENT_LISTS = {
         "Given Name,Family Name,Labels,E-mail 1 - Type,E-mail 1 - Value,E-mail 2 - Value\n"
         "Ida,Böhm,* myContacts ::: Sculls,* Work,ida@example.org,"
     ),
+    "nbsp": "Name,Email,Labels\nIda\xa0Böhm,ida@example.org,Sculls\xa0:::\xa0*\xa0starred",
+    "own_guardian": "Name,Parent,Parent email,Team\nIda Böhm,Ida Böhm,ida@example.org,Sculls",
     "check_marks": "Name,Email,Sculls,Sweep,Paid\nIda Böhm,ida@example.org,X,,yes",
 }
 HEADINGS_BY_USE = {
@@ -114,3 +116,9 @@ def test_guardian_columns_are_paired_by_heading():
     [person] = parse_member_list(content, {}).people
 
     assert dict(person.guardians) == {"m@example.org": "Mo", "f@example.org": "Fa"}
+
+
+def test_childs_address_beside_parent_name_is_reported():
+    [warning] = parse_member_list(b"Name,Email,Parent\nLi Wu,li.wu@example.org,Mo Wu", {}).warnings
+
+    assert "looks like the address of Li Wu, but is used for Mo Wu" in warning.message
