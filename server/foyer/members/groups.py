@@ -5,7 +5,9 @@ from uuid import UUID
 
 from django.apps import apps
 from django.db import transaction
-from django.db.models import F, Func, QuerySet, Value
+from django.db.models import F, Func, JSONField, QuerySet, TextField, UUIDField, Value
+from django.db.models.functions import Cast
+from django.contrib.postgres.fields import ArrayField
 
 from foyer.core.errors import ConflictError
 from foyer.core.writes import (
@@ -60,13 +62,19 @@ def remove_from_group(memberships: QuerySet[Membership], group_id: UUID) -> int:
 def write_group_ids(group_ids_by_member: Mapping[UUID, list[UUID]]) -> None:
     """Only write the column, inside a transaction. `replace_groups` also acts on the change."""
     lock_memberships(include_guardians(group_ids_by_member))
-    memberships = list(Membership.objects.filter(id__in=group_ids_by_member))
-    for membership in memberships:
-        membership.group_ids = group_ids_by_member[membership.id]
-    # Every row conflicts and is updated. `bulk_update` would compile a CASE branch per row.
-    Membership.objects.bulk_create(
-        memberships, update_conflicts=True, unique_fields=["id"], update_fields=["group_ids"]
+    # Each row looks up its array in one JSON object. `bulk_update` would take a CASE branch per row.
+    array_literals = {
+        str(membership_id): "{" + ",".join(map(str, group_ids)) + "}"
+        for membership_id, group_ids in group_ids_by_member.items()
+    }
+    own_literal = Func(
+        Value(array_literals, JSONField()),
+        Cast("id", TextField()),
+        function="jsonb_extract_path_text",
+        output_field=TextField(),
     )
+    memberships = Membership.objects.filter(id__in=group_ids_by_member)
+    memberships.update(group_ids=Cast(own_literal, ArrayField(UUIDField())))
 
 
 @transaction.atomic

@@ -49,7 +49,8 @@ def write_plan(plan: ImportPlan, roster: Roster, *, should_invite: bool) -> None
         if person.email and person.guardians
     }
     for change in plan.changes:
-        guardian_ids[change.membership.id] = list_member_ids(change.added_guardians)
+        if change.added_guardians:
+            guardian_ids[change.membership.id] = list_member_ids(change.added_guardians)
     add_guardians(guardian_ids)
     ids_by_name = {group.name: group.id for group in groups.values()}
     replace_groups(
