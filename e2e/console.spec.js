@@ -94,7 +94,7 @@ test('the colour and time zone are saved', async ({ page }) => {
 test('the import preview decodes a list saved by Excel on Windows', async ({ page }) => {
   await previewMemberList(page);
 
-  await expect(page.getByRole('cell', { name: 'Hana Müller' })).toBeVisible();
+  await expect(page.getByText('Hana Müller', { exact: true })).toBeVisible();
 });
 
 test('an import invites 400 members', async ({ page }) => {

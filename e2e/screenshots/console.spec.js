@@ -1,16 +1,8 @@
-import { Buffer } from 'node:buffer';
-
 import { API_URL } from '../support/addresses';
-import { CONSOLE_VIEWPORT, signInToConsole, uploadMemberList } from '../support/console';
+import { CONSOLE_VIEWPORT, signInToConsole } from '../support/console';
 import { getButton, getVisibleText, test } from '../support/fixtures';
 
 const MEMBERS_PATH = '/admin/tenants/membership/';
-const MEMBER_LIST = [
-  'Name;Email;Groups;Phone',
-  'Anna Jäger;anna.jaeger@example.org;Juniors;',
-  'Bruno Lefèvre;bruno@example.org;Coaches, Juniors;',
-  'Carla Reyes;carla@example;;',
-].join('\n');
 
 test.use({ viewport: CONSOLE_VIEWPORT, organisations: 'club choir' });
 
@@ -36,22 +28,11 @@ test('console sign-in, start page and settings', async ({ page, demo }) => {
   await capturePage(page, 'switch', getVisibleText(page, /Choir/).last());
 });
 
-test('console members and import', async ({ page, demo }) => {
-  const inviteButton = page.getByRole('button', { name: 'Invite 2 members' });
-  const memberLink = page.getByRole('link', { name: 'Anna Jäger' });
+test('console members', async ({ page, demo }) => {
+  const memberLink = page.getByRole('link', { name: 'Alex Morgan' }).first();
   await signInToConsole(page, demo.emails.lena, `${MEMBERS_PATH}add/`);
   await capturePage(page, 'member-form', getButton(page, 'Save'));
-  await page.goto(`${API_URL}${MEMBERS_PATH}import/`);
-  await capturePage(page, 'import', getButton(page, 'Preview'));
-  await uploadMemberList(page, Buffer.from(MEMBER_LIST, 'latin1'));
-  await capturePage(
-    page,
-    'import-encoding',
-    page.getByLabel('Western European (Excel on Windows)'),
-  );
-  await getButton(page, 'Preview').click();
-  await capturePage(page, 'import-preview', inviteButton);
-  await inviteButton.click();
+  await page.goto(API_URL + MEMBERS_PATH);
   await capturePage(page, 'members', memberLink);
   await memberLink.click();
   await page.getByRole('link', { name: 'Delete' }).click();

@@ -4,10 +4,10 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from django.apps import apps
+from django.contrib.postgres.fields import ArrayField
 from django.db import transaction
 from django.db.models import F, Func, JSONField, QuerySet, TextField, UUIDField, Value
 from django.db.models.functions import Cast
-from django.contrib.postgres.fields import ArrayField
 
 from foyer.core.errors import ConflictError
 from foyer.core.writes import (
@@ -62,7 +62,7 @@ def remove_from_group(memberships: QuerySet[Membership], group_id: UUID) -> int:
 def write_group_ids(group_ids_by_member: Mapping[UUID, list[UUID]]) -> None:
     """Only write the column, inside a transaction. `replace_groups` also acts on the change."""
     lock_memberships(include_guardians(group_ids_by_member))
-    # Each row looks up its array in one JSON object. `bulk_update` would take a CASE branch per row.
+    # Each row looks up its array in one JSON object. `bulk_update` takes a CASE branch per row.
     array_literals = {
         str(membership_id): "{" + ",".join(map(str, group_ids)) + "}"
         for membership_id, group_ids in group_ids_by_member.items()

@@ -41,10 +41,10 @@ class SharedAddress:
     def choices(self) -> dict[str, str]:
         names = self.names_by_row
         is_owner_listed = self.owner_name.casefold() in ("", *map(str.casefold, names.values()))
-        owner = "a parent who has no row" if is_owner_listed else self.owner_name
-        choices = {UNLISTED_GUARDIAN_ANSWER: f"Yes, and the guardian is {owner}"}
+        owner = "their parent" if is_owner_listed else self.owner_name
+        choices = {UNLISTED_GUARDIAN_ANSWER: f"Yes, {owner} is the guardian"}
         for row_number, name in names.items():
-            choices[f"guardian_{row_number}"] = f"Yes, and the guardian is {name}"
+            choices[f"guardian_{row_number}"] = f"Yes, {name} is the guardian"
         for row_number, name in names.items() if len(names) > 1 else ():
             choices[f"only_{row_number}"] = f"No, add only {name}"
         return choices | {SKIP_ANSWER: "Leave them out for now"}

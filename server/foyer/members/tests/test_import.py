@@ -36,7 +36,7 @@ def test_preview_creates_no_membership(console_client):
 def test_preview_lists_errors_by_row(console_client):
     response = console_client.get(upload_file(console_client, f"{MEMBER_LIST}<b>oops</b>,Ann,").url)
 
-    assert '<td>4</td><td class="console-error">“&lt;b&gt;oops&lt;/b&gt;” isn’t' in response.text
+    assert "Row 4</strong> “&lt;b&gt;oops&lt;/b&gt;” isn’t" in response.text
 
 
 def test_import_sends_invitations(console_client, mailoutbox, django_capture_on_commit_callbacks):
@@ -127,7 +127,7 @@ def test_query_count_is_independent_of_changed_row_count(console_client):
 def test_row_without_any_address_is_skipped(console_client):
     response = open_preview(console_client, f"{MEMBER_LIST},Ann,")
 
-    assert '<td>4</td><td class="console-error">The e-mail address is missing' in response.text
+    assert "Row 4</strong> The e-mail address is missing" in response.text
 
 
 def test_preview_shows_samples_of_ignored_column(console_client):

@@ -160,7 +160,7 @@ def test_all_families_are_confirmed_at_once(console_client):
 def test_sibling_with_blank_parent_does_not_become_guardian(console_client):
     response = open_preview(console_client, f"{SIBLINGS}Pia,Berg,{EVA},,J12")
 
-    assert "Yes, and the guardian is Eva Berg" in response.text
+    assert "Yes, Eva Berg is the guardian" in response.text
 
 
 @pytest.mark.parametrize("text", [SIBLINGS, TWO_GUARDIANS, SHARED_ADDRESS])

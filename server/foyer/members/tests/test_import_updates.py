@@ -85,7 +85,7 @@ def test_member_missing_from_file_keeps_ticked_group(console_client, leave_optio
 def test_preview_names_each_change(console_client, leave_options):
     response = open_preview(console_client, PROMOTION, **leave_options)
 
-    assert "<strong>Out of J14 · Into J16</strong> <p>Lia Berg</p>" in response.text
+    assert ">Out of J14 · Into J16</strong> <p>Lia Berg</p>" in response.text
 
 
 def test_preview_changes_no_group(console_client, leave_options):

@@ -1,6 +1,5 @@
-.import-preview {
-  gap: 28px;
-  overflow-wrap: anywhere;
+.import-preview.console-column {
+  gap: 20px;
 }
 
 /* The confirmation waits while the preview is being refreshed. */
@@ -16,13 +15,9 @@
   gap: 8px;
 }
 
-.import-preview :is(h3, strong) {
-  color: var(--console-heading);
-  font-weight: 600;
-}
-
-.import-preview h3 {
-  font-size: 16px;
+.import-preview section > p:not([class]) {
+  color: var(--text-muted);
+  padding-inline: 4px;
 }
 
 .import-counts {
@@ -31,17 +26,13 @@
   grid-template-columns: repeat(3, 1fr);
 }
 
-.import-counts li,
-.import-rows {
-  background: var(--console-surface);
-  border: 1px solid var(--console-border);
-  border-radius: 16px;
-}
-
 .import-counts li {
-  display: flex;
-  flex-direction: column;
-  padding: 12px;
+  background: var(--surface);
+  border-radius: 24px;
+  display: grid;
+  font-size: 13px;
+  padding: 14px 6px;
+  text-align: center;
 }
 
 .import-rows > li {
@@ -49,11 +40,14 @@
   display: grid;
   gap: 6px 24px;
   grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
-  padding: 12px 16px;
+  padding-block: 13px;
 }
 
-.import-rows > li + li {
-  border-top: 1px solid var(--console-border);
+.import-rows p,
+.import-field {
+  color: var(--text-muted);
+  font-size: 13px;
+  line-height: 18px;
 }
 
 .import-samples {
@@ -62,25 +56,20 @@
   white-space: nowrap;
 }
 
-.import-field,
-.import-choice {
+.import-field {
   align-items: center;
   display: flex;
   gap: 12px;
-  min-height: 44px;
-}
-
-.import-field {
   white-space: nowrap;
 }
 
 .import-preview :is(select, input[type='text']) {
-  appearance: auto;
-  background: var(--console-surface);
-  border: 1px solid var(--console-border);
-  border-radius: 12px;
-  color: var(--console-heading);
-  font-weight: 500;
+  appearance: none;
+  background: var(--surface);
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  color: var(--text);
+  font-size: 16px;
   height: 44px;
   min-width: 0;
   padding: 0 12px;
@@ -88,60 +77,74 @@
   width: 100%;
 }
 
+/* The arrow, which browsers draw without padding. */
+.import-preview .import-rows select {
+  background-image: conic-gradient(from -45deg at 50% 100%, currentcolor 90deg, transparent 0);
+  background-position: right 14px center;
+  background-repeat: no-repeat;
+  background-size: 12px 6px;
+  padding-right: 32px;
+}
+
 .import-preview .import-ignored select {
-  background: var(--console-hover);
-  color: inherit;
+  background-color: var(--surface-muted);
+  border-color: transparent;
+  color: var(--text-muted);
 }
 
 .import-preview .import-fields select:invalid {
-  border-color: var(--console-accent);
+  background-color: var(--warning-soft);
+  border-color: var(--warning);
+  color: var(--warning);
 }
 
-label.import-choice {
-  color: var(--console-heading);
-  cursor: pointer;
+.import-preview .import-choice {
+  gap: 4px;
+  min-height: 0;
+  padding-block: 6px;
 }
 
-.import-choice input {
-  accent-color: var(--console-accent);
-  appearance: auto;
-  flex: none;
-  height: 20px;
-  width: 20px;
-}
-
-.import-leave-choices {
-  margin-left: 32px;
+.import-choice .console-tick {
+  margin-left: -8px;
 }
 
 .import-tag {
-  background: var(--console-hover);
+  background: var(--primary-soft);
   border-radius: 12px;
-  color: var(--console-heading);
+  color: var(--primary-text);
   display: inline-block;
-  margin: 2px 0;
-  padding: 2px 10px;
+  font-size: 13px;
+  font-weight: 700;
+  margin-block: 2px;
+  padding: 1px 10px;
 }
 
-.import-warning {
-  border: 1px solid var(--console-danger);
-  border-radius: 16px;
-  padding: 12px 16px;
+.import-message,
+.import-releases {
+  padding-block: 13px;
+}
+
+.import-message > strong {
+  margin-right: 4px;
+}
+
+.import-releases > ul {
+  border: 0;
 }
 
 .import-footer {
   align-items: center;
-  background: var(--console-surface);
-  border-top: 1px solid var(--console-border);
+  background: var(--background);
+  border-top: 1px solid var(--surface-muted);
   bottom: 0;
   column-gap: 24px;
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
-  padding: 8px 0 12px;
+  padding-block: 8px 12px;
   position: sticky;
 }
 
-.import-footer :is(a, button) {
-  min-height: 44px;
+.import-footer > * {
+  flex: 1 1 280px;
 }

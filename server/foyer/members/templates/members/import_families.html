@@ -1,17 +1,16 @@
 <section>
-  <h3>{{ shared_addresses|pluralize:"Is this a family?,Are these families?" }}</h3>
+  <h3 class="console-eyebrow">{{ shared_addresses|pluralize:"Is this a family?,Are these families?" }}</h3>
   <p>These people share an e-mail address. A guardian signs in with it and replies for the others. In a couple, each needs their own address.</p>
   {% if shared_addresses|length > 1 %}
-    <label class="import-choice">
-      <input type="checkbox" id="accept_families" name="accept_families" {% if options.accept_families %}checked{% endif %}>
-      All that I haven’t answered are children, listed with a parent’s address
-    </label>
+    <div class="console-rows">
+      {% include "members/import_tick.html" with option_name="accept_families" is_checked=options.accept_families label="All that I haven’t answered are children, listed with a parent’s address" %}
+    </div>
   {% endif %}
-  <ul class="import-rows">
+  <ul class="console-rows import-rows">
     {% for address in shared_addresses %}
       <li>
         <div>
-          <strong>{{ address.names_by_row.values|join:", "|truncatechars_html:300 }}</strong>
+          <strong class="console-row-title">{{ address.names_by_row.values|join:", "|truncatechars_html:300 }}</strong>
           <p>{{ address.email }}</p>
         </div>
         <div class="import-fields">

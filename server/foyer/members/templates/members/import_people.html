@@ -1,11 +1,11 @@
 <section>
-  <h3>New members</h3>
+  <h3 class="console-eyebrow">New members</h3>
   {% if plan.new_people|length > people|length %}<p>This is a sample of {{ people|length }}.</p>{% endif %}
-  <ul class="import-rows">
+  <ul class="console-rows import-rows">
     {% for person in people %}
       <li>
         <div>
-          <strong>{{ person.name|default:"No name yet" }}</strong>
+          <strong class="console-row-title">{{ person.name|default:"No name yet" }}</strong>
           <p>{{ person.email|default:"No sign-in of their own" }}</p>
         </div>
         <div>
