@@ -5,7 +5,7 @@ from datetime import datetime
 from types import ModuleType
 from typing import Any, NamedTuple
 
-from django.db.models import Expression, QuerySet, Value
+from django.db.models import Expression, QuerySet, TextField, Value
 from django.db.models.functions import Coalesce
 
 from foyer.assets import notifications as assets
@@ -49,7 +49,6 @@ class Domain(NamedTuple):
     is_personal: bool = False
 
 
-TITLE_FIELDS = {"title": "title"}
 EXCERPT_FIELDS = {"title": "title", "excerpt": "excerpt"}
 DUE_FIELDS = {"title": "title", "due_on": "due_on"}
 MEETING_REPLY_FIELDS = ("title", "starts_at", "cancelled_at", "audience_group_ids")
@@ -91,7 +90,13 @@ DOMAINS: dict[str, Domain] = {
     TargetType.BOOKING: Domain(
         bookings,
         lambda member, now: list_visible_bookings(member),
-        {"resource_name": "resource__name"},
+        {
+            "resource_name": "resource__name",
+            "site_name": Coalesce("resource__site__name", Value("")),
+            "site_address": Coalesce(
+                "resource__site__address", Value(""), output_field=TextField()
+            ),
+        },
         is_personal=True,
     ),
     TargetType.POST: Domain(news, list_visible_posts, EXCERPT_FIELDS),
@@ -122,7 +127,9 @@ DOMAINS: dict[str, Domain] = {
         visits, lambda member, now: list_visible_visits(member), {}, is_personal=True
     ),
     TargetType.CHALLENGE: Domain(
-        challenges, lambda member, now: list_visible_challenges(member), TITLE_FIELDS
+        challenges,
+        lambda member, now: list_visible_challenges(member),
+        {"title": "title", "starts_on": "starts_on", "ends_on": "ends_on"},
     ),
 }
 

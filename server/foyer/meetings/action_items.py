@@ -17,7 +17,12 @@ from foyer.meetings.notifications import (
     notify_action_item,
 )
 from foyer.meetings.queries import list_invited_meetings
-from foyer.notifications.services import correct_parameter
+from foyer.notifications.corrections import (
+    correct_parameters,
+    filter_by_parameters,
+    withdraw_notifications,
+)
+from foyer.notifications.models import Notification
 from foyer.tasks.models import Task
 from foyer.tasks.services import get_or_create_action_item_task, overwrite_tasks
 from foyer.tenants.models import Membership
@@ -52,8 +57,14 @@ def require_assignee_in_audience(item: ActionItem, index: int) -> None:
         raise ValidationError({f"action_items.{index}.assignee": message})
 
 
+def list_item_notifications(item: ActionItem, **filters: str) -> list[Notification]:
+    notifications = Notification.objects.filter(target_id=item.meeting_id, **filters)
+    return filter_by_parameters(notifications, item_id=item.id)
+
+
 def apply_correction(item: ActionItem, is_reassigned: bool) -> None:
-    """Copy the item's text to its tasks. A new assignee gets the assignment's notification only."""
+    """Copy the text to tasks and bell entries. A new assignee is told only of the assignment."""
+    correct_parameters(list_item_notifications(item), text=item.text)
     tasks = list_audience_tasks(item.meeting).filter(source_id=item.id)
     overwrite_tasks(tasks, title=item.text)
     open_tasks = tasks.filter(done=False, deleted_at=None)
@@ -68,7 +79,10 @@ def replace_action_items(meeting: Meeting, rows: Sequence[Values]) -> None:
     items = replace_child_rows(meeting, "action_items", rows)
     assignee_ids = {item.id: item.assignee_id for item in items}
     for item in previous_items.values():
+        if item.id not in assignee_ids:
+            withdraw_notifications(list_item_notifications(item))
         if assignee_ids.get(item.id) != item.assignee_id:
+            withdraw_notifications(list_item_notifications(item, kind=ACTION_ITEM_ASSIGNED.name))
             notify_action_item(ACTION_ITEM_CHANGED, item, [item.assignee_id], is_withdrawal=True)
 
     for index, item in enumerate(items):
@@ -78,5 +92,4 @@ def replace_action_items(meeting: Meeting, rows: Sequence[Values]) -> None:
             require_assignee_in_audience(item, index)
             notify_action_item(ACTION_ITEM_ASSIGNED, item, [item.assignee_id])
         if previous_item and item.text != previous_item.text:
-            correct_parameter(meeting.id, "text", previous_item.text, item.text)
             apply_correction(item, is_reassigned)

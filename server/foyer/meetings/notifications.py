@@ -40,6 +40,7 @@ class ActionItemParameters(Parameters, frozen=True):
     meeting_title: str
     # The item was deleted, or is no longer assigned to the member.
     is_withdrawal: bool = False
+    item_id: UUID | None = None
 
 
 def build_parameters(meeting: Meeting, **details: Any) -> MeetingParameters:
@@ -225,5 +226,5 @@ def notify_action_item(
     """Notify those of `membership_ids` who are in the meeting's audience."""
     meeting = item.meeting
     members = meeting.list_audience_memberships().filter(id__in=list(filter(None, membership_ids)))
-    parameters = ActionItemParameters(item.text, meeting.title, is_withdrawal)
+    parameters = ActionItemParameters(item.text, meeting.title, is_withdrawal, item.id)
     notify_members(members, kind, meeting.id, parameters)

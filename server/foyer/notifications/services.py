@@ -90,14 +90,6 @@ def save_notifications(
         enqueue_job_on_commit(DELIVERY_JOB_NAME, str(get_active_tenant_id()))
 
 
-def correct_parameter(target_id: UUID, name: str, previous_value: str, value: str) -> None:
-    """Correct text that is in no column of the target, and so is not read from it."""
-    for notification in Notification.objects.filter(target_id=target_id):
-        if (notification.parameters or {}).get(name) == previous_value:
-            notification.parameters[name] = value
-            notification.save(update_fields=["parameters"])
-
-
 @transaction.atomic
 def delete_records(records: QuerySet[NotificationRecord]) -> None:
     """Delete `records`, and each notification that has no other record."""

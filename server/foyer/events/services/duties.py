@@ -12,9 +12,13 @@ from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, lock_row, replace_child_rows
 from foyer.events import announcements, waitlist
 from foyer.events.models import Duty, DutyClaim, Event
+from foyer.events.notifications import EVENT_REMINDER
 from foyer.events.queries import list_visible_events
 from foyer.events.services.locks import is_upcoming_or_running, require_open_rsvp
+from foyer.notifications.corrections import correct_parameters
+from foyer.notifications.kinds import join_details
 from foyer.notifications.live import publish_update
+from foyer.notifications.models import Notification
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
 from foyer.tenants.participation import (
@@ -96,10 +100,27 @@ def copy_duties(duties: Sequence[Duty], events: Sequence[Event]) -> None:
         )
 
 
+def correct_reminders(previous_duties: Sequence[Duty]) -> None:
+    """Make the reminders that name one of `previous_duties` follow its renaming or deletion."""
+    event_ids = {duty.event_id for duty in previous_duties}
+    titles = dict(Duty.objects.filter(event__in=event_ids).values_list("id", "title"))
+    for reminder in Notification.objects.filter(kind=EVENT_REMINDER.name, target_id__in=event_ids):
+        # The result of `join_details` for all the duties of the member's family.
+        previous_text = (reminder.parameters or {}).get("duty_title", "")
+        current_titles = {
+            titles.get(duty.id, "")
+            for duty in previous_duties
+            if duty.event_id == reminder.target_id and f"· {duty.title} ·" in f"· {previous_text} ·"
+        }
+        if (text := join_details(*sorted(current_titles))) != previous_text:
+            correct_parameters([reminder], duty_title=text)
+
+
 def replace_duties(event: Event, rows: Sequence[Values], later_events: Sequence[Event]) -> None:
     """Make `rows` the duties of `event`, and apply that to `later_events` of its series."""
     if len(rows) > MAX_DUTY_COUNT:
         raise ValidationError(f"An event can have up to {MAX_DUTY_COUNT} duties.")
+    previous_duties = list(Duty.objects.filter(event__in=[event, *later_events]))
     dropped_duties = event.duties.exclude(id__in=[row["id"] for row in rows if row.get("id")])
     dropped_copies = Duty.objects.filter(
         event__in=[event, *later_events], series_key__in=dropped_duties.values("series_key")
@@ -107,3 +128,4 @@ def replace_duties(event: Event, rows: Sequence[Values], later_events: Sequence[
     revoke_claims(DutyClaim.objects.filter(duty__in=dropped_copies))
     dropped_copies.delete()
     copy_duties(replace_child_rows(event, "duties", rows), later_events)
+    correct_reminders(previous_duties)
