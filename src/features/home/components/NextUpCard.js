@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AvatarStack, IconCircle, IconLabel, StatusPill, Text, Touchable } from '@/components/ui';
+import { formatParticipants, listClaimedDuties, listParticipants } from '@/lib/agenda/participants';
 import { getLocationName } from '@/lib/events/formatting';
 import { findTarget } from '@/lib/navigation/modules';
 import { getEntryTime } from '@/lib/queries/agenda';
+import { useMembership } from '@/lib/session/hooks';
 
 import { formatEntryStart } from '../formatting';
 
 export function NextUpCard({ entry, now }) {
   const { t } = useTranslation();
   const { icon, getPath } = findTarget(entry.type);
-  const { rsvp, faces, duties = [] } = entry.detail;
+  const { membershipId } = useMembership();
+  const { rsvp, faces } = entry.detail;
   const locationName = getLocationName(entry.detail);
-  const claimedDuties = duties.filter(({ isClaimed }) => isClaimed);
+  const claimedDuties = listClaimedDuties(entry.detail);
+  const participantsLabel = formatParticipants(listParticipants(entry, membershipId));
   return (
     <Touchable
       onPress={() => router.navigate(getPath(entry.id))}
@@ -37,6 +41,7 @@ export function NextUpCard({ entry, now }) {
         {entry.title}
       </Text>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        {participantsLabel !== '' && <IconLabel icon="users" label={participantsLabel} />}
         {locationName ? (
           <IconLabel icon="map-pin" label={locationName} />
         ) : (
