@@ -1,7 +1,9 @@
 """The tables and columns that a data export lists for each membership."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Any
+
+from django.db.models import Q
 
 from foyer.assets.models import Asset, AssetAssignment
 from foyer.bookings.models import Booking
@@ -25,9 +27,10 @@ class ExportSection:
     model: type[TenantModel]
     columns: tuple[str, ...]
     membership_field: str = "membership"
+    condition: Q = field(default_factory=Q)
 
     def list_rows(self, membership: Membership) -> list[dict[str, Any]]:
-        rows = self.model.objects.filter(**{self.membership_field: membership})
+        rows = self.model.objects.filter(self.condition, **{self.membership_field: membership})
         return list(rows.values(*self.columns))
 
 
@@ -68,9 +71,24 @@ EXPORT_SECTIONS = {
     "posts_read": ExportSection(PostRead, ("post__title", "read_at")),
     "articles_confirmed": ExportSection(ArticleConfirmation, ("article__title", "confirmed_at")),
     "calendar_feed": ExportSection(CalendarFeed, ("created_at", "last_fetched_at")),
-    "form_submissions": ExportSection(Submission, ("form_title", *VERSION_COLUMNS)),
+    "form_submissions": ExportSection(
+        Submission, ("form_title", *VERSION_COLUMNS), condition=Q(guardian=None)
+    ),
     "earlier_form_submissions": ExportSection(
-        SubmissionVersion, ("submission__form_title", *VERSION_COLUMNS), "submission__membership"
+        SubmissionVersion,
+        ("submission__form_title", *VERSION_COLUMNS),
+        "submission__membership",
+        Q(submission__guardian=None),
+    ),
+    # Only its sender reads a submission's answers.
+    "forms_sent_by_guardians": ExportSection(
+        Submission, ("form_title", "submitted_at"), condition=~Q(guardian=None)
+    ),
+    "forms_sent_for_dependants": ExportSection(
+        Submission, ("membership__name", "form_title", *VERSION_COLUMNS), "guardian"
+    ),
+    "earlier_forms_sent_for_dependants": ExportSection(
+        SubmissionVersion, ("submission__form_title", *VERSION_COLUMNS), "submission__guardian"
     ),
     "assets": ExportSection(Asset, ("tag", "name", "condition", "due_back"), "assignee"),
     "asset_history": ExportSection(

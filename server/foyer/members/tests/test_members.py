@@ -10,8 +10,12 @@ from foyer.members.groups import delete_group
 from foyer.members.services import remove_membership
 from foyer.tenants.models import Group, Membership
 from foyer.tenants.scope import activate_tenant
-from foyer.tenants.tests.factories import create_dependant
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, UserFactory
+from foyer.tenants.tests.factories import (
+    GroupFactory,
+    MembershipFactory,
+    UserFactory,
+    create_dependant,
+)
 from tests.clients import create_member_client
 from tests.concurrency import map_concurrently
 
@@ -112,7 +116,9 @@ def test_status_filter_lists_members_who_have_not_joined(console_client, members
 
 
 def test_list_query_count_is_constant(console_client, django_assert_max_num_queries):
-    for guardian in MembershipFactory.create_batch(30, status="invited", group_ids=[GroupFactory().id]):
+    for guardian in MembershipFactory.create_batch(
+        30, status="invited", group_ids=[GroupFactory().id]
+    ):
         create_dependant(guardian)
 
     with django_assert_max_num_queries(16):
