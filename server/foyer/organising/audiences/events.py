@@ -60,8 +60,12 @@ class EventAudience(Audience[Event]):
         return is_upcoming_or_running(self.item)
 
     @property
+    def remaining_capacity(self) -> int | None:
+        return get_remaining_capacity(self.item.capacity, self.item.accepted_count)
+
+    @property
     def is_full(self) -> bool:
-        return get_remaining_capacity(self.item.capacity, self.item.accepted_count) == 0
+        return self.remaining_capacity == 0
 
     def build_present_filter(self) -> Q:
         return Q(id__in=self.item.attendances.values("membership_id"))

@@ -112,7 +112,7 @@ def export_audience(
     if extension not in FORMATS:
         raise Http404
     members, columns = audience.list_member_details(), audience.list_export_columns()
-    return build_export_response(members, columns, str(audience.item), extension)
+    return build_export_response(members, columns, f"Members {audience.item}", extension)
 
 
 @require_POST

@@ -33,6 +33,7 @@ EXPECTED_DELETION_RULES = {
     "notifications.MutedKind.membership": "CASCADE",
     "notifications.NotificationRecord.membership": "CASCADE",
     "notifications.PushToken.user": "CASCADE",
+    "organising.Attendance.membership": "CASCADE",
     "privacy.DeletionRequest.user": "CASCADE",
     "reminders.Reminder.membership": "CASCADE",
     "tasks.Task.membership": "CASCADE",

@@ -31,7 +31,11 @@
 
 .organising-time > strong { font-weight: 700; }
 
+.organising-jump { display: flex; align-items: center; gap: 2px; margin-block: -13px; padding-block: 13px; color: var(--primary-text); font-size: 13px; font-weight: 700; line-height: 18px; }
+
 @media (width >= 64rem) {
+  .organising-jump { display: none; }
+
   .organising-wide .console-column { max-width: 1040px; }
 
   .organising-wide .organising-columns { grid-template-columns: 3fr 2fr; }
@@ -55,6 +59,8 @@
 .organising-tick-error:not(:empty) { grid-column: 1 / -1; padding-bottom: 12px; color: var(--danger); font-size: 13px; font-weight: 700; }
 
 /* Forms */
+.console-column .console-field > :focus-visible { outline-offset: -1px; }
+
 label.console-row { cursor: pointer; }
 
 .organising-cancellation:has([value='following']:checked) [data-scope='single'],

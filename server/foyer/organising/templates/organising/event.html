@@ -61,7 +61,10 @@
 {% block main %}
   {{ block.super }}
   {% if page and audience.is_open and selected_status != "not_joined" %}
-    <p class="console-caption organising-hint">Tap a name to reply for that member. They are told.</p>
+    <p class="console-caption organising-hint">
+      {% if audience.is_full %}The event is full.{% elif audience.remaining_capacity %}{{ audience.remaining_capacity }} place{{ audience.remaining_capacity|pluralize }} left.{% endif %}
+      Tap a name to reply for that member.
+    </p>
   {% endif %}
   {% with duties=audience.list_duties %}
     {% if duties %}

@@ -34,7 +34,13 @@
         {% endfor %}
       </div>
       {% if overview.upcoming_rows %}
-        <h2 class="console-section console-eyebrow">Next seven days</h2>
+        <div class="console-section">
+          <h2 class="console-eyebrow">Next seven days</h2>
+          {# On a phone, a longer list pushes the next section off the screen. #}
+          {% if waiting_rows and overview.upcoming_rows|length > 4 %}
+            <a class="organising-jump" href="#waiting">{{ waiting_rows|length }} waiting {% render_icon "arrow_downward" %}</a>
+          {% endif %}
+        </div>
         <div class="console-rows">
           {% for row in overview.upcoming_rows %}{% include "organising/plan_row.html" %}{% endfor %}
         </div>
@@ -44,7 +50,7 @@
       {% endif %}
     </div>
     {% if waiting_rows %}
-      <div class="console-column organising-waiting">
+      <div class="console-column organising-waiting" id="waiting">
         <h2 class="console-section console-eyebrow">Waiting</h2>
         <div class="console-rows">
           {% for row in waiting_rows %}

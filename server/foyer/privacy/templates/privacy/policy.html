@@ -23,7 +23,7 @@
     </div>
     <div>
       <dt>{% translate "What you do in the app" %}</dt>
-      <dd>{% translate "Replies, bookings, tasks, the news you’ve read, form answers with the photos and files that you attach, guests, feedback and competition entries." %}</dd>
+      <dd>{% translate "Replies, attendance, bookings, tasks, the news you’ve read, form answers with the photos and files that you attach, guests, feedback and competition entries." %}</dd>
     </div>
     <div>
       <dt>{% translate "Health data" %}</dt>
@@ -43,7 +43,7 @@
     </div>
     <div>
       <dt>{% translate "Your administrators" %}</dt>
-      <dd>{% translate "Your name and e-mail address, replies, bookings, form answers, guests, assets, tasks they assign and feedback you send them. No organisation sees what you do in another." %}</dd>
+      <dd>{% translate "Your name and e-mail address, replies, attendance, bookings, form answers, confirmations, the urgent news you’ve opened, guests, assets, tasks they assign and feedback you send them. No organisation sees what you do in another." %}</dd>
     </div>
     <div>
       <dt>{% translate "Guardians" %}</dt>
