@@ -16,6 +16,7 @@ from dev.demo.meetings import seed_meetings
 from dev.demo.news import seed_news
 from dev.demo.notifications import seed_notifications
 from dev.demo.organisations import DemoOrganisation, seed_organisation
+from dev.demo.organising import seed_attendance
 from dev.demo.tasks import seed_tasks
 from dev.demo.visits import seed_visits
 from foyer.core.responses import ApiStruct
@@ -59,6 +60,7 @@ def seed_demo(organisation_keys: list[str], email_tag: str = "") -> DemoSummary:
         with activate_tenant(organisation.tenant.id), transaction.atomic():
             seed_content(organisation)
             seed_families(organisation, email_tag)
+            seed_attendance(organisation)
         summary.tenant_ids[key] = organisation.tenant.id
         for account_key, membership in organisation.accounts.items():
             summary.emails[account_key] = membership.email
