@@ -13,11 +13,10 @@ async function capturePage(page, name, content) {
   await page.screenshot({ path: `screenshots/console-${name}.png`, animations: 'disabled' });
 }
 
-test('console sign-in, start page and settings', async ({ page, demo }) => {
+test('console sign-in and settings', async ({ page, demo }) => {
   await page.goto(`${API_URL}/admin`);
   await capturePage(page, 'sign-in', page.getByLabel('E-mail address'));
   await signInToConsole(page, demo.emails.lena);
-  await capturePage(page, 'start', page.getByRole('heading', { name: 'Add something' }));
   await page.goto(`${API_URL}/admin/members/organisationsettings/`);
   await capturePage(page, 'settings', page.getByLabel('Colour'));
   await page.goto(`${API_URL}/admin/tenants/group/`);
