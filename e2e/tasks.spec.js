@@ -112,36 +112,40 @@ test('the waitlist line opens the waitlisted events', async ({ page, demo }) => 
   await expect(page).toHaveURL('/events?filter=waitlisted');
 });
 
-test('another organisation’s task is ticked in the list of all', async ({ page, demo }) => {
-  const checkbox = page.getByRole('checkbox', { name: 'Send the print proofs' });
-  await page.setViewportSize({ width: 390, height: 2400 });
-  await demo.openApp('alex', '/tasks');
-  await page.getByRole('radio', { name: 'All organisations' }).click();
+test.describe('a member of three organisations', () => {
+  test.use({ organisations: 'club workplace choir' });
 
-  const [response] = await Promise.all([
-    page.waitForResponse((candidate) => candidate.request().method() === 'PATCH'),
-    checkbox.click(),
-  ]);
+  test('another organisation’s task is ticked in the list of all', async ({ page, demo }) => {
+    const checkbox = page.getByRole('checkbox', { name: 'Send the print proofs' });
+    await page.setViewportSize({ width: 390, height: 2400 });
+    await demo.openApp('alex', '/tasks');
+    await page.getByRole('radio', { name: 'All organisations' }).click();
 
-  expect(await response.json()).toMatchObject({ done: true });
-  await expect(checkbox).toBeChecked();
-});
+    const [response] = await Promise.all([
+      page.waitForResponse((candidate) => candidate.request().method() === 'PATCH'),
+      checkbox.click(),
+    ]);
 
-test('another organisation’s event opens there, and Back returns to all', async ({
-  page,
-  demo,
-}) => {
-  await demo.openApp('alex', '/tasks');
-  await page.getByRole('radio', { name: 'All organisations' }).click();
+    expect(await response.json()).toMatchObject({ done: true });
+    await expect(checkbox).toBeChecked();
+  });
 
-  await page
-    .getByRole('button', { name: /^Full rehearsal/ })
-    .first()
-    .click();
-  await getVisibleText(page, /Please bring a pencil/).waitFor();
-  await getButton(page, 'Back').click();
+  test('another organisation’s event opens there, and Back returns to all', async ({
+    page,
+    demo,
+  }) => {
+    await demo.openApp('alex', '/tasks');
+    await page.getByRole('radio', { name: 'All organisations' }).click();
 
-  await expect(page.getByRole('radio', { name: 'All organisations' })).toBeChecked();
+    await page
+      .getByRole('button', { name: /^Full rehearsal/ })
+      .first()
+      .click();
+    await getVisibleText(page, /Please bring a pencil/).waitFor();
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByRole('radio', { name: 'All organisations' })).toBeChecked();
+  });
 });
 
 test('ticking a timed task removes its reminder', async ({ page, demo }) => {

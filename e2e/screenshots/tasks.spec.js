@@ -22,25 +22,29 @@ test('task list', async ({ page, demo }) => {
   });
 });
 
-test('all organisations', async ({ page, demo }) => {
-  await demo.openApp('alex', '/tasks');
-  await page.getByRole('radio', { name: 'All organisations' }).click();
-  await getVisibleText(page, 'Full rehearsal').first().waitFor();
-  await captureScreen(page, 'tasks-all');
+test.describe('a member of three organisations', () => {
+  test.use({ organisations: 'club workplace choir' });
 
-  await page.mouse.move(195, 300);
-  await page.mouse.wheel(0, 560);
-  await captureScreen(page, 'tasks-all-later');
+  test('all organisations', async ({ page, demo }) => {
+    await demo.openApp('alex', '/tasks');
+    await page.getByRole('radio', { name: 'All organisations' }).click();
+    await getVisibleText(page, 'Full rehearsal').first().waitFor();
+    await captureScreen(page, 'tasks-all');
 
-  let failingTenantId;
-  await captureWithRoute(page, 'tasks-all-failure', {
-    apiPath: '/agenda',
-    handleRoute(route, request) {
-      failingTenantId ??= request.headers()['x-tenant-id'];
-      const shouldFail = request.headers()['x-tenant-id'] === failingTenantId;
-      return shouldFail ? failWithServerError(route) : route.continue();
-    },
-    readyLocator: page.getByRole('button', { name: /We couldn’t load/ }),
+    await page.mouse.move(195, 300);
+    await page.mouse.wheel(0, 560);
+    await captureScreen(page, 'tasks-all-later');
+
+    let failingTenantId;
+    await captureWithRoute(page, 'tasks-all-failure', {
+      apiPath: '/agenda',
+      handleRoute(route, request) {
+        failingTenantId ??= request.headers()['x-tenant-id'];
+        const shouldFail = request.headers()['x-tenant-id'] === failingTenantId;
+        return shouldFail ? failWithServerError(route) : route.continue();
+      },
+      readyLocator: page.getByRole('button', { name: /We couldn’t load/ }),
+    });
   });
 });
 

@@ -107,12 +107,17 @@ export function formatEntryTitle(entry) {
  */
 export function formatEntryDetails({ entry, membership, participants }, now, showsTenant) {
   const { type, detail } = entry;
-  const timeText = entry.startsAt ? formatPlanTime(entry, now) : formatDueDay(entry, now);
+  const participantText = formatParticipants(participants);
+  const typeText = i18n.t(`tasks.types.${type}`);
+  const tenantName = showsTenant && membership.tenant.name;
+  if (entry.startsAt === null) {
+    return joinDetails(formatDueDay(entry, now), participantText, typeText, tenantName);
+  }
+  const timeText = formatPlanTime(entry, now);
   const dutyText = isDutyOnly(entry) ? entry.title : formatDuties(entry);
-  const details = [timeText, formatParticipants(participants)];
-  if (showsTenant) return joinDetails(...details, dutyText, membership.tenant.name);
+  if (showsTenant) return joinDetails(timeText, participantText, dutyText, tenantName);
   const locationName = type !== 'booking' && (detail.site?.name ?? detail.address);
-  return joinDetails(...details, dutyText || i18n.t(`tasks.types.${type}`), locationName);
+  return joinDetails(timeText, participantText, dutyText || typeText, locationName);
 }
 
 /** 'Overlaps by 1 h 30 min'. */

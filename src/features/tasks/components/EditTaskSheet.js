@@ -38,31 +38,40 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
   });
   const message = task.source === 'assigned' ? t('tasks.form.assigned') : formatTaskSource(task);
 
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button
+        requiresConnection
+        label={t('common.delete')}
+        icon="trash-2"
+        tone="danger"
+        className="flex-1"
+        onPress={handleDelete}
+      />
+      <Button
+        requiresConnection
+        label={t('common.save')}
+        isPending={mutation.isPending}
+        className="flex-1"
+        onPress={submitForm}
+      />
+    </View>
+  );
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('tasks.form.editTitle')} message={message}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={footer}
+      title={t('tasks.form.editTitle')}
+      message={message}
+    >
       {!hasEditableNotes(task) && Boolean(task.notes) && (
         <Card>
           <LinkedText text={task.notes} />
         </Card>
       )}
       <TaskFields control={control} task={task} onSubmit={submitForm} />
-      <View className="flex-row gap-2">
-        <Button
-          requiresConnection
-          label={t('common.delete')}
-          icon="trash-2"
-          tone="danger"
-          className="flex-1"
-          onPress={handleDelete}
-        />
-        <Button
-          requiresConnection
-          label={t('common.save')}
-          isPending={mutation.isPending}
-          className="flex-1"
-          onPress={submitForm}
-        />
-      </View>
     </Sheet>
   );
 }

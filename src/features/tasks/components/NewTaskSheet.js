@@ -38,20 +38,24 @@ export function NewTaskSheet({ isOpen, showsTenant, onClose }) {
     mutation.mutate(change, { onSuccess: handleCreated });
   });
 
+  const footer = (
+    <Button
+      requiresConnection
+      label={t('tasks.form.submit')}
+      isPending={mutation.isPending}
+      onPress={submitForm}
+    />
+  );
+
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      footer={footer}
       title={t('tasks.form.newTitle')}
       message={showsTenant ? t('tasks.form.inTenant', { name: tenant.name }) : undefined}
     >
       <TaskFields autoFocus control={control} onSubmit={submitForm} />
-      <Button
-        requiresConnection
-        label={t('tasks.form.submit')}
-        isPending={mutation.isPending}
-        onPress={submitForm}
-      />
     </Sheet>
   );
 }
