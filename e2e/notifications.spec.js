@@ -1,17 +1,10 @@
 import { API_URL } from './support/addresses';
-import { FULL_EVENT_TITLE, setRsvp } from './support/events';
+import { findEvent, FULL_EVENT_TITLE } from './support/events';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { openEmail, promoteAlex, PROMOTION_TITLE } from './support/notifications';
 import { buildDemoPush, callPushGateway, openLiveApp } from './support/pushes';
 import { enterCode, requestCode } from './support/signIn';
 import { listMail } from '../dev/demoSignIn';
-
-const PROMOTION_TITLE = `You’re in: ${FULL_EVENT_TITLE}`;
-
-/** Waitlists Alex for the full event, then frees capacity. Returns the event. */
-async function promoteAlex(demo) {
-  await setRsvp(demo, 'alex', FULL_EVENT_TITLE, 'waitlisted');
-  return setRsvp(demo, 'priya', FULL_EVENT_TITLE, 'not_going');
-}
 
 async function expectBackLeadsHome(page, tenantName) {
   await getButton(page, 'Back').click();
@@ -34,6 +27,30 @@ test('acceptance 2: a cancellation promotes the waitlisted member, who gets a pu
   await getButton(page, new RegExp(`Unread · ${PROMOTION_TITLE}`)).click();
   await expect(page).toHaveURL(`/events/${event.id}`);
   await expect(page.getByText(/You’re going/).filter({ visible: true })).toBeVisible();
+});
+
+test('a promoted member without the app releases the capacity from the e-mail', async ({
+  page,
+  demo,
+}) => {
+  await promoteAlex(demo);
+  await openEmail(page, demo.emails.alex, PROMOTION_TITLE);
+
+  await page.getByRole('link', { name: 'See or change your reply' }).click();
+  await getButton(page, /^(Not going|Give up the place)$/).click();
+
+  await expect(page.getByRole('status')).toHaveText('You’re not going.');
+  const event = await findEvent(await demo.signInByApi('alex'), FULL_EVENT_TITLE);
+  expect(event.rsvp.status).toBe('not_going');
+});
+
+test('a reminder to reply is answered in the bell', async ({ page, demo }) => {
+  const alex = await demo.openApp('alex', '/notifications');
+
+  await getButton(page, 'Attend: Sunrise sculling').click();
+
+  await expect(getVisibleText(page, '2 unread')).toBeVisible();
+  expect((await findEvent(alex, 'Sunrise sculling')).rsvp.status).toBe('going');
 });
 
 test('reading two of three on another device changes the bell to 1', async ({ page, demo }) => {
@@ -60,7 +77,7 @@ test('Mark all read clears the app badge', async ({ page, demo }) => {
 test('a kind that is switched off reaches only the bell', async ({ page, demo }) => {
   await openLiveApp({ page, demo }, '/settings/notifications');
   const saved = page.waitForResponse((response) => response.request().method() === 'PUT');
-  await page.getByRole('switch', { name: 'A place comes free' }).click();
+  await page.getByRole('switch', { name: 'Changes to my plans' }).click();
   await saved;
   await getButton(page, 'Back').click();
 

@@ -1,4 +1,6 @@
-import { getVisibleText, test } from '../support/fixtures';
+import { FULL_EVENT_TITLE, setRsvp } from '../support/events';
+import { dismissSheet, getButton, getVisibleText, test } from '../support/fixtures';
+import { openEmail, promoteAlex, PROMOTION_TITLE } from '../support/notifications';
 import { buildDemoPush, callPushGateway } from '../support/pushes';
 import {
   captureScreen,
@@ -63,6 +65,57 @@ test('permission', async ({ page, demo }) => {
 
 test('preferences', async ({ page, demo }) => {
   await demo.openApp('alex', '/settings/notifications');
-  await page.getByRole('switch', { name: 'Backup reminders' }).click();
+  await page.getByRole('switch', { name: 'News and files' }).click();
   await captureStates(page, 'notification-settings', { apiPath: '/notifications/preferences' });
+});
+
+test('bell replies', async ({ page, demo }) => {
+  await demo.openApp('alex', '/notifications');
+  const attendButton = getButton(page, 'Attend: Sunrise sculling');
+  await attendButton.waitFor();
+  await captureScreen(page, 'notifications-invitation');
+  await attendButton.click();
+  await getVisibleText(page, '2 unread').waitFor();
+  await captureScreen(page, 'notifications-answered');
+});
+
+test('unread bell replies of a family', async ({ page, demo }) => {
+  await demo.openApp('nina', '/notifications');
+  await getVisibleText(page, 'Jonas').waitFor();
+  await page.getByRole('radio', { name: 'Unread' }).click();
+  await captureScreen(page, 'notifications-family');
+});
+
+test('delivery test and quiet hours', async ({ page, demo }) => {
+  await demo.openApp('alex', '/settings/notifications');
+  await getButton(page, 'Send a test').click();
+  await getVisibleText(page, 'We sent the test by e-mail').waitFor();
+  await captureScreen(page, 'notification-test-emailed');
+
+  const json = { pushStatus: 'accepted', emailStatus: null };
+  await page.route('**/notifications/test', (route) => route.fulfill({ json }));
+  await getButton(page, 'Send a test').click();
+  await callPushGateway(page, 'emitPush', { isTest: true });
+  await page.getByRole('switch', { name: 'Quiet hours' }).click();
+  await captureScreen(page, 'notification-test-arrived');
+
+  await getButton(page, 'Change the hours').click();
+  await captureScreen(page, 'notification-quiet-hours');
+  await dismissSheet(page);
+  await getButton(page, 'Choose one by one').click();
+  await captureScreen(page, 'notification-kinds');
+});
+
+test('e-mail and its pages', async ({ page, demo }) => {
+  await promoteAlex(demo);
+  await setRsvp(demo, 'nina', FULL_EVENT_TITLE, 'waitlisted');
+  await openEmail(page, demo.emails.alex, PROMOTION_TITLE);
+  await page.screenshot({ path: 'screenshots/notification-email.light.png' });
+  await page.getByRole('link', { name: 'See or change your reply' }).click();
+  await captureScreen(page, 'reply-page');
+
+  await openEmail(page, demo.emails.alex, PROMOTION_TITLE);
+  await page.getByRole('link', { name: 'Unsubscribe' }).click();
+  await getButton(page, 'Unsubscribe').click();
+  await captureScreen(page, 'unsubscribe-page');
 });

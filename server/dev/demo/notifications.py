@@ -1,6 +1,6 @@
 """A bell for each demo account, built from the rows that the account can open."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 
@@ -11,7 +11,7 @@ from foyer.assets.notifications import ASSET_ASSIGNED, AssetParameters
 from foyer.assets.queries import list_visible_assets
 from foyer.events import notifications as events
 from foyer.events.models import RsvpStatus
-from foyer.events.queries import list_visible_events
+from foyer.events.queries import build_open_filter, list_visible_events
 from foyer.files.notifications import FILE_PUBLISHED, FileParameters
 from foyer.files.queries import list_visible_files
 from foyer.meetings import notifications as meetings
@@ -28,7 +28,7 @@ from foyer.visits.models import VisitStatus
 from foyer.visits.notifications import VISIT_ARRIVED, VisitParameters
 from foyer.visits.queries import list_visible_visits
 
-MIN_READ_AGE = timedelta(days=1)
+MIN_READ_AGE = timedelta(hours=3)
 
 
 class DemoEntry(NamedTuple):
@@ -36,6 +36,7 @@ class DemoEntry(NamedTuple):
     kind: NotificationKind[Any]
     target: TenantModel
     parameters: Parameters
+    concerned_members: Sequence[Membership] = ()
 
 
 def list_event_entries(membership: Membership, now: datetime) -> Iterator[DemoEntry]:
@@ -53,11 +54,28 @@ def list_event_entries(membership: Membership, now: datetime) -> Iterator[DemoEn
         yield DemoEntry(age, events.EVENT_MOVED, event, events.build_parameters(event))
 
 
+def list_invitation_entries(membership: Membership, now: datetime) -> Iterator[DemoEntry]:
+    """A guardian is asked about their dependants' event, and anyone else about their own."""
+    all_events = list_visible_events(membership).filter(build_open_filter(now))
+    all_events = all_events.select_related("site", "tenant").order_by("starts_at")
+    if membership.dependants:
+        due_events = all_events.filter(audience_group_ids=membership.dependants[0].group_ids)
+    else:
+        due_events = all_events.filter(reply_by__gt=now).exclude(rsvps__membership=membership)
+    for event in due_events[:1]:
+        age, parameters = timedelta(minutes=25), events.build_parameters(event)
+        yield DemoEntry(age, events.EVENT_REPLY_DUE, event, parameters, membership.dependants)
+    for event in all_events.filter(rsvps__membership=membership)[1:2]:
+        age = timedelta(days=3)
+        yield DemoEntry(age, events.EVENT_PUBLISHED, event, events.build_parameters(event))
+
+
 def list_entries(membership: Membership, now: datetime) -> Iterator[DemoEntry]:
     yield from list_event_entries(membership, now)
+    yield from list_invitation_entries(membership, now)
     for visit in list_visible_visits(membership).filter(status=VisitStatus.ARRIVED)[:1]:
         visit_parameters = VisitParameters(visit.visitor_name, "Reception", visit.company)
-        yield DemoEntry(timedelta(minutes=25), VISIT_ARRIVED, visit, visit_parameters)
+        yield DemoEntry(timedelta(hours=3), VISIT_ARRIVED, visit, visit_parameters)
     for post in list_visible_posts(membership, now).order_by("-published_at")[:1]:
         post_parameters = PostParameters(post.title, post.excerpt)
         yield DemoEntry(timedelta(hours=2), POST_PUBLISHED, post, post_parameters)
@@ -82,4 +100,8 @@ def seed_notifications(organisation: DemoOrganisation) -> None:
             notification = build_notification(entry.kind, entry.target.id, entry.parameters)
             notification.sent_at = now - entry.age
             notification.save()
-            notification.records.create(membership=membership, read=entry.age >= MIN_READ_AGE)
+            notification.records.create(
+                membership=membership,
+                concerned_membership_ids=[member.id for member in entry.concerned_members],
+                read=entry.age >= MIN_READ_AGE,
+            )

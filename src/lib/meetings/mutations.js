@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../api/useApiMutation';
 import { invalidateTarget } from '../queries/invalidation';
@@ -6,6 +7,7 @@ import { buildItemPatches } from '../queries/patches';
 import { useReminderSync } from '../reminders/useReminderSync';
 import { useApi } from '../session/hooks';
 import { triggerLightHaptic } from '../ui/haptics';
+import { showToast } from '../ui/toast';
 
 /** `updateMeeting(meeting, variables)` returns the meeting as it is after the change. */
 export function useMeetingMutation(meetingId, { mutationFn, updateMeeting, onSuccess }) {
@@ -37,4 +39,14 @@ export function useMeetingReplyMutation(id, { onSaved } = {}) {
       onSaved?.(savedMeeting);
     },
   });
+}
+
+/** Returns the `onSaved` of a first reply: a toast whose Undo makes the meeting pending again. */
+export function useMeetingReplyUndo(id) {
+  const { t } = useTranslation();
+  const { mutate } = useMeetingReplyMutation(id);
+  return ({ title, responseStatus }) => {
+    const action = { label: t('common.undo'), onPress: () => mutate('pending') };
+    showToast(t(`meetings.saved.${responseStatus}`, { title }), { icon: 'check', action });
+  };
 }

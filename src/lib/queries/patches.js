@@ -8,6 +8,7 @@ import { useCallback } from 'react';
 
 import { mapPages } from './pagination';
 import { AGENDA_KEY, getDetailsKey, getListKey, HOME_KEY } from './queryKeys';
+import { BELL_UPDATE_TYPE } from './updates';
 
 /**
  * @typedef {object} Patch A change to the data of every query under `queryKey`.
@@ -18,7 +19,7 @@ import { AGENDA_KEY, getDetailsKey, getListKey, HOME_KEY } from './queryKeys';
  */
 
 /**
- * Returns the patches that map every cached item of `type`: details, rows and agenda entries.
+ * Returns the patches that map every cached item of `type`: details, rows, agenda and bell entries.
  *
  * @returns {Patch[]}
  */
@@ -32,7 +33,14 @@ export function buildTypePatches(type, updateItem) {
     replyEntries: home.replyEntries.map(updateEntry),
     postEntries: home.postEntries.map(updateEntry),
   });
+  const updateBellEntry = (entry) =>
+    entry[type] ? { ...entry, [type]: updateItem(entry[type]) } : entry;
+  const updateBellPage = (page) => ({ ...page, results: page.results.map(updateBellEntry) });
   return [
+    {
+      queryKey: getListKey(BELL_UPDATE_TYPE),
+      updateData: (list) => mapPages(list, updateBellPage),
+    },
     { queryKey: getDetailsKey(type), updateData: updateItem },
     { queryKey: getListKey(type), updateData: (list) => mapPages(list, updatePage) },
     { queryKey: AGENDA_KEY, updateData: updateEntries },

@@ -9,24 +9,18 @@ import { FamilyReplies } from '@/components/events/FamilyReplies';
 import { RsvpActions } from '@/components/events/RsvpActions';
 import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { Card, Text, Touchable } from '@/components/ui';
-import { i18n } from '@/i18n';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
 import { hasFamily } from '@/lib/events/family';
-import { formatAttendance, formatSavedRsvp, getLocationName } from '@/lib/events/formatting';
-import { CLEAR_RSVP_REQUEST, getEventState } from '@/lib/events/rsvp';
-import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
+import { formatAttendance, getLocationName } from '@/lib/events/formatting';
+import { getEventState } from '@/lib/events/rsvp';
+import { useRsvpUndo } from '@/lib/events/useRsvpUndo';
 import { joinDetails } from '@/lib/locale/text';
-import { useMeetingReplyMutation } from '@/lib/meetings/mutations';
+import { useMeetingReplyUndo } from '@/lib/meetings/mutations';
 import { findTarget } from '@/lib/navigation/modules';
-import { showToast } from '@/lib/ui/toast';
 
 import { formatEntryStart } from '../formatting';
 
 const COVER_STYLE = { width: 56, height: 56, borderRadius: 16 };
-
-function showUndoToast(message, onPress) {
-  showToast(message, { icon: 'check', action: { label: i18n.t('common.undo'), onPress } });
-}
 
 function ReplyCardFrame({ entry, caption, clashes, now, children }) {
   const { type, id, title, detail } = entry;
@@ -61,11 +55,7 @@ function ReplyCardFrame({ entry, caption, clashes, now, children }) {
 
 export function EventReplyCard({ entry, clashes, now }) {
   const event = entry.detail;
-  const undo = useRsvpMutation(event);
-
-  function offerUndo(savedEvent) {
-    showUndoToast(formatSavedRsvp(savedEvent), () => undo.mutate(CLEAR_RSVP_REQUEST));
-  }
+  const offerUndo = useRsvpUndo(event);
 
   return (
     <ReplyCardFrame
@@ -85,12 +75,7 @@ export function EventReplyCard({ entry, clashes, now }) {
 
 export function MeetingReplyCard({ entry, ...frameProps }) {
   const { t } = useTranslation();
-  const undo = useMeetingReplyMutation(entry.id);
-
-  function offerUndo({ title, responseStatus }) {
-    const message = t(`home.replies.meetingSaved.${responseStatus}`, { title });
-    showUndoToast(message, () => undo.mutate('pending'));
-  }
+  const offerUndo = useMeetingReplyUndo(entry.id);
 
   return (
     <ReplyCardFrame entry={entry} caption={t('tasks.types.meeting')} {...frameProps}>

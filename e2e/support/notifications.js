@@ -1,0 +1,26 @@
+import { API_URL } from './addresses';
+import { FULL_EVENT_TITLE, setRsvp } from './events';
+import { expect } from './fixtures';
+import { listMail } from '../../dev/demoSignIn';
+
+export const PROMOTION_TITLE = `You’re in: ${FULL_EVENT_TITLE}`;
+
+/** Waitlists Alex for the full event, then frees capacity. Returns the event. */
+export async function promoteAlex(demo) {
+  await setRsvp(demo, 'alex', FULL_EVENT_TITLE, 'waitlisted');
+  return setRsvp(demo, 'priya', FULL_EVENT_TITLE, 'not_going');
+}
+
+/** Shows the HTML of the e-mail to `address` whose subject contains `subjectText`. */
+export async function openEmail(page, address, subjectText) {
+  async function findEmail() {
+    const emails = await listMail(API_URL, address);
+    return emails.find(({ subject }) => subject.includes(subjectText));
+  }
+
+  await expect.poll(findEmail).toBeDefined();
+  const { html } = await findEmail();
+  // A blank page may not load the logo from a loopback address.
+  await page.route('/email', (route) => route.fulfill({ contentType: 'text/html', body: html }));
+  await page.goto('/email');
+}
