@@ -20,7 +20,7 @@ export async function openEmail(page, address, subjectText) {
 
   await expect.poll(findEmail).toBeDefined();
   const { html } = await findEmail();
-  // A blank page may not load the logo from a loopback address.
-  await page.route('/email', (route) => route.fulfill({ contentType: 'text/html', body: html }));
-  await page.goto('/email');
+  // Chromium loads the logo from a loopback address only in a document that came from one.
+  await page.goto(`${API_URL}/static/public/palette.css`);
+  await page.setContent(html);
 }

@@ -49,7 +49,6 @@ def seed_content(organisation: DemoOrganisation) -> None:
         if organisation.tenant.has_module(module):
             seed_module(organisation)
     seed_feedback(organisation)
-    seed_notifications(organisation)
 
 
 def seed_demo(organisation_keys: list[str], email_tag: str = "") -> DemoSummary:
@@ -60,6 +59,7 @@ def seed_demo(organisation_keys: list[str], email_tag: str = "") -> DemoSummary:
         with activate_tenant(organisation.tenant.id), transaction.atomic():
             seed_content(organisation)
             seed_families(organisation, email_tag)
+            seed_notifications(organisation)
             seed_attendance(organisation)
         summary.tenant_ids[key] = organisation.tenant.id
         for account_key, membership in organisation.accounts.items():
