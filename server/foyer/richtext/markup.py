@@ -15,6 +15,11 @@ PARAGRAPH_TAGS = {"p", "div", "br", "hr", "blockquote", "pre", "figure", "figcap
 BLOCK_TAGS = HEADING_TAGS | LIST_TAGS | TABLE_TAGS | PARAGRAPH_TAGS
 INLINE_TAGS = {"a", "b", "code", "del", "em", "i", "img", "s", "strong", "sub", "sup", "u"}
 LINK_SCHEMES = {"http", "https", "mailto", "tel"}
+EMAIL_STYLES = {
+    **dict.fromkeys(HEADING_TAGS, "font-size: 18px"),
+    **dict.fromkeys(["th", "td"], "padding: 4px 16px 4px 0; text-align: left; vertical-align: top"),
+    "table": "overflow-wrap: normal",
+}
 BARE_EMAIL_PATTERN = re.compile(r"[\w.+'-]+@[\w.-]+")
 BARE_URL_PATTERN = re.compile(r"[\w-]+(\.[\w-]+)+([/?#]\S*)?")
 
@@ -112,5 +117,10 @@ def sign_image_sources(sanitized_html: str) -> str:
     )
 
 
-def remove_images(sanitized_html: str) -> str:
-    return nh3.clean(sanitized_html, tags=(BLOCK_TAGS | INLINE_TAGS) - {"img"})
+def convert_to_email_html(sanitized_html: str) -> str:
+    """Remove the images, whose URLs expire, and add inline styles."""
+    return nh3.clean(
+        sanitized_html,
+        tags=(BLOCK_TAGS | INLINE_TAGS) - {"img"},
+        set_tag_attribute_values={tag: {"style": style} for tag, style in EMAIL_STYLES.items()},
+    )

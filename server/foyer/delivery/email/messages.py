@@ -20,7 +20,7 @@ from foyer.news.models import Post
 from foyer.notifications.kinds import Message, join_details
 from foyer.notifications.models import NotificationRecord
 from foyer.notifications.queries import is_unsubscribed
-from foyer.richtext.markup import remove_images
+from foyer.richtext.markup import convert_to_email_html
 from foyer.tenants.branding import build_branding_context
 from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Membership, Tenant
@@ -79,7 +79,7 @@ def load_post_context(batch: Batch) -> dict[str, str]:
     if batch.notification.target_type != TargetType.POST:
         return {}
     post = Post.objects.only("body_html", "body_text").get(id=batch.notification.target_id)
-    return {"post_html": remove_images(post.body_html), "post_text": post.body_text}
+    return {"post_html": convert_to_email_html(post.body_html), "post_text": post.body_text}
 
 
 def build_notification_email(batch: Batch, recipient: Recipient) -> EmailMessage:
