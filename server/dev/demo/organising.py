@@ -4,8 +4,7 @@ from dev.demo.event_data import DemoEvent
 from dev.demo.events import build_event, build_rsvps
 from dev.demo.families import GUARDIAN_ACCOUNT_KEY, SQUAD_NAME
 from dev.demo.organisations import DemoOrganisation
-from foyer.events.models import Event, Rsvp, RsvpStatus
-from foyer.organising.models import Attendance
+from foyer.events.models import Attendance, Event, Rsvp, RsvpStatus
 from foyer.tenants.models import Membership
 
 PAST_SESSION_COUNT = 3

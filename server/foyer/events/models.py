@@ -178,3 +178,19 @@ class DutyClaim(TenantModel):
         constraints = [
             models.UniqueConstraint(fields=["membership", "duty"], name="duty_claim_unique")
         ]
+
+
+class Attendance(TenantModel):
+    """An organiser's record that a member came. It is independent of the member's RSVP."""
+
+    event = models.ForeignKey(Event, models.CASCADE, related_name="attendances")
+    membership = models.ForeignKey(
+        Membership, models.CASCADE, related_name="attendances", db_index=False
+    )
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["membership", "event"], name="attendance_unique_membership"
+            )
+        ]

@@ -16,11 +16,10 @@ from foyer.console.exports import ExportColumns
 from foyer.console.scope import list_managed_rows
 from foyer.core.errors import ConflictError
 from foyer.core.writes import lock_row
-from foyer.events.models import Event
+from foyer.events.models import Attendance, Event
 from foyer.organising.audiences.base import NAME_ORDERING
 from foyer.organising.audiences.events import EventAudience
 from foyer.organising.formatting import format_local_time
-from foyer.organising.models import Attendance
 from foyer.tenants.models import Group, Membership
 from foyer.tenants.models.audience import build_group_filter
 

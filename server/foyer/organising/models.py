@@ -3,22 +3,7 @@ import uuid
 from django.db import models
 from django.utils import timezone
 
-from foyer.events.models import Event
-from foyer.tenants.models import Membership, TenantModel
-
-
-class Attendance(TenantModel):
-    """An organiser's record that a member came. It is independent of the member's RSVP."""
-
-    event = models.ForeignKey(Event, models.CASCADE, related_name="attendances")
-    membership = models.ForeignKey(
-        Membership, models.CASCADE, related_name="attendances", db_index=False
-    )
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["membership", "event"], name="attendance_unique")
-        ]
+from foyer.tenants.models import TenantModel
 
 
 class FollowUp(TenantModel):

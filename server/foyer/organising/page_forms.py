@@ -40,7 +40,7 @@ class DuplicationForm(forms.Form):
 
 
 class RegisterForm(forms.Form):
-    group = forms.ModelChoiceField(None, required=False, empty_label="All groups")
+    group: forms.Field = forms.ModelChoiceField(None, required=False, empty_label="All groups")
     first_day = DayField(label="From")
     last_day = DayField(label="To")
     extension = forms.ChoiceField(choices=[("xlsx", "Export for Excel"), ("csv", "Export as CSV")])

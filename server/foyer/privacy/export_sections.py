@@ -9,13 +9,12 @@ from foyer.assets.models import Asset, AssetAssignment
 from foyer.bookings.models import Booking
 from foyer.calendar_feed.models import CalendarFeed
 from foyer.challenges.models import ChallengeEntry, ChallengeParticipant
-from foyer.events.models import DutyClaim, Rsvp
+from foyer.events.models import Attendance, DutyClaim, Rsvp
 from foyer.forms.models import Submission, SubmissionVersion
 from foyer.knowledge.models import ArticleConfirmation
 from foyer.meetings.models import ActionItem, MeetingResponse
 from foyer.news.models import PostRead
 from foyer.notifications.models import MutedKind
-from foyer.organising.models import Attendance
 from foyer.reminders.models import Reminder
 from foyer.tasks.models import Task
 from foyer.tenants.models import Guardianship, Leadership, Membership, TenantModel

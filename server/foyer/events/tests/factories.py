@@ -4,7 +4,7 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory
 
-from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus
+from foyer.events.models import Attendance, Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.tenants.tests.factories import MembershipFactory
 
 
@@ -41,4 +41,12 @@ class DutyClaimFactory(DjangoModelFactory):
         model = DutyClaim
 
     duty = factory.SubFactory(DutyFactory)
+    membership = factory.SubFactory(MembershipFactory)
+
+
+class AttendanceFactory(DjangoModelFactory):
+    class Meta:
+        model = Attendance
+
+    event = factory.SubFactory(EventFactory)
     membership = factory.SubFactory(MembershipFactory)

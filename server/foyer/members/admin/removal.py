@@ -4,7 +4,7 @@ from django.utils import timezone
 from foyer.assets.models import Asset
 from foyer.bookings.models import Booking, BookingStatus
 from foyer.console.effects import Effect
-from foyer.events.models import ACTIVE_RSVP_STATUSES, Rsvp
+from foyer.events.models import ACTIVE_RSVP_STATUSES, Attendance, Rsvp
 from foyer.forms.models import Submission
 from foyer.meetings.models import MeetingResponse
 from foyer.tenants.models import Guardianship, Membership
@@ -36,6 +36,7 @@ def list_removal_effects(members: QuerySet[Membership]) -> list[Effect]:
         Effect("Links between guardians and dependants that end", guardianships),
         Effect("Dependants who are left without a guardian", unrepresented_members),
         Effect("Assets that stay assigned to them", Asset.objects.filter(assignee__in=members)),
+        Effect("Attendance records that are kept", Attendance.objects.filter(is_own)),
         Effect("Submissions that are kept", Submission.objects.filter(is_own), "submitted_at"),
         Effect("Visits that are kept", Visit.objects.filter(host__in=members), "occurs_at"),
     ]

@@ -4,10 +4,9 @@ import pytest
 from django.utils import timezone
 
 from foyer.console.tests.clients import read_csv_rows
-from foyer.events.tests.factories import EventFactory
+from foyer.events.models import Attendance
+from foyer.events.tests.factories import AttendanceFactory, EventFactory
 from foyer.events.tests.helpers import LONDON, add_attendees
-from foyer.organising.models import Attendance
-from foyer.organising.tests.factories import AttendanceFactory
 from foyer.organising.tests.items import create_item, get_url, list_names
 from foyer.tenants.tests.factories import GroupFactory
 

@@ -94,6 +94,7 @@ def test_cancellation_page_counts_the_members_who_are_told(console_client, group
     event = create_item("event", group)
     ada, _, _ = map(add_member, ["Ada", "Bo", "Cy"])
     set_rsvp(ada, ada, event.id, "not_going")
+    GuardianshipFactory(guardian__status="invited", dependant=add_member("Maja", user=None))
 
     text = console_client.get(get_url(event, "cancel/")).text
     console_client.post(get_url(event, "cancel/"))

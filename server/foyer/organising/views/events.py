@@ -6,7 +6,7 @@ from uuid import UUID
 
 from django.contrib import messages
 from django.contrib.admin.models import ADDITION, CHANGE
-from django.core.exceptions import ValidationError
+from django.core.exceptions import PermissionDenied, ValidationError
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import get_object_or_404, redirect
 from django.utils import timezone
@@ -18,7 +18,6 @@ from foyer.console.site import redirect_back
 from foyer.core.writes import Values
 from foyer.events import services
 from foyer.events.admin_forms import CancellationForm
-from foyer.events.announcements import list_affected_ids
 from foyer.events.models import Event
 from foyer.events.series import Scope
 from foyer.organising.attendance import set_attendance
@@ -55,20 +54,22 @@ def cancel_event(request: HttpRequest, event_id: UUID) -> HttpResponse:
         return redirect(audience.url)
     form = CancellationForm([event_id], request.POST if request.method == "POST" else None)
     if form.is_valid():
-        events = services.list_scoped_events(
-            [event_id], form.cleaned_data.get("scope", Scope.SINGLE)
-        )
-        require_managed(audience.actor, events)
-        event_count = services.cancel_events([event_id], **form.cleaned_data)
-        write_log_entries(request, [event], CHANGE, "Cancelled.")
-        messages.success(request, f"Cancelled {format_count(event_count, 'event')}.")
-        return redirect(audience.url)
+        scope = form.cleaned_data.get("scope", Scope.SINGLE)
+        try:
+            require_managed(audience.actor, services.list_scoped_events([event_id], scope))
+        except PermissionDenied as error:
+            form.add_error(None, str(error))
+        else:
+            event_count = services.cancel_events([event_id], **form.cleaned_data)
+            write_log_entries(request, [event], CHANGE, "Cancelled.")
+            messages.success(request, f"Cancelled {format_count(event_count, 'event')}.")
+            return redirect(audience.url)
     context = {
         "back_url": audience.url,
         "eyebrow": audience.format_date(),
         "form": form,
         "following_count": services.list_scoped_events([event_id], Scope.FOLLOWING).count() - 1,
-        "affected_members": format_count(len(list_affected_ids(event)), "member"),
+        "affected_members": format_count(audience.count_affected_members(), "member"),
     }
     return render_page(request, "organising/cancellation.html", f"Cancel {event}?", context)
 

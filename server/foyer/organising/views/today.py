@@ -1,7 +1,6 @@
 from typing import Any, NamedTuple
 
 from django.contrib import admin
-from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.urls import reverse
@@ -48,7 +47,8 @@ def list_queue_rows(request: HttpRequest) -> list[WaitingRow]:
         model_admin = admin.site.get_model_admin(queue.rows.model)
         if model_admin.has_view_permission(request) and (row_count := queue.rows.count()):
             title = f"{format_count(row_count, queue.noun)} {queue.state}"
-            url = reverse(admin_urlname(model_admin.opts, "changelist"), query=queue.list_query)
+            url_prefix = f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}"
+            url = reverse(f"{url_prefix}_changelist", query=queue.list_query)
             rows.append(WaitingRow(title, url, queue.icon, queue.tone))
     return rows
 
