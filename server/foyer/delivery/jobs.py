@@ -1,5 +1,6 @@
 """Concurrent and repeated runs of these jobs send nothing twice."""
 
+from collections.abc import Callable
 from contextlib import suppress
 from time import monotonic
 from uuid import UUID
@@ -11,11 +12,12 @@ from django.utils import timezone
 
 from foyer.delivery.locks import SendLock, try_lock
 from foyer.delivery.outbox import build_due_filter, process_next_push, process_next_socket_delivery
-from foyer.delivery.push import PUSH_JOB_NAME, send_badge_count
+from foyer.delivery.push import PUSH_JOB_NAME, send_badge_count, send_sync_request
 from foyer.delivery.relay import Relay
 from foyer.delivery.reminders.plan_types import PLAN_TYPES
 from foyer.delivery.smtp import process_next_mail
 from foyer.mail.services import MAIL_JOB_NAME
+from foyer.notifications.guardians import SYNC_JOB_NAME
 from foyer.notifications.models import PendingDelivery
 from foyer.notifications.services import BADGE_JOB_NAME, DELIVERY_JOB_NAME
 from foyer.reminders.scan import send_reminders
@@ -60,15 +62,22 @@ def send_due_pushes() -> None:
             return
 
 
-@shared_task(
-    name=BADGE_JOB_NAME, bind=True, default_retry_delay=2, max_retries=MAX_BADGE_RETRY_COUNT
-)
-def update_badges(job: Task, user_id: str) -> None:
+def send_silent_push(job: Task, send_push: Callable[[UUID], None], user_id: str) -> None:
     with transaction.atomic():
         if try_lock(SendLock.BADGE):
-            send_badge_count(UUID(user_id))
+            send_push(UUID(user_id))
         elif job.request.retries < MAX_BADGE_RETRY_COUNT:
-            raise job.retry()
+            raise job.retry(countdown=2, max_retries=MAX_BADGE_RETRY_COUNT)
+
+
+@shared_task(name=BADGE_JOB_NAME, bind=True)
+def update_badges(job: Task, user_id: str) -> None:
+    send_silent_push(job, send_badge_count, user_id)
+
+
+@shared_task(name=SYNC_JOB_NAME, bind=True)
+def request_sync(job: Task, user_id: str) -> None:
+    send_silent_push(job, send_sync_request, user_id)
 
 
 @shared_task(name=MAIL_JOB_NAME)

@@ -24,6 +24,7 @@ ANDROID_SYNC_CONTENT = {
     "priority": "normal",
     "data": {"body": msgspec.to_builtins(SyncRequestPayload(is_sync_request=True))},
 }
+IOS_SYNC_CONTENT = {**ANDROID_SYNC_CONTENT, "content_available": True, "push_type": "background"}
 
 
 def enqueue_pushes(batch: Batch) -> None:
@@ -141,3 +142,14 @@ def send_badge_count(user_id: UUID) -> None:
     if tokens:
         content = {"badge": count_unread_by_user([user_id])[user_id], "priority": "normal"}
         Relay().send_contents(dict.fromkeys(tokens, content))
+
+
+def send_sync_request(user_id: UUID) -> None:
+    """Ask the user's closed apps to reconcile their reminders. Shows nothing. Never retried."""
+    contents = {
+        token: IOS_SYNC_CONTENT
+        if token.platform == PushToken.Platform.IOS
+        else ANDROID_SYNC_CONTENT
+        for token in PushToken.objects.filter(user_id=user_id)
+    }
+    Relay().send_contents(contents)

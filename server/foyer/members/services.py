@@ -32,7 +32,7 @@ from foyer.members.messages import (
 )
 from foyer.members.models import Invitation
 from foyer.notifications.access_changes import publish_access_change
-from foyer.notifications.guardians import remove_dependants_from_records
+from foyer.notifications.guardians import remove_dependants_from_records, request_reminder_sync
 from foyer.notifications.live import close_member_sockets
 from foyer.tenants.models import Guardianship, Leadership, Membership
 from foyer.tenants.participation import include_guardians, lock_memberships
@@ -114,6 +114,7 @@ def unlink_relatives(guardianships: QuerySet[Guardianship]) -> set[UUID]:
     enqueue_guardian_messages(guardianships, has_ended=True)
     guardianships.delete()
     remove_dependants_from_records(id_pairs)
+    request_reminder_sync({guardian_id for guardian_id, _ in id_pairs})
     relative_ids = {membership_id for id_pair in id_pairs for membership_id in id_pair}
     relatives = Membership.objects.filter(id__in=relative_ids, status=Membership.Status.ACTIVE)
     enqueue_no_guardian_messages(relatives.filter(user=None, guardian_links=None))

@@ -1,10 +1,16 @@
+"""What the end of a guardianship does to the guardian's bell and phones."""
+
 from collections.abc import Collection
 from uuid import UUID
 
+from django.conf import settings
+
+from foyer.core.job_queue import enqueue_job_on_commit
 from foyer.notifications.live import publish_bell_change
-from foyer.notifications.models import NotificationRecord
+from foyer.notifications.models import NotificationRecord, PushToken
 from foyer.notifications.services import delete_records
 
+SYNC_JOB_NAME = "foyer.delivery.jobs.request_sync"
 UPDATE_BATCH_SIZE = 1000
 
 
@@ -32,3 +38,12 @@ def remove_dependants_from_records(id_pairs: Collection[tuple[UUID, UUID]]) -> N
     )
     delete_records(NotificationRecord.objects.filter(id__in=obsolete_ids))
     publish_bell_change(guardian_ids)
+
+
+def request_reminder_sync(guardian_ids: Collection[UUID]) -> None:
+    """After commit, have closed apps cancel the reminders of a former dependant."""
+    if not settings.PUSH_RELAY_URL:
+        return
+    tokens = PushToken.objects.filter(user__memberships__in=guardian_ids)
+    for user_id in set(tokens.values_list("user_id", flat=True)):
+        enqueue_job_on_commit(SYNC_JOB_NAME, str(user_id))

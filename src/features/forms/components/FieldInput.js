@@ -103,7 +103,7 @@ function MultipleChoiceInput({ options, value = [], onChange, ...fieldProps }) {
   );
 }
 
-export function FieldInput({ formId, field, ...valueProps }) {
+export function FieldInput({ draftKey, field, ...valueProps }) {
   const props = { label: field.label, isOptional: !field.required, ...valueProps };
   switch (getFieldType(field)) {
     case 'long_text':
@@ -122,7 +122,7 @@ export function FieldInput({ formId, field, ...valueProps }) {
       return <ChoiceInput {...props} options={field.options} />;
     case 'photo':
     case 'document':
-      return <AttachmentField {...props} kind={field.kind} pickerId={`${formId}:${field.key}`} />;
+      return <AttachmentField {...props} kind={field.kind} pickerId={`${draftKey}:${field.key}`} />;
     default:
       return <TextInput {...props} maxLength={MAX_TEXT_LENGTH} style={TEXT_INPUT_STYLE} />;
   }

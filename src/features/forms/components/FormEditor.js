@@ -120,7 +120,7 @@ export function FormEditor({ query, form, editor }) {
       }}
     >
       <FieldInput
-        formId={form.id}
+        draftKey={dependantId ? `${form.id}:${dependantId}` : form.id}
         field={field}
         value={inputs[getInputKey(field)]}
         error={visibleErrors[field.key]}

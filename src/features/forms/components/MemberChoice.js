@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useDraftState } from '@/lib/drafts/hooks';
 import { useMembership } from '@/lib/session/hooks';
-import { formatLongDay } from '@/lib/time/dates';
+import { formatShortDay } from '@/lib/time/dates';
 import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
 
@@ -37,7 +37,7 @@ function MemberRow({ form, member }) {
       title={memberId === membershipId ? t('forms.family.you') : name}
       subtitle={
         submittedAt
-          ? t('forms.family.sentOn', { day: formatLongDay(submittedAt) })
+          ? t('forms.family.sentOn', { day: formatShortDay(submittedAt) })
           : t('forms.family.notSent')
       }
       trailing={draft || submittedAt ? <SubmissionPill draft={draft} /> : undefined}
