@@ -58,7 +58,7 @@ def list_due_forms(membership: Membership) -> QuerySet[Form]:
     is_owed = Q()
     for member in membership.family:
         submissions = Submission.objects.filter(membership_id=member.id, form_id=OuterRef("id"))
-        is_owed |= build_participant_filter(member) & ~Exists(submissions)
+        is_owed |= build_participant_filter(member) & ~Q(Exists(submissions))
     return Form.objects.filter(is_owed, is_open=True, due_on__isnull=False)
 
 
