@@ -13,6 +13,7 @@ from foyer.tenants.queries import list_user_memberships
 
 # The earliest commitments that a member's list holds, per source.
 MAX_COMMITMENT_COUNT = 500
+IS_OF_ACTIVE_MEMBER = Q(membership__status=Membership.Status.ACTIVE)
 
 
 def list_reminded_memberships(user: User) -> QuerySet[Membership]:
@@ -41,9 +42,9 @@ def load_commitments(
     source: CommitmentSource, condition: Q, limit: int | None = None
 ) -> list[Commitment]:
     """Return the commitments of active members that match `condition`, by start."""
-    rows = source.model.objects.filter(
-        source.condition, condition, membership__status=Membership.Status.ACTIVE
-    ).order_by(source.columns.starts_at)
+    rows = source.model.objects.filter(source.condition, condition, IS_OF_ACTIVE_MEMBER).order_by(
+        source.columns.starts_at
+    )
     columns = [getattr(source.columns, name) for name in Commitment._fields]
     return list(map(Commitment._make, rows.values_list(*columns)[:limit]))
 

@@ -15,7 +15,7 @@ from foyer.notifications.services import build_notification, save_notifications
 from foyer.reminders.models import Reminder, ScheduledReminder
 from foyer.reminders.offsets import MAX_OFFSET, OFFSETS_MIN
 from foyer.reminders.plans import CommitmentSource, Plan, PlanType, build_plan
-from foyer.reminders.queries import get_default_offset, load_commitments
+from foyer.reminders.queries import IS_OF_ACTIVE_MEMBER, get_default_offset, load_commitments
 from foyer.reminders.services import build_reminder, upsert_reminders
 from foyer.tenants.iteration import run_for_due_tenants
 from foyer.tenants.models import Membership, Tenant
@@ -59,7 +59,7 @@ def build_due_filter(source: CommitmentSource, recipient: str, now: datetime) ->
     return Q(
         source.condition,
         ~Q(source.columns.is_waitlisted),
-        ("membership__status", Membership.Status.ACTIVE),
+        IS_OF_ACTIVE_MEMBER,
         (f"{recipient}__status", Membership.Status.ACTIVE),
         (f"{recipient}__user__isnull", False),
         (f"{starts_at}__gt", now),
