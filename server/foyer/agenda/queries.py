@@ -13,7 +13,7 @@ from foyer.agenda.entries import (
 )
 from foyer.agenda.responses import AgendaResponse, DueItem
 from foyer.bookings.queries import list_upcoming_bookings
-from foyer.events.queries import list_events_with_plan, select_response_fields
+from foyer.events.queries import list_events_with_plan
 from foyer.forms.queries import list_due_forms
 from foyer.forms.responses import load_form_families
 from foyer.knowledge.queries import list_unconfirmed_articles
@@ -62,7 +62,7 @@ def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
         waitlisted_event_count=0,
     )
     if tenant.has_module(Module.EVENTS):
-        events = select_response_fields(list_events_with_plan(membership, now)).filter(
+        events = list_events_with_plan(membership, now).filter(
             Q(is_planned=True) | Q(is_waitlisted=True)
         )
         planned_events = [

@@ -114,7 +114,7 @@ def list_duty_entries(membership: Membership, since: datetime) -> list[FeedEntry
 
 def list_meeting_entries(membership: Membership, since: datetime) -> list[FeedEntry]:
     meetings = join_own_response(membership).filter(
-        build_upcoming_filter(since), own_response__status=MeetingResponseStatus.CONFIRMED
+        build_upcoming_filter(since), response_status=MeetingResponseStatus.CONFIRMED
     )
     return [
         FeedEntry(

@@ -1,7 +1,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict, TypeVar
+from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
@@ -66,7 +66,6 @@ class HelperAnnotations(TypedDict):
     helper_ids: list[UUID]
 
 
-EventT = TypeVar("EventT", bound=Event)
 EventWithPlan: TypeAlias = "WithAnnotations[Event, PlanAnnotations]"
 DutyWithHelpers: TypeAlias = "WithAnnotations[Duty, HelperAnnotations]"
 
@@ -113,7 +112,7 @@ def build_unanswered_filter(members: Sequence[Membership]) -> Q:
     return Q(*conditions, _connector=Q.OR)
 
 
-def select_response_fields(events: QuerySet[EventT]) -> QuerySet[EventT]:
+def select_response_fields(events: QuerySet[Event]) -> QuerySet[Event]:
     """Select what an EventResponse shows."""
     return events.select_related("site").only(*EVENT_FIELDS)
 
@@ -183,7 +182,7 @@ def list_events_with_plan(membership: Membership, now: datetime) -> QuerySet[Eve
     claims = DutyClaim.objects.filter(membership_id__in=[member.id for member in family])
     has_duty = Q(id__in=claims.values("duty__event_id"))
     return (
-        join_rsvps(list_visible_events(membership), family)
+        select_response_fields(join_rsvps(list_visible_events(membership), family))
         .filter(ends_at__gt=now, cancelled_at=None)
         .annotate(
             is_planned=build_status_filter(family, RsvpStatus.GOING) | has_duty,

@@ -60,7 +60,7 @@ def list_meeting_candidates(membership: Membership, now: datetime) -> list[Candi
             is_planned=status == MeetingResponseStatus.CONFIRMED,
             is_unanswered=status in (None, MeetingResponseStatus.PENDING),
         )
-        for id, starts_at, status in meetings.values_list("id", "starts_at", "own_response__status")
+        for id, starts_at, status in meetings.values_list("id", "starts_at", "response_status")
     ]
 
 

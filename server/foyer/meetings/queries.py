@@ -46,16 +46,16 @@ def list_invited_meetings(membership: Membership) -> QuerySet[Meeting]:
     return Meeting.objects.filter(build_participant_filter(membership))
 
 
-def join_own_response(membership: Membership) -> QuerySet[Meeting]:
-    """Return the visible meetings, with the member's reply as the relation `own_response`."""
+def join_own_response(membership: Membership) -> QuerySet[MeetingWithResponse]:
+    """Return the visible meetings, with the member's reply as `response_status`."""
     is_own = Q(responses__membership_id=membership.id)
     own_response = FilteredRelation("responses", condition=is_own)
-    return list_visible_meetings(membership).alias(own_response=own_response)
+    meetings = list_visible_meetings(membership).alias(own_response=own_response)
+    return meetings.annotate(response_status=F("own_response__status"))
 
 
 def list_meetings_with_response(membership: Membership) -> QuerySet[MeetingWithResponse]:
-    meetings = join_own_response(membership).select_related("site").only(*MEETING_FIELDS)
-    return meetings.annotate(response_status=F("own_response__status"))
+    return join_own_response(membership).select_related("site").only(*MEETING_FIELDS)
 
 
 def build_upcoming_filter(now: datetime) -> Q:

@@ -75,10 +75,14 @@ class TaskAssignmentAdmin(TaskContentAdmin):
         return super().get_queryset(request).annotate(**counts)
 
     def get_form(
-        self, request: HttpRequest, obj: TaskAssignment | None = None, **kwargs: Any
+        self,
+        request: HttpRequest,
+        obj: TaskAssignment | None = None,
+        change: bool = False,
+        **kwargs: Any,
     ) -> Any:
         return super().get_form(
-            request, obj, form=TaskForm if obj else TaskAssignmentForm, **kwargs
+            request, obj, change, form=TaskForm if obj else TaskAssignmentForm, **kwargs
         )
 
     @admin.display(description="Due", ordering="due_at")

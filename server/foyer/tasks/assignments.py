@@ -58,7 +58,7 @@ def add_recipients(assignment: TaskAssignment, membership_ids: Sequence[UUID]) -
         Task(membership_id=id, assignment=assignment, source=TaskSource.ASSIGNED, **values)
         for id in membership_ids
     )
-    assignment.recipient_ids += membership_ids
+    assignment.recipient_ids.extend(membership_ids)
     assignment.save(update_fields=["recipient_ids"])
     notifications.notify_assignees(notifications.TASK_ASSIGNED, tasks)
     for task in tasks:

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+import Animated, {
+  FadeOut,
+  LayoutAnimationConfig,
+  LinearTransition,
+} from 'react-native-reanimated';
 
 import { Section } from '@/components/ui';
 import { useClashFinder } from '@/lib/agenda/useClashFinder';
@@ -36,7 +40,9 @@ export function ReplyCarousel({ entries, omittedCount, now }) {
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A hidden tab reports no width.
-    if (layout.width > 0) setWidth(layout.width);
+    if (layout.width === 0 || layout.width === width) return;
+    setWidth(layout.width);
+    setScrollIndex(0);
   }
 
   function renderCard(entry) {
@@ -64,19 +70,22 @@ export function ReplyCarousel({ entries, omittedCount, now }) {
         style={{ pointerEvents: isSettled ? 'auto' : 'none' }}
         onLayout={handleLayout}
       >
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          decelerationRate="fast"
-          snapToInterval={snapInterval}
-          scrollEventThrottle={50}
-          contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN }}
-          onScroll={({ nativeEvent }) =>
-            setScrollIndex(Math.round(nativeEvent.contentOffset.x / snapInterval))
-          }
-        >
-          {entries.map(renderCard)}
-        </ScrollView>
+        {/* The key remounts the cards at a new width, which would otherwise be animated. */}
+        <LayoutAnimationConfig key={width} skipExiting>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            decelerationRate="fast"
+            snapToInterval={snapInterval}
+            scrollEventThrottle={50}
+            contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN }}
+            onScroll={({ nativeEvent }) =>
+              setScrollIndex(Math.round(nativeEvent.contentOffset.x / snapInterval))
+            }
+          >
+            {entries.map(renderCard)}
+          </ScrollView>
+        </LayoutAnimationConfig>
       </View>
     </Section>
   );

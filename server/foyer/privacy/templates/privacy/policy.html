@@ -23,7 +23,7 @@
     </div>
     <div>
       <dt>{% translate "What you do in the app" %}</dt>
-      <dd>{% translate "Replies, attendance, bookings, tasks, the news you’ve read, form answers with the photos and files that you attach, guests, feedback and competition entries." %}</dd>
+      <dd>{% translate "Replies, attendance, bookings, tasks, the news you’ve read, articles you’ve confirmed, your calendar link, form answers with the photos and files that you attach, guests, feedback and competition entries." %}</dd>
     </div>
     <div>
       <dt>{% translate "Health data" %}</dt>
