@@ -76,7 +76,7 @@ test('acceptance 3: a 1 h reminder fires one hour after attending an event 2 hou
 
 test('the remaining capacity changes live in the list', async ({ page, demo }) => {
   await openLiveApp({ page, demo }, '/events');
-  await getVisibleText(page, '2 places left').waitFor();
+  await getVisibleText(page, '2 places left').first().waitFor();
 
   await setRsvp(demo, 'priya', 'Sunrise sculling', 'going');
 
@@ -124,7 +124,7 @@ test('one reply to a series attends its open dates and waitlists its full one', 
   page,
   demo,
 }) => {
-  const event = await openEvent(demo, 'priya', 'Squad training');
+  const event = await openEvent(demo, 'tomas', 'Squad training');
   await getVisibleText(page, 'All dates').click();
 
   await page.getByRole('button', { name: /^Attend \d+ dates$/ }).click();

@@ -94,6 +94,13 @@ test('event detail: series', async ({ page, demo }) => {
   await captureScreen(page, 'event-series-sheet');
 });
 
+test('attendee name switch', async ({ page, demo }) => {
+  await demo.openApp('alex', '/profile');
+  await page.getByRole('switch', { name: /^Show my name/ }).click();
+  await getVisibleText(page, 'Sign out').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'attendee-name-hidden');
+});
+
 test('event detail: note', async ({ page, demo }) => {
   await openEvent(demo, 'alex', 'Training camp');
   await getVisibleText(page, 'Add a note').click();

@@ -1,4 +1,4 @@
-import { openEvent } from '../support/events';
+import { findEvent, openEvent, setClockBeforeStart } from '../support/events';
 import { dismissSheet, getVisibleText, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -31,4 +31,14 @@ test('family reply cards on Home', async ({ page, demo }) => {
   await demo.openApp('nina');
   await getVisibleText(page, 'Needs your reply').waitFor();
   await captureScreen(page, 'family-home');
+});
+
+test('family day sheet', async ({ page, demo }) => {
+  const event = await findEvent(await demo.signInByApi('nina'), 'Junior training');
+  await setClockBeforeStart(page, event, 9 * 60);
+  await demo.openApp('nina', '/events?view=month');
+  const selectedDay = page.getByLabel(/\d events?$/).and(page.locator('[aria-selected=true]'));
+  await selectedDay.click({ delay: 800 });
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'family-day-sheet');
 });

@@ -13,19 +13,23 @@ import { EventPill } from './EventPill';
 import { QuickRsvpButtons } from './QuickRsvpButtons';
 import { RsvpButton } from './RsvpButton';
 
-function ChangeAnswerButton({ event, action }) {
+/** The pill takes the position of the button that gave the answer, so a double tap changes nothing. */
+function EditableAnswer({ event, state }) {
   const { requestAction, isActionPending, confirmationProps } = useRsvpActions(event);
+  const [action] = event.permittedActions;
   const onPress = () => requestAction(action);
   return (
-    <>
-      {action === 'decline' || action === 'leave_waitlist' ? (
+    <View className="flex-row items-center gap-2">
+      {(action === 'decline' || action === 'leave_waitlist') && (
         <IconButton
           icon="x"
           tone="muted"
           label={formatActionLabel(event, action)}
           onPress={onPress}
         />
-      ) : (
+      )}
+      <EventPill event={event} state={state} />
+      {(action === 'attend' || action === 'join_waitlist') && (
         <RsvpButton
           event={event}
           action={action}
@@ -36,12 +40,13 @@ function ChangeAnswerButton({ event, action }) {
         />
       )}
       <CancelRsvpSheet {...confirmationProps} />
-    </>
+    </View>
   );
 }
 
 function MemberLine({ event, state, clashes, isEditable }) {
-  const { member, permittedActions } = event;
+  const { member } = event;
+  const Answer = isEditable && isAnswered(state) ? EditableAnswer : EventPill;
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
@@ -54,12 +59,7 @@ function MemberLine({ event, state, clashes, isEditable }) {
         {isAwaitingAnswer(event, state) ? (
           <QuickRsvpButtons event={event} />
         ) : (
-          <View className="flex-row items-center gap-2">
-            <EventPill event={event} state={state} />
-            {isEditable && isAnswered(state) && permittedActions.length > 0 && (
-              <ChangeAnswerButton event={event} action={permittedActions[0]} />
-            )}
-          </View>
+          <Answer event={event} state={state} />
         )}
       </View>
       <View className="pl-12">

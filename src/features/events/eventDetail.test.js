@@ -138,7 +138,7 @@ it('opens directions once from action=directions', async () => {
   const event = buildGoingEvent({ site: buildSite() });
   const { services } = await renderEvent(event, '?action=directions');
 
-  await pressText('15 min');
+  await pressText('Not going');
 
   expect(services.linkOpener.openedUrls).toEqual([expect.stringContaining('51.466200')]);
 });
