@@ -54,7 +54,9 @@
 
 .organising-member form { align-items: center; padding-bottom: 13px; }
 
-.organising-member > .console-tick { margin-top: 11px; }
+.organising-member > .console-tick { align-self: center; }
+
+.organising-member > [open] + .console-tick { align-self: start; margin-top: 11px; }
 
 .organising-tick-error:not(:empty) { grid-column: 1 / -1; padding-bottom: 12px; color: var(--danger); font-size: 13px; font-weight: 700; }
 

@@ -38,7 +38,7 @@
           <h2 class="console-eyebrow">Next seven days</h2>
           {# On a phone, a longer list pushes the next section off the screen. #}
           {% if waiting_rows and overview.upcoming_rows|length > 4 %}
-            <a class="organising-jump" href="#waiting">{{ waiting_rows|length }} waiting {% render_icon "arrow_downward" %}</a>
+            <a class="organising-jump" href="#waiting">Waiting ({{ waiting_rows|length }}) {% render_icon "arrow_downward" %}</a>
           {% endif %}
         </div>
         <div class="console-rows">
