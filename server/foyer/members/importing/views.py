@@ -5,6 +5,7 @@ from django.contrib import messages
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
+from django.urls import reverse
 from unfold.admin import ModelAdmin
 
 from foyer.members.admin_forms import MemberListUploadForm
@@ -17,7 +18,7 @@ from foyer.members.importing.services import (
     preview_import,
     store_member_import,
 )
-from foyer.members.importing.tables import ImportFileError, Options
+from foyer.members.importing.tables import AmbiguousFileError, ImportFileError, Options
 from foyer.members.models import MemberImport
 
 UNCONFIRMED_MESSAGE = (
@@ -30,9 +31,9 @@ def render_step(
     request: HttpRequest, model_admin: ModelAdmin, template_name: str, **context: Any
 ) -> TemplateResponse:
     site_context = model_admin.admin_site.each_context(request)
-    return TemplateResponse(
-        request, template_name, {**site_context, "title": "Import members", **context}
-    )
+    back_url = reverse("admin:tenants_membership_changelist")
+    page_context = {"eyebrow": "Import members", "back_url": back_url}
+    return TemplateResponse(request, template_name, site_context | page_context | context)
 
 
 def upload_member_list(request: HttpRequest, model_admin: ModelAdmin) -> HttpResponse:
@@ -40,7 +41,9 @@ def upload_member_list(request: HttpRequest, model_admin: ModelAdmin) -> HttpRes
     if request.method == "POST":
         form = MemberListUploadForm(request.POST, request.FILES)
     if not form.is_valid():
-        return render_step(request, model_admin, "members/import_upload.html", form=form)
+        return render_step(
+            request, model_admin, "members/import_upload.html", title="Choose your list", form=form
+        )
     member_import = store_member_import(form.cleaned_data["file"])
     return redirect("admin:member_import_preview", member_import.id)
 
@@ -49,7 +52,18 @@ def render_preview(
     request: HttpRequest, model_admin: ModelAdmin, preview: ImportPreview, options: Options
 ) -> TemplateResponse:
     context = build_preview_context(preview, options)
-    return render_step(request, model_admin, "members/import_preview.html", **context)
+    return render_step(
+        request, model_admin, "members/import_preview.html", title="Check your list", **context
+    )
+
+
+def render_file_error(
+    request: HttpRequest, model_admin: ModelAdmin, error: ImportFileError
+) -> TemplateResponse:
+    is_question = isinstance(error, AmbiguousFileError)
+    title = "One question about this file" if is_question else "This file can’t be imported"
+    context = {"title": title, "file_error": error, "options": request.GET}
+    return render_step(request, model_admin, "members/import_error.html", **context)
 
 
 def preview_member_list(request: HttpRequest, model_admin: ModelAdmin, id: UUID) -> HttpResponse:
@@ -65,9 +79,7 @@ def preview_member_list(request: HttpRequest, model_admin: ModelAdmin, id: UUID)
             return render_preview(request, model_admin, preview, options)
         plan = apply_import(member_import, options)
     except ImportFileError as error:
-        return render_step(
-            request, model_admin, "members/import_error.html", file_error=error, options=request.GET
-        )
+        return render_file_error(request, model_admin, error)
     except UnconfirmedImportError as error:
         messages.warning(request, UNCONFIRMED_MESSAGE)
         return render_preview(request, model_admin, error.preview, options)

@@ -1,8 +1,7 @@
-{% extends "admin/base_site.html" %}
+{% extends "organising/page.html" %}
 
-{% block content %}
+{% block main %}
   <form method="get" class="console-column">
-    <h2 class="console-headline">{{ file_error.choices|yesno:"One question about this file,This file can’t be imported" }}</h2>
     <p id="file-error" role="alert">{{ file_error }}</p>
     {% for option_name, value in options.items %}
       {% if option_name != file_error.option_name %}<input type="hidden" name="{{ option_name }}" value="{{ value }}">{% endif %}

@@ -1,4 +1,4 @@
-{% extends "admin/base_site.html" %}
+{% extends "organising/page.html" %}
 {% load static %}
 
 {% block extrahead %}
@@ -7,7 +7,7 @@
   <script src="{% static 'members/import.js' %}" defer></script>
 {% endblock %}
 
-{% block content %}
+{% block main %}
   <form method="post" id="import-form">
     {% csrf_token %}
     {# A disabled default button keeps Return in a field from submitting the form. #}
@@ -15,7 +15,6 @@
     <div id="import-preview" class="console-column import-preview" hx-post="{{ request.get_full_path }}" hx-vals='{"refresh": "1"}' hx-trigger="change" hx-sync="this:replace" hx-select="#import-preview" hx-swap="outerHTML">
       <input type="hidden" name="preview_digest" value="{{ preview.compute_digest }}">
       <section>
-        <h2 class="console-headline">Check your list</h2>
         <p>Nothing changes until you confirm. <a class="console-link" href="{% url 'admin:member_import' %}">Choose another file</a></p>
       </section>
       {% if not preview.column_error %}

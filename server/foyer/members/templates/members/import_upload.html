@@ -1,9 +1,8 @@
-{% extends "admin/base_site.html" %}
+{% extends "organising/page.html" %}
 
-{% block content %}
+{% block main %}
   <form method="post" enctype="multipart/form-data" class="console-column">
     {% csrf_token %}
-    <h2 class="console-headline">Choose your member list</h2>
     <ul class="console-rows">
       <li class="console-row">Take your Excel (.xlsx) or CSV file as it is, with up to 20,000 rows and 5 MB.</li>
       <li class="console-row">Each member needs an e-mail address: their own or a guardian’s.</li>
