@@ -1,38 +1,27 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
-import { API_URL, APP_URL } from './support/addresses';
-import { CONSOLE_VIEWPORT, signInToConsole, uploadMemberList } from './support/console';
+import { API_URL } from './support/addresses';
+import {
+  CONSOLE_VIEWPORT,
+  fillEventForm,
+  formatFutureDate,
+  openSetupStep,
+  saveForm,
+  signInToConsole,
+  uploadMemberList,
+} from './support/console';
 import { expect, getVisibleText, test } from './support/fixtures';
-import { enterCode, inviteToNewTenant } from './support/signIn';
+import { generateEmail, inviteToNewTenant, signInFromInvitation } from './support/signIn';
 import { listMail } from '../dev/demoSignIn';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 test.use({ viewport: CONSOLE_VIEWPORT });
-
-function generateEmail() {
-  return `${randomUUID()}@example.org`;
-}
-
-function formatFutureDate(dayOffset) {
-  return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
-}
 
 /** Returns 400 members as Excel on Windows saves them, with a title above the header. */
 function buildMemberList(domain) {
   const rowers = Array.from({ length: 399 }, (_, index) => `Rower ${index};r${index}@${domain}`);
   const lines = ['Members;', ';', 'NAME;E-Mail', `Hana Müller; hana@${domain} `, ...rowers];
   return Buffer.from(lines.join('\r\n'), 'latin1');
-}
-
-async function openSetupStep(page, name) {
-  await page.goto(`${API_URL}/admin`);
-  await page.getByRole('link', { name }).click();
-}
-
-function saveForm(page) {
-  return page.getByRole('button', { name: 'Save', exact: true }).click();
 }
 
 async function saveSettings(page) {
@@ -57,26 +46,6 @@ async function inviteMember(page) {
   await page.getByRole('button', { name: 'Invite 1 member' }).click();
   await expect.poll(() => listMail(API_URL, email)).toHaveLength(1);
   return email;
-}
-
-async function fillEventForm(page) {
-  await openSetupStep(page, 'Publish an event');
-  await page.getByLabel('Title').fill('Club night');
-  await page.locator('[name=starts_at_0]').fill(formatFutureDate(3));
-  await page.locator('[name=starts_at_1]').fill('19:00');
-  await page.locator('[name=ends_at_0]').fill(formatFutureDate(3));
-  await page.locator('[name=ends_at_1]').fill('21:00');
-}
-
-async function signInFromInvitation(page, email) {
-  const [invitation] = await listMail(API_URL, email);
-  await page.setViewportSize({ width: 390, height: 844 });
-  await page.goto(invitation.body.match(/http\S+\/invite\S+/)[0]);
-  const appLink = await page.getByRole('link', { name: 'Open the Foyer app' }).getAttribute('href');
-  await page.goto(appLink.replace('foyer://', `${APP_URL}/`));
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByLabel('Six-digit code').waitFor();
-  await enterCode(page, email);
 }
 
 test.beforeEach('sign in as the administrator of a new organisation', async ({ page }) => {

@@ -1,6 +1,8 @@
 import { API_URL } from './addresses';
 import { readSignInCode } from '../../dev/demoSignIn';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 export const CONSOLE_VIEWPORT = { width: 1360, height: 900 };
 
 /** Signs in to the administration console and opens `path`, such as `/admin/events/event/`. */
@@ -27,4 +29,26 @@ export async function disableModule(page, demo, moduleLabel) {
   await page.getByRole('checkbox', { name: moduleLabel }).uncheck();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByText('changed successfully').waitFor();
+}
+
+export function formatFutureDate(dayOffset) {
+  return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
+}
+
+export async function openSetupStep(page, name) {
+  await page.goto(`${API_URL}/admin`);
+  await page.getByRole('link', { name }).click();
+}
+
+export function saveForm(page) {
+  return page.getByRole('button', { name: 'Save', exact: true }).click();
+}
+
+export async function fillEventForm(page) {
+  await openSetupStep(page, 'Publish an event');
+  await page.getByLabel('Title').fill('Club night');
+  await page.locator('[name=starts_at_0]').fill(formatFutureDate(3));
+  await page.locator('[name=starts_at_1]').fill('19:00');
+  await page.locator('[name=ends_at_0]').fill(formatFutureDate(3));
+  await page.locator('[name=ends_at_1]').fill('21:00');
 }

@@ -1,4 +1,6 @@
-import { API_URL } from './addresses';
+import { randomUUID } from 'node:crypto';
+
+import { API_URL, APP_URL } from './addresses';
 import { listMail, readSignInCode, requestJson } from '../../dev/demoSignIn';
 
 export async function requestCode(page, identifier) {
@@ -19,4 +21,19 @@ export function inviteToNewTenant(email, name) {
 export async function readInviteUrl(email) {
   const [{ body }] = await listMail(API_URL, email);
   return new URL(body.match(/\S+\/invite\?\S+/)[0]);
+}
+
+export function generateEmail() {
+  return `${randomUUID()}@example.org`;
+}
+
+export async function signInFromInvitation(page, email) {
+  const [invitation] = await listMail(API_URL, email);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(invitation.body.match(/http\S+\/invite\S+/)[0]);
+  const appLink = await page.getByRole('link', { name: 'Open the Foyer app' }).getAttribute('href');
+  await page.goto(appLink.replace('foyer://', `${APP_URL}/`));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Six-digit code').waitFor();
+  await enterCode(page, email);
 }
