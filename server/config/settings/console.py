@@ -28,6 +28,9 @@ CONTENT_SECURITY_POLICY: dict[str, Any] = {
     }
 }
 
+# Dates in lists and read-only fields name their weekday.
+FORMAT_MODULE_PATH = "foyer.console.formats"
+
 STATIC_URL = "/static/"
 # Serves the files from the installed packages, so a deployment needs no collectstatic step.
 WHITENOISE_USE_FINDERS = True
@@ -58,6 +61,8 @@ UNFOLD = {
         f"{STATIC_URL}console/theme.css",
         f"{STATIC_URL}console/components.css",
         f"{STATIC_URL}console/console.css",
+        f"{STATIC_URL}console/lists.css",
+        f"{STATIC_URL}console/forms.css",
     ],
     "COLORS": {"brand": "foyer.console.theme.get_brand_colors"},
 }

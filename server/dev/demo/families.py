@@ -1,4 +1,4 @@
-"""The club's junior squad, with its guardians, its events and a consent form."""
+"""The club's junior squad, with its leader, guardians, events and a consent form."""
 
 from django.utils.text import slugify
 
@@ -9,10 +9,11 @@ from dev.demo.organisations import DemoOrganisation, build_membership
 from foyer.events.models import Event, Rsvp
 from foyer.events.recurrence import Pattern
 from foyer.forms.models import FieldFormat, FieldKind
-from foyer.tenants.models import Group, Guardianship, Membership
+from foyer.tenants.models import Group, Guardianship, Leadership, Membership
 
 SQUAD_NAME = "Junior squad"
 GUARDIAN_ACCOUNT_KEY = "nina"
+LEADER_ACCOUNT_KEY = "priya"
 # The juniors by guardian. The account of GUARDIAN_ACCOUNT_KEY also answers for the last two.
 JUNIOR_NAMES = {
     "Grace Adeyemi": ["Femi Adeyemi", "Tola Adeyemi"],
@@ -92,6 +93,7 @@ def seed_families(organisation: DemoOrganisation, email_tag: str) -> None:
     if GUARDIAN_ACCOUNT_KEY not in organisation.accounts:
         return
     squad = organisation.groups[SQUAD_NAME] = Group.objects.create(name=SQUAD_NAME)
+    Leadership.objects.create(membership=organisation.accounts[LEADER_ACCOUNT_KEY], group=squad)
     juniors = seed_juniors(organisation, email_tag)
     seed_squad_event(organisation, TRAINING, juniors[:-1])
     seed_squad_event(organisation, CAPSIZE_DRILL, juniors)

@@ -11,8 +11,9 @@ from foyer.assets import services
 from foyer.assets.models import Asset, AssetAssignment
 from foyer.assets.queries import build_overdue_filter
 from foyer.console.base import TenantModelAdmin
-from foyer.console.effects import Effect
+from foyer.console.effects import Effect, format_day_and_time
 from foyer.console.exports import ExportMixin
+from foyer.console.filters import AudienceFilter
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -34,11 +35,15 @@ class AssetStatusFilter(admin.SimpleListFilter):
         return queryset.filter(conditions.get(self.value() or "", Q()))
 
 
+class AssigneeGroupFilter(AudienceFilter):
+    group_ids_path = "assignee__group_ids"
+
+
 @admin.register(Asset)
 class AssetAdmin(ExportMixin, TenantModelAdmin):
     module = Module.ASSETS
-    list_display = ["tag", "name", "condition", "assignee", "due_back"]
-    list_filter = [AssetStatusFilter]
+    list_display = ["name", "tag", "assignee", "format_due_date", "condition"]
+    list_filter = [AssigneeGroupFilter, AssetStatusFilter]
     list_select_related = ["assignee"]
     ordering = ["tag"]
     search_fields = ["tag", "name", "assignee__name"]
@@ -52,6 +57,10 @@ class AssetAdmin(ExportMixin, TenantModelAdmin):
         ("Assigned", lambda asset: asset.assignee and asset.assigned_at),
         ("Due back", attrgetter("due_back")),
     ]
+
+    @admin.display(description="Due back", ordering="due_back")
+    def format_due_date(self, asset: Asset) -> str:
+        return f"Due {format_day_and_time(asset.due_back)}" if asset.due_back else ""
 
     def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
         assignments = AssetAssignment.objects.filter(asset__in=rows)

@@ -16,3 +16,11 @@ def get_client_key(request: HttpRequest | Request) -> str:
         return client_address
     network = IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
     return str(address.ipv4_mapped or network)
+
+
+def get_page_token(request: HttpRequest) -> str:
+    """Django masks the CSRF token anew for each rendered page, so the token identifies the page.
+
+    A script sends its token in a header, and has no page.
+    """
+    return request.POST.get("csrfmiddlewaretoken", "")

@@ -25,6 +25,7 @@ from foyer.tenants.queries import list_addressed_memberships
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILURES_PER_CODE = 5
+REPEAT_WINDOW = timedelta(minutes=1)
 RATE_LIMIT_WINDOW = timedelta(hours=1)
 MAX_SENDS_PER_ADDRESS_AND_CLIENT = 6
 MAX_SENDS_PER_ADDRESS = 24
@@ -65,10 +66,22 @@ def is_send_suppressed(row: SignInCode) -> bool:
     return row.is_unknown_address and codes.count() > MAX_UNKNOWN_SENDS_PER_CLIENT
 
 
+def find_repeated_code(row: SignInCode) -> SignInCode | None:
+    """Return the code that the same page has just had sent to the same address."""
+    codes = SignInCode.objects.filter(
+        email=row.email, created_at__gt=timezone.now() - REPEAT_WINDOW
+    )
+    return codes.filter(purpose=row.purpose, page_hash=row.page_hash).first()
+
+
 def send_code(
-    purpose: CodePurpose, email: str, client_key: str, invited_membership_id: UUID | None = None
+    purpose: CodePurpose,
+    email: str,
+    client_key: str,
+    invited_membership_id: UUID | None = None,
+    page_token: str = "",
 ) -> UUID:
-    """Send a code to `email` and return its id.
+    """Send a code to `email` and return its id. A repeat with one `page_token` sends nothing.
 
     The result is the same for known and unknown addresses: past the limit of `client_key`, mail
     to an unknown address is dropped without an error.
@@ -79,12 +92,15 @@ def send_code(
         email=email,
         purpose=purpose,
         client_hash=hash_secret(client_key),
+        page_hash=hash_secret(page_token) if page_token else "",
         is_unknown_address=not is_known_address(email),
         invited_membership_id=invited_membership_id,
     )
     row.code_hash = hash_code(row.id, digits)
     with transaction.atomic():
         lock_address(email)
+        if page_token and (repeated_code := find_repeated_code(row)):
+            return repeated_code.id
         check_send_limits(row)
         row.save()
     messages = [] if is_send_suppressed(row) else [build_code_message(purpose, email, digits)]

@@ -21,6 +21,8 @@ class SignInCode(UuidModel):
     failed_attempt_count = models.PositiveSmallIntegerField(default=0)
     # Identifies the network address or the account that requested the code.
     client_hash = models.CharField(max_length=64, blank=True, db_index=True)
+    # Identifies the web page that requested the code, so that a double click sends one.
+    page_hash = models.CharField(max_length=64, blank=True, default="")
     is_unknown_address = models.BooleanField(default=False)
     # The membership whose invite code started this sign-in.
     invited_membership_id = models.UUIDField(null=True, default=None)

@@ -1,3 +1,4 @@
+from datetime import time, timedelta
 from typing import Any, cast
 from uuid import UUID
 
@@ -10,12 +11,13 @@ from django.utils import timezone
 from foyer.bookings import resources, services
 from foyer.bookings.admin_forms import BookingForm, ConflictConfirmationForm, ResourceForm
 from foyer.bookings.conflicts import BookingConflictError
-from foyer.bookings.models import Booking, Closure, Resource
+from foyer.bookings.models import Booking, BookingStatus, Closure, Resource
 from foyer.bookings.queries import build_natural_name, build_upcoming_filter, list_current_resources
 from foyer.bookings.weekdays import WEEKDAYS
 from foyer.console.base import TenantModelAdmin
-from foyer.console.effects import Effect
+from foyer.console.effects import Effect, format_day_and_time, format_day_range
 from foyer.console.exports import ExportMixin
+from foyer.console.filters import AudienceFilter, DayPeriodMixin, MemberGroupFilter, PeriodMixin
 from foyer.console.form_input import FormInput
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
@@ -66,8 +68,8 @@ class ResourceStatusFilter(admin.SimpleListFilter):
 @admin.register(Resource)
 class ResourceAdmin(BookingsModelAdmin):
     form = ResourceForm
-    list_display = ["name", "type", "format_hours", "slot_minutes", "capacity"]
-    list_filter = [ResourceStatusFilter, "type"]
+    list_display = ["name", "type", "format_hours", "format_audience"]
+    list_filter = [AudienceFilter, "type", ResourceStatusFilter]
     search_fields = ["name"]
     ordering = [build_natural_name().asc(), "id"]
     actions = ["restore_selected"]
@@ -124,14 +126,13 @@ class ResourceAdmin(BookingsModelAdmin):
 
 
 @admin.register(Closure)
-class ClosureAdmin(BookingsModelAdmin):
+class ClosureAdmin(DayPeriodMixin, BookingsModelAdmin):
     form = ConflictConfirmationForm
     fields = ["resource", "reason", "starts_on", "ends_on"]
-    list_display = ["reason", "resource", "starts_on", "ends_on"]
+    list_display = ["reason", "format_days", "resource"]
     list_select_related = ["resource"]
     empty_value_display = ALL_RESOURCES_LABEL
     search_fields = ["reason", "resource__name"]
-    ordering = ["-starts_on", "-id"]
     row_date_attribute = "starts_on"
     deletion_warning = "Those days can be booked again. Cancelled bookings stay cancelled."
 
@@ -145,27 +146,15 @@ class ClosureAdmin(BookingsModelAdmin):
         resources.delete_closure(obj.id)
 
 
-class BookingPeriodFilter(admin.SimpleListFilter):
-    title = "period"
-    parameter_name = "period"
-
-    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        return [("upcoming", "Upcoming")]
-
-    def queryset(self, request: HttpRequest, queryset: QuerySet[Booking]) -> QuerySet[Booking]:
-        return queryset.filter(starts_at__gt=timezone.now()) if self.value() else queryset
-
-
 @admin.register(Booking)
-class BookingAdmin(ExportMixin, BookingsModelAdmin):
+class BookingAdmin(PeriodMixin, ExportMixin, BookingsModelAdmin):
     form = BookingForm
     fields = ["resource", "membership", "starts_at", "ends_at"]
-    list_display = [*fields, "status"]
+    list_display = ["format_resource", "format_period", "membership"]
     list_display_links = None
-    list_filter = [BookingPeriodFilter, "status", "resource"]
+    list_filter = [MemberGroupFilter, "resource", "status"]
     list_select_related = ["resource", "membership"]
     search_fields = ["resource__name", "membership__name"]
-    ordering = ["-starts_at", "-id"]
     row_date_attribute = "starts_at"
     actions = ["cancel_selected", *ExportMixin.actions]
     export_columns = [
@@ -181,6 +170,19 @@ class BookingAdmin(ExportMixin, BookingsModelAdmin):
 
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
+
+    @admin.display(description="Resource", ordering="resource__name")
+    def format_resource(self, booking: Booking) -> str:
+        name = booking.resource.name
+        return f"{name} (cancelled)" if booking.status == BookingStatus.CANCELLED else name
+
+    @admin.display(description="When", ordering="starts_at")
+    def format_period(self, booking: Booking) -> str:
+        start, end = timezone.localtime(booking.starts_at), timezone.localtime(booking.ends_at)
+        if start.time() == end.time() == time.min:
+            return f"{format_day_range(start.date(), end.date() - timedelta(days=1))}, all day"
+        end_text = f"{end:%H:%M}" if end.date() == start.date() else format_day_and_time(end)
+        return f"{format_day_and_time(start)}–{end_text}"
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Booking:
         return services.create_booking_as_admin(actor, values)

@@ -77,6 +77,7 @@ class ResourceForm(ConflictConfirmationForm):
 
 class BookingForm(forms.ModelForm):
     class Meta:
+        labels = {"starts_at": "Starts", "ends_at": "Ends"}
         help_texts = {
             "membership": "They are told. “Days ahead” and “Bookings per member” don’t apply.",
             "starts_at": "The start of one of the resource’s slots.",

@@ -69,6 +69,7 @@ class Resource(AudienceModel):
     full_vector = build_search_vector_field("name", "description")
 
     class Meta:
+        verbose_name = "bookable resource"
         indexes = [
             models.Index(fields=["tenant", "name", "id"], name="resource_by_name"),
             *build_search_indexes("resource"),

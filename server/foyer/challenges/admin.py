@@ -11,19 +11,19 @@ from foyer.challenges.models import Challenge, ChallengeEntry, ChallengeParticip
 from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
+from foyer.console.filters import AudienceFilter, DayPeriodMixin
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
 @admin.register(Challenge)
-class ChallengeAdmin(TenantModelAdmin):
+class ChallengeAdmin(DayPeriodMixin, TenantModelAdmin):
     module = Module.CHALLENGES
     form = NotifyMembersForm
-    list_display = ["title", "metric", "starts_on", "ends_on"]
-    list_filter = ["metric"]
+    list_display = ["title", "format_days", "metric", "format_audience"]
+    list_filter = [AudienceFilter, "metric"]
     search_fields = ["title"]
-    ordering = ["-ends_on", "id"]
     row_date_attribute = "starts_on"
     fields = [
         "title",

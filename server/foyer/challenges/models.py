@@ -30,6 +30,7 @@ class Challenge(AudienceModel):
     ends_on = models.DateField("last day")
 
     class Meta:
+        verbose_name = "competition"
         indexes = [models.Index(fields=["tenant", "-ends_on", "id"], name="challenge_by_end")]
         constraints = [
             models.CheckConstraint(

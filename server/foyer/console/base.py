@@ -15,10 +15,12 @@ from foyer.console.exports import ExportMixin
 from foyer.console.fields import TenantFieldsMixin, limit_choices
 from foyer.console.file_inputs import UnsavedFilesMixin
 from foyer.console.history import HistoryMixin
+from foyer.console.lists import ListMixin
 from foyer.console.permissions import AccessMixin, LeaderAccess, ReadOnlyMixin
 from foyer.console.saving import ServiceWriteMixin
 from foyer.console.scope import filter_managed, list_managed_rows
 from foyer.console.stale_forms import StaleFormMixin
+from foyer.console.wording import PlainWordingMixin
 from foyer.tenants.models import Group
 from foyer.tenants.modules import Module
 
@@ -27,14 +29,15 @@ class ConsoleModelAdmin(
     AccessMixin,
     ConfirmationMixin,
     HistoryMixin,
+    ListMixin,
+    PlainWordingMixin,
     StaleFormMixin,
     UnsavedFilesMixin,
     ServiceWriteMixin,
 ):
     """The behaviour that tenant and operator admins share."""
 
-    list_per_page = 50
-    show_full_result_count = False
+    compressed_fields = False
     warn_unsaved_form = True
 
     @property

@@ -8,6 +8,8 @@ from django.db.models import Max, Min, QuerySet
 from django.utils import timezone
 from django.utils.dateformat import format as format_date
 
+from foyer.console.formats.en_GB.formats import DATE_FORMAT, DATETIME_FORMAT
+
 
 @dataclass(frozen=True)
 class Effect:
@@ -27,8 +29,13 @@ def format_day(value: date) -> str:
 
 def format_day_and_time(value: date) -> str:
     if isinstance(value, datetime):
-        return format_date(timezone.localtime(value), "D j M Y, H:i")
-    return format_date(value, "D j M Y")
+        return format_date(timezone.localtime(value), DATETIME_FORMAT)
+    return format_date(value, DATE_FORMAT)
+
+
+def format_day_range(first_day: date, last_day: date) -> str:
+    days = [first_day] if first_day == last_day else [first_day, last_day]
+    return " – ".join(map(format_day_and_time, days))
 
 
 def describe_period(rows: QuerySet, date_field: str) -> str:

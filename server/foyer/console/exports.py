@@ -92,7 +92,7 @@ class ExportMixin(ModelAdmin):
 
     export_columns: ExportColumns = []
     actions: list[Any] = ["export_selected_xlsx", "export_selected_csv"]
-    list_before_template = "console/export_buttons.html"
+    is_exportable = True
 
     def get_export_columns(self, request: HttpRequest, queryset: QuerySet) -> ExportColumns:
         return self.export_columns

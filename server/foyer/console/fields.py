@@ -3,14 +3,17 @@ from datetime import UTC, datetime
 from typing import Any
 
 from django import forms
+from django.contrib import admin
 from django.core.exceptions import ValidationError
 from django.db import models
 from django.http import HttpRequest
 from django.utils import timezone
+from unfold.widgets import UnfoldAdminTextareaWidget
 
 from foyer.console.access import get_access
 from foyer.console.admin_forms import GroupIdsField
 from foyer.console.scope import filter_managed, list_managed_rows
+from foyer.console.widgets import DateTimeWidget, DateWidget, MemberSelect, TimeWidget
 from foyer.core.validators import validate_year
 from foyer.tenants.models import Group, Membership
 
@@ -40,6 +43,10 @@ def build_audience_field(is_required: bool) -> GroupIdsField:
     return field
 
 
+def get_empty_label(db_field: models.Field) -> str:
+    return "None" if db_field.blank else "Choose…"
+
+
 def limit_choices(form_class: Any, actor: Membership) -> None:
     """Offer only the groups and members that `actor` manages. `form_class` is this request's."""
     if actor.is_administrator:
@@ -59,22 +66,29 @@ class TenantFieldsMixin:
     """Shows an audience as a choice of groups, and a member as an autocomplete of active ones."""
 
     model: Any
+    formfield_overrides: Any = {
+        models.DateField: {"widget": DateWidget},
+        models.DateTimeField: {"form_class": LocalDateTimeField, "widget": DateTimeWidget},
+        models.TextField: {"widget": UnfoldAdminTextareaWidget({"rows": 4})},
+        models.TimeField: {"widget": TimeWidget},
+    }
 
-    def get_autocomplete_fields(self, request: HttpRequest) -> list[str]:
-        member_fields = [
-            field.name for field in self.model._meta.fields if field.related_model is Membership
-        ]
-        return [*super().get_autocomplete_fields(request), *member_fields]  # type: ignore[misc]
+    def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        field = super().formfield_for_foreignkey(db_field, request, **kwargs)  # type: ignore[misc]
+        field.empty_label = get_empty_label(db_field)
+        return field
 
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.name == "audience_group_ids":
             return build_audience_field(is_required=get_access(request).is_leader)
-        if isinstance(db_field, models.DateTimeField):
-            kwargs.setdefault("form_class", LocalDateTimeField)
+        if db_field.choices:
+            blank_choice = [("", get_empty_label(db_field))]
+            kwargs.setdefault("choices", db_field.get_choices(db_field.blank, blank_choice))
         is_member_field = db_field.related_model is Membership
         if is_member_field:
             members = Membership.objects.filter(status=Membership.Status.ACTIVE)
             kwargs.setdefault("queryset", members.select_related("user"))
+            kwargs.setdefault("widget", MemberSelect(db_field, admin.site))
         field = super().formfield_for_dbfield(db_field, request, **kwargs)  # type: ignore[misc]
         if field and db_field.is_relation:
             field.widget.can_delete_related = field.widget.can_view_related = False

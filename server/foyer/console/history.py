@@ -10,6 +10,7 @@ from django.http import HttpRequest, HttpResponse
 from unfold.admin import ModelAdmin
 
 from foyer.console.access import get_access
+from foyer.tenants.models import Membership
 
 
 def write_log_entries(
@@ -28,6 +29,14 @@ def write_log_entries(
     )
 
 
+def map_author_names(request: HttpRequest, entries: Iterable[LogEntry]) -> dict[Any, str]:
+    """Map user ids to the names that the active tenant knows. The operator has no tenant."""
+    if get_access(request).organiser is None:
+        return {}
+    authors = Membership.objects.filter(user_id__in={entry.user_id for entry in entries})
+    return {author.user_id: str(author) for author in authors}
+
+
 class HistoryMixin(ModelAdmin):
     """Logs who changed which fields of a row, and none of the row's text."""
 
@@ -35,7 +44,12 @@ class HistoryMixin(ModelAdmin):
         # The log names organisers who are outside a leader's groups.
         if get_access(request).is_leader:
             raise PermissionDenied
-        return super().history_view(request, *args, **kwargs)
+        response = super().history_view(request, *args, **kwargs)
+        entries = response.context_data["action_list"]
+        names = map_author_names(request, entries)
+        for entry in entries:
+            entry.author_name = names.get(entry.user_id, "An organiser")
+        return response
 
     def construct_change_message(
         self, request: HttpRequest, form: Any, formsets: Any, add: bool = False

@@ -1,4 +1,4 @@
-"""The sidebar and the start page. A model that SECTIONS omits is listed under "More"."""
+"""The sidebar and the setup page. A model that SECTIONS omits is listed under "More"."""
 
 from typing import Any
 
@@ -11,54 +11,56 @@ from django.utils.text import capfirst
 
 from foyer.console.access import get_access
 from foyer.tenants.models import Membership
+from foyer.tenants.modules import Module
 
-# Each entry is (model label, title, Material Symbols icon).
+# Each entry is (model label, Material Symbols icon). Its title is the model's, as on its pages.
 SECTIONS = {
     "Organisation": [
-        ("tenants.Membership", "Members", "person"),
-        ("tenants.Group", "Groups", "groups"),
-        ("members.OrganisationSettings", "Settings", "settings"),
+        ("tenants.Membership", "person"),
+        ("tenants.Group", "groups"),
+        ("members.OrganisationSettings", "settings"),
     ],
     "Calendar": [
-        ("events.Event", "Events", "event"),
-        ("events.Rsvp", "Attendees", "how_to_reg"),
-        ("meetings.Meeting", "Meetings", "forum"),
-        ("meetings.MeetingResponse", "Meeting replies", "mark_chat_read"),
-        ("tasks.TaskAssignment", "Assigned tasks", "task_alt"),
-        ("tasks.Task", "Tasks by member", "checklist"),
-        ("challenges.Challenge", "Competitions", "trophy"),
+        ("events.Event", "event"),
+        ("events.Rsvp", "how_to_reg"),
+        ("meetings.Meeting", "forum"),
+        ("meetings.MeetingResponse", "mark_chat_read"),
+        ("tasks.TaskAssignment", "task_alt"),
+        ("tasks.Task", "checklist"),
+        ("challenges.Challenge", "trophy"),
     ],
     "Content": [
-        ("news.Post", "News", "newspaper"),
-        ("knowledge.Article", "Knowledge base", "menu_book"),
-        ("knowledge.Category", "Article categories", "category"),
-        ("files.FileItem", "Files", "description"),
-        ("files.Folder", "Folders", "folder"),
+        ("news.Post", "newspaper"),
+        ("knowledge.Article", "menu_book"),
+        ("knowledge.Category", "category"),
+        ("files.FileItem", "description"),
+        ("files.Folder", "folder"),
     ],
     "Forms and feedback": [
-        ("forms.Form", "Forms", "assignment"),
-        ("forms.Submission", "Submissions", "inbox"),
-        ("feedback.Feedback", "Feedback", "feedback"),
+        ("forms.Form", "assignment"),
+        ("forms.Submission", "inbox"),
+        ("feedback.Feedback", "feedback"),
     ],
     "Places and equipment": [
-        ("locations.Site", "Sites", "location_on"),
-        ("bookings.Resource", "Bookable resources", "meeting_room"),
-        ("bookings.Booking", "Bookings", "event_available"),
-        ("bookings.Closure", "Closures", "event_busy"),
-        ("assets.Asset", "Assets", "inventory_2"),
-        ("visits.OnSiteVisit", "On site now", "fact_check"),
-        ("visits.Visit", "Visits", "badge"),
-        ("visits.KioskDevice", "Kiosk devices", "tablet"),
+        ("locations.Site", "location_on"),
+        ("bookings.Resource", "meeting_room"),
+        ("bookings.Booking", "event_available"),
+        ("bookings.Closure", "event_busy"),
+        ("assets.Asset", "inventory_2"),
+        ("visits.OnSiteVisit", "fact_check"),
+        ("visits.Visit", "badge"),
+        ("visits.KioskDevice", "tablet"),
     ],
     "Operator": [
-        ("tenants.Tenant", "Organisations", "domain"),
-        ("feedback.AppMakerFeedback", "Feedback to the app maker", "bug_report"),
+        ("tenants.Tenant", "domain"),
+        ("feedback.AppMakerFeedback", "bug_report"),
     ],
 }
 
 
-def build_item(request: HttpRequest, model_admin: Any, title: str, icon: str) -> dict[str, str]:
+def build_item(request: HttpRequest, model_admin: Any, icon: str) -> dict[str, str]:
     url_prefix = f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}"
+    title = capfirst(str(model_admin.opts.verbose_name_plural))
     item = {"title": title, "icon": icon, "link": reverse(f"{url_prefix}_changelist")}
     if model_admin.has_add_permission(request):
         item["add_link"] = reverse(f"{url_prefix}_add")
@@ -73,18 +75,21 @@ def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
         for model_admin in map(admin.site.get_model_admin, registered_models)
         if model_admin.has_module_permission(request)
     }
-    items_by_section = {"": [{"title": "Start", "icon": "home", "link": reverse("admin:index")}]}
+    items_by_section = {"": [{"title": "Today", "icon": "today", "link": reverse("admin:index")}]}
     for section_title, entries in SECTIONS.items():
         items_by_section[section_title] = [
-            build_item(request, unlisted_admins.pop(label), title, icon)
-            for label, title, icon in entries
+            build_item(request, unlisted_admins.pop(label), icon)
+            for label, icon in entries
             if label in unlisted_admins
         ]
-    items_by_section["More"] = [
-        build_item(
-            request, model_admin, capfirst(str(model_admin.opts.verbose_name_plural)), "list"
+    organiser = get_access(request).organiser
+    if organiser and organiser.tenant.has_module(Module.EVENTS):
+        link = reverse("admin:attendance_export")
+        items_by_section["Calendar"].insert(
+            2, {"title": "Attendance", "icon": "done_all", "link": link}
         )
-        for model_admin in unlisted_admins.values()
+    items_by_section["More"] = [
+        build_item(request, model_admin, "list") for model_admin in unlisted_admins.values()
     ]
     return [{"title": title, "items": items} for title, items in items_by_section.items() if items]
 

@@ -12,12 +12,11 @@ from django.contrib.messages.storage.cookie import MessageDecoder, MessageEncode
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, HttpResponseRedirect
 from django.template.response import TemplateResponse
 
+from foyer.authentication.clients import get_page_token
 from foyer.console.access import get_access, require_unchanged_access
 from foyer.console.models import PostReceipt
 from foyer.tenants.services import lock_active_tenant
 
-# Django masks the CSRF token anew for each rendered page, so the token identifies the page.
-PAGE_TOKEN_FIELD = "csrfmiddlewaretoken"
 # These differ only in the page that follows.
 SAVE_BUTTON_NAMES = {"_save", "_continue", "_addanother"}
 
@@ -83,11 +82,11 @@ def run_post_once(view: Callable) -> Callable:
             return view(request, *args, **kwargs)
         lock_active_tenant()
         require_unchanged_access(organiser)
-        # A script sends its CSRF token in a header, and has no page.
-        if PAGE_TOKEN_FIELD not in request.POST:
+        page_token = get_page_token(request)
+        if not page_token:
             return view(request, *args, **kwargs)
 
-        page_id = uuid5(organiser.id, request.POST[PAGE_TOKEN_FIELD])
+        page_id = uuid5(organiser.id, page_token)
         request_digest = compute_request_digest(request)
         if receipt := PostReceipt.objects.filter(id=page_id, request_digest=request_digest).first():
             return replay_response(request, receipt.response_json)

@@ -29,8 +29,9 @@ def redirect_back(request: HttpRequest) -> HttpResponseRedirect:
 
 
 class ConsoleSite(UnfoldAdminSite):
-    index_title = "Start"
+    index_title = "Today"
     index_template = "console/index.html"
+    empty_value_display = ""
 
     def __init__(self, name: str = "admin") -> None:
         super().__init__(name)
@@ -57,6 +58,10 @@ class ConsoleSite(UnfoldAdminSite):
 
     def login(self, request: HttpRequest, extra_context: Any = None) -> HttpResponseBase:
         return views.EmailView.as_view()(request)
+
+    def app_index(self, request: HttpRequest, app_label: str, extra_context: Any = None) -> Any:
+        """Django's apps mean nothing to an organiser."""
+        return HttpResponseRedirect(reverse("admin:index"))
 
     def autocomplete_view(self, request: HttpRequest) -> HttpResponseBase:
         return MemberAutocompleteView.as_view(admin_site=self)(request)

@@ -8,12 +8,11 @@ from typing import Any
 
 import msgspec
 from django import forms
-from django.contrib.admin.utils import unquote
 from django.core.exceptions import BadRequest
 from django.db import models
 from django.forms import BoundField, ModelForm
 from django.forms.utils import pretty_name
-from django.http import HttpRequest, HttpResponse
+from django.http import Http404, HttpRequest, HttpResponse
 from django.utils.html import strip_tags
 from django.utils.text import Truncator, capfirst
 from unfold.admin import ModelAdmin
@@ -130,12 +129,13 @@ class StaleFormMixin(ModelAdmin):
     def change_view(
         self, request: HttpRequest, object_id: str, form_url: str = "", extra_context: Any = None
     ) -> HttpResponse:
-        if VERSION_FIELD in request.POST and self.get_object(request, unquote(object_id)) is None:
-            return self.admin_site.render_unavailable(request, 404, self.read_typed_text(request))
         view = partial(
             super().change_view, object_id=object_id, form_url=form_url, extra_context=extra_context
         )
-        return run_versioned_view(view, request)
+        try:
+            return run_versioned_view(view, request)
+        except Http404:
+            return self.admin_site.render_unavailable(request, 404, self.read_typed_text(request))
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
         view = partial(super().changelist_view, extra_context=extra_context)

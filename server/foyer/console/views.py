@@ -15,7 +15,7 @@ from django.views.decorators.debug import sensitive_post_parameters
 from django.views.decorators.http import require_POST
 from django.views.generic import FormView
 
-from foyer.authentication.clients import get_client_key
+from foyer.authentication.clients import get_client_key, get_page_token
 from foyer.authentication.codes import send_code
 from foyer.authentication.models import CodePurpose
 from foyer.authentication.services import verify_sign_in
@@ -61,7 +61,12 @@ class EmailView(SignInStepView):
         return super().get(request, *args, **kwargs)
 
     def submit_step(self, email: str) -> HttpResponse:
-        sign_in_id = send_code(CodePurpose.SIGN_IN, email, get_client_key(self.request))
+        sign_in_id = send_code(
+            CodePurpose.SIGN_IN,
+            email,
+            get_client_key(self.request),
+            page_token=get_page_token(self.request),
+        )
         self.request.session[SIGN_IN_SESSION_KEY] = {"id": str(sign_in_id), "email": email}
         return redirect(reverse("admin:login_code", query={"next": self.get_success_url()}))
 

@@ -1,21 +1,22 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
 from django.core.exceptions import ValidationError
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 from django.http import HttpRequest
 from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
 from django.template.response import TemplateResponse
-from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html
 
 from foyer.console.access import get_organiser
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect
+from foyer.console.filters import AudienceFilter, MemberGroupFilter, PeriodMixin
+from foyer.console.lists import build_column, get_audience_url
 from foyer.console.permissions import LeaderAccess
 from foyer.console.scope import list_visible_members, require_managed
 from foyer.core.writes import Values
@@ -26,8 +27,7 @@ from foyer.events.admin_forms import (
     build_change_fieldsets,
     choose_form_class,
 )
-from foyer.events.models import Duty, DutyClaim, Event, Rsvp, RsvpStatus
-from foyer.events.queries import EventFilter, build_event_filter
+from foyer.events.models import Attendance, Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.events.recurrence import Repetition, describe_recurrence
 from foyer.events.series import Scope
 from foyer.events.services.editing import list_later_dates
@@ -38,18 +38,6 @@ from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 CANCELLATION_WARNING = "Everyone who hasn’t declined is told. This can’t be undone."
 REMOVAL_WARNING = "They are told, and their places go to the waitlist. This can’t be undone."
-
-
-class PeriodFilter(admin.SimpleListFilter):
-    title = "period"
-    parameter_name = "period"
-
-    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        return [(EventFilter.ALL, "Upcoming"), (EventFilter.PAST, "Past")]
-
-    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
-        period = self.value()
-        return queryset.filter(build_event_filter(period, timezone.now())) if period else queryset
 
 
 class DutyInline(TenantTabularInline):
@@ -70,15 +58,21 @@ class DutyInline(TenantTabularInline):
 
 
 @admin.register(Event)
-class EventAdmin(TenantModelAdmin):
+class EventAdmin(PeriodMixin, TenantModelAdmin):
     module = Module.EVENTS
     leader_access = LeaderAccess.WRITE
+    opens_audience_page = True
     inlines = [DutyInline]
-    list_display = ["format_title", "starts_at", "get_location", "render_attendee_link"]
+    list_display = [
+        "format_title",
+        "get_start",
+        "render_attendee_link",
+        "format_audience",
+        "get_location",
+    ]
     list_select_related = ["site"]
-    list_filter = [PeriodFilter, "site"]
+    list_filter = [AudienceFilter, "site"]
     search_fields = ["title"]
-    ordering = ["-starts_at"]
     readonly_fields = [
         "render_attendee_link",
         "format_series",
@@ -109,6 +103,10 @@ class EventAdmin(TenantModelAdmin):
     def format_title(self, event: Event) -> str:
         return f"{event.title} (cancelled)" if event.cancelled_at else event.title
 
+    @admin.display(description="Starts", ordering="starts_at")
+    def get_start(self, event: Event) -> date:
+        return timezone.localdate(event.starts_at) if event.is_all_day else event.starts_at
+
     @admin.display(description="Where", ordering="site__name")
     def get_location(self, event: Event) -> str:
         return event.location_name
@@ -122,7 +120,7 @@ class EventAdmin(TenantModelAdmin):
     def render_attendee_link(self, event: Event) -> str:
         return format_html(
             '<a class="console-link" href="{}">{}{} going{}</a>',
-            reverse("admin:events_rsvp_changelist", query={"event__id__exact": event.id}),
+            get_audience_url(event),
             event.accepted_count,
             "" if event.capacity is None else f" of {event.capacity}",
             f", {event.waitlist_count} waiting" if event.waitlist_count else "",
@@ -166,6 +164,9 @@ class EventAdmin(TenantModelAdmin):
     def list_deletion_effects(self, rows: QuerySet) -> list[Effect]:
         return [
             Effect("Replies that are deleted too", Rsvp.objects.filter(event__in=rows)),
+            Effect(
+                "Attendance ticks that are deleted too", Attendance.objects.filter(event__in=rows)
+            ),
             Effect("Duties that are deleted too", Duty.objects.filter(event__in=rows)),
         ]
 
@@ -207,23 +208,23 @@ class EventAdmin(TenantModelAdmin):
 
 
 @admin.register(Rsvp)
-class AttendeeAdmin(ReadOnlyExportAdmin):
+class AttendeeAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.EVENTS
     leader_access = LeaderAccess.WRITE
     list_display = [
         "get_member_name",
+        "format_reply",
         "event",
-        "get_event_start",
-        "status",
-        "waitlist_position",
+        build_column("event__starts_at", "Starts"),
         "note",
     ]
     list_display_links = None
     list_select_related = ["event", "membership"]
-    list_filter = ["status"]
+    list_filter = [MemberGroupFilter, "status"]
     search_fields = ["event__title", "membership__name", "membership__email"]
-    ordering = ["-event__starts_at", "event_id", "status", "waitlist_position"]
-    fields = ["membership", "event", "status", "waitlist_position"]
+    start_field = "event__starts_at"
+    ordering = ["event_id", "status", "waitlist_position"]
+    fields = ["get_member_name", "event", "status", "waitlist_position"]
     actions = ["remove_attendees", *ReadOnlyExportAdmin.actions]
     row_date_attribute = "event.starts_at"
     export_columns = [
@@ -241,13 +242,17 @@ class AttendeeAdmin(ReadOnlyExportAdmin):
         # Redundant, but lets PostgreSQL read events in index order instead of sorting every RSVP.
         return super().get_queryset(request).filter(event__tenant_id=ACTIVE_TENANT_ID)
 
+    def build_upcoming_filter(self, now: datetime) -> Q:
+        return Q(event__ends_at__gt=now)
+
+    @admin.display(description="Reply", ordering="status")
+    def format_reply(self, rsvp: Rsvp) -> str:
+        position = f" ({rsvp.waitlist_position})" if rsvp.waitlist_position else ""
+        return rsvp.get_status_display() + position
+
     @admin.display(description="Member", ordering="membership__name")
     def get_member_name(self, rsvp: Rsvp) -> str:
         return str(rsvp.membership)
-
-    @admin.display(description="Starts at", ordering="event__starts_at")
-    def get_event_start(self, rsvp: Rsvp) -> datetime:
-        return rsvp.event.starts_at
 
     @admin.action(description="Remove selected from the event", permissions=["view"])
     def remove_attendees(self, request: HttpRequest, rsvps: QuerySet) -> TemplateResponse | None:

@@ -8,6 +8,7 @@ from django.http import QueryDict
 from unfold import widgets
 
 from foyer.console.admin_forms import NotifyMembersForm
+from foyer.console.widgets import DateWidget
 from foyer.events.models import CANCELLATION_REASON_MAX_LENGTH, Event
 from foyer.events.recurrence import ISO_WEEKDAYS, SKIPPED_DAYS_MAX_LENGTH, Pattern
 from foyer.events.series import Scope, move_reply_by
@@ -50,7 +51,12 @@ class EventForm(CoverForm):
         css = {"all": ["events/event_form.css"]}
 
     class Meta:
-        labels = {"starts_at": "Starts", "ends_at": "Ends", "address": "Or another address"}
+        labels = {
+            "starts_at": "Starts",
+            "ends_at": "Ends",
+            "address": "Or another address",
+            "cancelled_at": "Cancelled",
+        }
         help_texts = {
             "address": "For a place that isn’t one of your sites.",
             "capacity": "Leave empty for no limit. Raising it gives places to the waitlist; "
@@ -89,7 +95,7 @@ class NewEventForm(EventForm, NotifyMembersForm):
         label="Repeat until",
         required=False,
         help_text="Every date starts at the same local time, also after the clocks change.",
-        widget=widgets.UnfoldAdminSingleDateWidget,
+        widget=DateWidget,
     )
     skipped_days = forms.CharField(
         label="Leave out",

@@ -13,6 +13,8 @@ from django.utils.text import Truncator
 
 from foyer.console.base import OperatorModelAdmin, TenantModelAdmin
 from foyer.console.exports import ExportColumns, ExportMixin
+from foyer.console.filters import build_status_filter
+from foyer.console.lists import build_column
 from foyer.console.permissions import ReadOnlyMixin
 from foyer.core.writes import Values
 from foyer.feedback import queries, services
@@ -22,6 +24,7 @@ from foyer.feedback.responses import build_screenshot_download
 from foyer.tenants.models import Membership
 
 EXCERPT_LENGTH = 100
+SENT_COLUMN = build_column("created_at", "Sent")
 
 
 class BaseFeedbackAdmin(ExportMixin):
@@ -30,8 +33,8 @@ class BaseFeedbackAdmin(ExportMixin):
     It annotates `sender_name` and `sender_email`.
     """
 
-    fields = ["get_sender", "created_at", "render_message", "render_screenshot"]
-    list_display = ["get_excerpt", "get_sender", "created_at"]
+    fields = ["get_sender", SENT_COLUMN, "render_message", "render_screenshot"]
+    list_display = ["get_excerpt", SENT_COLUMN, "get_sender"]
     ordering = ["-created_at", "-id"]
 
     @admin.display(description="From")
@@ -92,8 +95,8 @@ class OrganisationFeedbackAdmin(BaseFeedbackAdmin, TenantModelAdmin):
     form = FeedbackReplyForm
     readonly_fields = BaseFeedbackAdmin.fields
     fields = [*BaseFeedbackAdmin.fields, "reply", "is_handled"]
-    list_display = [*BaseFeedbackAdmin.list_display, "get_status"]
-    list_filter = ["is_handled"]
+    list_display = ["get_excerpt", "get_status", SENT_COLUMN, "get_sender"]
+    list_filter = [build_status_filter("is_handled", "Handled", "Not handled")]
     actions = ["mark_handled", *ExportMixin.actions]
     export_columns = [
         ("Answer", lambda feedback: feedback.reply),

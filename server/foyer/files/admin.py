@@ -10,6 +10,8 @@ from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
+from foyer.console.filters import AudienceFilter
+from foyer.console.lists import build_column
 from foyer.core.writes import Values
 from foyer.files import queries, services
 from foyer.files.admin_forms import FileItemForm
@@ -26,6 +28,7 @@ class FolderTreeAdmin(TenantModelAdmin):
 
     module = Module.FILES
     empty_value_display = TOP_LEVEL_LABEL
+    list_filter = [AudienceFilter]
     ordering = ["name", "id"]
     search_fields = ["name"]
 
@@ -38,7 +41,7 @@ class FolderTreeAdmin(TenantModelAdmin):
 @admin.register(Folder)
 class FolderAdmin(FolderTreeAdmin):
     fields = ["name", "parent", "audience_group_ids"]
-    list_display = ["name", "parent"]
+    list_display = ["name", build_column("parent", "In folder"), "format_audience"]
     list_select_related = ["parent"]
 
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
@@ -61,14 +64,24 @@ class FolderAdmin(FolderTreeAdmin):
 class FileItemAdmin(FolderTreeAdmin):
     form = FileItemForm
     fields = ["content", "name", "folder", "audience_group_ids", "notify_members"]
-    list_display = ["name", "folder", "updated_at", "render_download_link"]
+    list_display = [
+        "name",
+        "folder",
+        "format_audience",
+        build_column("updated_at", "Updated"),
+        "render_download_link",
+    ]
     list_select_related = ["folder"]
+    readonly_fields = ["render_download_link"]
+
+    def get_fields(self, request: HttpRequest, obj: FileItem | None = None) -> list[str]:
+        return [*self.readonly_fields, *self.fields] if obj else self.fields
 
     @admin.display(description="Download", ordering="size_bytes")
     def render_download_link(self, file_item: FileItem) -> str:
         url = reverse("admin:files_fileitem_download", args=[file_item.id])
         size = filesizeformat(file_item.size_bytes)
-        return format_html('<a class="text-link" href="{}">{}</a>', url, size)
+        return format_html('<a class="console-link" href="{}">{}</a>', url, size)
 
     def get_urls(self) -> list[URLPattern]:
         view = self.admin_site.admin_view(self.download_file)

@@ -10,9 +10,13 @@ from django.template.loader import render_to_string
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
+from foyer.console.access import get_access
 from foyer.console.base import TenantModelAdmin, TenantTabularInline
-from foyer.console.effects import Effect
+from foyer.console.effects import Effect, format_day_and_time
 from foyer.console.exports import ExportColumns, ExportMixin
+from foyer.console.filters import AudienceFilter, MemberGroupFilter, build_status_filter
+from foyer.console.lists import build_column
+from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
 from foyer.forms import services
 from foyer.forms.admin_forms import DecisionForm, FormFieldForm, FormSettingsForm
@@ -55,6 +59,8 @@ class FormFieldInline(TenantTabularInline):
 @admin.register(Form)
 class FormAdmin(TenantModelAdmin):
     module = Module.FORMS
+    leader_access = LeaderAccess.READ
+    opens_audience_page = True
     form = FormSettingsForm
     fields = [
         "title",
@@ -67,15 +73,29 @@ class FormAdmin(TenantModelAdmin):
         "notify_members",
     ]
     inlines = [FormFieldInline]
-    list_display = ["title", "is_open", "due_on", "render_submissions_link"]
-    list_filter = ["is_open"]
+    list_display = ["title", "format_status", "format_audience"]
+    list_filter = [AudienceFilter, build_status_filter("is_open", "Open", "Closed")]
     search_fields = ["title"]
-    ordering = ["title"]
+    ordering = ["-is_open", "due_on", "title"]
+
+    def has_view_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        """A leader opens the list and the audience page, but not a form's settings."""
+        return self.is_writable(request) if obj else self.is_accessible(request)
+
+    def get_list_display(self, request: HttpRequest) -> list[Any]:
+        link_columns = [] if get_access(request).is_leader else ["render_submissions_link"]
+        return [*self.list_display, *link_columns]
+
+    @admin.display(description="Status", ordering="due_on")
+    def format_status(self, form: Form) -> str:
+        if not form.is_open:
+            return "Closed"
+        return f"Due {format_day_and_time(form.due_on)}" if form.due_on else "Open"
 
     @admin.display(description="Submissions")
     def render_submissions_link(self, form: Form) -> str:
         url = reverse("admin:forms_submission_changelist", query={"form__id__exact": form.id})
-        return format_html('<a class="text-link" href="{}">Read and export</a>', url)
+        return format_html('<a class="console-link" href="{}">Read and export</a>', url)
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Form:
         return services.create_form(values, should_notify=options["notify_members"])
@@ -106,8 +126,13 @@ class SubmissionAdmin(ExportMixin, TenantModelAdmin):
         "get_reviewer_name",
         "decided_at",
     ]
-    list_display = ["form_title", "get_member_name", "submitted_at", "decision"]
-    list_filter = ["decision", "form"]
+    list_display = [
+        "form_title",
+        "get_member_name",
+        "decision",
+        build_column("submitted_at", "Sent"),
+    ]
+    list_filter = [MemberGroupFilter, "form", "decision"]
     list_select_related = ["membership", "guardian", "decided_by"]
     search_fields = ["form_title", "membership__name", "membership__email"]
     ordering = ["-submitted_at", "-id"]

@@ -45,6 +45,7 @@ class FormFieldForm(forms.ModelForm):
     options = forms.CharField(
         label="Options of a choice, one per line",
         required=False,
+        error_messages={"item_invalid": "Option %(nth)s has over %(limit_value)d characters."},
         widget=widgets.UnfoldAdminTextareaWidget({"rows": 4, "cols": 24}),
     )
     # Blank for a new row that has not been dragged.
@@ -87,6 +88,7 @@ class DecisionForm(forms.ModelForm):
     )
 
     class Meta:
+        labels = {"submitted_at": "Sent", "decided_at": "Decided"}
         help_texts = {"decision_note": "The member reads this. Sending back needs a note."}
         widgets = {"decision_note": widgets.UnfoldAdminTextareaWidget({"rows": 3})}
 

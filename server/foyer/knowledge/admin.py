@@ -3,9 +3,12 @@ from uuid import UUID
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
-from foyer.console.effects import Effect
+from foyer.console.effects import Effect, format_day_and_time
+from foyer.console.filters import AudienceFilter
+from foyer.console.lists import get_audience_url
 from foyer.core.writes import Values
 from foyer.knowledge import services
 from foyer.knowledge.admin_forms import ArticleForm
@@ -37,8 +40,9 @@ class CategoryAdmin(TenantModelAdmin):
 class ArticleAdmin(RichTextAdmin):
     module = Module.KNOWLEDGE
     form = ArticleForm
-    list_display = ["title", "category", "requires_confirmation", "updated_at"]
-    list_filter = ["category"]
+    list_display = ["title", "category", "format_audience", "render_confirmation"]
+    readonly_fields = ["render_confirmation"]
+    list_filter = [AudienceFilter, "category"]
     list_select_related = ["category"]
     ordering = ["title", "id"]
 
@@ -50,9 +54,18 @@ class ArticleAdmin(RichTextAdmin):
             "audience_group_ids",
             "requires_confirmation",
             "due_on",
+            *(["render_confirmation"] if obj and obj.requires_confirmation else []),
             *(["reset_confirmations"] if obj else []),
             "notify_members",
         ]
+
+    @admin.display(description="Confirmation", ordering="due_on")
+    def render_confirmation(self, article: Article) -> str:
+        if not article.requires_confirmation:
+            return ""
+        deadline = f" by {format_day_and_time(article.due_on)}" if article.due_on else ""
+        html = 'To confirm{} · <a class="console-link" href="{}">See who has</a>'
+        return format_html(html, deadline, get_audience_url(article))
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Article:
         return services.create_article(values, should_notify=options["notify_members"])

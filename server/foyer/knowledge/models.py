@@ -12,7 +12,8 @@ class Category(TenantModel):
     order = models.IntegerField(default=0, help_text="Lower numbers come first.")
 
     class Meta:
-        verbose_name_plural = "categories"
+        verbose_name = "article category"
+        verbose_name_plural = "article categories"
         ordering = ["order", "name", "id"]
 
     def __str__(self) -> str:

@@ -1,16 +1,18 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 from django.http import HttpRequest
 from django.template.response import TemplateResponse
-from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect
+from foyer.console.filters import AudienceFilter, MemberGroupFilter, PeriodMixin
+from foyer.console.lists import build_column, get_audience_url
 from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
 from foyer.meetings import services
@@ -35,7 +37,7 @@ class ActionItemInline(TenantTabularInline):
 
 
 @admin.register(Meeting)
-class MeetingAdmin(TenantModelAdmin):
+class MeetingAdmin(PeriodMixin, TenantModelAdmin):
     module = Module.MEETINGS
     leader_access = LeaderAccess.WRITE
     form = MeetingForm
@@ -49,11 +51,18 @@ class MeetingAdmin(TenantModelAdmin):
         "notify_members",
     ]
     readonly_fields = ["get_status", "render_replies"]
+    opens_audience_page = True
     inlines = [ActionItemInline]
-    list_display = ["title", "starts_at", "site", "get_status", "render_replies"]
+    list_display = [
+        "format_title",
+        build_column("starts_at", "Starts"),
+        "render_replies",
+        "format_audience",
+        "site",
+    ]
+    list_filter = [AudienceFilter]
     list_select_related = ["site"]
     search_fields = ["title"]
-    ordering = ["-starts_at", "-id"]
     actions = ["cancel_meetings"]
     deletion_warning = (
         "If the meeting is not over, everyone who hasn’t declined is told that it is cancelled. "
@@ -71,16 +80,22 @@ class MeetingAdmin(TenantModelAdmin):
     def get_fields(self, request: HttpRequest, obj: Meeting | None = None) -> list[str]:
         return self.fields + self.readonly_fields if obj else self.fields
 
+    def build_upcoming_filter(self, now: datetime) -> Q:
+        return build_upcoming_filter(now)
+
+    @admin.display(description="Title", ordering="title")
+    def format_title(self, meeting: Meeting) -> str:
+        return f"{meeting.title} (cancelled)" if meeting.cancelled_at else meeting.title
+
     @admin.display(description="Status")
     def get_status(self, meeting: Meeting) -> str:
         return "Cancelled" if meeting.cancelled_at else "Published"
 
     @admin.display(description="Replies")
     def render_replies(self, meeting: Any) -> str:
-        query = {"meeting__id__exact": meeting.id}
         return format_html(
             '<a class="console-link" href="{}">{} confirmed, {} declined</a>',
-            reverse("admin:meetings_meetingresponse_changelist", query=query),
+            get_audience_url(meeting),
             meeting.confirmed_count,
             meeting.declined_count,
         )
@@ -95,7 +110,7 @@ class MeetingAdmin(TenantModelAdmin):
             request,
             meetings,
             title="Cancel meetings",
-            message="Everyone invited who hasn’t declined is told. This cannot be undone.",
+            message="Everyone invited who hasn’t declined is told. This can’t be undone.",
             submit_label="Cancel and tell members",
             effects=[
                 Effect("Meetings that are cancelled", open_meetings, "starts_at"),
@@ -132,14 +147,16 @@ class MeetingAdmin(TenantModelAdmin):
 
 
 @admin.register(MeetingResponse)
-class MeetingResponseAdmin(ReadOnlyExportAdmin):
+class MeetingResponseAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.MEETINGS
     leader_access = LeaderAccess.WRITE
-    list_display = ["membership", "meeting", "status", "updated_at"]
-    list_filter = ["status"]
+    list_display = ["membership", "status", "meeting", build_column("meeting__starts_at", "Starts")]
+    list_display_links = None
+    list_filter = [MemberGroupFilter, "status"]
     list_select_related = ["meeting", "membership__user"]
     search_fields = ["meeting__title", "membership__name"]
-    ordering = ["-updated_at"]
+    start_field = "meeting__starts_at"
+    ordering = ["meeting_id", "status"]
     export_columns = [
         ("Meeting", lambda response: response.meeting.title),
         ("Starts", lambda response: response.meeting.starts_at),
@@ -148,3 +165,6 @@ class MeetingResponseAdmin(ReadOnlyExportAdmin):
         ("Reply", lambda response: response.get_status_display()),
         ("Replied at", lambda response: response.updated_at),
     ]
+
+    def build_upcoming_filter(self, now: datetime) -> Q:
+        return Q(meeting__in=Meeting.objects.filter(build_upcoming_filter(now)))

@@ -14,6 +14,8 @@ class AgendaItemsField(SimpleArrayField):
 
 
 class AgendaItemsWidget(ArrayWidget):
+    template_name = "meetings/agenda_items.html"
+
     def value_omitted_from_data(self, data: Any, files: Any, name: str) -> bool:
         """Removing every row submits nothing, which must clear the agenda."""
         return False
@@ -29,6 +31,7 @@ class MeetingForm(NotifyMembersForm):
     )
 
     class Meta:
+        labels = {"starts_at": "Starts", "ends_at": "Ends"}
         help_texts = {
             "starts_at": "Members are always told when the time or the site changes.",
             "ends_at": "Optional.",

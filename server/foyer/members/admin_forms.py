@@ -2,10 +2,10 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.contrib.admin.widgets import AutocompleteSelectMultiple
 from unfold import widgets
 
 from foyer.console.admin_forms import GroupIdsField
+from foyer.console.widgets import MemberSelectMultiple
 from foyer.core.locales import list_time_zone_names
 from foyer.members.importing.services import validate_member_list_size
 from foyer.members.queries import list_guardian_candidates
@@ -60,7 +60,7 @@ class MembershipForm(forms.ModelForm):
         required=False,
         help_text="They reply and fill in forms for this member, who then needs no e-mail address. "
         "A member with neither a guardian nor a sign-in loses their places at events.",
-        widget=AutocompleteSelectMultiple(Guardianship._meta.get_field("guardian"), admin.site),
+        widget=MemberSelectMultiple(Guardianship._meta.get_field("guardian"), admin.site),
     )
 
     class Meta:

@@ -4,9 +4,11 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
-from unfold.decorators import display
+from django.utils.html import format_html
 
 from foyer.console.effects import Effect
+from foyer.console.filters import AudienceFilter
+from foyer.console.lists import build_column, get_audience_url
 from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
 from foyer.news import services
@@ -31,11 +33,21 @@ class PostAdmin(RichTextAdmin):
         "notify_members",
         "is_urgent",
     ]
-    list_display = ["title", "published_at", "get_status"]
+    readonly_fields = ["render_readers_link"]
+    list_display = ["title", "get_status", build_column("published_at", "Date"), "format_audience"]
+    list_filter = [AudienceFilter]
     ordering = ["-published_at", "-id"]
     row_date_attribute = "published_at"
 
-    @display(description="Status", label={"Published": "success", "Scheduled": "warning"})
+    def get_fields(self, request: HttpRequest, obj: Post | None = None) -> list[str]:
+        return self.fields + self.readonly_fields if obj else self.fields
+
+    @admin.display(description="Readers")
+    def render_readers_link(self, post: Post) -> str:
+        html = '<a class="console-link" href="{}">See how many have read it</a>'
+        return format_html(html, get_audience_url(post))
+
+    @admin.display(description="Status")
     def get_status(self, post: Post) -> str:
         return "Scheduled" if post.published_at > timezone.now() else "Published"
 

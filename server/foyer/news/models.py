@@ -20,6 +20,7 @@ class Post(RichTextModel):
     is_notification_pending = models.BooleanField(default=False, editable=False)
 
     class Meta:
+        verbose_name = "news post"
         indexes = [
             models.Index(
                 fields=["tenant", "-published_at", "-id"],

@@ -9,7 +9,7 @@ from django.views import View
 from django.views.decorators.debug import sensitive_post_parameters
 
 from foyer.accounts.models import User
-from foyer.authentication.clients import get_client_key
+from foyer.authentication.clients import get_client_key, get_page_token
 from foyer.authentication.codes import consume_code, send_code
 from foyer.authentication.models import CodePurpose
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
@@ -47,7 +47,12 @@ class DeletionPage(View):
             return self.render_step("email", form=form)
         email = form.cleaned_data["email"]
         try:
-            code_id = send_code(CodePurpose.DELETION, email, get_client_key(self.request))
+            code_id = send_code(
+                CodePurpose.DELETION,
+                email,
+                get_client_key(self.request),
+                page_token=get_page_token(self.request),
+            )
         except SERVICE_ERRORS as error:
             form.add_error("email", convert_service_error(error).messages)
             return self.render_step("email", form=form)

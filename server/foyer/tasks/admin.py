@@ -1,16 +1,17 @@
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import OuterRef, Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
 from django.http import HttpRequest, HttpResponse
-from django.urls import reverse
 from django.utils.html import format_html
 
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
+from foyer.console.filters import PAST, UPCOMING, AudienceFilter, MemberGroupFilter, PeriodMixin
+from foyer.console.lists import get_audience_url
 from foyer.console.permissions import LeaderAccess
 from foyer.core.expressions import RowCount
 from foyer.core.writes import Values
@@ -65,8 +66,12 @@ class TaskContentAdmin(TenantModelAdmin):
 
 
 @admin.register(TaskAssignment)
-class TaskAssignmentAdmin(TaskContentAdmin):
-    list_display = ["get_title", "get_due", "render_progress"]
+class TaskAssignmentAdmin(PeriodMixin, TaskContentAdmin):
+    list_display = ["get_title", "get_due", "render_progress", "format_audience"]
+    list_filter = [AudienceFilter]
+    opens_audience_page = True
+    start_field = "due_at"
+    period_labels = {UPCOMING: "Open", PAST: "Finished"}
     readonly_fields = ["get_groups", "render_progress"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[TaskAssignment]:
@@ -89,16 +94,24 @@ class TaskAssignmentAdmin(TaskContentAdmin):
     def get_due(self, assignment: TaskAssignment) -> date | None:
         return assignment.due_on or assignment.due_at
 
+    def build_upcoming_filter(self, now: datetime) -> Q:
+        open_tasks = Task.objects.filter(assignment_id=OuterRef("id"), done=False, deleted_at=None)
+        return Q(due_at__gt=now) | Q(Exists(open_tasks))
+
+    @admin.display(description="Groups")
+    def format_audience(self, row: Any) -> str:
+        return ", ".join(row.audience_names)
+
     @admin.display(description="Groups")
     def get_groups(self, assignment: TaskAssignment) -> str:
         groups = Group.objects.filter(id__in=assignment.audience_group_ids)
         return ", ".join(group.name for group in groups) or "Chosen members only"
 
-    @admin.display(description="Done")
+    @admin.display(description="Progress")
     def render_progress(self, assignment: Any) -> str:
-        url = reverse("admin:tasks_task_changelist", query={"assignment__id__exact": assignment.id})
+        url = get_audience_url(assignment)
         counts = (assignment.done_count, assignment.task_count)
-        return format_html('<a class="text-link" href="{}">{} of {}</a>', url, *counts)
+        return format_html('<a class="console-link" href="{}">{} of {} done</a>', url, *counts)
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> TaskAssignment:
         membership_ids = [membership.id for membership in options["members"]]
@@ -119,8 +132,9 @@ class TaskAssignmentAdmin(TaskContentAdmin):
 class TaskAdmin(TaskContentAdmin):
     """Assigned tasks only. Tasks that members make or take from a meeting are private."""
 
-    list_display = ["get_title", "membership", "get_due", "get_status"]
-    list_filter = [TaskStatusFilter]
+    list_display = ["get_title", "membership", "get_status", "get_due"]
+    list_filter = [MemberGroupFilter, TaskStatusFilter]
+    ordering = ["done", "due_at"]
     list_select_related = ["membership__user"]
     search_fields = ["membership__name", "membership__email"]
     search_help_text = "Search by member"

@@ -3,12 +3,12 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.contrib.admin.widgets import AutocompleteSelectMultiple
 from django.forms.utils import from_current_timezone
 from django.utils import timezone
 from unfold import widgets
 
 from foyer.console.admin_forms import GroupIdsField
+from foyer.console.widgets import DateWidget, MemberSelectMultiple, TimeWidget
 from foyer.core.validators import validate_year
 from foyer.tasks.models import TASK_NOTES_MAX_LENGTH, TASK_TITLE_MAX_LENGTH, Task
 from foyer.tenants.models import Membership
@@ -26,13 +26,11 @@ class TaskForm(forms.ModelForm):
         help_text="Links can be tapped in the app.",
         widget=widgets.UnfoldAdminTextareaWidget({"rows": 4}),
     )
-    due_date = forms.DateField(
-        required=False, validators=[validate_year], widget=widgets.UnfoldAdminDateWidget
-    )
+    due_date = forms.DateField(required=False, validators=[validate_year], widget=DateWidget)
     due_time = forms.TimeField(
         required=False,
         help_text="Leave this empty if any time that day will do.",
-        widget=widgets.UnfoldAdminTimeWidget,
+        widget=TimeWidget,
     )
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
@@ -61,7 +59,7 @@ class TaskAssignmentForm(TaskForm):
     members = forms.ModelMultipleChoiceField(
         Membership.objects.filter(status=Membership.Status.ACTIVE).select_related("user"),
         required=False,
-        widget=AutocompleteSelectMultiple(Task._meta.get_field("membership"), admin.site),
+        widget=MemberSelectMultiple(Task._meta.get_field("membership"), admin.site),
     )
     groups = GroupIdsField(
         help_text="Everyone in a ticked group gets the task, and so does anyone who joins "

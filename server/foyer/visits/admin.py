@@ -1,3 +1,4 @@
+from datetime import datetime, time
 from operator import attrgetter
 from typing import Any
 from uuid import UUID
@@ -8,9 +9,12 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, path
+from django.utils import timezone
 from django.views.decorators.http import require_POST
 
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.console.filters import PAST, UPCOMING, PeriodMixin
+from foyer.console.lists import build_column
 from foyer.console.permissions import ReadOnlyMixin
 from foyer.core.words import fold_word
 from foyer.core.writes import Values
@@ -40,7 +44,7 @@ class VisitStatusFilter(admin.SimpleListFilter):
 
 
 @admin.register(Visit)
-class VisitAdmin(ReadOnlyExportAdmin):
+class VisitAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.VISITS
     fields = [
         "visitor_name",
@@ -51,12 +55,13 @@ class VisitAdmin(ReadOnlyExportAdmin):
         "arrived_at",
         "left_at",
     ]
-    list_display = fields
+    list_display = ["visitor_name", "get_status", "occurs_at", "host", "company", "left_at"]
     # The other columns would sort by ciphertext or by id.
-    sortable_by = ["get_status", "expected_at", "arrived_at", "left_at"]
-    list_filter = [VisitStatusFilter, "expected_at", "arrived_at"]
+    sortable_by = ["get_status", "occurs_at", "left_at"]
+    list_filter = [VisitStatusFilter, "arrived_at"]
     list_select_related = ["host"]
-    ordering = ["-occurs_at", "-id"]
+    start_field = "occurs_at"
+    period_labels = {UPCOMING: "From today", PAST: "Past"}
     search_fields = ["host__name"]
     search_help_text = "Search by host"
     export_columns = [
@@ -68,6 +73,11 @@ class VisitAdmin(ReadOnlyExportAdmin):
         ("Arrived", attrgetter("arrived_at")),
         ("Left", attrgetter("left_at")),
     ]
+
+    def build_upcoming_filter(self, now: datetime) -> Q:
+        return Q(
+            occurs_at__gte=timezone.make_aware(datetime.combine(timezone.localdate(now), time.min))
+        )
 
     @admin.display(description="Status", ordering="status")
     def get_status(self, visit: Visit) -> str:
@@ -107,7 +117,11 @@ class OnSiteVisitAdmin(ReadOnlyMixin, TenantModelAdmin):
 @admin.register(KioskDevice)
 class KioskDeviceAdmin(TenantModelAdmin):
     module = Module.VISITS
-    readonly_fields = ["created_by", "created_at", "last_arrival_at"]
+    readonly_fields = [
+        "created_by",
+        build_column("created_at", "Set up"),
+        build_column("last_arrival_at", "Last visitor"),
+    ]
     list_display = ["name", *readonly_fields]
     list_select_related = ["created_by"]
     ordering = ["name"]

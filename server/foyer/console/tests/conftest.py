@@ -18,7 +18,7 @@ def console_request(administrator):
 @pytest.fixture
 def without_sidebar(settings):
     """Shorten the sidebar, whose links take most of the time that a page needs to render."""
-    section = {"items": [{"title": "Start", "link": "/admin/"}]}
+    section = {"items": [{"title": "Today", "link": "/admin/"}]}
     settings.UNFOLD = settings.UNFOLD | {"SIDEBAR": {"navigation": [section]}}
 
 

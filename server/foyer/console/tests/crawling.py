@@ -2,6 +2,7 @@
 
 import re
 from contextlib import suppress
+from html import unescape
 from importlib import import_module
 from io import BytesIO
 from urllib.parse import urlencode, urljoin
@@ -11,6 +12,7 @@ from django.apps import apps
 from django.conf import settings
 from django.contrib import admin
 from django.db import DatabaseError, models, transaction
+from django.urls import reverse
 from factory.django import DjangoModelFactory
 
 from foyer.accounts.models import User
@@ -139,3 +141,33 @@ def crawl_urls(client, urls):
         # Otherwise the next page would show this response's messages.
         client.cookies.pop("messages", None)
         pending_urls |= {urljoin(url, location)} - visited_urls
+
+
+def build_path_arguments(row):
+    model_name = row._meta.model_name
+    arguments = {f"{model_name}_id": row.pk, "extension": "csv"}
+    if hasattr(row, "audience_group_ids"):
+        arguments.update(model_name=model_name, item_id=row.pk)
+    return arguments
+
+
+def list_page_urls(rows):
+    """Return the URL of every page that has no admin, with each of `rows` that fits its path."""
+    urls = set()
+    for pattern in admin.site.page_urls:
+        names = pattern.pattern.converters.keys()
+        pattern_urls = {
+            reverse(f"admin:{pattern.name}", kwargs={name: arguments[name] for name in names})
+            for arguments in map(build_path_arguments, rows)
+            if names <= arguments.keys()
+        }
+        if not pattern_urls:
+            raise LookupError(f"No row has the arguments of route={pattern.pattern}.")
+        urls |= pattern_urls
+    return urls
+
+
+def list_links(url, text):
+    """Return the console URLs that the page at `url` links to."""
+    urls = {urljoin(url, unescape(href)) for href in re.findall(r'<a [^>]*href="([^"#]+)', text)}
+    return {url for url in urls if url.startswith("/admin/")}

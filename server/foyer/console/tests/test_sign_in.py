@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from foyer.console.tests.browser_forms import open_form
 from foyer.console.tests.clients import ConsoleClient, create_console_client
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import activate_tenant
@@ -110,3 +111,41 @@ def test_api_request_does_not_read_session(member_client):
 
 def test_csrf_cookie_is_sent_to_every_path(db):
     assert ConsoleClient().get("/admin/login/").cookies["csrftoken"]["path"] == "/"
+
+
+def test_double_click_sends_one_code(administrator, mailoutbox):
+    fields = open_form(ConsoleClient(), "/admin/login/") | {"email": administrator.email}
+
+    ConsoleClient().post("/admin/login/", fields)
+    ConsoleClient().post("/admin/login/", fields)
+
+    assert len(mailoutbox) == 1
+
+
+def test_code_works_after_browser_discards_first_response(administrator, mailoutbox):
+    client = ConsoleClient()
+    fields = open_form(client, "/admin/login/") | {"email": administrator.email}
+    ConsoleClient().post("/admin/login/", fields)
+    code_url = client.post("/admin/login/", fields).url
+
+    response = client.post(code_url, {"code": re.search(r"\d{6}", mailoutbox[0].body).group()})
+
+    assert response.url == "/admin/"
+
+
+def test_reopened_sign_in_page_sends_new_code(administrator, mailoutbox):
+    client = ConsoleClient()
+
+    for _ in range(2):
+        fields = open_form(client, "/admin/login/") | {"email": administrator.email}
+        client.post("/admin/login/", fields)
+
+    assert len(mailoutbox) == 2
+
+
+def test_leader_signs_in_with_emailed_code(leader, mailoutbox):
+    client = ConsoleClient()
+
+    sign_in(client, leader.email, mailoutbox)
+
+    assert client.get("/admin/").status_code == 200

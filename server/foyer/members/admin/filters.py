@@ -4,7 +4,7 @@ from django.contrib import admin
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 
-from foyer.console.admin_forms import list_group_choices
+from foyer.console.filters import AudienceFilter
 from foyer.members.models import Invitation
 from foyer.tenants.models import IS_INVITED, Guardianship, Membership
 
@@ -35,16 +35,5 @@ class StatusFilter(admin.SimpleListFilter):
         return queryset.filter(condition)
 
 
-class GroupFilter(admin.SimpleListFilter):
-    title = "group"
-    parameter_name = "group"
-
-    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        return [(str(group_id), name) for group_id, name in list_group_choices()]
-
-    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
-        if self.value() is None:
-            return queryset
-        if self.value() not in dict(self.lookup_choices):
-            return queryset.none()
-        return queryset.filter(group_ids__contains=[self.value()])
+class GroupFilter(AudienceFilter):
+    group_ids_path = "group_ids"

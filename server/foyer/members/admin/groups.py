@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django import forms
 from django.contrib import admin
-from django.contrib.admin.widgets import AutocompleteSelectMultiple
+from django.contrib.admin.views.main import PAGE_VAR
 from django.contrib.postgres.expressions import ArraySubquery
 from django.core.paginator import Paginator
 from django.db.models import OuterRef, Prefetch, QuerySet
@@ -14,6 +14,7 @@ from foyer.console.access import get_access
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
 from foyer.console.permissions import LeaderAccess
+from foyer.console.widgets import MemberSelectMultiple
 from foyer.core.expressions import RowCount
 from foyer.core.writes import Values
 from foyer.members.groups import create_group, delete_group, update_group
@@ -29,7 +30,7 @@ class GroupForm(forms.ModelForm):
         required=False,
         help_text="Leaders sign in here to run this group’s events, meetings, news and tasks. "
         "They see only its members and their guardians.",
-        widget=AutocompleteSelectMultiple(Leadership._meta.get_field("membership"), admin.site),
+        widget=MemberSelectMultiple(Leadership._meta.get_field("membership"), admin.site),
     )
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
@@ -73,7 +74,7 @@ class GroupAdmin(TenantModelAdmin):
     ) -> HttpResponse:
         if group := context["original"]:
             paginator = Paginator(list_group_members(group), MEMBER_PAGE_SIZE)
-            context["member_page"] = paginator.get_page(request.GET.get("page"))
+            context["member_page"] = paginator.get_page(request.GET.get(PAGE_VAR))
         return super().render_change_form(request, context, *args, **kwargs)
 
     @admin.display(description="Members", ordering="member_count")

@@ -37,7 +37,7 @@ from foyer.members.queries import (
 )
 from foyer.tenants.models import Group, Membership
 
-STATUS_TONES = {"Joined": "success", "Not joined yet": "warning", "Needs a guardian": "danger"}
+STATUS_TONES = {"Not joined yet": "warning", "Needs a guardian": "danger"}
 GROUP_ACTION_LABELS = {add_to_group: "Add to group", remove_from_group: "Take out of group"}
 
 
@@ -103,14 +103,14 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     form = MembershipForm
     list_display = [
         "get_name",
-        "get_email",
-        "role",
+        "render_status",
+        "format_role",
         "get_groups",
         "get_family",
-        "get_status",
+        "get_email",
         "render_invitation",
     ]
-    list_filter = [StatusFilter, "role", GroupFilter]
+    list_filter = [GroupFilter, StatusFilter, "role"]
     list_before_template = "members/list_buttons.html"
     search_fields = ["name__unaccent", "email"]
     readonly_fields = ["get_name", "get_email", "render_dependants"]
@@ -217,9 +217,15 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
         links.append((add_url, "Add a dependant"))
         return format_html_join(" · ", '<a class="console-link" href="{}">{}</a>', links)
 
-    @display(description="Status", label=STATUS_TONES)
-    def get_status(self, membership: Membership) -> str:
-        return describe_status(membership)
+    @display(description="Role", ordering="role")
+    def format_role(self, membership: Membership) -> str:
+        return membership.get_role_display() if membership.is_administrator else ""
+
+    @display(description="Status")
+    def render_status(self, membership: Membership) -> str:
+        status = describe_status(membership)
+        html = '<span class="console-status {}">{}</span>'
+        return format_html(html, STATUS_TONES.get(status, ""), status)
 
     @display(description="Invitation")
     def render_invitation(self, membership: Membership) -> str:

@@ -16,6 +16,12 @@ from foyer.members.models import OrganisationSettings
 from foyer.members.organisations import update_active_tenant
 from foyer.tenants.models import Membership, Tenant
 
+RETENTION_FIELDS = [
+    "notification_retention_days",
+    "visit_retention_days",
+    "done_task_retention_days",
+]
+
 
 @admin.register(Tenant)
 class TenantListAdmin(ReadOnlyMixin, OperatorModelAdmin):
@@ -31,6 +37,7 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
 
     module = None
     form = OrganisationSettingsForm
+    change_form_template = "members/settings.html"
     readonly_fields = ["render_logo"]
 
     def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
@@ -39,20 +46,13 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         return super().get_queryset(request).filter(id=get_organiser(request).tenant_id)
 
-    def get_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
+    def get_fieldsets(self, request: HttpRequest, obj: Any = None) -> list[Any]:
         logo_fields = ["render_logo", "remove_logo"] if obj and obj.logo else []
         return [
-            "name",
-            *logo_fields,
-            "logo_file",
-            "primary_color",
-            "time_zone",
-            "language",
-            "enabled_modules",
-            "shows_attendees",
-            "notification_retention_days",
-            "visit_retention_days",
-            "done_task_retention_days",
+            ("Look", {"fields": ["name", *logo_fields, "logo_file", "primary_color"]}),
+            ("Time and language", {"fields": ["time_zone", "language"]}),
+            ("What members see", {"fields": ["enabled_modules", "shows_attendees"]}),
+            ("Old data", {"fields": RETENTION_FIELDS}),
         ]
 
     @admin.display(description="Logo")

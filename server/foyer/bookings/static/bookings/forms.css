@@ -13,11 +13,7 @@
 }
 
 .weekday-hours-row [type='time'] {
-  background: var(--surface);
-  border: 1px solid var(--surface-muted);
-  border-radius: 6px;
-  min-width: 0;
-  padding: 8px;
+  padding-inline: 6px;
 }
 
 .weekday-hours-row:has(:checked) [type='time'] {

@@ -7,7 +7,9 @@
 
 .console-bar > h1, .console-grow { flex: 1; min-width: 0; }
 
-.console-breadcrumbs { display: flex; align-items: center; min-height: 44px; padding-left: 4px; font-size: 19px; font-weight: 700; letter-spacing: -0.5px; }
+.console-breadcrumbs { display: grid; grid-template-columns: minmax(0, 1fr); align-content: center; min-height: 44px; }
+
+.console-breadcrumbs > a { position: relative; justify-self: start; margin-block: -14px; padding-block: 14px; }
 
 @media (width >= 80rem) {
   .console-header { padding-top: 20px; }

@@ -23,10 +23,6 @@
   gap: 8px;
 }
 
-.console-export {
-  margin-bottom: 16px;
-}
-
 .console-menu-item {
   align-items: center;
   cursor: pointer;

@@ -1,5 +1,5 @@
 {% extends "admin/base_site.html" %}
-{% load admin_urls console unfold %}
+{% load admin_urls console %}
 
 {% block content %}
   <form method="post" class="console-page">
@@ -20,10 +20,9 @@
     {% endblock %}
     <div class="console-buttons">
       {% if not protected %}
-        {% component "unfold/components/button.html" with submit=1 variant="danger" %}{{ submit_label|default:"Yes, delete" }}{% endcomponent %}
+        <button type="submit" class="console-button danger large">{{ submit_label|default:"Yes, delete" }}</button>
       {% endif %}
-      {% url opts|admin_urlname:"changelist" as list_url %}
-      {% component "unfold/components/button.html" with href=list_url variant="default" %}Go back{% endcomponent %}
+      <a class="console-button large" href="{% url opts|admin_urlname:'changelist' %}">Go back</a>
     </div>
   </form>
 {% endblock %}

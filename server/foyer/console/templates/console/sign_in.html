@@ -1,5 +1,5 @@
 {% extends "unfold/layouts/unauthenticated.html" %}
-{% load static unfold %}
+{% load static %}
 
 {% block title %}{{ title }} | {{ site_title }}{% endblock %}
 
@@ -17,9 +17,7 @@
     <div>
       {% for field in form %}{% include "unfold/helpers/field.html" %}{% endfor %}
     </div>
-    {% component "unfold/components/button.html" with submit=1 class="w-full" %}
-      {{ email|yesno:"Sign in,Send code" }}
-    {% endcomponent %}
+    <button type="submit" class="console-button primary large">{{ email|yesno:"Sign in,Send code" }}</button>
     {% if email %}
       <a class="console-link" href="{% url 'admin:login' %}{% querystring %}">Get a new code or use another address</a>
     {% endif %}

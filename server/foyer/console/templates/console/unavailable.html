@@ -19,6 +19,6 @@
         {% endfor %}
       </section>
     {% endif %}
-    <p><a class="console-link" href="{% url 'admin:index' %}">Go to the start page</a></p>
+    <p><a class="console-link" href="{% url 'admin:index' %}">Go to Today</a></p>
   </div>
 {% endblock %}

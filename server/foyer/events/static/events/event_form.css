@@ -13,8 +13,3 @@ form:has(#id_is_all_day:checked) div:has(> [name='starts_at_1'], > [name='ends_a
   flex-flow: row wrap;
   gap: 8px 20px;
 }
-
-/* The file name's box grows from zero, because its default width overflows a narrow phone. */
-.form-row:has([name='cover']) input[type='text'] {
-  width: 0;
-}

@@ -1,7 +1,7 @@
 {% load console %}
 
 {% if original %}
-  <section class="console-group-members" id="members">
+  <section class="console-group-members">
     <div class="console-section">
       <h2 class="console-eyebrow">{{ member_page.paginator.count|floatformat:"g" }} member{{ member_page.paginator.count|pluralize }}</h2>
       {% if has_change_permission and member_page %}
@@ -35,9 +35,6 @@
         </li>
       {% endfor %}
     </ul>
-    <div class="console-buttons">
-      {% if member_page.has_previous %}<a class="console-button" href="?page={{ member_page.previous_page_number }}#members">Previous</a>{% endif %}
-      {% if member_page.has_next %}<a class="console-button" href="?page={{ member_page.next_page_number }}#members">Next</a>{% endif %}
-    </div>
+    {% include "console/pagination.html" with page=member_page %}
   </section>
 {% endif %}

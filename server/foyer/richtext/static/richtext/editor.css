@@ -13,16 +13,15 @@
   --prose-editor-background: var(--color-base-900);
   --prose-editor-foreground: var(--color-base-200);
   --prose-editor-border-color: var(--color-base-700);
-  --prose-editor-active-color: var(--color-primary-800);
+  --prose-editor-active-color: var(--primary-soft);
   --rich-text-muted-background: var(--color-base-800);
   --rich-text-link-color: var(--color-primary-400);
 }
 
 .prose-editor {
   min-width: 0;
-  max-width: 56rem;
-  border: 1px solid var(--prose-editor-border-color);
-  border-radius: var(--border-radius, 6px);
+  border: 1px solid var(--outline);
+  border-radius: 16px;
   overflow: clip;
 }
 
@@ -36,7 +35,7 @@
   padding: 0.25rem 1rem;
   border: 0;
   outline: 0;
-  font-size: 0.9375rem;
+  font-size: 1rem;
   line-height: 1.55;
 }
 
@@ -111,7 +110,7 @@
 
 .tiptap :is(th, td) {
   padding: 0.25rem 0.625rem;
-  border: 1px solid var(--prose-editor-border-color);
+  border: 1px solid var(--outline);
   text-align: start;
   vertical-align: top;
 }

@@ -1,0 +1,84 @@
+/* Gives Unfold's forms the app's cards, fields and section labels. */
+.change-form :is(.console-bar, #content-main), .console-submit-row .console-buttons { max-width: 960px; }
+
+/* Sections */
+.change-form fieldset { min-width: 0; }
+
+.change-form fieldset.module > h2 { margin: 0 0 8px; padding: 0 4px; min-height: 0; border: 0; background: none; color: var(--primary-text); font-size: 12px; font-weight: 700; line-height: 16px; letter-spacing: 1.2px; text-transform: uppercase; }
+
+.change-form fieldset.module > .leading-relaxed { margin: 0 4px 8px; }
+
+.change-form .form-rows { padding: 6px 4px; border: 0; border-radius: 24px; box-shadow: none; }
+
+.change-form .tabular > fieldset > div { padding: 4px; border: 0; border-radius: 24px; background: var(--surface); box-shadow: none; }
+
+/* Fields. iOS zooms into an input whose text is smaller than 16 pixels. */
+body :where(.change-form *, .login *):where([type='text'], [type='email'], [type='number'], [type='date'], [type='time'], [type='color'], select, textarea):where(:not(.prose-editor *)) { min-width: 0; min-height: 48px; padding: 11px 14px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); color: var(--text); font-size: 16px; box-shadow: none; }
+
+.change-form select { padding-right: 36px; }
+
+:is(.change-form, .login) :is(input, select, textarea):focus-visible:not(.select2-search__field) { outline: 2px solid var(--primary-text); outline-offset: -1px; }
+
+.change-form :is(.max-w-2xl, .max-w-4xl) { max-width: none; }
+
+.change-form .form-rows [type='number'] { max-width: 180px; }
+
+.change-form .errorlist { color: var(--danger); font-size: 13px; font-weight: 700; }
+
+.change-form .readonly { color: var(--text); font-size: 15px; }
+
+#content .select2-container { width: 100% !important; min-width: 0; max-width: none; }
+
+#content .select2-selection { align-content: center; height: auto; min-height: 48px; border-color: var(--outline); border-radius: 16px; background: var(--surface); box-shadow: none; }
+
+#content .select2-selection :is(.select2-selection__rendered, input) { color: var(--text); font-size: 16px; }
+
+#content .select2-selection__arrow { top: 5px; }
+
+.related-widget-wrapper [x-ref] { width: 48px; height: 48px; border: 0; border-radius: 50%; background: var(--surface-muted); color: var(--text); box-shadow: none; }
+
+/* Checkboxes, radio buttons and switches */
+.change-form label:has(> [type='checkbox'], > [type='radio']) { min-height: 44px; gap: 10px; color: var(--text); font-size: 15px; }
+
+.change-form div:has(> div > label > [type='checkbox'], > div > label > [type='radio']):not(.weekday-hours) { row-gap: 0; }
+
+.change-form label > :is([type='checkbox'], [type='radio']) { flex: none; width: 20px; height: 20px; }
+
+.change-form label > :is([type='checkbox'], [type='radio']):not(:checked) { border-color: var(--outline); }
+
+.change-form [type='checkbox']:checked { background-color: var(--color-primary-600); }
+
+/* Dates and times */
+.console-date-time, .console-time { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 8px; }
+
+.console-date-time > .console-time { display: contents; }
+
+.console-date-time [type='date'] { flex: 1 1 150px; width: 0; max-width: 200px; padding-inline: 12px 8px; }
+
+.console-date-time [type='time'] { flex: 1 1 120px; width: 0; max-width: 180px; padding-inline: 12px 8px; }
+
+/* Files */
+.console-file { display: grid; grid-template-columns: minmax(0, 1fr); }
+
+.console-file > img { width: 240px; border-radius: 16px; }
+
+.console-file > label { display: flex; align-items: center; }
+
+[type='file'] { max-width: 100%; cursor: pointer; }
+
+::file-selector-button { height: 44px; margin-right: 12px; padding-inline: 18px; border-radius: 22px; background: var(--primary-soft); color: var(--primary-text); font-size: 15px; font-weight: 700; cursor: pointer; }
+
+/* Buttons. The padding keeps a focused field clear of their bar. */
+html:has(.console-submit-row) { scroll-padding-bottom: 96px; }
+
+.console-submit-row { position: sticky; bottom: 0; z-index: 40; padding: 10px 16px; background: var(--background); }
+
+.console-submit-row [name='_save'] { min-width: 140px; }
+
+.console-submit-row .danger { margin-left: auto; }
+
+@media (width < 48rem) {
+  .console-submit-row [name='_save'] { flex: 1; min-width: 0; }
+
+  .console-submit-row [name='_continue'] { display: none; }
+}

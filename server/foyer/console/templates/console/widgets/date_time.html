@@ -1,0 +1,1 @@
+<div class="console-date-time">{% include "django/forms/widgets/multiwidget.html" %}</div>

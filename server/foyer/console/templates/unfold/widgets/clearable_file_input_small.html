@@ -1,0 +1,1 @@
+<input type="file" name="{{ widget.name }}"{% include "django/forms/widgets/attrs.html" %}>
