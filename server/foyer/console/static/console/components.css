@@ -110,6 +110,8 @@
 /* iOS zooms into an input whose text is smaller than 16 pixels. */
 .console-field > :is(input, select, textarea) { width: 100%; min-width: 0; min-height: 52px; padding: 14px 16px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); font-size: 16px; }
 
+.console-field > select { padding-right: 44px; background: var(--surface) url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 20 20' fill='none' stroke='gray' stroke-width='2'%3E%3Cpath d='M5 8l5 5 5-5'/%3E%3C/svg%3E") no-repeat right 16px center / 20px; appearance: none; }
+
 /* A <details> element whose last child is the menu. */
 .console-dropdown { position: relative; flex: none; }
 

@@ -50,6 +50,10 @@ body, #main { background: var(--background); }
 
 #nav-sidebar-apps li > a { height: 32px; }
 
+@media (pointer: coarse) {
+  #nav-sidebar-apps li > a { height: 44px; }
+}
+
 #nav-sidebar-apps li > a.active { background: var(--primary-soft); color: var(--primary-text); }
 
 :is(a, button).bg-primary-600 { background: var(--primary); color: var(--on-primary); font-weight: 700; }
