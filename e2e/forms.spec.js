@@ -146,6 +146,7 @@ test('a question added in the console comes last in the form', async ({ page, de
   await page.setViewportSize({ width: 1280, height: 900 });
   await signInToConsole(page, demo.emails.lena, '/admin/forms/form/');
   await page.getByRole('link', { name: 'Damage report' }).click();
+  await page.getByRole('link', { name: 'Edit' }).click();
   await page.getByText('Add another Question').click();
   await page.locator('[name="fields-4-label"]').fill('Who was on board?');
 

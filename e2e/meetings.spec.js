@@ -20,7 +20,7 @@ test('agenda rows entered in the console reach the app', async ({ page, demo }) 
   await page.locator('[name=starts_at_0]').fill('2040-07-04');
   await page.locator('[name=starts_at_1]').fill('19:00');
   await page.locator('[name=agenda_items]').fill('Donations so far');
-  await page.getByText('Add new item').click();
+  await page.getByText('Add agenda item').click();
   await page.locator('[name=agenda_items]').nth(1).fill('Boats, blades and riggers');
   await page.locator('[name=_save]').click();
   await page.getByText('was added successfully').waitFor();

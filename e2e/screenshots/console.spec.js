@@ -1,5 +1,6 @@
 import { API_URL } from '../support/addresses';
 import { CONSOLE_VIEWPORT, signInToConsole } from '../support/console';
+import { captureConsolePage } from '../support/consoleScreenshots';
 import { getButton, getVisibleText, test } from '../support/fixtures';
 
 const MEMBERS_PATH = '/admin/tenants/membership/';
@@ -36,6 +37,18 @@ test('console members', async ({ page, demo }) => {
   await memberLink.click();
   await page.getByRole('link', { name: 'Delete' }).click();
   await capturePage(page, 'member-removal', page.getByRole('heading', { name: /\?$/, level: 2 }));
+});
+
+test('console as a leader', async ({ page, demo }) => {
+  await signInToConsole(page, demo.emails.priya, '/admin/events/event/');
+  await captureConsolePage(page, 'leader-events');
+  await page.getByRole('link', { name: 'Add event' }).click();
+  await page.getByLabel('Title').waitFor();
+  await captureConsolePage(page, 'leader-event-form');
+  await page.getByRole('link', { name: 'Groups' }).click();
+  await page.getByRole('link', { name: 'Junior squad' }).click();
+  await page.getByText('Maja Berg').waitFor();
+  await captureConsolePage(page, 'leader-group');
 });
 
 test('invitation page', async ({ page, demo }) => {

@@ -42,7 +42,7 @@ test('console roll call and asset history', async ({ page, demo }) => {
   await signInToConsole(page, demo.emails.alex, '/admin/visits/onsitevisit/');
   await captureWidths(page, 'on-site');
   await page.goto(`${API_URL}/admin/assets/asset/`);
-  await page.getByRole('link', { name: 'NGS-0027' }).click();
+  await page.getByRole('row', { name: 'NGS-0027' }).getByRole('link').click();
   await page.getByText('Who had it').waitFor();
   await captureWidths(page, 'asset-history', 1200);
 });

@@ -138,6 +138,7 @@ test.describe('decisions', () => {
     await captureConsolePage(page, 'submissions');
     await page.goto(`${API_URL}/admin/forms/form/`);
     await page.getByRole('link', { name: 'Equipment request' }).click();
+    await page.getByRole('link', { name: 'Edit' }).click();
     await page.getByText('Add another Question').waitFor();
     await captureConsolePage(page, 'form');
   });

@@ -50,6 +50,7 @@ test('meeting administration', async ({ page, demo }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await signInToConsole(page, demo.emails.lena, '/admin/meetings/meeting/');
   await page.getByRole('link', { name: 'Committee meeting' }).click();
-  await page.getByText('Add new item').waitFor();
+  await page.getByRole('link', { name: 'Edit' }).click();
+  await page.getByText('Add agenda item').waitFor();
   await page.screenshot({ path: 'screenshots/admin-meeting.png', fullPage: true });
 });

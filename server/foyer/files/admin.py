@@ -32,6 +32,13 @@ class FolderTreeAdmin(TenantModelAdmin):
     ordering = ["name", "id"]
     search_fields = ["name"]
 
+    @admin.display(description="Audience")
+    def format_audience(self, row: Any) -> str:
+        folder_id = row.parent_id if isinstance(row, Folder) else row.folder_id
+        if folder_id and not row.audience_group_ids:
+            return "Same as its folder"
+        return super().format_audience(row)
+
     def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         field = super().formfield_for_foreignkey(db_field, request, label="In folder", **kwargs)
         field.choices = [("", TOP_LEVEL_LABEL), *queries.list_folder_paths()]

@@ -60,6 +60,7 @@ class FormFieldInline(TenantTabularInline):
 class FormAdmin(TenantModelAdmin):
     module = Module.FORMS
     leader_access = LeaderAccess.READ
+    empty_list_hint = "Forms that an administrator shares with your groups appear here."
     opens_audience_page = True
     form = FormSettingsForm
     fields = [
@@ -95,7 +96,9 @@ class FormAdmin(TenantModelAdmin):
     @admin.display(description="Submissions")
     def render_submissions_link(self, form: Form) -> str:
         url = reverse("admin:forms_submission_changelist", query={"form__id__exact": form.id})
-        return format_html('<a class="console-link" href="{}">Read and export</a>', url)
+        return format_html(
+            '<a class="console-link console-wide-only" href="{}">Read and export</a>', url
+        )
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Form:
         return services.create_form(values, should_notify=options["notify_members"])

@@ -1,5 +1,7 @@
 from typing import Any
 
+from django.utils import timezone
+
 from foyer.console.admin_forms import NotifyMembersForm
 from foyer.richtext.cover_forms import CoverForm
 
@@ -15,5 +17,7 @@ class PostForm(NotifyMembersForm, CoverForm):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
+        if self.instance._state.adding:
+            self.initial["published_at"] = timezone.now().replace(second=0)
         if self.instance.is_notification_pending:
             self.initial["notify_members"] = True

@@ -138,6 +138,7 @@ class TaskAdmin(TaskContentAdmin):
     list_select_related = ["membership__user"]
     search_fields = ["membership__name", "membership__email"]
     search_help_text = "Search by member"
+    empty_list_hint = "Add a task in Assigned tasks, and each member’s copy appears here."
     sortable_by = ["get_due", "get_status"]
     readonly_fields = ["membership", "get_status"]
 

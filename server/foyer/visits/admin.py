@@ -126,6 +126,7 @@ class KioskDeviceAdmin(TenantModelAdmin):
     list_select_related = ["created_by"]
     ordering = ["name"]
     actions = ["revoke_devices"]
+    empty_list_hint = "Sign in to the app on a tablet, and turn on kiosk mode there."
     deletion_warning = "Visitors can no longer check in there. Their visits stay."
 
     def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:

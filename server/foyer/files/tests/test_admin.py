@@ -142,3 +142,9 @@ def test_folder_with_files_cannot_be_deleted(console_client):
     console_client.post(f"/admin/files/folder/{folder.id}/delete/", {"post": "yes"})
 
     assert Folder.objects.get() == folder
+
+
+def test_list_does_not_claim_that_file_in_folder_is_for_everyone(console_client):
+    FileItemFactory(folder=FolderFactory())
+
+    assert "Same as its folder" in console_client.get("/admin/files/fileitem/").text

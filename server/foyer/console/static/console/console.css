@@ -4,6 +4,7 @@
   flex-direction: column;
   gap: 16px;
   max-width: 960px;
+  overflow-wrap: break-word;
 }
 
 .console-title {

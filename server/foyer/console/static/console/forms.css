@@ -12,6 +12,21 @@
 
 .change-form .tabular > fieldset > div { padding: 4px; border: 0; border-radius: 24px; background: var(--surface); box-shadow: none; }
 
+.change-form .tabular th, .change-form .tabular td::before { text-transform: none; }
+
+.change-form .add-row > :last-child { text-transform: lowercase; }
+
+.change-form .add-row > :last-child::first-letter { text-transform: uppercase; }
+
+/* Below this width, Unfold stacks the cells of an inline row. */
+@media (width < 64rem) {
+  .change-form .tabular td.field-tabular { display: grid; grid-template-columns: minmax(0, 1fr); gap: 6px; padding-block: 10px 0; border: 0; }
+
+  .change-form .tabular td.field-tabular::before { width: auto; }
+
+  .change-form .tabular td.field-tabular:has(> div > div > [type='hidden']:only-child) { display: none; }
+}
+
 /* Fields. iOS zooms into an input whose text is smaller than 16 pixels. */
 body :where(.change-form *, .login *):where([type='text'], [type='email'], [type='number'], [type='date'], [type='time'], [type='color'], select, textarea):where(:not(.prose-editor *)) { min-width: 0; min-height: 48px; padding: 11px 14px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); color: var(--text); font-size: 16px; box-shadow: none; }
 
@@ -29,9 +44,11 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 
 #content .select2-container { width: 100% !important; min-width: 0; max-width: none; }
 
-#content .select2-selection { align-content: center; height: auto; min-height: 48px; border-color: var(--outline); border-radius: 16px; background: var(--surface); box-shadow: none; }
+#content .select2-selection { align-content: center; height: auto; min-height: 48px; border-color: var(--outline) !important; border-radius: 16px; background: var(--surface); box-shadow: none; }
 
 #content .select2-selection :is(.select2-selection__rendered, input) { color: var(--text); font-size: 16px; }
+
+#content .select2-selection__placeholder { color: var(--text-muted); }
 
 #content .select2-selection__arrow { top: 5px; }
 
@@ -42,7 +59,7 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 
 .change-form div:has(> div > label > [type='checkbox'], > div > label > [type='radio']):not(.weekday-hours) { row-gap: 0; }
 
-.change-form label > :is([type='checkbox'], [type='radio']) { flex: none; width: 20px; height: 20px; }
+.change-form label > :is([type='checkbox'], [type='radio']) { flex: none; scale: 1.25; margin-inline: 2px; }
 
 .change-form label > :is([type='checkbox'], [type='radio']):not(:checked) { border-color: var(--outline); }
 

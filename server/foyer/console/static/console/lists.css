@@ -94,7 +94,7 @@ form:has([name='_selected_action']:checked) > .console-action-bar { display: fle
 }
 
 @media (width < 48rem) {
-  .console-toolbar > .console-chips { width: 100%; gap: 6px; }
+  .console-search ~ .console-chips { width: 100%; gap: 6px; }
 
   /* The menu opens below the toolbar, where it cannot leave the screen. */
   .console-filter { position: static; }
@@ -116,13 +116,17 @@ form:has([name='_selected_action']:checked) > .console-action-bar { display: fle
   /* A caption's links are too small for a thumb, so a tap on them opens the row. */
   .console-results td a { position: static; color: inherit; }
 
+  .console-results td:has(> .console-wide-only) { display: none; }
+
   .console-results tbody tr:has(.action-checkbox) { padding-left: 34px; }
 
   .console-results td:has(button, input) { position: absolute; top: 10px; right: 0; }
 
   .console-results td.action-checkbox { right: auto; left: 0; }
 
-  .console-results tbody tr:has(button, [type='number']) { padding-right: 64px; }
+  .console-results tbody tr:has(button) { padding-right: 64px; }
+
+  .console-results tbody tr:has([type='number']) { padding-right: 96px; }
 
   .console-results td:has(button) { font-size: 0; }
 

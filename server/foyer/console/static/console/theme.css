@@ -46,9 +46,13 @@ body { font-weight: 500; }
 
 body, #main { background: var(--background); }
 
-#nav-sidebar, #nav-sidebar-inner, .form-rows, #result_list tbody tr { background: var(--surface); }
+#nav-sidebar, #nav-sidebar-inner, .form-rows { background: var(--surface); }
 
-#nav-sidebar-apps li > a { height: 32px; }
+#nav-sidebar-apps li > a { height: 44px; }
+
+@media (width >= 80rem) {
+  #nav-sidebar-apps li > a { height: 32px; }
+}
 
 @media (pointer: coarse) {
   #nav-sidebar-apps li > a { height: 44px; }

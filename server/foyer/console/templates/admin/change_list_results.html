@@ -1,6 +1,6 @@
 {% for field in result_hidden_fields %}{{ field }}{% endfor %}
 <div class="console-results">
-  <table>
+  <table id="result_list">
     <thead>
       <tr>
         {% for header in result_headers %}

@@ -11,7 +11,7 @@
     <p>Earlier {{ opts.verbose_name_plural }} are under <a class="console-link" href="?period=any">All</a>.</p>
   {% else %}
     <h2 class="console-title">No {{ opts.verbose_name_plural }} here yet</h2>
-    {% if not has_add_permission %}<p>This list fills as people use the app.</p>{% endif %}
+    {% if not has_add_permission %}<p>{{ cl.model_admin.empty_list_hint }}</p>{% endif %}
   {% endif %}
   {% if has_add_permission and not cl.is_narrowed %}
     <a class="console-button primary" href="{% url opts|admin_urlname:'add' %}">Add one</a>

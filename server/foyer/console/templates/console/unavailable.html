@@ -2,13 +2,12 @@
 
 {% block content %}
   <div class="console-page">
-    <h2 class="console-title">This page isn’t available</h2>
     {% if reason %}
       <p>{{ reason }}</p>
     {% elif request.console_access.is_leader %}
-      <p>It may have been deleted, or concern more than the groups that you lead.</p>
+      <p>This page isn’t available. It may have been deleted, or concern more than the groups that you lead.</p>
     {% else %}
-      <p>It may have been deleted, or belong to a module that is switched off.</p>
+      <p>This page isn’t available. It may have been deleted, or belong to a module that is switched off.</p>
     {% endif %}
     {% if typed_text %}
       <p>Nothing was saved. You can copy what you typed:</p>
@@ -19,6 +18,6 @@
         {% endfor %}
       </section>
     {% endif %}
-    <p><a class="console-link" href="{% url 'admin:index' %}">Go to Today</a></p>
+    <p><a class="console-button primary" href="{% url 'admin:index' %}">Go to Today</a></p>
   </div>
 {% endblock %}

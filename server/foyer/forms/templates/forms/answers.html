@@ -5,7 +5,7 @@
       {% if answer is None %}
         <span class="text-subtle">Not answered</span>
       {% elif answer.id %}
-        <a class="text-link" href="{% url 'admin:forms_attachment' answer.id %}">{{ answer.name }}</a>
+        <a class="console-link" href="{% url 'admin:forms_attachment' answer.id %}">{{ answer.name }}</a>
         ({{ answer.size_bytes|filesizeformat }})
       {% else %}
         {% if question.kind == "date" %}{{ answer|date:"l j F Y" }}{% else %}{{ answer|linebreaksbr }}{% endif %}
