@@ -11,5 +11,5 @@ urlpatterns = [
     if app.name.startswith("foyer.") and find_spec(f"{app.name}.urls")
 ]
 
-handler404 = "foyer.core.exception_handling.render_not_found"
-handler500 = "foyer.core.exception_handling.render_server_error"
+handler404 = "foyer.tenants.error_pages.render_not_found"
+handler500 = "foyer.tenants.error_pages.render_server_error"

@@ -70,6 +70,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "foyer.core.middleware.NoStoreMiddleware",
+    "foyer.core.locales.RequestLanguageMiddleware",
     "foyer.console.content_security.ContentSecurityPolicyMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -82,11 +83,13 @@ MIDDLEWARE = [
 
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
+CSRF_FAILURE_VIEW = "foyer.tenants.error_pages.render_csrf_failure"
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+# The console's language.
 LANGUAGE_CODE = "en-gb"
 # Members read these languages. Each but English needs a catalogue in LOCALE_PATHS.
-LANGUAGES = [("en", "English")]
+LANGUAGES = [("en", "English"), ("de", "German"), ("fr", "French"), ("es", "Spanish")]
 LOCALE_PATHS = [BASE_DIR / "locale"]
 TIME_ZONE = "UTC"
 

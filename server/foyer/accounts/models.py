@@ -36,6 +36,9 @@ class User(UuidModel, AbstractBaseUser):
     has_quiet_hours = models.BooleanField(default=False)
     quiet_hours_start = models.TimeField(default=time(22))
     quiet_hours_end = models.TimeField(default=time(7))
+    # What any device last reported. E-mails use these once no device is signed in.
+    language_tag = models.CharField(max_length=LANGUAGE_TAG_MAX_LENGTH, blank=True, default="")
+    time_zone = models.CharField(max_length=64, blank=True, default="")
 
     USERNAME_FIELD = "email"
 

@@ -45,8 +45,9 @@ def update_client_locale(session_id: UUID, stored: ClientLocale, reported: Clien
     language_tag = reported.language_tag or stored.language_tag
     time_zone = reported.time_zone or stored.time_zone
     if ClientLocale(language_tag, time_zone) != stored:
-        sessions = DeviceSession.objects.filter(id=session_id)
-        sessions.update(language_tag=language_tag, time_zone=time_zone)
+        values = {"language_tag": language_tag, "time_zone": time_zone}
+        DeviceSession.objects.filter(id=session_id).update(**values)
+        User.objects.filter(device_sessions=session_id).update(**values)
 
 
 def revoke_device_session(refresh_token: str) -> UUID:

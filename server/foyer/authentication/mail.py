@@ -26,7 +26,8 @@ INTRODUCTIONS = {
 
 class MailUnavailableError(UnavailableError):
     def __init__(self) -> None:
-        super().__init__("mail_unavailable", "We couldn’t send your code. Try again shortly.")
+        detail = _("We couldn’t send your code. Try again shortly.")
+        super().__init__("mail_unavailable", str(detail))
 
 
 SMTP_LIMIT = ConcurrencyLimit(6, MailUnavailableError)

@@ -6,6 +6,7 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 from django.utils.translation import gettext as _
+from django.utils.translation import ngettext
 
 from foyer.bookings.slots import MINUTES_PER_DAY, OpeningHours
 from foyer.bookings.weekdays import (
@@ -139,7 +140,11 @@ def validate_booking_period(starts_at: datetime, ends_at: datetime) -> None:
         raise ValidationError(_("The end must be after the start."))
     # A week in which clocks go back has one more hour.
     if ends_at - starts_at > timedelta(days=MAX_BOOKING_DAY_COUNT, hours=1):
-        message = _("A booking can last up to %(day_count)s days.")
+        message = ngettext(
+            "A booking can last up to %(day_count)s day.",
+            "A booking can last up to %(day_count)s days.",
+            MAX_BOOKING_DAY_COUNT,
+        )
         raise ValidationError(message, params={"day_count": MAX_BOOKING_DAY_COUNT})
 
 

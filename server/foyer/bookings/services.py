@@ -55,7 +55,11 @@ def check_member_limits(
         )
         raise ConflictError("booking_limit_reached", message % {"limit": limit})
     if held["duration"] + (slots[-1].ends_at - slots[0].starts_at) > MAX_HELD_DURATION:
-        message = _("Your upcoming bookings of this can add up to %(day_count)s days.")
+        message = ngettext(
+            "Your upcoming bookings of this can add up to %(day_count)s day.",
+            "Your upcoming bookings of this can add up to %(day_count)s days.",
+            MAX_HELD_DURATION.days,
+        )
         raise ConflictError(
             "booking_limit_reached", message % {"day_count": MAX_HELD_DURATION.days}
         )

@@ -1,6 +1,6 @@
 """The plans in a member's feed. Cancelled ones stay, so that calendars learn of it."""
 
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Sequence
 from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -36,6 +36,7 @@ class FeedEntry(NamedTuple):
     location: str
     sequence: int
     is_cancelled: bool
+    names: Sequence[str] = ()
 
 
 def format_site(site: Site | None) -> str:
@@ -75,12 +76,11 @@ def build_booking_entry(booking: Booking, zone: ZoneInfo) -> FeedEntry:
     )
 
 
-def add_names(title: str, member_ids: Collection[UUID], membership: Membership) -> str:
-    """Append the first names of `member_ids`, unless the plan is the reader's alone."""
+def list_names(member_ids: Collection[UUID], membership: Membership) -> list[str]:
+    """Return the first names of `member_ids`, or none if the plan is the reader's alone."""
     if set(member_ids) == {membership.id}:
-        return title
-    names = [get_first_name(member.name) for member in membership.family if member.id in member_ids]
-    return join_details(title, ", ".join(names))
+        return []
+    return [get_first_name(member.name) for member in membership.family if member.id in member_ids]
 
 
 def list_event_entries(membership: Membership, since: datetime) -> list[FeedEntry]:
@@ -90,7 +90,7 @@ def list_event_entries(membership: Membership, since: datetime) -> list[FeedEntr
     rows = events.select_related("site").only(*EVENT_FIELDS)
     return [
         build_event_entry(event, membership.tenant.zone_info)._replace(
-            title=add_names(event.title, event.member_ids, membership)
+            names=list_names(event.member_ids, membership)
         )
         for event in rows.annotate(member_ids=ArrayAgg("rsvps__membership_id"))
     ]
@@ -104,9 +104,8 @@ def list_duty_entries(membership: Membership, since: datetime) -> list[FeedEntry
     return [
         build_event_entry(duty.event, membership.tenant.zone_info)._replace(
             id=duty.id,
-            title=add_names(
-                join_details(duty.title, duty.event.title), duty.member_ids, membership
-            ),
+            title=join_details(duty.title, duty.event.title),
+            names=list_names(duty.member_ids, membership),
         )
         for duty in rows.annotate(member_ids=ArrayAgg("claims__membership_id"))
     ]

@@ -6,16 +6,18 @@ from datetime import datetime, timedelta
 import icalendar
 
 from foyer.calendar_feed.queries import FeedEntry
+from foyer.notifications.kinds import join_details
+from foyer.tenants.formatting import Formatter
 
 REFRESH_INTERVAL = timedelta(hours=1)
 
 
-def build_component(entry: FeedEntry, now: datetime) -> icalendar.Event:
+def build_component(entry: FeedEntry, formatter: Formatter, now: datetime) -> icalendar.Event:
     component = icalendar.Event()
     component.add("uid", str(entry.id))
     component.add("dtstamp", now)
     component.add("sequence", entry.sequence)
-    component.add("summary", entry.title)
+    component.add("summary", join_details(entry.title, formatter.format_list(entry.names)))
     component.add("dtstart", entry.period[0])
     component.add("dtend", entry.period[1])
     component.add("status", "CANCELLED" if entry.is_cancelled else "CONFIRMED")
@@ -24,7 +26,9 @@ def build_component(entry: FeedEntry, now: datetime) -> icalendar.Event:
     return component
 
 
-def render_calendar(name: str, entries: Iterable[FeedEntry], now: datetime) -> bytes:
+def render_calendar(
+    name: str, entries: Iterable[FeedEntry], formatter: Formatter, now: datetime
+) -> bytes:
     calendar = icalendar.Calendar()
     calendar.add("prodid", "-//Foyer//Calendar feed//EN")
     calendar.add("version", "2.0")
@@ -34,5 +38,5 @@ def render_calendar(name: str, entries: Iterable[FeedEntry], now: datetime) -> b
     # The name, for calendars that predate RFC 7986.
     calendar.add("x-wr-calname", icalendar.vText(name))
     for entry in entries:
-        calendar.add_component(build_component(entry, now))
+        calendar.add_component(build_component(entry, formatter, now))
     return calendar.to_ical()

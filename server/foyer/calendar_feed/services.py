@@ -28,7 +28,8 @@ def authenticate_fetch(claims: FeedClaims, now: datetime) -> Membership:
     """Record the fetch and return the feed's owner, or raise Http404."""
     feeds = CalendarFeed.objects.filter(id=claims.feed_id)
     feed = get_object_or_404(
-        feeds.select_related("membership__tenant"), membership__status=Membership.Status.ACTIVE
+        feeds.select_related("membership__tenant", "membership__user"),
+        membership__status=Membership.Status.ACTIVE,
     )
     if not constant_time_compare(feed.secret, claims.secret):
         raise Http404

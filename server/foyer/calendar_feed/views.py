@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from foyer.accounts.queries import get_latest_client_locale
 from foyer.calendar_feed import services
 from foyer.calendar_feed.models import CalendarFeed
 from foyer.calendar_feed.queries import list_feed_entries
@@ -12,6 +13,7 @@ from foyer.calendar_feed.rendering import render_calendar
 from foyer.calendar_feed.responses import CalendarFeedResponse, build_feed_response
 from foyer.calendar_feed.tokens import decode_feed_token
 from foyer.core.views import PublicView
+from foyer.tenants.formatting import activate_locale
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.views import TenantView
 
@@ -43,8 +45,11 @@ class CalendarView(PublicView):
         with activate_tenant(claims.tenant_id):
             membership = services.authenticate_fetch(claims, now)
             entries = list_feed_entries(membership, now)
+        client_locale = get_latest_client_locale(membership.get_user())
+        with activate_locale(client_locale, membership.tenant) as formatter:
+            calendar = render_calendar(membership.tenant.name, entries, formatter, now)
         return HttpResponse(
-            render_calendar(membership.tenant.name, entries, now),
+            calendar,
             content_type="text/calendar; charset=utf-8",
             headers={"Cache-Control": "private, no-store", "X-Robots-Tag": "noindex"},
         )

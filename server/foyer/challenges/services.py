@@ -8,7 +8,9 @@ from django.db.models import OuterRef, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.formats import number_format
 from django.utils.translation import gettext as _
+from django.utils.translation import ngettext
 
 from foyer.accounts.models import User
 from foyer.challenges import notifications, queries, releases, rules
@@ -101,10 +103,14 @@ def validate_entry(challenge: Challenge, day: date, value: int, today: date) -> 
     max_value = rules.MAX_DAILY_VALUES[challenge.metric]
     if value > max_value:
         if challenge.metric == ChallengeMetric.DISTANCE:
-            message = _("The limit for one day is %(limit)s metres.")
+            message = ngettext(
+                "The limit for one day is %(limit)s metre.",
+                "The limit for one day is %(limit)s metres.",
+                max_value,
+            )
         else:
             message = _("The limit for one day is %(limit)s.")
-        limit = f"{max_value:,}"
+        limit = number_format(max_value, force_grouping=True)
         raise ValidationError({"value": message % {"limit": limit}})
 
 

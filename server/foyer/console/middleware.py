@@ -5,6 +5,7 @@ from django.middleware.csrf import rotate_token
 from django.utils import timezone
 
 from foyer.console.access import TENANT_SESSION_KEY, load_access
+from foyer.core.locales import is_console_request
 from foyer.tenants.scope import activate_tenant
 
 Handler = Callable[[HttpRequest], HttpResponseBase]
@@ -17,7 +18,7 @@ class OrganiserScopeMiddleware:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponseBase:
-        if not request.path_info.startswith("/admin/") or not request.user.is_authenticated:
+        if not is_console_request(request) or not request.user.is_authenticated:
             return self.get_response(request)
         access = load_access(request.user, request.session.get(TENANT_SESSION_KEY))
         request.console_access = access  # type: ignore[attr-defined]

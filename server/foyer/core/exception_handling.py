@@ -3,6 +3,7 @@
 import logging
 from typing import Any
 
+from django.conf import settings
 from django.core.exceptions import (
     NON_FIELD_ERRORS,
     PermissionDenied,
@@ -10,7 +11,9 @@ from django.core.exceptions import (
     ValidationError,
 )
 from django.db import InterfaceError, OperationalError
-from django.http import Http404, HttpRequest, JsonResponse
+from django.http import Http404
+from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 from rest_framework import exceptions
 from rest_framework.response import Response
 
@@ -19,8 +22,8 @@ from foyer.core.responses import ErrorResponse
 
 logger = logging.getLogger(__name__)
 
-NOT_FOUND_DETAIL = "No longer available."
-FORBIDDEN_DETAIL = "You aren’t allowed to do this."
+NOT_FOUND_DETAIL = gettext_lazy("No longer available.")
+FORBIDDEN_DETAIL = gettext_lazy("You aren’t allowed to do this.")
 
 
 def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
@@ -37,7 +40,7 @@ def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
 
 def describe_field_errors(detail: Any) -> ErrorResponse:
     field_errors = flatten_field_errors(detail)
-    return ErrorResponse("validation_failed", "Some fields are not valid.", field_errors)
+    return ErrorResponse("validation_failed", _("Some fields are not valid."), field_errors)
 
 
 def describe_validation_error(error: ValidationError) -> ErrorResponse:
@@ -60,32 +63,25 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         case ForbiddenError():
             return Response(ErrorResponse(error.code, str(error)), 403)
         case PermissionDenied():
-            return Response(ErrorResponse("permission_denied", str(error) or FORBIDDEN_DETAIL), 403)
+            body = ErrorResponse("permission_denied", str(error) or str(FORBIDDEN_DETAIL))
+            return Response(body, 403)
         case Http404():
-            return Response(ErrorResponse("not_found", NOT_FOUND_DETAIL), 404)
+            return Response(ErrorResponse("not_found", str(NOT_FOUND_DETAIL)), 404)
         case RequestDataTooBig():
-            return Response(ErrorResponse("request_too_large", "The request is too large."), 413)
+            return Response(ErrorResponse("request_too_large", _("The request is too large.")), 413)
         case exceptions.ValidationError():
             return Response(describe_field_errors(error.detail), 400)
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
-            body = ErrorResponse("not_authenticated", "Sign in to continue.")
+            body = ErrorResponse("not_authenticated", _("Sign in to continue."))
             return Response(body, 401, headers={"WWW-Authenticate": "Bearer"})
         case exceptions.Throttled():
-            body = ErrorResponse("too_many_requests", "Too many requests. Try again in a minute.")
+            detail = _("Too many requests. Try again in a minute.")
             headers = {"Retry-After": str(error.wait)}  # type: ignore[attr-defined]
-            return Response(body, 429, headers=headers)
+            return Response(ErrorResponse("too_many_requests", detail), 429, headers=headers)
         case exceptions.APIException():
             return Response(ErrorResponse(error.default_code, str(error)), error.status_code)
         case OperationalError() | InterfaceError():
             logger.error("Database unavailable: error_type=%s", type(error).__name__)
-            body = ErrorResponse("service_unavailable", "Foyer is unavailable. Try again shortly.")
-            return Response(body, 503)
+            detail = _("%(app)s is unavailable. Try again shortly.") % {"app": settings.APP_NAME}
+            return Response(ErrorResponse("service_unavailable", detail), 503)
     return None
-
-
-def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse({"code": "not_found", "detail": NOT_FOUND_DETAIL}, status=404)
-
-
-def render_server_error(request: HttpRequest) -> JsonResponse:
-    return JsonResponse({"code": "server_error", "detail": "Something went wrong."}, status=500)

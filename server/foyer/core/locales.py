@@ -1,14 +1,18 @@
 """The language and time zone that a client reports in its request headers."""
 
+from collections.abc import Callable
 from functools import cache
 from typing import NamedTuple
 from zoneinfo import available_timezones
 
+from django.conf import settings
+from django.http import HttpRequest, HttpResponseBase
+from django.utils import translation
 from django.utils.translation.trans_real import parse_accept_lang_header
 from drf_spectacular.utils import OpenApiParameter
-from rest_framework.request import Request
 
 LANGUAGE_TAG_MAX_LENGTH = 100
+FALLBACK_LANGUAGE = "en"
 
 LOCALE_PARAMETERS = [
     OpenApiParameter(
@@ -39,9 +43,40 @@ def list_time_zone_names() -> list[str]:
     return sorted(available_timezones() - {"localtime"})
 
 
-def read_client_locale(request: Request) -> ClientLocale:
-    """A malformed or unknown value counts as not reported."""
+def read_language_tag(request: HttpRequest) -> str:
+    """Return the preferred tag of Accept-Language in lower case, or "" if it is malformed."""
     weighted_tags = parse_accept_lang_header(request.META.get("HTTP_ACCEPT_LANGUAGE", ""))
-    language_tag = weighted_tags[0][0][:LANGUAGE_TAG_MAX_LENGTH] if weighted_tags else ""
+    return weighted_tags[0][0][:LANGUAGE_TAG_MAX_LENGTH] if weighted_tags else ""
+
+
+def read_client_locale(request: HttpRequest) -> ClientLocale:
+    """A malformed or unknown value counts as not reported."""
+    language_tag = read_language_tag(request)
     time_zone = request.META.get("HTTP_X_TIME_ZONE", "")
     return ClientLocale(language_tag, time_zone if time_zone in list_time_zone_names() else "")
+
+
+def select_language(language_tag: str) -> str:
+    language = language_tag.partition("-")[0]
+    return language if language in dict(settings.LANGUAGES) else FALLBACK_LANGUAGE
+
+
+def is_console_request(request: HttpRequest) -> bool:
+    return request.path_info.startswith("/admin/")
+
+
+class RequestLanguageMiddleware:
+    """Activates the request's preferred language everywhere but in the console.
+
+    Django's LocaleMiddleware would translate the console too, and prefer a cookie to the header.
+    """
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponseBase]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        language = select_language(read_language_tag(request))
+        if language == FALLBACK_LANGUAGE or is_console_request(request):
+            return self.get_response(request)
+        with translation.override(language, deactivate=True):
+            return self.get_response(request)

@@ -2,6 +2,8 @@ import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from django.utils.translation import gettext as _
+
 from foyer.core.concurrency import ConcurrencyLimit
 from foyer.core.errors import UnavailableError
 
@@ -10,7 +12,7 @@ logger = logging.getLogger(__name__)
 
 class StorageError(UnavailableError):
     def __init__(self) -> None:
-        super().__init__("storage_unavailable", "Files are unavailable. Try again shortly.")
+        super().__init__("storage_unavailable", _("Files are unavailable. Try again shortly."))
 
 
 STORAGE_LIMIT = ConcurrencyLimit(6, StorageError)

@@ -9,6 +9,7 @@ from django.core.exceptions import ValidationError
 from django.db import IntegrityError, transaction
 from django.db.models import QuerySet, RestrictedError
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.models import UuidModel
@@ -34,7 +35,7 @@ def attribute_errors_to(field_name: str) -> Iterator[None]:
 
 def require_field_names(names: Iterable[str], allowed_names: Iterable[str]) -> None:
     if other_names := set(names) - set(allowed_names):
-        raise ValidationError(dict.fromkeys(other_names, "This can’t be changed."))
+        raise ValidationError(dict.fromkeys(other_names, _("This can’t be changed.")))
 
 
 def assign_values(row: UuidModel, values: Values) -> None:

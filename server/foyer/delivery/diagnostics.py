@@ -1,7 +1,6 @@
 """The app's "Send a test". It bypasses the queues, so that its response can report the result."""
 
 from enum import StrEnum
-from functools import partial
 from uuid import UUID
 
 import msgspec
@@ -22,9 +21,13 @@ from foyer.notifications.models import PushToken
 from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Membership
 
-RELAY_LIMIT = ConcurrencyLimit(
-    2, partial(UnavailableError, "relay_unavailable", "The push relay is not responding.")
-)
+
+class RelayBusyError(UnavailableError):
+    def __init__(self) -> None:
+        super().__init__("relay_unavailable", _("We couldn’t send your test. Try again shortly."))
+
+
+RELAY_LIMIT = ConcurrencyLimit(2, RelayBusyError)
 
 
 class RouteStatus(StrEnum):

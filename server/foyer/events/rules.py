@@ -3,6 +3,8 @@
 from datetime import datetime
 from typing import Literal
 
+from django.utils.translation import gettext as _
+
 from foyer.core.errors import ConflictError
 from foyer.events.models import RsvpStatus
 
@@ -47,5 +49,5 @@ def resolve_rsvp_status(current_status: str, requested_status: str, is_full: boo
     if current_status == RsvpStatus.GOING or not is_full:
         return RsvpStatus.GOING
     if requested_status == RsvpStatus.GOING:
-        raise ConflictError("event_full", "This event is full.")
+        raise ConflictError("event_full", _("This event is full."))
     return RsvpStatus.WAITLISTED

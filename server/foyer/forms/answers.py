@@ -12,6 +12,7 @@ from uuid import UUID
 from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateField
@@ -29,7 +30,7 @@ MAX_NUMBER_MAGNITUDE = 10**15
 
 
 class NumberAnswerField(serializers.Field):
-    default_error_messages = {"invalid": "Enter a number of up to 15 digits."}
+    default_error_messages = {"invalid": gettext_lazy("Enter a number of up to 15 digits.")}
 
     def to_internal_value(self, data: Any) -> int | float:
         is_number = type(data) in (int, float)
@@ -99,7 +100,7 @@ def validate_answers(fields: Sequence[FormField], answers: Mapping[str, Any]) ->
     given_answers = {key: value for key, value in answers.items() if not is_blank(value)}
     # Ignoring an unknown key would lose its answer.
     if given_answers.keys() - {field.key for field in fields}:
-        raise ValidationError({"answers": "An answer matches no question."})
+        raise ValidationError({"answers": _("An answer matches no question.")})
     serializer: serializers.Serializer = serializers.Serializer(data=given_answers)
     for field in fields:
         serializer.fields[field.key] = build_answer_field(field)

@@ -1,19 +1,26 @@
 """E-mails about a change to a membership."""
 
 from collections import defaultdict
+from collections.abc import Callable
 from dataclasses import replace
 from uuid import UUID
 
 from django.conf import settings
 from django.db.models import QuerySet
 from django.urls import reverse
-from django.utils.translation import gettext as _
+from django.utils.functional import Promise
+from django.utils.translation import gettext_lazy as _
 
-from foyer.core.locales import ClientLocale
+from foyer.accounts.queries import get_latest_client_locale
+from foyer.mail.kinds import MailParameters
 from foyer.mail.services import TEXT_MAIL, enqueue_mail, enqueue_text_mail
-from foyer.tenants.formatting import activate_locale
+from foyer.tenants.formatting import Formatter, activate_locale
 from foyer.tenants.models import Group, Guardianship, Membership, Tenant
 from foyer.tenants.queries import get_active_tenant, list_active_administrators
+from foyer.tenants.scope import get_active_tenant_id
+
+BULK_TEXT_MAIL = replace(TEXT_MAIL, is_bulk=True)
+ROLE_SUBJECT = _("Your role at %(name)s has changed")
 
 
 def enqueue_administrator_messages(subject: str, body: str) -> None:
@@ -45,75 +52,84 @@ def enqueue_no_guardian_messages(dependants: QuerySet[Membership]) -> None:
         )
 
 
-def enqueue_guardian_messages(guardianships: QuerySet[Guardianship], has_ended: bool) -> None:
-    """Send each active guardian one message about all of their `guardianships`."""
-    names_by_email = defaultdict(list)
-    rows = guardianships.filter(guardian__status=Membership.Status.ACTIVE)
-    for email, name in rows.values_list("guardian__email", "dependant__name"):
-        names_by_email[email].append(name)
-    if not names_by_email:
-        return
+def render_member_messages(
+    memberships: QuerySet[Membership],
+    subject: Promise,
+    body: Promise,
+    get_values: Callable[[Membership, Formatter], dict[str, str]],
+) -> list[MailParameters]:
+    """Fill in the templates for each active one of `memberships`, in that member's language."""
     tenant = get_active_tenant()
+    recipients = memberships.filter(status=Membership.Status.ACTIVE).exclude(user=None)
     parameter_sets = []
-    with activate_locale(ClientLocale(), tenant) as formatter:
-        subject = _("Your family at %(name)s has changed") % {"name": tenant.name}
-        if has_ended:
-            body = _("You no longer reply for %(names)s at %(name)s, or get their reminders.\n")
-        else:
-            body = _("You can now reply and fill in forms for %(names)s at %(name)s.\n")
-        for email, names in names_by_email.items():
-            values = {"name": tenant.name, "names": formatter.format_list(sorted(names))}
-            parameter_sets.append({"email": email, "subject": subject, "body": body % values})
-    enqueue_mail(replace(TEXT_MAIL, is_bulk=True), tenant.id, parameter_sets)
+    for recipient in recipients.prefetch_related("user__device_sessions"):
+        with activate_locale(get_latest_client_locale(recipient.get_user()), tenant) as formatter:
+            values = {"name": tenant.name, **get_values(recipient, formatter)}
+            text = {"subject": str(subject) % values, "body": str(body) % values}
+        parameter_sets.append({"email": recipient.email, **text})
+    return parameter_sets
 
 
 def enqueue_member_messages(
-    memberships: QuerySet[Membership], tenant_id: UUID | None, subject: str, body: str
+    memberships: QuerySet[Membership],
+    tenant_id: UUID | None,
+    subject: Promise,
+    body: Promise,
+    **values: str,
 ) -> None:
-    """Send finished text to the active ones of `memberships`, as bulk mail of `tenant_id`."""
-    recipients = memberships.filter(status=Membership.Status.ACTIVE).exclude(user=None)
-    parameter_sets = (
-        {"email": email, "subject": subject, "body": body}
-        for email in recipients.values_list("email", flat=True)
-    )
-    enqueue_mail(replace(TEXT_MAIL, is_bulk=True), tenant_id, parameter_sets)
+    """Send finished text as bulk mail of `tenant_id`. The placeholder `name` is the tenant's."""
+    messages = render_member_messages(memberships, subject, body, lambda member, formatter: values)
+    enqueue_mail(BULK_TEXT_MAIL, tenant_id, messages)
+
+
+def enqueue_guardian_messages(guardianships: QuerySet[Guardianship], has_ended: bool) -> None:
+    """Send each active guardian one message about all of their `guardianships`."""
+    names_by_guardian_id = defaultdict(list)
+    rows = guardianships.filter(guardian__status=Membership.Status.ACTIVE)
+    for guardian_id, name in rows.values_list("guardian_id", "dependant__name"):
+        names_by_guardian_id[guardian_id].append(name)
+    if not names_by_guardian_id:
+        return
+
+    def get_values(guardian: Membership, formatter: Formatter) -> dict[str, str]:
+        return {"names": formatter.format_list(sorted(names_by_guardian_id[guardian.id]))}
+
+    subject = _("Your family at %(name)s has changed")
+    if has_ended:
+        body = _("You no longer reply for %(names)s at %(name)s, or get their reminders.\n")
+    else:
+        body = _("You can now reply and fill in forms for %(names)s at %(name)s.\n")
+    guardians = Membership.objects.filter(id__in=names_by_guardian_id)
+    messages = render_member_messages(guardians, subject, body, get_values)
+    enqueue_mail(BULK_TEXT_MAIL, get_active_tenant_id(), messages)
 
 
 def enqueue_removal_messages(memberships: QuerySet[Membership]) -> None:
-    tenant = get_active_tenant()
-    values = {"name": tenant.name, "url": settings.PUBLIC_URL + reverse("delete_data")}
-    with activate_locale(ClientLocale(), tenant):
-        subject = _("You’re no longer a member of %(name)s")
-        body = _(
-            "%(name)s has ended your access to its members’ app. Any places and bookings that "
-            "you had are released.\n\n"
-            "You can have the data that it still holds deleted at %(url)s\n"
-        )
-    enqueue_member_messages(memberships, tenant.id, subject % values, body % values)
+    subject = _("You’re no longer a member of %(name)s")
+    body = _(
+        "%(name)s has ended your access to its members’ app. Any places and bookings that "
+        "you had are released.\n\n"
+        "You can have the data that it still holds deleted at %(url)s\n"
+    )
+    url = settings.PUBLIC_URL + reverse("delete_data")
+    enqueue_member_messages(memberships, get_active_tenant_id(), subject, body, url=url)
 
 
 def enqueue_role_messages(memberships: QuerySet[Membership], role: str) -> None:
-    tenant = get_active_tenant()
-    values = {"name": tenant.name, "url": settings.PUBLIC_URL + reverse("admin:index")}
-    with activate_locale(ClientLocale(), tenant):
-        subject = _("Your role at %(name)s has changed")
-        if role == Membership.Role.ADMIN:
-            body = _("You are now an administrator of %(name)s. Sign in at %(url)s\n")
-        else:
-            body = _("You are no longer an administrator of %(name)s. You are still a member.\n")
-    enqueue_member_messages(memberships, tenant.id, subject % values, body % values)
+    if role == Membership.Role.ADMIN:
+        body = _("You are now an administrator of %(name)s. Sign in at %(url)s\n")
+    else:
+        body = _("You are no longer an administrator of %(name)s. You are still a member.\n")
+    url = settings.PUBLIC_URL + reverse("admin:index")
+    enqueue_member_messages(memberships, get_active_tenant_id(), ROLE_SUBJECT, body, url=url)
 
 
 def enqueue_leadership_messages(
     memberships: QuerySet[Membership], group: Group, has_ended: bool
 ) -> None:
-    tenant = get_active_tenant()
-    url = settings.PUBLIC_URL + reverse("admin:index")
-    values = {"name": tenant.name, "group": group.name, "url": url}
-    with activate_locale(ClientLocale(), tenant):
-        subject = _("Your role at %(name)s has changed")
-        if has_ended:
-            body = _("You no longer lead %(group)s at %(name)s. You are still a member.\n")
-        else:
-            body = _("You now lead %(group)s at %(name)s. To organise it, sign in at %(url)s\n")
-    enqueue_member_messages(memberships, tenant.id, subject % values, body % values)
+    if has_ended:
+        body = _("You no longer lead %(group)s at %(name)s. You are still a member.\n")
+    else:
+        body = _("You now lead %(group)s at %(name)s. To organise it, sign in at %(url)s\n")
+    values = {"group": group.name, "url": settings.PUBLIC_URL + reverse("admin:index")}
+    enqueue_member_messages(memberships, get_active_tenant_id(), ROLE_SUBJECT, body, **values)

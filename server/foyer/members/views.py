@@ -12,12 +12,14 @@ from foyer.accounts.models import normalize_email
 from foyer.accounts.views import AccountView
 from foyer.authentication.responses import AccountResponse
 from foyer.authentication.views import render_account
+from foyer.core.locales import read_client_locale
 from foyer.core.validation import validate_body
 from foyer.members.email_change import confirm_email_change, start_email_change
 from foyer.members.responses import EmailChangeResponse
 from foyer.members.serializers import EmailChangeConfirmSerializer, EmailChangeStartSerializer
 from foyer.members.services import decline_invitation
 from foyer.tenants.branding import render_public_page
+from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Tenant
 
 
@@ -30,7 +32,8 @@ class InviteView(View):
         except (Tenant.DoesNotExist, ValidationError):
             tenant = None
         context = {"app_url": f"{settings.APP_URL_SCHEME}://sign-in"}
-        return render_public_page(request, "members/invite.html", context, tenant)
+        with activate_locale(read_client_locale(request), tenant or Tenant()):
+            return render_public_page(request, "members/invite.html", context, tenant)
 
 
 class InvitationDeclineView(AccountView):

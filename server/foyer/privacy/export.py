@@ -8,6 +8,7 @@ from zipfile import ZIP_DEFLATED
 import msgspec
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.utils import timezone
+from django.utils.translation import gettext as _
 from zipstream import ZipStream  # type: ignore[import-untyped]
 
 from foyer.accounts.models import User
@@ -92,7 +93,7 @@ def export_feedback(archive: ZipStream, feedback: Feedback) -> dict[str, Any]:
             archive, feedback.get_cipher(), feedback.screenshot_key, f"feedback/{feedback.id}.jpg"
         )
     return {
-        "sent_to": feedback.tenant.name if feedback.tenant else "The app maker",
+        "sent_to": feedback.tenant.name if feedback.tenant else _("The app maker"),
         "sent_at": feedback.created_at,
         "message": feedback.message,
         "reply": feedback.reply,
@@ -108,6 +109,8 @@ def build_export_archive(user: User) -> ZipStream:
     data = {
         "email": user.email,
         "name": user.display_name,
+        "language_tag": user.language_tag,
+        "time_zone": user.time_zone,
         "default_reminder_offset_min": user.default_reminder_offset_min,
         "quiet_hours": {
             "is_enabled": user.has_quiet_hours,

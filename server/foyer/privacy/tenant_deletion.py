@@ -5,17 +5,15 @@ from uuid import UUID
 from django.apps import apps
 from django.conf import settings
 from django.db import transaction
-from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy as _
 
 from foyer.accounts.models import User
-from foyer.core.locales import ClientLocale
 from foyer.feedback.queries import list_organisation_feedback
 from foyer.feedback.services import delete_feedback
 from foyer.members.messages import enqueue_member_messages
 from foyer.notifications.live import close_member_sockets
 from foyer.privacy.services import erase_accounts
 from foyer.storage.services import delete_files_on_commit
-from foyer.tenants.formatting import activate_locale
 from foyer.tenants.models import Membership, Tenant, TenantModel
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import remove_tenant_logo
@@ -33,16 +31,14 @@ def list_storage_keys() -> list[str]:
     ]
 
 
-def enqueue_closure_messages(tenant: Tenant) -> None:
-    values = {"name": tenant.name, "app": settings.APP_NAME}
-    with activate_locale(ClientLocale(), tenant):
-        subject = _("%(name)s no longer uses %(app)s") % values
-        body = _(
-            "%(name)s no longer uses the %(app)s app, so your data there has been deleted. "
-            "If it was your only organisation, your account has been deleted too.\n"
-        )
+def enqueue_closure_messages() -> None:
+    subject = _("%(name)s no longer uses %(app)s")
+    body = _(
+        "%(name)s no longer uses the %(app)s app, so your data there has been deleted. "
+        "If it was your only organisation, your account has been deleted too.\n"
+    )
     # With no tenant_id, the mail outlives the tenant and its key.
-    enqueue_member_messages(Membership.objects.all(), None, subject, body % values)
+    enqueue_member_messages(Membership.objects.all(), None, subject, body, app=settings.APP_NAME)
 
 
 def delete_tenant(tenant_id: UUID) -> int:
@@ -54,7 +50,7 @@ def delete_tenant(tenant_id: UUID) -> int:
         # Unlike lock_active_tenant, FOR UPDATE also blocks new rows that refer to the tenant.
         tenant = Tenant.objects.select_for_update().get(id=tenant_id)
         user_ids = list(Membership.objects.exclude(user=None).values_list("user_id", flat=True))
-        enqueue_closure_messages(tenant)
+        enqueue_closure_messages()
         close_member_sockets(Membership.objects.values_list("id", flat=True))
         delete_files_on_commit(list_storage_keys())
         delete_feedback(list_organisation_feedback())

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db.models import F
+from django.utils.translation import gettext as _
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
@@ -55,7 +56,7 @@ def authenticate_membership(
         if not DeviceSession.objects.filter(id=device_session_id).exists():
             raise AuthenticationFailed from None
         raise ForbiddenError(
-            "membership_removed", "You are no longer a member of this organisation."
+            "membership_removed", _("You are no longer a member of this organisation.")
         ) from None
     if membership.any_dependant_id is None:
         membership.dependants = []

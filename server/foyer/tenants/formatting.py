@@ -9,16 +9,15 @@ from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from babel import Locale, UnknownLocaleError, dates, lists, localedata
-from django.conf import settings
 from django.utils import translation
 from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.accounts.queries import get_latest_client_locale
-from foyer.core.locales import ClientLocale
+from foyer.core.locales import ClientLocale, select_language
 from foyer.tenants.models import Tenant
+from foyer.tenants.queries import list_user_memberships
 
-FALLBACK_LANGUAGE = "en"
 # CLDR's English without a region is American; Foyer's is British.
 DEFAULT_LOCALE_NAMES = {"en": "en_GB"}
 REGION_PATTERN = re.compile(r"[a-z]+(?:-[a-z]{4})?-([a-z]{2}|\d{3})\b")
@@ -70,11 +69,6 @@ def get_region(language_tag: str) -> str:
     return match[1].upper() if match else ""
 
 
-def select_language(language_tag: str) -> str:
-    language = language_tag.partition("-")[0]
-    return language if language in dict(settings.LANGUAGES) else FALLBACK_LANGUAGE
-
-
 @lru_cache(maxsize=1024)
 def select_locale(language: str, region: str) -> Locale:
     if localedata.exists(f"{language}_{region}"):
@@ -114,5 +108,11 @@ def activate_locale(client_locale: ClientLocale, tenant: Tenant) -> Iterator[For
 
 
 def activate_user_language(user: User) -> translation.override:
-    """Set gettext's language for text about an account, which belongs to no tenant."""
-    return translation.override(select_language(get_latest_client_locale(user).language_tag))
+    """Set gettext's language for text about an account, which belongs to no tenant.
+
+    A user who has reported no language gets that of their first tenant.
+    """
+    language_tag = get_latest_client_locale(user).language_tag
+    if not language_tag and (membership := list_user_memberships(user).first()):
+        language_tag = membership.tenant.language
+    return translation.override(select_language(language_tag))

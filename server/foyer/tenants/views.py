@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -20,7 +21,7 @@ from foyer.tenants.scope import activate_tenant
 
 def require_module(tenant: Tenant, module: Module) -> None:
     if not tenant.has_module(module):
-        raise ForbiddenError("module_disabled", "Your organisation has switched this off.")
+        raise ForbiddenError("module_disabled", _("Your organisation has switched this off."))
 
 
 class TenantView(APIView):

@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from django.utils.translation import gettext_lazy
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -10,7 +11,7 @@ from rest_framework import serializers
 class UploadUrlField(serializers.Field):
     """Takes the `url` that POST /uploads returned, and yields the upload's id."""
 
-    default_error_messages = {"invalid": "Attach a file."}
+    default_error_messages = {"invalid": gettext_lazy("Attach a file.")}
 
     def to_internal_value(self, data: Any) -> UUID:
         try:

@@ -10,25 +10,23 @@ from django.views import View
 from django.views.decorators.csrf import csrf_exempt
 
 from foyer.accounts.queries import get_latest_client_locale
-from foyer.core.locales import ClientLocale
+from foyer.core.locales import read_client_locale
 from foyer.delivery.email.links import SignedRoute, authenticate_link
 from foyer.delivery.serializers import ItemLinkSerializer
 from foyer.notifications.queries import is_unsubscribed
 from foyer.notifications.services import set_preferences
 from foyer.tenants.branding import render_public_page
+from foyer.tenants.error_pages import render_invalid_link
 from foyer.tenants.formatting import activate_locale
-
-
-def render_invalid_link(request: HttpRequest) -> HttpResponse:
-    response = render_public_page(request, "delivery/invalid_link.html", {})
-    response.status_code = 404
-    return response
 
 
 # The credential is the token and no cookie, so there is no request to forge.
 @method_decorator(csrf_exempt, name="dispatch")
 class SignedLinkPage(View):
-    """Calls its handlers with the link's signed values, in its recipient's tenant and language."""
+    """Calls its handlers with the link's signed values, in its recipient's tenant and language.
+
+    A recipient who has never used the app gets the browser's language.
+    """
 
     route_name: ClassVar[SignedRoute]
 
@@ -37,6 +35,8 @@ class SignedLinkPage(View):
             with authenticate_link(self.route_name, kwargs["token"]) as (recipient, values):
                 self.recipient = recipient
                 client_locale = get_latest_client_locale(recipient.get_user())
+                if not any(client_locale):
+                    client_locale = read_client_locale(request)
                 with activate_locale(client_locale, recipient.tenant) as self.formatter:
                     return super().dispatch(request, *values)
         except Http404:
@@ -70,6 +70,6 @@ class OpenItemPage(View):
             return render_invalid_link(request)
         tenant = link.validated_data.pop("organisation")
         app_url = f"{settings.APP_URL_SCHEME}://notifications?{urlencode(link.validated_data)}"
-        with activate_locale(ClientLocale(), tenant):
+        with activate_locale(read_client_locale(request), tenant):
             context = {"app_url": app_url}
             return render_public_page(request, "delivery/open_item.html", context, tenant)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.writes import lock_row
@@ -23,7 +24,7 @@ def is_upcoming_or_running(event: Event) -> bool:
 
 def require_open_rsvp(event: Event) -> None:
     if not is_open(event):
-        raise ConflictError("rsvp_closed", "Replies to this event have closed.")
+        raise ConflictError("rsvp_closed", _("Replies to this event have closed."))
 
 
 def lock_events(events: QuerySet[Event]) -> list[Event]:

@@ -5,6 +5,7 @@ from typing import Any, ClassVar, Self, TypeVar
 
 from django.core.exceptions import NON_FIELD_ERRORS, ValidationError
 from django.db import models
+from django.utils.translation import gettext_lazy
 
 from foyer.core.models import UuidModel
 from foyer.tenants.models.tenant import Tenant
@@ -14,7 +15,7 @@ RowT = TypeVar("RowT", bound="TenantModel", covariant=True)
 
 # Bounds the memory that one INSERT statement takes in a worker.
 INSERT_BATCH_SIZE = 1000
-INVALID_CHOICE_MESSAGE = "That choice is not available."
+INVALID_CHOICE_MESSAGE = gettext_lazy("That choice is not available.")
 
 
 def attribute_unique_errors(error: ValidationError) -> ValidationError:

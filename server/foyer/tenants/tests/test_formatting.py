@@ -16,11 +16,6 @@ def format_period(client_locale, ends_at=None, **tenant_values):
         return " ".join(formatter.format_period(STARTS_AT, ends_at).split())
 
 
-@pytest.fixture
-def german_support(settings):
-    settings.LANGUAGES = [("en", "English"), ("de", "German")]
-
-
 @pytest.mark.parametrize(
     ("language_tag", "expected_text"),
     [
@@ -47,12 +42,12 @@ def test_unsupported_language_has_english_words_and_regional_clock(language_tag,
     assert format_period(ClientLocale(language_tag, "Europe/London")) == expected_text
 
 
-def test_supported_language_is_activated(german_support):
+def test_supported_language_is_activated():
     with activate_locale(ClientLocale("de-AT"), Tenant()):
         assert get_language() == "de"
 
 
-def test_unreported_language_is_the_tenants(german_support):
+def test_unreported_language_is_the_tenants():
     text = format_period(ClientLocale(time_zone="Europe/Berlin"), language="de")
 
     assert text == "Mi., 31. März, 19:00"

@@ -19,7 +19,7 @@
   <dl class="card rows">
     <div>
       <dt>{% translate "Your account" %}</dt>
-      <dd>{% translate "Your name, e-mail address and organisations. For each signed-in phone, its language, time zone and notification address." %}</dd>
+      <dd>{% translate "Your name, e-mail address, organisations, and latest language and time zone. For each signed-in phone, its language, time zone and notification address." %}</dd>
     </div>
     <div>
       <dt>{% translate "What you do in the app" %}</dt>

@@ -1,0 +1,47 @@
+"""Django's error views. A browser gets a public page, and any other client the API's body."""
+
+from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.utils.translation import gettext as _
+from django.views.csrf import csrf_failure
+
+from foyer.core.exception_handling import NOT_FOUND_DETAIL
+from foyer.core.locales import is_console_request
+from foyer.tenants.branding import render_public_page
+
+
+def is_html_preferred(request: HttpRequest) -> bool:
+    return request.get_preferred_type(["application/json", "text/html"]) == "text/html"
+
+
+def render_invalid_link(request: HttpRequest) -> HttpResponse:
+    response = render_public_page(request, "public/invalid_link.html", {})
+    response.status_code = 404
+    return response
+
+
+def render_error_page(
+    request: HttpRequest, title: str, advice: str, status_code: int
+) -> HttpResponse:
+    response = render_public_page(request, "public/error.html", {"title": title, "advice": advice})
+    response.status_code = status_code
+    return response
+
+
+def render_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:
+    if is_html_preferred(request):
+        return render_invalid_link(request)
+    return JsonResponse({"code": "not_found", "detail": NOT_FOUND_DETAIL}, status=404)
+
+
+def render_server_error(request: HttpRequest) -> HttpResponse:
+    detail = _("Something went wrong.")
+    if is_html_preferred(request):
+        return render_error_page(request, detail, _("Try again shortly."), 500)
+    return JsonResponse({"code": "server_error", "detail": detail}, status=500)
+
+
+def render_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:
+    if is_console_request(request):
+        return csrf_failure(request, reason)
+    advice = _("Allow cookies for this site, then open the page again.")
+    return render_error_page(request, _("Nothing was changed"), advice, 403)
