@@ -7,6 +7,25 @@ const { API_PORT, APP_PORT, APP_URL, DATABASE_URL } = require('./e2e/support/add
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
+// Chromium reads only the last --disable-features, so this repeats those of Playwright's own
+// that affect a page or contact a server.
+const DISABLED_FEATURES = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'AimEnabled',
+  'ThirdPartyStoragePartitioning',
+  // The address bar's popups take a CPU second in each browser context, even a headless one.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 module.exports = defineConfig({
   timeout: 240_000,
   expect: { timeout: 30_000 },
@@ -25,7 +44,12 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    // Otherwise Metro compresses the whole bundle again for each page load.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
   },
   webServer: {
     // Periodic jobs would add notifications at arbitrary points in a test.

@@ -1,6 +1,6 @@
 import { API_URL } from './support/addresses';
 import { disableModule, signInToConsole } from './support/console';
-import { expect, getButton, getVisibleText, test, waitForStoredText } from './support/fixtures';
+import { expect, getButton, getVisibleText, test, waitForStoredHome } from './support/fixtures';
 import { openLiveApp } from './support/pushes';
 import { enterCode, inviteToNewTenant, requestCode } from './support/signIn';
 
@@ -90,16 +90,16 @@ test.describe('with two memberships', () => {
     demo,
   }) => {
     await demo.openApp('alex');
-    await waitForStoredText(page, 'Winter erg session');
+    await waitForStoredHome(page, 'Enter the spring head race');
     await switchOrganisation(page, /^Northgate Studio/);
-    await waitForStoredText(page, 'Design critique');
+    await waitForStoredHome(page, 'Design critique');
     await page.route(`${API_URL}/**`, (route) => route.abort());
     await page.reload();
     await getVisibleText(page, 'Offline').waitFor();
 
     await switchOrganisation(page, /^Riverside Rowing Club/);
 
-    await expect(getVisibleText(page, 'Winter erg session')).toBeVisible();
+    await expect(getVisibleText(page, 'Enter the spring head race')).toBeVisible();
   });
 
   test('switching organisation renders no frame that mixes both', async ({ page, demo }) => {

@@ -1,8 +1,11 @@
-import { dismissSheet, expect, getButton, getVisibleText, test } from './support/fixtures';
-
-function pressTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
+import {
+  dismissSheet,
+  expect,
+  getButton,
+  getVisibleText,
+  pressTab,
+  test,
+} from './support/fixtures';
 
 test('a double tap on a row opens its screen once', async ({ page, demo }) => {
   await demo.openApp('alex', '/events');

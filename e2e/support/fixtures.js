@@ -99,10 +99,22 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true }).filter({ visible: true });
 }
 
-/** Resolves once the app has written `text` to its storage, where a restart finds it. */
-export function waitForStoredText(page, text) {
+/** Resolves once one value in the app's storage, where a restart finds it, has all of `texts`. */
+export function waitForStoredText(page, ...texts) {
   return page.waitForFunction(
-    (expectedText) => Object.values(localStorage).some((value) => value.includes(expectedText)),
-    text,
+    (expectedTexts) =>
+      Object.values(localStorage).some((value) =>
+        expectedTexts.every((text) => value.includes(text)),
+      ),
+    texts,
   );
+}
+
+/** Resolves once Home's response is stored, in the cache that also has all of `texts`. */
+export function waitForStoredHome(page, ...texts) {
+  return waitForStoredText(page, 'badgeCounts', ...texts);
+}
+
+export function pressTab(page, name) {
+  return page.getByRole('tab', { name }).click();
 }
