@@ -23,10 +23,12 @@ class RichTextWidget(ProseEditorWidget):
 
     @property
     def media(self) -> forms.Media:
+        # django-stubs types `js` as strings only.
+        script: Any = forms.Script("richtext/editor.js", type="module")
         return prose_editor_base_media + forms.Media(
             # Naming the library's stylesheet orders ours after it.
             css={"all": ["django_prose_editor/editor.css", "richtext/editor.css"]},
-            js=[forms.Script("richtext/editor.js", type="module")],
+            js=[script],
         )
 
     def format_value(self, value: str | None) -> str:
