@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from foyer.tasks.models import HAS_GROUPS, Task
 from foyer.tenants.models import Membership
@@ -42,5 +42,15 @@ def list_open_tasks(membership: Membership, due_until: datetime) -> QuerySet[Tas
 
 
 def build_open_assignment_filter(now: datetime) -> Q:
-    """Match the assignments that still reach new members of their groups."""
-    return HAS_GROUPS & (Q(due_at=None) | Q(due_at__gt=now))
+    """Match the assignments that still reach new members of their groups. Needs no scope.
+
+    One is closed once it is past due and none of its active recipients still has it to do.
+    """
+    open_tasks = Task._base_manager.filter(
+        assignment_id=OuterRef("id"),
+        done=False,
+        deleted_at=None,
+        membership__status=Membership.Status.ACTIVE,
+    )
+    is_before_due_time = Q(due_at=None) | Q(due_at__gt=now)
+    return HAS_GROUPS & (is_before_due_time | Q(recipient_ids=[]) | Exists(open_tasks))
