@@ -3,10 +3,13 @@ import logging
 from celery import shared_task
 from django.utils import timezone
 
+from foyer.delivery.reminders.plan_types import PLAN_TYPES
 from foyer.privacy.dependants import services as dependant_services
 from foyer.privacy.queries import list_due_requests
 from foyer.privacy.retention import build_expiry_filters, delete_expired_rows
 from foyer.privacy.services import complete_deletion
+from foyer.reminders.models import Reminder
+from foyer.reminders.queries import build_obsolete_filter
 from foyer.tenants.iteration import run_for_due_tenants
 from foyer.tenants.models import Membership
 
@@ -26,5 +29,8 @@ def complete_due_deletions() -> None:
 
 @shared_task
 def apply_retention() -> None:
-    for model, is_expired in build_expiry_filters(timezone.now()).items():
+    now = timezone.now()
+    for model, is_expired in build_expiry_filters(now).items():
         delete_expired_rows(model, is_expired)
+    for plan_type in PLAN_TYPES:
+        delete_expired_rows(Reminder, build_obsolete_filter(plan_type, now))

@@ -65,6 +65,7 @@ class PlanType:
     # Its recipient rule decides whether guardians are reminded.
     kind: NotificationKind[Any]
     target_model: type[TenantModel]
+    target_start_field: str = "starts_at"
     sources: list[CommitmentSource]
     # Takes a row of `target_model`.
     build_parameters: Callable[[Any, Plan], Parameters]

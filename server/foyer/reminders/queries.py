@@ -1,9 +1,9 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 
 from foyer.accounts.models import User
 from foyer.reminders.models import Reminder
@@ -13,6 +13,8 @@ from foyer.tenants.queries import list_user_memberships
 
 # The earliest commitments that a member's list holds, per source.
 MAX_COMMITMENT_COUNT = 500
+# A plan that is rescheduled this soon after its start keeps the member's offset.
+REMINDER_RETENTION = timedelta(days=30)
 IS_OF_ACTIVE_MEMBER = Q(membership__status=Membership.Status.ACTIVE)
 
 
@@ -76,3 +78,10 @@ def load_plans(
         for id, commitments in commitments_by_target.items()
     ]
     return sorted(plans, key=lambda plan: plan.commitments[0].starts_at)
+
+
+def build_obsolete_filter(plan_type: PlanType, now: datetime) -> Q:
+    """Match the Reminders whose target is deleted or past REMINDER_RETENTION. Needs no scope."""
+    is_past = Q((f"{plan_type.target_start_field}__lt", now - REMINDER_RETENTION))
+    current_target = plan_type.target_model._base_manager.filter(~is_past, id=OuterRef("target_id"))
+    return Q(~Exists(current_target), target_type=plan_type.kind.target_type)

@@ -14,6 +14,7 @@ TIMED_OPEN_TASKS = CommitmentSource(
 TASK_PLANS = PlanType(
     kind=TASK_REMINDER,
     target_model=Task,
+    target_start_field="due_at",
     sources=[TIMED_OPEN_TASKS],
     build_parameters=lambda task, plan: TaskParameters(task.title, task.due_at),
 )

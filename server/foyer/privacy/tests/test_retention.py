@@ -1,11 +1,15 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
 
+from foyer.events.tests.factories import EventFactory
 from foyer.members.tests.test_organisations import save_settings
 from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.privacy.jobs import apply_retention
+from foyer.reminders.models import Reminder
+from foyer.reminders.tests.factories import ReminderFactory
 from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.models import Tenant
@@ -67,3 +71,21 @@ def test_administrator_sets_period_in_console(setting_name, console_client):
     save_settings(console_client, **{setting_name: 365})
 
     assert getattr(Tenant.objects.get(), setting_name) == 365
+
+
+def test_only_reminders_of_deleted_or_long_past_events_are_deleted(tenant):
+    old_event, recent_event = (EventFactory(starts_at=subtract_days(age)) for age in [31, 29])
+    for target_id in [uuid4(), old_event.id, recent_event.id]:
+        ReminderFactory(target_id=target_id)
+
+    apply_retention()
+
+    assert Reminder.objects.get().target_id == recent_event.id
+
+
+def test_reminder_of_undated_task_is_kept(tenant):
+    ReminderFactory(target_type="task", target_id=TaskFactory(due_at=None).id)
+
+    apply_retention()
+
+    assert Reminder.objects.exists()
