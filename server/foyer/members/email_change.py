@@ -13,10 +13,11 @@ from foyer.authentication.mail import mask_email
 from foyer.authentication.models import CodePurpose
 from foyer.core.errors import ConflictError
 from foyer.mail.services import enqueue_text_mail
+from foyer.members.families import add_guardians
 from foyer.members.models import Invitation
 from foyer.members.services import end_memberships
 from foyer.tenants.formatting import activate_user_language
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Guardianship, Membership
 from foyer.tenants.queries import (
     list_active_user_memberships,
     list_addressed_memberships,
@@ -71,6 +72,10 @@ def transfer_invitation(invitation: Membership, user: User) -> None:
         Invitation.objects.filter(membership=invitation, status=Invitation.Status.SENT).update(
             membership=own_membership
         )
+    # A dependant cannot be a guardian.
+    if not own_membership.guardian_links.exists():
+        links = Guardianship.objects.filter(guardian__in=rows)
+        add_guardians({link.dependant_id: [own_membership.id] for link in links})
     end_memberships(rows)
     rows.delete()
 

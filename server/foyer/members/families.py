@@ -18,6 +18,7 @@ from foyer.notifications.access_changes import publish_access_change
 from foyer.tenants.models import Guardianship, Membership
 from foyer.tenants.models.membership import validate_group_ids
 from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE
+from foyer.tenants.participation import lock_memberships
 from foyer.tenants.services import lock_active_tenant
 
 
@@ -132,5 +133,8 @@ def add_member(invitee: Invitee, guardian_ids: Collection[UUID]) -> Membership:
 
 @transaction.atomic
 def update_member(membership_id: UUID, changes: Values, guardian_ids: Collection[UUID]) -> None:
+    lock_active_tenant()
+    # Otherwise set_guardians would lock new guardians after update_membership has locked events.
+    lock_memberships(guardian_ids)
     update_membership(membership_id, changes)
     set_guardians(membership_id, guardian_ids)

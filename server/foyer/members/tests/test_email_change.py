@@ -17,6 +17,7 @@ from foyer.tenants.tests.factories import (
     MembershipFactory,
     TenantFactory,
     UserFactory,
+    create_dependant,
     create_membership_elsewhere,
 )
 from tests.clients import create_member_client
@@ -157,3 +158,11 @@ def test_invite_code_of_old_address_is_voided(membership, member_client):
     submit_change(member_client)
 
     assert post_start(inviteCode=invite_code).json()["code"] == "invite_code_invalid"
+
+
+def test_merged_invitation_transfers_its_dependants(membership, member_client):
+    dependant = create_dependant(invite_member(Invitee(NEW_EMAIL, is_guardian_only=True)))
+
+    submit_change(member_client)
+
+    assert dependant.guardian_links.get().guardian == membership

@@ -1,5 +1,7 @@
 import pytest
 from django.core.exceptions import ValidationError
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from foyer.accounts.models import User
 from foyer.authentication.invitations import accept_invitation
@@ -8,11 +10,18 @@ from foyer.authentication.services import find_implied_invitation
 from foyer.delivery.jobs import send_outgoing_mail
 from foyer.events.services import set_rsvp
 from foyer.events.tests.factories import EventFactory
-from foyer.members.families import Dependant, add_guardians, create_dependants, set_guardians
+from foyer.members.families import (
+    Dependant,
+    add_guardians,
+    create_dependants,
+    set_guardians,
+    update_member,
+)
 from foyer.members.invitations import Invitee, invite_member
 from foyer.members.services import decline_invitation, remove_membership, update_membership
 from foyer.tenants.models import Guardianship
 from foyer.tenants.tests.factories import (
+    GroupFactory,
     MembershipFactory,
     UserFactory,
     create_dependant,
@@ -149,3 +158,15 @@ def test_clearing_later_address_withdraws_invitation(dependant, invited_user):
     update_membership(dependant.id, {"email": ""})
 
     assert get_account(invited_user, "").memberships == []
+
+
+def test_update_member_locks_new_guardian_before_events(membership):
+    group_ids, partner = [GroupFactory().id], MembershipFactory()
+    dependant = create_dependant(membership, group_ids=group_ids)
+    set_rsvp(membership, dependant, EventFactory(audience_group_ids=group_ids).id, "going")
+
+    with CaptureQueriesContext(connection) as queries:
+        update_member(dependant.id, {"group_ids": []}, [partner.id])
+
+    locks = " ".join(query["sql"] for query in queries if "FOR NO KEY UPDATE" in query["sql"])
+    assert locks.index(partner.id.hex) < locks.index("events_event")
