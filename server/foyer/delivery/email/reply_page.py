@@ -70,13 +70,14 @@ class ReplyPage(SignedLinkPage):
         status = STATUS_BY_ACTION.get(request.POST.get("action", ""))
         if status is None:
             return self.render_invitation(invitation, _("Choose one of the replies."))
+        # The reply can promote a family member, and that record is delivered only while unread.
+        mark_target_notifications_read(self.recipient, TargetType.EVENT, invitation.event.id)
         try:
             set_rsvp(self.recipient, invitation.member, invitation.event.id, status)
         except SERVICE_ERRORS as error:
             # The counts that caused the refusal may be newer than `invitation`.
             invitation = load_invitation(self.recipient, membership_id, event_id)
             return self.render_invitation(invitation, convert_service_error(error).messages[0])
-        mark_target_notifications_read(self.recipient, TargetType.EVENT, invitation.event.id)
         return redirect(request.path)
 
     def render_invitation(self, invitation: Invitation, error_message: str = "") -> HttpResponse:

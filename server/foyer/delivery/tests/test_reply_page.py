@@ -11,7 +11,12 @@ from foyer.events.services.cancellation import cancel_events
 from foyer.events.services.replies import set_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.tenants.models import Membership, Tenant
-from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory, MembershipFactory
+from foyer.tenants.tests.factories import (
+    GroupFactory,
+    GuardianshipFactory,
+    MembershipFactory,
+    create_dependant,
+)
 
 ACCESS_CHANGES = {
     "removal": lambda: Membership.objects.update(status=Membership.Status.REMOVED),
@@ -144,3 +149,17 @@ def test_link_ends_with_guardianship(membership, event, browser):
     guardianship.delete()
 
     assert browser.get(url).status_code == 404
+
+
+def test_guardian_is_emailed_when_reply_promotes_sibling(
+    membership, event, browser, run_delivery, mailoutbox
+):
+    jonas, maja = (create_dependant(membership, name=name) for name in ["Jonas", "Maja"])
+    set_rsvp(membership, jonas, event.id, "going")
+    set_rsvp(membership, maja, event.id, "waitlisted")
+
+    browser.post(build_reply_url(membership, jonas.id, event.id), {"action": "decline"})
+    run_delivery()
+
+    [email] = mailoutbox
+    assert "For Maja" in email.body
