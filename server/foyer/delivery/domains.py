@@ -71,8 +71,6 @@ EVENT_FIELDS: dict[str, str | Expression] = {
     "is_all_day": "is_all_day",
     "time_zone": "tenant__time_zone",
     "reply_by": "reply_by",
-    "capacity": "capacity",
-    "accepted_count": "accepted_count",
 }
 
 # By target type, in the order of the app's notification settings.

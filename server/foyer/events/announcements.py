@@ -23,6 +23,7 @@ from foyer.events.notifications import (
 from foyer.locations.models import Site
 from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.plan_changes import notify_plan_change
+from foyer.notifications.recipients import map_recipients, split_recipients
 from foyer.notifications.services import notify_members
 from foyer.tenants.models import Membership
 
@@ -49,10 +50,14 @@ def list_attendee_ids(events: Collection[Event]) -> set[UUID]:
     }
 
 
+def list_active_members(membership_ids: Collection[UUID]) -> QuerySet[Membership]:
+    return Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
+
+
 def group_members(
     member_ids_by_event: MemberIdsByEvent, **details: Any
-) -> Iterator[tuple[Event, QuerySet[Membership], EventParameters]]:
-    """Yield each member once, with their earliest event and the count of their other dates."""
+) -> Iterator[tuple[Event, list[UUID], EventParameters]]:
+    """Yield each id once, with its earliest event and the count of its other dates."""
     events_by_member = defaultdict(list)
     for event in sorted(member_ids_by_event, key=lambda event: event.starts_at):
         for membership_id in member_ids_by_event[event]:
@@ -61,25 +66,33 @@ def group_members(
     for membership_id, events in events_by_member.items():
         groups[events[0], len(events) - 1].append(membership_id)
     for (event, other_date_count), membership_ids in groups.items():
-        members = Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
-        yield event, members, build_parameters(event, other_date_count=other_date_count, **details)
+        parameters = build_parameters(event, other_date_count=other_date_count, **details)
+        yield event, membership_ids, parameters
 
 
 def notify_once(
     kind: NotificationKind[EventParameters], member_ids_by_event: MemberIdsByEvent, **details: Any
 ) -> None:
-    for event, members, parameters in group_members(member_ids_by_event, **details):
-        notify_members(members, kind, event.id, parameters)
+    """Notify of a change to members' own dates. Siblings with different dates are not merged."""
+    for event, membership_ids, parameters in group_members(member_ids_by_event, **details):
+        notify_members(list_active_members(membership_ids), kind, event.id, parameters)
 
 
 def notify_change(
     kind: NotificationKind[EventParameters], member_ids_by_event: MemberIdsByEvent, **details: Any
 ) -> None:
-    """Like `notify_once`, for members of whom only some attend."""
+    """Notify each recipient once of a change to the events, whatever their family has replied."""
+    members = list_active_members({id for ids in member_ids_by_event.values() for id in ids})
+    recipients = map_recipients(members, kind.recipient_rule)
+    recipients_by_member = split_recipients(recipients)
+    recipient_ids_by_event = {
+        event: {id for member_id in member_ids for id in recipients_by_member.get(member_id, {})}
+        for event, member_ids in member_ids_by_event.items()
+    }
     attendee_ids = list_attendee_ids(list(member_ids_by_event))
-    for event, members, parameters in group_members(member_ids_by_event, **details):
+    for event, recipient_ids, parameters in group_members(recipient_ids_by_event, **details):
         notify_plan_change(
-            members,
+            {id: recipients[id] for id in recipient_ids},
             kind,
             event.id,
             parameters,
@@ -109,7 +122,7 @@ def notify_events_moved(previous_start_by_event: Mapping[Event, datetime]) -> No
 
 def notify_site_moved(events: Sequence[Event], site: Site) -> None:
     attendee_ids = {event: list_attendee_ids([event]) for event in events}
-    notify_once(EVENT_MOVED, attendee_ids, moved_site_name=site.name, site_address=site.address)
+    notify_change(EVENT_MOVED, attendee_ids, moved_site_name=site.name, site_address=site.address)
 
 
 def list_affected_ids(event: Event) -> set[UUID]:

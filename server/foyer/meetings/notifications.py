@@ -18,7 +18,8 @@ from foyer.notifications.kinds import (
     join_details,
 )
 from foyer.notifications.plan_changes import notify_plan_change
-from foyer.notifications.services import notify_members
+from foyer.notifications.recipients import map_recipients
+from foyer.notifications.services import notify_members, notify_recipients
 from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
@@ -172,7 +173,7 @@ def notify_change(
     kind: NotificationKind[MeetingParameters], meeting: Meeting, members: QuerySet[Membership]
 ) -> None:
     notify_plan_change(
-        members,
+        map_recipients(members, kind.recipient_rule),
         kind,
         meeting.id,
         build_parameters(meeting),
@@ -182,8 +183,13 @@ def notify_change(
 
 
 def notify_meeting_published(meeting: Meeting) -> None:
-    members = list_invited_members(meeting)
-    notify_members(members, MEETING_PUBLISHED, meeting.id, build_parameters(meeting))
+    """An invited guardian's record names no dependant, because its reply is only their own."""
+    recipients = map_recipients(list_invited_members(meeting), MEETING_PUBLISHED.recipient_rule)
+    recipients = {
+        recipient_id: [] if recipient_id in concerned_ids else concerned_ids
+        for recipient_id, concerned_ids in recipients.items()
+    }
+    notify_recipients(recipients, MEETING_PUBLISHED, meeting.id, build_parameters(meeting))
 
 
 def notify_meeting_moved(meeting: Meeting, previous_start: datetime) -> None:

@@ -5,18 +5,17 @@ from dataclasses import replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from foyer.notifications.kinds import NotificationKind, ParametersT
-from foyer.notifications.services import notify_members
-from foyer.tenants.models import Membership
+from foyer.notifications.recipients import Recipients
+from foyer.notifications.services import notify_recipients
 
 URGENCY_WINDOW = timedelta(hours=48)
 
 
 def notify_plan_change(
-    members: QuerySet[Membership],
+    recipients: Recipients,
     kind: NotificationKind[ParametersT],
     target_id: UUID,
     parameters: ParametersT,
@@ -24,7 +23,14 @@ def notify_plan_change(
     attendee_ids: Collection[UUID],
     starts_at: datetime,
 ) -> None:
-    """The change is urgent for `attendee_ids`, and within URGENCY_WINDOW for all `members`."""
-    notify_members(members.filter(id__in=attendee_ids), kind, target_id, parameters)
+    """The change is urgent where it concerns `attendee_ids`, and within URGENCY_WINDOW for all."""
+    attendee_recipients: Recipients = {}
+    other_recipients: Recipients = {}
+    for recipient_id, concerned_ids in recipients.items():
+        if any(id in attendee_ids for id in concerned_ids or [recipient_id]):
+            attendee_recipients[recipient_id] = concerned_ids
+        else:
+            other_recipients[recipient_id] = concerned_ids
+    notify_recipients(attendee_recipients, kind, target_id, parameters)
     other_kind = replace(kind, is_urgent=starts_at - timezone.now() <= URGENCY_WINDOW)
-    notify_members(members.exclude(id__in=attendee_ids), other_kind, target_id, parameters)
+    notify_recipients(other_recipients, other_kind, target_id, parameters)

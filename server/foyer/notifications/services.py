@@ -45,22 +45,26 @@ def build_notification(
     )
 
 
+def notify_recipients(
+    recipients: Recipients,
+    kind: NotificationKind[ParametersT],
+    target_id: UUID,
+    parameters: ParametersT,
+) -> None:
+    """Write one notification in the caller's transaction. A job delivers it after commit."""
+    if recipients:
+        notification = build_notification(kind, target_id, parameters)
+        save_notifications([(notification, recipients)], should_deliver=True)
+
+
 def notify_members(
     members: QuerySet[Membership],
     kind: NotificationKind[ParametersT],
     target_id: UUID,
     parameters: ParametersT,
-    *,
-    should_deliver: bool = True,
 ) -> None:
-    """Write one notification that concerns `members`, in the caller's transaction.
-
-    A job delivers it after commit. With `should_deliver=False` only the bell changes.
-    """
-    recipients = map_recipients(members, kind.recipient_rule)
-    if recipients:
-        notification = build_notification(kind, target_id, parameters)
-        save_notifications([(notification, recipients)], should_deliver)
+    """Write one notification that concerns `members`."""
+    notify_recipients(map_recipients(members, kind.recipient_rule), kind, target_id, parameters)
 
 
 def notify_individually(
@@ -79,6 +83,7 @@ def notify_individually(
 def save_notifications(
     entries: list[tuple[Notification, Recipients]], should_deliver: bool
 ) -> None:
+    """With `should_deliver=False` only the bell changes."""
     Notification.objects.bulk_create(notification for notification, _ in entries)
     record_ids_by_notification = insert_records(entries)
     publish_bell_change(chain.from_iterable(recipients for _, recipients in entries))

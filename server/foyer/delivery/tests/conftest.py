@@ -44,9 +44,9 @@ def event(tenant):
 def create_notification(event):
     """Return a function that notifies memberships of a promotion in `event`."""
 
-    def create_notification(*memberships, kind=EVENT_PROMOTED, **options):
+    def create_notification(*memberships, kind=EVENT_PROMOTED):
         members = Membership.objects.filter(id__in=[membership.id for membership in memberships])
-        notify_members(members, kind, event.id, build_parameters(event), **options)
+        notify_members(members, kind, event.id, build_parameters(event))
 
     return create_notification
 

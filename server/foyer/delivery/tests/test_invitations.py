@@ -6,7 +6,8 @@ from foyer.events.models import Event
 from foyer.events.notifications import EVENT_MOVED, EVENT_PUBLISHED, EVENT_REPLY_DUE
 from foyer.events.services.replies import set_rsvp
 from foyer.events.tests.factories import EventFactory
-from foyer.meetings.notifications import MEETING_PUBLISHED
+from foyer.meetings.notifications import MEETING_PUBLISHED, notify_meeting_published
+from foyer.meetings.tests.factories import MeetingFactory
 from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory
 
 GOING_RSVP = {"status": "going", "waitlistPosition": None}
@@ -123,3 +124,13 @@ def test_replies_of_all_events_take_one_query(membership, member_client, django_
 
     with django_assert_num_queries(5):
         member_client.get("/notifications")
+
+
+def test_answerable_meeting_entry_names_no_dependant(membership, member_client):
+    GuardianshipFactory(guardian=membership, dependant__name="Maja")
+
+    notify_meeting_published(MeetingFactory())
+
+    entry = get_entry(member_client)
+    assert entry["meeting"] is not None
+    assert "Maja" not in entry["body"]

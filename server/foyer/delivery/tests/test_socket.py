@@ -14,7 +14,8 @@ from foyer.events.notifications import (
 )
 from foyer.notifications import consumers
 from foyer.notifications.live import close_member_sockets, publish_update
-from foyer.notifications.services import mark_all_notifications_read
+from foyer.notifications.models import Notification
+from foyer.notifications.services import mark_all_notifications_read, save_notifications
 from foyer.notifications.tests.factories import MutedKindFactory, NotificationRecordFactory
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
@@ -154,8 +155,10 @@ async def test_other_members_notification_is_not_sent(
     assert await drain_frames(socket, tenant) == []
 
 
-async def test_undelivered_record_sends_only_bell(tenant, membership, create_notification, socket):
-    await run_in_tenant(tenant.id, create_notification, membership, should_deliver=False)
+async def test_undelivered_record_sends_only_bell(tenant, membership, socket):
+    entries = [(Notification(target_id=uuid4()), {membership.id: []})]
+
+    await run_in_tenant(tenant.id, save_notifications, entries, should_deliver=False)
 
     assert [frame["event"] for frame in await drain_frames(socket, tenant)] == ["bell"]
 

@@ -6,6 +6,7 @@ import pytest
 from foyer.events.models import Duty, DutyClaim
 from foyer.events.services import cancel_events, claim_duty, set_rsvp, update_event
 from foyer.events.tests.factories import EventFactory
+from foyer.events.tests.helpers import create_series
 from foyer.members.families import set_guardians
 from foyer.members.services import update_membership
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, create_dependant
@@ -207,3 +208,13 @@ def test_guardian_claim_is_released_with_last_dependant_in_audience(
     update_membership(family.maja.id, {"group_ids": []})
 
     assert not DutyClaim.objects.exists()
+
+
+def test_guardian_is_notified_once_when_dependants_replied_differently(membership, family, juniors):
+    first, second, *_ = create_series(audience_group_ids=juniors)
+    set_rsvp(membership, family.jonas, first.id, "not_going")
+    set_rsvp(membership, family.maja, second.id, "going")
+
+    cancel_events([first.id], scope="following")
+
+    assert family.partner.notifications.get().notification.is_urgent

@@ -6,9 +6,11 @@ from django.db import connection
 from foyer.news.notifications import POST_PUBLISHED, PostParameters
 from foyer.notifications.models import Notification, NotificationRecord, PendingDelivery
 from foyer.notifications.services import (
+    build_notification,
     delete_member_notifications,
     notify_individually,
     notify_members,
+    save_notifications,
 )
 from foyer.tenants.models import Membership
 from foyer.tenants.scope import activate_tenant
@@ -18,9 +20,9 @@ from tests.concurrency import map_concurrently
 pytestmark = pytest.mark.usefixtures("tenant")
 
 
-def notify_of_post(memberships, **options):
+def notify_of_post(memberships):
     members = Membership.objects.filter(id__in=[membership.id for membership in memberships])
-    notify_members(members, POST_PUBLISHED, uuid4(), PostParameters("Regatta", ""), **options)
+    notify_members(members, POST_PUBLISHED, uuid4(), PostParameters("Regatta", ""))
 
 
 def test_recipients_share_one_notification():
@@ -71,7 +73,9 @@ def test_individual_notifications_have_their_own_target_and_member(membership):
 
 
 def test_should_deliver_false_enqueues_no_delivery(membership):
-    notify_of_post([membership], should_deliver=False)
+    notification = build_notification(POST_PUBLISHED, uuid4(), PostParameters("Regatta", ""))
+
+    save_notifications([(notification, {membership.id: []})], should_deliver=False)
 
     assert not PendingDelivery.objects.exists()
 
