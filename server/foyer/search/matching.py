@@ -19,18 +19,23 @@ TITLE_WORDS = Cast("title_vector", TextField())
 
 
 class Rank(IntegerChoices):
-    PREFIX = 0
-    FORM_IN_TITLE = 1
-    FORM_IN_BODY = 2
-    NEAR = 3
+    PREFIX_IN_TITLE = 0
+    PREFIX_IN_BODY = 1
+    FORM_IN_TITLE = 2
+    FORM_IN_BODY = 3
+    NEAR = 4
 
 
 @dataclass(frozen=True)
 class Match:
     source: SearchSource
-    # Holds `body` unless the title has a word beginning for every word of the query.
+    # May lack `body` if `rank` is PREFIX_IN_TITLE.
     row: dict[str, Any]
     rank: Rank
+
+    @property
+    def is_by_prefix(self) -> bool:
+        return self.rank in (Rank.PREFIX_IN_TITLE, Rank.PREFIX_IN_BODY)
 
 
 def configure_query_planner() -> None:
@@ -68,7 +73,10 @@ def list_ranked_rows(
     """Return all matching `rows` with their `body`, in the order of their `rank`."""
     vector_column = "full_vector" if source.body_column else "title_vector"
     is_match = Q(**{vector_column: prefix_query})
-    cases = [When(is_match, then=Rank.PREFIX)]
+    cases = [
+        When(title_vector=prefix_query, then=Rank.PREFIX_IN_TITLE),
+        When(is_match, then=Rank.PREFIX_IN_BODY),
+    ]
     if terms:
         is_match |= Q(*(build_term_filter(vector_column, term) for term in terms))
         forms_query = build_forms_query(terms)
@@ -87,15 +95,16 @@ def find_matches(
     prefix_query: SearchQuery,
     terms: list[Term],
     limit: int,
+    is_single_word: bool,
 ) -> list[Match]:
-    """Return up to `limit` matches, starting with word beginnings in titles.
+    """Return up to `limit` matches, best first.
 
-    A common word matches far more bodies than titles, so the second query runs only if needed.
+    A single word can match far more bodies than titles, so its bodies are ranked only if needed.
     """
     rows = visible_rows.values("id", source.title_column, *source.detail_columns.values())
-    title_rows = rows.filter(title_vector=prefix_query)[:limit]
-    matches_by_id = {row["id"]: Match(source, row, Rank.PREFIX) for row in title_rows}
-    if len(matches_by_id) < limit:
-        for row in list_ranked_rows(source, rows, prefix_query, terms)[:limit]:
-            matches_by_id.setdefault(row["id"], Match(source, row, Rank(row["rank"])))
-    return list(matches_by_id.values())[:limit]
+    if is_single_word:
+        title_rows = rows.filter(title_vector=prefix_query)[:limit]
+        if len(title_rows) == limit:
+            return [Match(source, row, Rank.PREFIX_IN_TITLE) for row in title_rows]
+    ranked_rows = list_ranked_rows(source, rows, prefix_query, terms)[:limit]
+    return [Match(source, row, Rank(row["rank"])) for row in ranked_rows]

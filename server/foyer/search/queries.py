@@ -18,9 +18,9 @@ def build_result(match: Match, text: str, terms: list[Term]) -> SearchResult:
     """Highlight only the words by which the row was found."""
     source = match.source
     title = match.row[source.title_column]
-    body = match.row.get("body", "")
+    body = "" if match.rank == Rank.PREFIX_IN_TITLE else match.row["body"]
     body_text = " · ".join(body) if isinstance(body, list) else body
-    if match.rank == Rank.PREFIX:
+    if match.is_by_prefix:
         title_segments, snippet_segments = highlight_prefixes(title, body_text, text)
     else:
         title_segments, snippet_segments = highlight_terms(title, body_text, terms)
@@ -45,15 +45,17 @@ def search_content(
     configure_query_planner()
     terms = load_terms(membership.tenant, text)
     limit = SINGLE_TYPE_LIMIT if result_type else GROUP_LIMIT
+    is_single_word = len(text.split()) == 1
     groups = []
     for source in SOURCES:
         if membership.tenant.has_module(source.module) and result_type in (None, source.type):
             rows = source.list_rows(membership, now)
             # One extra row tells whether the group is truncated.
-            if matches := find_matches(source, rows, prefix_query, terms, limit + 1):
+            matches = find_matches(source, rows, prefix_query, terms, limit + 1, is_single_word)
+            if matches:
                 groups.append(matches)
     # Groups that start with a prefix match come first. The sort is stable.
-    groups.sort(key=lambda matches: matches[0].rank != Rank.PREFIX)
+    groups.sort(key=lambda matches: not matches[0].is_by_prefix)
     for matches in groups:
         response.results += [build_result(match, text, terms) for match in matches[:limit]]
         if len(matches) > limit:
