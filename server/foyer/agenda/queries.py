@@ -2,8 +2,6 @@
 
 from datetime import date, datetime, timedelta
 
-from django.db.models import Q
-
 from foyer.agenda.entries import (
     build_booking_entry,
     build_task_entry,
@@ -14,8 +12,7 @@ from foyer.agenda.entries import (
 from foyer.agenda.responses import AgendaResponse, DueItem
 from foyer.bookings.queries import list_upcoming_bookings
 from foyer.events.queries import list_events_with_plan
-from foyer.forms.queries import list_due_forms
-from foyer.forms.responses import load_form_families
+from foyer.forms.queries import load_due_forms
 from foyer.knowledge.queries import list_unconfirmed_articles
 from foyer.meetings.queries import list_confirmed_meetings
 from foyer.tasks.queries import list_current_tasks
@@ -27,16 +24,11 @@ AGENDA_HORIZON = timedelta(days=60)
 
 
 def list_form_items(membership: Membership) -> list[DueItem]:
-    forms = list(list_due_forms(membership).only("title", "due_on", "audience_group_ids"))
-    family_by_form_id = load_form_families(forms, membership)
     items = []
-    for form in forms:
-        pending_members = [
-            FamilyMemberResponse(member.membership_id, member.name)
-            for member in family_by_form_id[form.id]
-            if member.submitted_at is None
-        ]
-        items.append(DueItem("form", form.id, form.title, form.due_on, pending_members))
+    for form, pending_members in load_due_forms(membership).items():
+        named_members = pending_members if membership.dependants else []
+        family = [FamilyMemberResponse(member.id, member.name) for member in named_members]
+        items.append(DueItem("form", form.id, form.title, form.due_on, family))
     return items
 
 
@@ -62,9 +54,7 @@ def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
         waitlisted_event_count=0,
     )
     if tenant.has_module(Module.EVENTS):
-        events = list_events_with_plan(membership, now).filter(
-            Q(is_planned=True) | Q(is_waitlisted=True)
-        )
+        events = list_events_with_plan(membership, now)
         planned_events = [
             event for event in events if event.is_planned and event.starts_at <= until
         ]

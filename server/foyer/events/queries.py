@@ -4,11 +4,10 @@ from datetime import datetime
 from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import FilteredRelation, Q, QuerySet, TextChoices
 from django.shortcuts import get_object_or_404
 
-from foyer.events.attendees import IS_NAMED_ATTENDEE
+from foyer.events.attendees import IS_NAMED_ATTENDEE, AttendeeResponse, build_attendee
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Duty, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.reminders.offsets import resolve_offset
 from foyer.reminders.queries import get_default_offset, select_stored_offset
@@ -41,17 +40,16 @@ EVENT_FIELDS = (
 
 
 class RsvpRow(NamedTuple):
-    """The fields are named as lookups on Rsvp."""
-
-    event_id: UUID
-    membership_id: UUID
-    membership__name: str
     status: RsvpStatus
     waitlist_position: int | None
     # The reader's own offset, also in the row of a dependant.
     reminder_offset_min: int | None
     note: str
-    is_face: bool
+
+
+class EventRsvps(NamedTuple):
+    by_family_member_id: dict[UUID, RsvpRow]
+    faces: list[AttendeeResponse]
 
 
 class PlanAnnotations(TypedDict):
@@ -59,15 +57,16 @@ class PlanAnnotations(TypedDict):
 
     is_planned: bool | None
     is_waitlisted: bool | None
-    is_unanswered: bool | None
-
-
-class HelperAnnotations(TypedDict):
-    helper_ids: list[UUID]
 
 
 EventWithPlan: TypeAlias = "WithAnnotations[Event, PlanAnnotations]"
-DutyWithHelpers: TypeAlias = "WithAnnotations[Duty, HelperAnnotations]"
+
+
+class DutyRow(NamedTuple):
+    id: UUID
+    title: str
+    capacity: int
+    helper_ids: list[UUID]
 
 
 class EventFilter(TextChoices):
@@ -102,6 +101,13 @@ def build_status_filter(members: Sequence[Membership], status: RsvpStatus) -> Q:
     return Q(*conditions, _connector=Q.OR)
 
 
+def build_planned_filter(members: Sequence[Membership]) -> Q:
+    """Match, on `join_rsvps`, the events that any of `members` is going to or has a duty at."""
+    claims = DutyClaim.objects.filter(membership_id__in=[member.id for member in members])
+    has_duty = Q(id__in=claims.values("duty__event_id"))
+    return build_status_filter(members, RsvpStatus.GOING) | has_duty
+
+
 def build_unanswered_filter(members: Sequence[Membership]) -> Q:
     """Match, on `join_rsvps`, the events to which any of `members` has yet to reply."""
     # Testing the join column lets PostgreSQL plan an anti-join.
@@ -117,25 +123,39 @@ def select_response_fields(events: QuerySet[Event]) -> QuerySet[Event]:
     return events.select_related("site").only(*EVENT_FIELDS)
 
 
-def load_rsvp_rows(membership: Membership, events: Sequence[Event]) -> dict[UUID, list[RsvpRow]]:
-    """Return by event id the family's RSVPs and those of the faces, in one query."""
-    is_shown = Q(membership_id__in=[member.id for member in membership.family])
+def load_rsvps(membership: Membership, events: Sequence[Event]) -> dict[UUID, EventRsvps]:
+    """Return by event id the family's RSVPs and the faces, in one query."""
+    family_ids = {member.id for member in membership.family}
+    is_shown = Q(membership_id__in=family_ids)
     if membership.tenant.shows_attendees:
-        is_shown |= Q(is_face=True) & IS_NAMED_ATTENDEE
+        is_shown |= Q(IS_NAMED_ATTENDEE, is_face=True)
     starts_at_by_event_id = {event.id: event.starts_at for event in events}
-    rsvps = Rsvp.objects.filter(is_shown, event_id__in=starts_at_by_event_id).annotate(
-        reminder_offset_min=select_stored_offset(membership, "event_id")
+    rows = Rsvp.objects.filter(is_shown, event_id__in=starts_at_by_event_id).values(
+        "event_id",
+        "membership_id",
+        "membership__name",
+        "is_face",
+        "status",
+        "waitlist_position",
+        "note",
+        "updated_at",
+        stored_offset_min=select_stored_offset(membership, "event_id"),
     )
     default_offset_min = get_default_offset(membership)
-    rows_by_event_id = defaultdict(list)
-    for updated_at, *values in rsvps.values_list("updated_at", *RsvpRow._fields):
-        row = RsvpRow._make(values)
-        lead_time = starts_at_by_event_id[row.event_id] - updated_at
-        offset_min = None
-        if row.status in ACTIVE_RSVP_STATUSES:
-            offset_min = resolve_offset(row.reminder_offset_min, default_offset_min, lead_time)
-        rows_by_event_id[row.event_id].append(row._replace(reminder_offset_min=offset_min))
-    return rows_by_event_id
+    rsvps_by_event_id = {event.id: EventRsvps({}, []) for event in events}
+    for row in rows:
+        rsvps = rsvps_by_event_id[row["event_id"]]
+        if row["is_face"]:
+            rsvps.faces.append(build_attendee(row["membership_id"], row["membership__name"]))
+        if row["membership_id"] in family_ids:
+            lead_time = starts_at_by_event_id[row["event_id"]] - row["updated_at"]
+            offset_min = None
+            if row["status"] in ACTIVE_RSVP_STATUSES:
+                offset_min = resolve_offset(row["stored_offset_min"], default_offset_min, lead_time)
+            rsvps.by_family_member_id[row["membership_id"]] = RsvpRow(
+                RsvpStatus(row["status"]), row["waitlist_position"], offset_min, row["note"]
+            )
+    return rsvps_by_event_id
 
 
 def build_open_filter(now: datetime) -> Q:
@@ -176,19 +196,21 @@ def list_filtered_events(
     return events.filter(build_event_filter(event_filter, now, members))
 
 
+def list_current_events(membership: Membership, now: datetime) -> QuerySet[Event]:
+    """Return the events that are neither over nor cancelled, with `join_rsvps` of the family."""
+    events = list_visible_events(membership).filter(ends_at__gt=now, cancelled_at=None)
+    return join_rsvps(events, membership.family)
+
+
 def list_events_with_plan(membership: Membership, now: datetime) -> QuerySet[EventWithPlan]:
-    """Return the events that are neither over nor cancelled, earliest first."""
-    family = membership.family
-    claims = DutyClaim.objects.filter(membership_id__in=[member.id for member in family])
-    has_duty = Q(id__in=claims.values("duty__event_id"))
+    """Return the current events that the family has planned or is waitlisted for, by start."""
     return (
-        select_response_fields(join_rsvps(list_visible_events(membership), family))
-        .filter(ends_at__gt=now, cancelled_at=None)
+        select_response_fields(list_current_events(membership, now))
         .annotate(
-            is_planned=build_status_filter(family, RsvpStatus.GOING) | has_duty,
-            is_waitlisted=build_status_filter(family, RsvpStatus.WAITLISTED),
-            is_unanswered=build_unanswered_filter(family),
+            is_planned=build_planned_filter(membership.family),
+            is_waitlisted=build_status_filter(membership.family, RsvpStatus.WAITLISTED),
         )
+        .filter(Q(is_planned=True) | Q(is_waitlisted=True))
         .order_by("starts_at", "id")
     )
 
@@ -207,10 +229,16 @@ def list_named_attendees(event_id: UUID) -> QuerySet[Membership]:
     return Membership.objects.filter(id__in=rsvps.values("membership_id")).only("name")
 
 
-def load_duties(event_ids: Sequence[UUID]) -> dict[UUID, list[DutyWithHelpers]]:
-    helper_ids = ArrayAgg("claims__membership_id", filter=Q(claims__isnull=False), default=[])
-    duties = Duty.objects.filter(event_id__in=event_ids).only("event", "title", "capacity")
+def load_duties(event_ids: Sequence[UUID]) -> dict[UUID, list[DutyRow]]:
+    """Return the duties by event id. Most events have none, and then the claims cost no query."""
+    duties = Duty.objects.filter(event_id__in=event_ids)
+    rows = list(duties.values_list("id", "event_id", "title", "capacity"))
+    helper_ids: dict[UUID, list[UUID]] = {duty_id: [] for duty_id, *_ in rows}
+    if rows:
+        claims = DutyClaim.objects.filter(duty_id__in=helper_ids)
+        for duty_id, membership_id in claims.values_list("duty_id", "membership_id"):
+            helper_ids[duty_id].append(membership_id)
     duties_by_event_id = defaultdict(list)
-    for duty in duties.annotate(helper_ids=helper_ids).order_by("created_at"):
-        duties_by_event_id[duty.event_id].append(duty)
+    for duty_id, event_id, title, capacity in rows:
+        duties_by_event_id[event_id].append(DutyRow(duty_id, title, capacity, helper_ids[duty_id]))
     return duties_by_event_id

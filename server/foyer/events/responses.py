@@ -6,9 +6,9 @@ from msgspec.structs import asdict
 
 from foyer.core.responses import ApiStruct, Page
 from foyer.events import queries, rules
-from foyer.events.attendees import AttendeeResponse, build_attendee, sort_faces
+from foyer.events.attendees import AttendeeResponse, sort_faces
 from foyer.events.models import Event, RsvpStatus
-from foyer.events.queries import DutyWithHelpers, RsvpRow
+from foyer.events.queries import DutyRow, EventRsvps
 from foyer.locations.responses import SiteResponse, build_site_response
 from foyer.storage.responses import CoverImageResponse, build_cover_response
 from foyer.tenants.models import Membership
@@ -117,21 +117,6 @@ class AttendeePreferenceResponse(ApiStruct):
     shows_attendees: bool
 
 
-def find_rsvp_response(rows: list[RsvpRow], membership: Membership) -> RsvpResponse | None:
-    for row in rows:
-        if row.membership_id == membership.id:
-            return RsvpResponse(
-                row.status, row.waitlist_position, row.reminder_offset_min, row.note
-            )
-    return None
-
-
-def list_faces(rows: list[RsvpRow]) -> list[AttendeeResponse]:
-    return sort_faces(
-        build_attendee(row.membership_id, row.membership__name) for row in rows if row.is_face
-    )
-
-
 def build_series_response(event: Event) -> SeriesResponse | None:
     if event.series_id is None or event.series_ends_on is None:
         return None
@@ -139,9 +124,10 @@ def build_series_response(event: Event) -> SeriesResponse | None:
 
 
 def build_family_rsvp(
-    event: Event, rsvp_rows: list[RsvpRow], member: Membership, now: datetime
+    event: Event, rsvps: EventRsvps, member: Membership, now: datetime
 ) -> FamilyRsvpResponse:
-    rsvp = find_rsvp_response(rsvp_rows, member)
+    row = rsvps.by_family_member_id.get(member.id)
+    rsvp = RsvpResponse(*row) if row else None
     actions: list[rules.EventAction] = []
     if rules.is_rsvp_open(event.starts_at, event.cancelled_at, now) and event.is_participant(
         member
@@ -152,10 +138,10 @@ def build_family_rsvp(
 
 
 def build_event_response(
-    event: Event, rsvp_rows: list[RsvpRow], membership: Membership, now: datetime
+    event: Event, rsvps: EventRsvps, membership: Membership, now: datetime
 ) -> EventResponse:
     tenant = membership.tenant
-    own_rsvp = build_family_rsvp(event, rsvp_rows, membership, now)
+    own_rsvp = build_family_rsvp(event, rsvps, membership, now)
     return EventResponse(
         id=event.id,
         title=event.title,
@@ -173,7 +159,7 @@ def build_event_response(
         accepted_count=event.accepted_count,
         remaining_capacity=rules.get_remaining_capacity(event.capacity, event.accepted_count),
         waitlist_count=event.waitlist_count,
-        faces=list_faces(rsvp_rows) if tenant.shows_attendees else None,
+        faces=sort_faces(rsvps.faces) if tenant.shows_attendees else None,
         reply_by=event.reply_by,
         is_cancelled=event.cancelled_at is not None,
         cancellation_reason=event.cancellation_reason,
@@ -181,7 +167,7 @@ def build_event_response(
         rsvp_version=event.rsvp_version,
         permitted_actions=own_rsvp.permitted_actions,
         family=[
-            build_family_rsvp(event, rsvp_rows, member, now)
+            build_family_rsvp(event, rsvps, member, now)
             for member in event.list_family_participants(membership)
         ],
     )
@@ -194,22 +180,21 @@ def load_event_responses(
     events = list(events)
     if not events:
         return []
-    rows_by_event_id = queries.load_rsvp_rows(membership, events)
+    rsvps_by_event_id = queries.load_rsvps(membership, events)
     return [
-        build_event_response(event, rows_by_event_id[event.id], membership, now) for event in events
+        build_event_response(event, rsvps_by_event_id[event.id], membership, now)
+        for event in events
     ]
 
 
-def build_family_claim(
-    duty: DutyWithHelpers, member: Membership, is_open: bool
-) -> FamilyClaimResponse:
+def build_family_claim(duty: DutyRow, member: Membership, is_open: bool) -> FamilyClaimResponse:
     is_claimed = member.id in duty.helper_ids
     actions = rules.list_duty_actions(is_claimed, is_full=len(duty.helper_ids) >= duty.capacity)
     return FamilyClaimResponse(member.id, member.name, is_claimed, actions if is_open else [])
 
 
 def build_duty_response(
-    duty: DutyWithHelpers, event: Event, membership: Membership, now: datetime
+    duty: DutyRow, event: Event, membership: Membership, now: datetime
 ) -> DutyResponse:
     is_open = rules.is_rsvp_open(event.starts_at, event.cancelled_at, now)
     helpers = [membership, *filter(event.is_participant, membership.dependants)]

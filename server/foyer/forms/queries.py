@@ -1,15 +1,16 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import product
 from uuid import UUID
 
-from django.db.models import Exists, Max, OuterRef, Q, QuerySet
+from django.db.models import Max, Q, QuerySet
 
 from foyer.forms.models import Decision, Form, FormField, Submission
 from foyer.tenants.models import (
     Membership,
     build_audience_filter,
     build_own_audience_filter,
-    build_participant_filter,
 )
 
 FORM_FIELDS = ("title", "description", "due_on", "audience_group_ids")
@@ -53,13 +54,17 @@ def load_submission_times(
     return {(form_id, membership_id): latest for form_id, membership_id, latest in rows}
 
 
-def list_due_forms(membership: Membership) -> QuerySet[Form]:
-    """Return the open forms with a due date that any family member still owes."""
-    is_owed = Q()
-    for member in membership.family:
-        submissions = Submission.objects.filter(membership_id=member.id, form_id=OuterRef("id"))
-        is_owed |= build_participant_filter(member) & ~Q(Exists(submissions))
-    return Form.objects.filter(is_owed, is_open=True, due_on__isnull=False)
+def load_due_forms(membership: Membership) -> dict[Form, list[Membership]]:
+    """Return each open form with a due date, with the family members who still owe it."""
+    forms = list(list_form_summaries(membership).filter(due_on__isnull=False))
+    if not forms:
+        return {}
+    submission_times = load_submission_times(membership.family, forms)
+    members_by_form = defaultdict(list)
+    for form, member in product(forms, membership.family):
+        if form.is_participant(member) and (form.id, member.id) not in submission_times:
+            members_by_form[form].append(member)
+    return members_by_form
 
 
 def list_submission_summaries(membership: Membership) -> QuerySet[Submission]:

@@ -6,8 +6,8 @@ from typing import NamedTuple
 from uuid import UUID
 
 from foyer.agenda.entries import load_event_entries, load_meeting_entries
+from foyer.events import queries as event_queries
 from foyer.events.models import Event
-from foyer.events.queries import list_events_with_plan, select_response_fields
 from foyer.events.rules import get_remaining_capacity
 from foyer.home.responses import ReplyEntry
 from foyer.meetings import queries as meeting_queries
@@ -29,7 +29,11 @@ class Candidate(NamedTuple):
 
 
 def list_event_candidates(membership: Membership, now: datetime) -> list[Candidate]:
-    rows = list_events_with_plan(membership, now).values_list(
+    events = event_queries.list_current_events(membership, now).annotate(
+        is_planned=event_queries.build_planned_filter(membership.family),
+        is_unanswered=event_queries.build_unanswered_filter(membership.family),
+    )
+    rows = events.values_list(
         "id", "starts_at", "is_planned", "is_unanswered", "capacity", "accepted_count", "series_id"
     )
     return [
@@ -65,7 +69,7 @@ def list_meeting_candidates(membership: Membership, now: datetime) -> list[Candi
 
 
 def load_events(membership: Membership, ids: list[UUID], now: datetime) -> Sequence[ReplyEntry]:
-    events = select_response_fields(Event.objects.filter(id__in=ids))
+    events = event_queries.select_response_fields(Event.objects.filter(id__in=ids))
     return load_event_entries(events, membership, now)
 
 

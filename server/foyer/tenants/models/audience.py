@@ -1,6 +1,7 @@
 """Content that can be limited to groups. No groups means every member."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
@@ -45,11 +46,21 @@ def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
     return is_active & models.Q(group_ids__overlap=list(audience_group_ids))
 
 
+@ArrayField.register_lookup
+class SharedWith(models.Lookup):
+    """`Q(field=[]) | Q(field__overlap=group_ids)` as one lookup, which is much cheaper to build."""
+
+    lookup_name = "shared_with"
+    prepare_rhs = False
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
+        column, _ = self.process_lhs(compiler, connection)
+        return f"({column} = '{{}}' OR {column} && %s::uuid[])", [self.rhs]
+
+
 def build_group_filter(group_ids: Sequence[UUID]) -> models.Q:
     """Match the rows shared with everyone or with one of `group_ids`."""
-    # A Value is one SQL parameter; Django compiles a list as an expression per element.
-    parameter = models.Value(group_ids, ArrayField(models.UUIDField()))
-    return models.Q(audience_group_ids=[]) | models.Q(audience_group_ids__overlap=parameter)
+    return models.Q(audience_group_ids__shared_with=list(group_ids))
 
 
 def build_audience_filter(membership: Membership) -> models.Q:
