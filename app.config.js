@@ -1,3 +1,6 @@
+const { buildPermissionTexts } = require('./plugins/permissionTexts');
+const languageNames = require('./src/i18n/languages.json');
+
 const { env } = process;
 
 const name = env.FOYER_APP_NAME ?? 'Foyer';
@@ -5,6 +8,7 @@ const bundleIdentifier = env.FOYER_BUNDLE_ID ?? 'app.foyer.members';
 const brandColor = env.FOYER_BRAND_COLOR ?? '#0E7C66';
 const assetsDirectory = env.FOYER_ASSETS_DIRECTORY ?? './assets';
 const isStoreBuild = env.FOYER_BUILD === 'store';
+const languages = Object.keys(languageNames);
 const hasFirebase = {
   android: Boolean(env.GOOGLE_SERVICES_JSON),
   ios: Boolean(env.GOOGLE_SERVICES_PLIST),
@@ -28,6 +32,9 @@ module.exports = {
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: `${assetsDirectory}/icon.png`,
+  locales: Object.fromEntries(
+    languages.map((language) => [language, { ios: buildPermissionTexts(language, name) }]),
+  ),
   ios: {
     bundleIdentifier,
     buildNumber: env.FOYER_BUILD_NUMBER ?? '1',
@@ -36,8 +43,7 @@ module.exports = {
     googleServicesFile: env.GOOGLE_SERVICES_PLIST || undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      // Without this key, Save Image in the share sheet ends the app.
-      NSPhotoLibraryAddUsageDescription: `${name} adds a picture to your photos when you choose Save Image.`,
+      ...buildPermissionTexts('en', name),
       // A development build reaches Metro and the server over HTTP on the local network.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
@@ -78,8 +84,8 @@ module.exports = {
     'expo-background-task',
     ['expo-dev-client', { addGeneratedScheme: !isStoreBuild }],
     'expo-font',
-    // The interface is English, so a right-to-left system language must not mirror it.
-    ['expo-localization', { supportsRTL: false }],
+    // Every language of the app is left-to-right, so the system's must not mirror it.
+    ['expo-localization', { supportsRTL: false, supportedLocales: languages }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -95,22 +101,8 @@ module.exports = {
         mode: isStoreBuild ? 'production' : 'development',
       },
     ],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: `${name} uses the camera when you add a photo to a form.`,
-        photosPermission: `${name} opens your photos when you add one to a form or to feedback.`,
-        microphonePermission: false,
-      },
-    ],
-    [
-      'expo-calendar',
-      {
-        calendarPermission: `${name} opens your calendar when you choose Add to calendar.`,
-        // The library links the Reminders API, so App Store validation requires its purpose string.
-        remindersPermission: `${name} only adds events to your calendar. It never reads or changes your reminders.`,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    'expo-calendar',
     [
       'react-native-maps',
       {

@@ -81,14 +81,7 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
       'no-restricted-properties': [
         'error',
-        ...[
-          'DisplayNames',
-          'ListFormat',
-          'Locale',
-          'PluralRules',
-          'RelativeTimeFormat',
-          'Segmenter',
-        ].map((property) => ({
+        ...['DisplayNames', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
           object: 'Intl',
           property,
           message: 'Hermes does not implement it.',

@@ -1,6 +1,7 @@
 const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
+  '@formatjs',
   '@gorhom',
   '@shopify/flash-list',
   'culori',

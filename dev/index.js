@@ -14,4 +14,9 @@ mountDevPanel({ services, session });
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
 // End-to-end tests drive and inspect the stand-ins through this global.
-window.foyerDev = { services, session, router };
+window.foyerDev = {
+  services,
+  session,
+  router,
+  setLanguage: session.languagePreference.saveMemberLanguage,
+};

@@ -10,6 +10,8 @@ export function createLocaleSource(languageTag) {
   return {
     getSettings: () => ({
       languageTag,
+      languageCodes: [locale.language],
+      regionCode: locale.region,
       decimalSeparator: (1.5).toLocaleString(languageTag)[1],
       measurementSystem: MEASUREMENT_SYSTEM_BY_REGION[locale.region] ?? 'metric',
       timeZone,

@@ -3,13 +3,16 @@ import { Stack } from 'expo-router';
 import { useSessionState } from '@/lib/session/hooks';
 import { selectActiveMembership } from '@/lib/session/selectors';
 
+import { LanguageBoundary } from './LanguageBoundary';
 import { MembershipProvider } from './MembershipProvider';
 import { ModuleGate } from './ModuleGate';
 import { MembershipRuntimes } from './Runtimes';
 import { ThemedStack } from './ThemedStack';
 
 function renderGatedScreen({ route, children }) {
-  return <ModuleGate routeName={route.name}>{children}</ModuleGate>;
+  const screen = <ModuleGate routeName={route.name}>{children}</ModuleGate>;
+  // A remount would reset the tab navigator, so each tab has its own boundary.
+  return route.name === '(tabs)' ? screen : <LanguageBoundary>{screen}</LanguageBoundary>;
 }
 
 export function MemberLayout() {

@@ -3,6 +3,7 @@ import { FileCacheRuntime } from '@/features/files/FileCacheRuntime';
 import { OutboxRuntime } from '@/features/forms/OutboxRuntime';
 import { ReminderRuntime } from '@/features/reminders/ReminderRuntime';
 
+import { LanguageRuntime } from './LanguageRuntime';
 import { GuardianshipRuntime } from './live/GuardianshipRuntime';
 import { LiveUpdates } from './live/LiveUpdates';
 import { WithdrawalRuntime } from './live/WithdrawalRuntime';
@@ -19,6 +20,7 @@ export function AppRuntimes() {
       <OutboxRuntime />
       <GuardianshipRuntime />
       <TimeZoneRuntime />
+      <LanguageRuntime />
     </>
   );
 }

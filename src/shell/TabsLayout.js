@@ -5,6 +5,7 @@ import { isModuleEnabled, MODULES } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { LanguageBoundary } from './LanguageBoundary';
 
 const TAB_MODULES = MODULES.filter(({ hasTab }) => hasTab);
 
@@ -12,11 +13,19 @@ function renderTabBar(props) {
   return <FloatingTabBar {...props} />;
 }
 
+function renderTabScreen({ children }) {
+  return <LanguageBoundary>{children}</LanguageBoundary>;
+}
+
 export function TabsLayout() {
   const { t } = useTranslation();
   const tenant = useTenant();
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={renderTabBar}
+      screenLayout={renderTabScreen}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="index" options={{ title: t('modules.home'), icon: 'home' }} />
       {TAB_MODULES.map(({ key, icon }) => (
         <Tabs.Protected key={key} guard={isModuleEnabled(tenant, key)}>

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { i18n } from '@/i18n';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
-import { resetLocaleSettings } from '@/lib/locale/locale';
+import { refreshLocaleSettings } from '@/lib/locale/locale';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { listActiveMemberships } from '@/lib/session/selectors';
 import { hideToast, showToast } from '@/lib/ui/toast';
@@ -49,7 +49,7 @@ export function useSessionLifecycle() {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      resetLocaleSettings();
+      refreshLocaleSettings();
       focusManager.setFocused(state === 'active');
     });
     return () => subscription.remove();

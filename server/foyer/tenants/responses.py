@@ -19,6 +19,7 @@ class TenantResponse(ApiStruct):
     primary_color: str
     enabled_modules: list[Module]
     time_zone: str
+    language: str
 
 
 def build_tenant_response(tenant: Tenant) -> TenantResponse:
@@ -29,4 +30,5 @@ def build_tenant_response(tenant: Tenant) -> TenantResponse:
         primary_color=tenant.primary_color,
         enabled_modules=[module for module in Module if tenant.has_module(module)],
         time_zone=tenant.time_zone,
+        language=tenant.language,
     )

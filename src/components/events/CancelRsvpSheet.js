@@ -9,19 +9,19 @@ import { isOverCapacity } from '@/lib/events/rsvp';
 export function CancelRsvpSheet({ event, ...sheetProps }) {
   const { t } = useTranslation();
   const position = formatWaitlistPosition(event);
-  const keyPrefix = `events.cancelRsvp.${position ? 'waitlisted' : 'going'}`;
+  const status = position ? 'waitlisted' : 'going';
   const messageKey = !position && isOverCapacity(event) ? 'overCapacityMessage' : 'message';
   const options = getDependantOptions(event);
   return (
     <ConfirmSheet
-      title={t(`${keyPrefix}.title`, options)}
-      message={t(`${keyPrefix}.${messageKey}`, {
+      title={t(`events.cancelRsvp.${status}.title`, options)}
+      message={t(`events.cancelRsvp.${status}.${messageKey}`, {
         ...options,
         position,
         count: event.waitlistCount,
       })}
-      confirmLabel={t(`${keyPrefix}.confirm`, options)}
-      cancelLabel={t(`${keyPrefix}.cancel`, options)}
+      confirmLabel={t(`events.cancelRsvp.${status}.confirm`, options)}
+      cancelLabel={t(`events.cancelRsvp.${status}.cancel`, options)}
       {...sheetProps}
     />
   );

@@ -3,7 +3,8 @@ import { TONES } from './tones';
 import { Touchable } from './Touchable';
 
 /** One `{value, label, isDisabled?}` option of a ChipGroup or SegmentedControl. */
-export function ChoiceOption({ option, isSelected, onSelect, className }) {
+export function ChoiceOption({ option, isSelected, isCompact, onSelect, className }) {
+  const paddingClass = isCompact ? 'px-1' : 'px-4';
   const tone = TONES[isSelected ? 'inverse' : 'muted'];
   return (
     <Touchable
@@ -12,7 +13,7 @@ export function ChoiceOption({ option, isSelected, onSelect, className }) {
       aria-checked={isSelected}
       disabled={option.isDisabled}
       onPress={() => onSelect(option.value)}
-      className={`items-center justify-center rounded-card px-4 py-2 ${tone.className} ${className}`}
+      className={`items-center justify-center rounded-card py-2 ${paddingClass} ${tone.className} ${className}`}
     >
       <Text
         variant="caption"

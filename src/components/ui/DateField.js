@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
+import { getLocaleSettings } from '@/lib/locale/locale';
 import { formatLongDay, formatTime } from '@/lib/time/dates';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -80,6 +81,9 @@ export function DateField({
           value={value ?? pickerDefault}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
+          locale={getLocaleSettings().languageTag}
+          confirmLabel={t('common.done')}
+          cancelLabel={t('common.cancel')}
           accentColor={palette.primaryText}
           onChange={onChange}
           onClose={() => setPickerDefault(null)}

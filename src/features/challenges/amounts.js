@@ -20,9 +20,9 @@ export function isDistance(challenge) {
   return challenge.metric === 'distance_m';
 }
 
-/** What the challenge counts, for use inside a sentence: 'steps', or a custom unit. */
-export function getMetricNoun({ metric, unit }) {
-  return (metric === 'custom' && unit) || i18n.t(`challenges.metricNoun.${metric}`);
+/** Returns the options of `t` that select a metric's own sentence, or name a custom unit. */
+export function getMetricOptions({ metric, unit }) {
+  return metric === 'custom' && unit ? { unit } : { context: metric };
 }
 
 export function getMetricLabel({ metric, unit }) {
@@ -30,9 +30,9 @@ export function getMetricLabel({ metric, unit }) {
   return i18n.t(`challenges.metric.${metric}`);
 }
 
-/** Returns the displayed unit's `label`, and its `size` in stored units. */
+/** Returns the displayed unit's `size` in stored units and, for a distance, its `label`. */
 export function getDisplayUnit(challenge) {
-  if (!isDistance(challenge)) return { label: getMetricNoun(challenge), size: 1 };
+  if (!isDistance(challenge)) return { size: 1 };
   return getLocaleSettings().measurementSystem === 'metric'
     ? { label: i18n.t('challenges.unit.kilometres'), size: 1000 }
     : { label: i18n.t('challenges.unit.miles'), size: METRES_PER_MILE };
@@ -45,7 +45,9 @@ export function formatAmountWithUnit(
   fractionDigitCount = DEFAULT_FRACTION_DIGIT_COUNT,
 ) {
   const { label, size } = getDisplayUnit(challenge);
-  return `${formatNumber(value / size, { maximumFractionDigits: fractionDigitCount })} ${label}`;
+  const amount = formatNumber(value / size, { maximumFractionDigits: fractionDigitCount });
+  const unitOptions = isDistance(challenge) ? { unit: label } : getMetricOptions(challenge);
+  return i18n.t('challenges.amount', { ...unitOptions, amount, count: value });
 }
 
 /** '84,210' or '12.4 km', where the screen already names the metric. */

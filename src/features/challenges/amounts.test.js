@@ -54,7 +54,7 @@ it('names the distance limit in the display unit', () => {
 });
 
 it('parses "10.000" as 10000 steps where the point groups thousands', () => {
-  setLocaleSource(createLocaleSource('de-DE'));
+  setLocaleSource(createLocaleSource('en-DE'));
 
   expect(parseAmount('10.000', stepsChallenge)).toBe(10_000);
 });

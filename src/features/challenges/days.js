@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '@/i18n';
+import { formatList } from '@/lib/locale/text';
 import { formatDate, formatShortDay, toDate, toDayKey } from '@/lib/time/dates';
 
 const DAY_OPTIONS = { day: 'numeric', month: 'short' };
@@ -64,7 +65,7 @@ export function formatDayRange(firstDay, lastDay) {
   return [firstDay, lastDay].map((day) => formatDate(day, { ...DAY_OPTIONS, year })).join(' – ');
 }
 
-/** '9 Jan, 11 Jan'. */
+/** '9 Jan and 11 Jan'. */
 export function formatDayList(days) {
-  return days.map((day) => formatDate(day, DAY_OPTIONS)).join(', ');
+  return formatList(days.map((day) => formatDate(day, DAY_OPTIONS)));
 }

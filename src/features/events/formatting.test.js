@@ -7,8 +7,9 @@ import {
   formatSeriesRule,
 } from './formatting';
 import { buildAttendee, buildSeries } from '../../../dev/fixtures/events';
+import { createLocaleSource } from '../../../dev/services/localeSource';
 
-setLocaleSource({ getSettings: () => ({ languageTag: 'en-GB', uses24hourClock: true }) });
+setLocaleSource(createLocaleSource('en-GB'));
 
 describe.each([
   [{ weekdays: [1] }, 'Mondays', 'Every Monday'],

@@ -16,7 +16,7 @@ describe('validation', () => {
     ['37,5', 37.5],
     ['0', 0],
   ])('submits the required number %p as %p in de-DE', async (text, expected) => {
-    const app = await renderForm([amountField], { languageTag: 'de-DE' });
+    const app = await renderForm([amountField], { languageTag: 'en-DE' });
 
     await typeAnswer('Amount', text);
     await pressButton('Submit');
@@ -25,7 +25,7 @@ describe('validation', () => {
   });
 
   it('flags spaces, "3,7,5" and a missing photo together, and sends nothing', async () => {
-    const app = await renderForm([boatField, amountField, photoField], { languageTag: 'de-DE' });
+    const app = await renderForm([boatField, amountField, photoField], { languageTag: 'en-DE' });
     await typeAnswer('Boat', '   ');
     await typeAnswer('Amount', '3,7,5');
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
+import { useLanguageChangeEffect } from '@/lib/locale/useLanguage';
 import { FULL_UPDATE_TYPE } from '@/lib/queries/updates';
 import { UPDATE_BATCH_MS, useReminderSync } from '@/lib/reminders/useReminderSync';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
@@ -38,7 +39,7 @@ function selectTenantsKey({ account }) {
 export function ReminderRuntime() {
   const session = useSession();
   const { reminderScheduler } = useServices();
-  const { syncReminders, restoreAlarms } = useReminderSync();
+  const { syncReminders, updatePlans, restoreAlarms } = useReminderSync();
   const { status: permissionStatus } = useNotificationPermission();
   const tenantsKey = useSessionState(selectTenantsKey);
   const isOffline = useIsOffline();
@@ -49,6 +50,8 @@ export function ReminderRuntime() {
   useForegroundEffect(restoreAlarms);
 
   useForegroundEffect(syncReminders);
+  // Scheduling the same plans again rewrites their text, also offline.
+  useLanguageChangeEffect(() => updatePlans((plans) => plans));
 
   useEffect(() => {
     if (!isOffline) syncReminders();

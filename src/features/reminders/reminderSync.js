@@ -39,7 +39,7 @@ function listRsvpPlans(tenantId, event) {
 export function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
   let queue = Promise.resolve();
   let queuedSync = null;
-  let isConfigured = false;
+  let labelLanguage = null;
   let lastReportJson = null;
   /** @type {ReminderPlan[] | null} The plans of all organisations. Null until they are fetched. */
   let currentPlans = null;
@@ -57,9 +57,14 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
   }
 
   async function schedulePlans(plans) {
-    if (!isConfigured) {
-      await reminderScheduler.configureLabels(i18n.t('reminders.labels', { returnObjects: true }));
-      isConfigured = true;
+    const { language } = i18n;
+    if (labelLanguage !== language) {
+      await reminderScheduler.configureLabels({
+        channel: i18n.t('reminders.labels.channel'),
+        directions: i18n.t('reminders.labels.directions'),
+        decline: i18n.t('reminders.labels.decline'),
+      });
+      labelLanguage = language;
     }
     // Without permission the phone shows nothing, so it must not report anything as scheduled.
     const isPermitted = (await pushGateway.getPermissionStatus()) === 'granted';

@@ -10,7 +10,6 @@ import { getEntryTime } from '@/lib/queries/agenda';
 import { getRemindAt } from '@/lib/reminders/offsets';
 import {
   formatDate,
-  formatDayDistance,
   formatRelativeDay,
   formatTime,
   formatTimeRange,
@@ -51,8 +50,9 @@ export function formatTaskSource({ source, sourceTitle }) {
 export function formatTaskTime(entry, now) {
   const task = entry.detail;
   if (!task.done) return formatDue(entry, now);
-  const day = formatDayDistance(task.completedAt ?? now, now).toLowerCase();
-  return i18n.t('tasks.doneOn', { day });
+  const count = differenceInCalendarDays(now, toDate(task.completedAt ?? now));
+  if (count > 1) return i18n.t('tasks.done.daysAgo', { count });
+  return i18n.t(count === 1 ? 'tasks.done.yesterday' : 'tasks.done.today');
 }
 
 /** '16:00', with the day if that is not the task's. Returns null when no reminder is ahead. */

@@ -78,7 +78,7 @@ describe('the list', () => {
   });
 
   it.each([
-    ['de-DE', 'This week'],
+    ['en-DE', 'This week'],
     ['en-US', 'Later'],
   ])('on Friday in %s puts a task due Sunday under %s', async (languageTag, expectedHeading) => {
     const tasks = [buildTaskDueAt('2023-01-15T10:00')];

@@ -63,9 +63,8 @@ export function listParticipants({ type, detail }, membershipId) {
  * @param {Participant[]} participants
  */
 export function formatParticipants(participants) {
-  if (!participants.some(Boolean)) return '';
-  const names = participants.map((participant) =>
-    participant ? getFirstName(participant.name) : i18n.t('tasks.you'),
-  );
-  return i18n.t('tasks.forPeople', { names: formatList(names) });
+  const names = participants.filter(Boolean).map(({ name }) => getFirstName(name));
+  if (names.length === 0) return '';
+  const values = { names: formatList(names), count: names.length };
+  return i18n.t(participants.includes(null) ? 'tasks.forSelfAndPeople' : 'tasks.forPeople', values);
 }

@@ -14,7 +14,7 @@ export function formatAvailability(event, state) {
   const { acceptedCount, remainingCapacity, waitlistCount } = event;
   if (state === 'cancelled') return null;
   if (!isRsvpOpen(state)) return i18n.t('events.signedUp', { count: acceptedCount });
-  if (remainingCapacity === null) return i18n.t('events.going', { acceptedCount });
+  if (remainingCapacity === null) return i18n.t('events.going', { count: acceptedCount });
   if (remainingCapacity > 0)
     return i18n.t('events.remainingCapacity', { count: remainingCapacity });
   return joinDetails(
@@ -27,7 +27,10 @@ export function formatAvailability(event, state) {
 export function formatAttendance({ capacity, acceptedCount, remainingCapacity, waitlistCount }) {
   const isWithinCapacity = capacity !== null && acceptedCount <= capacity;
   return joinDetails(
-    i18n.t(isWithinCapacity ? 'events.goingOf' : 'events.going', { acceptedCount, capacity }),
+    i18n.t(isWithinCapacity ? 'events.goingOf' : 'events.going', {
+      count: acceptedCount,
+      capacity,
+    }),
     remainingCapacity > 0 && i18n.t('events.remainingCapacity', { count: remainingCapacity }),
     waitlistCount > 0 && i18n.t('events.onWaitlist', { count: waitlistCount }),
   );

@@ -1,8 +1,9 @@
 import { i18n } from '@/i18n';
 
-import { getFormatter } from './locale';
+import { getFormatter, getLocaleSettings } from './locale';
 
-const ORDINAL_CATEGORY_BY_LAST_DIGIT = { 1: 'one', 2: 'two', 3: 'few' };
+// The app's English is British, which has no comma before "and".
+const LIST_TAG_BY_LANGUAGE = { en: 'en-GB' };
 // A common title, or any abbreviation that is longer than an initial, such as "med.".
 const TITLE_PATTERN =
   /^(dr|dra|prof|professor|mr|mrs|ms|mx|miss|sir|dame|rev|capt|herr|frau|mme|mlle|sr|sra|srta|\S*[^.]{2}\.)$/i;
@@ -12,28 +13,29 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** 'Maja, Jonas and Ben'. Hermes has no Intl.ListFormat. */
+/** 'Maja, Jonas and Ben'. */
 export function formatList(items) {
-  if (items.length < 2) return items.join('');
-  return i18n.t('common.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+  const tag = LIST_TAG_BY_LANGUAGE[i18n.language] ?? i18n.language;
+  return getFormatter('ListFormat', tag).format(items);
 }
 
 export function formatNumber(value, options) {
-  return getFormatter('NumberFormat', options).format(value);
+  return getFormatter('NumberFormat', getLocaleSettings().numberTag, options).format(value);
 }
 
-/** '1st', '22nd', '113th'. Hermes has no Intl.PluralRules to choose the suffix. */
+/** '1st', '22nd', '113th'. */
 export function formatOrdinal(value) {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  const category = isTeen ? 'other' : (ORDINAL_CATEGORY_BY_LAST_DIGIT[value % 10] ?? 'other');
-  return i18n.t(`common.ordinal.${category}`, { value });
+  return i18n.t('common.position', { count: value, ordinal: true });
 }
 
 /** '340 KB' or '1.2 MB'. */
 export function formatFileSize(byteCount) {
   const kilobytes = byteCount / 1024;
-  if (kilobytes < 1000) return `${formatNumber(Math.ceil(kilobytes))} KB`;
-  return `${formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 })} MB`;
+  if (kilobytes < 1000) {
+    return i18n.t('common.kilobytes', { size: formatNumber(Math.ceil(kilobytes)) });
+  }
+  const size = formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 });
+  return i18n.t('common.megabytes', { size });
 }
 
 /** Returns the words of a name after any leading titles, and whether it had one. */

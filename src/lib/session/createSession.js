@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createCredentials } from './createCredentials';
 import { createKioskMode } from './createKioskMode';
+import { createLanguagePreference } from './createLanguagePreference';
 import { createMembershipStorage, eraseMembershipData } from './membershipData';
 import { createRetainedDrafts } from './retainedDrafts';
 import { listActiveMemberships } from './selectors';
@@ -23,6 +24,8 @@ export function createSession(services) {
     hasExpired: false,
     isAccountDeleted: false,
     kiosk: null,
+    memberLanguage: null,
+    visitorLanguage: null,
     ...SIGNED_OUT_STATE,
   }));
   const storage = createJsonStorage(services.cacheStorage);
@@ -35,6 +38,7 @@ export function createSession(services) {
   });
   const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
   const kioskMode = createKioskMode({ services, store, connection, publicApi, signIn, signOut });
+  const languagePreference = createLanguagePreference(store, storage);
   const retainedDrafts = createRetainedDrafts(services);
   const queryCaches = createQueryCaches(services, getMembershipStorage);
   let restoration;
@@ -101,6 +105,7 @@ export function createSession(services) {
   async function loadStoredState() {
     const isSignedIn = await credentials.restoreTokens();
     await retainedDrafts.restoreOwner();
+    await languagePreference.restoreMemberLanguage();
     const storedState = isSignedIn ? await storage.readValue(SESSION_KEY) : null;
     store.setState({ ...storedState, isSignedIn });
     await kioskMode.restoreKiosk();
@@ -173,6 +178,7 @@ export function createSession(services) {
     refreshAccount,
     syncWithServer,
     kioskMode,
+    languagePreference,
     /** On a kiosk, only an administrator's tokens are accepted, and they end kiosk mode. */
     signIn: (tokens) => (store.getState().kiosk ? kioskMode.exitKiosk(tokens) : signIn(tokens)),
     signOut,

@@ -19,9 +19,10 @@ export function toDayKey(value) {
   return formatISO(toDate(value), { representation: 'date' });
 }
 
-/** Formats in the phone's locale, with `Intl.DateTimeFormat` options. */
+/** Formats in the app's language and the phone's region, with `Intl.DateTimeFormat` options. */
 export function formatDate(value, options) {
-  return getFormatter('DateTimeFormat', options).format(toDate(value));
+  const { languageTag } = getLocaleSettings();
+  return getFormatter('DateTimeFormat', languageTag, options).format(toDate(value));
 }
 
 /** '18:00' or '6:00 PM'. `timeZone` defaults to the phone's. */

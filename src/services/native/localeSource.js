@@ -3,10 +3,13 @@ import { getCalendars, getLocales, Weekday } from 'expo-localization';
 export function createLocaleSource() {
   return {
     getSettings() {
-      const [{ languageTag, decimalSeparator, measurementSystem }] = getLocales();
+      const locales = getLocales();
+      const [{ languageTag, regionCode, decimalSeparator, measurementSystem }] = locales;
       const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
       return {
         languageTag,
+        languageCodes: locales.map(({ languageCode }) => languageCode),
+        regionCode,
         decimalSeparator: decimalSeparator ?? '.',
         measurementSystem: measurementSystem ?? 'metric',
         timeZone,

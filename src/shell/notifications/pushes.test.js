@@ -56,7 +56,8 @@ describe('the device token', () => {
     const { localeSource } = services;
     const settings = {
       ...localeSource.getSettings(),
-      languageTag: 'de-AT',
+      languageCodes: ['de'],
+      regionCode: 'AT',
       timeZone: 'Europe/Vienna',
     };
     localeSource.getSettings = () => settings;

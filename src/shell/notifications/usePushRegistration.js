@@ -4,6 +4,7 @@ import { listChannels } from '@/features/notifications/kinds';
 import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
 import { permissionStore, useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
+import { useLanguageChangeEffect } from '@/lib/locale/useLanguage';
 import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
@@ -63,6 +64,7 @@ export function usePushRegistration() {
     pushGateway.configureChannels(listChannels());
     return () => permissionStore.setState({ status: null });
   }, [pushGateway]);
+  useLanguageChangeEffect(() => pushGateway.configureChannels(listChannels()));
 
   useEffect(() => {
     refreshStatus();

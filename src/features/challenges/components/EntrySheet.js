@@ -10,7 +10,7 @@ import {
   formatAmountWithUnit,
   getDisplayUnit,
   getMetricLabel,
-  getMetricNoun,
+  getMetricOptions,
   isDistance,
   parseAmount,
   validateAmount,
@@ -101,9 +101,7 @@ export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title={t(`challenges.entry.${entry ? 'editTitle' : 'addTitle'}`, {
-        noun: getMetricNoun(challenge),
-      })}
+      title={t(`challenges.entry.${entry ? 'editTitle' : 'addTitle'}`, getMetricOptions(challenge))}
       message={entry && formatLongDay(entry.day)}
     >
       <EntryFields

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AlertCard } from '@/components/AlertCard';
 import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 
-import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
+import { getMetricLabel, getMetricOptions, METRIC_ICONS } from '../amounts';
 import { formatDayList, formatDayRange } from '../days';
 import { planSync } from '../healthSync';
 import { DisconnectButton } from './DisconnectButton';
@@ -34,7 +34,7 @@ export function SyncSheet({ challenge, now, isOpen, onConsent, onClose }) {
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title={t('challenges.sync.title', { noun: getMetricNoun(challenge) })}
+      title={t('challenges.sync.title', getMetricOptions(challenge))}
       message={t('challenges.sync.message')}
     >
       <RowGroup>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { formatNumber, formatOrdinal, joinDetails } from '@/lib/locale/text';
 
-import { formatAmount, getMetricNoun } from '../amounts';
+import { formatAmount, getMetricOptions } from '../amounts';
 import { DailyChart } from './DailyChart';
 
 function Statistics({ challenge }) {
@@ -51,10 +51,7 @@ export function TotalCard({ challenge, now }) {
             {formatAmount(total, challenge)}
           </Text>
           <Text variant="caption" color="surfaceMuted">
-            {joinDetails(
-              t('challenges.detail.ownTotal', { noun: getMetricNoun(challenge) }),
-              rankText,
-            )}
+            {joinDetails(t('challenges.detail.ownTotal', getMetricOptions(challenge)), rankText)}
           </Text>
         </View>
         <DailyChart challenge={challenge} now={now} />

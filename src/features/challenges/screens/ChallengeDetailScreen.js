@@ -18,7 +18,7 @@ import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatNumber, joinDetails } from '@/lib/locale/text';
 import { useNow } from '@/lib/time/useNow';
 
-import { getMetricLabel, getMetricNoun, METRIC_ICONS } from '../amounts';
+import { getMetricLabel, getMetricOptions, METRIC_ICONS } from '../amounts';
 import { useChallengeQuery, useParticipationMutation } from '../api';
 import { Participation } from '../components/Participation';
 import { formatDayRange, formatTiming } from '../days';
@@ -52,7 +52,7 @@ function InvitationCard({ challenge }) {
         {t('challenges.invitation.title')}
       </Text>
       <Text color="surfaceMuted">
-        {t('challenges.invitation.message', { noun: getMetricNoun(challenge) })}
+        {t('challenges.invitation.message', getMetricOptions(challenge))}
       </Text>
     </View>
   );

@@ -14,7 +14,7 @@ export function SearchBar() {
   const tenant = useTenant();
   const topics = HINT_MODULE_KEYS.filter((key) => isModuleEnabled(tenant, key))
     .slice(0, HINT_TOPIC_COUNT)
-    .map((key) => t(`modules.${key}`).toLowerCase())
+    .map((key) => t(`home.searchTopics.${key}`))
     .join(', ');
   return (
     <Touchable

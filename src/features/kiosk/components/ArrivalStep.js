@@ -5,7 +5,7 @@ import { useArrivalMutation } from '../api';
 import { Confirmation } from './Confirmation';
 import { VisitorForm } from './VisitorForm';
 
-export function ArrivalStep({ onReset }) {
+export function ArrivalStep({ onBack, onReset }) {
   const { t } = useTranslation();
   const arrival = useArrivalMutation();
   const [notifiedHost, setNotifiedHost] = useState(null);
@@ -25,6 +25,7 @@ export function ArrivalStep({ onReset }) {
       hasDetails
       mutation={arrival}
       onSuccess={setNotifiedHost}
+      onBack={onBack}
       onReset={onReset}
     />
   );

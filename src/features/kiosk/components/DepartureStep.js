@@ -5,7 +5,7 @@ import { useDepartureMutation } from '../api';
 import { Confirmation } from './Confirmation';
 import { VisitorForm } from './VisitorForm';
 
-export function DepartureStep({ onReset }) {
+export function DepartureStep({ onBack, onReset }) {
   const { t } = useTranslation();
   const [isNameShared, setIsNameShared] = useState(false);
   const [hasLeft, setHasLeft] = useState(false);
@@ -26,6 +26,7 @@ export function DepartureStep({ onReset }) {
       hasDetails={isNameShared}
       mutation={departure}
       onSuccess={() => setHasLeft(true)}
+      onBack={onBack}
       onReset={onReset}
     />
   );

@@ -1,10 +1,14 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Headline, IconCircle, ScrollContent, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
+import { useLanguage } from '@/lib/locale/useLanguage';
 
+import { IDLE_TIMEOUT_MS, useTimer } from '../useTimer';
 import { KioskFrame } from './KioskFrame';
+import { LanguageChips } from './LanguageChips';
 
 function StepCard({ icon, iconTone, tone, title, hint, onPress }) {
   const { className, color } = TONES[tone];
@@ -23,10 +27,13 @@ function StepCard({ icon, iconTone, tone, title, hint, onPress }) {
   );
 }
 
-export function KioskStart({ onArrive, onLeave }) {
+export function KioskStart({ onArrive, onLeave, onReset }) {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const restartIdleTimer = useTimer(onReset, IDLE_TIMEOUT_MS);
+  useEffect(restartIdleTimer, [restartIdleTimer, language]);
   return (
-    <KioskFrame>
+    <KioskFrame footer={<LanguageChips />}>
       <ScrollContent>
         <View className="pb-5 pt-14 lg:pt-28">
           <Headline title={t('kiosk.start.title')} subtitle={t('kiosk.start.subtitle')} />

@@ -8,11 +8,9 @@ import { Button, FormTextField, Headline, ScrollContent } from '@/components/ui'
 import { useIsOffline } from '@/lib/session/hooks';
 import { requireText } from '@/lib/ui/formRules';
 
-import { useTimer } from '../useTimer';
+import { IDLE_TIMEOUT_MS, useTimer } from '../useTimer';
 import { HostField } from './HostField';
 import { KioskFrame } from './KioskFrame';
-
-const IDLE_TIMEOUT_MS = 60_000;
 
 // Autofill and keyboard suggestions would offer one visitor's details to the next.
 const INPUT_PROPS = {
@@ -36,7 +34,7 @@ function RequestError({ step, error }) {
  *
  * @param {{step: 'arrival' | 'departure'}} props
  */
-export function VisitorForm({ step, hasDetails, mutation, onSuccess, onReset }) {
+export function VisitorForm({ step, hasDetails, mutation, onSuccess, onBack, onReset }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
   const restartIdleTimer = useTimer(onReset, IDLE_TIMEOUT_MS);
@@ -56,7 +54,7 @@ export function VisitorForm({ step, hasDetails, mutation, onSuccess, onReset }) 
     <>
       <RequestError step={step} error={mutation.error} />
       <View className="flex-row gap-2">
-        <Button label={t('common.back')} tone="muted" onPress={onReset} />
+        <Button label={t('common.back')} tone="muted" onPress={onBack} />
         <Button
           label={t(`kiosk.${step}.confirm`)}
           className="flex-1"

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import { useSessionState } from '@/lib/session/hooks';
+import { useSession, useSessionState } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 import { useKioskStatusPolling } from '../api';
@@ -12,11 +12,23 @@ import { KioskStart } from '../components/KioskStart';
 
 function KioskSteps() {
   const [step, setStep] = useState('start');
-  const resetKiosk = useCallback(() => setStep('start'), []);
+  const { setVisitorLanguage } = useSession().languagePreference;
+  const resetKiosk = useCallback(() => {
+    setStep('start');
+    setVisitorLanguage(null);
+  }, [setVisitorLanguage]);
+  useEffect(() => () => setVisitorLanguage(null), [setVisitorLanguage]);
+  const stepProps = { onBack: () => setStep('start'), onReset: resetKiosk };
 
-  if (step === 'arrival') return <ArrivalStep onReset={resetKiosk} />;
-  if (step === 'departure') return <DepartureStep onReset={resetKiosk} />;
-  return <KioskStart onArrive={() => setStep('arrival')} onLeave={() => setStep('departure')} />;
+  if (step === 'arrival') return <ArrivalStep {...stepProps} />;
+  if (step === 'departure') return <DepartureStep {...stepProps} />;
+  return (
+    <KioskStart
+      onArrive={() => setStep('arrival')}
+      onLeave={() => setStep('departure')}
+      onReset={resetKiosk}
+    />
+  );
 }
 
 export function KioskScreen() {

@@ -19,7 +19,7 @@ function TaskControl({ meeting, item }) {
   const { t } = useTranslation();
   const addition = useAddToTasksMutation(meeting.id, item.id);
   if (item.isInTasks) {
-    const label = t(item.isDone ? 'common.done' : 'meetings.inTasks');
+    const label = t(item.isDone ? 'meetings.done' : 'meetings.inTasks');
     return <StatusPill label={label} icon="check" tone="success" />;
   }
   if (meeting.isCancelled || meeting.isInvited === false) return null;

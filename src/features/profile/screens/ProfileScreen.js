@@ -27,6 +27,7 @@ const SETTINGS_LINKS = [
   { name: 'notifications', icon: 'bell', path: '/settings/notifications' },
   { name: 'reminders', icon: 'clock', path: '/settings/reminders', moduleKey: 'events' },
   { name: 'calendar', icon: 'calendar', path: '/settings/calendar' },
+  { name: 'language', icon: 'globe', path: '/settings/language' },
   { name: 'offlineFiles', icon: 'download', path: '/settings/offline-files', moduleKey: 'files' },
   { name: 'feedback', icon: 'message-square', path: '/feedback' },
 ];

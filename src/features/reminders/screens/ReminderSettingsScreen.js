@@ -22,7 +22,7 @@ function DefaultOffsetSection({ preference }) {
   const subtitle =
     defaultOffsetMin === null
       ? t('reminders.off')
-      : t('reminders.settings.before', { offset: t(`reminders.offsets.${defaultOffsetMin}`) });
+      : t(`reminders.settings.before.${defaultOffsetMin}`);
   return (
     <Section title={t('reminders.settings.default')}>
       <OffsetPicker
