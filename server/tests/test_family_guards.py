@@ -24,6 +24,7 @@ REQUIRED_VALUES = {
     "answers": {},
     "endsAfter": "2040-01-01T00:00:00Z",
     "eventIds": [],
+    "isNameHidden": True,
     "startsBefore": "2040-02-01T00:00:00Z",
     "status": "going",
 }

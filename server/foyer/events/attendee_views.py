@@ -10,7 +10,11 @@ from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.validation import validate_body
 from foyer.events import queries, services
 from foyer.events.attendees import build_attendee
-from foyer.events.responses import AttendeePage, AttendeePreferenceResponse
+from foyer.events.responses import (
+    AttendeePage,
+    AttendeePreferenceResponse,
+    DependantPreferenceResponse,
+)
 from foyer.events.serializers import AttendeePreferenceSerializer
 from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView
@@ -47,8 +51,15 @@ class AttendeePreferenceView(TenantView):
     @extend_schema(operation_id="getAttendeePreference", responses=AttendeePreferenceResponse)
     def get(self, request: Request) -> Response:
         membership = self.membership
+        dependants = [
+            DependantPreferenceResponse(dependant.id, dependant.name, dependant.is_name_hidden)
+            for dependant in membership.dependants
+            if dependant.user_id is None
+        ]
         return Response(
-            AttendeePreferenceResponse(membership.is_name_hidden, membership.tenant.shows_attendees)
+            AttendeePreferenceResponse(
+                membership.is_name_hidden, membership.tenant.shows_attendees, dependants
+            )
         )
 
     @extend_schema(
@@ -57,6 +68,10 @@ class AttendeePreferenceView(TenantView):
         responses=AttendeePreferenceResponse,
     )
     def put(self, request: Request) -> Response:
+        """Answer 404 for a dependant with a sign-in, who makes this choice themselves."""
         values = validate_body(request, AttendeePreferenceSerializer)
-        services.set_name_hidden(self.membership, values["is_name_hidden"])
+        member = self.pop_family_member(values)
+        if member != self.membership and member.user_id:
+            raise Http404
+        services.set_name_hidden(member, values["is_name_hidden"])
         return self.get(request)

@@ -110,11 +110,19 @@ class AttendeePage(Page):
     unnamed_count: int
 
 
+class DependantPreferenceResponse(FamilyMemberResponse):
+    is_name_hidden: bool
+
+
 class AttendeePreferenceResponse(ApiStruct):
-    """`isNameHidden` is the member's choice, and `showsAttendees` the tenant's."""
+    """`isNameHidden` is the member's choice, and `showsAttendees` the tenant's.
+
+    `dependants` are those without a sign-in, for whom the member chooses.
+    """
 
     is_name_hidden: bool
     shows_attendees: bool
+    dependants: list[DependantPreferenceResponse] = []
 
 
 def build_series_response(event: Event) -> SeriesResponse | None:

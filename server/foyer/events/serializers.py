@@ -43,5 +43,5 @@ class SeriesRsvpSerializer(FamilyMemberSerializer):
     status = serializers.ChoiceField(RsvpStatus.values)
 
 
-class AttendeePreferenceSerializer(serializers.Serializer):
+class AttendeePreferenceSerializer(FamilyMemberSerializer):
     isNameHidden = serializers.BooleanField(source="is_name_hidden")

@@ -3,7 +3,12 @@ import pytest
 from foyer.events.services import set_name_hidden, set_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.members.services import remove_membership
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.tenants.tests.factories import (
+    GroupFactory,
+    MembershipFactory,
+    UserFactory,
+    create_dependant,
+)
 
 NAMES = ["Farah Haddad", "Ben Whitaker", "Alessia Sarti", "George Papadakis", "Noor Rahman"]
 
@@ -99,3 +104,26 @@ def test_list_query_count_is_constant(member_client, django_assert_num_queries, 
         events = member_client.get("/events").json()["results"]
 
     assert [len(event["faces"]) for event in events] == [1] * event_count
+
+
+def hide_name(client, member):
+    body = {"isNameHidden": True, "membershipId": member.id}
+    return client.put("/events/attendee-preference", body)
+
+
+def test_guardian_hides_name_of_dependant(member_client, membership):
+    group_ids = [GroupFactory().id]
+    event = EventFactory(audience_group_ids=group_ids)
+    dependant = create_dependant(membership, group_ids=group_ids)
+    set_rsvp(membership, dependant, event.id, "going")
+
+    [preference] = hide_name(member_client, dependant).json()["dependants"]
+
+    assert preference["isNameHidden"]
+    assert list_attendee_names(member_client, event) == []
+
+
+def test_preference_of_dependant_with_sign_in_returns_404(member_client, membership):
+    dependant = create_dependant(membership, user=UserFactory())
+
+    assert hide_name(member_client, dependant).status_code == 404
