@@ -5,9 +5,9 @@ from uuid import UUID
 from django.apps import apps
 from django.conf import settings
 from django.db import transaction
+from django.db.models.functions import Coalesce
 from django.utils.translation import gettext_lazy as _
 
-from foyer.accounts.models import User
 from foyer.feedback.queries import list_organisation_feedback
 from foyer.feedback.services import delete_feedback
 from foyer.members.messages import enqueue_member_messages
@@ -15,6 +15,7 @@ from foyer.notifications.live import close_member_sockets
 from foyer.privacy.services import erase_accounts
 from foyer.storage.services import delete_files_on_commit
 from foyer.tenants.models import Membership, Tenant, TenantModel
+from foyer.tenants.queries import list_orphaned_users
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import remove_tenant_logo
 
@@ -49,7 +50,7 @@ def delete_tenant(tenant_id: UUID) -> int:
     with activate_tenant(tenant_id), transaction.atomic():
         # Unlike lock_active_tenant, FOR UPDATE also blocks new rows that refer to the tenant.
         tenant = Tenant.objects.select_for_update().get(id=tenant_id)
-        user_ids = list(Membership.objects.exclude(user=None).values_list("user_id", flat=True))
+        user_ids = set(Membership.objects.values_list(Coalesce("user", "invited_user"), flat=True))
         enqueue_closure_messages()
         close_member_sockets(Membership.objects.values_list("id", flat=True))
         delete_files_on_commit(list_storage_keys())
@@ -57,7 +58,7 @@ def delete_tenant(tenant_id: UUID) -> int:
         remove_tenant_logo(tenant)
         # The row holds the wrapped data key, and cascades to every table of the tenant.
         tenant.delete()
-        orphaned_users = User.objects.filter(id__in=user_ids, memberships=None, is_operator=False)
+        orphaned_users = list_orphaned_users(user_ids)
         account_count = orphaned_users.count()
         erase_accounts(orphaned_users)
     return account_count

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from foyer.accounts.models import User
 from foyer.tenants.models import IS_INVITED, Membership, Tenant
@@ -35,3 +35,9 @@ def list_active_user_memberships(user_ids: Iterable[UUID]) -> QuerySet[Membershi
     """Return the active memberships of `user_ids` in every tenant. Needs no scope."""
     memberships = Membership.unscoped.filter(user_id__in=user_ids, status=Membership.Status.ACTIVE)
     return memberships.select_related("tenant")
+
+
+def list_orphaned_users(user_ids: Iterable[UUID]) -> QuerySet[User]:
+    """Return those of `user_ids` who are no operator, and whom no tenant has or has invited."""
+    is_invited = Exists(Membership.unscoped.filter(invited_user=OuterRef("id")))
+    return User.objects.filter(~is_invited, id__in=user_ids, memberships=None, is_operator=False)

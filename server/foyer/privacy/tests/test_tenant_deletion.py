@@ -14,6 +14,8 @@ from foyer.tenants.services import set_tenant_logo
 from foyer.tenants.tests.factories import (
     MembershipFactory,
     TenantFactory,
+    UserFactory,
+    create_dependant,
     create_membership_elsewhere,
 )
 from foyer.uploads.services import create_upload
@@ -94,3 +96,19 @@ def test_only_active_members_are_notified(membership, run_command, mailoutbox):
 def test_incorrect_name_is_rejected(run_command):
     with pytest.raises(CommandError, match="No tenant has"):
         run_command(name="Another club")
+
+
+def test_account_of_invited_dependant_is_deleted(membership, run_command):
+    create_dependant(membership, invited_user=UserFactory())
+
+    run_command()
+
+    assert not User.objects.exists()
+
+
+def test_account_invited_as_dependant_elsewhere_is_kept(membership, run_command):
+    create_membership_elsewhere(None, invited_user=membership.user)
+
+    run_command()
+
+    assert User.objects.contains(membership.user)
