@@ -74,6 +74,9 @@ def add_guardians(guardian_ids_by_dependant: Mapping[UUID, Collection[UUID]]) ->
         role=Membership.Role.MEMBER,
         has_left=False,
     ).update(status=Membership.Status.ACTIVE, invited_user=F("user"), user=None)
+    Membership.objects.filter(id__in=dependant_ids, last_guardian_ids__len__gt=0).update(
+        last_guardian_ids=[]
+    )
     new_links = Guardianship.objects.filter(id__in=[link.id for link in links])
     enqueue_guardian_messages(new_links, has_ended=False)
     publish_access_change(dependant_ids)

@@ -3,9 +3,10 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
@@ -128,6 +129,18 @@ def delete_guardianships(guardianships: QuerySet[Guardianship]) -> None:
     release_inaccessible_rows(unlink_relatives(guardianships))
 
 
+def record_last_guardians(ending_ids: Collection[UUID]) -> None:
+    """Set `last_guardian_ids` of the dependants who lose every guardian when `ending_ids` end."""
+    links = Guardianship.objects.filter(
+        dependant_id=OuterRef("id"), guardian__status=Membership.Status.ACTIVE
+    )
+    is_ending = Q(guardian_id__in=ending_ids) | Q(dependant_id__in=ending_ids)
+    dependants = Membership.objects.filter(
+        Exists(links.filter(is_ending)), ~Exists(links.exclude(is_ending)), user=None
+    )
+    dependants.update(last_guardian_ids=ArraySubquery(links.values("guardian_id")))
+
+
 @transaction.atomic
 def end_memberships(memberships: QuerySet[Membership]) -> None:
     """End the memberships. Their rows stay, so past submissions and visits keep their author."""
@@ -138,6 +151,7 @@ def end_memberships(memberships: QuerySet[Membership]) -> None:
     # Only these have history, sockets, or anything to release.
     active_ids = list(rows.filter(status=Membership.Status.ACTIVE).values_list("id", flat=True))
     Membership.objects.filter(id__in=active_ids).update(has_left=True)
+    record_last_guardians(active_ids)
     rows.update(
         status=Membership.Status.REMOVED,
         role=Membership.Role.MEMBER,

@@ -43,6 +43,8 @@ class ChoiceForm(forms.Form):
     is_whole_account = forms.BooleanField(required=False)
     tenant_id = forms.UUIDField(required=False)
     cancelled_id = forms.UUIDField(required=False)
+    dependant_id = forms.UUIDField(required=False)
+    cancelled_dependant_id = forms.UUIDField(required=False)
 
     def clean_token(self) -> User:
         token = self.cleaned_data["token"]

@@ -14,9 +14,11 @@ from foyer.authentication.codes import consume_code, send_code
 from foyer.authentication.models import CodePurpose
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 from foyer.privacy import queries, services
+from foyer.privacy.dependants import services as dependant_services
 from foyer.privacy.page_forms import ChoiceForm, CodeForm, EmailForm, issue_page_token
 from foyer.tenants.branding import render_public_page
 from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.scope import activate_tenant
 
 
 class PolicyPage(View):
@@ -26,6 +28,21 @@ class PolicyPage(View):
             "operator_email": settings.OPERATOR_EMAIL,
         }
         return render_public_page(request, "privacy/policy.html", context)
+
+
+def apply_choice(user: User, values: dict[str, Any]) -> None:
+    """Act on the pressed button in the `values` of a ChoiceForm."""
+    if values["cancelled_id"]:
+        services.cancel_deletion(user, values["cancelled_id"])
+    elif values["tenant_id"] or values["is_whole_account"]:
+        services.request_deletion(user, values["tenant_id"])
+    elif dependant_id := values["dependant_id"] or values["cancelled_dependant_id"]:
+        guardian = dependant_services.get_guardian(user, dependant_id)
+        with activate_tenant(guardian.tenant_id):
+            if values["dependant_id"]:
+                dependant_services.request_deletion(guardian, dependant_id)
+            else:
+                dependant_services.cancel_deletion(guardian, dependant_id)
 
 
 @method_decorator(sensitive_post_parameters(), name="dispatch")
@@ -76,13 +93,11 @@ class DeletionPage(View):
         values = form.cleaned_data
         user = values["token"]
         try:
-            if values["cancelled_id"]:
-                services.cancel_deletion(user, values["cancelled_id"])
-            elif values["tenant_id"] or values["is_whole_account"]:
-                services.request_deletion(user, values["tenant_id"])
+            apply_choice(user, values)
         except SERVICE_ERRORS as error:
             return self.render_options(user, error_message=convert_service_error(error).messages[0])
-        return self.render_options(user, is_cancelled=bool(values["cancelled_id"]))
+        is_cancelled = bool(values["cancelled_id"] or values["cancelled_dependant_id"])
+        return self.render_options(user, is_cancelled=is_cancelled)
 
     def render_options(self, user: User, **context: Any) -> HttpResponse:
         deletions = queries.list_pending_requests(user)
@@ -92,6 +107,7 @@ class DeletionPage(View):
             token=issue_page_token(user),
             email=user.email,
             deletions=deletions,
+            dependants=list(dependant_services.load_guardian_by_dependant(user)),
             is_account_requested=None in requested_tenant_ids,
             offered_tenants=[
                 membership.tenant

@@ -1,5 +1,7 @@
 from typing import TYPE_CHECKING, NamedTuple
 
+from django.conf import settings
+from django.urls import reverse
 from django.utils.translation import gettext_lazy as _
 
 from foyer.accounts.models import User
@@ -21,7 +23,7 @@ DELETION_REQUESTED = MailText(
     _(
         "A guardian asked us to delete the membership and data of %(dependant)s at %(name)s. "
         "That happens in seven days.\n\n"
-        "To keep them, cancel the request before then: in the app, under Profile.\n"
+        "To keep them, cancel the request before then: in the app, under Profile, or at %(url)s\n"
     ),
 )
 DELETION_CANCELLED = MailText(
@@ -35,8 +37,13 @@ DELETION_COMPLETED = MailText(
 
 
 def enqueue_guardian_mail(dependant: Membership, text: MailText) -> None:
-    values = {"dependant": dependant.name, "name": dependant.tenant.name}
+    values = {
+        "dependant": dependant.name,
+        "name": dependant.tenant.name,
+        "url": settings.PUBLIC_URL + reverse("delete_data"),
+    }
     links = dependant.guardian_links.filter(guardian__status=Membership.Status.ACTIVE)
-    for user in User.objects.filter(id__in=links.values("guardian__user_id")):
+    guardian_ids = [link.guardian_id for link in links] or dependant.last_guardian_ids
+    for user in User.objects.filter(memberships__in=guardian_ids):
         with activate_user_language(user):
             enqueue_text_mail(user.email, text.subject % values, text.body % values)

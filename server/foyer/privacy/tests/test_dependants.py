@@ -5,8 +5,10 @@ from zipfile import ZipFile
 import pytest
 from django.utils import timezone
 
+from foyer.accounts.models import User
 from foyer.delivery.jobs import send_outgoing_mail
 from foyer.forms.tests.factories import SubmissionFactory
+from foyer.members.services import remove_membership, update_membership
 from foyer.privacy.jobs import complete_due_deletions
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.models import Membership
@@ -127,3 +129,25 @@ def test_other_guardian_can_cancel_deletion(member_client, partner, dependant):
     complete_due_deletions()
 
     assert Membership.objects.contains(dependant)
+
+
+def test_due_deletion_erases_invited_address(member_client, dependant):
+    update_membership(dependant.id, {"email": "maja@example.org"})
+    member_client.put(f"/dependants/{dependant.id}/deletion")
+    expire_grace_period()
+
+    complete_due_deletions()
+
+    assert not User.objects.filter(email="maja@example.org").exists()
+
+
+def test_request_for_removed_dependant_emails_last_guardians(
+    membership, member_client, partner, dependant, mailoutbox
+):
+    remove_membership(dependant)
+
+    member_client.put(f"/dependants/{dependant.id}/deletion")
+    send_outgoing_mail()
+
+    addresses = {message.to[0] for message in mailoutbox if "will be deleted" in message.subject}
+    assert addresses == {membership.email, partner.email}

@@ -5,11 +5,13 @@ from django.core import mail
 from django.test import Client
 from django.utils import timezone
 
-from foyer.privacy.models import DeletionRequest
+from foyer.members.services import remove_membership
+from foyer.privacy.jobs import complete_due_deletions
+from foyer.privacy.models import GRACE_PERIOD, DeletionRequest
 from foyer.privacy.page_forms import TOKEN_LIFETIME
 from foyer.privacy.tests.factories import DeletionRequestFactory
 from foyer.tenants.models import Membership
-from foyer.tenants.tests.factories import MembershipFactory
+from foyer.tenants.tests.factories import MembershipFactory, create_dependant
 
 pytestmark = pytest.mark.django_db
 
@@ -91,3 +93,35 @@ def test_last_administrator_is_given_reason(administrator, membership):
     response = post_form(token=obtain_token(administrator), is_whole_account=True)
 
     assert "would have no administrator" in response.text
+
+
+def test_page_deletes_dependant_after_whole_family_has_left(membership, time_machine):
+    dependant = create_dependant(membership)
+    remove_membership(membership)
+    remove_membership(dependant)
+
+    post_form(token=obtain_token(membership), dependant_id=dependant.id)
+    time_machine.move_to(timezone.now() + GRACE_PERIOD * 2)
+    complete_due_deletions()
+
+    assert list(Membership.objects.all()) == [membership]
+
+
+def test_page_cancels_deletion_of_dependant(membership):
+    dependant = create_dependant(membership, deletion_due_at=timezone.now() + GRACE_PERIOD)
+
+    post_form(token=obtain_token(membership), cancelled_dependant_id=dependant.id)
+
+    dependant.refresh_from_db()
+    assert dependant.deletion_due_at is None
+
+
+def test_guardian_who_left_before_another_cannot_delete_dependant(membership):
+    dependant = create_dependant(membership, MembershipFactory())
+    remove_membership(membership)
+    remove_membership(dependant)
+
+    post_form(token=obtain_token(membership), dependant_id=dependant.id)
+
+    dependant.refresh_from_db()
+    assert dependant.deletion_due_at is None

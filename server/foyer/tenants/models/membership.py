@@ -79,6 +79,8 @@ class Membership(TenantModel):
     invite_expires_at = models.DateTimeField(null=True, blank=True, editable=False)
     # When a guardian's request erases this membership, unless it has a `user` by then.
     deletion_due_at = models.DateTimeField(null=True, default=None, editable=False)
+    # Who can request the deletion of this membership once it is removed and has no `user`.
+    last_guardian_ids = ArrayField(models.UUIDField(), default=list, editable=False)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     # Crosses tenants. tests/test_model_guards.py lists the modules that may use it.

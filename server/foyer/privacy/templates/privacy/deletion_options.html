@@ -34,6 +34,20 @@
     </section>
   {% endfor %}
 
+  {% for dependant in dependants %}
+    <section class="card">
+      <div>
+        <h2 id="title-{{ dependant.id }}" class="row-title">{% blocktranslate with dependant=dependant.name name=dependant.tenant.name %}The data of {{ dependant }} in {{ name }}{% endblocktranslate %}</h2>
+        <p class="caption">{% translate "You can ask for this as their guardian. Deleting your own data doesn’t delete theirs." %}</p>
+      </div>
+      {% if dependant.deletion_due_at %}
+        <p class="note warning">{% blocktranslate with date=dependant.deletion_due_at|date %}Will be deleted on {{ date }}{% endblocktranslate %}</p>
+        <button class="button small primary" form="deletion-form" name="cancelled_dependant_id" value="{{ dependant.id }}" aria-describedby="title-{{ dependant.id }}">{% translate "Cancel deletion" %}</button>
+      {% else %}
+        <button class="button small danger" form="deletion-form" name="dependant_id" value="{{ dependant.id }}" aria-describedby="title-{{ dependant.id }}">{% translate "Request deletion" %}</button>
+      {% endif %}
+    </section>
+  {% endfor %}
   {% if not is_account_requested %}
     {% for organisation in offered_tenants %}
       <section class="card">

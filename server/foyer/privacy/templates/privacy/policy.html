@@ -22,8 +22,16 @@
       <dd>{% translate "Your name, e-mail address, organisations, and latest language and time zone. For each signed-in phone, its language, time zone and notification address." %}</dd>
     </div>
     <div>
+      <dt>{% translate "Your membership" %}</dt>
+      <dd>{% translate "Your role, your groups and those you lead, your guardians or dependants, and the items lent to you, now and in the past." %}</dd>
+    </div>
+    <div>
       <dt>{% translate "What you do in the app" %}</dt>
-      <dd>{% translate "Replies, attendance, bookings, tasks, the news you’ve read, articles you’ve confirmed, your calendar link, form answers with the photos and files that you attach, guests, feedback and competition entries." %}</dd>
+      <dd>{% translate "Replies and their notes, duties, attendance, bookings, tasks, the news you’ve read, articles you’ve confirmed, your calendar link, form answers with the photos and files that you attach, guests, feedback and competition entries." %}</dd>
+    </div>
+    <div>
+      <dt>{% translate "Notifications and settings" %}</dt>
+      <dd>{% translate "The notifications sent to you, and your choices for notifications, reminders, quiet hours, language and showing your name." %}</dd>
     </div>
     <div>
       <dt>{% translate "Health data" %}</dt>
@@ -43,15 +51,23 @@
     </div>
     <div>
       <dt>{% translate "Your administrators" %}</dt>
-      <dd>{% translate "Your name and e-mail address, replies, attendance, bookings, form answers, confirmations, the urgent news you’ve opened, guests, assets, tasks they assign and feedback you send them. No organisation sees what you do in another." %}</dd>
+      <dd>{% translate "Your name and e-mail address, groups and family, replies and their notes, duties, attendance, bookings, form answers, confirmations, the urgent news you’ve opened, guests, assets, tasks they assign and feedback you send them. No organisation sees what you do in another." %}</dd>
+    </div>
+    <div>
+      <dt>{% translate "Group leaders" %}</dt>
+      <dd>{% translate "For the groups they lead: members and their guardians, replies and their notes, duties, attendance, assigned tasks, who has opened urgent news and who has sent a form. Never form answers, feedback or guests." %}</dd>
     </div>
     <div>
       <dt>{% translate "Guardians" %}</dt>
-      <dd>{% translate "A member’s guardians see their name, event replies and duties, and that a form was sent for them. Only the guardian who sent a form reads its answers. Guardians never see the member’s tasks or health values, or each other’s details. Until the member has a sign-in, a guardian can download or delete their data in the app." %}</dd>
+      <dd>{% translate "A member’s guardians see their name, event replies with their notes, duties, and that a form was sent for them. Only the guardian who sent a form reads its answers. Guardians never see the member’s tasks or health values, or each other’s details. Until the member has a sign-in, a guardian can download or delete their data in the app. After such a member has left, their last guardians can still have it deleted on this website." %}</dd>
     </div>
     <div>
       <dt>{% translate "Other members and visitors" %}</dt>
       <dd>{% translate "Your name and total in competitions you join, and your name at events you attend if your organisation shows who’s going. A visitor can find your name at reception." %}</dd>
+    </div>
+    <div>
+      <dt>{% translate "Anyone with your calendar link" %}</dt>
+      <dd>{% translate "The title, time and place of your family’s plans, with first names, until you turn the link off." %}</dd>
     </div>
     <div>
       <dt>{{ operator_name }}</dt>
