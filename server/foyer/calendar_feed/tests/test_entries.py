@@ -15,11 +15,11 @@ from foyer.agenda.tests.items import (
 from foyer.bookings.services import cancel_own_booking
 from foyer.events.services.cancellation import cancel_events
 from foyer.events.services.editing import update_event
-from foyer.events.tests.factories import DutyClaimFactory
+from foyer.events.tests.factories import DutyClaimFactory, EventFactory, RsvpFactory
 from foyer.locations.tests.factories import SiteFactory
 from foyer.meetings.services import cancel_meeting, update_meeting
 from foyer.sites.services import update_site
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory, MembershipFactory
 from tests.clients import ApiClient
 
 
@@ -137,3 +137,14 @@ def test_unaccepted_item_is_absent(membership, feed_url, create_item, status):
     create_item(membership, get_time(days=1), status)
 
     assert fetch_entries(feed_url) == []
+
+
+def test_names_are_listed_in_the_readers_language(membership, member_client, feed_url):
+    event = EventFactory(title="Regatta")
+    for name in ["Jonas", "Maja"]:
+        guardianship = GuardianshipFactory(guardian=membership, dependant__name=name)
+        RsvpFactory(event=event, membership=guardianship.dependant)
+
+    member_client.get("/me", headers={"Accept-Language": "de"})
+
+    assert fetch_values(feed_url, "SUMMARY") == [("Regatta · Jonas und Maja",)]
