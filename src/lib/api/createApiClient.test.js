@@ -9,13 +9,21 @@ async function getRequestHeaders(localeSettings) {
 }
 
 it('sends the phone’s language and time zone', async () => {
-  const headers = await getRequestHeaders({ languageTag: 'de-AT', timeZone: 'Europe/Vienna' });
+  const headers = await getRequestHeaders({
+    languageCodes: ['de'],
+    regionCode: 'AT',
+    timeZone: 'Europe/Vienna',
+  });
 
   expect(headers).toEqual({ 'Accept-Language': 'de-AT', 'X-Time-Zone': 'Europe/Vienna' });
 });
 
 it('omits X-Time-Zone when timeZone is null', async () => {
-  const headers = await getRequestHeaders({ languageTag: 'de-AT', timeZone: null });
+  const headers = await getRequestHeaders({
+    languageCodes: ['de'],
+    regionCode: 'AT',
+    timeZone: null,
+  });
 
   expect(headers).not.toHaveProperty('X-Time-Zone');
 });
