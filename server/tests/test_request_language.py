@@ -47,7 +47,7 @@ def test_detail_has_the_requests_language(client, language_tag, expected_detail)
     ("language_tag", "expected_error"),
     [
         ("de", "Gib eine gültige E-Mail-Adresse ein."),
-        ("es", "Introduce una dirección de correo válida."),
+        ("es", "Escribe una dirección de correo válida."),
         ("it", "Enter a valid email address."),
     ],
 )

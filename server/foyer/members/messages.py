@@ -61,7 +61,7 @@ def render_member_messages(
     """Fill in the templates for each active one of `memberships`, in that member's language."""
     tenant = get_active_tenant()
     recipients = memberships.filter(status=Membership.Status.ACTIVE).exclude(user=None)
-    parameter_sets = []
+    parameter_sets: list[MailParameters] = []
     for recipient in recipients.prefetch_related("user__device_sessions"):
         with activate_locale(get_latest_client_locale(recipient.get_user()), tenant) as formatter:
             values = {"name": tenant.name, **get_values(recipient, formatter)}
