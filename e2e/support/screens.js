@@ -8,7 +8,14 @@ export function listMemberRoutes() {
 }
 
 function getLabel(item) {
-  return item.title ?? item.name ?? item.resourceName ?? item.formTitle ?? item.visitorName;
+  return (
+    item.title ??
+    item.name ??
+    item.resourceName ??
+    item.formTitle ??
+    item.visitorName ??
+    item.message
+  );
 }
 
 function buildScreen(route, text, path = route) {
@@ -21,7 +28,8 @@ function buildItemScreen(route, item, text = getLabel(item)) {
 
 /**
  * Returns `{route, path, text}` for every screen of `member`, where `text` shows once the screen
- * has its data. Details come before the lists that would cache them.
+ * has its data. Details come before the lists that would cache them. Tasks comes before the screens
+ * that read its agenda for clashes.
  */
 export async function listMemberScreens(member) {
   const fetchPage = (apiPath) => member.callApi('GET', apiPath);
@@ -42,9 +50,13 @@ export async function listMemberScreens(member) {
 
   return [
     buildScreen('/profile', 'Switch organisation'),
+    buildScreen('/tasks', 'Return the club radio'),
     buildScreen('/search', 'What are you looking for?'),
     buildScreen('/feedback', 'To my organisation'),
+    ...(await buildModuleScreens('/feedback', '/feedback/sent', '/feedback/[id]')),
     buildScreen('/notifications', 'New task for you'),
+    buildScreen('/settings/email', 'Current address'),
+    buildScreen('/settings/language', 'Same as my phone'),
     buildScreen('/settings/organisations', 'Member · Current'),
     buildScreen('/settings/notifications', 'Changes to my plans'),
     buildScreen('/settings/notifications/kinds', 'A place comes free'),
@@ -67,6 +79,7 @@ export async function listMemberScreens(member) {
     ...(await buildModuleScreens('/files', '/files')),
     buildItemScreen('/files/folders/[id]', folder, folderFile.name),
     buildItemScreen('/forms/submissions/[id]', await fetchFirstItem('/submissions')),
+    buildItemScreen('/forms/fill/[id]', (await fetchPage('/forms')).results[1]),
     ...(await buildModuleScreens('/forms', '/forms')),
     ...(await buildModuleScreens('/assets', '/my-assets')),
     ...(await buildModuleScreens('/visits', '/visits')),
@@ -79,7 +92,6 @@ export async function listMemberScreens(member) {
       challenge,
       leaderboard.results.find(({ isOwn }) => !isOwn).name,
     ),
-    buildScreen('/tasks', 'Return the club radio'),
     buildScreen('/', 'Next up'),
   ];
 }

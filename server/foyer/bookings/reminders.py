@@ -11,6 +11,7 @@ CONFIRMED_BOOKINGS = CommitmentSource(
         target_id="id",
         title="resource__name",
         starts_at="starts_at",
+        ends_at="ends_at",
         committed_at="created_at",
         site_name="resource__site__name",
     ),

@@ -17,6 +17,7 @@ CONFIRMATIONS = CommitmentSource(
         target_id="meeting_id",
         title="meeting__title",
         starts_at="meeting__starts_at",
+        ends_at="meeting__ends_at",
         committed_at="updated_at",
         site_name="meeting__site__name",
     ),

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Expression, F, Q, Value
+from django.db.models import DateTimeField, Expression, F, Q, Value
 
 from foyer.notifications.kinds import NotificationKind, Parameters, RecipientRule
 from foyer.reminders.offsets import resolve_offset
@@ -21,6 +21,7 @@ class Commitment(NamedTuple):
     membership_id: UUID
     title: str
     starts_at: datetime
+    ends_at: datetime | None
     committed_at: datetime
     site_name: str | None
     duty_title: str
@@ -35,6 +36,7 @@ class CommitmentColumns(NamedTuple):
     starts_at: str
     committed_at: str
     membership_id: str = "membership_id"
+    ends_at: str | Expression = Value(None, DateTimeField())
     site_name: str | Expression = Value("")
     duty_title: str | Expression = Value("")
     is_waitlisted: Expression = Value(False)

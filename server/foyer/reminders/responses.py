@@ -21,6 +21,7 @@ class ReminderResponse(ApiStruct):
     event_id: UUID | None
     title: str
     starts_at: datetime
+    ends_at: datetime | None
     site_name: str | None
     reminder_offset_min: int | None
     is_waitlisted: bool
@@ -49,6 +50,7 @@ def build_reminder_response(
         event_id=first.target_id if plan.target_type == TargetType.EVENT else None,
         title=first.title,
         starts_at=first.starts_at,
+        ends_at=first.ends_at,
         site_name=first.site_name or None,
         reminder_offset_min=plan.offset_min,
         is_waitlisted=first.is_waitlisted,

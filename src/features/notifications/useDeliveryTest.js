@@ -2,7 +2,7 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { useApi } from '@/lib/session/hooks';
+import { useApi, useSession } from '@/lib/session/hooks';
 import { triggerLightHaptic } from '@/lib/ui/haptics';
 import { useServices } from '@/services/ServicesContext';
 
@@ -17,6 +17,7 @@ const ARRIVAL_KEY = ['deliveryTestArrival'];
  */
 export function useDeliveryTest() {
   const api = useApi();
+  const { deviceReports } = useSession();
   const { pushGateway } = useServices();
   const queryClient = useQueryClient();
   const { data: arrivedAt } = useQuery({ queryKey: ARRIVAL_KEY, queryFn: skipToken });
@@ -29,7 +30,11 @@ export function useDeliveryTest() {
       setResult(null);
       setHasTimedOut(false);
     },
-    onSuccess: (response) => setResult(response),
+    async onSuccess(response) {
+      setResult(response);
+      // The server drops a token that the relay refuses, so the next foreground sends it again.
+      if (response.pushStatus !== 'accepted') await deviceReports.clearReports();
+    },
   });
   const isAwaitingPush = result?.pushStatus === 'accepted' && !arrivedAt && !hasTimedOut;
 

@@ -43,6 +43,7 @@ export function ReminderRuntime() {
   const { status: permissionStatus } = useNotificationPermission();
   const tenantsKey = useSessionState(selectTenantsKey);
   const isOffline = useIsOffline();
+  const isRestored = useSessionState((state) => state.isRestored);
 
   useEffect(() => {
     restoreAlarms();
@@ -54,8 +55,8 @@ export function ReminderRuntime() {
   useLanguageChangeEffect(() => updatePlans((plans) => plans));
 
   useEffect(() => {
-    if (!isOffline) syncReminders();
-  }, [syncReminders, tenantsKey, permissionStatus, isOffline]);
+    if (isRestored && permissionStatus !== null && !isOffline) syncReminders();
+  }, [syncReminders, tenantsKey, isRestored, permissionStatus, isOffline]);
 
   useEffect(() => {
     async function handleUpdates(updates) {

@@ -1,3 +1,5 @@
+import { hashKey } from '@tanstack/react-query';
+
 import { i18n } from '@/i18n';
 import { listClaimedDuties } from '@/lib/agenda/participants';
 import { recordUnexpectedError } from '@/lib/api/recordUnexpectedError';
@@ -17,7 +19,7 @@ import { reconcileReminders } from './reconcileReminders';
  */
 function listRsvpPlans(tenantId, event) {
   if (!hasActiveRsvp(event)) return [];
-  const { id, title, startsAt, rsvp } = event;
+  const { id, title, startsAt, endsAt, rsvp } = event;
   const plan = {
     tenantId,
     targetType: 'event',
@@ -25,6 +27,7 @@ function listRsvpPlans(tenantId, event) {
     eventId: id,
     title,
     startsAt,
+    endsAt,
     siteName: getLocationName(event) || null,
     reminderOffsetMin: rsvp.reminderOffsetMin,
     isWaitlisted: rsvp.status === 'waitlisted',
@@ -35,12 +38,33 @@ function listRsvpPlans(tenantId, event) {
   return [plan];
 }
 
+/** Equal for two lists with the same items in any order, less those whose `timeField` has passed. */
+function hashUpcomingItems(items, timeField) {
+  const upcomingItems = items.filter((item) => Date.parse(item[timeField]) > Date.now());
+  return upcomingItems.map(hashKey).sort().join();
+}
+
+/**
+ * Keeps `dataUpdatedAt` at the time when the upcoming plans last changed.
+ *
+ * @param {import('@/lib/queries/createQueryCaches').MembershipCache} cache
+ * @param {ReminderPlan[]} plans
+ */
+async function cachePlans({ queryClient, restoration }, plans) {
+  await restoration;
+  const { data: cachedPlans, dataUpdatedAt } = queryClient.getQueryState(REMINDER_PLANS_KEY) ?? {};
+  const isUnchanged =
+    cachedPlans &&
+    hashUpcomingItems(cachedPlans, 'startsAt') === hashUpcomingItems(plans, 'startsAt');
+  const updatedAt = isUnchanged ? dataUpdatedAt : Date.now();
+  queryClient.setQueryData(REMINDER_PLANS_KEY, plans, { updatedAt });
+}
+
 /** @param {import('@/lib/session/hooks').Session} session */
 export function createReminderSync(session, { reminderScheduler, pushGateway, crashReporter }) {
   let queue = Promise.resolve();
   let queuedSync = null;
   let labelLanguage = null;
-  let lastReportJson = null;
   /** @type {ReminderPlan[] | null} The plans of all organisations. Null until they are fetched. */
   let currentPlans = null;
 
@@ -78,12 +102,12 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
       targetId: data.targetId,
       remindAt: new Date(remindAt).toISOString(),
     }));
-    const reportJson = JSON.stringify(reminders);
-    if (reportJson === lastReportJson) return;
-    // A request that times out may still have been applied.
-    lastReportJson = null;
-    await session.accountApi.put('/me/scheduled-reminders', { body: { reminders } });
-    lastReportJson = reportJson;
+    await session.deviceReports.sendReport({
+      name: 'scheduledReminders',
+      value: reminders,
+      sendRequest: () => session.accountApi.put('/me/scheduled-reminders', { body: { reminders } }),
+      getFingerprint: (value) => hashUpcomingItems(value, 'remindAt'),
+    });
   }
 
   /** Hands `plans` to the screens and the scheduler, and reports what the scheduler holds. */
@@ -91,7 +115,7 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     currentPlans = plans;
     for (const { id, tenantId } of session.listMemberships()) {
       const tenantPlans = plans.filter((plan) => plan.tenantId === tenantId);
-      session.queryCaches.getCache(id).queryClient.setQueryData(REMINDER_PLANS_KEY, tenantPlans);
+      await cachePlans(session.queryCaches.getCache(id), tenantPlans);
     }
     await schedulePlans(plans);
     await reportPendingReminders();
@@ -103,7 +127,6 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     await session.restoreSession();
     const { isSignedIn, account } = session.store.getState();
     if (!isSignedIn) {
-      lastReportJson = null;
       currentPlans = null;
       await schedulePlans([]);
     } else if (account) {
@@ -150,7 +173,7 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     });
   }
 
-  return { syncReminders, updatePlans, applyRsvp, restoreAlarms };
+  return { syncReminders, updatePlans, applyRsvp, restoreAlarms, waitUntilIdle: () => queue };
 }
 
 /** Call this from the entry point: the system looks a task up before anything renders. */

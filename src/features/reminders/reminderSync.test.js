@@ -217,6 +217,15 @@ it('reports an unchanged pending set once', async () => {
   expect(listReports()).toEqual([[{ targetId: clubPlan.targetId, remindAt: CLUB_TIME }]]);
 });
 
+it('sends no report because a reminder has fired', async () => {
+  await syncPlans([clubPlan, choirPlan]);
+  jest.setSystemTime(new Date('2040-01-12T17:10:00Z'));
+
+  await syncPlans([clubPlan, choirPlan]);
+
+  expect(listReports()).toHaveLength(1);
+});
+
 it.each([
   ['permission is denied', () => (services.pushGateway.state.permissionStatus = 'denied')],
   ['scheduling fails', () => jest.spyOn(scheduler, 'scheduleReminder').mockRejectedValue()],

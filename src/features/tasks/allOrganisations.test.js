@@ -8,6 +8,7 @@ import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildResource, buildSlot, buildSlotPage } from '../../../dev/fixtures/bookings';
 import { buildGoingEvent } from '../../../dev/fixtures/events';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { emitFrames } from '../../../dev/testing/notifications';
@@ -181,5 +182,37 @@ describe('a clash between two organisations', () => {
     });
 
     expect(screen.getByText('Overlaps with Erg session')).toBeOnTheScreen();
+  });
+});
+
+describe('after a restart, a screen that shows clashes', () => {
+  const [firstPlan, secondPlan] = [buildReminderPlan(choir), buildReminderPlan(choir)];
+
+  async function listFetchedTenantIds(nextPlans) {
+    const { backend, services, reminderSync, unmount } = await renderScreen('/tasks');
+    backend.setReply('GET /me/reminders', { results: [firstPlan, secondPlan] });
+    await act(reminderSync.syncReminders);
+    await emitFrames(services, { event: 'tenant', tenantId: choir.tenantId });
+    await pressElement(screen.getByRole('radio', { name: 'All organisations' }));
+    unmount();
+    const previousCount = backend.listRequests('GET /agenda').length;
+    backend.setReply('GET /me/reminders', { results: nextPlans });
+
+    renderApp({ url: `/meetings/${meeting.id}`, services });
+    await screen.findByText('Overlaps with Erg session');
+    await advanceTime(SETTLE_MS);
+
+    const requests = backend.listRequests('GET /agenda').slice(previousCount);
+    return requests.map(({ headers }) => headers['X-Tenant-Id']);
+  }
+
+  it('does not fetch an agenda whose plans are unchanged', async () => {
+    expect(await listFetchedTenantIds([secondPlan, firstPlan])).not.toContain(choir.tenantId);
+  });
+
+  it('fetches an agenda with a plan that has a new end', async () => {
+    const extendedPlan = { ...secondPlan, endsAt: '2040-01-12T22:00:00Z' };
+
+    expect(await listFetchedTenantIds([firstPlan, extendedPlan])).toContain(choir.tenantId);
   });
 });

@@ -1,11 +1,13 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
 import { isModuleEnabled } from '../navigation/modules';
 import { cacheEntryDetails, isKnownEntry } from '../queries/agenda';
-import { AGENDA_KEY } from '../queries/queryKeys';
+import { AGENDA_KEY, REMINDER_PLANS_KEY } from '../queries/queryKeys';
 import { useQueryStates } from '../queries/useQueryStates';
+import { useReminderSync } from '../reminders/useReminderSync';
 import { useSession, useSessionState } from '../session/hooks';
 import { listActiveMemberships } from '../session/selectors';
 
@@ -40,22 +42,39 @@ export function selectAgendaMemberships({ account }) {
   return listActiveMemberships(account).filter(({ tenant }) => isModuleEnabled(tenant, 'tasks'));
 }
 
-/** Sends a request only for an agenda that is missing, or that an update has marked stale. */
-async function refreshStaleAgenda(session, membership) {
+/**
+ * True if the plans have changed since the cached agenda was fetched, or if a distant one may have
+ * entered its 60 days.
+ */
+function hasOutdatedPlans(queryClient) {
+  const fetchedAt = queryClient.getQueryState(AGENDA_KEY).dataUpdatedAt;
+  const plansChangedAt = queryClient.getQueryState(REMINDER_PLANS_KEY)?.dataUpdatedAt;
+  return (
+    !plansChangedAt || plansChangedAt >= fetchedAt || Date.now() - fetchedAt > millisecondsInWeek
+  );
+}
+
+/** Sends a request only for an agenda that is missing, or marked stale with outdated plans. */
+async function refreshStaleAgenda(session, reminderSync, membership) {
   const { queryClient, restoration } = session.queryCaches.getCache(membership.id);
   await restoration;
+  if (queryClient.getQueryData(AGENDA_KEY)) {
+    await reminderSync.waitUntilIdle();
+    if (!hasOutdatedPlans(queryClient)) return;
+  }
   const options = buildAgendaQueryOptions(session, membership.tenantId);
   await queryClient.prefetchQuery({ ...options, staleTime: Infinity });
 }
 
 /**
- * Returns the agenda of each organisation that has Tasks. Stale ones are fetched in the background
- * when the screen gets focus, unless `shouldFetch` is false.
+ * Returns the agenda of each organisation that has Tasks. Those with outdated plans are fetched in
+ * the background when the screen gets focus, unless `shouldFetch` is false.
  *
  * @returns {CachedAgenda[]}
  */
 export function useCachedAgendas({ shouldFetch = true } = {}) {
   const session = useSession();
+  const reminderSync = useReminderSync();
   const memberships = useSessionState(useShallow(selectAgendaMemberships));
   const states = useQueryStates(memberships, AGENDA_KEY);
 
@@ -63,9 +82,9 @@ export function useCachedAgendas({ shouldFetch = true } = {}) {
     useCallback(() => {
       if (!shouldFetch) return;
       for (const membership of selectAgendaMemberships(session.store.getState())) {
-        refreshStaleAgenda(session, membership);
+        refreshStaleAgenda(session, reminderSync, membership);
       }
-    }, [session, shouldFetch]),
+    }, [session, reminderSync, shouldFetch]),
   );
 
   return useMemo(

@@ -2,7 +2,10 @@
 
 export const AGENDA_KEY = ['agenda'];
 export const HOME_KEY = ['home'];
-/** Only the reminder sync fetches these, for all memberships in one request. */
+/**
+ * Only the reminder sync fetches these, for all memberships in one request. Their `dataUpdatedAt`
+ * is the time of their last change.
+ */
 export const REMINDER_PLANS_KEY = ['reminderPlans'];
 
 /** The key of a paged list of `type`. Without `parameters`, the prefix of all such lists. */

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { createCredentials } from './createCredentials';
+import { createDeviceReports } from './createDeviceReports';
 import { createKioskMode } from './createKioskMode';
 import { createLanguagePreference } from './createLanguagePreference';
 import { createMembershipStorage, eraseMembershipData } from './membershipData';
@@ -39,6 +40,7 @@ export function createSession(services) {
   const accountApi = createApiClient(services.apiUrl, connection, credentials.runAuthorized);
   const kioskMode = createKioskMode({ services, store, connection, publicApi, signIn, signOut });
   const languagePreference = createLanguagePreference(store, storage);
+  const deviceReports = createDeviceReports(services);
   const retainedDrafts = createRetainedDrafts(services);
   const queryCaches = createQueryCaches(services, getMembershipStorage);
   let restoration;
@@ -113,13 +115,17 @@ export function createSession(services) {
   }
 
   async function signIn(tokens) {
-    await saveState(SIGNED_OUT_STATE);
+    await Promise.all([saveState(SIGNED_OUT_STATE), deviceReports.clearReports()]);
     await credentials.saveTokens(tokens);
     store.setState({ isSignedIn: true, hasExpired: false, isAccountDeleted: false });
   }
 
   async function endSession(eraseOptions) {
-    await Promise.all([credentials.discardTokens(), changeAccount(SIGNED_OUT_STATE, eraseOptions)]);
+    await Promise.all([
+      credentials.discardTokens(),
+      changeAccount(SIGNED_OUT_STATE, eraseOptions),
+      deviceReports.clearReports(),
+    ]);
     await credentials.flushRevocations();
   }
 
@@ -172,6 +178,7 @@ export function createSession(services) {
     listMemberships,
     getMembershipStorage,
     queryCaches,
+    deviceReports,
     restoreSession: () => (restoration ??= loadStoredState()),
     selectTenant: (tenantId) => saveState({ activeTenantId: tenantId }),
     setAccount,

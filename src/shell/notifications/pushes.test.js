@@ -24,6 +24,7 @@ async function renderWithGateway(gatewayOptions, replies) {
   const app = await renderSettledApp({
     account: buildAccount({ memberships: [membership] }),
     pushGateway,
+    reloadApp: jest.fn(),
     replies: { [REGISTER_OPERATION]: null, 'DELETE /me/push-token': null, ...replies },
   });
   return { ...app, pushGateway };
@@ -51,7 +52,15 @@ describe('the device token', () => {
     expect(listSentTokens(backend)).toEqual(['device-1', 'device-1']);
   });
 
-  it('is sent with a changed language and time zone on return to the foreground', async () => {
+  it('is not sent again unchanged on return to the foreground', async () => {
+    const { backend } = await renderWithGateway();
+
+    await setAppState('active');
+
+    expect(listSentTokens(backend)).toEqual(['device-1']);
+  });
+
+  it('gets a changed language and time zone from GET /me on return to the foreground', async () => {
     const { backend, services } = await renderWithGateway();
     const { localeSource } = services;
     const settings = {
@@ -64,7 +73,7 @@ describe('the device token', () => {
 
     await setAppState('active');
 
-    expect(backend.listRequests(REGISTER_OPERATION).at(-1).headers).toMatchObject({
+    expect(backend.listRequests('GET /me').at(-1).headers).toMatchObject({
       'Accept-Language': 'de-AT',
       'X-Time-Zone': 'Europe/Vienna',
     });

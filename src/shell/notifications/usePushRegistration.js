@@ -9,51 +9,51 @@ import { useIsOffline, useSession, useSessionState } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
 /**
- * Sends the device token now and on each rotation. Returns the function that stops.
+ * A null `deviceToken` deletes the one that the server has.
  *
- * @param {import('@/lib/api/createApiClient').ApiClient} accountApi
+ * @param {import('@/lib/session/hooks').Session} session
  */
-function startTokenSync({ pushGateway, crashReporter }, accountApi) {
-  let isStopped = false;
-  let sentToken = null;
+async function reportToken({ crashReporter }, { accountApi, deviceReports }, deviceToken) {
+  const sendRequest = () =>
+    deviceToken
+      ? accountApi.put('/me/push-token', { body: deviceToken })
+      : accountApi.delete('/me/push-token');
+  try {
+    await deviceReports.sendReport({ name: 'pushToken', value: deviceToken, sendRequest });
+  } catch (error) {
+    recordUnexpectedError(crashReporter, error);
+  }
+}
 
-  async function sendToken(deviceToken) {
+/** Reports the device token now and on each rotation. Returns the function that stops. */
+function startTokenSync(services, session) {
+  let isStopped = false;
+  let currentToken = null;
+
+  function handleToken(deviceToken) {
     // Fetching the token also reports it as a change.
-    if (isStopped || !deviceToken || deviceToken.token === sentToken) return;
-    sentToken = deviceToken.token;
-    try {
-      await accountApi.put('/me/push-token', { body: deviceToken });
-    } catch (error) {
-      recordUnexpectedError(crashReporter, error);
-    }
+    if (isStopped || !deviceToken || deviceToken.token === currentToken) return;
+    currentToken = deviceToken.token;
+    reportToken(services, session, deviceToken);
   }
 
-  const unsubscribe = pushGateway.onTokenChange(sendToken);
-  pushGateway.register().then(sendToken);
+  const unsubscribe = services.pushGateway.onTokenChange(handleToken);
+  services.pushGateway.register().then(handleToken);
   return () => {
     isStopped = true;
     unsubscribe();
   };
 }
 
-/** @param {import('@/lib/api/createApiClient').ApiClient} accountApi */
-async function deleteToken({ crashReporter }, accountApi) {
-  try {
-    await accountApi.delete('/me/push-token');
-  } catch (error) {
-    recordUnexpectedError(crashReporter, error);
-  }
-}
-
 /**
  * Keeps the device's token on the server while notifications are permitted, and off it when they
  * are denied, so that urgent ones go by e-mail. Each return to the foreground or to the network
- * repeats the call, which retries a failure and reports a changed language or time zone.
+ * retries a failure.
  */
 export function usePushRegistration() {
   const services = useServices();
   const { pushGateway } = services;
-  const { accountApi } = useSession();
+  const session = useSession();
   const { status, refreshStatus } = useNotificationPermission();
   const userId = useSessionState((state) => state.account?.user.id);
   const isOffline = useIsOffline();
@@ -72,9 +72,9 @@ export function usePushRegistration() {
 
   useEffect(() => {
     if (!userId || isOffline) return undefined;
-    if (status === 'granted') return startTokenSync(services, accountApi);
+    if (status === 'granted') return startTokenSync(services, session);
     // Android can report a revoked permission as 'undetermined'.
-    if (status !== null) deleteToken(services, accountApi);
+    if (status !== null) reportToken(services, session, null);
     return undefined;
-  }, [services, accountApi, userId, isOffline, status, foregroundCount]);
+  }, [services, session, userId, isOffline, status, foregroundCount]);
 }

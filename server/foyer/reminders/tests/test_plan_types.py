@@ -33,7 +33,10 @@ def claim_duty(member, starts_at):
 
 def confirm_meeting(member, starts_at, status="confirmed"):
     response = MeetingResponseFactory(
-        membership=member, status=status, meeting__starts_at=starts_at
+        membership=member,
+        status=status,
+        meeting__starts_at=starts_at,
+        meeting__ends_at=starts_at + HOUR,
     )
     return "meeting", response.meeting_id
 
@@ -67,6 +70,12 @@ def target(request, membership, starts_at):
 
 def test_plan_has_default_offset(target, member_client):
     assert list_plan_values(member_client, "reminderOffsetMin") == [60]
+
+
+def test_plan_has_end_unless_it_is_a_task(target, member_client):
+    [ends_at] = list_plan_values(member_client, "endsAt")
+
+    assert (ends_at is None) == (target.type == "task")
 
 
 def test_unreported_reminder_is_delivered_once_at_its_time(target, starts_at, scan_at):
