@@ -40,8 +40,8 @@ class CategoryAdmin(TenantModelAdmin):
 class ArticleAdmin(RichTextAdmin):
     module = Module.KNOWLEDGE
     form = ArticleForm
-    list_display = ["title", "category", "format_audience", "render_confirmation"]
-    readonly_fields = ["render_confirmation"]
+    list_display = ["title", "category", "format_audience", "render_confirmations_link"]
+    readonly_fields = ["render_confirmations_link"]
     list_filter = [AudienceFilter, "category"]
     list_select_related = ["category"]
     ordering = ["title", "id"]
@@ -54,13 +54,13 @@ class ArticleAdmin(RichTextAdmin):
             "audience_group_ids",
             "requires_confirmation",
             "due_on",
-            *(["render_confirmation"] if obj and obj.requires_confirmation else []),
+            *(["render_confirmations_link"] if obj and obj.requires_confirmation else []),
             *(["reset_confirmations"] if obj else []),
             "notify_members",
         ]
 
     @admin.display(description="Confirmation", ordering="due_on")
-    def render_confirmation(self, article: Article) -> str:
+    def render_confirmations_link(self, article: Article) -> str:
         if not article.requires_confirmation:
             return ""
         deadline = f" by {format_day_and_time(article.due_on)}" if article.due_on else ""

@@ -12,6 +12,8 @@
 
 .change-form .tabular > fieldset > div { padding: 4px; border: 0; border-radius: 24px; background: var(--surface); box-shadow: none; }
 
+.change-form .tabular > fieldset > div > *, .change-form .tabular table { border: 0; box-shadow: none; }
+
 .change-form .tabular th, .change-form .tabular td::before { text-transform: none; }
 
 .change-form .add-row > :last-child { text-transform: lowercase; }
@@ -44,9 +46,12 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 
 #content .select2-container { width: 100% !important; min-width: 0; max-width: none; }
 
-#content .select2-selection { align-content: center; height: auto; min-height: 48px; border-color: var(--outline) !important; border-radius: 16px; background: var(--surface); box-shadow: none; }
+#content .select2-selection { align-content: center; height: auto; min-height: 48px; border-radius: 16px; background: var(--surface); box-shadow: none; }
 
 #content .select2-selection :is(.select2-selection__rendered, input) { color: var(--text); font-size: 16px; }
+
+/* Covers Unfold's paler border, whose colour cannot be overridden. */
+#content .select2-container:not(:focus-within) { border-radius: 16px; outline: 1px solid var(--outline); outline-offset: -1px; }
 
 #content .select2-selection__placeholder { color: var(--text-muted); }
 
