@@ -124,6 +124,15 @@ def test_query_count_is_independent_of_changed_row_count(console_client):
     assert count_import_queries(console_client, 60, "J16") <= expected_count
 
 
+def test_large_import_disables_nested_loops(console_client, monkeypatch):
+    monkeypatch.setattr("foyer.members.importing.writing.LARGE_PLAN_ROW_COUNT", 2)
+
+    run_import(console_client)
+
+    with connection.cursor() as cursor:
+        assert cursor.execute("SHOW enable_nestloop").fetchone() == ("off",)
+
+
 def test_row_without_any_address_is_skipped(console_client):
     response = open_preview(console_client, f"{MEMBER_LIST},Ann,")
 
