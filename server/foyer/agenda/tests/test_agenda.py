@@ -46,6 +46,16 @@ def test_query_count_is_constant(member_client, membership, django_assert_num_qu
         assert len(list_entries(member_client)) == item_count
 
 
+@pytest.mark.parametrize("duty_count", [1, 5])
+def test_query_count_is_constant_with_duties(
+    member_client, membership, django_assert_num_queries, duty_count
+):
+    DutyClaimFactory.create_batch(duty_count, membership=membership)
+
+    with django_assert_num_queries(10):
+        assert len(list_entries(member_client)) == duty_count
+
+
 @pytest.mark.parametrize("module", SCHEDULED_ITEM_CREATORS)
 def test_entry_embeds_detail_response(member_client, membership, module):
     item = ITEM_CREATORS[module](membership, get_time(days=1))

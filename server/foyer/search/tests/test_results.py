@@ -29,6 +29,14 @@ def test_results_are_grouped_by_type_with_title_matches_first(search_titles):
     ]
 
 
+def test_title_with_several_words_precedes_earlier_body_match(search_titles):
+    now = timezone.now()
+    EventFactory(title="Drill", description="A safety briefing.", starts_at=now + timedelta(1))
+    EventFactory(title="Safety briefing", starts_at=now + timedelta(2))
+
+    assert search_titles("safety briefing") == ["Safety briefing", "Drill"]
+
+
 def test_upcoming_events_precede_past_events(search_titles):
     for day_offset in [-9, 9, -1, 1]:
         EventFactory(title=f"Race {day_offset}", starts_at=timezone.now() + timedelta(day_offset))
@@ -88,3 +96,8 @@ def test_search_runs_at_most_two_queries_per_type(search_titles, django_assert_n
     # Authentication, the planner's settings and two stem lookups come first.
     with django_assert_num_queries(4 + 2 * len(SOURCES)):
         search_titles("race")
+
+
+def test_several_words_take_one_query_per_type(search_titles, django_assert_num_queries):
+    with django_assert_num_queries(4 + len(SOURCES)):
+        search_titles("where is the regata")
