@@ -85,9 +85,12 @@ def enqueue_member_messages(
 def enqueue_guardian_messages(guardianships: QuerySet[Guardianship], has_ended: bool) -> None:
     """Send each active guardian one message about all of their `guardianships`."""
     names_by_guardian_id = defaultdict(list)
-    rows = guardianships.filter(guardian__status=Membership.Status.ACTIVE)
-    for guardian_id, name in rows.values_list("guardian_id", "dependant__name"):
-        names_by_guardian_id[guardian_id].append(name)
+    # No join, because PostgreSQL has no statistics on the rows that an import has just written.
+    id_pairs = list(guardianships.values_list("guardian_id", "dependant_id"))
+    dependants = Membership.objects.filter(id__in=[id_pair[1] for id_pair in id_pairs])
+    names = dict(dependants.values_list("id", "name"))
+    for guardian_id, dependant_id in id_pairs:
+        names_by_guardian_id[guardian_id].append(names[dependant_id])
     if not names_by_guardian_id:
         return
 

@@ -15,6 +15,7 @@ from foyer.meetings.models import MeetingResponse
 from foyer.members.groups import write_group_ids
 from foyer.members.importing.planning import MemberChange
 from foyer.members.importing.roster import Roster
+from foyer.members.importing.writing import configure_query_planner
 from foyer.tenants.participation import build_access_filter, include_guardians
 
 
@@ -48,6 +49,7 @@ def describe_releases(changes: list[MemberChange], roster: Roster) -> list[str]:
     ids_by_name = {group.name: group.id for group in roster.groups.values()}
     group_ids = {change.membership.id: change.list_group_ids(ids_by_name) for change in changes}
     with transaction.atomic():
+        configure_query_planner(len(changes))
         write_group_ids(group_ids)
         lines = describe_effects(list_release_effects(group_ids))
         transaction.set_rollback(True)

@@ -3,8 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from django.db.models.functions import Coalesce
-
+from foyer.accounts.models import User
 from foyer.members.importing.parsing import Person
 from foyer.tenants.models import Group, Guardianship, Membership
 
@@ -14,20 +13,24 @@ def is_removed(membership: Membership) -> bool:
 
 
 class Roster:
-    """Loads memberships of every status, guardianships and groups, in three queries."""
+    """Loads memberships of every status, guardianships and groups.
+
+    No query joins, because PostgreSQL may have no statistics yet on the rows of a recent import.
+    """
 
     def __init__(self) -> None:
         self.groups = Group.objects.in_bulk()
-        rows = Membership.objects.annotate(
-            account_email=Coalesce("user__email", "invited_user__email")
-        )
+        rows = Membership.objects.order_by("created_at", "id")
+        user_ids = {row.id: row.user_id or row.invited_user_id for row in rows}
+        users = User.objects.filter(id__in=list(filter(None, user_ids.values())))
+        account_emails: dict[UUID | None, str] = dict(users.values_list("id", "email"))
         # Current members come last, so that they replace removed ones in each index.
-        memberships = sorted(rows.order_by("created_at", "id"), key=is_removed, reverse=True)
+        memberships = sorted(rows, key=is_removed, reverse=True)
         # The two addresses differ if the account's changed while the membership was not active.
         self.by_email: dict[str, Membership] = {
             email: membership
             for membership in memberships
-            for email in (membership.email, membership.account_email)
+            for email in (membership.email, account_emails.get(user_ids[membership.id]))
             if email
         }
         self.links = set(Guardianship.objects.values_list("guardian_id", "dependant_id"))
