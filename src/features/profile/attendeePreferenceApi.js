@@ -15,15 +15,23 @@ export function useAttendeePreferenceQuery() {
   });
 }
 
-/** `mutate` takes `{isNameHidden}`. */
+function applyChange(preference, { membershipId, isNameHidden }) {
+  if (!membershipId) return { ...preference, isNameHidden };
+  const dependants = preference.dependants.map((dependant) =>
+    dependant.membershipId === membershipId ? { ...dependant, isNameHidden } : dependant,
+  );
+  return { ...preference, dependants };
+}
+
+/** `mutate` takes `{isNameHidden}`, with `membershipId` for a dependant. */
 export function useAttendeePreferenceMutation() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useApiMutation({
     scope: { id: 'attendeePreference' },
     mutationFn: (body) => api.put('/events/attendee-preference', { body }),
-    listPatches: (changes) => [
-      { queryKey: PREFERENCE_KEY, updateData: (preference) => ({ ...preference, ...changes }) },
+    listPatches: (change) => [
+      { queryKey: PREFERENCE_KEY, updateData: (preference) => applyChange(preference, change) },
     ],
     onSuccess() {
       invalidateTarget(queryClient, 'event', null);
