@@ -29,7 +29,7 @@ def move_period(
 def get_all_day_range(starts_at: datetime, ends_at: datetime, zone: ZoneInfo) -> tuple[date, date]:
     """Return the first and last day between the midnights nearest to `starts_at` and `ends_at`.
 
-    Rounding keeps the days when the tenant's zone changes.
+    Rounding accepts an end of 23:59, which the console's form sends.
     """
     first_day = (starts_at.astimezone(zone) + HALF_DAY).date()
     last_day = (ends_at.astimezone(zone) - HALF_DAY).date()

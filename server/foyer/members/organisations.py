@@ -10,6 +10,7 @@ from foyer.core.writes import (
     require_field_names,
     save_values,
 )
+from foyer.events.services import realign_all_day_events
 from foyer.members.invitations import Invitee, invite_member
 from foyer.notifications.live import publish_tenant_change
 from foyer.tenants.models import Tenant
@@ -44,7 +45,11 @@ def update_active_tenant(
     changes: Values, *, logo_file: IO[bytes] | None = None, should_remove_logo: bool = False
 ) -> None:
     require_field_names(changes, SETTING_FIELDS)
-    tenant = save_values(lock_active_tenant(), changes)
+    tenant = lock_active_tenant()
+    previous_zone = tenant.zone_info
+    save_values(tenant, changes)
+    if tenant.zone_info != previous_zone:
+        realign_all_day_events(previous_zone, tenant.zone_info)
     if logo_file:
         with attribute_errors_to("logo_file"):
             set_tenant_logo(tenant, logo_file)

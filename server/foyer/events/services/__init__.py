@@ -10,6 +10,7 @@ from foyer.events.services.editing import (
     announce_site_move,
     create_event,
     duplicate_event,
+    realign_all_day_events,
     update_event,
 )
 from foyer.events.services.replies import (
@@ -30,6 +31,7 @@ __all__ = [
     "delete_rsvp",
     "duplicate_event",
     "list_scoped_events",
+    "realign_all_day_events",
     "release_duty",
     "release_inaccessible_rsvps",
     "remove_attendee",

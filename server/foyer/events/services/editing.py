@@ -3,6 +3,7 @@
 from copy import copy
 from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.db.models import F
@@ -12,7 +13,8 @@ from django.utils import timezone
 
 from foyer.core.writes import Values, apply_values
 from foyer.events import announcements, series, waitlist
-from foyer.events.local_times import add_local_time, get_local_difference
+from foyer.events.attendees import fill_faces
+from foyer.events.local_times import add_local_time, build_all_day_period, get_local_difference
 from foyer.events.models import Event
 from foyer.events.recurrence import Pattern, Repetition, validate_repetition
 from foyer.events.reply_reminders import REPLY_REMINDER_LEAD
@@ -104,6 +106,10 @@ def save_edits(previous_by_event: dict[Event, Event]) -> None:
         if event.reply_by and event.reply_by - REPLY_REMINDER_LEAD > timezone.now():
             event.is_reply_reminder_sent = False
         event.save()
+        if Aspect.AUDIENCE in changed_aspects:
+            # The audience decides whether dependants are named.
+            event.rsvps.filter(is_face=True).update(is_face=False)
+            fill_faces(event)
         publish_update(TargetType.EVENT, event.id)
 
     open_events = list(filter(is_open, previous_by_event))
@@ -170,3 +176,13 @@ def announce_site_move(site: Site) -> None:
     events = site.events.filter(ends_at__gt=timezone.now(), cancelled_at=None)
     announcements.notify_site_moved(lock_events(events), site)
     events.update(sequence=F("sequence") + 1)
+
+
+@transaction.atomic
+def realign_all_day_events(previous_zone: ZoneInfo, zone: ZoneInfo) -> None:
+    """Keep all-day events on their days when the tenant's time zone becomes `zone`."""
+    for event in lock_events(Event.objects.filter(is_all_day=True)):
+        starts_at, event.ends_at = build_all_day_period(*event.get_day_range(previous_zone), zone)
+        event.reply_by = series.move_reply_by(event, starts_at, zone)
+        event.starts_at = starts_at
+        event.save(update_fields=["starts_at", "ends_at", "reply_by"])

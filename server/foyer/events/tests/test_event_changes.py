@@ -9,6 +9,7 @@ from foyer.events.services import cancel_events, delete_events, set_rsvp, update
 from foyer.events.tests.factories import EventFactory, RsvpFactory
 from foyer.events.tests.helpers import add_attendees, list_recipients
 from foyer.locations.tests.factories import SiteFactory
+from foyer.members.organisations import update_active_tenant
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.tests.factories import MembershipFactory
 
@@ -74,3 +75,14 @@ def test_removal_of_cancelled_event_does_not_notify_again(event, remove_events):
     remove_events([event.id])
 
     assert list_recipients("event_cancelled") == attendees
+
+
+def test_all_day_event_keeps_its_day_when_tenant_zone_changes(member_client):
+    starts_at = datetime(2040, 1, 14, tzinfo=LONDON)
+    ends_at = datetime(2040, 1, 15, tzinfo=LONDON)
+    event = EventFactory(is_all_day=True, starts_at=starts_at, ends_at=ends_at)
+
+    update_active_tenant({"time_zone": "Pacific/Auckland"})
+
+    days = member_client.get(f"/events/{event.id}").json()["allDay"]
+    assert days == {"firstDay": "2040-01-14", "lastDay": "2040-01-14"}

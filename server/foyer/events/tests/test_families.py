@@ -218,3 +218,12 @@ def test_guardian_is_notified_once_when_dependants_replied_differently(membershi
     cancel_events([first.id], scope="following")
 
     assert family.partner.notifications.get().notification.is_urgent
+
+
+def test_faces_follow_audience_change(membership, family, juniors):
+    event = EventFactory()
+    set_rsvp(membership, family.maja, event.id, "going")
+
+    update_event(event.id, {"audience_group_ids": juniors})
+
+    assert [face["name"] for face in get_detail(membership, event)["faces"]] == ["Maja M."]
