@@ -75,7 +75,7 @@ def list_answerable_targets(
 
 def build_member_rsvp(event: Event, member: Membership, rsvps: Rsvps) -> BellFamilyRsvpResponse:
     rsvp = rsvps.get((event.id, member.id))
-    is_full = rules.get_remaining_capacity(event.capacity, event.accepted_count) == 0
+    is_full = rules.is_event_full(event)
     actions = rules.list_permitted_actions(rsvp.status if rsvp else None, is_full)
     return BellFamilyRsvpResponse(
         member.id, member.name, rsvp, actions if event.is_participant(member) else []

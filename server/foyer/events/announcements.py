@@ -30,14 +30,10 @@ from foyer.tenants.models import Membership
 MemberIdsByEvent = Mapping[Event, Iterable[UUID]]
 
 
-def list_invited_members(event: Event) -> QuerySet[Membership]:
-    return event.list_audience_memberships().filter(is_guardian_only=False)
-
-
 def list_invited_ids(event: Event) -> set[UUID]:
     """Return the audience and the helpers, who can be guardians from outside it."""
     helper_ids = DutyClaim.objects.filter(duty__event=event).values_list("membership_id", flat=True)
-    return set(list_invited_members(event).values_list("id", flat=True).union(helper_ids))
+    return set(event.list_invited_memberships().values_list("id", flat=True).union(helper_ids))
 
 
 def list_attendee_ids(events: Collection[Event]) -> set[UUID]:
@@ -104,7 +100,7 @@ def notify_change(
 def notify_events_published(events: Sequence[Event]) -> None:
     first = events[0]
     parameters = build_parameters(first, other_date_count=len(events) - 1)
-    notify_members(list_invited_members(first), EVENT_PUBLISHED, first.id, parameters)
+    notify_members(first.list_invited_memberships(), EVENT_PUBLISHED, first.id, parameters)
 
 
 def notify_events_moved(previous_start_by_event: Mapping[Event, datetime]) -> None:
@@ -159,6 +155,6 @@ def notify_claims_revoked(claims: Sequence[DutyClaim]) -> None:
 
 
 def notify_reply_due(event: Event) -> None:
-    members = list_invited_members(event).exclude(id__in=event.rsvps.values("membership_id"))
+    members = event.list_invited_memberships().exclude(id__in=event.rsvps.values("membership_id"))
     parameters = build_parameters(event, reply_by=event.reply_by)
     notify_members(members, EVENT_REPLY_DUE, event.id, parameters)

@@ -140,7 +140,7 @@ def build_family_rsvp(
     if rules.is_rsvp_open(event.starts_at, event.cancelled_at, now) and event.is_participant(
         member
     ):
-        is_full = rules.get_remaining_capacity(event.capacity, event.accepted_count) == 0
+        is_full = rules.is_event_full(event)
         actions = rules.list_permitted_actions(rsvp.status if rsvp else None, is_full)
     return FamilyRsvpResponse(member.id, member.name, rsvp, actions)
 

@@ -6,7 +6,7 @@ from typing import Literal
 from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
-from foyer.events.models import RsvpStatus
+from foyer.events.models import Event, RsvpStatus
 
 EventAction = Literal["attend", "decline", "join_waitlist", "leave_waitlist"]
 DutyAction = Literal["claim", "release"]
@@ -15,6 +15,10 @@ DutyAction = Literal["claim", "release"]
 def get_remaining_capacity(capacity: int | None, accepted_count: int) -> int | None:
     """Return None for unlimited capacity. A lowered capacity gives 0, never a negative."""
     return None if capacity is None else max(capacity - accepted_count, 0)
+
+
+def is_event_full(event: Event) -> bool:
+    return get_remaining_capacity(event.capacity, event.accepted_count) == 0
 
 
 def is_rsvp_open(starts_at: datetime, cancelled_at: datetime | None, now: datetime) -> bool:

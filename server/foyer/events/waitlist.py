@@ -9,7 +9,7 @@ from django.utils import timezone
 from foyer.events import announcements, live
 from foyer.events.attendees import fill_faces
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
-from foyer.events.rules import get_remaining_capacity
+from foyer.events.rules import get_remaining_capacity, is_event_full
 from foyer.tenants.participation import build_access_filter
 
 COUNT_FIELDS = ("accepted_count", "waitlist_count", "rsvp_version")
@@ -90,8 +90,7 @@ def cancel_inaccessible_rsvps(event: Event) -> list[UUID]:
 
 
 def can_promote(event: Event) -> bool:
-    is_full = get_remaining_capacity(event.capacity, event.accepted_count) == 0
-    return event.waitlist_count > 0 and not is_full
+    return event.waitlist_count > 0 and not is_event_full(event)
 
 
 def promote_waitlisted_rsvps(event: Event) -> list[UUID]:

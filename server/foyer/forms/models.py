@@ -58,7 +58,7 @@ class Form(AudienceModel):
 
     def list_pending_memberships(self) -> models.QuerySet[Membership]:
         """Return the members of the audience who have not submitted the form."""
-        members = self.list_audience_memberships().filter(is_guardian_only=False)
+        members = self.list_invited_memberships()
         return members.exclude(id__in=self.submissions.values("membership_id"))
 
     def validate_field(self, field: models.Field) -> None:

@@ -85,7 +85,7 @@ SUBMISSION_DELETED = NotificationKind(
 
 
 def notify_form_published(form: Form) -> None:
-    members = form.list_audience_memberships().filter(is_guardian_only=False)
+    members = form.list_invited_memberships()
     notify_members(members, FORM_PUBLISHED, form.id, FormParameters(form.title))
 
 

@@ -54,7 +54,7 @@ class Article(RichTextModel):
     def list_pending_memberships(self) -> models.QuerySet[Membership]:
         """Return the members of the audience who have not confirmed the current version."""
         confirmations = self.confirmations.filter(version=self.confirmation_version)
-        members = self.list_audience_memberships().filter(is_guardian_only=False)
+        members = self.list_invited_memberships()
         return members.exclude(id__in=confirmations.values("membership_id"))
 
 

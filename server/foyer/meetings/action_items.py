@@ -10,11 +10,11 @@ from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, lock_row, replace_child_rows
+from foyer.meetings.announcements import notify_action_item
 from foyer.meetings.models import ActionItem, Meeting
 from foyer.meetings.notifications import (
     ACTION_ITEM_ASSIGNED,
     ACTION_ITEM_CHANGED,
-    notify_action_item,
 )
 from foyer.meetings.queries import list_invited_meetings
 from foyer.notifications.corrections import (

@@ -10,7 +10,7 @@ from django.utils.translation import gettext as _
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, lock_row, save_values
 from foyer.locations.models import Site
-from foyer.meetings import notifications
+from foyer.meetings import announcements
 from foyer.meetings.action_items import rename_task_sources, replace_action_items
 from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
 from foyer.meetings.queries import build_upcoming_filter, list_invited_meetings
@@ -57,7 +57,7 @@ def delete_inaccessible_responses(responses: QuerySet[MeetingResponse]) -> None:
         member_ids_by_meeting_id[meeting_id].append(membership_id)
     inaccessible_responses.delete()
     for meeting in Meeting.objects.filter(id__in=member_ids_by_meeting_id).select_related("site"):
-        notifications.notify_attendees_removed(meeting, member_ids_by_meeting_id[meeting.id])
+        announcements.notify_attendees_removed(meeting, member_ids_by_meeting_id[meeting.id])
         publish_update(TargetType.MEETING, meeting.id, member_ids_by_meeting_id[meeting.id])
 
 
@@ -80,7 +80,7 @@ def create_meeting(values: Values, *, should_notify: bool = False) -> Meeting:
     meeting = Meeting()
     write_meeting(meeting, values)
     if should_notify and is_upcoming_or_running(meeting):
-        notifications.notify_meeting_published(meeting)
+        announcements.notify_meeting_published(meeting)
     return meeting
 
 
@@ -101,9 +101,9 @@ def update_meeting(meeting_id: UUID, changes: Values, *, should_notify: bool = F
     if has_moved:
         Meeting.objects.filter(id=meeting_id).update(sequence=F("sequence") + 1)
     if has_moved and (was_upcoming_or_running or is_upcoming_or_running(meeting)):
-        notifications.notify_meeting_moved(meeting, previous_start)
+        announcements.notify_meeting_moved(meeting, previous_start)
     elif should_notify and is_upcoming_or_running(meeting):
-        notifications.notify_meeting_published(meeting)
+        announcements.notify_meeting_published(meeting)
 
 
 @transaction.atomic
@@ -116,7 +116,7 @@ def cancel_meeting(meeting_id: UUID) -> bool:
     meeting.cancelled_at = timezone.now()
     meeting.sequence += 1
     meeting.save(update_fields=["cancelled_at", "sequence"])
-    notifications.notify_meeting_cancelled(meeting)
+    announcements.notify_meeting_cancelled(meeting)
     return True
 
 
@@ -131,4 +131,4 @@ def delete_meeting(meeting_id: UUID) -> None:
 def announce_site_move(site: Site) -> None:
     meetings = site.meetings.filter(build_upcoming_filter(timezone.now()), cancelled_at=None)
     meetings.update(sequence=F("sequence") + 1)
-    notifications.notify_site_moved(site, meetings.order_by("starts_at"))
+    announcements.notify_site_moved(site, meetings.order_by("starts_at"))

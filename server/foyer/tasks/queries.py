@@ -53,4 +53,4 @@ def build_open_assignment_filter(now: datetime) -> Q:
         membership__status=Membership.Status.ACTIVE,
     )
     is_before_due_time = Q(due_at=None) | Q(due_at__gt=now)
-    return HAS_GROUPS & (is_before_due_time | Q(recipient_ids=[]) | Exists(open_tasks))
+    return HAS_GROUPS & (is_before_due_time | Q(recipient_ids=[]) | Q(Exists(open_tasks)))

@@ -6,7 +6,8 @@ from foyer.events.models import Event
 from foyer.events.notifications import EVENT_MOVED, EVENT_PUBLISHED, EVENT_REPLY_DUE
 from foyer.events.services.replies import set_rsvp
 from foyer.events.tests.factories import EventFactory
-from foyer.meetings.notifications import MEETING_PUBLISHED, notify_meeting_published
+from foyer.meetings.announcements import notify_meeting_published
+from foyer.meetings.notifications import MEETING_PUBLISHED
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory
 

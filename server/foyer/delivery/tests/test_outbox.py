@@ -29,7 +29,7 @@ def stop_broker():
 
 @pytest.fixture
 def cancel_going_rsvp(member_client):
-    """Waitlist `membership`, and return a function that frees the event's only place."""
+    """Waitlist `membership`, and return a function that frees the event's capacity."""
     path = f"/events/{EventFactory(capacity=1).id}/rsvp"
     going_client = create_member_client(MembershipFactory())
     going_client.put(path, {"status": "going"})

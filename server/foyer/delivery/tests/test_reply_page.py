@@ -47,7 +47,7 @@ def url(membership, event):
 
 @pytest.fixture
 def promotion_path(membership, event, run_delivery, mailoutbox):
-    """The link that `membership`, who has no device, gets on leaving the waitlist for a place."""
+    """The link that `membership`, who has no device, gets on promotion from the waitlist."""
     attendee = MembershipFactory()
     set_own_rsvp(attendee, event, "going")
     set_own_rsvp(membership, event, "waitlisted")

@@ -49,7 +49,7 @@ def write_rsvp(
     actor: Membership, membership: Membership, event: Event, status: str, details: RsvpDetails
 ) -> None:
     rsvp = load_rsvp(event, membership)
-    is_full = rules.get_remaining_capacity(event.capacity, event.accepted_count) == 0
+    is_full = rules.is_event_full(event)
     status = rules.resolve_rsvp_status(rsvp.status, status, is_full)
     apply_details(actor, rsvp, details)
     if status != rsvp.status:

@@ -27,6 +27,10 @@ class AudienceModel(TenantModel):
     def list_audience_memberships(self) -> models.QuerySet[Membership]:
         return Membership.objects.filter(build_member_filter(self.audience_group_ids))
 
+    def list_invited_memberships(self) -> models.QuerySet[Membership]:
+        """Return the active memberships for which `is_participant` is true."""
+        return self.list_audience_memberships().filter(is_guardian_only=False)
+
     def is_participant(self, membership: Membership) -> bool:
         """Return whether `membership` is in the audience as a member in their own right."""
         audience = set(self.audience_group_ids)
