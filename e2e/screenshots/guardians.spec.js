@@ -3,6 +3,7 @@ import { signInToConsole } from '../support/console';
 import { captureConsolePage } from '../support/consoleScreenshots';
 import { getButton, getVisibleText, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
+import { enterCode } from '../support/signIn';
 
 const MEMBERS_PATH = '/admin/tenants/membership/';
 
@@ -37,6 +38,23 @@ test('a dependant’s data', async ({ page, demo }) => {
   await getButton(page, 'Request deletion').click();
   await getButton(page, 'Cancel deletion').waitFor();
   await captureScreen(page, 'guardian-deletion');
+});
+
+test('the name switches of dependants', async ({ page, demo }) => {
+  await demo.openApp('nina', '/profile');
+  await getVisibleText(page, 'Show Maja in Who’s going').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guardian-name-switches');
+});
+
+test('dependants on the public deletion page', async ({ page, demo }) => {
+  await page.goto(`${API_URL}/delete-data`);
+  await page.getByLabel('E-mail address').fill(demo.emails.nina);
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('Six-digit code').waitFor();
+  await enterCode(page, demo.emails.nina);
+  await getButton(page, 'Continue').click();
+  await page.getByRole('heading', { name: /Maja Berg/ }).waitFor();
+  await captureScreen(page, 'public-deletion-dependants');
 });
 
 test('families in the console', async ({ page, demo }) => {
