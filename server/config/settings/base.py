@@ -15,6 +15,7 @@ from config.settings.storage import *  # noqa: F403
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parents[2]
 
+FOYER_APPS = sorted(f"foyer.{path.parent.name}" for path in BASE_DIR.glob("foyer/*/__init__.py"))
 INSTALLED_APPS = [
     # Templates resolve in this order: the console overrides Unfold, which overrides the admin.
     "foyer.console",
@@ -31,38 +32,7 @@ INSTALLED_APPS = [
     "django_prose_editor",
     "rest_framework",
     "drf_spectacular",
-    "foyer.core",
-    "foyer.accounts",
-    "foyer.tenants",
-    "foyer.storage",
-    "foyer.mail",
-    "foyer.notifications",
-    "foyer.reminders",
-    "foyer.uploads",
-    "foyer.authentication",
-    "foyer.richtext",
-    "foyer.locations",
-    "foyer.tasks",
-    "foyer.events",
-    "foyer.meetings",
-    "foyer.bookings",
-    "foyer.news",
-    "foyer.knowledge",
-    "foyer.files",
-    "foyer.forms",
-    "foyer.assets",
-    "foyer.visits",
-    "foyer.challenges",
-    "foyer.feedback",
-    "foyer.calendar_feed",
-    "foyer.agenda",
-    "foyer.members",
-    "foyer.sites",
-    "foyer.delivery",
-    "foyer.organising",
-    "foyer.home",
-    "foyer.search",
-    "foyer.privacy",
+    *(name for name in FOYER_APPS if name != "foyer.console"),
 ]
 
 MIDDLEWARE = [

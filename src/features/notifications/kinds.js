@@ -1,4 +1,8 @@
 import { i18n } from '@/i18n';
+import * as en from '@/i18n/en';
+
+// The app knows each kind that has a label.
+const KINDS = Object.keys(en.notifications.kinds);
 
 const ICON_BY_KIND = new Map([
   ['event_published', 'calendar'],
@@ -46,18 +50,12 @@ const ICON_BY_KIND = new Map([
 const DANGER_ICONS = ['x-circle', 'alert-triangle'];
 
 // A broadcast announces new content to an audience; other kinds concern the member directly.
-const BROADCAST_KINDS = new Set([
-  'event_published',
-  'meeting_published',
-  'post_published',
-  'article_published',
-  'file_published',
-  'form_published',
-  'challenge_published',
-]);
+function isBroadcastKind(kind) {
+  return kind.endsWith('_published');
+}
 
 export function isKnownKind(kind) {
-  return ICON_BY_KIND.has(kind);
+  return KINDS.includes(kind);
 }
 
 export function getKindIcon(kind) {
@@ -70,9 +68,9 @@ export function getUnreadTone(kind) {
 
 /** Returns Android's channels. The server sends each push on the channel named after its kind. */
 export function listChannels() {
-  return [...ICON_BY_KIND.keys()].map((kind) => ({
+  return KINDS.map((kind) => ({
     id: kind,
     name: i18n.t(`notifications.kinds.${kind}`),
-    isUrgent: !BROADCAST_KINDS.has(kind),
+    isUrgent: !isBroadcastKind(kind),
   }));
 }
