@@ -30,6 +30,8 @@ MAX_ASSIGNEE_COUNT = 500
 DUE_FIELDS = {"due_at", "due_on"}
 # No member has this assignment's task, and none can receive it.
 IS_EMPTY_ASSIGNMENT = Q(audience_group_ids=[], tasks=None)
+# Guardians never see a dependant's tasks, so a task without a user could not be completed.
+HAS_USER = Q(user__isnull=False)
 
 
 def list_assignee_ids(membership_ids: Sequence[UUID], group_ids: Sequence[UUID]) -> list[UUID]:
@@ -40,6 +42,7 @@ def list_assignee_ids(membership_ids: Sequence[UUID], group_ids: Sequence[UUID])
         validate_group_ids(group_ids)
     members = Membership.objects.filter(
         Q(id__in=membership_ids) | Q(group_ids__overlap=list(group_ids)),
+        HAS_USER,
         status=Membership.Status.ACTIVE,
     )
     assignee_ids = list(members.values_list("id", flat=True)[: MAX_ASSIGNEE_COUNT + 1])
@@ -47,7 +50,7 @@ def list_assignee_ids(membership_ids: Sequence[UUID], group_ids: Sequence[UUID])
         message = f"Assign to at most {MAX_ASSIGNEE_COUNT} members at a time."
         raise ValidationError({"groups": message})
     if set(membership_ids) - set(assignee_ids):
-        raise ValidationError({"members": "Choose only members who have joined."})
+        raise ValidationError({"members": "Choose only members who have joined and can sign in."})
     return assignee_ids
 
 
@@ -84,7 +87,7 @@ def extend_assignment(assignment_id: UUID, members: QuerySet[Membership]) -> Non
     assignment = assignments.filter(id=assignment_id).first()
     if assignment is None:
         return
-    group_members = members.filter(build_member_filter(assignment.audience_group_ids))
+    group_members = members.filter(build_member_filter(assignment.audience_group_ids), HAS_USER)
     if new_ids := set(group_members.values_list("id", flat=True)) - set(assignment.recipient_ids):
         add_recipients(assignment, list(new_ids))
 

@@ -45,6 +45,22 @@ def test_invited_member_receives_task_only_after_joining(assignment, group_ids):
     assert get_bell_entry(membership=membership).kind == "task_assigned"
 
 
+def test_group_member_without_user_is_not_assigned(group_ids):
+    dependant = MembershipFactory(group_ids=group_ids, user=None)
+
+    assignments.create_assignment({"title": "Swim test"}, group_ids=group_ids)
+
+    assert not dependant.tasks.exists()
+
+
+def test_later_group_member_without_user_is_not_assigned(assignment, group_ids):
+    dependant = MembershipFactory(group_ids=group_ids, user=None)
+
+    jobs.create_missing_tasks()
+
+    assert not dependant.tasks.exists()
+
+
 def test_member_of_other_group_has_no_task(assignment):
     membership = MembershipFactory(group_ids=[GroupFactory().id])
 
