@@ -8,10 +8,11 @@ from foyer.notifications.kinds import (
     Message,
     NotificationKind,
     Parameters,
+    ParametersT,
     PreferenceGroup,
     RecipientRule,
 )
-from foyer.notifications.services import notify_individually, notify_members
+from foyer.notifications.services import notify_members, notify_recipients
 from foyer.tenants.formatting import Formatter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
@@ -93,11 +94,19 @@ def notify_form_due(form: Form, members: QuerySet[Membership]) -> None:
     notify_members(members, FORM_DUE, form.id, FormParameters(form.title, form.due_on))
 
 
+def notify_sender(
+    submission: Submission, kind: NotificationKind[ParametersT], parameters: ParametersT
+) -> None:
+    """Only the sender can open a submission, so the rest of the family is not notified."""
+    concerned_ids = [submission.membership_id] if submission.guardian_id else []
+    notify_recipients({submission.sender_id: concerned_ids}, kind, submission.id, parameters)
+
+
 def notify_submission_decided(submission: Submission) -> None:
     parameters = SubmissionParameters(submission.form_title, Decision(submission.decision))
-    notify_individually(SUBMISSION_DECIDED, {submission.membership_id: (submission.id, parameters)})
+    notify_sender(submission, SUBMISSION_DECIDED, parameters)
 
 
 def notify_submission_deleted(submission: Submission) -> None:
     parameters = FormParameters(submission.form_title)
-    notify_individually(SUBMISSION_DELETED, {submission.membership_id: (submission.id, parameters)})
+    notify_sender(submission, SUBMISSION_DELETED, parameters)

@@ -2,6 +2,7 @@ from types import SimpleNamespace
 
 import pytest
 
+from foyer.delivery.tests.entries import get_bell_entry
 from foyer.forms.models import Submission
 from foyer.forms.submissions import decide_submission
 from foyer.forms.tests.factories import FormFactory, FormFieldFactory
@@ -104,3 +105,13 @@ def test_sender_corrects_submission_of_dependant(member_client, form, family, re
     response = post_submission(member_client, form, family.maja, **values)
 
     assert response.json()["decision"] == "pending"
+
+
+def test_decision_notifies_only_sender(membership, returned_submission):
+    assert get_bell_entry().membership == membership
+
+
+def test_decision_names_dependant(returned_submission):
+    entry = get_bell_entry()
+
+    assert "Maja" in entry.title + entry.body
