@@ -49,6 +49,12 @@ def build_led_assignment_filter(leader: Membership, prefix: str = "") -> Q:
     return (build_led_audience_filter(leader, prefix) | has_only_members) & ~has_other_members
 
 
+def build_led_task_filter(leader: Membership) -> Q:
+    """An assignment keeps the tasks of removed members, who may never have been in the group."""
+    is_led_member = build_led_member_filter(leader, "membership__")
+    return build_led_assignment_filter(leader, "assignment__") & is_led_member
+
+
 # A leader manages no row of a model that is not listed here.
 LEADER_FILTERS: dict[str, Callable[[Membership], Q]] = {
     "events.Event": build_led_audience_filter,
@@ -57,7 +63,7 @@ LEADER_FILTERS: dict[str, Callable[[Membership], Q]] = {
     "meetings.Meeting": build_led_audience_filter,
     "meetings.MeetingResponse": lambda leader: build_led_reply_filter(leader, "meeting__"),
     "news.Post": build_led_audience_filter,
-    "tasks.Task": lambda leader: build_led_assignment_filter(leader, "assignment__"),
+    "tasks.Task": build_led_task_filter,
     "tasks.TaskAssignment": build_led_assignment_filter,
     "tenants.Group": lambda leader: Q(id__in=list_led_group_ids(leader)),
     "tenants.Membership": build_led_member_filter,
@@ -84,9 +90,11 @@ def list_visible_members(actor: Membership) -> QuerySet[Membership]:
     return members | Membership.objects.filter(Q(id__in=guardian_ids) | Q(id=actor.id))
 
 
+def manages_all(actor: Membership, rows: QuerySet) -> bool:
+    return actor.is_administrator or filter_managed(actor, rows).count() == rows.count()
+
+
 def require_managed(actor: Membership, rows: QuerySet) -> None:
     """Raise PermissionDenied unless `actor` manages all of `rows`. Hold the tenant's lock."""
-    if actor.is_administrator:
-        return
-    if filter_managed(actor, rows).count() != rows.count():
+    if not manages_all(actor, rows):
         raise PermissionDenied(OUT_OF_SCOPE_MESSAGE)

@@ -178,6 +178,7 @@ class EventAdmin(PeriodMixin, TenantModelAdmin):
 
     @admin.action(description="Cancel selected events", permissions=["change"])
     def cancel_events(self, request: HttpRequest, events: QuerySet) -> TemplateResponse | None:
+        actor = get_organiser(request)
         event_ids = list(events.values_list("id", flat=True))
         open_events = services.list_scoped_events(event_ids, Scope.SINGLE)
         rsvps = Rsvp.objects.filter(event__in=open_events)
@@ -193,15 +194,16 @@ class EventAdmin(PeriodMixin, TenantModelAdmin):
                 Effect("Waitlist entries that end", rsvps.filter(status=RsvpStatus.WAITLISTED)),
             ],
         ):
-            context = {**(confirmation.context_data or {}), "form": CancellationForm(event_ids)}
+            form = CancellationForm(actor, event_ids)
+            context = {**(confirmation.context_data or {}), "form": form}
             return TemplateResponse(request, "events/cancellation.html", context)
-        form = CancellationForm(event_ids, request.POST)
+        form = CancellationForm(actor, event_ids, request.POST)
         if not form.is_valid():
             raise ValidationError(form.errors.as_data())
         scoped_events = services.list_scoped_events(
             event_ids, form.cleaned_data.get("scope", Scope.SINGLE)
         )
-        require_managed(get_organiser(request), scoped_events)
+        require_managed(actor, scoped_events)
         event_count = services.cancel_events(event_ids, **form.cleaned_data)
         self.message_user(request, f"Cancelled {event_count} event{pluralize(event_count)}.")
         return None

@@ -8,12 +8,14 @@ from django.http import QueryDict
 from unfold import widgets
 
 from foyer.console.admin_forms import NotifyMembersForm
+from foyer.console.scope import manages_all
 from foyer.console.widgets import DateWidget
 from foyer.events.models import CANCELLATION_REASON_MAX_LENGTH, Event
 from foyer.events.recurrence import ISO_WEEKDAYS, SKIPPED_DAYS_MAX_LENGTH, Pattern
 from foyer.events.series import Scope, move_reply_by
 from foyer.events.services import list_scoped_events
 from foyer.richtext.cover_forms import CoverForm
+from foyer.tenants.models import Membership
 
 # An all-day event hides its times. The model rounds them to midnight.
 ALL_DAY_TIMES = {"starts_at_1": "00:00", "ends_at_1": "23:59"}
@@ -153,13 +155,20 @@ class CancellationForm(forms.Form):
         widget=widgets.UnfoldAdminTextInputWidget,
     )
 
-    def __init__(self, event_ids: list[UUID], *args: Any) -> None:
+    def __init__(self, actor: Membership, event_ids: list[UUID], *args: Any) -> None:
+        """`following_count` is the number of later dates, or 0 unless `actor` manages them all."""
         super().__init__(*args)
-        count = list_scoped_events(event_ids, Scope.FOLLOWING).count()
-        if count == list_scoped_events(event_ids, Scope.SINGLE).count():
+        events = list_scoped_events(event_ids, Scope.FOLLOWING)
+        event_count = events.count()
+        self.following_count = event_count - list_scoped_events(event_ids, Scope.SINGLE).count()
+        if self.following_count == 0:
             del self.fields["scope"]
-        else:
+        elif manages_all(actor, events):
             self.fields["scope"].widget.choices = [
                 (Scope.SINGLE, "Only what is listed above"),
-                (Scope.FOLLOWING, f"{Scope.FOLLOWING.label} ({count} in all)"),
+                (Scope.FOLLOWING, f"{Scope.FOLLOWING.label} ({event_count} in all)"),
             ]
+        else:
+            # The field stays, so that FOLLOWING from an earlier page is refused and not ignored.
+            self.fields["scope"].widget = forms.HiddenInput()
+            self.following_count = 0

@@ -15,9 +15,10 @@ from foyer.events.recurrence import Pattern, Repetition
 from foyer.events.services import create_event, update_event
 from foyer.events.tests.factories import EventFactory
 from foyer.meetings.models import Meeting
+from foyer.members.services import remove_membership
 from foyer.news.models import Post
 from foyer.tasks.assignments import create_assignment
-from foyer.tasks.models import TaskAssignment
+from foyer.tasks.models import Task, TaskAssignment
 from foyer.tenants.models import Leadership
 from foyer.tenants.tests.factories import (
     GroupFactory,
@@ -81,6 +82,15 @@ def test_leader_manages_only_assignments_within_led_groups(leader, led_group, ju
     create_assignment(values, [], [led_group.id, GroupFactory().id])
 
     assert set(list_managed_rows(leader, TaskAssignment)) == expected_assignments
+
+
+def test_leader_does_not_see_task_of_removed_member_of_other_group(leader, led_group, junior):
+    outsider = MembershipFactory()
+    create_assignment({"title": "Wash the boats"}, [outsider.id], [led_group.id])
+
+    remove_membership(outsider)
+
+    assert [task.membership for task in list_managed_rows(leader, Task)] == [junior]
 
 
 def test_leader_sees_members_and_their_guardians_but_not_siblings(leader, led_group):

@@ -124,6 +124,19 @@ def test_leader_cannot_cancel_a_following_date_of_another_group(leader_client, g
     assert list_values("cancelled_at") == [None] * 4
 
 
+def test_leader_is_offered_the_following_dates_of_their_group(leader_client, group):
+    dates = create_series(audience_group_ids=[group.id])
+
+    assert "This and the following 3" in leader_client.get(get_url(dates[0], "cancel/")).text
+
+
+def test_leader_is_not_offered_a_following_date_of_another_group(leader_client, group):
+    dates = create_series(audience_group_ids=[group.id])
+    update_event(dates[3].id, {"audience_group_ids": [GroupFactory().id]})
+
+    assert "This and the following" not in leader_client.get(get_url(dates[0], "cancel/")).text
+
+
 def test_cancellation_keeps_a_reason_that_is_too_long(console_client):
     event, reason = EventFactory(), "x" * 201
 

@@ -52,7 +52,8 @@ def cancel_event(request: HttpRequest, event_id: UUID) -> HttpResponse:
         state = "already cancelled" if event.cancelled_at else "over"
         messages.warning(request, f"This event is {state}. Nothing was changed.")
         return redirect(audience.url)
-    form = CancellationForm([event_id], request.POST if request.method == "POST" else None)
+    data = request.POST if request.method == "POST" else None
+    form = CancellationForm(audience.actor, [event_id], data)
     if form.is_valid():
         scope = form.cleaned_data.get("scope", Scope.SINGLE)
         try:
@@ -68,7 +69,6 @@ def cancel_event(request: HttpRequest, event_id: UUID) -> HttpResponse:
         "back_url": audience.url,
         "eyebrow": audience.format_date(),
         "form": form,
-        "following_count": services.list_scoped_events([event_id], Scope.FOLLOWING).count() - 1,
         "affected_members": format_count(audience.count_affected_members(), "member"),
     }
     return render_page(request, "organising/cancellation.html", f"Cancel {event}?", context)

@@ -2,7 +2,7 @@
 
 {% block question %}
   {{ block.super }}
-  {% for field in form %}
+  {% for field in form.visible_fields %}
     {% include "unfold/helpers/field.html" %}
   {% endfor %}
 {% endblock %}

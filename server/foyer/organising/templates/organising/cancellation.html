@@ -4,7 +4,7 @@
 {% block main %}
   <form class="console-column organising-cancellation" method="post">
     {% csrf_token %}
-    {% if following_count %}
+    {% if form.following_count %}
       <div class="console-rows" role="radiogroup" aria-label="Dates to cancel">
         <label class="console-row">
           <span class="console-tick"><input type="radio" name="scope" value="single" {% if form.scope.value != "following" %}checked{% endif %}>{% render_icon "check" %}</span>
@@ -12,7 +12,7 @@
         </label>
         <label class="console-row">
           <span class="console-tick"><input type="radio" name="scope" value="following" {% if form.scope.value == "following" %}checked{% endif %}>{% render_icon "check" %}</span>
-          <span class="console-row-title">This and the following {{ following_count }}</span>
+          <span class="console-row-title">This and the following {{ form.following_count }}</span>
         </label>
       </div>
       {% for error in form.scope.errors %}<p class="organising-message error" role="alert">{{ error }}</p>{% endfor %}
