@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.core.exceptions import PermissionDenied, ValidationError
@@ -16,6 +16,8 @@ from foyer.visits.models import OPEN_STATUSES, Visit, VisitStatus
 from foyer.visits.queries import get_day_start, list_hosts, list_visible_visits
 
 HOST_EDITABLE_FIELDS = ("visitor_name", "company", "expected_at")
+# Keeps an evening's visitor who has not signed out on the roll call until the morning.
+MIN_ON_SITE_DURATION = timedelta(hours=12)
 
 
 def publish_visit_update(visit: Visit) -> None:
@@ -98,6 +100,7 @@ def record_departure(host: Membership, visit_id: UUID) -> None:
 
 def close_past_visits(tenant: Tenant) -> None:
     """Close the open visits of days before today in the zone of `tenant`."""
-    day_start = get_day_start(tenant, timezone.now())
+    now = timezone.now()
+    day_start = get_day_start(tenant, now)
     past_visits = Visit.objects.filter(status__in=OPEN_STATUSES, occurs_at__lt=day_start)
-    past_visits.update(status=VisitStatus.LEFT)
+    past_visits.exclude(arrived_at__gt=now - MIN_ON_SITE_DURATION).update(status=VisitStatus.LEFT)

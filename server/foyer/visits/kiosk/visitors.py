@@ -11,6 +11,7 @@ from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.words import fold_word, split_words
+from foyer.core.writes import assign_values
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership
 from foyer.visits import notifications
@@ -97,6 +98,7 @@ def register_arrival(
 ) -> None:
     """Mark today's pre-registration as arrived, or else a new walk-in. A visit arrives once."""
     host = lock_host(host_id)
+    assign_values(Visit(host=host), {"visitor_name": visitor_name, "company": company})
     now = timezone.now()
     visit = lock_matching_visit(host, visitor_name, company, now)
     if visit is None:

@@ -194,3 +194,19 @@ def test_job_closes_visits_before_local_midnight(tenant, expected_at, has_arrive
         jobs.close_past_visits()
 
     assert Visit.objects.get().status == expected_status
+
+
+@pytest.mark.parametrize(
+    ("arrival_time", "expected_status"), [("09:00", "left"), ("19:00", "arrived")]
+)
+def test_job_keeps_evening_visitor_on_site_after_midnight(
+    tenant, time_machine, arrival_time, expected_status
+):
+    arrived_at = datetime.fromisoformat(f"2030-07-10T{arrival_time}+01:00")
+    VisitFactory(expected_at=arrived_at, has_arrived=True)
+    time_machine.move_to(datetime.fromisoformat("2030-07-11T01:00+01:00"))
+
+    with activate_tenant(None):
+        jobs.close_past_visits()
+
+    assert Visit.objects.get().status == expected_status
