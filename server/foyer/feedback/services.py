@@ -4,13 +4,13 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import QuerySet, TextField
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from foyer.accounts.models import User
 from foyer.core.errors import RateLimitError
-from foyer.core.validators import validate_text
+from foyer.core.validators import validate_column_value, validate_text
 from foyer.core.writes import (
     Values,
     attribute_errors_to,
@@ -47,6 +47,14 @@ def enforce_daily_limit(membership: Membership) -> None:
         raise RateLimitError("feedback_limit_reached", detail)
 
 
+def validate_feedback(channel: str, message: str, app_version: str, platform: str) -> None:
+    draft = Feedback(channel=channel, app_version=app_version, platform=platform)
+    draft.clean_fields(exclude=["user", "tenant"])
+    # The message's column holds ciphertext, so the model cannot validate it.
+    with attribute_errors_to("message"):
+        validate_column_value(TextField(max_length=MESSAGE_MAX_LENGTH), message)
+
+
 def move_screenshot(membership: Membership, upload_id: UUID, feedback: Feedback) -> None:
     """Re-encrypt the upload under the feedback's key, and leave no copy with the tenant."""
     [upload] = attach_uploads(membership, {SCREENSHOT_FIELD_NAME: upload_id}, feedback.id).values()
@@ -69,6 +77,7 @@ def create_feedback(
     app_version: str = "",
     platform: str = "",
 ) -> Feedback:
+    validate_feedback(channel, message, app_version, platform)
     is_for_organisation = channel == FeedbackChannel.ORGANISATION
     feedback, is_created = get_or_create_by_client_id(
         queries.list_own_feedback(membership),
