@@ -58,6 +58,11 @@ class AssetAdmin(ExportMixin, TenantModelAdmin):
         ("Due back", attrgetter("due_back")),
     ]
 
+    def get_readonly_fields(self, request: HttpRequest, obj: Asset | None = None) -> list[str]:
+        """The picker omits a former member, so saving it would record the asset as returned."""
+        is_former_member = obj and obj.assignee and obj.assignee.status != Membership.Status.ACTIVE
+        return ["assignee"] if is_former_member else []
+
     @admin.display(description="Due back", ordering="due_back")
     def format_due_date(self, asset: Asset) -> str:
         return f"Due {format_day_and_time(asset.due_back)}" if asset.due_back else ""

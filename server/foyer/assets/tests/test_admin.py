@@ -3,6 +3,7 @@ import pytest
 from foyer.assets.models import Asset
 from foyer.assets.services import return_asset, update_asset
 from foyer.assets.tests.factories import AssetFactory
+from foyer.console.tests.browser_forms import open_form
 from foyer.console.tests.clients import read_csv_rows
 from foyer.delivery.tests.entries import list_bell_entries
 from foyer.tenants.tests.factories import MembershipFactory
@@ -34,6 +35,15 @@ def test_return_action_clears_assignee_and_due_back(console_client, membership):
     console_client.post(LIST_URL, {"action": "return_assets", "_selected_action": asset.id})
 
     assert Asset.objects.values_list("assignee", "due_back").get() == (None, None)
+
+
+def test_edit_keeps_removed_member_as_assignee(console_client):
+    assignee = MembershipFactory(status="removed")
+    url = f"{LIST_URL}{AssetFactory(assignee=assignee).id}/change/"
+
+    console_client.post(url, open_form(console_client, url) | {"condition": "Missing"})
+
+    assert Asset.objects.values_list("assignee", "condition").get() == (assignee.id, "Missing")
 
 
 def test_delete_removes_assigned_asset(console_client, membership):
