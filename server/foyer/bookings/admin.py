@@ -136,6 +136,10 @@ class ClosureAdmin(DayPeriodMixin, BookingsModelAdmin):
     row_date_attribute = "starts_on"
     deletion_warning = "Those days can be booked again. Cancelled bookings stay cancelled."
 
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Closure]:
+        """The form offers no archived resource, and saving it without one would close them all."""
+        return super().get_queryset(request).filter(resource__archived_at=None)
+
     def create_row(self, actor: Membership, values: Values, options: Values) -> Closure:
         return resources.create_closure(values, options["confirmed_digest"])
 

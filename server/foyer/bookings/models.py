@@ -99,6 +99,9 @@ class Resource(AudienceModel):
         if self.slot_minutes > open_minutes:
             message = f"A slot must fit into the opening hours, which last {open_minutes} minutes."
             raise ValidationError({"slot_minutes": message})
+        if self.slot_minutes == MINUTES_PER_DAY and self.horizon_days == 0:
+            message = "A whole day is booked before it starts, so enter 1 or more."
+            raise ValidationError({"horizon_days": message})
         with attribute_errors_to("weekday_hours"):
             validate_weekday_hours(self.weekday_hours)
             validate_weekly_hours(self.weekly_hours)

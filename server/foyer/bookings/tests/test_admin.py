@@ -2,7 +2,7 @@ import pytest
 from django.utils import timezone
 
 from foyer.bookings.models import Booking, Closure, Resource
-from foyer.bookings.tests.factories import BookingFactory, ResourceFactory
+from foyer.bookings.tests.factories import BookingFactory, ClosureFactory, ResourceFactory
 from foyer.console.tests.browser_forms import open_form, read_form_fields
 from foyer.console.tests.clients import list_messages, read_csv_rows
 from foyer.delivery.tests.entries import get_bell_entry
@@ -179,3 +179,12 @@ def test_stale_form_shows_the_weekday_hours_of_the_other_edit(console_client):
     Resource.objects.update(weekday_hours={"monday": None})
 
     assert "weekday_hours_monday_closed" in read_form_fields(console_client.post(url, fields))
+
+
+def test_closure_list_omits_archived_resources(console_client):
+    expected_closures = {ClosureFactory(), ClosureFactory(resource=ResourceFactory())}
+    ClosureFactory(resource=ResourceFactory(archived_at=timezone.now()))
+
+    response = console_client.get("/admin/bookings/closure/")
+
+    assert set(response.context["cl"].result_list) == expected_closures

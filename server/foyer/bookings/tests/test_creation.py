@@ -1,4 +1,6 @@
 from collections import Counter
+from functools import partial
+from operator import call
 from uuid import uuid4
 
 import pytest
@@ -6,6 +8,7 @@ import pytest
 from foyer.bookings.models import Booking
 from foyer.bookings.tests.factories import ResourceFactory
 from foyer.bookings.tests.requests import post_booking
+from foyer.members.services import remove_membership
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
 from tests.clients import create_member_client
@@ -125,3 +128,16 @@ def test_twenty_concurrent_requests_for_capacity_3_confirm_three(tenant):
 
     assert Counter(response.status_code for response in responses) == {201: 3, 409: 17}
     assert resource.bookings.count() == 3
+
+
+@pytest.mark.django_db(transaction=True)
+def test_removal_during_request_leaves_no_confirmed_booking(tenant):
+    resource = ResourceFactory()
+
+    for membership in MembershipFactory.create_batch(15):
+        send_booking = partial(post_booking, create_member_client(membership), resource)
+        remove_member = partial(activate_tenant(tenant.id)(remove_membership), membership)
+        response, _ = map_concurrently(call, [send_booking, remove_member])
+        assert response.status_code in (201, 403)
+
+    assert not resource.bookings.filter(status="confirmed").exists()

@@ -91,3 +91,10 @@ def test_several_days_cannot_span_a_closed_day(member_client):
     resource = ResourceFactory(is_by_the_day=True, weekday_hours={"wednesday": None})
 
     assert post_day_booking(member_client, resource, "2030-01-15", "2030-01-18").status_code == 400
+
+
+def test_resource_by_the_day_refuses_horizon_of_0(tenant):
+    resource = ResourceFactory.build(is_by_the_day=True, horizon_days=0)
+
+    with pytest.raises(ValidationError, match="horizon_days"):
+        resource.clean()
