@@ -1,5 +1,7 @@
 """A date at either end of Python's range is refused by every console form and list filter."""
 
+from datetime import datetime
+
 import pytest
 from django import forms
 from django.db import models
@@ -43,11 +45,13 @@ def test_form_shows_error(console_client, console_request, extreme_time):
             assert "Choose a year from 1900 to 2200." in response.text, model
 
 
-def test_list_filter_is_no_server_error(console_client, extreme_time):
+def test_list_filter_is_no_server_error(console_client, tenant, extreme_time):
     day, time = extreme_time
+    # The filter's own links carry the UTC offset.
+    timestamp = datetime.fromisoformat(f"{day} {time}").replace(tzinfo=tenant.zone_info)
 
     for model in TENANT_ADMIN_MODELS:
         for field in model._meta.fields:
             if isinstance(field, models.DateTimeField) and field.name in ADMINS[model].list_filter:
-                query = {f"{field.name}__gte": f"{day} {time}"}
+                query = {f"{field.name}__gte": timestamp}
                 assert console_client.get(get_list_url(model), query).status_code < 500
