@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from './renderApp';
 import { buildForm, buildSubmission } from '../fixtures/forms';
@@ -19,6 +19,11 @@ export async function pressButton(name) {
 export async function typeAnswer(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
+}
+
+export function setConnected(app, isConnected) {
+  act(() => app.services.networkMonitor.setConnected(isConnected));
+  return advanceTime(0);
 }
 
 /** Renders the app on a form with `fields`. Other options go to renderApp. */
