@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,12 +17,15 @@ export function OutboxRuntime() {
   const session = useSession();
   const draftStore = useDraftStore();
   const pathname = usePathname();
+  const { memberId } = useGlobalSearchParams();
 
   const announceResult = useEffectEvent((draft, isSent) => {
-    const { tenantId, form, submissionId } = draft;
+    const { tenantId, membershipId, dependantId, form, submissionId } = draft;
     session.updates.emit({ tenantId, type: 'form', id: form.id });
     session.updates.emit({ tenantId, type: 'submission', id: null });
-    const isOnScreen = pathname.endsWith(submissionId) || (!isSent && pathname.endsWith(form.id));
+    const isInEditor =
+      pathname.endsWith(form.id) && (memberId ?? membershipId) === (dependantId ?? membershipId);
+    const isOnScreen = pathname.endsWith(submissionId) || (!isSent && isInEditor);
     if (isOnScreen) return;
     const isActiveTenant = tenantId === session.store.getState().activeTenantId;
     const action = { label: t('forms.view'), onPress: () => router.navigate(getDraftPath(draft)) };

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { buildAccount } from '../../../dev/fixtures/account';
 import { buildFamilyMember, buildGuardianMembership } from '../../../dev/fixtures/families';
 import { buildField, buildForm, buildSubmission } from '../../../dev/fixtures/forms';
+import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
   buildSubmitReply,
@@ -60,6 +61,22 @@ it('keeps a separate draft for each dependant', async () => {
   await pressButton(/Jonas/);
 
   expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('');
+});
+
+it('announces a refusal while the same form is open for a sibling', async () => {
+  const { services } = renderAsGuardian(undefined, {
+    [SUBMIT_OPERATION]: buildErrorReply(409, 'form_changed'),
+  });
+  await pressButton(/Maja/);
+  await typeAnswer('Phone', '0123');
+  act(() => services.networkMonitor.setConnected(false));
+  await pressButton('Submit');
+  await pressButton('Done');
+  await pressButton(/Jonas/);
+
+  act(() => services.networkMonitor.setConnected(true));
+
+  expect(await screen.findByRole('button', { name: 'View' })).toBeOnTheScreen();
 });
 
 it('sends a correction for the dependant of the submission', async () => {
