@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findNextEntry, formatSummary } from './summary';
+import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildHome } from '../../../dev/fixtures/home';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildPost } from '../../../dev/fixtures/news';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -88,4 +90,22 @@ describe('when GET /home fails', () => {
 
     expect(await screen.findByText('Next up')).toBeOnTheScreen();
   });
+});
+
+it('shows the reminder of a meeting on Next up', async () => {
+  const membership = buildMembership();
+  const plan = buildReminderPlan(membership, {
+    targetType: 'meeting',
+    targetId: meetingEntry.id,
+    reminderOffsetMin: 60,
+  });
+  renderApp({
+    account: buildAccount({ memberships: [membership] }),
+    replies: {
+      'GET /home': buildHome({ entries: [meetingEntry] }),
+      'GET /me/reminders': { results: [plan] },
+    },
+  });
+
+  expect(await screen.findByText('1 h before')).toBeOnTheScreen();
 });

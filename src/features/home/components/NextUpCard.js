@@ -7,6 +7,7 @@ import { formatParticipants, listClaimedDuties, listParticipants } from '@/lib/a
 import { getLocationName } from '@/lib/events/formatting';
 import { findTarget } from '@/lib/navigation/modules';
 import { getEntryTime } from '@/lib/queries/agenda';
+import { useReminderPlan } from '@/lib/reminders/api';
 import { useMembership } from '@/lib/session/hooks';
 
 import { formatEntryStart } from '../formatting';
@@ -15,7 +16,8 @@ export function NextUpCard({ entry, now }) {
   const { t } = useTranslation();
   const { icon, getPath } = findTarget(entry.type);
   const { membershipId } = useMembership();
-  const { rsvp, faces } = entry.detail;
+  const reminderOffsetMin = useReminderPlan(entry.id)?.reminderOffsetMin;
+  const { faces } = entry.detail;
   const locationName = getLocationName(entry.detail);
   const claimedDuties = listClaimedDuties(entry.detail);
   const participantsLabel = formatParticipants(listParticipants(entry, membershipId));
@@ -47,8 +49,8 @@ export function NextUpCard({ entry, now }) {
         ) : (
           <IconLabel icon={icon} label={t(`tasks.types.${entry.type}`)} />
         )}
-        {Boolean(rsvp?.reminderOffsetMin) && (
-          <IconLabel icon="bell" label={t(`home.reminderOffsets.${rsvp.reminderOffsetMin}`)} />
+        {Boolean(reminderOffsetMin) && (
+          <IconLabel icon="bell" label={t(`home.reminderOffsets.${reminderOffsetMin}`)} />
         )}
         {claimedDuties.map(({ id, title }) => (
           <IconLabel key={id} icon="life-buoy" label={title} />
