@@ -12,6 +12,7 @@ from foyer.core.writes import (
 )
 from foyer.events.services import realign_all_day_events
 from foyer.members.invitations import Invitee, invite_member
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_tenant_change
 from foyer.tenants.models import Tenant
 from foyer.tenants.scope import activate_tenant
@@ -47,6 +48,7 @@ def update_active_tenant(
     require_field_names(changes, SETTING_FIELDS)
     tenant = lock_active_tenant()
     previous_zone = tenant.zone_info
+    previous_modules = set(tenant.enabled_modules)
     save_values(tenant, changes)
     if tenant.zone_info != previous_zone:
         realign_all_day_events(previous_zone, tenant.zone_info)
@@ -56,3 +58,5 @@ def update_active_tenant(
     elif should_remove_logo:
         remove_tenant_logo(tenant)
     publish_tenant_change()
+    if previous_modules - set(tenant.enabled_modules):
+        publish_withdrawal(None)

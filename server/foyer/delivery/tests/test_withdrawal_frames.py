@@ -21,6 +21,7 @@ from foyer.knowledge.tests.factories import ArticleFactory
 from foyer.meetings.services import delete_meeting, update_meeting
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.members.groups import add_to_group, remove_from_group
+from foyer.members.organisations import update_active_tenant
 from foyer.news.services import delete_post, update_post
 from foyer.news.tests.factories import PostFactory
 from foyer.notifications.frames import TenantFrame, WithdrawalFrame
@@ -80,6 +81,18 @@ def test_deletion_is_announced(factory, tenant, publish_frame):
 
 def test_renaming_event_is_not_announced(tenant, publish_frame):
     update_event(EventFactory().id, {"title": "Renamed"})
+
+    publish_frame.assert_not_called()
+
+
+def test_disabling_module_is_announced(tenant, publish_frame):
+    update_active_tenant({"enabled_modules": ["news"]})
+
+    publish_frame.assert_called_once_with(WithdrawalFrame(tenant.id, None), None)
+
+
+def test_renaming_tenant_is_not_announced(tenant, publish_frame):
+    update_active_tenant({"name": "Renamed"})
 
     publish_frame.assert_not_called()
 
