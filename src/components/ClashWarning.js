@@ -3,7 +3,7 @@ import { i18n } from '@/i18n';
 import { IconLabel } from './ui';
 
 /** 'Overlaps with Design critique', for one or more `clashes`. */
-export function formatClashes([{ title }, ...otherClashes]) {
+function formatClashes([{ title }, ...otherClashes]) {
   const count = otherClashes.length;
   return i18n.t(count === 0 ? 'clashes.withPlan' : 'clashes.withPlans', { title, count });
 }

@@ -57,20 +57,6 @@ export function buildReadPatch(id) {
   return { queryKey: LIST_KEY, updateData: (list) => markListRead(list, id) };
 }
 
-/** Sets the status of `membershipId` in every entry that invites them to `targetId`. */
-export function buildReplyPatch(targetId, membershipId, status) {
-  function updateEntry(entry) {
-    if (entry.targetId !== targetId || !entry.invitation) return entry;
-    const replies = entry.invitation.replies.map((reply) =>
-      reply.membershipId === membershipId ? { ...reply, status } : reply,
-    );
-    return { ...entry, invitation: { ...entry.invitation, replies } };
-  }
-
-  const updatePage = (page) => ({ ...page, results: page.results.map(updateEntry) });
-  return { queryKey: LIST_KEY, updateData: (list) => mapPages(list, updatePage) };
-}
-
 /** `mutate` takes `{id}` for one record, or `{sentUntil}` for all records up to that time. */
 export function useMarkReadMutation({ onSettled, ...options } = {}) {
   const { api, membershipId, tenant } = useMembership();

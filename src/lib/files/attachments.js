@@ -8,7 +8,7 @@ import { formatFileSize } from '../locale/text';
  * @typedef {{path: string, name: string, mimeType: string, sizeBytes: number}} Attachment
  */
 
-export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 // The precision of formatFileSize.
 const SIZE_STEP_BYTES = (1024 * 1024) / 10;
 

@@ -78,7 +78,7 @@ export const EventRow = memo(function EventRow({ event, state, clashes }) {
     <View className="mt-2 flex-row flex-wrap items-center gap-x-2">
       <Attendance event={event} state={state} />
       {hasButtons ? (
-        <View className={isNarrow ? 'w-full' : 'w-auto'}>
+        <View className={isNarrow ? 'w-full' : ''}>
           {/* The key discards a pending state when the list recycles this row. */}
           <QuickRsvpButtons key={event.id} event={event} />
         </View>
