@@ -51,7 +51,7 @@ class Domain(NamedTuple):
 
 EXCERPT_FIELDS = {"title": "title", "excerpt": "excerpt"}
 DUE_FIELDS = {"title": "title", "due_on": "due_on"}
-MEETING_REPLY_FIELDS = ("title", "starts_at", "cancelled_at", "audience_group_ids")
+MEETING_REPLY_FIELDS = ("title", "starts_at", "ends_at", "cancelled_at", "audience_group_ids")
 MEETING_FIELDS: dict[str, str | Expression] = {
     **{name: name for name in MEETING_REPLY_FIELDS},
     "meeting_title": "title",
@@ -59,7 +59,6 @@ MEETING_FIELDS: dict[str, str | Expression] = {
 }
 EVENT_REPLY_FIELDS = (
     *MEETING_REPLY_FIELDS,
-    "ends_at",
     "capacity",
     "accepted_count",
     "waitlist_count",

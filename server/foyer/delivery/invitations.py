@@ -50,6 +50,7 @@ class BellMeetingResponse(ApiStruct):
     id: UUID
     title: str
     starts_at: datetime
+    ends_at: datetime | None
     response_status: MeetingResponseStatus
 
 
@@ -144,6 +145,7 @@ def load_bell_meetings(
             meeting.id,
             meeting.title,
             meeting.starts_at,
+            meeting.ends_at,
             statuses.get(meeting.id, MeetingResponseStatus.PENDING),
         )
         for meeting in meetings

@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
-from foyer.delivery.domains import is_answerable
+from foyer.delivery.domains import is_answerable, is_cancellation
 from foyer.delivery.invitations import BellEventResponse, BellMeetingResponse
 from foyer.delivery.rendering import BellEntry
 from foyer.notifications.kinds import PreferenceGroup
@@ -14,6 +14,8 @@ class NotificationResponse(ApiStruct):
 
     `concernedMembershipIds` is empty when the notification concerns only the reader.
     With `isWithdrawn`, the reader can no longer open the target, and the text does not name it.
+    With `isCancellation`, the text stays when the target is withdrawn.
+    `otherDateCount` is the number of later events that the notification also concerns.
     An invitation or a reminder to reply has `event` or `meeting` while replies are open.
     """
 
@@ -28,6 +30,8 @@ class NotificationResponse(ApiStruct):
     sent_at: datetime
     concerned_membership_ids: list[UUID] = []
     is_withdrawn: bool = False
+    is_cancellation: bool = False
+    other_date_count: int = 0
     event: BellEventResponse | None = None
     meeting: BellMeetingResponse | None = None
 
@@ -79,6 +83,8 @@ def build_notification_response(
         sent_at=notification.sent_at,
         concerned_membership_ids=record.concerned_membership_ids,
         is_withdrawn=target_values is None,
+        is_cancellation=is_cancellation(notification),
+        other_date_count=(notification.parameters or {}).get("other_date_count", 0),
         event=events.get(notification.target_id) if is_answerable(notification) else None,
         meeting=meetings.get(notification.target_id) if is_answerable(notification) else None,
     )

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
-import { buildEvent } from '../../../dev/fixtures/events';
+import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
+import {
+  buildEvent,
+  buildEventPage,
+  buildGoingEvent,
+  buildSeries,
+} from '../../../dev/fixtures/events';
 import { generateId } from '../../../dev/fixtures/ids';
 import {
   buildEventInvitation,
@@ -23,6 +29,17 @@ const [maja, jonas] = ['Maja Berg', 'Jonas Berg'].map((name) => ({
   permittedActions: ['attend', 'decline'],
 }));
 const neverResolve = () => new Promise(() => {});
+
+function buildMeetingInvitation() {
+  const meeting = {
+    id: generateId(),
+    title: 'Regatta',
+    startsAt: '2100-01-01T12:00:00Z',
+    endsAt: '2100-01-01T13:00:00Z',
+    responseStatus: 'pending',
+  };
+  return buildNotification({ kind: 'meeting_published', targetType: 'meeting', meeting });
+}
 
 function renderEntry(entry, replies) {
   const event = buildEvent({ id: entry.targetId, family: entry.event?.family ?? [] });
@@ -110,15 +127,50 @@ it('offers nothing for a cached invitation that has started', async () => {
   expect(screen.queryByText('Attend')).toBeNull();
 });
 
+it('keeps an answered entry under the Unread filter', async () => {
+  await renderEntry(buildEventInvitation());
+  await runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name: 'Unread' })));
+
+  await pressButton('Attend: Regatta');
+
+  expect(screen.getByText('Going')).toBeOnTheScreen();
+});
+
+it('opens the sheet of all dates from an invitation to a series', async () => {
+  const entry = { ...buildEventInvitation(), otherDateCount: 11 };
+  const firstDate = buildEvent({ ...entry.event, series: buildSeries() });
+  await renderEntry(entry, {
+    'GET /events/{id}': firstDate,
+    'GET /events/{id}/series': buildEventPage([firstDate]),
+  });
+
+  await pressButton('All dates');
+
+  expect(await screen.findByText('Which dates?')).toBeOnTheScreen();
+});
+
+describe('with another plan', () => {
+  const plan = buildGoingEvent({
+    title: 'Design critique',
+    startsAt: '2100-01-01T12:30:00Z',
+    endsAt: '2100-01-01T14:00:00Z',
+  });
+  const replies = { 'GET /agenda': buildAgenda([buildAgendaEntry('event', plan)]) };
+  const ownLine = { ...maja, membershipId: membership.id, name: 'Nina Berg' };
+
+  it.each([
+    ['an event', buildEventInvitation()],
+    ['a family’s event', buildEventInvitation({ family: [ownLine, maja] })],
+    ['a meeting', buildMeetingInvitation()],
+  ])('names the clash on %s', async (_, entry) => {
+    await renderEntry(entry, replies);
+
+    expect(await screen.findByText('Overlaps with Design critique')).toBeOnTheScreen();
+  });
+});
+
 it('shows a meeting response before the server answers', async () => {
-  const meeting = {
-    id: generateId(),
-    title: 'Regatta',
-    startsAt: '2100-01-01T12:00:00Z',
-    responseStatus: 'pending',
-  };
-  const entry = buildNotification({ kind: 'meeting_published', targetType: 'meeting', meeting });
-  await renderEntry(entry, { [MEETING_OPERATION]: neverResolve });
+  await renderEntry(buildMeetingInvitation(), { [MEETING_OPERATION]: neverResolve });
 
   await pressButton('Confirm: Regatta');
 

@@ -1,6 +1,10 @@
 import { partialMatchKey, replaceEqualDeep } from '@tanstack/react-query';
 
+import { i18n } from '@/i18n';
+
+import { mapPages, mergePages } from './pagination';
 import { getDetailsKey, getListKey } from './queryKeys';
+import { BELL_UPDATE_TYPE } from './updates';
 import { ApiError } from '../api/ApiError';
 import { findTarget } from '../navigation/modules';
 
@@ -25,8 +29,33 @@ function findDetailId(queryKey) {
   return partialMatchKey(queryKey, getDetailsKey(type)) ? id : undefined;
 }
 
+function holdsBell(queryKey, data) {
+  return data !== undefined && partialMatchKey(queryKey, getListKey(BELL_UPDATE_TYPE));
+}
+
+/** A cancellation keeps its text when its target is withdrawn. */
+function canBeWithdrawn({ isWithdrawn, isCancellation }) {
+  return !isWithdrawn && !isCancellation;
+}
+
+function listBellTargets(list) {
+  const entries = mergePages(list).results.filter(canBeWithdrawn);
+  return entries.map(({ targetType, targetId }) => ({ type: targetType, id: targetId }));
+}
+
+/** Returns the bell's `list` with the entries about `ids` as the server now renders them. */
+function withdrawBellEntries(list, ids) {
+  const title = i18n.t('common.unavailable.title');
+  const updateEntry = (entry) =>
+    canBeWithdrawn(entry) && ids.includes(entry.targetId)
+      ? { ...entry, title, body: '', isWithdrawn: true, event: null, meeting: null }
+      : entry;
+  return mapPages(list, (page) => ({ ...page, results: page.results.map(updateEntry) }));
+}
+
 /** @param {Query} query */
 function listTargets({ queryKey, state: { data } }) {
+  if (holdsBell(queryKey, data)) return listBellTargets(data);
   const [type] = queryKey;
   if (data === undefined || !findTarget(type)) return listTypedEntries(data);
   const detailId = findDetailId(queryKey);
@@ -80,7 +109,8 @@ export function removeFromQueries(queries, ids) {
       const error = new ApiError('not_found', { status: 404 });
       query.setState({ data: undefined, status: 'error', error, errorUpdatedAt: Date.now() });
     } else {
-      const data = replaceEqualDeep(previousData, omitItems(previousData, ids));
+      const removeItems = holdsBell(query.queryKey, previousData) ? withdrawBellEntries : omitItems;
+      const data = replaceEqualDeep(previousData, removeItems(previousData, ids));
       if (data !== previousData) query.setState({ data, isInvalidated: true });
     }
   }

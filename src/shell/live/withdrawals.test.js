@@ -7,6 +7,7 @@ import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildFileItem } from '../../../dev/fixtures/files';
 import { generateId } from '../../../dev/fixtures/ids';
 import { buildArticle, buildImageUrl } from '../../../dev/fixtures/knowledge';
+import { buildNotification, buildNotificationPage } from '../../../dev/fixtures/notifications';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { emitFrames, renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
@@ -17,6 +18,11 @@ const [club, choir] = [buildMembership(), buildMembership()];
 const article = buildArticle({ bodyHtml: `<img src="${buildImageUrl()}">` });
 const ARTICLE_URL = `/knowledge/articles/${article.id}`;
 const file = buildFileItem();
+const articleTarget = { targetType: 'article', targetId: article.id };
+const bellPage = buildNotificationPage([
+  buildNotification({ ...articleTarget, title: 'Published' }),
+  buildNotification({ ...articleTarget, title: 'Cancelled', isCancellation: true }),
+]);
 
 function buildFrame(id = null) {
   return { event: 'withdrawal', tenantId: club.tenantId, id };
@@ -27,7 +33,11 @@ async function cacheAndWithdraw(url = ARTICLE_URL) {
   const app = await renderSettledApp({
     url,
     account: buildAccount({ memberships: [club, choir] }),
-    replies: { 'GET /articles/{id}': article, 'GET /files/{id}': file },
+    replies: {
+      'GET /articles/{id}': article,
+      'GET /files/{id}': file,
+      'GET /notifications': bellPage,
+    },
   });
   await advanceTime(BROADCAST_SPREAD_MS);
   await runAndSettle(() => router.replace('/profile'));
@@ -93,6 +103,28 @@ it('sends no request about an item that is not cached', async () => {
   await emitFrames(services, buildFrame(generateId()));
 
   expect(backend.listRequests()).toHaveLength(requestCount);
+});
+
+describe('the cached bell', () => {
+  async function openOfflineAfterWithdrawal() {
+    const { services } = await cacheAndWithdraw('/notifications');
+    await emitFrames(services, buildFrame(article.id));
+    await runAndSettle(() => services.networkMonitor.setConnected(false));
+    await runAndSettle(() => router.navigate('/notifications'));
+  }
+
+  it('drops the text of a withdrawn item', async () => {
+    await openOfflineAfterWithdrawal();
+
+    expect(screen.getByText('No longer available.')).toBeOnTheScreen();
+    expect(screen.queryByText('Published')).toBeNull();
+  });
+
+  it('keeps the text of a cancellation', async () => {
+    await openOfflineAfterWithdrawal();
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
 });
 
 describe('while another organisation is active', () => {

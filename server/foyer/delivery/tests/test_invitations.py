@@ -1,12 +1,21 @@
+from datetime import timedelta
+
 import pytest
 from django.utils import timezone
 
 from foyer.delivery.tests.examples import send_example
+from foyer.events.announcements import notify_events_published
 from foyer.events.models import Event
-from foyer.events.notifications import EVENT_MOVED, EVENT_PUBLISHED, EVENT_REPLY_DUE
+from foyer.events.notifications import (
+    EVENT_CANCELLED,
+    EVENT_MOVED,
+    EVENT_PUBLISHED,
+    EVENT_REPLY_DUE,
+)
 from foyer.events.services.replies import set_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.meetings.announcements import notify_meeting_published
+from foyer.meetings.models import Meeting
 from foyer.meetings.notifications import MEETING_PUBLISHED
 from foyer.meetings.tests.factories import MeetingFactory
 from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory
@@ -45,6 +54,28 @@ def test_unanswered_event_has_values_of_its_detail(kind, membership, member_clie
     detail = member_client.get(f"/events/{event.id}").json()
 
     assert get_entry(member_client)["event"].items() <= detail.items()
+
+
+def test_unanswered_meeting_has_values_of_its_detail(membership, member_client):
+    meeting = send_example(MEETING_PUBLISHED, membership)
+    Meeting.objects.update(ends_at=meeting.starts_at + timedelta(minutes=30))
+
+    detail = member_client.get(f"/meetings/{meeting.id}").json()
+
+    assert get_entry(member_client)["meeting"].items() <= detail.items()
+
+
+def test_series_invitation_counts_its_other_dates(event, member_client):
+    notify_events_published([event, EventFactory(), EventFactory()])
+
+    assert get_entry(member_client)["otherDateCount"] == 2
+
+
+@pytest.mark.parametrize(("kind", "expected"), [(EVENT_CANCELLED, True), (EVENT_PUBLISHED, False)])
+def test_only_cancellation_has_is_cancellation(kind, expected, membership, member_client):
+    send_example(kind, membership)
+
+    assert get_entry(member_client)["isCancellation"] is expected
 
 
 def test_full_event_offers_only_waitlist(membership, member_client):

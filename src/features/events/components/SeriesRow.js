@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +8,12 @@ import { formatSeriesRule } from '../formatting';
 import { ActionRow } from './ActionRow';
 import { SeriesSheet } from './SeriesSheet';
 
+/** With `?action=series`, which LinkedAction clears, the sheet starts open. */
 export function SeriesRow({ event, canReply, now }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const [openCount, setOpenCount] = useState(0);
+  const { action } = useLocalSearchParams();
+  const [isOpen, setIsOpen] = useState(canReply && action === 'series');
+  const [openCount, setOpenCount] = useState(isOpen ? 1 : 0);
 
   function openSheet() {
     setOpenCount(openCount + 1);

@@ -2,29 +2,54 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ClashWarning } from '@/components/ClashWarning';
 import { EventPill } from '@/components/events/EventPill';
 import { FamilyReplies } from '@/components/events/FamilyReplies';
 import { RsvpActions } from '@/components/events/RsvpActions';
 import { STATE_APPEARANCE } from '@/components/events/stateAppearance';
 import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
-import { StatusPill } from '@/components/ui';
+import { StatusPill, Text, Touchable } from '@/components/ui';
+import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { hasFamily, splitByMember } from '@/lib/events/family';
 import { getEventState, isAwaitingAnswer, isRsvpOpen } from '@/lib/events/rsvp';
+import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
 import { useRsvpUndo } from '@/lib/events/useRsvpUndo';
 import { useMeetingReplyUndo } from '@/lib/meetings/mutations';
 import { toDate } from '@/lib/time/dates';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
-import { useMarkEntryRead } from '../readState';
-
-/** Marks the entry read when its last missing answer is given. */
-function useMarkReadOnAnswer({ id, read }, isAnswered) {
-  const markEntryRead = useMarkEntryRead();
+/** Calls `onAnswer(id)` when the last missing answer of an unread entry is given. */
+function useAnswerEffect({ id, read }, isAnswered, onAnswer) {
   const wasAnsweredRef = useRef(isAnswered);
   useEffect(() => {
-    if (isAnswered && !wasAnsweredRef.current && !read) markEntryRead(id);
+    if (isAnswered && !wasAnsweredRef.current && !read) onAnswer(id);
     wasAnsweredRef.current = isAnswered;
-  }, [id, read, isAnswered, markEntryRead]);
+  }, [id, read, isAnswered, onAnswer]);
+}
+
+function ClashLine({ clashes }) {
+  if (clashes.length === 0) return null;
+  return (
+    <View className="-mt-2 pb-3 pl-[72px] pr-4">
+      <ClashWarning clashes={clashes} />
+    </View>
+  );
+}
+
+function SeriesLine({ onOpenSeries }) {
+  const { t } = useTranslation();
+  return (
+    <View className="-mt-3 flex-row items-center gap-2 pl-[72px] pr-4">
+      <Text variant="caption" weight="bold" className="flex-1">
+        {t('notifications.firstDateOnly')}
+      </Text>
+      <Touchable onPress={onOpenSeries} className="shrink justify-center">
+        <Text variant="caption" weight="bold" color="primaryText">
+          {t('events.series.open')}
+        </Text>
+      </Touchable>
+    </View>
+  );
 }
 
 /** Shows `pill` or `buttons` in line with the entry's text. */
@@ -34,54 +59,70 @@ function ReplySlot({ isAnswered, pill, buttons }) {
   return <View className={`pb-3 pr-4 ${isNarrow ? 'pl-4' : 'pl-[72px]'}`}>{buttons}</View>;
 }
 
-function EventReplies({ notification, now }) {
-  const { event } = notification;
+function EventReplies({ notification, now, onAnswer, onOpen }) {
+  const { event, otherDateCount } = notification;
   const offerUndo = useRsvpUndo(event);
+  const state = getEventState(event, now);
   const isAnswered = !splitByMember(event).some((memberEvent) =>
     isAwaitingAnswer(memberEvent, getEventState(memberEvent, now)),
   );
-  useMarkReadOnAnswer(notification, isAnswered);
-  if (hasFamily(event)) {
-    return (
-      <View className="px-4 pb-3">
-        <FamilyReplies event={event} state={getEventState(event, now)} />
-      </View>
-    );
-  }
+  const findClashes = useEventClashFinder(now, { shouldFetch: !isAnswered });
+  useAnswerEffect(notification, isAnswered, onAnswer);
   return (
-    <ReplySlot
-      isAnswered={isAnswered}
-      pill={<EventPill event={event} state={getEventState(event, now)} />}
-      buttons={<RsvpActions event={event} size="small" onSaved={offerUndo} />}
-    />
+    <>
+      {otherDateCount > 0 && (
+        <SeriesLine onOpenSeries={() => onOpen({ ...notification, action: 'series' })} />
+      )}
+      {hasFamily(event) ? (
+        <View className="px-4 pb-3">
+          <FamilyReplies event={event} state={state} clashes={findClashes(event)} />
+        </View>
+      ) : (
+        <>
+          <ClashLine clashes={findClashes(event)} />
+          <ReplySlot
+            isAnswered={isAnswered}
+            pill={<EventPill event={event} state={state} />}
+            buttons={<RsvpActions event={event} size="small" onSaved={offerUndo} />}
+          />
+        </>
+      )}
+    </>
   );
 }
 
-function MeetingReply({ notification }) {
+function MeetingReply({ notification, onAnswer }) {
   const { t } = useTranslation();
   const { meeting } = notification;
   const offerUndo = useMeetingReplyUndo(meeting.id);
   const isAnswered = meeting.responseStatus !== 'pending';
-  const appearance =
-    STATE_APPEARANCE[meeting.responseStatus === 'confirmed' ? 'going' : 'not_going'];
-  useMarkReadOnAnswer(notification, isAnswered);
+  const isDeclined = meeting.responseStatus === 'declined';
+  const appearance = STATE_APPEARANCE[isDeclined ? 'not_going' : 'going'];
+  const findClashes = useClashFinder({ shouldFetch: !isAnswered });
+  useAnswerEffect(notification, isAnswered, onAnswer);
   return (
-    <ReplySlot
-      isAnswered={isAnswered}
-      pill={<StatusPill label={t(`meetings.status.${meeting.responseStatus}`)} {...appearance} />}
-      buttons={<MeetingReplyButtons meeting={meeting} size="small" onSaved={offerUndo} />}
-    />
+    <>
+      {!isDeclined && <ClashLine clashes={findClashes(meeting)} />}
+      <ReplySlot
+        isAnswered={isAnswered}
+        pill={<StatusPill label={t(`meetings.status.${meeting.responseStatus}`)} {...appearance} />}
+        buttons={<MeetingReplyButtons meeting={meeting} size="small" onSaved={offerUndo} />}
+      />
+    </>
   );
 }
 
 /** The buttons or the answer of an invitation. Key it by the entry's id, as rows are recycled. */
-export function EntryReplies({ notification, now }) {
+export function EntryReplies({ notification, now, onAnswer, onOpen }) {
   const { event, meeting } = notification;
   // A cached entry can outlive the start.
   if (event && isRsvpOpen(getEventState(event, now))) {
-    return <EventReplies notification={notification} now={now} />;
+    return (
+      <EventReplies notification={notification} now={now} onAnswer={onAnswer} onOpen={onOpen} />
+    );
   }
-  if (meeting && now < toDate(meeting.startsAt))
-    return <MeetingReply notification={notification} />;
+  if (meeting && now < toDate(meeting.startsAt)) {
+    return <MeetingReply notification={notification} onAnswer={onAnswer} />;
+  }
   return null;
 }

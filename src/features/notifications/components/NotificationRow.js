@@ -12,7 +12,12 @@ import { getKindIcon, getUnreadTone } from '../kinds';
 const EXCERPT_TARGET_TYPES = ['post', 'article'];
 
 /** @param {{notification: import('../api').Notification, now: Date}} props */
-export const NotificationRow = memo(function NotificationRow({ notification, now, onOpen }) {
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  now,
+  onAnswer,
+  onOpen,
+}) {
   const { t } = useTranslation();
   const { kind, title, body, read, sentAt, targetType } = notification;
   const age = formatAge(sentAt, now);
@@ -47,7 +52,13 @@ export const NotificationRow = memo(function NotificationRow({ notification, now
           )}
         </View>
       </Touchable>
-      <EntryReplies key={notification.id} notification={notification} now={now} />
+      <EntryReplies
+        key={notification.id}
+        notification={notification}
+        now={now}
+        onAnswer={onAnswer}
+        onOpen={onOpen}
+      />
     </>
   );
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useMarkReadMutation, useNotificationsQuery } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
 import { getSectionKey } from '../formatting';
 import { isKnownKind } from '../kinds';
+import { useMarkEntryRead } from '../readState';
 import { useOpenNotification } from '../useOpenNotification';
 
 const FILTERS = ['all', 'unread'];
@@ -48,14 +49,30 @@ export function NotificationsScreen() {
   const isUnreadOnly = filter === 'unread';
   const query = useNotificationsQuery(isUnreadOnly);
   const openNotification = useOpenNotification();
+  const markEntryRead = useMarkEntryRead();
+  // These stay under Unread, or the next entry's buttons would move under a second tap.
+  const [answeredIds, setAnsweredIds] = useState([]);
+  const handleAnswer = useCallback(
+    (id) => {
+      setAnsweredIds((ids) => [...ids, id]);
+      markEntryRead(id);
+    },
+    [markEntryRead],
+  );
   const notifications = query.data?.results;
   const sections = useMemo(() => {
-    const isShown = ({ kind, read }) => isKnownKind(kind) && !(isUnreadOnly && read);
+    const isShown = ({ id, kind, read }) =>
+      isKnownKind(kind) && (!isUnreadOnly || !read || answeredIds.includes(id));
     const shownNotifications = notifications?.filter(isShown) ?? [];
     return groupItems(shownNotifications, ({ sentAt }) => getSectionKey(sentAt, now)).map(
       (section) => ({ ...section, title: t(`notifications.sections.${section.key}`) }),
     );
-  }, [notifications, isUnreadOnly, now, t]);
+  }, [notifications, isUnreadOnly, answeredIds, now, t]);
+
+  function selectFilter(value) {
+    setFilter(value);
+    setAnsweredIds([]);
+  }
 
   const filterChips = (
     <View className="pb-1">
@@ -63,7 +80,7 @@ export function NotificationsScreen() {
         label={t('notifications.filters.label')}
         options={FILTERS.map((value) => ({ value, label: t(`notifications.filters.${value}`) }))}
         value={filter}
-        onChange={setFilter}
+        onChange={selectFilter}
       />
     </View>
   );
@@ -75,7 +92,12 @@ export function NotificationsScreen() {
         header={filterChips}
         sections={sections}
         renderItem={(notification) => (
-          <NotificationRow notification={notification} now={now} onOpen={openNotification} />
+          <NotificationRow
+            notification={notification}
+            now={now}
+            onAnswer={handleAnswer}
+            onOpen={openNotification}
+          />
         )}
         errorTitle={t('notifications.loadFailed')}
         empty={{
