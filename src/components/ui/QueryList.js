@@ -101,7 +101,8 @@ export function QueryList({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+    // A hidden screen's rows can measure zero, which puts its list at the end.
+    if (query.isEnabled && query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   }
 
   return (

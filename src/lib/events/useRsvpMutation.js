@@ -57,7 +57,7 @@ export function useRsvpMutation(event, { onSaved } = {}) {
     // A scope sends quick successive changes in order.
     scope: { id },
     meta: { hasOwnErrorDisplay: true },
-    mutationFn: (request) => sendRsvpRequest(api, event, request),
+    mutationFn: (request) => updates.trackWrite(id, sendRsvpRequest(api, event, request)),
     listPatches: (request, savedEvent) =>
       buildItemPatches(
         'event',

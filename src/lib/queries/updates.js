@@ -29,6 +29,15 @@ export function createUpdateStream({ crashReporter }) {
   // One fraction for all delays keeps the updates of a burst together, and in order.
   const delayFraction = Math.random();
   const acknowledgedVersions = new Map();
+  const lastWriteById = new Map();
+
+  /** The frame about a write can arrive before its response, which acknowledges that frame. */
+  function emitAfterWrite(update) {
+    const lastWrite = lastWriteById.get(update.id);
+    const emitUpdate = () => emitter.emit(update);
+    if (lastWrite) lastWrite.then(emitUpdate, emitUpdate);
+    else emitUpdate();
+  }
 
   function isAcknowledged({ id, version }) {
     return version !== undefined && version <= acknowledgedVersions.get(id);
@@ -67,7 +76,12 @@ export function createUpdateStream({ crashReporter }) {
 
   return {
     /** @type {(update: Update) => void} */
-    emit: emitter.emit,
+    emit: emitAfterWrite,
+    /** Delays each `emit` about `id` until `request` has settled. Returns `request`. */
+    trackWrite(id, request) {
+      lastWriteById.set(id, request);
+      return request;
+    },
     /**
      * Emits `update` after this app's random part of `spreadMs`.
      *

@@ -33,3 +33,14 @@ it('drops the updates up to an acknowledged version', async () => {
 
   expect(receivedUpdates).toEqual([{ ...update, version: 3 }]);
 });
+
+it('drops an update that precedes the slow response to its write', async () => {
+  const { stream, receivedUpdates } = subscribeToStream();
+  const request = new Promise((resolve) => setTimeout(resolve, 5000));
+  stream.trackWrite(update.id, request).then(() => stream.acknowledgeVersion(update.id, 1));
+
+  stream.emit({ ...update, version: 1 });
+  await jest.runAllTimersAsync();
+
+  expect(receivedUpdates).toEqual([]);
+});
