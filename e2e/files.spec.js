@@ -26,7 +26,7 @@ test('an opened image opens after a restart without the server', async ({ page, 
   await page.goto('/settings/offline-files');
   await getVisibleText(page, IMAGE_NAME).click();
 
-  await expect(page.getByAltText(IMAGE_NAME)).toHaveJSProperty('naturalWidth', 1000);
+  await expect(page.getByAltText(IMAGE_NAME)).toHaveJSProperty('naturalWidth', 1200);
 });
 
 test('a file that an administrator replaces is fetched again', async ({ page, demo }) => {

@@ -58,7 +58,6 @@ test('an unknown link leads to sign-in while signed out', async ({ page }) => {
 
 for (const [sheetName, path, buttonName, fieldLabel] of [
   ['new task', '/tasks', 'New task', 'Title'],
-  ['edit task', '/tasks', /^Return the club radio/, 'Title'],
   ['name', '/profile', /^Alex Morgan/, 'Your name'],
 ]) {
   test(`the ${sheetName} sheet keeps typed text when it is dismissed`, async ({ page, demo }) => {

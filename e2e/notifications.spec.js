@@ -94,7 +94,10 @@ test('every demo entry opens its target', async ({ page, demo }) => {
 
   for (const { title, targetId } of results.filter(({ targetType }) => targetType !== 'task')) {
     await getButton(page, /^Notifications/).click();
-    await getButton(page, new RegExp(`${title} · `)).click();
+    await page
+      .getByRole('button', { name: `${title} · ` })
+      .filter({ visible: true })
+      .click();
     await expect(page).toHaveURL(new RegExp(targetId));
     await getButton(page, 'Back').click();
     await expect(page).toHaveURL('/notifications');

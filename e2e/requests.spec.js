@@ -95,7 +95,8 @@ test('a visit makes 9 API requests, background ones included', async ({ page, de
     await waitForStoredText(page, DEVICE_TOKEN.token);
     await pressTab(page, 'Tasks');
     await waitForStoredText(page, 'dueItems');
-    await page.goto('about:blank');
+    // Any other document stops the app.
+    await page.goto(`${API_URL}/static/public/palette.css`);
   });
   const operations = recordOperations(page);
 
