@@ -26,7 +26,12 @@ from foyer.meetings.models import ActionItem, Meeting, MeetingResponse
 from foyer.news.models import Post
 from foyer.tasks.assignments import create_assignment
 from foyer.tenants.models import Group, Membership, Tenant
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, create_dependant
+from foyer.tenants.tests.factories import (
+    GroupFactory,
+    MembershipFactory,
+    UserFactory,
+    create_dependant,
+)
 
 SECRET_PATTERN = re.compile(f"{MARKER}|{UUIDConverter.regex}")
 LEADER_MODELS = [
@@ -82,7 +87,9 @@ def create_content(group_ids, member):
 def scenario(tenant, led_group, leader):
     other_group = GroupFactory()
     guardian = MembershipFactory()
-    junior = create_dependant(guardian, group_ids=[led_group.id, other_group.id])
+    junior = create_dependant(
+        guardian, user=UserFactory(), group_ids=[led_group.id, other_group.id]
+    )
     outsider = create_dependant(guardian, group_ids=[other_group.id])
     # The factories' rows are shared with everyone.
     other_rows = [*crawling.create_rows().values()]

@@ -88,7 +88,7 @@ def test_all_day_form_shows_last_day(console_client):
 
     response = console_client.get(f"{EVENTS_URL}{Event.objects.get().id}/change/")
 
-    assert 'value="25/03/2040"' in response.text
+    assert 'value="2040-03-25"' in response.text
 
 
 def test_notification_names_days_and_typed_address(console_client):

@@ -148,7 +148,9 @@ def test_query_count_is_constant(member_client, membership, django_assert_num_qu
     starts_at = get_time(days=1)
     for create_item in [*ITEM_CREATORS.values()] * item_count:
         create_item(membership, starts_at)
-    MeetingFactory.create_batch(item_count)
+    # Unanswered, so that both modules have entries whichever of the tied plans come first.
+    EventFactory.create_batch(item_count, starts_at=starts_at)
+    MeetingFactory.create_batch(item_count, starts_at=starts_at)
 
     with django_assert_num_queries(14):
         member_client.get("/home")
