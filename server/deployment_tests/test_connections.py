@@ -3,10 +3,13 @@
 import subprocess
 from threading import Event
 
+import psycopg
 import pytest
 from django.conf import settings
+from django.db import connection
 from psycopg_pool import ConnectionPool
 
+from foyer.tenants.models import Tenant
 from stack.database import build_database_url
 from stack.processes import LOOPBACK_HOST, ManagedProcess, find_free_ports
 from stack.production_stack import run_management_command
@@ -74,3 +77,15 @@ def test_pool_abandons_backoff_during_database_outage(stack):
         **settings.DATABASES["default"]["OPTIONS"]["pool"],
     ):
         assert has_given_up.wait(timeout=60)
+
+
+def test_query_succeeds_after_every_pooled_connection_is_terminated(tenant):
+    connection.close()
+    pooled_connections = [connection.pool.getconn() for _ in range(connection.pool.max_size)]
+    with psycopg.connect(build_database_url("postgres")) as other_connection:
+        for pooled_connection in pooled_connections:
+            process_id = pooled_connection.info.backend_pid
+            connection.pool.putconn(pooled_connection)
+            other_connection.execute("SELECT pg_terminate_backend(%s, 10000)", [process_id])
+
+    assert Tenant.objects.filter(id=tenant.id).exists()

@@ -1,0 +1,28 @@
+"""Django's PostgreSQL backend, with a pool health check that recovers in one step."""
+
+from typing import Any
+
+import psycopg
+from django.db.backends.postgresql import base
+from psycopg_pool import ConnectionPool
+
+
+class DatabaseWrapper(base.DatabaseWrapper):
+    pool: ConnectionPool | None
+
+    def get_new_connection(self, conn_params: dict[str, Any]) -> Any:
+        """Return a live connection. Finding a dead one replaces every connection of the pool.
+
+        CONN_HEALTH_CHECKS discards one at a time with a doubling delay, so that after a database
+        restart a pool of five or more exceeds its timeout.
+        """
+        connection = super().get_new_connection(conn_params)
+        if self.pool is None:
+            return connection
+        try:
+            self.pool.check_connection(connection)
+        except psycopg.OperationalError:
+            self.pool.drain()
+            self.pool.putconn(connection)
+            return super().get_new_connection(conn_params)
+        return connection
