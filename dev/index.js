@@ -3,9 +3,11 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/shell/registerApp';
 import { router } from 'expo-router';
 
+import { createLanguageOverlay } from './languageOverlay';
 import { mountDevPanel } from './panel/mountDevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
 
+const overlayLanguage = createLanguageOverlay();
 const services = createBrowserServices();
 const { session } = registerApp(services);
 mountDevPanel({ services, session });
@@ -18,5 +20,6 @@ window.foyerDev = {
   services,
   session,
   router,
+  overlayLanguage,
   setLanguage: session.languagePreference.saveMemberLanguage,
 };

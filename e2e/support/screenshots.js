@@ -16,11 +16,24 @@ const ACCESSIBILITY_RULES = [
   'link-name',
   'nested-interactive',
 ];
-// The last variant restores the default viewport and colour scheme.
+const DEFAULT_VARIANT = {
+  name: 'light',
+  viewport: { width: 390, height: 844 },
+  colorScheme: 'light',
+  language: 'en',
+  isScanned: true,
+};
+// German has the longest words. The last variant restores the defaults.
 const VARIANTS = [
-  { name: 'narrow', width: 320, height: 640, colorScheme: 'light', isScanned: false },
-  { name: 'dark', width: 390, height: 844, colorScheme: 'dark', isScanned: true },
-  { name: 'light', width: 390, height: 844, colorScheme: 'light', isScanned: true },
+  {
+    ...DEFAULT_VARIANT,
+    name: 'narrow',
+    viewport: { width: 320, height: 640 },
+    language: 'de',
+    isScanned: false,
+  },
+  { ...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark' },
+  DEFAULT_VARIANT,
 ];
 
 async function listAccessibilityViolations(page) {
@@ -45,16 +58,23 @@ async function waitForAnimations(page) {
   }
 }
 
+/** Writes screenshots/<fileName>.png once the screen's animations have ended. */
+export async function saveScreenshot(page, fileName) {
+  await waitForAnimations(page);
+  await page.screenshot({
+    path: `screenshots/${fileName}.png`,
+    style: '#dev-panel, .__expo_fast_refresh { display: none }',
+  });
+}
+
 /** Writes screenshots/<name>.<variant>.png and scans the screen for labels and contrast. */
 export async function captureScreen(page, name) {
-  for (const { name: variantName, width, height, colorScheme, isScanned } of VARIANTS) {
-    await page.setViewportSize({ width, height });
+  for (const { name: variantName, viewport, colorScheme, language, isScanned } of VARIANTS) {
+    await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await waitForAnimations(page);
-    await page.screenshot({
-      path: `screenshots/${name}.${variantName}.png`,
-      style: '#dev-panel, .__expo_fast_refresh { display: none }',
-    });
+    // The server's public pages have no foyerDev.
+    await page.evaluate((code) => window.foyerDev?.overlayLanguage(code), language);
+    await saveScreenshot(page, `${name}.${variantName}`);
     if (isScanned)
       expect.soft(await listAccessibilityViolations(page), `${name}.${variantName}`).toEqual([]);
   }
