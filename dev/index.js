@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/shell/registerApp';
 import { router } from 'expo-router';
 
+import { simulateFontScale } from './fontScale';
 import { createLanguageOverlay } from './languageOverlay';
 import { mountDevPanel } from './panel/mountDevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
@@ -21,5 +22,6 @@ window.foyerDev = {
   session,
   router,
   overlayLanguage,
+  simulateFontScale,
   setLanguage: session.languagePreference.saveMemberLanguage,
 };
