@@ -1,22 +1,23 @@
 import { setDefaults } from 'react-i18next';
 
-import { i18n, LANGUAGES } from '@/i18n';
+import { i18n } from '@/i18n';
 import { getLocaleSettings } from '@/lib/locale/locale';
 
-const NAMESPACE = 'translation';
+const OVERLAY_EVENT = 'overlayChanged';
 
 /**
  * Returns a function that renders the open screen with the text and dates of `language`. A real
  * change of language remounts the screen, which closes its sheets and clears its fields; this
- * keeps them. Memoised section titles and text from the server keep the app's language.
+ * keeps them. Text that is memoised, in state or from the server keeps the app's language.
  */
 export function createLanguageOverlay() {
-  setDefaults({ bindI18nStore: 'added' });
-  const bundles = new Map(LANGUAGES.map((code) => [code, i18n.getResourceBundle(code, NAMESPACE)]));
+  setDefaults({ bindI18n: `languageChanged ${OVERLAY_EVENT}` });
+  const translate = i18n.t;
 
   return function overlayLanguage(language) {
     const settings = getLocaleSettings();
     settings.languageTag = new Intl.Locale(settings.languageTag, { language }).toString();
-    i18n.addResourceBundle(i18n.language, NAMESPACE, bundles.get(language));
+    Object.assign(i18n, { t: (key, options) => translate(key, { ...options, lng: language }) });
+    i18n.emit(OVERLAY_EVENT);
   };
 }

@@ -4,9 +4,11 @@ import { captureScreen } from '../support/screenshots';
 
 test('family event list', async ({ page, demo }) => {
   await demo.openApp('nina', '/events');
+  await getVisibleText(page, 'Winter erg session').waitFor();
+  await captureScreen(page, 'family-events');
   await page.getByRole('button', { name: 'Attend, for Maja: Winter erg session' }).click();
   await getVisibleText(page, 'Going').waitFor();
-  await captureScreen(page, 'family-events');
+  await captureScreen(page, 'family-events-answered');
 });
 
 test('family event detail', async ({ page, demo }) => {

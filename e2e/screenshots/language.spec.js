@@ -1,14 +1,7 @@
-import { getVisibleText, test } from '../support/fixtures';
+import { expect, getVisibleText, test } from '../support/fixtures';
 import { startKiosk } from '../support/kiosk';
+import { listMemberScreens } from '../support/screens';
 import { captureScreen, saveScreenshot } from '../support/screenshots';
-
-// These have section titles or server text, which captureScreen's overlay leaves in English.
-const SCREENS = [
-  { name: 'notifications', path: '/notifications', text: '3 ungelesen' },
-  { name: 'meetings', path: '/meetings', text: /\d{4}$/ },
-  { name: 'events', path: '/events', text: 'Sunrise sculling' },
-  { name: 'tasks', path: '/tasks', text: 'Return the club radio' },
-];
 
 test.use({ viewport: { width: 320, height: 1000 } });
 
@@ -23,19 +16,27 @@ test('kiosk languages', async ({ page, demo }) => {
   await startKiosk(page);
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await getVisibleText(page, 'Ich komme an').waitFor();
-  await saveScreenshot(page, 'kiosk-start.german');
+  await saveScreenshot(page, 'german-kiosk');
 });
 
 test.describe('on a German phone', () => {
   test.use({ locale: 'de-DE' });
 
-  test('lists', async ({ page, demo }) => {
-    await demo.openApp('alex');
-    await page.getByRole('tab').first().waitFor();
-    for (const { name, path, text } of SCREENS) {
-      await page.evaluate((href) => window.foyerDev.router.navigate(href), path);
-      await getVisibleText(page, text).first().waitFor();
-      await saveScreenshot(page, `${name}.german`);
+  // Unlike captureScreen's overlay, this also translates section titles and the server's text.
+  test('every screen', async ({ page, demo }) => {
+    test.slow();
+    const screens = await listMemberScreens(await demo.openApp('alex'));
+    await getVisibleText(page, 'Als Nächstes').waitFor();
+    for (const { route, path } of screens) {
+      await page.evaluate((href) => {
+        const { router } = window.foyerDev;
+        if (router.canDismiss()) router.dismissAll();
+        router.navigate(href);
+      }, path);
+      await page.waitForURL(path);
+      await expect(page.getByRole('progressbar', { name: 'Lädt' })).toHaveCount(0);
+      const nameParts = `german${route}${new URL(page.url()).search}`.match(/\w+/g);
+      await saveScreenshot(page, nameParts.join('-'));
     }
   });
 });

@@ -70,10 +70,10 @@ export async function saveScreenshot(page, fileName) {
 /** Writes screenshots/<name>.<variant>.png and scans the screen for labels and contrast. */
 export async function captureScreen(page, name) {
   for (const { name: variantName, viewport, colorScheme, language, isScanned } of VARIANTS) {
+    // Before the resize, which renders memoised rows again. Public pages have no foyerDev.
+    await page.evaluate((code) => window.foyerDev?.overlayLanguage(code), language);
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    // The server's public pages have no foyerDev.
-    await page.evaluate((code) => window.foyerDev?.overlayLanguage(code), language);
     await saveScreenshot(page, `${name}.${variantName}`);
     if (isScanned)
       expect.soft(await listAccessibilityViolations(page), `${name}.${variantName}`).toEqual([]);
