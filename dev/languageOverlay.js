@@ -1,7 +1,6 @@
-import { setDefaults } from 'react-i18next';
-
 import { i18n } from '@/i18n';
 import { getLocaleSettings } from '@/lib/locale/locale';
+import { setDefaults } from 'react-i18next';
 
 const OVERLAY_EVENT = 'overlayChanged';
 

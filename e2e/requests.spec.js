@@ -9,15 +9,17 @@ import {
   waitForStoredText,
 } from './support/fixtures';
 import { callPushGateway, waitForLiveSocket } from './support/pushes';
-import { listMemberRoutes, listMemberScreens } from './support/screens';
+import {
+  listMemberRoutes,
+  listMemberScreens,
+  openScreen,
+  RICH_TEXT_ROUTES,
+} from './support/screens';
 
 // The session, the reminders and the check of the cache belong to no screen.
 const BACKGROUND_PATH_PATTERN =
   /^\/(health|auth\/.*|me|me\/(reminders|scheduled-reminders|push-token)|withdrawals\/lookup)$/;
 const MEDIA_PATH_PATTERN = /^\/(images|uploads)\/|\/(logo|content)$/;
-
-// These screens draw their text in an iframe.
-const RICH_TEXT_ROUTES = ['/news/[id]', '/knowledge/articles/[id]'];
 
 const DEVICE_TOKEN = { platform: 'android', token: 'e2e-device-token' };
 // Longer than the jitter of a broadcast plus the longest batch of updates.
@@ -42,12 +44,7 @@ function recordOperations(page) {
 }
 
 async function drawScreen(page, { route, path, text }) {
-  await page.evaluate((href) => {
-    const { router } = window.foyerDev;
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(href);
-  }, path);
-  await expect(page).toHaveURL(path);
+  await openScreen(page, path);
   const frame = RICH_TEXT_ROUTES.includes(route) ? page.frameLocator('iframe') : page;
   await expect(getVisibleText(frame, text).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);

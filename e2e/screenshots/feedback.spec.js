@@ -8,8 +8,8 @@ import { captureScreen, captureStates } from '../support/screenshots';
 const MESSAGE = 'Issue with RRC-0142, Club radio:\nThe battery no longer holds its charge.';
 
 test('feedback', async ({ page, demo }) => {
-  await demo.openApp('alex', `/feedback?message=${encodeURIComponent(MESSAGE)}`);
-  await page.getByLabel('Message').waitFor();
+  await demo.openApp('alex', '/feedback');
+  await page.getByRole('textbox', { name: 'Message' }).fill(MESSAGE);
   await captureScreen(page, 'feedback');
   await page.getByRole('radio', { name: 'App problem or idea' }).click();
   await setConnected(page, false);

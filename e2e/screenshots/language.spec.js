@@ -1,6 +1,6 @@
 import { expect, getVisibleText, test } from '../support/fixtures';
 import { startKiosk } from '../support/kiosk';
-import { listMemberScreens } from '../support/screens';
+import { listMemberScreens, openScreen, RICH_TEXT_ROUTES } from '../support/screens';
 import { captureScreen, saveScreenshot } from '../support/screenshots';
 
 test.use({ viewport: { width: 320, height: 1000 } });
@@ -27,14 +27,11 @@ test.describe('on a German phone', () => {
     test.slow();
     const screens = await listMemberScreens(await demo.openApp('alex'));
     await getVisibleText(page, 'Als Nächstes').waitFor();
-    for (const { route, path } of screens) {
-      await page.evaluate((href) => {
-        const { router } = window.foyerDev;
-        if (router.canDismiss()) router.dismissAll();
-        router.navigate(href);
-      }, path);
-      await page.waitForURL(path);
+    for (const { route, path, text } of screens) {
+      await openScreen(page, path);
       await expect(page.getByRole('progressbar', { name: 'Lädt' })).toHaveCount(0);
+      if (RICH_TEXT_ROUTES.includes(route))
+        await getVisibleText(page.frameLocator('iframe'), text).waitFor();
       const nameParts = `german${route}${new URL(page.url()).search}`.match(/\w+/g);
       await saveScreenshot(page, nameParts.join('-'));
     }

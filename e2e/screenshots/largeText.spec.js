@@ -1,5 +1,6 @@
 import { findEvent } from '../support/events';
 import { getVisibleText, test } from '../support/fixtures';
+import { openScreen } from '../support/screens';
 import { saveScreenshot } from '../support/screenshots';
 
 const FONT_SCALE = 2;
@@ -20,7 +21,7 @@ test('main screens with text at 200%', async ({ page, demo }) => {
     { name: 'notifications', path: '/notifications', text: '3 unread' },
     { name: 'event', path: `/events/${event.id}`, text: 'Cox the four' },
   ]) {
-    await page.evaluate((href) => window.foyerDev.router.navigate(href), path);
+    await openScreen(page, path);
     await getVisibleText(page, text).first().waitFor();
     await saveScreenshot(page, `${name}.large-text`);
   }

@@ -1,5 +1,18 @@
 import { readdirSync } from 'node:fs';
 
+// These screens draw their text in an iframe.
+export const RICH_TEXT_ROUTES = ['/news/[id]', '/knowledge/articles/[id]'];
+
+/** Navigates to `path` without a page load, after closing the screens above the tabs. */
+export async function openScreen(page, path) {
+  await page.evaluate((href) => {
+    const { router } = window.foyerDev;
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(href);
+  }, path);
+  await page.waitForURL(path);
+}
+
 /** Returns the route of every member screen in app/(app), such as '/events/[id]'. */
 export function listMemberRoutes() {
   return readdirSync('app/(app)', { recursive: true })

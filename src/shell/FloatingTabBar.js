@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 import { TAB_BAR_SHADOW } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
 
@@ -48,6 +49,7 @@ function TabButton({ title, icon, isSelected, onPress }) {
 
 export function FloatingTabBar({ state, descriptors, navigation }) {
   const insets = useSafeAreaInsets();
+  const paddingClass = useIsNarrow() ? 'px-2' : 'px-4';
 
   function renderTab(route, index) {
     const { title, icon } = descriptors[route.key].options;
@@ -72,7 +74,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
 
   return (
     <View
-      className="absolute bottom-0 left-0 right-0 items-center px-4"
+      className={`absolute bottom-0 left-0 right-0 items-center ${paddingClass}`}
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
       <TabBarBackdrop />

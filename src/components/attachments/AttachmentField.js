@@ -25,8 +25,8 @@ function CameraDeniedWarning() {
   const { t } = useTranslation();
   const { linkOpener } = useServices();
   return (
-    <View className="flex-row items-center gap-1 pl-1">
-      <Text role="alert" variant="caption" color="textMuted" className="flex-1">
+    <View className="px-1">
+      <Text role="alert" variant="caption" color="textMuted" className="text-center">
         {t('forms.attachments.cameraDenied')}
       </Text>
       <Button

@@ -37,7 +37,7 @@ export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, o
         >
           {!hasImage && <IconCircle icon="file-text" />}
           <View className="flex-1 pl-1">
-            <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+            <Text variant="rowTitle" numberOfLines={3}>
               {name}
             </Text>
             <Text variant="caption" color="textMuted">

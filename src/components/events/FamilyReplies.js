@@ -5,6 +5,7 @@ import { formatActionLabel, formatMemberName } from '@/lib/events/formatting';
 import { getAnswerState, isAnswered, isAwaitingAnswer, isRsvpOpen } from '@/lib/events/rsvp';
 import { useRsvpActions } from '@/lib/events/useRsvpActions';
 import { useMembership } from '@/lib/session/hooks';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { ClashWarning } from '../ClashWarning';
 import { Avatar, IconButton, Text } from '../ui';
@@ -19,7 +20,7 @@ function EditableAnswer({ event, state }) {
   const [action] = event.permittedActions;
   const onPress = () => requestAction(action);
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2">
       {(action === 'decline' || action === 'leave_waitlist') && (
         <IconButton
           icon="x"
@@ -46,12 +47,13 @@ function EditableAnswer({ event, state }) {
 
 function MemberLine({ event, state, clashes, isEditable }) {
   const { member } = event;
+  const isNarrow = useIsNarrow();
   const Answer = isEditable && isAnswered(state) ? EditableAnswer : EventPill;
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <View className="min-h-11 shrink grow flex-row items-center gap-3">
-          <Avatar id={member.id} name={member.name} size={36} />
+          {!isNarrow && <Avatar id={member.id} name={member.name} size={36} />}
           <Text variant="rowTitle" className="shrink">
             {formatMemberName(member)}
           </Text>
@@ -62,7 +64,7 @@ function MemberLine({ event, state, clashes, isEditable }) {
           <Answer event={event} state={state} />
         )}
       </View>
-      <View className="pl-12">
+      <View className={isNarrow ? 'pl-0' : 'pl-12'}>
         <ClashWarning clashes={clashes.filter(({ memberId }) => memberId === member.id)} />
       </View>
     </View>

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { ButtonRow } from '@/components/ui';
 import { isCurrentAnswer } from '@/lib/events/rsvp';
 import { useRsvpActions } from '@/lib/events/useRsvpActions';
 
@@ -27,18 +26,20 @@ export function RsvpActions({ event, size = 'large', onSaved }) {
   }
 
   return (
-    <View className="flex-row gap-2">
-      {actions.map((action) => (
-        <RsvpButton
-          key={action}
-          event={event}
-          action={action}
-          size={size}
-          className="flex-1"
-          {...getButtonProps(action)}
-        />
-      ))}
+    <>
+      <ButtonRow>
+        {actions.map((action) => (
+          <RsvpButton
+            key={action}
+            event={event}
+            action={action}
+            size={size}
+            className="flex-1"
+            {...getButtonProps(action)}
+          />
+        ))}
+      </ButtonRow>
       <CancelRsvpSheet {...confirmationProps} />
-    </View>
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useMeetingReplyMutation } from '@/lib/meetings/mutations';
 
 const REPLIES = [
@@ -32,5 +31,5 @@ export function MeetingReplyButtons({ meeting, size, onSaved }) {
     );
   }
 
-  return <View className="flex-row gap-2">{REPLIES.map(renderButton)}</View>;
+  return <ButtonRow>{REPLIES.map(renderButton)}</ButtonRow>;
 }

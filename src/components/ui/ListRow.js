@@ -12,7 +12,6 @@ import { Touchable } from './Touchable';
 export function ListRow({
   title,
   subtitle,
-  subtitleLineCount,
   icon,
   iconTone = 'muted',
   leading,
@@ -28,7 +27,7 @@ export function ListRow({
       <View className="min-h-11 flex-1 justify-center gap-0.5">
         <Text variant="rowTitle">{title}</Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
+          <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         )}

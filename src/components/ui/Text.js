@@ -4,7 +4,7 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/theme/typography';
 
 // Text that is already large, or sits in a fixed shape, grows less with the system's text size.
-const MAX_FONT_SCALES = { display: 1.3, title: 1.4, badge: 1.3 };
+export const MAX_FONT_SCALES = { display: 1.3, title: 1.4, badge: 1.3 };
 
 /** `variant` is a key of TEXT_STYLES, `color` a palette token, `weight` a key of FONT_FAMILIES. */
 export function Text({ variant = 'body', color = 'text', weight, style, ...props }) {

@@ -1,5 +1,6 @@
 export { Avatar, AvatarStack } from './Avatar';
 export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { CheckboxRow } from './CheckboxRow';
 export { CheckCircle } from './CheckCircle';

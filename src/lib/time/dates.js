@@ -22,7 +22,9 @@ export function toDayKey(value) {
 /** Formats in the app's language and the phone's region, with `Intl.DateTimeFormat` options. */
 export function formatDate(value, options) {
   const { languageTag } = getLocaleSettings();
-  return getFormatter('DateTimeFormat', languageTag, options).format(toDate(value));
+  const text = getFormatter('DateTimeFormat', languageTag, options).format(toDate(value));
+  // At the end of a line, a German ordinal such as '7.' reads as the end of a sentence.
+  return text.replace(/(\d\.) /, '$1\u00A0');
 }
 
 /** '18:00' or '6:00 PM'. `timeZone` defaults to the phone's. */

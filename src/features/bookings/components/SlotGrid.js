@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EmptyState, Section, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { formatSlotTime, formatUnavailability } from '../formatting';
 import {
@@ -15,8 +17,6 @@ import {
   isRepeatedTime,
   isSlotInRange,
 } from '../slots';
-
-const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.3;
 
 function formatAvailability(slot, capacity) {
   if (slot.hasOwnBooking) return i18n.t('bookings.slots.own');
@@ -32,12 +32,11 @@ function getSlotTone(slot, isSelected) {
   return slot.isAvailable ? TONES.surface : TONES.inactive;
 }
 
-function SlotOption({ slot, title, caption, isSelected, hasClash, onToggle }) {
+function SlotOption({ slot, title, caption, isWide, isSelected, hasClash, onToggle }) {
   const { t } = useTranslation();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
   const tone = getSlotTone(slot, isSelected);
   return (
-    <View className={`p-1 ${hasLargeText ? 'w-1/2' : 'w-[33.3%]'}`}>
+    <View className={`p-1 ${isWide ? 'w-1/2' : 'w-[33.3%]'}`}>
       <Touchable
         role="checkbox"
         label={[title, caption, hasClash && t('clashes.slot')].filter(Boolean).join(', ')}
@@ -78,6 +77,8 @@ function SlotOption({ slot, title, caption, isSelected, hasClash, onToggle }) {
 /** @param {{page: import('@/lib/api/schema').components['schemas']['SlotPage']}} props */
 export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const isByDay = isBookedByDay(page.resource);
   const groups = groupUpcomingSlots(page, now);
   if (groups.length === 0) {
@@ -115,6 +116,7 @@ export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
                 t('bookings.slots.afterClockChange'),
               formatAvailability(slot, page.resource.capacity),
             )}
+            isWide={hasLargeText || (isByDay && isNarrow)}
             isSelected={isSlotInRange(slot, selectedRange)}
             hasClash={slot.isAvailable && hasClash(slot)}
             onToggle={onToggle}

@@ -6,6 +6,7 @@ import { RetryCard } from '@/components/RetryCard';
 import { TenantLogo } from '@/components/TenantLogo';
 import {
   Button,
+  ButtonRow,
   Card,
   ConfirmSheet,
   Skeleton,
@@ -65,7 +66,7 @@ function FeedActions({ tenant, feed }) {
         !feed.lastFetchedAt &&
         renderButton(t('calendarFeed.add'), { onPress: () => openInCalendar(feed) })}
       {feed.url && (
-        <View className="flex-row gap-2">
+        <ButtonRow>
           {renderButton(t('calendarFeed.share'), {
             tone: 'muted',
             className: 'flex-1',
@@ -77,7 +78,7 @@ function FeedActions({ tenant, feed }) {
             requiresConnection: true,
             onPress: () => setIsConfirming(true),
           })}
-        </View>
+        </ButtonRow>
       )}
       <ConfirmSheet
         title={t('calendarFeed.turnOff.title')}

@@ -32,7 +32,7 @@ function WeekdayLabels({ weekStart }) {
 function MonthNavigation({ monthStart, now, onSelectMonth }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center pb-1 pl-3">
+    <View className="flex-row items-center pb-1 pl-4">
       <Text variant="rowTitle" weight="bold" className="flex-1">
         {formatDate(monthStart, { month: 'long' })}
       </Text>
@@ -79,7 +79,7 @@ export function MonthGrid({
     },
   ]);
   return (
-    <View className="mb-2 rounded-card bg-surface p-2">
+    <View className="mb-2 rounded-card bg-surface px-1 py-2">
       <MonthNavigation monthStart={monthStart} now={now} onSelectMonth={onSelectMonth} />
       <WeekdayLabels weekStart={startOfWeek(monthStart, { weekStartsOn })} />
       <Calendar

@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
-import { Button, ProgressBar, Screen, ScreenHeader, ScrollContent, Text } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Text,
+} from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { useDraftStore, useHasDraftWriteError } from '@/lib/drafts/hooks';
 import { formatFileSize } from '@/lib/locale/text';
@@ -56,7 +64,7 @@ export function QueuedSubmission({ draft }) {
       footer={
         <>
           {hasWriteError && <AlertCard tone="danger" message={t('forms.draftNotSaved')} />}
-          <View className="flex-row gap-2">
+          <ButtonRow>
             <Button
               label={t('forms.edit')}
               tone="muted"
@@ -65,7 +73,7 @@ export function QueuedSubmission({ draft }) {
               onPress={() => updateDraft(draft, { status: 'editing', errorCode: null })}
             />
             <Button className="flex-1" {...mainAction} />
-          </View>
+          </ButtonRow>
         </>
       }
     >

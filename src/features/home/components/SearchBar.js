@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { isModuleEnabled } from '@/lib/navigation/modules';
 import { useTenant } from '@/lib/session/hooks';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 // The hint names the first of these that are enabled.
 const HINT_MODULE_KEYS = ['events', 'news', 'files', 'meetings', 'knowledge', 'forms', 'bookings'];
@@ -12,6 +13,7 @@ const HINT_TOPIC_COUNT = 3;
 export function SearchBar() {
   const { t } = useTranslation();
   const tenant = useTenant();
+  const isNarrow = useIsNarrow();
   const topics = HINT_MODULE_KEYS.filter((key) => isModuleEnabled(tenant, key))
     .slice(0, HINT_TOPIC_COUNT)
     .map((key) => t(`home.searchTopics.${key}`))
@@ -24,7 +26,7 @@ export function SearchBar() {
     >
       <Icon name="search" color="textMuted" />
       <Text color="textMuted" numberOfLines={1} className="flex-1">
-        {topics ? t('home.searchHint', { topics }) : t('home.search')}
+        {topics && !isNarrow ? t('home.searchHint', { topics }) : t('home.search')}
       </Text>
     </Touchable>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Headline, IconCircle, ScrollContent, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { useLanguage } from '@/lib/locale/useLanguage';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { IDLE_TIMEOUT_MS, useTimer } from '../useTimer';
 import { KioskFrame } from './KioskFrame';
@@ -30,12 +31,13 @@ function StepCard({ icon, iconTone, tone, title, hint, onPress }) {
 export function KioskStart({ onArrive, onLeave, onReset }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrow();
   const restartIdleTimer = useTimer(onReset, IDLE_TIMEOUT_MS);
   useEffect(restartIdleTimer, [restartIdleTimer, language]);
   return (
     <KioskFrame footer={<LanguageChips />}>
       <ScrollContent>
-        <View className="pb-5 pt-14 lg:pt-28">
+        <View className={isNarrow ? 'py-4' : 'pb-5 pt-14 lg:pt-28'}>
           <Headline title={t('kiosk.start.title')} subtitle={t('kiosk.start.subtitle')} />
         </View>
         <StepCard

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TenantLogo } from '@/components/TenantLogo';
-import { Button, ConfirmSheet, ListRow } from '@/components/ui';
+import { Button, ButtonRow, ConfirmSheet, ListRow } from '@/components/ui';
 
 import { useAcceptInvitationMutation, useDeclineInvitationMutation } from '../api';
 
@@ -20,7 +20,7 @@ export function InvitationCard({ membership: { id, tenant }, logoSize }) {
         subtitle={t('profile.organisations.invited')}
         leading={<TenantLogo tenant={tenant} size={logoSize} />}
       />
-      <View className="flex-row gap-2 px-4">
+      <ButtonRow className="px-4">
         <Button
           label={t('profile.organisations.decline')}
           accessibilityLabel={t('profile.organisations.declineFrom', { name })}
@@ -40,7 +40,7 @@ export function InvitationCard({ membership: { id, tenant }, logoSize }) {
           isPending={acceptance.isPending}
           onPress={() => acceptance.mutate(id)}
         />
-      </View>
+      </ButtonRow>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -70,7 +70,6 @@ export function ProfileScreen() {
           <ListRow
             title={user.displayName}
             subtitle={user.email}
-            subtitleLineCount={1}
             leading={<Avatar id={membershipId} name={user.displayName} size={56} />}
             onPress={() => setOpenSheet('name')}
           />

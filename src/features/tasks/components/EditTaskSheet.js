@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { LinkedText } from '@/components/LinkedText';
-import { Button, Card, Sheet } from '@/components/ui';
+import { Button, ButtonRow, Card, Sheet } from '@/components/ui';
 
 import { TaskFields } from './TaskFields';
 import { useTaskMutation } from '../api';
@@ -39,7 +39,7 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
   const message = task.source === 'assigned' ? t('tasks.form.assigned') : formatTaskSource(task);
 
   const footer = (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       <Button
         requiresConnection
         label={t('common.delete')}
@@ -55,7 +55,7 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
         className="flex-1"
         onPress={submitForm}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (

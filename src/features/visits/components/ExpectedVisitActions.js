@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConfirmButton } from '@/components/ConfirmButton';
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation/navigation';
 import { toDate } from '@/lib/time/dates';
 import { showToast } from '@/lib/ui/toast';
@@ -33,7 +32,7 @@ export function ExpectedVisitActions({ visit: { id, visitorName, company, occurs
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <ConfirmButton
           label={t('visits.cancel.action')}
           confirmation={{
@@ -53,16 +52,17 @@ export function ExpectedVisitActions({ visit: { id, visitorName, company, occurs
           className="flex-1"
           onPress={() => setIsEditing(true)}
         />
-        <VisitFormSheet
-          isOpen={isEditing}
-          title={t('visits.form.editTitle')}
-          submitLabel={t('common.save')}
-          defaultValues={{ id, visitorName, company: company ?? '', expectedAt: toDate(occursAt) }}
-          mutation={update}
-          onSaved={closeSheet}
-          onClose={closeSheet}
-        />
-      </View>
+      </ButtonRow>
+      <VisitFormSheet
+        isOpen={isEditing}
+        title={t('visits.form.editTitle')}
+        submitLabel={t('common.save')}
+        defaultValues={{ id, visitorName, company: company ?? '', expectedAt: toDate(occursAt) }}
+        mutation={update}
+        onSaved={closeSheet}
+        onClose={closeSheet}
+      />
+
       <Button
         label={t('visits.arrival.action')}
         requiresConnection
