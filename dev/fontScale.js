@@ -18,7 +18,7 @@ export function simulateFontScale(fontScale) {
   function scaleNewText() {
     for (const element of root.querySelectorAll('[style*="font-size"]:not([data-scaled])')) {
       const scale = Math.min(fontScale, getMaxFontScale(element));
-      const { style, dataset } = /** @type {HTMLElement} */ (element);
+      const { style, dataset } = element;
       for (const property of ['fontSize', 'lineHeight'])
         if (style[property]) style[property] = `calc(${style[property]} * ${scale})`;
       dataset.scaled = 'true';
