@@ -2,7 +2,7 @@ import { i18n } from '@/i18n';
 import { formatParticipants } from '@/lib/agenda/participants';
 import { joinDetails } from '@/lib/locale/text';
 import { getRemindAt } from '@/lib/reminders/offsets';
-import { formatShortDay, formatTime, toDate } from '@/lib/time/dates';
+import { formatShortDay, formatTime, isAllDay, toDate } from '@/lib/time/dates';
 
 /** @import { ReminderPlan } from '@/lib/reminders/api' */
 
@@ -29,15 +29,21 @@ function listActions({ targetType, siteName, dependantNames, dutyTitles }) {
   return siteName ? ['directions', 'decline'] : ['decline'];
 }
 
+/**
+ * An absolute day and time stay true when the system delivers the notification late.
+ *
+ * @param {ReminderPlan} plan
+ */
+function formatStart({ targetType, startsAt, endsAt }) {
+  const day = formatShortDay(startsAt);
+  if (isAllDay(startsAt, endsAt)) return day;
+  return i18n.t('reminders.dayAtTime', { day, time: formatTime(startsAt), context: targetType });
+}
+
 /** @param {ReminderPlan} plan */
 function buildReminder(plan, { id: membershipId, tenantId, tenant }) {
   const { targetType, targetId, title, startsAt } = plan;
-  // An absolute day and time stay true when the system delivers the notification late.
-  const start = i18n.t('reminders.dayAtTime', {
-    day: formatShortDay(startsAt),
-    time: formatTime(startsAt),
-    context: targetType,
-  });
+  const start = formatStart(plan);
   const dependants = plan.dependantNames.map((name) => ({ name }));
   const participantText = formatParticipants(plan.isOwn ? [null, ...dependants] : dependants);
   return {

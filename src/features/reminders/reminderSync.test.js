@@ -66,6 +66,15 @@ it('names the organisation, absolute start and site', async () => {
   });
 });
 
+it('names no time for an all-day plan', async () => {
+  const [startsAt, endsAt] = [12, 13].map((day) => new Date(2040, 0, day).toISOString());
+
+  await syncPlans([{ ...clubPlan, startsAt, endsAt }]);
+
+  const [{ body }] = await scheduler.listReminders();
+  expect(body).toMatch(/^Riverside Rowing Club · Thu,? 12 Jan · Boathouse gym$/);
+});
+
 it('targets the event in its membership', async () => {
   await syncPlans([clubPlan]);
 
