@@ -40,7 +40,7 @@ function SeriesLine({ onOpenSeries }) {
   const { t } = useTranslation();
   return (
     <View className="-mt-3 flex-row items-center gap-2 pl-[72px] pr-4">
-      <Text variant="caption" weight="bold" className="flex-1">
+      <Text variant="caption" weight="bold" className="flex-1 py-3">
         {t('notifications.firstDateOnly')}
       </Text>
       <Touchable onPress={onOpenSeries} className="shrink justify-center">
