@@ -72,6 +72,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # The delay between attempts doubles until this time, and requests fail until the next one.
     "reconnect_timeout": 5,
 }
+# JIT compilation of a query with many expressions takes far longer than running it.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 
 # Holds each process's request counts; the least recently used are evicted.
 CACHES = {
