@@ -12,6 +12,7 @@ import {
   ScrollContent,
   Skeleton,
   SkeletonBlock,
+  SkeletonHeadline,
 } from '../ui';
 import { buildRichTextDocument } from './richTextDocument';
 import { buildRichTextStyles, RICH_TEXT_FONTS } from './richTextStyles';
@@ -21,9 +22,8 @@ import { useContentPadding } from '../ui/Screen';
 function RichTextSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock className="ml-1 h-3.5 w-32" />
-      <SkeletonBlock className="mb-3 ml-1 h-8 w-4/5" />
-      <SkeletonBlock className="mx-1 h-3.5" />
+      <SkeletonHeadline />
+      <SkeletonBlock className="mx-1 mt-2 h-3.5" />
       <SkeletonBlock className="mx-1 h-3.5" />
       <SkeletonBlock className="mb-4 ml-1 h-3.5 w-3/5" />
       <SkeletonBlock className="mx-1 h-3.5" />

@@ -36,40 +36,90 @@ export function SkeletonBlock({ className }) {
   return <View className={`rounded-card bg-surface-muted ${className}`} />;
 }
 
-export function SkeletonRows({ rowCount }) {
+/** Stands in for a SectionHeading. */
+export function SkeletonHeading() {
+  return <SkeletonBlock className="ml-1 mt-3 h-3.5 w-20" />;
+}
+
+/** Stands in for a Headline with an eyebrow. */
+export function SkeletonHeadline() {
+  return (
+    <>
+      <SkeletonBlock className="ml-1 h-3.5 w-40" />
+      <SkeletonBlock className="mb-1 ml-1 h-8 w-3/4" />
+    </>
+  );
+}
+
+function SkeletonRow({ titleWidthClass = 'w-3/5', hasIcon = true }) {
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      {hasIcon && <SkeletonBlock className="h-11 w-11" />}
+      <View className="h-11 flex-1 justify-center gap-2">
+        <SkeletonBlock className={`h-3.5 ${titleWidthClass}`} />
+        <SkeletonBlock className="h-2.5 w-2/5" />
+      </View>
+    </View>
+  );
+}
+
+export function SkeletonRows({ rowCount, hasIcons = true }) {
   return (
     <RowGroup>
-      {TITLE_WIDTH_CLASSES.slice(0, rowCount).map((widthClass) => (
-        <View key={widthClass} className="flex-row items-center gap-3 px-4 py-3">
-          <SkeletonBlock className="h-11 w-11" />
-          <View className="flex-1 gap-2">
-            <SkeletonBlock className={`h-3.5 ${widthClass}`} />
-            <SkeletonBlock className="h-2.5 w-2/5" />
-          </View>
-        </View>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SkeletonRow
+          key={index}
+          titleWidthClass={TITLE_WIDTH_CLASSES[index % TITLE_WIDTH_CLASSES.length]}
+          hasIcon={hasIcons}
+        />
       ))}
     </RowGroup>
   );
 }
 
-export function ListSkeleton() {
+/** Groups of rows under headings. */
+export function ListSkeleton({ hasIcons }) {
   return (
     <Skeleton>
-      <SkeletonBlock className="ml-1 mt-3 h-3.5 w-20" />
-      <SkeletonRows rowCount={3} />
-      <SkeletonBlock className="ml-1 mt-3 h-3.5 w-20" />
-      <SkeletonRows rowCount={3} />
+      <SkeletonHeading />
+      <SkeletonRows rowCount={3} hasIcons={hasIcons} />
+      <SkeletonHeading />
+      <SkeletonRows rowCount={3} hasIcons={hasIcons} />
     </Skeleton>
   );
 }
 
-export function DetailSkeleton() {
+/** One group of rows without a heading. */
+export function RowGroupSkeleton({ hasIcons }) {
   return (
     <Skeleton>
-      <SkeletonBlock className="ml-1 h-3.5 w-40" />
-      <SkeletonBlock className="mb-1 ml-1 h-8 w-3/4" />
-      <SkeletonRows rowCount={1} />
-      <SkeletonBlock className="ml-1 mt-3 h-3.5 w-20" />
+      <SkeletonRows rowCount={4} hasIcons={hasIcons} />
+    </Skeleton>
+  );
+}
+
+/** Cards with a bar under their row. Children go above the heading. */
+export function CardListSkeleton({ children }) {
+  return (
+    <Skeleton>
+      {children}
+      <SkeletonHeading />
+      {TITLE_WIDTH_CLASSES.map((widthClass) => (
+        <View key={widthClass} className="rounded-card bg-surface py-1">
+          <SkeletonRow titleWidthClass={widthClass} />
+          <SkeletonBlock className="mx-4 mb-3 h-2.5" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function DetailSkeleton({ hasLeadCard = false }) {
+  return (
+    <Skeleton>
+      <SkeletonHeadline />
+      {hasLeadCard ? <SkeletonBlock className="h-36" /> : <SkeletonRows rowCount={1} />}
+      <SkeletonHeading />
       <SkeletonRows rowCount={3} />
     </Skeleton>
   );

@@ -27,7 +27,17 @@ export { Section, SectionHeading } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetProvider } from './SheetProvider';
-export { DetailSkeleton, ListSkeleton, Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';
+export {
+  CardListSkeleton,
+  DetailSkeleton,
+  ListSkeleton,
+  RowGroupSkeleton,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonHeading,
+  SkeletonHeadline,
+  SkeletonRows,
+} from './Skeleton';
 export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, QueryPlaceholder, UnavailableState } from './StateViews';
 export { StatusPill } from './StatusPill';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DetailSkeleton,
   Headline,
   ListRow,
   QueryScroll,
@@ -71,7 +72,11 @@ export function AssetDetailScreen() {
       header={<ScreenHeader />}
       footer={asset && <ReportAction asset={asset} />}
     >
-      <QueryScroll query={query} errorTitle={t('assets.detailLoadFailed')}>
+      <QueryScroll
+        query={query}
+        skeleton={<DetailSkeleton hasLeadCard />}
+        errorTitle={t('assets.detailLoadFailed')}
+      >
         {() => <AssetDetails asset={asset} />}
       </QueryScroll>
     </Screen>

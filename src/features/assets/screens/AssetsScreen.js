@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList, Screen, ScreenHeader, SectionHeading } from '@/components/ui';
+import { CardListSkeleton, QueryList, Screen, ScreenHeader, SectionHeading } from '@/components/ui';
 import { groupItems } from '@/lib/data/collections';
 import { useNow } from '@/lib/time/useNow';
 
@@ -29,6 +29,7 @@ export function AssetsScreen() {
         layout="cards"
         renderHeading={({ key }) => <SectionHeading title={t(`assets.groups.${key}`)} />}
         renderItem={(asset) => <AssetCard asset={asset} now={now} />}
+        skeleton={<CardListSkeleton />}
         errorTitle={t('assets.loadFailed')}
         empty={{
           icon: 'package',

@@ -10,6 +10,7 @@ import { formatDayAvailability, RESOURCE_ICONS } from '../formatting';
 import { getDayRange } from '../slots';
 import { AvailabilityBar } from './AvailabilityBar';
 import { DateStrip } from './DateStrip';
+import { ResourceListSkeleton } from './Skeletons';
 
 /** Without `laterDay` the resource opens on its first bookable day. */
 function ResourceCard({ resource, day, laterDay }) {
@@ -68,6 +69,7 @@ export function ResourceList({ header }) {
         renderItem={(resource) => (
           <ResourceCard resource={resource} day={selectedDay} laterDay={selection?.day} />
         )}
+        skeleton={<ResourceListSkeleton hasDateStrip={!dayRange} />}
         errorTitle={t('bookings.resources.loadFailed')}
         empty={{
           icon: 'clock',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, Section, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
+import { EmptyState, Section, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/locale/text';
@@ -125,35 +125,4 @@ export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
       </View>
     </Section>
   ));
-}
-
-function SkeletonRow({ columnCount }) {
-  return (
-    <View className="flex-row gap-2">
-      {Array.from({ length: columnCount }, (_, index) => (
-        <View key={index} className="h-[52px] flex-1 rounded-field bg-surface-muted" />
-      ))}
-    </View>
-  );
-}
-
-export function SlotGridSkeleton({ hasHeadline = false }) {
-  return (
-    <Skeleton>
-      {hasHeadline && (
-        <>
-          <SkeletonBlock className="ml-1 h-3.5 w-40" />
-          <SkeletonBlock className="mb-1 ml-1 h-8 w-3/4" />
-          <SkeletonRow columnCount={6} />
-        </>
-      )}
-      {['morning', 'afternoon'].map((period) => (
-        <View key={period} className="gap-2">
-          <SkeletonBlock className="mb-1 ml-1 mt-3 h-3.5 w-20" />
-          <SkeletonRow columnCount={3} />
-          <SkeletonRow columnCount={3} />
-        </View>
-      ))}
-    </Skeleton>
-  );
 }

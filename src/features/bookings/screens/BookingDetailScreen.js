@@ -7,6 +7,7 @@ import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SiteCard } from '@/components/SiteCard';
 import {
   Button,
+  DetailSkeleton,
   Headline,
   QueryScroll,
   Screen,
@@ -81,7 +82,11 @@ export function BookingDetailScreen() {
       header={header}
       footer={booking && <MainAction booking={booking} state={state} />}
     >
-      <QueryScroll query={query} errorTitle={t('bookings.detail.loadFailed')}>
+      <QueryScroll
+        query={query}
+        skeleton={<DetailSkeleton hasLeadCard />}
+        errorTitle={t('bookings.detail.loadFailed')}
+      >
         {({ resourceName, resourceType, resourceDescription, site }) => (
           <>
             <Headline

@@ -24,7 +24,8 @@ import { useNow } from '@/lib/time/useNow';
 import { useSlotsQuery } from '../api';
 import { BookButton } from '../components/BookButton';
 import { DateStrip } from '../components/DateStrip';
-import { SlotGrid, SlotGridSkeleton } from '../components/SlotGrid';
+import { SlotGridSkeleton } from '../components/Skeletons';
+import { SlotGrid } from '../components/SlotGrid';
 import { formatClockTime, formatSlotLength } from '../formatting';
 import { getDayRange, isBookedByDay, isRangeBookable, listPageSlots, toggleSlot } from '../slots';
 

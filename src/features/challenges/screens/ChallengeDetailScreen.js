@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ConfirmButton } from '@/components/ConfirmButton';
 import {
+  DetailSkeleton,
   Headline,
   IconCircle,
   ListRow,
@@ -90,7 +91,11 @@ export function ChallengeDetailScreen() {
       header={<ScreenHeader />}
       footer={actions.includes('join') && <ParticipationButton challengeId={id} action="join" />}
     >
-      <QueryScroll query={query} errorTitle={t('challenges.detail.loadFailed')}>
+      <QueryScroll
+        query={query}
+        skeleton={<DetailSkeleton hasLeadCard />}
+        errorTitle={t('challenges.detail.loadFailed')}
+      >
         {(challenge) => (
           <>
             <Headline

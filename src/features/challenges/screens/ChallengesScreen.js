@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  CardListSkeleton,
   Icon,
   ListRow,
   ProgressBar,
@@ -101,6 +102,7 @@ export function ChallengesScreen() {
         query={query}
         sections={sections}
         renderItem={renderChallenge}
+        skeleton={<CardListSkeleton />}
         errorTitle={t('challenges.list.loadFailed')}
         empty={{
           icon: 'award',

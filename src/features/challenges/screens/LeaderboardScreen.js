@@ -1,7 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList, RowGroup, Screen, ScreenHeader } from '@/components/ui';
+import {
+  QueryList,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRows,
+} from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 
 import { useChallengeQuery, useLeaderboardQuery } from '../api';
@@ -49,6 +57,12 @@ export function LeaderboardScreen() {
         renderItem={(row) => (
           <LeaderboardRow row={row} challenge={challenge} fractionDigitCount={fractionDigitCount} />
         )}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock className="h-56" />
+            <SkeletonRows rowCount={5} />
+          </Skeleton>
+        }
         errorTitle={t('challenges.leaderboard.loadFailed')}
       />
     </Screen>

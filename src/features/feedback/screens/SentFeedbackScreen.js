@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   Icon,
   QueryList,
+  RowGroupSkeleton,
   Screen,
   ScreenHeader,
   StatusPill,
@@ -50,6 +51,7 @@ export function SentFeedbackScreen() {
         query={query}
         sections={[{ key: 'sent', items: query.data?.results ?? [] }]}
         renderItem={(feedback) => <FeedbackRow feedback={feedback} now={now} />}
+        skeleton={<RowGroupSkeleton hasIcons={false} />}
         errorTitle={t('feedback.sent.loadFailed')}
         empty={{
           icon: 'message-square',

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, QueryList } from '@/components/ui';
+import { ListRow, QueryList, RowGroupSkeleton } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
@@ -37,6 +37,7 @@ export function FormList({ query, drafts }) {
       query={query}
       sections={[{ key: 'forms', items: query.data?.results ?? [] }]}
       renderItem={renderForm}
+      skeleton={<RowGroupSkeleton />}
       errorTitle={t('forms.loadFailed')}
       empty={{ icon: 'edit-3', title: t('forms.empty.title'), message: t('forms.empty.message') }}
     />

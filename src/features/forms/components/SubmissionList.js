@@ -2,7 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, QueryList, RowGroup, Section, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Icon,
+  ListSkeleton,
+  QueryList,
+  RowGroup,
+  Section,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
 import { joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
@@ -91,6 +100,7 @@ export function SubmissionList({ query, drafts, onBrowseForms }) {
           decision={decision}
         />
       )}
+      skeleton={<ListSkeleton hasIcons={false} />}
       errorTitle={t('forms.submissionsLoadFailed')}
       empty={hasDrafts ? null : empty}
     />

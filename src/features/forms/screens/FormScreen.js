@@ -9,6 +9,7 @@ import {
   ScrollContent,
   Skeleton,
   SkeletonBlock,
+  SkeletonHeadline,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { useMembership } from '@/lib/session/hooks';
@@ -24,12 +25,11 @@ const LABEL_WIDTH_CLASSES = ['w-24', 'w-40', 'w-32', 'w-36'];
 function FormSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock className="ml-1 h-3.5 w-36" />
-      <SkeletonBlock className="ml-1 h-8 w-2/3" />
+      <SkeletonHeadline />
       {LABEL_WIDTH_CLASSES.map((widthClass) => (
         <View key={widthClass} className="gap-2 pt-2">
           <SkeletonBlock className={`ml-1 h-3.5 ${widthClass}`} />
-          <SkeletonBlock className="h-[52px]" />
+          <View className="h-[52px] rounded-field bg-surface-muted" />
         </View>
       ))}
     </Skeleton>

@@ -2,7 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, QueryList, Screen, ScreenHeader, Text, Touchable } from '@/components/ui';
+import {
+  Icon,
+  QueryList,
+  RowGroupSkeleton,
+  Screen,
+  ScreenHeader,
+  Text,
+  Touchable,
+} from '@/components/ui';
 
 import { useArticlesQuery, useCachedCategory } from '../api';
 
@@ -36,6 +44,7 @@ export function ArticlesScreen() {
         query={query}
         sections={[{ key: 'articles', items: articles }]}
         renderItem={(article) => <ArticleRow article={article} />}
+        skeleton={<RowGroupSkeleton hasIcons={false} />}
         errorTitle={t('knowledge.articlesLoadFailed')}
       />
     </Screen>

@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, QueryList, RowGroup, Screen, ScreenHeader, Section } from '@/components/ui';
+import {
+  ListRow,
+  QueryList,
+  RowGroup,
+  RowGroupSkeleton,
+  Screen,
+  ScreenHeader,
+  Section,
+} from '@/components/ui';
 
 import { useCategoriesQuery } from '../api';
 
@@ -53,6 +61,7 @@ export function CategoriesScreen() {
           />
         )}
         footer={categories.length > 0 && <HelpSection />}
+        skeleton={<RowGroupSkeleton />}
         errorTitle={t('knowledge.loadFailed')}
         empty={{
           icon: 'book-open',

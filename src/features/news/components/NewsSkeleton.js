@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RowGroup, Skeleton, SkeletonBlock } from '@/components/ui';
+import { RowGroup, Skeleton, SkeletonBlock, SkeletonHeading } from '@/components/ui';
 
 function SkeletonLines() {
   return (
@@ -19,7 +19,7 @@ export function NewsSkeleton() {
         <SkeletonBlock className="mx-2 mt-2 h-44" />
         <SkeletonLines />
       </View>
-      <SkeletonBlock className="ml-1 mt-3 h-3.5 w-20" />
+      <SkeletonHeading />
       <RowGroup>
         <SkeletonLines />
         <SkeletonLines />

@@ -8,6 +8,7 @@ import { formatLongDay } from '@/lib/time/dates';
 import { useDepartureMutation, useVisitQuery } from '../api';
 import { ExpectedVisitActions } from '../components/ExpectedVisitActions';
 import { VisitorCard } from '../components/VisitorCard';
+import { VisitSkeleton } from '../components/VisitSkeleton';
 import { VisitTimeline } from '../components/VisitTimeline';
 
 function DepartureButton({ visit }) {
@@ -33,7 +34,11 @@ export function VisitDetailScreen() {
 
   return (
     <Screen query={query} header={<ScreenHeader />} footer={Actions && <Actions visit={visit} />}>
-      <QueryScroll query={query} errorTitle={t('visits.detailLoadFailed')}>
+      <QueryScroll
+        query={query}
+        skeleton={<VisitSkeleton />}
+        errorTitle={t('visits.detailLoadFailed')}
+      >
         {({ occursAt }) => (
           <>
             <VisitorCard visit={visit} />
