@@ -24,7 +24,7 @@ class TokenClaims:
 
 
 def issue_tokens(device_session_id: UUID, user_id: UUID | None = None) -> TokenPair:
-    """With `user_id`, a refused refresh can tell that the account was deleted."""
+    """With `user_id`, a refused refresh can report that the account was deleted."""
     refresh_token = RefreshToken()
     refresh_token["sid"] = str(device_session_id)
     if user_id:

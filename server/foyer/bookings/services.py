@@ -115,7 +115,7 @@ def create_booking(
 
 @transaction.atomic
 def create_booking_as_admin(actor: Membership, values: Values) -> Booking:
-    """Book for a member and tell them. The horizon and the limits per member do not apply."""
+    """Book for a member and notify them. The horizon and the limits per member do not apply."""
     draft = Booking()
     assign_values(draft, values)
     draft.clean()
@@ -159,7 +159,7 @@ def cancel_own_booking(membership: Membership, booking_id: UUID) -> None:
 
 @transaction.atomic
 def cancel_bookings_as_admin(bookings: QuerySet[Booking], closure_reason: str = "") -> int:
-    """Cancel `bookings`, tell their owners who are still members, and return the count."""
+    """Cancel `bookings`, notify their owners who are still members, and return the count."""
     cancelled_bookings = cancel_bookings(bookings)
     notifications.notify_owners(
         [item for item in cancelled_bookings if item.membership.status == Membership.Status.ACTIVE],
@@ -178,7 +178,7 @@ def release_inaccessible_bookings(membership_ids: Collection[UUID]) -> None:
 
 
 def announce_move(bookings: QuerySet[Booking]) -> None:
-    """Tell each owner of `bookings` once, naming their next booking that has not ended."""
+    """Notify each owner of `bookings` once, naming their next booking that has not ended."""
     upcoming_bookings = bookings.filter(queries.build_upcoming_filter(timezone.now()))
     upcoming_bookings.update(sequence=F("sequence") + 1)
     next_bookings = (

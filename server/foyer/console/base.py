@@ -7,7 +7,7 @@ from typing import Any, ClassVar
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.urls import URLPattern
-from unfold.admin import StackedInline, TabularInline
+from unfold.admin import TabularInline
 
 from foyer.console.access import get_access, get_organiser
 from foyer.console.confirmations import ConfirmationMixin
@@ -51,7 +51,7 @@ class ConsoleModelAdmin(
     def require_access(self, view: Callable) -> Callable:
         @wraps(view)
         def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
-            # `view` itself redirects to the sign-in page when nobody is signed in.
+            # `view` itself redirects to the sign-in page for an anonymous request.
             if self.admin_site.has_permission(request) and not self.is_accessible(request):
                 return self.admin_site.render_unavailable(request, 403)
             return view(request, *args, **kwargs)
@@ -115,8 +115,4 @@ class OperatorModelAdmin(ConsoleModelAdmin):
 
 
 class TenantTabularInline(AccessMixin, TenantFieldsMixin, TabularInline):
-    extra = 0
-
-
-class TenantStackedInline(AccessMixin, TenantFieldsMixin, StackedInline):
     extra = 0

@@ -18,7 +18,7 @@ from foyer.console.autocomplete import MemberAutocompleteView
 from foyer.console.errors import SERVICE_ERRORS, convert_service_error
 from foyer.console.repeated_posts import run_post_once
 
-# Nobody has a password, and `view_on_site` and `search` read outside the tenant scope.
+# No user has a password, and `view_on_site` and `search` read outside the tenant scope.
 REMOVED_URL_NAMES = {"password_change", "password_change_done", "view_on_site", "search"}
 
 

@@ -40,7 +40,7 @@ class UnavailableError(ApiError):
 
 
 class ForbiddenError(PermissionDenied):
-    """A PermissionDenied that the app tells apart from others by its `code`."""
+    """A PermissionDenied that the app distinguishes from others by its `code`."""
 
     def __init__(self, code: str, detail: str) -> None:
         super().__init__(detail)

@@ -1,4 +1,4 @@
-"""The e-mail that tells an administrator of a submission. It holds none of the answers."""
+"""The e-mail that notifies an administrator of a submission. It holds none of the answers."""
 
 from django.conf import settings
 from django.core.mail import EmailMessage

@@ -91,7 +91,6 @@ KIND_BY_FORMAT: dict[str, FieldKind] = {
     FieldFormat.CHECKBOX: FieldKind.CHOICE,
     FieldFormat.MULTIPLE: FieldKind.CHOICE,
 }
-ATTACHMENT_KINDS = (FieldKind.PHOTO, FieldKind.DOCUMENT)
 
 
 def validate_options(options: list[str]) -> None:

@@ -63,7 +63,7 @@ def list_item_notifications(item: ActionItem, **filters: str) -> list[Notificati
 
 
 def apply_correction(item: ActionItem, is_reassigned: bool) -> None:
-    """Copy the text to tasks and bell entries. A new assignee is told only of the assignment."""
+    """Copy the text to tasks and bell entries. A new assignee gets no correction."""
     correct_parameters(list_item_notifications(item), text=item.text)
     tasks = list_audience_tasks(item.meeting).filter(source_id=item.id)
     overwrite_tasks(tasks, title=item.text)

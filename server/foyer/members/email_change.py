@@ -81,7 +81,7 @@ def transfer_invitation(invitation: Membership, user: User) -> None:
 
 
 def enqueue_change_message(user: User, new_email: str) -> None:
-    """Tell the old address. It may be an employer's mailbox, so `new_email` is masked."""
+    """Notify the old address. It may be an employer's mailbox, so `new_email` is masked."""
     values = {"app": settings.APP_NAME, "email": mask_email(new_email)}
     with activate_user_language(user):
         body = _(

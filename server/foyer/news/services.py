@@ -23,7 +23,7 @@ from foyer.tenants.modules import TargetType
 
 
 def announce_post(post: Post) -> None:
-    """Tell members about a post whose date has come. The caller holds the row's lock."""
+    """Notify members of a post whose date has come. The caller holds the row's lock."""
     if post.is_notification_pending:
         notifications.notify_post_published(post)
     publish_update(TargetType.POST, post.id)

@@ -1,4 +1,4 @@
-"""Tells open apps that what their member can see has changed."""
+"""Signals to open apps that what their member can see has changed."""
 
 from collections.abc import Collection
 from uuid import UUID

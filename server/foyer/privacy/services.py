@@ -38,7 +38,7 @@ def list_affected_memberships(user: User, tenant_id: UUID | None) -> QuerySet[Me
 
 
 def is_sole_administrator(membership: Membership, *, should_exclude_leavers: bool) -> bool:
-    """Lock the tenant and tell whether its other active members depend on this administrator.
+    """Lock the tenant and return whether its other active members depend on this administrator.
 
     With `should_exclude_leavers`, an administrator whose deletion is pending is no successor.
     """

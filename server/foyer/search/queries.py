@@ -50,7 +50,7 @@ def search_content(
     for source in SOURCES:
         if membership.tenant.has_module(source.module) and result_type in (None, source.type):
             rows = source.list_rows(membership, now)
-            # One extra row tells whether the group is truncated.
+            # One extra row shows whether the group is truncated.
             matches = find_matches(source, rows, prefix_query, terms, limit + 1, is_single_word)
             if matches:
                 groups.append(matches)

@@ -53,13 +53,13 @@ def test_reassignment_notifies_only_new_assignee(due_asset):
     [return_asset, delete_asset, lambda id: update_asset(id, {"assignee": MembershipFactory()})],
     ids=["returned", "deleted", "reassigned"],
 )
-def test_previous_assignee_is_told(membership, end_assignment):
+def test_previous_assignee_is_notified(membership, end_assignment):
     end_assignment(AssetFactory(name="Radio", assignee=membership).id)
 
     assert get_bell_entry(membership=membership).title == "No longer assigned to you: Radio"
 
 
-def test_changed_due_back_tells_the_assignee(membership):
+def test_changed_due_back_notifies_the_assignee(membership):
     asset = AssetFactory(tag="A-1", assignee=membership)
 
     update_asset(asset.id, {"due_back": date(2030, 3, 1)})

@@ -137,7 +137,7 @@ def test_leaving_the_audience_cancels_the_booking():
     assert list_cancelled_bookings() == [booking]
 
 
-def test_new_site_tells_each_owner_once(booking):
+def test_new_site_notifies_each_owner_once(booking):
     BookingFactory(
         resource=booking.resource, membership=booking.membership, starts_at=build_time(16, 10)
     )
@@ -150,7 +150,7 @@ def test_new_site_tells_each_owner_once(booking):
     assert get_bell_entry(membership=booking.membership).body == expected_body
 
 
-def test_site_move_tells_only_owners_of_unfinished_bookings_there():
+def test_site_move_notifies_only_owners_of_unfinished_bookings_there():
     site = SiteFactory()
     booking = BookingFactory(resource__site=site)
     BookingFactory(resource=booking.resource, starts_at=build_time(10, 10))
@@ -162,7 +162,7 @@ def test_site_move_tells_only_owners_of_unfinished_bookings_there():
 
 
 @pytest.mark.parametrize("offset_minutes", [-30, 60], ids=["running", "upcoming"])
-def test_deletion_tells_the_owner(offset_minutes):
+def test_deletion_notifies_the_owner(offset_minutes):
     booking = BookingFactory(starts_at=timezone.now() + timedelta(minutes=offset_minutes))
 
     resources.delete_resource(booking.resource_id)
@@ -198,7 +198,7 @@ def test_deletion_removes_a_resource_that_was_never_booked():
     assert not Resource.objects.exists()
 
 
-def test_closure_tells_the_owner_its_reason(booking):
+def test_closure_notifies_the_owner_of_its_reason(booking):
     call_confirmed(resources.create_closure, HOLIDAY)
 
     expected_body = "Your booking for Tue 15 Jan, 10:00 is cancelled. Closed: Holiday"

@@ -106,7 +106,7 @@ def test_concurrent_requests_cannot_exceed_the_member_limit(member_client):
     assert resource.bookings.count() == 2
 
 
-def test_booking_by_administrator_tells_the_member(membership):
+def test_booking_by_administrator_notifies_the_member(membership):
     book_as_admin(ResourceFactory(name="Boardroom"), membership)
 
     assert get_bell_entry(membership=membership).title == "Booked for you: Boardroom"

@@ -1,4 +1,4 @@
-"""Who is told of an administrator's change, and what happens to their entries."""
+"""Who is notified of an administrator's change, and what happens to their entries."""
 
 from datetime import date
 

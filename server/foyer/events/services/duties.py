@@ -76,7 +76,7 @@ def list_inaccessible_claims() -> QuerySet[DutyClaim]:
 
 
 def revoke_claims(claims: QuerySet[DutyClaim]) -> None:
-    """Delete `claims` on locked events. A helper is told once per duty, for all of its dates."""
+    """Delete `claims` on locked events. A helper is notified once per duty, for all its dates."""
     claims_by_series_key = defaultdict(list)
     for claim in claims.select_related("duty__event"):
         if is_upcoming_or_running(claim.duty.event):

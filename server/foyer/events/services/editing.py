@@ -172,7 +172,7 @@ def update_event(
 
 @transaction.atomic
 def announce_site_move(site: Site) -> None:
-    """Tell each attendee of the site's events that are not over, once."""
+    """Notify each attendee of the site's events that are not over, once."""
     events = site.events.filter(ends_at__gt=timezone.now(), cancelled_at=None)
     announcements.notify_site_moved(lock_events(events), site)
     events.update(sequence=F("sequence") + 1)

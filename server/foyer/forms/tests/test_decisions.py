@@ -189,7 +189,7 @@ def test_delayed_earlier_revision_undoes_nothing(send_claim):
     assert Submission.objects.get().answers == {"purpose": "Oil"}
 
 
-def test_second_device_is_told_that_a_correction_arrived(returned_claim, send_claim):
+def test_response_to_second_device_reports_the_earlier_correction(returned_claim, send_claim):
     send_claim(2, "Oil")
 
     assert send_claim(2, "Diesel")["code"] == "already_submitted"

@@ -10,7 +10,7 @@ from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, normalize_email, norm
 from foyer.tenants.models.membership import GROUP_NAME_MAX_LENGTH
 
 EMAIL_MAX_LENGTH = 254
-# Only tells addresses from other text; `parse_email` validates them.
+# Only distinguishes addresses from other text; `parse_email` validates them.
 ADDRESS_PATTERN = re.compile(r"[^\s@,;|]+@[^\s@,;|]+")
 # The form "Hana Müller <hana@example.org>", as mail programs copy an address.
 NAMED_ADDRESS_PATTERN = re.compile(r"([^<>@]*)<([^<>]*)>[;,]?")

@@ -41,7 +41,7 @@ def count_known_headings(row: Row) -> int:
 
 
 def is_header_of(row: Row, member_row: Row) -> bool:
-    """Tell a header in unknown words from a title, and from a member who has no address."""
+    """Distinguish a header in unknown words from a title, and from a member who has no address."""
     address_index = list(map(is_address, member_row.cells)).index(True)
     heading = row.get_cell(address_index)
     return bool(heading) and "@" not in heading and not any(member_row.cells[len(row.cells) :])

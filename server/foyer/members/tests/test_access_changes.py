@@ -109,7 +109,7 @@ def test_release_query_count_is_constant():
     assert count_release_queries(30) == count_release_queries(4)
 
 
-def test_member_is_told_of_released_rsvp():
+def test_member_is_notified_of_released_rsvp():
     _, members = create_group_event(capacity=1, member_count=1)
 
     clear_groups(members[0])

@@ -31,7 +31,7 @@ def test_group_form_replaces_leaders(console_client, group, membership):
     assert group.leaderships.get().membership == membership
 
 
-def test_only_new_and_former_leaders_are_told(group, membership):
+def test_only_new_and_former_leaders_are_notified(group, membership):
     former, unchanged = create_leader(group), create_leader(group)
 
     set_group_leaders(group.id, [unchanged.id, membership.id])

@@ -56,7 +56,7 @@ def test_leader_replies_for_a_dependant(leader_client, group, add_member):
     assert get_going_members(event) == {dependant}
 
 
-def test_repeated_reply_tells_the_member_once(console_client, membership):
+def test_repeated_reply_notifies_the_member_once(console_client, membership):
     event = EventFactory(title="Regatta")
 
     post_reply(console_client, event, membership, "going")
@@ -90,7 +90,7 @@ def test_reply_for_a_member_outside_the_audience_is_refused(console_client, grou
     assert post_reply(console_client, event, membership, "going").status_code == 404
 
 
-def test_cancellation_page_counts_the_members_who_are_told(console_client, group, add_member):
+def test_cancellation_page_counts_the_members_who_are_notified(console_client, group, add_member):
     event = create_item("event", group)
     ada, _, _ = map(add_member, ["Ada", "Bo", "Cy"])
     set_rsvp(ada, ada, event.id, "not_going")

@@ -61,7 +61,7 @@ def save_deletion_time(dependant: Membership, due_at: datetime | None) -> None:
 
 @transaction.atomic
 def request_deletion(guardian: Membership, dependant_id: UUID) -> None:
-    """Idempotent. Every guardian is told, and any of them can cancel."""
+    """Idempotent. Every guardian is notified, and any of them can cancel."""
     lock_active_tenant()
     dependant = lock_row(list_deletable_dependants(guardian), dependant_id)
     if dependant.deletion_due_at is None:

@@ -39,7 +39,7 @@ def abbreviate_email(email: str) -> str:
 
 
 def describe_namesakes(hosts: Sequence[Membership]) -> dict[UUID, str]:
-    """Return each host's group names if those tell all apart, or else abbreviated addresses."""
+    """Return each host's group names if those are all distinct, or else abbreviated addresses."""
     groups = Group.objects.all()
     group_names = {
         host.id: ", ".join(group.name for group in groups if group.id in host.group_ids)

@@ -60,7 +60,9 @@ def test_shared_name_is_refused_without_revealing_details(confirm_departure):
 
 
 @pytest.mark.parametrize("company", ["Reed Marine", None])
-def test_company_tells_visitors_of_one_name_and_host_apart(confirm_departure, membership, company):
+def test_company_distinguishes_visitors_of_one_name_and_host(
+    confirm_departure, membership, company
+):
     visit = create_arrived_visit(host=membership, company=company)
     create_arrived_visit(host=membership, company="Kirkgate Print")
 
@@ -69,7 +71,7 @@ def test_company_tells_visitors_of_one_name_and_host_apart(confirm_departure, me
     assert list_closed_visits() == [visit]
 
 
-def test_host_tells_visitors_of_one_name_apart(confirm_departure):
+def test_host_distinguishes_visitors_of_one_name(confirm_departure):
     visit = create_arrived_visit()
     create_arrived_visit()
 

@@ -84,14 +84,14 @@ def test_response_says_whether_more_hosts_match(kiosk_client, host_count, expect
     assert kiosk_client.get("/kiosk/hosts?q=member").json()["hasMore"] == expected_has_more
 
 
-def test_hosts_of_one_name_are_told_apart_by_groups(kiosk_client):
+def test_hosts_of_one_name_are_distinguished_by_groups(kiosk_client):
     for group_name in ("Design", "Finance"):
         MembershipFactory(name="Alex Morgan", group_ids=[GroupFactory(name=group_name).id])
 
     assert {host["detail"] for host in search_hosts(kiosk_client, "alex")} == {"Design", "Finance"}
 
 
-def test_hosts_of_one_name_and_group_are_told_apart_by_masked_email(kiosk_client):
+def test_hosts_of_one_name_and_group_are_distinguished_by_masked_email(kiosk_client):
     for email in ("alex.morgan@example.org", "alex.morgan2@example.org"):
         MembershipFactory(name="Alex Morgan", user__email=email)
 
