@@ -6,6 +6,14 @@ from django.http import HttpRequest, HttpResponseBase
 class ContentSecurityPolicyMiddleware(CSPMiddleware):
     """Sends CONTENT_SECURITY_POLICY, which it extends for the console."""
 
+    def process_response(
+        self, request: HttpRequest, response: HttpResponseBase
+    ) -> HttpResponseBase:
+        # A browser runs nothing in JSON, and building the header takes a tenth of a small request.
+        if response.get("Content-Type") == "application/json":
+            return response
+        return super().process_response(request, response)
+
     def get_policy_parts(
         self, request: HttpRequest, response: HttpResponseBase, report_only: bool = False
     ) -> PolicyParts:

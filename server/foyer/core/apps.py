@@ -7,5 +7,6 @@ class CoreConfig(AppConfig):
     name = "foyer.core"
 
     def ready(self) -> None:
-        # drf-spectacular discovers an extension when its module is imported.
+        # Importing these registers their lookups and drf-spectacular extensions.
+        import_module("foyer.core.lookups")
         import_module("foyer.core.openapi")

@@ -3,11 +3,10 @@ from django.db.models import Q, QuerySet
 from foyer.accounts.models import User
 from foyer.feedback.models import AppMakerFeedback, Feedback
 from foyer.tenants.models import Membership
-from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 
 def list_organisation_feedback() -> QuerySet[Feedback]:
-    return Feedback.objects.filter(tenant_id=ACTIVE_TENANT_ID)
+    return Feedback.objects.filter(tenant__in_scope=True)
 
 
 def list_app_maker_feedback() -> QuerySet[AppMakerFeedback]:

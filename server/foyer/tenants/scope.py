@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
+from typing import Any
 from uuid import UUID
 
 from django.db import models
@@ -34,6 +35,22 @@ def get_active_tenant_id() -> UUID:
     if tenant_id is None:
         raise TenantScopeError("No active tenant: wrap the call in activate_tenant(tenant_id).")
     return tenant_id
+
+
+@models.ForeignKey.register_lookup
+class InScope(models.Lookup):
+    """`tenant__in_scope=True` matches the tenant that is active when the query runs.
+
+    A queryset can therefore be built before a tenant is active.
+    """
+
+    lookup_name = "in_scope"
+    prepare_rhs = False
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
+        column, parameters = compiler.compile(self.lhs)
+        operator = "=" if self.rhs else "<>"
+        return f"{column} {operator} %s", [*parameters, get_active_tenant_id()]
 
 
 # Lazy, so that a queryset can be built before a tenant is active.

@@ -58,7 +58,7 @@ class SharedWith(models.Lookup):
     prepare_rhs = False
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
-        column, _ = self.process_lhs(compiler, connection)
+        column, _ = compiler.compile(self.lhs)
         return f"({column} = '{{}}' OR {column} && %s::uuid[])", [self.rhs]
 
 

@@ -9,7 +9,7 @@ from django.utils.translation import gettext_lazy
 
 from foyer.core.models import UuidModel
 from foyer.tenants.models.tenant import Tenant
-from foyer.tenants.scope import ACTIVE_TENANT_ID, TenantScopeError, get_active_tenant_id
+from foyer.tenants.scope import TenantScopeError, get_active_tenant_id
 
 RowT = TypeVar("RowT", bound="TenantModel", covariant=True)
 
@@ -30,7 +30,7 @@ def attribute_unique_errors(error: ValidationError) -> ValidationError:
 
 class TenantManager(models.Manager[RowT]):
     def get_queryset(self) -> models.QuerySet[RowT]:
-        return super().get_queryset().filter(tenant_id=ACTIVE_TENANT_ID)
+        return super().get_queryset().filter(tenant__in_scope=True)
 
     def bulk_create(self, objs: Iterable[RowT], *args: Any, **kwargs: Any) -> list[RowT]:
         """Fill in the tenant. Related ids are not checked: take them from scoped queries."""
