@@ -34,9 +34,13 @@ export function formatUnavailability({ isClosed, closureReason, lastDate }, day)
 }
 
 /** 'Free from 08:00 · Yours at 14:00', or 'Closed: floor repairs'. */
-export function formatDayAvailability(resource, day) {
+export function formatDayAvailability(resource, day, isToday) {
   const { freeFrom, ownFrom } = resource;
-  if (!freeFrom && !ownFrom) return formatUnavailability(resource, day);
+  if (!freeFrom && !ownFrom) {
+    // The server refuses a slot that has started, however much capacity it has.
+    const isTooLate = isToday && isBookedByDay(resource) && !resource.isClosed;
+    return isTooLate ? i18n.t('bookings.day.inAdvanceOnly') : formatUnavailability(resource, day);
+  }
   if (isBookedByDay(resource)) return i18n.t(ownFrom ? 'bookings.day.own' : 'bookings.day.free');
   return joinDetails(
     freeFrom && i18n.t('bookings.day.freeFrom', { time: formatSlotTime(freeFrom) }),

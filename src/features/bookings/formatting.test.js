@@ -16,3 +16,16 @@ it.each([
 ])('formatDayAvailability returns %j', (expectedText, overrides) => {
   expect(formatDayAvailability(buildResourceDay(overrides), '2040-01-13')).toBe(expectedText);
 });
+
+it.each([
+  ['Whole days must be booked in advance', true, {}],
+  ['Closed', true, { isClosed: true }],
+  ['No slots left', false, {}],
+])(
+  'formatDayAvailability returns %j for a whole day, isToday=%s',
+  (expectedText, isToday, overrides) => {
+    const resource = buildResourceDay({ slotMinutes: 1440, freeFrom: null, ...overrides });
+
+    expect(formatDayAvailability(resource, '2040-01-13', isToday)).toBe(expectedText);
+  },
+);

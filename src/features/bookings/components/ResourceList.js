@@ -25,7 +25,7 @@ function ResourceCard({ resource, day, laterDay }) {
         icon={RESOURCE_ICONS[resource.type]}
         iconTone={hasSlots ? 'soft' : 'muted'}
         title={resource.name}
-        subtitle={formatDayAvailability(resource, day)}
+        subtitle={formatDayAvailability(resource, day, !laterDay)}
         trailing={<Icon name="chevron-right" color="textMuted" />}
       />
       {hasSlots && <AvailabilityBar slotStates={resource.slotStates} />}
