@@ -1,5 +1,6 @@
 import { set } from 'date-fns/set';
 
+import { pickChangedValues } from '@/lib/data/collections';
 import { toDate, toDayKey } from '@/lib/time/dates';
 
 export const TITLE_MAX_LENGTH = 200;
@@ -31,4 +32,14 @@ export function buildTaskValues({ title, notes, day, time }, task) {
   const dueAt = getDueAt(day, time);
   const values = { title: title.trim(), dueAt, dueOn: dueAt ? null : day };
   return hasEditableNotes(task) ? { ...values, notes: notes.trim() } : values;
+}
+
+/** Omits the values that the member left alone, so that a stale form reverts no other change. */
+export function buildEditedValues(formValues, task) {
+  const values = buildTaskValues(formValues, task);
+  const editedValues = pickChangedValues(values, buildTaskValues(buildFormValues(task), task));
+  // The server replaces the whole due date with either of these.
+  const { dueAt, dueOn } = values;
+  const hasNewDueDate = 'dueAt' in editedValues || 'dueOn' in editedValues;
+  return hasNewDueDate ? { ...editedValues, dueAt, dueOn } : editedValues;
 }

@@ -114,6 +114,45 @@ describe('notes', () => {
   });
 });
 
+describe('editing', () => {
+  async function editTitle() {
+    const app = await renderTasks({ url: `/tasks?taskId=${task.id}` });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Wash the boat');
+    return app;
+  }
+
+  async function changeTaskOnServer({ backend, services, session }, changes) {
+    const tenantId = session.store.getState().activeTenantId;
+    backend.setReply('GET /agenda', buildTaskAgenda([{ ...task, ...changes }]));
+    await emitFrames(services, { event: 'update', tenantId, type: 'task', id: task.id });
+  }
+
+  it('sends only the edited field', async () => {
+    const { backend } = await editTitle();
+
+    await pressButton('Save');
+
+    expect(backend.listRequests('PATCH /tasks/{id}')[0].body).toEqual({ title: 'Wash the boat' });
+  });
+
+  it('sends both due fields when the day changes', async () => {
+    const { backend } = await renderTasks({ url: `/tasks?taskId=${task.id}` });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Next week' }));
+
+    await pressButton('Save');
+
+    const [{ body }] = backend.listRequests('PATCH /tasks/{id}');
+    expect(body).toEqual({ dueAt: null, dueOn: '2023-01-17' });
+  });
+
+  it('merges a change from another device with what is being typed', async () => {
+    await changeTaskOnServer(await editTitle(), { notes: 'Paid half' });
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wash the boat');
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Paid half');
+  });
+});
+
 describe('a link to a task', () => {
   it('opens the task for editing', async () => {
     await renderTasks({ url: `/tasks?taskId=${task.id}` });

@@ -4,6 +4,7 @@ import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { buildKiosk, buildVisit } from '../../../dev/fixtures/visits';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { emitFrames } from '../../../dev/testing/notifications';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/renderForm';
 
@@ -156,4 +157,32 @@ it('opens the kiosk after the administrator confirms', async () => {
   await pressButton('Turn on kiosk mode');
 
   expect(await screen.findByText('I’m arriving')).toBeOnTheScreen();
+});
+
+describe('editing a visit', () => {
+  async function saveCompany(company) {
+    const app = renderVisitDetail(visit, { 'PATCH /visits/{id}': { ...visit, company } });
+    await pressButton('Edit visit');
+    fireEvent.changeText(await screen.findByLabelText(/^Company/), company);
+    await pressButton('Save');
+    await advanceTime(500);
+    return app;
+  }
+
+  it('sends only the edited field', async () => {
+    const { backend } = await saveCompany('Reed & Co');
+
+    expect(backend.listRequests('PATCH /visits/{id}')[0].body).toEqual({ company: 'Reed & Co' });
+  });
+
+  it('shows a later change from another device', async () => {
+    const { backend, services, session } = await saveCompany('Reed & Co');
+    const tenantId = session.store.getState().activeTenantId;
+    backend.setReply('GET /visits/{id}', { ...visit, company: 'Reed Ltd' });
+    await emitFrames(services, { event: 'update', tenantId, type: 'visit', id: visit.id });
+
+    await pressButton('Edit visit');
+
+    expect(await screen.findByLabelText(/^Company/)).toHaveDisplayValue('Reed Ltd');
+  });
 });

@@ -8,3 +8,10 @@ export function groupItems(items, getKey) {
   }
   return [...groups.values()];
 }
+
+/** Returns the properties of `values` that differ from those of `previousValues`. */
+export function pickChangedValues(values, previousValues) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== previousValues[name]),
+  );
+}

@@ -10,15 +10,18 @@ import { TaskFields } from './TaskFields';
 import { useTaskMutation } from '../api';
 import { formatTaskSource } from '../formatting';
 import { buildUpdate } from '../taskChanges';
-import { buildFormValues, buildTaskValues, hasEditableNotes } from '../taskForm';
+import { buildEditedValues, buildFormValues, hasEditableNotes } from '../taskForm';
 
 function TaskEditor({ task, isOpen, onClose, onDelete }) {
   const { t } = useTranslation();
   const mutation = useTaskMutation();
   const values = useMemo(() => buildFormValues(task), [task]);
-  const { control, handleSubmit, reset } = useForm({ values });
+  const { control, handleSubmit, reset } = useForm({
+    values,
+    resetOptions: { keepDirtyValues: true },
+  });
   useEffect(() => {
-    if (isOpen) reset();
+    if (isOpen) reset(undefined, { keepDirtyValues: false });
   }, [isOpen, reset]);
 
   function closeSheet() {
@@ -32,7 +35,7 @@ function TaskEditor({ task, isOpen, onClose, onDelete }) {
   }
 
   const submitForm = handleSubmit((formValues) => {
-    const update = buildUpdate(task, buildTaskValues(formValues, task));
+    const update = buildUpdate(task, buildEditedValues(formValues, task));
     const change = { ...update, reminderChoice: formValues.reminderChoice };
     mutation.mutate(change, { onSuccess: closeSheet });
   });

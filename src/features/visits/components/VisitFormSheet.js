@@ -3,14 +3,19 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
+import { pickChangedValues } from '@/lib/data/collections';
 import { requireText } from '@/lib/ui/formRules';
 
 import { NAME_MAX_LENGTH } from '../api';
 
+function buildBody({ visitorName, company, expectedAt }) {
+  return { visitorName, company, expectedAt: expectedAt.toISOString() };
+}
+
 /** The form's state lives outside the sheet, so dismissing the sheet keeps what was typed. */
 export function VisitFormSheet({ defaultValues, mutation, submitLabel, onSaved, ...sheetProps }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     values: defaultValues,
     resetOptions: { keepDirtyValues: true },
   });
@@ -24,9 +29,18 @@ export function VisitFormSheet({ defaultValues, mutation, submitLabel, onSaved, 
     autoComplete: 'off',
   };
 
-  const submitForm = handleSubmit(({ id, ...values }) => {
-    const body = { ...values, expectedAt: values.expectedAt.toISOString() };
-    mutation.mutate({ ...body, id: id ?? mutation.getClientId(body) }, { onSuccess: onSaved });
+  const submitForm = handleSubmit((values) => {
+    const body = buildBody(values);
+    // An edit omits the values that the host left alone, so that it reverts no other change.
+    const variables = values.id
+      ? { ...pickChangedValues(body, buildBody(defaultValues)), id: values.id }
+      : { ...body, id: mutation.getClientId(body) };
+    mutation.mutate(variables, {
+      onSuccess(visit) {
+        reset(values, { keepDirtyValues: false });
+        onSaved(visit);
+      },
+    });
   });
 
   return (
