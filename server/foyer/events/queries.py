@@ -129,8 +129,8 @@ def load_rsvps(membership: Membership, events: Sequence[Event]) -> dict[UUID, Ev
     is_shown = Q(membership_id__in=family_ids)
     if membership.tenant.shows_attendees:
         is_shown |= Q(IS_NAMED_ATTENDEE, is_face=True)
-    starts_at_by_event_id = {event.id: event.starts_at for event in events}
-    rows = Rsvp.objects.filter(is_shown, event_id__in=starts_at_by_event_id).values(
+    events_by_id = {event.id: event for event in events}
+    rows = Rsvp.objects.filter(is_shown, event_id__in=events_by_id).values(
         "event_id",
         "membership_id",
         "membership__name",
@@ -148,10 +148,13 @@ def load_rsvps(membership: Membership, events: Sequence[Event]) -> dict[UUID, Ev
         if row["is_face"]:
             rsvps.faces.append(build_attendee(row["membership_id"], row["membership__name"]))
         if row["membership_id"] in family_ids:
-            lead_time = starts_at_by_event_id[row["event_id"]] - row["updated_at"]
+            event = events_by_id[row["event_id"]]
+            lead_time = event.starts_at - row["updated_at"]
             offset_min = None
             if row["status"] in ACTIVE_RSVP_STATUSES:
-                offset_min = resolve_offset(row["stored_offset_min"], default_offset_min, lead_time)
+                offset_min = resolve_offset(
+                    row["stored_offset_min"], default_offset_min, lead_time, event.is_all_day
+                )
             rsvps.by_family_member_id[row["membership_id"]] = RsvpRow(
                 RsvpStatus(row["status"]), row["waitlist_position"], offset_min, row["note"]
             )

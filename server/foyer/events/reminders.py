@@ -23,6 +23,7 @@ ACTIVE_RSVPS = CommitmentSource(
         committed_at="updated_at",
         site_name=Coalesce("event__site__name", "event__address"),
         is_waitlisted=ExpressionWrapper(Q(status=RsvpStatus.WAITLISTED), BooleanField()),
+        is_all_day=ExpressionWrapper(Q(event__is_all_day=True), BooleanField()),
     ),
 )
 DUTY_CLAIMS = CommitmentSource(
@@ -36,6 +37,7 @@ DUTY_CLAIMS = CommitmentSource(
         committed_at="claimed_at",
         site_name=Coalesce("duty__event__site__name", "duty__event__address"),
         duty_title="duty__title",
+        is_all_day=ExpressionWrapper(Q(duty__event__is_all_day=True), BooleanField()),
     ),
 )
 EVENT_PLANS = PlanType(

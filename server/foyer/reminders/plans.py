@@ -26,6 +26,7 @@ class Commitment(NamedTuple):
     site_name: str | None
     duty_title: str
     is_waitlisted: bool
+    is_all_day: bool
 
 
 class CommitmentColumns(NamedTuple):
@@ -40,6 +41,7 @@ class CommitmentColumns(NamedTuple):
     site_name: str | Expression = Value("")
     duty_title: str | Expression = Value("")
     is_waitlisted: Expression = Value(False)
+    is_all_day: Expression = Value(False)
 
 
 class CommitmentSource(NamedTuple):
@@ -91,6 +93,7 @@ def build_plan(
 ) -> Plan:
     confirmed = [commitment for commitment in commitments if not commitment.is_waitlisted]
     commitments = sorted(confirmed or commitments, key=lambda commitment: commitment.committed_at)
-    lead_time = commitments[0].starts_at - commitments[0].committed_at
-    offset_min = resolve_offset(stored_offset_min, default_offset_min, lead_time)
+    first = commitments[0]
+    lead_time = first.starts_at - first.committed_at
+    offset_min = resolve_offset(stored_offset_min, default_offset_min, lead_time, first.is_all_day)
     return Plan(plan_type.kind.target_type, commitments, offset_min)

@@ -22,6 +22,7 @@ class ReminderResponse(ApiStruct):
     title: str
     starts_at: datetime
     ends_at: datetime | None
+    is_all_day: bool
     site_name: str | None
     reminder_offset_min: int | None
     is_waitlisted: bool
@@ -51,6 +52,7 @@ def build_reminder_response(
         title=first.title,
         starts_at=first.starts_at,
         ends_at=first.ends_at,
+        is_all_day=first.is_all_day,
         site_name=first.site_name or None,
         reminder_offset_min=plan.offset_min,
         is_waitlisted=first.is_waitlisted,
