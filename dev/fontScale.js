@@ -11,23 +11,34 @@ function getMaxFontScale(element) {
   return Infinity;
 }
 
-/** Renders the app as a phone with the text size `fontScale` does, until the page reloads. */
-export function simulateFontScale(fontScale) {
-  const root = document.getElementById('root');
-
-  function scaleNewText() {
-    for (const element of root.querySelectorAll('[style*="font-size"]:not([data-scaled])')) {
-      const scale = Math.min(fontScale, getMaxFontScale(element));
-      const { style, dataset } = element;
-      for (const property of ['fontSize', 'lineHeight'])
-        if (style[property]) style[property] = `calc(${style[property]} * ${scale})`;
-      dataset.scaled = 'true';
+function scaleNewText(root) {
+  for (const element of root.querySelectorAll('[style*="font-size"]')) {
+    const { style } = element;
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (!style[property].endsWith('px')) continue;
+      const scale = `min(var(--font-scale), ${getMaxFontScale(element)})`;
+      style[property] = `calc(${style[property]} * ${scale})`;
     }
   }
+}
 
-  scaleNewText();
-  new MutationObserver(scaleNewText).observe(root, { childList: true, subtree: true });
-  // react-native-web always reports a fontScale of 1.
-  Dimensions.addEventListener('change', (sizes) => Object.assign(sizes.window, { fontScale }));
-  window.visualViewport.dispatchEvent(new Event('resize'));
+/** Returns a function that renders the app as a phone with the text size `fontScale` does. */
+export function createFontScaleSimulator() {
+  const root = document.getElementById('root');
+  const observer = new MutationObserver(() => scaleNewText(root));
+  const windowOverrides = { fontScale: 1 };
+  // react-native-web always reports a fontScale of 1. This listener runs before the app's.
+  Dimensions.addEventListener('change', (sizes) => Object.assign(sizes.window, windowOverrides));
+
+  return function simulateFontScale(fontScale) {
+    windowOverrides.fontScale = fontScale;
+    root.style.setProperty('--font-scale', fontScale);
+    if (fontScale === 1) {
+      observer.disconnect();
+    } else {
+      scaleNewText(root);
+      observer.observe(root, { childList: true, subtree: true, attributeFilter: ['style'] });
+    }
+    window.visualViewport.dispatchEvent(new Event('resize'));
+  };
 }

@@ -3,12 +3,13 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/shell/registerApp';
 import { router } from 'expo-router';
 
-import { simulateFontScale } from './fontScale';
+import { createFontScaleSimulator } from './fontScale';
 import { createLanguageOverlay } from './languageOverlay';
 import { mountDevPanel } from './panel/mountDevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
 
 const overlayLanguage = createLanguageOverlay();
+const simulateFontScale = createFontScaleSimulator();
 const services = createBrowserServices();
 const { session } = registerApp(services);
 mountDevPanel({ services, session });

@@ -21,15 +21,27 @@ const DEFAULT_VARIANT = {
   viewport: { width: 390, height: 844 },
   colorScheme: 'light',
   language: 'en',
+  fontScale: 1,
+  insets: { top: 0, bottom: 0 },
   isScanned: true,
 };
-// German has the longest words. The last variant restores the defaults.
+// German has the longest words.
+const NARROW_LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'de').split(',');
+// The last variant restores the defaults.
 const VARIANTS = [
+  ...NARROW_LANGUAGES.map((language) => ({
+    ...DEFAULT_VARIANT,
+    name: `narrow-${language}`,
+    viewport: { width: 320, height: 640 },
+    language,
+    isScanned: false,
+  })),
   {
     ...DEFAULT_VARIANT,
-    name: 'narrow',
-    viewport: { width: 320, height: 640 },
-    language: 'de',
+    name: 'large-text',
+    fontScale: 2,
+    // The status bar and the home bar of a phone of this size.
+    insets: { top: 47, bottom: 34 },
     isScanned: false,
   },
   { ...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark' },
@@ -67,16 +79,26 @@ export async function saveScreenshot(page, fileName) {
   });
 }
 
+async function applyVariant(page, devTools, variant) {
+  // Before the resize, which renders memoised rows again. Public pages have no foyerDev.
+  await page.evaluate(({ language, fontScale }) => {
+    window.foyerDev?.overlayLanguage(language);
+    window.foyerDev?.simulateFontScale(fontScale);
+  }, variant);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
+  await page.setViewportSize(variant.viewport);
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+}
+
 /** Writes screenshots/<name>.<variant>.png and scans the screen for labels and contrast. */
 export async function captureScreen(page, name) {
-  for (const { name: variantName, viewport, colorScheme, language, isScanned } of VARIANTS) {
-    // Before the resize, which renders memoised rows again. Public pages have no foyerDev.
-    await page.evaluate((code) => window.foyerDev?.overlayLanguage(code), language);
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await saveScreenshot(page, `${name}.${variantName}`);
-    if (isScanned)
-      expect.soft(await listAccessibilityViolations(page), `${name}.${variantName}`).toEqual([]);
+  const devTools = await page.context().newCDPSession(page);
+  for (const variant of VARIANTS) {
+    const fileName = `${name}.${variant.name}`;
+    await applyVariant(page, devTools, variant);
+    await saveScreenshot(page, fileName);
+    if (variant.isScanned)
+      expect.soft(await listAccessibilityViolations(page), fileName).toEqual([]);
   }
 }
 
