@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function IconLabel({ icon, label, color = 'textMuted', weight }) {
   return (
     <View className="shrink flex-row items-center gap-1.5">
-      <Icon name={icon} size={14} color={color} />
+      <Icon isInline name={icon} size={14} color={color} />
       <Text variant="caption" color={color} weight={weight} className="shrink">
         {label}
       </Text>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { navigateHome } from '@/lib/navigation/navigation';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
@@ -10,8 +11,9 @@ import { Text } from './Text';
 
 /** `action` holds the props of the Button that offers the next step. */
 export function EmptyState({ icon, tone = 'soft', title, message, action }) {
+  const paddingClasses = useIsNarrow() ? 'px-1 pt-8' : 'px-6 pt-20';
   return (
-    <View className="items-center gap-2 px-6 pb-10 pt-20">
+    <View className={`items-center gap-2 pb-10 ${paddingClasses}`}>
       <IconCircle icon={icon} tone={tone} size={76} />
       <Text role="heading" variant="heading" className="pt-2 text-center">
         {title}

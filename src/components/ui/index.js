@@ -13,7 +13,7 @@ export { FormTextField } from './FormTextField';
 export { Headline } from './Headline';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
-export { IconCircle } from './IconCircle';
+export { IconCircle, RowIcon } from './IconCircle';
 export { IconLabel } from './IconLabel';
 export { ListRow } from './ListRow';
 export { ProgressBar } from './ProgressBar';

@@ -16,7 +16,7 @@ export function EventFacts({ details, series }) {
       {series && (
         <>
           {text !== '' && SEPARATOR}
-          <Icon name="repeat" size={12} color="textMuted" />
+          <Icon isInline name="repeat" size={12} color="textMuted" />
           {NO_BREAK_SPACE + formatSeriesMark(series)}
         </>
       )}

@@ -16,6 +16,7 @@ import { isAwaitingAnswer, isRsvpOpen } from '@/lib/events/rsvp';
 import { useTenant } from '@/lib/session/hooks';
 import { formatTime } from '@/lib/time/dates';
 import { formatTenantTime } from '@/lib/time/tenantTime';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { formatLastDay } from '../formatting';
@@ -23,21 +24,32 @@ import { DetailLine } from './DetailLine';
 import { EventFacts } from './EventFacts';
 
 const COVER_STYLE = { width: '100%', aspectRatio: 3, borderRadius: 18 };
+const HEADING_CLASSES = {
+  frame: 'flex-row gap-2.5',
+  times: 'min-w-12 gap-0.5',
+  text: 'flex-1 gap-0.5',
+};
+const STACKED_HEADING_CLASSES = {
+  frame: 'gap-0.5',
+  times: 'flex-row flex-wrap items-baseline gap-x-2',
+  text: 'gap-0.5',
+};
 
 function EventHeading({ event, availability, children }) {
   const { t } = useTranslation();
   const { timeZone } = useTenant();
   const { startsAt, endsAt, allDay } = event;
   const color = event.isCancelled ? 'textMuted' : 'text';
+  const classes = useHasLargeText() ? STACKED_HEADING_CLASSES : HEADING_CLASSES;
   return (
-    <View className="flex-row gap-2.5">
-      <View className="min-w-12 gap-0.5">
+    <View className={classes.frame}>
+      <View className={classes.times}>
         <Text variant="rowTitle" weight="bold" color={color}>
           {allDay ? t('events.allDay.firstLine') : formatTime(startsAt)}
         </Text>
         <DetailLine text={allDay ? t('events.allDay.secondLine') : formatTime(endsAt)} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className={classes.text}>
         <Text variant="rowTitle" color={color}>
           {event.title}
         </Text>

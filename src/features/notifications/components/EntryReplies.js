@@ -16,6 +16,7 @@ import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
 import { useRsvpUndo } from '@/lib/events/useRsvpUndo';
 import { useMeetingReplyUndo } from '@/lib/meetings/mutations';
 import { toDate } from '@/lib/time/dates';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 /** Calls `onAnswer(id)` when the last missing answer of an unread entry is given. */
@@ -27,10 +28,16 @@ function useAnswerEffect({ id, read }, isAnswered, onAnswer) {
   }, [id, read, isAnswered, onAnswer]);
 }
 
+/** Returns the padding that aligns a line with the entry's text. */
+function useTextIndentClass() {
+  return useHasLargeText() ? 'pl-4' : 'pl-[72px]';
+}
+
 function ClashLine({ clashes }) {
+  const indentClass = useTextIndentClass();
   if (clashes.length === 0) return null;
   return (
-    <View className="-mt-2 pb-3 pl-[72px] pr-4">
+    <View className={`-mt-2 pb-3 pr-4 ${indentClass}`}>
       <ClashWarning clashes={clashes} />
     </View>
   );
@@ -38,8 +45,9 @@ function ClashLine({ clashes }) {
 
 function SeriesLine({ onOpenSeries }) {
   const { t } = useTranslation();
+  const indentClass = useTextIndentClass();
   return (
-    <View className="-mt-3 flex-row items-center gap-2 pl-[72px] pr-4">
+    <View className={`-mt-3 flex-row items-center gap-2 pr-4 ${indentClass}`}>
       <Text variant="caption" weight="bold" className="flex-1 py-3">
         {t('notifications.firstDateOnly')}
       </Text>
@@ -55,8 +63,9 @@ function SeriesLine({ onOpenSeries }) {
 /** Shows `pill` or `buttons` in line with the entry's text. */
 function ReplySlot({ isAnswered, pill, buttons }) {
   const isNarrow = useIsNarrow();
-  if (isAnswered) return <View className="-mt-1 flex-row pb-3 pl-[72px] pr-4">{pill}</View>;
-  return <View className={`pb-3 pr-4 ${isNarrow ? 'pl-4' : 'pl-[72px]'}`}>{buttons}</View>;
+  const indentClass = useTextIndentClass();
+  if (isAnswered) return <View className={`-mt-1 flex-row pb-3 pr-4 ${indentClass}`}>{pill}</View>;
+  return <View className={`pb-3 pr-4 ${isNarrow ? 'pl-4' : indentClass}`}>{buttons}</View>;
 }
 
 function EventReplies({ notification, now, onAnswer, onOpen }) {

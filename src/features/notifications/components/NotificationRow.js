@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconCircle, Text, Touchable } from '@/components/ui';
+import { RowIcon, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 
 import { EntryReplies } from './EntryReplies';
@@ -28,7 +28,7 @@ export const NotificationRow = memo(function NotificationRow({
         onPress={() => onOpen(notification)}
         className="flex-row items-start gap-3 px-4 py-3"
       >
-        <IconCircle icon={getKindIcon(kind)} tone={read ? 'muted' : getUnreadTone(kind)} />
+        <RowIcon icon={getKindIcon(kind)} tone={read ? 'muted' : getUnreadTone(kind)} />
         <View className="min-h-11 flex-1 justify-center gap-0.5">
           <View className="flex-row items-start gap-2">
             <Text variant="rowTitle" className="flex-1">

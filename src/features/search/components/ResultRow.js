@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
-import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
+import { Icon, RowIcon, Text, Touchable } from '@/components/ui';
 import { formatFileSize, joinDetails } from '@/lib/locale/text';
 import { findTarget } from '@/lib/navigation/modules';
 import { formatShortDay, formatTime } from '@/lib/time/dates';
@@ -45,7 +45,7 @@ export function ResultRow({ result, onOpen }) {
       {startsAt ? (
         <DateTile date={startsAt} tone="muted" />
       ) : (
-        <IconCircle icon={findTarget(type).icon} tone="muted" />
+        <RowIcon icon={findTarget(type).icon} tone="muted" />
       )}
       <View className="flex-1 gap-0.5">
         {Boolean(result.cancelledAt) && (

@@ -60,7 +60,7 @@ export const TaskRow = memo(function TaskRow({
               {reminderTime !== null && (
                 <>
                   {SEPARATOR}
-                  <Icon name="bell" size={13} color="textMuted" />
+                  <Icon isInline name="bell" size={13} color="textMuted" />
                   {`\u00A0${reminderTime}`}
                 </>
               )}
