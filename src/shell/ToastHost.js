@@ -3,14 +3,16 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { BarTextLimit, Icon, Text, Touchable } from '@/components/ui';
 import { hideToast } from '@/lib/ui/toast';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 // Keeps the toast above the tab bar and a screen's main action.
 const BOTTOM_OFFSET = 88;
 const TOP_OFFSET = 8;
 
 function MessageToast({ message, icon, action }) {
+  const isNarrow = useIsNarrow();
   function handleAction() {
     hideToast();
     action.onPress();
@@ -18,7 +20,7 @@ function MessageToast({ message, icon, action }) {
   return (
     <View className="w-full max-w-2xl px-4">
       <View role="alert" className="flex-row items-center gap-3 rounded-[20px] bg-text px-4">
-        <Icon name={icon} color="background" />
+        {!(isNarrow && action) && <Icon name={icon} color="background" />}
         <Text weight="semibold" color="background" className="flex-1 py-3.5">
           {message}
         </Text>
@@ -36,7 +38,11 @@ function MessageToast({ message, icon, action }) {
 
 const TOAST_RENDERERS = {
   message: ({ isVisible, text1, props }) =>
-    isVisible ? <MessageToast message={text1} {...props} /> : null,
+    isVisible ? (
+      <BarTextLimit>
+        <MessageToast message={text1} {...props} />
+      </BarTextLimit>
+    ) : null,
 };
 
 function useKeyboardHeight() {

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from './OfflineBanner';
+import { BarTextLimit } from './Text';
 
 const PAGE_MARGIN = 16;
 const TAB_BAR_CLEARANCE = 84;
@@ -32,8 +33,10 @@ export function Screen({ query, header, headerBackdrop, footer, isTab = false, c
         <View className="w-full max-w-2xl flex-1 self-center">
           <View style={[{ paddingTop: insets.top }, headerBackdrop && FLOATING_HEADER_STYLE]}>
             {headerBackdrop}
-            <OfflineBanner query={query} />
-            {header}
+            <BarTextLimit>
+              <OfflineBanner query={query} />
+              {header}
+            </BarTextLimit>
           </View>
           <BottomPaddingContext value={PAGE_MARGIN + (footer ? 0 : bottomClearance)}>
             <View className="flex-1">{children}</View>

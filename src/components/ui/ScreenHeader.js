@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { navigateBack } from '@/lib/navigation/navigation';
 
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALES, Text } from './Text';
+import { Text } from './Text';
 
 export function BackButton({ onPress = navigateBack }) {
   const { t } = useTranslation();
@@ -18,17 +18,12 @@ export function ScreenHeader({ eyebrow, title, hasBack = true, children }) {
       {hasBack && <BackButton />}
       <View className={`min-h-11 flex-1 justify-center ${hasBack ? 'pl-0' : 'pl-1'}`}>
         {Boolean(eyebrow) && (
-          <Text
-            variant="label"
-            color="primaryText"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
-          >
+          <Text variant="label" color="primaryText" numberOfLines={2}>
             {eyebrow}
           </Text>
         )}
         {Boolean(title) && (
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" numberOfLines={2} className="-mb-0.5 pb-0.5">
             {title}
           </Text>
         )}

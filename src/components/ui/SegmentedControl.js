@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ChoiceOption } from './ChoiceOption';
+import { BarTextLimit } from './Text';
 
 /** A single choice on one track. `isCompact` sizes the segments to their labels. */
 export function SegmentedControl({ label, options, value, onChange, isCompact = false }) {
@@ -19,7 +20,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact = 
       aria-label={label}
       className="flex-row rounded-lead bg-surface-muted p-[3px]"
     >
-      {options.map(renderOption)}
+      <BarTextLimit>{options.map(renderOption)}</BarTextLimit>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { usePalette } from '@/theme/ThemeProvider';
@@ -6,12 +7,20 @@ import { FONT_FAMILIES, TEXT_STYLES } from '@/theme/typography';
 // Text that is already large, or sits in a fixed shape, grows less with the system's text size.
 export const MAX_FONT_SCALES = { display: 1.3, title: 1.4, badge: 1.3 };
 
+const MaxFontScaleContext = createContext(2);
+
+/** Lets the text in `children` grow only as much as a title, so that a fixed bar stays low. */
+export function BarTextLimit({ children }) {
+  return <MaxFontScaleContext value={MAX_FONT_SCALES.title}>{children}</MaxFontScaleContext>;
+}
+
 /** `variant` is a key of TEXT_STYLES, `color` a palette token, `weight` a key of FONT_FAMILIES. */
 export function Text({ variant = 'body', color = 'text', weight, style, ...props }) {
   const palette = usePalette();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? maxFontScale}
       style={[
         TEXT_STYLES[variant],
         { color: palette[color] },

@@ -42,6 +42,6 @@ export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, QueryPlaceholder, UnavailableState } from './StateViews';
 export { StatusPill } from './StatusPill';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
+export { BarTextLimit, Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';

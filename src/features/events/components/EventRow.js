@@ -65,8 +65,9 @@ function EventHeading({ event, availability, children }) {
 }
 
 function Attendance({ event, state }) {
+  const widthClass = useHasLargeText() ? 'min-w-full' : 'min-w-36';
   return (
-    <View className="min-h-11 min-w-40 flex-1 flex-row items-center gap-2">
+    <View className={`min-h-11 flex-1 flex-row items-center gap-2 ${widthClass}`}>
       {!event.isCancelled && <AvatarStack people={event.faces} />}
       <View className="flex-1">
         <DetailLine text={formatAvailability(event, state) ?? event.cancellationReason} />
@@ -87,7 +88,7 @@ export const EventRow = memo(function EventRow({ event, state, clashes }) {
   // The dates of a series share one cover, which would repeat down the list.
   const hasCover = event.coverImage !== null && !event.series && !event.isCancelled;
   const footer = hasFooter && (
-    <View className="mt-2 flex-row flex-wrap items-center gap-x-2">
+    <View className="mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Attendance event={event} state={state} />
       {hasButtons ? (
         <View className={isNarrow ? 'w-full' : ''}>

@@ -29,7 +29,7 @@ export function MemberChips({ trailing }) {
           onChange={(member) => router.setParams({ member })}
         />
       </View>
-      {trailing && <View className="pr-4">{trailing}</View>}
+      {trailing && <View className="pl-2 pr-4">{trailing}</View>}
     </View>
   );
 }
