@@ -22,7 +22,6 @@ const DEFAULT_VARIANT = {
   colorScheme: 'light',
   language: 'en',
   fontScale: 1,
-  insets: { top: 0, bottom: 0 },
   isScanned: true,
 };
 // German has the longest words.
@@ -40,8 +39,8 @@ const VARIANTS = [
     ...DEFAULT_VARIANT,
     name: 'large-text',
     fontScale: 2,
-    // The status bar and the home bar of a phone of this size.
-    insets: { top: 47, bottom: 34 },
+    // The height between the phone's status bar and its home bar.
+    viewport: { width: 390, height: 763 },
     isScanned: false,
   },
   { ...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark' },
@@ -79,23 +78,21 @@ export async function saveScreenshot(page, fileName) {
   });
 }
 
-async function applyVariant(page, devTools, variant) {
+async function applyVariant(page, variant) {
   // Before the resize, which renders memoised rows again. Public pages have no foyerDev.
   await page.evaluate(({ language, fontScale }) => {
     window.foyerDev?.overlayLanguage(language);
     window.foyerDev?.simulateFontScale(fontScale);
   }, variant);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
   await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
 }
 
 /** Writes screenshots/<name>.<variant>.png and scans the screen for labels and contrast. */
 export async function captureScreen(page, name) {
-  const devTools = await page.context().newCDPSession(page);
   for (const variant of VARIANTS) {
     const fileName = `${name}.${variant.name}`;
-    await applyVariant(page, devTools, variant);
+    await applyVariant(page, variant);
     await saveScreenshot(page, fileName);
     if (variant.isScanned)
       expect.soft(await listAccessibilityViolations(page), fileName).toEqual([]);
