@@ -13,13 +13,17 @@ export function TenantLogo({ tenant, size = 44 }) {
   const [failedUrl, setFailedUrl] = useState(null);
   const hasLogo = tenant.logoUrl !== null && tenant.logoUrl !== failedUrl;
   const dimensions = { width: size, height: size };
+  const borderRadius = size * 0.3;
   const backgroundColor = hasLogo ? palette.surface : palette.primary;
+  // A white fill at the full size would show as a fringe around an opaque logo on a dark page.
+  const insetClass = hasLogo ? 'inset-px' : 'inset-0';
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden"
-      style={{ ...dimensions, borderRadius: size * 0.3, backgroundColor }}
+      style={{ ...dimensions, borderRadius }}
     >
+      <View className={`absolute ${insetClass}`} style={{ borderRadius, backgroundColor }} />
       {hasLogo ? (
         <Image
           source={{ uri: tenant.logoUrl }}

@@ -1,33 +1,9 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, PageFade, Text, Touchable } from '@/components/ui';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 import { TAB_BAR_SHADOW } from '@/theme/palette';
-import { usePalette } from '@/theme/ThemeProvider';
-
-/** Fades scrolled content into the page, so that none shows below the bar. */
-function TabBarBackdrop() {
-  const { background } = usePalette();
-  return (
-    <View
-      aria-hidden
-      className="absolute -top-3 bottom-0 left-0 right-0"
-      style={{ pointerEvents: 'none' }}
-    >
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="tabBarBackdrop" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={background} stopOpacity={0} />
-            <Stop offset="0.45" stopColor={background} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#tabBarBackdrop)" />
-      </Svg>
-    </View>
-  );
-}
 
 function TabButton({ title, icon, isSelected, onPress }) {
   const color = isSelected ? 'onPrimary' : 'text';
@@ -77,7 +53,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
       className={`absolute bottom-0 left-0 right-0 items-center ${paddingClass}`}
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
-      <TabBarBackdrop />
+      <PageFade opaqueOffset={0.45} className="-top-3 bottom-0" />
       <View
         role="tablist"
         className="w-full max-w-md flex-row rounded-full border border-surface-muted bg-surface p-[5px]"

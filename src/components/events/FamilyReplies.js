@@ -20,7 +20,7 @@ function EditableAnswer({ event, state }) {
   const [action] = event.permittedActions;
   const onPress = () => requestAction(action);
   return (
-    <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2">
+    <View className="max-w-full flex-row flex-wrap items-center justify-end gap-1.5">
       {(action === 'decline' || action === 'leave_waitlist') && (
         <IconButton
           icon="x"
@@ -29,7 +29,9 @@ function EditableAnswer({ event, state }) {
           onPress={onPress}
         />
       )}
-      <EventPill event={event} state={state} />
+      <View className="grow">
+        <EventPill event={event} state={state} />
+      </View>
       {(action === 'attend' || action === 'join_waitlist') && (
         <RsvpButton
           event={event}
@@ -49,6 +51,8 @@ function MemberLine({ event, state, clashes, isEditable }) {
   const { member } = event;
   const isNarrow = useIsNarrow();
   const Answer = isEditable && isAnswered(state) ? EditableAnswer : EventPill;
+  // One width aligns the buttons of all lines.
+  const widthClass = isEditable && isRsvpOpen(state) && !isNarrow ? 'min-w-[168px]' : 'min-w-0';
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
@@ -58,11 +62,13 @@ function MemberLine({ event, state, clashes, isEditable }) {
             {formatMemberName(member)}
           </Text>
         </View>
-        {isAwaitingAnswer(event, state) ? (
-          <QuickRsvpButtons event={event} />
-        ) : (
-          <Answer event={event} state={state} />
-        )}
+        <View className={`max-w-full ${widthClass}`}>
+          {isAwaitingAnswer(event, state) ? (
+            <QuickRsvpButtons event={event} />
+          ) : (
+            <Answer event={event} state={state} />
+          )}
+        </View>
       </View>
       <View className={isNarrow ? 'pl-0' : 'pl-12'}>
         <ClashWarning clashes={clashes.filter(({ memberId }) => memberId === member.id)} />

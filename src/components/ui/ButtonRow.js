@@ -3,11 +3,16 @@ import { View } from 'react-native';
 
 import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
-/** Buttons with `flex-1` in equal columns. Large text stacks them, so that no word breaks. */
+/**
+ * Buttons with `flex-1` in equal columns, the main one last. Large text stacks them with the main
+ * one on top, so that no word breaks.
+ */
 export function ButtonRow({ className = '', children }) {
-  const cellClass = useHasLargeText() ? 'w-full' : 'flex-1';
+  const hasLargeText = useHasLargeText();
+  const directionClass = hasLargeText ? 'flex-col-reverse' : 'flex-row';
+  const cellClass = hasLargeText ? 'w-full' : 'flex-1';
   return (
-    <View className={`flex-row flex-wrap gap-2 ${className}`}>
+    <View className={`gap-2 ${directionClass} ${className}`}>
       {Children.map(children, (button) => (
         <View className={`flex-row ${cellClass}`}>{button}</View>
       ))}

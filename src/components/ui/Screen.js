@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from './OfflineBanner';
+import { PageFade } from './PageFade';
 import { BarTextLimit } from './Text';
 
 const PAGE_MARGIN = 16;
@@ -46,6 +47,7 @@ export function Screen({ query, header, headerBackdrop, footer, isTab = false, c
               className="gap-2 px-4 pt-2"
               style={{ paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) }}
             >
+              <PageFade className="-top-4 h-4" />
               {footer}
             </View>
           )}

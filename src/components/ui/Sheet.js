@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast } from '@/lib/ui/toast';
 import { useServices } from '@/services/ServicesContext';
 
+import { PageFade } from './PageFade';
 import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
@@ -127,7 +128,9 @@ export function Sheet(props) {
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: content.footer ? footerHeight + 4 : bottomPadding }}
+        contentContainerStyle={{
+          paddingBottom: content.footer ? footerHeight + 12 : bottomPadding,
+        }}
       >
         <SheetContent
           isOpen={isOpen}
@@ -140,7 +143,7 @@ export function Sheet(props) {
       </BottomSheetScrollView>
       {content.footer && (
         <View
-          className="w-full max-w-2xl self-center bg-background px-4 pt-2.5"
+          className="w-full max-w-2xl self-center bg-background px-4 pt-1"
           // The sheet takes its height from the scrolled content, whose padding the footer covers.
           style={{
             marginTop: -footerHeight,
@@ -149,6 +152,7 @@ export function Sheet(props) {
           }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
+          <PageFade className="-top-3 h-3" />
           {content.footer}
         </View>
       )}

@@ -16,6 +16,7 @@ export { IconButton } from './IconButton';
 export { IconCircle, RowIcon } from './IconCircle';
 export { IconLabel } from './IconLabel';
 export { ListRow } from './ListRow';
+export { PageFade } from './PageFade';
 export { ProgressBar } from './ProgressBar';
 export { QueryList } from './QueryList';
 export { QueryScroll } from './QueryScroll';

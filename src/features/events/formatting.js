@@ -9,10 +9,10 @@ import { getLastDayKey, isMultiDay } from '@/lib/time/periods';
 const DAYS_IN_WEEK = 7;
 const MAX_NAME_COUNT_WITH_OTHERS = 2;
 
-/** The weekday at `width` in the week from `referenceDate`, otherwise 'Sun 24 Jan'. */
-function formatUpcomingDay(value, referenceDate, width) {
+/** The weekday in the week from `referenceDate`, otherwise 'Sun 24 Jan'. */
+function formatUpcomingDay(value, referenceDate) {
   const dayCount = differenceInCalendarDays(toDate(value), toDate(referenceDate));
-  return dayCount < DAYS_IN_WEEK ? formatDate(value, { weekday: width }) : formatShortDay(value);
+  return dayCount < DAYS_IN_WEEK ? formatDate(value, { weekday: 'long' }) : formatShortDay(value);
 }
 
 /** `weekdays` are 1 (Monday) to 7. `width` is 'long' or 'short'. */
@@ -41,18 +41,18 @@ export function formatSeriesRule({ weekdays, intervalWeeks, weekOfMonth }) {
 export function formatLastDay(period) {
   if (!isMultiDay(period)) return null;
   return i18n.t('events.until', {
-    day: formatUpcomingDay(getLastDayKey(period), period.startsAt, 'long'),
+    day: formatUpcomingDay(getLastDayKey(period), period.startsAt),
   });
 }
 
-/** 'Reply by Sun'. A `replyBy` that has passed closes nothing. */
+/** 'Reply by Sunday'. A `replyBy` that has passed closes nothing. */
 export function formatReplyBy(replyBy, now) {
   if (replyBy === null) return null;
   if (toDate(replyBy) <= now) return i18n.t('events.replyBy.passed');
   if (differenceInCalendarDays(toDate(replyBy), now) === 0) {
     return i18n.t('events.replyBy.today', { time: formatTime(replyBy) });
   }
-  return i18n.t('events.replyBy.day', { day: formatUpcomingDay(replyBy, now, 'short') });
+  return i18n.t('events.replyBy.day', { day: formatUpcomingDay(replyBy, now) });
 }
 
 /** 'Farah, Ben and 4 others', for an event with at least one face. */

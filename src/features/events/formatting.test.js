@@ -42,7 +42,7 @@ it.each([
 it.each([
   [new Date(2040, 0, 12, 8), /^Please reply soon$/],
   [new Date(2040, 0, 12, 18), /^Reply by 18:00 today$/],
-  [new Date(2040, 0, 15, 18), /^Reply by Sun$/],
+  [new Date(2040, 0, 15, 18), /^Reply by Sunday$/],
   [new Date(2040, 0, 19, 18), /^Reply by Thu,? 19 Jan/],
 ])('formats replyBy %s', (replyBy, expectedPattern) => {
   expect(formatReplyBy(replyBy, new Date(2040, 0, 12, 9))).toMatch(expectedPattern);

@@ -5,7 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { i18n } from '@/i18n';
 import { formatParticipants, hasAttendee, listClaimedDuties } from '@/lib/agenda/participants';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
-import { formatList, joinDetails } from '@/lib/locale/text';
+import { capitalize, formatList, joinDetails } from '@/lib/locale/text';
 import { getEntryTime } from '@/lib/queries/agenda';
 import { getRemindAt } from '@/lib/reminders/offsets';
 import {
@@ -21,11 +21,11 @@ import { formatPeriodTimes, isMultiDay } from '@/lib/time/periods';
 
 import { isTimedTask } from './taskChanges';
 
-/** 'Today', 'Tomorrow', 'Fri' within a week of `now`, or 'Fri 22 Jan'. */
-function formatDay(time, now) {
+/** 'Today', 'Tomorrow', the weekday at `width` within a week of `now`, or 'Fri 22 Jan'. */
+function formatDay(time, now, width = 'short') {
   const dayCount = Math.abs(differenceInCalendarDays(time, now));
   const isNamedByWeekday = dayCount > 1 && dayCount < daysInWeek;
-  return isNamedByWeekday ? formatDate(time, { weekday: 'short' }) : formatRelativeDay(time, now);
+  return isNamedByWeekday ? formatDate(time, { weekday: width }) : formatRelativeDay(time, now);
 }
 
 /** 'Wed 19:00', or '19:00' today. `end` is optional. */
@@ -38,7 +38,9 @@ function formatDayAndTime(start, now, end) {
 function formatDue(entry, now) {
   const time = getEntryTime(entry);
   if (time === null) return i18n.t('tasks.noDate');
-  return entry.detail.dueOn ? formatDay(time, now) : formatDayAndTime(time, now);
+  return capitalize(
+    entry.detail.dueOn ? formatDay(time, now, 'long') : formatDayAndTime(time, now),
+  );
 }
 
 export function formatTaskSource({ source, sourceTitle }) {
@@ -64,12 +66,12 @@ export function formatReminderTime(task, offsetMin, now) {
   return isSameDay(remindAt, task.dueAt) ? timeText : `${formatDay(remindAt, now)} ${timeText}`;
 }
 
-/** 'Due today', 'Due Fri' or 'No date', for a form or an article. */
+/** 'Due today', 'Due Friday' or 'No date', for a form or an article. */
 function formatDueDay(entry, now) {
   const time = getEntryTime(entry);
   if (time === null || time < now) return formatDue(entry, now);
   const context = ['today', 'tomorrow'][differenceInCalendarDays(time, now)];
-  return i18n.t('tasks.dueOn', { day: formatDay(time, now), context });
+  return i18n.t('tasks.dueOn', { day: formatDay(time, now, 'long'), context });
 }
 
 /** 'Wed 19:00', 'Sat · All day' or 'Now, until 20:00'. A booking also names its end. */
@@ -113,7 +115,7 @@ export function formatEntryDetails({ entry, membership, participants }, now, sho
   if (entry.startsAt === null) {
     return joinDetails(formatDueDay(entry, now), participantText, typeText, tenantName);
   }
-  const timeText = formatPlanTime(entry, now);
+  const timeText = capitalize(formatPlanTime(entry, now));
   const dutyText = isDutyOnly(entry) ? entry.title : formatDuties(entry);
   if (showsTenant) return joinDetails(timeText, participantText, dutyText, tenantName);
   const locationName = type !== 'booking' && (detail.site?.name ?? detail.address);

@@ -68,7 +68,7 @@ it.each([
 it.each([
   ['Policy: Due today · Form to fill in', { type: 'form', dueOn: '2040-01-10' }],
   [
-    'Policy: Due Fri · For Maja · Form to fill in',
+    'Policy: Due Friday · For Maja · Form to fill in',
     { type: 'form', dueOn: '2040-01-13', family: [buildFamilyMember(maja)] },
   ],
   ['Policy: No date · To read and confirm', { type: 'article', dueOn: null }],

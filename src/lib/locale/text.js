@@ -13,6 +13,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** For a date that starts a line: French and Spanish write days and months in lower case. */
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** 'Maja, Jonas and Ben'. */
 export function formatList(items) {
   const tag = LIST_TAG_BY_LANGUAGE[i18n.language] ?? i18n.language;

@@ -6,6 +6,7 @@ import { getAvailableData } from '@/lib/api/getAvailableData';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
 import { joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { useAttendeesQuery } from '../api';
 import { formatAttendeeNames } from '../formatting';
@@ -46,12 +47,13 @@ function AttendeeList({ event }) {
 export function AttendeesRow({ event, subtitle }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const names = formatAttendeeNames(event);
   return (
     <>
       <ListRow
         label={joinDetails(t('events.attendees.title'), names, subtitle)}
-        leading={<AvatarStack people={event.faces} size={32} />}
+        leading={!hasLargeText && <AvatarStack people={event.faces} size={32} />}
         title={names}
         subtitle={subtitle}
         onPress={() => setIsOpen(true)}

@@ -36,7 +36,7 @@ export function DayCell({ date, marking = {}, onPress, onLongPress }) {
         >
           {formatNumber(date.day)}
         </Text>
-        <View className="absolute bottom-[5px] flex-row gap-0.5">
+        <View className="absolute bottom-1 flex-row gap-0.5">
           {Array.from({ length: Math.min(eventCount, MAX_DOT_COUNT) }, (_, dotIndex) => (
             <View key={dotIndex} className={`h-[5px] w-[5px] rounded-full ${dotClass}`} />
           ))}

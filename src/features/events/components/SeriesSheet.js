@@ -25,7 +25,7 @@ function SelectionBar({ isAllSelected, onChange }) {
   const { t } = useTranslation();
   return (
     <View className="-my-3 flex-row items-center gap-2 px-1">
-      <Text variant="caption" color="textMuted" className="flex-1">
+      <Text variant="caption" color="textMuted" className="flex-1 py-3">
         {t('events.series.hint')}
       </Text>
       <Touchable onPress={() => onChange(!isAllSelected)} className="justify-center">

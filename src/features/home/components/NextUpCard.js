@@ -26,8 +26,8 @@ export function NextUpCard({ entry, now }) {
       onPress={() => router.navigate(getPath(entry.id))}
       className="gap-1 rounded-lead bg-primary-soft px-[18px] py-4"
     >
-      <View className="flex-row items-center gap-2 pb-1">
-        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+      <View className="flex-row items-start gap-2 pb-1">
+        <View className="min-h-[30px] flex-1 flex-row flex-wrap content-center items-center gap-2">
           <StatusPill label={t('home.nextUp')} tone="surface" />
           <Text variant="caption" weight="semibold" color="textMuted">
             {getEntryTime(entry) <= now ? t('home.inProgress') : formatEntryStart(entry, now)}

@@ -17,24 +17,27 @@ import { useRsvpUndo } from '@/lib/events/useRsvpUndo';
 import { joinDetails } from '@/lib/locale/text';
 import { useMeetingReplyUndo } from '@/lib/meetings/mutations';
 import { findTarget } from '@/lib/navigation/modules';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { formatEntryStart } from '../formatting';
 
 const COVER_STYLE = { width: 56, height: 56, borderRadius: 16 };
 
+function Thumbnail({ detail }) {
+  if (detail.coverImage) return <CoverImage image={detail.coverImage} style={COVER_STYLE} />;
+  return <DateTile date={getEventPeriod(detail).startsAt} />;
+}
+
 function ReplyCardFrame({ entry, caption, clashes, now, children }) {
   const { type, id, title, detail } = entry;
+  const hasLargeText = useHasLargeText();
   return (
     <Card className="grow justify-between gap-3">
       <Touchable
         onPress={() => router.navigate(findTarget(type).getPath(id))}
         className="flex-row items-start gap-3"
       >
-        {detail.coverImage ? (
-          <CoverImage image={detail.coverImage} style={COVER_STYLE} />
-        ) : (
-          <DateTile date={getEventPeriod(detail).startsAt} />
-        )}
+        {!hasLargeText && <Thumbnail detail={detail} />}
         <View className="flex-1">
           <Text variant="rowTitle" numberOfLines={2}>
             {title}

@@ -24,7 +24,7 @@ export function SearchBar() {
       onPress={() => router.navigate('/search')}
       className="flex-row items-center gap-3 rounded-full bg-surface px-[18px] py-[15px]"
     >
-      <Icon name="search" color="textMuted" />
+      <Icon isInline name="search" color="textMuted" />
       <Text color="textMuted" numberOfLines={1} className="flex-1">
         {topics && !isNarrow ? t('home.searchHint', { topics }) : t('home.search')}
       </Text>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ClashWarning } from '@/components/ClashWarning';
 import { TenantLogo } from '@/components/TenantLogo';
-import { Icon, RowIcon, Text, Touchable } from '@/components/ui';
+import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
 import { findTarget } from '@/lib/navigation/modules';
 import { toDate } from '@/lib/time/dates';
 
@@ -28,7 +28,7 @@ export function EntryRow({ item, plans, showsTenant, now, onOpen }) {
       {showsTenant ? (
         <TenantLogo tenant={membership.tenant} />
       ) : (
-        <RowIcon icon={isDutyOnly(entry) ? 'life-buoy' : findTarget(entry.type).icon} />
+        <IconCircle icon={isDutyOnly(entry) ? 'life-buoy' : findTarget(entry.type).icon} />
       )}
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{formatEntryTitle(entry)}</Text>
