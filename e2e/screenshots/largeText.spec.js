@@ -5,7 +5,7 @@ import { saveScreenshot } from '../support/screenshots';
 
 const FONT_SCALE = 2;
 
-// Twice a phone's height shows about as many rows as the other screenshots do.
+// Shows the rows that are below the fold in captureScreen's large-text variant.
 test.use({ viewport: { width: 390, height: 844 * FONT_SCALE } });
 
 test('main screens with text at 200%', async ({ page, demo }) => {
@@ -23,6 +23,6 @@ test('main screens with text at 200%', async ({ page, demo }) => {
   ]) {
     await openScreen(page, path);
     await getVisibleText(page, text).first().waitFor();
-    await saveScreenshot(page, `${name}.large-text`);
+    await saveScreenshot(page, `${name}.large-text-tall`);
   }
 });

@@ -25,7 +25,7 @@ const DEFAULT_VARIANT = {
   isScanned: true,
 };
 // German has the longest words.
-const NARROW_LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'de').split(',');
+export const NARROW_LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'de').split(',');
 // The last variant restores the defaults.
 const VARIANTS = [
   ...NARROW_LANGUAGES.map((language) => ({
