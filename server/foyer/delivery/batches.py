@@ -9,9 +9,9 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from foyer.core.locales import ClientLocale
-from foyer.delivery.domains import KINDS
+from foyer.delivery.domains import KINDS, TargetValues
 from foyer.delivery.rendering import append_concerned_names, load_concerned_names, render_message
-from foyer.delivery.targets import TargetValues, load_target_by_member
+from foyer.delivery.targets import load_target_by_member
 from foyer.notifications.frames import NotificationPayload
 from foyer.notifications.kinds import Message, NotificationKind
 from foyer.notifications.models import MutedKind, Notification, NotificationRecord

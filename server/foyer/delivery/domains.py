@@ -1,12 +1,11 @@
 """The domains that send notifications, and all of their kinds."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from types import ModuleType
 from typing import Any, NamedTuple
 
-from django.db.models import Expression, QuerySet, TextField, Value
-from django.db.models.functions import Coalesce
+from django.db.models import QuerySet
 
 from foyer.assets import notifications as assets
 from foyer.assets.queries import list_visible_assets
@@ -32,31 +31,30 @@ from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.models import Notification
 from foyer.tasks import notifications as tasks
 from foyer.tasks.queries import list_visible_tasks
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import TargetType
 from foyer.visits import notifications as visits
 from foyer.visits.queries import list_visible_visits
+
+# The current values of a target, by the name of a column or of a parameter.
+TargetValues = dict[str, Any]
 
 
 class Domain(NamedTuple):
     # The domain's notifications.py, which defines its kinds.
     notifications: ModuleType
     list_visible_rows: Callable[[Membership, datetime], QuerySet[Any]]
-    # The parameters that follow a correction of the target, and the values that invitations.py
-    # reads, each with the column that holds it.
-    target_fields: Mapping[str, str | Expression]
+    # The columns that are read from the target. Each replaces the parameter of the same name, so
+    # that the text follows a correction.
+    target_fields: Sequence[str]
+    # Returns the parameters that follow a column of another name.
+    derive_parameters: Callable[[TargetValues, Tenant], TargetValues] = lambda row, tenant: {}
     # Visibility of a personal target depends on the member; of any other, only on their groups.
     is_personal: bool = False
 
 
-EXCERPT_FIELDS = {"title": "title", "excerpt": "excerpt"}
-DUE_FIELDS = {"title": "title", "due_on": "due_on"}
+# What invitations.py reads.
 MEETING_REPLY_FIELDS = ("title", "starts_at", "ends_at", "cancelled_at", "audience_group_ids")
-MEETING_FIELDS: dict[str, str | Expression] = {
-    **{name: name for name in MEETING_REPLY_FIELDS},
-    "meeting_title": "title",
-    "site_name": Coalesce("site__name", Value("")),
-}
 EVENT_REPLY_FIELDS = (
     *MEETING_REPLY_FIELDS,
     "capacity",
@@ -64,69 +62,73 @@ EVENT_REPLY_FIELDS = (
     "waitlist_count",
     "rsvp_version",
 )
-EVENT_FIELDS: dict[str, str | Expression] = {
-    **{name: name for name in EVENT_REPLY_FIELDS},
-    "site_name": Coalesce("site__name", "address"),
-    "is_all_day": "is_all_day",
-    "time_zone": "tenant__time_zone",
-    "reply_by": "reply_by",
-}
 
 # By target type, in the order of the app's notification settings.
 DOMAINS: dict[str, Domain] = {
-    TargetType.EVENT: Domain(events, lambda member, now: list_visible_events(member), EVENT_FIELDS),
+    TargetType.EVENT: Domain(
+        events,
+        lambda member, now: list_visible_events(member),
+        [*EVENT_REPLY_FIELDS, "is_all_day", "reply_by", "address", "site__name"],
+        lambda row, tenant: {
+            "site_name": row["site__name"] or row["address"],
+            "time_zone": tenant.time_zone,
+        },
+    ),
     TargetType.MEETING: Domain(
-        meetings, lambda member, now: list_visible_meetings(member), MEETING_FIELDS
+        meetings,
+        lambda member, now: list_visible_meetings(member),
+        [*MEETING_REPLY_FIELDS, "site__name"],
+        lambda row, tenant: {"meeting_title": row["title"], "site_name": row["site__name"] or ""},
     ),
     TargetType.TASK: Domain(
         tasks,
         lambda member, now: list_visible_tasks(member),
-        {"title": "title", "due_at": "due_at", "due_on": "due_on"},
+        ["title", "due_at", "due_on"],
         is_personal=True,
     ),
     TargetType.BOOKING: Domain(
         bookings,
         lambda member, now: list_visible_bookings(member),
-        {
-            "resource_name": "resource__name",
-            "site_name": Coalesce("resource__site__name", Value("")),
-            "site_address": Coalesce(
-                "resource__site__address", Value(""), output_field=TextField()
-            ),
+        ["resource__name", "resource__site__name", "resource__site__address"],
+        lambda row, tenant: {
+            "resource_name": row["resource__name"],
+            "site_name": row["resource__site__name"] or "",
+            "site_address": row["resource__site__address"] or "",
         },
         is_personal=True,
     ),
-    TargetType.POST: Domain(news, list_visible_posts, EXCERPT_FIELDS),
+    TargetType.POST: Domain(news, list_visible_posts, ["title", "excerpt"]),
     TargetType.ARTICLE: Domain(
-        knowledge, lambda member, now: list_visible_articles(member), EXCERPT_FIELDS | DUE_FIELDS
+        knowledge, lambda member, now: list_visible_articles(member), ["title", "excerpt", "due_on"]
     ),
-    TargetType.FILE: Domain(
-        files, lambda member, now: list_visible_files(member), {"name": "name"}
+    TargetType.FILE: Domain(files, lambda member, now: list_visible_files(member), ["name"]),
+    TargetType.FORM: Domain(
+        forms, lambda member, now: list_visible_forms(member), ["title", "due_on"]
     ),
-    TargetType.FORM: Domain(forms, lambda member, now: list_visible_forms(member), DUE_FIELDS),
     TargetType.SUBMISSION: Domain(
         forms,
         lambda member, now: list_own_submissions(member),
-        {"title": "form_title"},
+        ["form_title"],
+        lambda row, tenant: {"title": row["form_title"]},
         is_personal=True,
     ),
     TargetType.FEEDBACK: Domain(
-        feedback, lambda member, now: list_visible_feedback(member), {}, is_personal=True
+        feedback, lambda member, now: list_visible_feedback(member), [], is_personal=True
     ),
     TargetType.ASSET: Domain(
         assets,
         lambda member, now: list_visible_assets(member),
-        {"name": "name", "tag": "tag", "due_back": "due_back"},
+        ["name", "tag", "due_back"],
         is_personal=True,
     ),
     # A visit cannot be edited after its arrival.
     TargetType.VISIT: Domain(
-        visits, lambda member, now: list_visible_visits(member), {}, is_personal=True
+        visits, lambda member, now: list_visible_visits(member), [], is_personal=True
     ),
     TargetType.CHALLENGE: Domain(
         challenges,
         lambda member, now: list_visible_challenges(member),
-        {"title": "title", "starts_on": "starts_on", "ends_on": "ends_on"},
+        ["title", "starts_on", "ends_on"],
     ),
 }
 
@@ -142,10 +144,10 @@ def get_expiry_time(notification: Notification) -> datetime:
     return notification.sent_at + KINDS[notification.kind].expiry
 
 
-def is_cancellation(notification: Notification) -> bool:
+def is_cancellation(kind_name: str) -> bool:
     # A row with `stored_message` may have no kind.
-    return notification.kind in KINDS and KINDS[notification.kind].is_cancellation
+    return kind_name in KINDS and KINDS[kind_name].is_cancellation
 
 
-def is_answerable(notification: Notification) -> bool:
-    return notification.kind in KINDS and KINDS[notification.kind].is_answerable
+def is_answerable(kind_name: str) -> bool:
+    return kind_name in KINDS and KINDS[kind_name].is_answerable

@@ -5,9 +5,13 @@ from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct
-from foyer.delivery.domains import EVENT_REPLY_FIELDS, MEETING_REPLY_FIELDS, is_answerable
+from foyer.delivery.domains import (
+    EVENT_REPLY_FIELDS,
+    MEETING_REPLY_FIELDS,
+    TargetValues,
+    is_answerable,
+)
 from foyer.delivery.rendering import BellEntry
-from foyer.delivery.targets import TargetValues
 from foyer.events import rules
 from foyer.events.models import Event, Rsvp, RsvpStatus
 from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
@@ -62,16 +66,11 @@ def list_answerable_targets(
     entries: Sequence[BellEntry], target_type: TargetType, field_names: Sequence[str]
 ) -> list[TargetValues]:
     targets = {
-        record.notification.target_id: values
+        record.target_id: values
         for record, _, values in entries
-        if values
-        and record.notification.target_type == target_type
-        and is_answerable(record.notification)
+        if values and record.target_type == target_type and is_answerable(record.kind)
     }
-    return [
-        {"id": target_id} | {name: values[name] for name in field_names}
-        for target_id, values in targets.items()
-    ]
+    return [{name: values[name] for name in ["id", *field_names]} for values in targets.values()]
 
 
 def build_member_rsvp(event: Event, member: Membership, rsvps: Rsvps) -> BellFamilyRsvpResponse:

@@ -11,10 +11,11 @@ from django.utils.translation import gettext as _
 
 from foyer.accounts.names import get_first_name
 from foyer.core.locales import ClientLocale
-from foyer.delivery.domains import KINDS, is_cancellation
-from foyer.delivery.targets import TargetValues, load_record_targets
+from foyer.delivery.domains import KINDS, TargetValues, is_cancellation
+from foyer.delivery.records import BellRecord
+from foyer.delivery.targets import load_record_targets
 from foyer.notifications.kinds import Message, PreferenceGroup, join_details
-from foyer.notifications.models import Notification, NotificationRecord
+from foyer.notifications.models import Notification
 from foyer.tenants.formatting import Formatter, activate_locale
 from foyer.tenants.models import Membership
 
@@ -22,7 +23,7 @@ MAX_NAMES_LENGTH = 60
 
 
 class BellEntry(NamedTuple):
-    record: NotificationRecord
+    record: BellRecord
     message: Message
     # None when the target is withdrawn.
     target_values: TargetValues | None
@@ -38,14 +39,14 @@ def load_concerned_names(id_lists: Sequence[Iterable[UUID]]) -> list[tuple[str, 
     return [tuple(filter(None, map(names.get, ids))) for ids in id_lists]
 
 
-def is_corrected(notification: Notification, target_values: TargetValues) -> bool:
+def is_corrected(notification: Notification | BellRecord, target_values: TargetValues) -> bool:
     parameters = notification.parameters or {}
     current_values = msgspec.to_builtins(target_values)
     return any(current_values.get(name, value) != value for name, value in parameters.items())
 
 
 def render_message(
-    notification: Notification, target_values: TargetValues, formatter: Formatter
+    notification: Notification | BellRecord, target_values: TargetValues, formatter: Formatter
 ) -> Message:
     """Call inside the `activate_locale` block that yielded `formatter`."""
     kind = KINDS.get(notification.kind)
@@ -58,7 +59,10 @@ def render_message(
 
 
 def append_concerned_names(
-    message: Message, notification: Notification, names: Sequence[str], formatter: Formatter
+    message: Message,
+    notification: Notification | BellRecord,
+    names: Sequence[str],
+    formatter: Formatter,
 ) -> Message:
     # Published content is the same whichever family member it was shared with.
     if not names or KINDS[notification.kind].group is PreferenceGroup.CONTENT:
@@ -70,22 +74,21 @@ def append_concerned_names(
 
 def render_records(
     reader: Membership,
-    records: Sequence[NotificationRecord],
+    records: Sequence[BellRecord],
     client_locale: ClientLocale,
     now: datetime,
 ) -> list[BellEntry]:
-    """`records` belong to `reader`, and must have their `notification` loaded."""
+    """`records` belong to `reader`."""
     name_lists = load_concerned_names([record.concerned_membership_ids for record in records])
     targets = load_record_targets(reader, records, now)
     entries = []
     with activate_locale(client_locale, reader.tenant) as formatter:
         for record, concerned_names in zip(records, name_lists, strict=True):
-            notification = record.notification
-            values = {} if is_cancellation(notification) else targets.get(notification.target_id)
+            values = {} if is_cancellation(record.kind) else targets.get(record.target_id)
             if values is None:
                 message = Message(_("No longer available."), "")
             else:
-                message = render_message(notification, values, formatter)
-                message = append_concerned_names(message, notification, concerned_names, formatter)
+                message = render_message(record, values, formatter)
+                message = append_concerned_names(message, record, concerned_names, formatter)
             entries.append(BellEntry(record, message, values))
     return entries

@@ -65,26 +65,26 @@ class NotificationPreferencePage(Page):
 
 
 def build_notification_response(
+    tenant_id: UUID,
     entry: BellEntry,
     events: Mapping[UUID, BellEventResponse],
     meetings: Mapping[UUID, BellMeetingResponse],
 ) -> NotificationResponse:
     record, message, target_values = entry
-    notification = record.notification
     return NotificationResponse(
         id=record.id,
-        tenant_id=record.tenant_id,
-        kind=notification.kind,
+        tenant_id=tenant_id,
+        kind=record.kind,
         title=message.title,
         body=message.body,
-        target_type=notification.target_type,
-        target_id=notification.target_id,
+        target_type=record.target_type,
+        target_id=record.target_id,
         read=record.read,
-        sent_at=notification.sent_at,
+        sent_at=record.sent_at,
         concerned_membership_ids=record.concerned_membership_ids,
         is_withdrawn=target_values is None,
-        is_cancellation=is_cancellation(notification),
-        other_date_count=(notification.parameters or {}).get("other_date_count", 0),
-        event=events.get(notification.target_id) if is_answerable(notification) else None,
-        meeting=meetings.get(notification.target_id) if is_answerable(notification) else None,
+        is_cancellation=is_cancellation(record.kind),
+        other_date_count=(record.parameters or {}).get("other_date_count", 0),
+        event=events.get(record.target_id) if is_answerable(record.kind) else None,
+        meeting=meetings.get(record.target_id) if is_answerable(record.kind) else None,
     )

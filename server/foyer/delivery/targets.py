@@ -3,16 +3,13 @@
 from collections import defaultdict
 from collections.abc import Collection, Hashable, Iterable
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from foyer.delivery.domains import DOMAINS, is_cancellation
-from foyer.notifications.models import Notification, NotificationRecord
+from foyer.delivery.domains import DOMAINS, TargetValues, is_cancellation
+from foyer.delivery.records import BellRecord
+from foyer.notifications.models import Notification
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
-
-# The current values of a domain's `target_fields`.
-TargetValues = dict[str, Any]
 
 
 def load_visible_targets(
@@ -25,8 +22,8 @@ def load_visible_targets(
     domain = DOMAINS[target_type]
     targets = domain.list_visible_rows(membership, now).filter(id__in=target_ids).order_by()
     return {
-        target_id: dict(zip(domain.target_fields, values, strict=True))
-        for target_id, *values in targets.values_list("id", *domain.target_fields.values())
+        row["id"]: row | domain.derive_parameters(row, membership.tenant)
+        for row in targets.values("id", *domain.target_fields)
     }
 
 
@@ -62,12 +59,12 @@ def load_target_by_member(
 
 
 def load_member_targets(
-    membership: Membership, records: Iterable[NotificationRecord], now: datetime
+    membership: Membership, records: Iterable[BellRecord], now: datetime
 ) -> dict[UUID, TargetValues]:
     """Return the targets of `records` that `membership` can open, with a query per target type."""
     ids_by_type = defaultdict(set)
     for record in records:
-        ids_by_type[record.notification.target_type].add(record.notification.target_id)
+        ids_by_type[record.target_type].add(record.target_id)
     targets: dict[UUID, TargetValues] = {}
     for target_type, target_ids in ids_by_type.items():
         targets |= load_visible_targets(membership, target_type, target_ids, now)
@@ -75,14 +72,14 @@ def load_member_targets(
 
 
 def load_record_targets(
-    reader: Membership, records: Iterable[NotificationRecord], now: datetime
+    reader: Membership, records: Iterable[BellRecord], now: datetime
 ) -> dict[UUID, TargetValues]:
     """Return by id the targets that `reader`, or a dependant concerned, can open."""
-    records = [record for record in records if not is_cancellation(record.notification)]
+    records = [record for record in records if not is_cancellation(record.kind)]
     targets = load_member_targets(reader, records, now)
     hidden_records = defaultdict(list)
     for record in records:
-        if record.notification.target_id not in targets:
+        if record.target_id not in targets:
             for membership_id in record.concerned_membership_ids:
                 hidden_records[membership_id].append(record)
     if hidden_records:

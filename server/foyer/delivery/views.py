@@ -13,6 +13,7 @@ from foyer.delivery.diagnostics import DeliveryTestResponse, run_delivery_test
 from foyer.delivery.domains import KINDS
 from foyer.delivery.invitations import load_bell_events, load_bell_meetings
 from foyer.delivery.queries import list_preferences, load_quiet_hours
+from foyer.delivery.records import BellRecord, select_bell_columns
 from foyer.delivery.rendering import render_records
 from foyer.delivery.responses import (
     NotificationPage,
@@ -44,21 +45,19 @@ class NotificationListView(TenantView):
     def get(self, request: Request) -> Response:
         is_unread_only = validate_query(request, NotificationFilterSerializer)["unread"]
         list_records = list_unread_notifications if is_unread_only else list_notifications
-        all_records = list_records(self.membership).select_related("notification")
-        records, next_url = paginate_rows(
-            request, all_records, ordering=("-notification_id", "-id")
-        )
+        all_rows = select_bell_columns(list_records(self.membership))
+        rows, next_url = paginate_rows(request, all_rows, ordering=("-notification_id", "-id"))
+        records = [BellRecord(*row) for row in rows]
         now = timezone.now()
         entries = render_records(self.membership, records, read_client_locale(request), now)
         events = load_bell_events(self.membership, entries, now)
         meetings = load_bell_meetings(self.membership, entries, now)
-        return Response(
-            NotificationPage(
-                results=[build_notification_response(entry, events, meetings) for entry in entries],
-                next=next_url,
-                unread_count=count_unread_notifications(self.membership),
-            )
-        )
+        results = [
+            build_notification_response(self.membership.tenant_id, entry, events, meetings)
+            for entry in entries
+        ]
+        unread_count = count_unread_notifications(self.membership)
+        return Response(NotificationPage(results=results, next=next_url, unread_count=unread_count))
 
 
 class NotificationPreferencesView(TenantView):

@@ -66,8 +66,9 @@ def format_period(event: EventParameters, formatter: Formatter) -> str:
 
 def format_other_dates(event: EventParameters) -> str:
     count = event.other_date_count
-    template = ngettext("%(count)d more date", "%(count)d more dates", count)
-    return template % {"count": count} if count else ""
+    if count == 0:
+        return ""
+    return ngettext("%(count)d more date", "%(count)d more dates", count) % {"count": count}
 
 
 def build_message(title: str, body: str, event: EventParameters, formatter: Formatter) -> Message:

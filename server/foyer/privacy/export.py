@@ -14,6 +14,7 @@ from zipstream import ZipStream  # type: ignore[import-untyped]
 from foyer.accounts.models import User
 from foyer.accounts.queries import get_latest_client_locale
 from foyer.core.locales import ClientLocale
+from foyer.delivery.records import BellRecord, select_bell_columns
 from foyer.delivery.rendering import render_records
 from foyer.feedback.models import Feedback
 from foyer.feedback.queries import list_user_feedback
@@ -44,11 +45,12 @@ def add_data_file(archive: ZipStream, data: dict[str, Any]) -> None:
 
 
 def export_notifications(membership: Membership) -> list[dict[str, Any]]:
-    records = list(membership.notifications.select_related("notification").order_by("notification"))
+    rows = select_bell_columns(membership.notifications.order_by("notification"))
+    records = [BellRecord(*row) for row in rows]
     # Without the reader's zone the text names its own, which a file that is kept needs.
     client_locale = ClientLocale(get_latest_client_locale(membership.get_user()).language_tag)
     return [
-        {**message._asdict(), "read": record.read, "sent_at": record.notification.sent_at}
+        {**message._asdict(), "read": record.read, "sent_at": record.sent_at}
         for record, message, _ in render_records(membership, records, client_locale, timezone.now())
     ]
 

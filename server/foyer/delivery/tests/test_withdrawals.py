@@ -63,3 +63,10 @@ def test_lookup_refuses_more_than_max_target_count(member_client):
     targets = [{"type": "post", "id": uuid4()}] * (MAX_TARGET_COUNT + 1)
 
     assert member_client.post("/withdrawals/lookup", {"targets": targets}).status_code == 400
+
+
+@pytest.mark.parametrize("body", [{}, [], {"targets": [{"type": "post", "id": "1"}]}])
+def test_lookup_names_field_of_malformed_body(body, member_client):
+    response = member_client.post("/withdrawals/lookup", body)
+
+    assert list(response.json()["fieldErrors"]) == ["targets"]

@@ -1,4 +1,4 @@
-from collections.abc import Callable, Collection
+from collections.abc import Callable
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -20,26 +20,20 @@ RELATED_QUERIES: dict[str, Callable[[Membership], QuerySet[Any]]] = {
 }
 
 
-def build_visible_querysets(
-    membership: Membership, target_type: str, now: datetime
-) -> list[QuerySet[Any]]:
-    querysets = []
-    if target_type in DOMAINS:
-        querysets.append(DOMAINS[target_type].list_visible_rows(membership, now))
-    if target_type in RELATED_QUERIES:
-        querysets.append(RELATED_QUERIES[target_type](membership))
-    return querysets
+def subtract_row_ids(ids: set[UUID], rows: QuerySet[Any]) -> set[UUID]:
+    return ids.difference(rows.filter(id__in=ids).values_list("id", flat=True))
 
 
 def list_withdrawn_ids(
-    membership: Membership, target_type: str, ids: Collection[UUID], now: datetime
+    membership: Membership, target_type: str, ids: set[UUID], now: datetime
 ) -> set[UUID]:
     """Return those of `ids` that `membership` cannot open; none for a type without a query."""
-    querysets = build_visible_querysets(membership, target_type, now)
-    if not querysets:
+    if target_type not in DOMAINS and target_type not in RELATED_QUERIES:
         return set()
-    withdrawn_ids = set(ids)
-    if membership.tenant.has_module(MODULE_BY_TARGET_TYPE[TargetType(target_type)]):
-        for rows in querysets:
-            withdrawn_ids -= set(rows.filter(id__in=withdrawn_ids).values_list("id", flat=True))
-    return withdrawn_ids
+    if not membership.tenant.has_module(MODULE_BY_TARGET_TYPE[TargetType(target_type)]):
+        return ids
+    if target_type in DOMAINS:
+        ids = subtract_row_ids(ids, DOMAINS[target_type].list_visible_rows(membership, now))
+    if ids and target_type in RELATED_QUERIES:
+        ids = subtract_row_ids(ids, RELATED_QUERIES[target_type](membership))
+    return ids
