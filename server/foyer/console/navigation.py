@@ -18,6 +18,7 @@ SECTIONS = {
     "Organisation": [
         ("tenants.Membership", "person"),
         ("tenants.Group", "groups"),
+        ("privacy.FormerDependant", "person_off"),
         ("members.OrganisationSettings", "settings"),
     ],
     "Calendar": [

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from foyer.accounts.models import User
 from foyer.core.models import UuidModel
-from foyer.tenants.models import Tenant
+from foyer.tenants.models import Membership, Tenant
 
 GRACE_PERIOD = timedelta(days=7)
 
@@ -41,3 +41,10 @@ class DeletionRequest(UuidModel):
     @property
     def completes_at(self) -> datetime:
         return self.requested_at + GRACE_PERIOD
+
+
+class FormerDependant(Membership):
+    """The console's list of removed members who never had a sign-in."""
+
+    class Meta:
+        proxy = True

@@ -28,6 +28,7 @@ MARKER = "tenantmarker"
 FACTORY_ARGUMENTS = {
     "events.Rsvp": {"event__accepted_count": 1},
     "forms.Submission": {"decision": "pending"},
+    "privacy.FormerDependant": {"user": None, "name": "Maja", "email": "", "status": "removed"},
     "tasks.Task": {"source": "assigned"},
 }
 REGISTERED_MODELS = [model for model in apps.get_models() if admin.site.is_registered(model)]

@@ -30,6 +30,18 @@ DELETION_CANCELLED = MailText(
     _("The data of %(dependant)s stays"),
     _("A guardian cancelled the request to delete the data of %(dependant)s at %(name)s.\n"),
 )
+ADMIN_REQUESTED_DELETION = MailText(
+    DELETION_REQUESTED.subject,
+    _(
+        "%(name)s asked us to delete the data that it holds about %(dependant)s. "
+        "That happens in seven days.\n\n"
+        "To keep it, cancel the request before then at %(url)s\n"
+    ),
+)
+ADMIN_CANCELLED_DELETION = MailText(
+    DELETION_CANCELLED.subject,
+    _("%(name)s cancelled the request to delete the data of %(dependant)s.\n"),
+)
 DELETION_COMPLETED = MailText(
     _("The data of %(dependant)s has been deleted"),
     _("As requested, the membership and data of %(dependant)s at %(name)s have been deleted.\n"),

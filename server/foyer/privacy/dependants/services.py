@@ -18,6 +18,8 @@ from foyer.tenants.queries import list_addressed_memberships, list_user_membersh
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
 
+IS_FORMER_DEPENDANT = Q(user=None, status=Membership.Status.REMOVED)
+
 
 def list_managed_dependants(guardian: Membership) -> QuerySet[Membership]:
     return Membership.objects.filter(
@@ -28,7 +30,7 @@ def list_managed_dependants(guardian: Membership) -> QuerySet[Membership]:
 def list_deletable_dependants(guardian: Membership) -> QuerySet[Membership]:
     """Include the removed dependants whose last guardian was `guardian`, who may have left too."""
     removed_dependants = Membership.objects.filter(
-        user=None, status=Membership.Status.REMOVED, last_guardian_ids__contains=[guardian.id]
+        IS_FORMER_DEPENDANT, last_guardian_ids__contains=[guardian.id]
     )
     if guardian.status != Membership.Status.ACTIVE:
         return removed_dependants
@@ -53,10 +55,14 @@ def get_guardian(user: User, dependant_id: UUID) -> Membership:
     raise Http404
 
 
-def save_deletion_time(dependant: Membership, due_at: datetime | None) -> None:
-    dependant.deletion_due_at = due_at
+def save_deletion(dependant: Membership, text: mail.MailText, *, is_requested: bool) -> None:
+    """Send `text` to the guardians if the state changes. The caller holds the dependant's lock."""
+    if is_requested == (dependant.deletion_due_at is not None):
+        return
+    dependant.deletion_due_at = timezone.now() + GRACE_PERIOD if is_requested else None
     dependant.save(update_fields=["deletion_due_at"])
     publish_access_change([dependant.id])
+    mail.enqueue_guardian_mail(dependant, text)
 
 
 @transaction.atomic
@@ -64,18 +70,24 @@ def request_deletion(guardian: Membership, dependant_id: UUID) -> None:
     """Idempotent. Every guardian is notified, and any of them can cancel."""
     lock_active_tenant()
     dependant = lock_row(list_deletable_dependants(guardian), dependant_id)
-    if dependant.deletion_due_at is None:
-        save_deletion_time(dependant, timezone.now() + GRACE_PERIOD)
-        mail.enqueue_guardian_mail(dependant, mail.DELETION_REQUESTED)
+    save_deletion(dependant, mail.DELETION_REQUESTED, is_requested=True)
 
 
 @transaction.atomic
 def cancel_deletion(guardian: Membership, dependant_id: UUID) -> None:
     lock_active_tenant()
     dependant = lock_row(list_deletable_dependants(guardian), dependant_id)
-    if dependant.deletion_due_at is not None:
-        save_deletion_time(dependant, None)
-        mail.enqueue_guardian_mail(dependant, mail.DELETION_CANCELLED)
+    save_deletion(dependant, mail.DELETION_CANCELLED, is_requested=False)
+
+
+@transaction.atomic
+def set_deletions_as_admin(members: QuerySet[Membership], *, is_requested: bool) -> None:
+    """Request or cancel the deletion of the former dependants among `members`."""
+    lock_active_tenant()
+    text = mail.ADMIN_REQUESTED_DELETION if is_requested else mail.ADMIN_CANCELLED_DELETION
+    dependants = members.filter(IS_FORMER_DEPENDANT).order_by("id")
+    for dependant in dependants.select_for_update(no_key=True):
+        save_deletion(dependant, text, is_requested=is_requested)
 
 
 def build_due_filter(now: datetime) -> Q:
