@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 
-import { getDependantOptions } from './family';
+import { getDependantOptions, listReplies } from './family';
 import { isRsvpOpen } from './rsvp';
 import { formatOrdinal, getFirstName, joinDetails } from '../locale/text';
 
@@ -44,7 +44,16 @@ export function formatWaitlistPosition({ rsvp }) {
 /** 'You’re going to Club dinner.', for an event that has an RSVP. */
 export function formatSavedRsvp(event) {
   const values = { title: event.title, position: formatWaitlistPosition(event) };
-  return i18n.t(`events.saved.${event.rsvp.status}`, { ...values, ...getDependantOptions(event) });
+  const text = i18n.t(`events.saved.${event.rsvp.status}`, {
+    ...values,
+    ...getDependantOptions(event),
+  });
+  // Home drops the card of a full event, with the family's unanswered lines.
+  const isFullForFamily =
+    event.rsvp.status === 'going' &&
+    event.remainingCapacity === 0 &&
+    listReplies(event).some(({ rsvp }) => rsvp === null);
+  return isFullForFamily ? `${text} ${i18n.t('events.saved.fullForFamily')}` : text;
 }
 
 /** 'Attend: Club dinner' or 'Attend, for Maja: Junior training', for screen readers. */
