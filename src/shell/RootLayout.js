@@ -11,6 +11,7 @@ import { selectBrandTenant, selectSessionPhase } from '@/lib/session/selectors';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { FONT_ASSETS } from '@/theme/typography';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { AppRuntimes } from './Runtimes';
 import { ThemedStack } from './ThemedStack';
 import { ToastHost } from './ToastHost';
@@ -50,6 +51,7 @@ export function RootLayout() {
         </ThemedStack>
         <AppRuntimes />
         <ToastHost />
+        <DoubleTapGuard />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -44,11 +44,13 @@ function MonthNavigation({ monthStart, now, onSelectMonth }) {
         </Touchable>
       )}
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label={t('events.month.previous')}
         onPress={() => onSelectMonth(addMonths(monthStart, -1))}
       />
       <IconButton
+        isRepeatable
         icon="chevron-right"
         label={t('events.month.next')}
         onPress={() => onSelectMonth(addMonths(monthStart, 1))}
