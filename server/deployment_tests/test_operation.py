@@ -1,3 +1,4 @@
+import os
 import re
 
 import pytest
@@ -42,6 +43,17 @@ def test_request_without_tls_is_redirected(stack):
     response = get_http_client(stack).get("/me", headers={"X-Forwarded-Proto": "http"})
 
     assert response.headers["Location"].startswith("https://")
+
+
+@pytest.mark.skipif(len(os.sched_getaffinity(0)) < 2, reason="Two workers need two cores.")
+def test_each_http_worker_has_its_own_core(stack):
+    def list_core_sets():
+        return [os.sched_getaffinity(pid) for pid in stack.http.list_worker_pids()]
+
+    wait_until(lambda: list(map(len, list_core_sets())) == [1, 1], "two pinned workers")
+
+    first_cores, second_cores = list_core_sets()
+    assert first_cores != second_cores
 
 
 def test_readiness_returns_204(stack):
