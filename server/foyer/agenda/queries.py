@@ -2,19 +2,26 @@
 
 from datetime import date, datetime, timedelta
 
+from django.db.models import Q
+
 from foyer.agenda.entries import (
     build_booking_entry,
+    build_event_entry,
+    build_meeting_entry,
     build_task_entry,
-    load_event_entries,
-    load_meeting_entries,
     sort_entries,
 )
-from foyer.agenda.responses import AgendaResponse, DueItem
+from foyer.agenda.responses import AgendaResponse, DueItem, EventEntry, MeetingEntry
 from foyer.bookings.queries import list_upcoming_bookings
-from foyer.events.queries import list_events_with_plan
+from foyer.events.models import RsvpStatus
+from foyer.events.queries import build_planned_filter, build_status_filter, list_current_events
+from foyer.events.response_builders import load_event_details
+from foyer.events.rows import EventRow
 from foyer.forms.queries import load_due_forms
 from foyer.knowledge.queries import list_unconfirmed_articles
-from foyer.meetings.queries import list_confirmed_meetings
+from foyer.meetings.models import MeetingResponseStatus
+from foyer.meetings.queries import list_confirmed_meetings, select_detail_fields
+from foyer.meetings.responses import load_meeting_details
 from foyer.tasks.queries import list_current_tasks
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
@@ -43,6 +50,41 @@ def list_due_items(membership: Membership) -> list[DueItem]:
     return sorted(items, key=lambda item: (item.due_on or date.max, item.title))
 
 
+def load_event_entries(
+    membership: Membership, now: datetime, until: datetime
+) -> tuple[list[EventEntry], int]:
+    """Return the planned events that start by `until`, and the number of waitlisted ones."""
+    events = list_current_events(membership, now).annotate(
+        is_planned=build_planned_filter(membership.family),
+        is_waitlisted=build_status_filter(membership.family, RsvpStatus.WAITLISTED),
+    )
+    rows = events.filter(Q(is_planned=True) | Q(is_waitlisted=True)).values_list(
+        "is_planned", "is_waitlisted", *EventRow._fields
+    )
+    planned_events = []
+    waitlisted_count = 0
+    for is_planned, is_waitlisted, *values in rows:
+        event = EventRow(*values)
+        if is_planned and event.starts_at <= until:
+            planned_events.append(event)
+        if is_waitlisted and event.starts_at > now:
+            waitlisted_count += 1
+    planned_events.sort(key=lambda event: (event.starts_at, event.id))
+    details = load_event_details(planned_events, membership, now)
+    return list(map(build_event_entry, details)), waitlisted_count
+
+
+def load_meeting_entries(
+    membership: Membership, now: datetime, until: datetime
+) -> list[MeetingEntry]:
+    meetings = select_detail_fields(
+        list_confirmed_meetings(membership, now).filter(cancelled_at=None, starts_at__lte=until)
+    )
+    status_by_id = {meeting.id: MeetingResponseStatus.CONFIRMED for meeting in meetings}
+    details = load_meeting_details(meetings, status_by_id, membership, now)
+    return list(map(build_meeting_entry, details))
+
+
 def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
     tenant = membership.tenant
     until = now + AGENDA_HORIZON
@@ -54,17 +96,10 @@ def get_agenda(membership: Membership, now: datetime) -> AgendaResponse:
         waitlisted_event_count=0,
     )
     if tenant.has_module(Module.EVENTS):
-        events = list_events_with_plan(membership, now)
-        planned_events = [
-            event for event in events if event.is_planned and event.starts_at <= until
-        ]
-        agenda.results += load_event_entries(planned_events, membership, now)
-        agenda.waitlisted_event_count = sum(
-            1 for event in events if event.is_waitlisted and event.starts_at > now
-        )
+        entries, agenda.waitlisted_event_count = load_event_entries(membership, now, until)
+        agenda.results += entries
     if tenant.has_module(Module.MEETINGS):
-        meetings = list_confirmed_meetings(membership, now).filter(starts_at__lte=until)
-        agenda.results += load_meeting_entries(list(meetings), membership, now)
+        agenda.results += load_meeting_entries(membership, now, until)
     if tenant.has_module(Module.BOOKINGS):
         bookings = list_upcoming_bookings(membership, now).filter(starts_at__lte=until)
         agenda.results += [build_booking_entry(booking, now) for booking in bookings]

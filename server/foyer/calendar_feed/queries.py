@@ -15,8 +15,7 @@ from foyer.events.local_times import get_all_day_range
 from foyer.events.models import Duty, Event, RsvpStatus
 from foyer.events.queries import list_visible_events
 from foyer.locations.models import Site
-from foyer.meetings.models import MeetingResponseStatus
-from foyer.meetings.queries import build_upcoming_filter, join_own_response
+from foyer.meetings.queries import list_confirmed_meetings
 from foyer.meetings.rules import get_effective_end
 from foyer.notifications.kinds import join_details
 from foyer.tenants.models import Membership
@@ -112,9 +111,7 @@ def list_duty_entries(membership: Membership, since: datetime) -> list[FeedEntry
 
 
 def list_meeting_entries(membership: Membership, since: datetime) -> list[FeedEntry]:
-    meetings = join_own_response(membership).filter(
-        build_upcoming_filter(since), response_status=MeetingResponseStatus.CONFIRMED
-    )
+    meetings = list_confirmed_meetings(membership, since)
     return [
         FeedEntry(
             id=meeting.id,

@@ -9,8 +9,8 @@ class ContentSecurityPolicyMiddleware(CSPMiddleware):
     def process_response(
         self, request: HttpRequest, response: HttpResponseBase
     ) -> HttpResponseBase:
-        # A browser runs nothing in JSON, and building the header takes a tenth of a small request.
-        if response.get("Content-Type") == "application/json":
+        # A browser runs nothing in an API response, and building the header is slow.
+        if response.status_code == 204 or response.get("Content-Type") == "application/json":
             return response
         return super().process_response(request, response)
 

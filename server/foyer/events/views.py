@@ -1,6 +1,7 @@
+from datetime import datetime
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
+from django.http import Http404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -9,12 +10,9 @@ from rest_framework.response import Response
 from foyer.core.pagination import CURSOR_PARAMETER, paginate_rows
 from foyer.core.validation import validate_body, validate_query
 from foyer.events import queries, services
-from foyer.events.responses import (
-    EventDetailResponse,
-    EventPage,
-    load_event_details,
-    load_event_responses,
-)
+from foyer.events.response_builders import load_event_details, load_event_responses
+from foyer.events.responses import EventDetailResponse, EventPage
+from foyer.events.rows import EventRow, select_event_rows
 from foyer.events.serializers import (
     EventCalendarQuerySerializer,
     EventListQuerySerializer,
@@ -33,20 +31,25 @@ CALENDAR_PAGE_SIZE = 100
 
 
 def render_event(membership: Membership, event_id: UUID) -> Response:
-    events = queries.select_response_fields(queries.list_visible_events(membership))
-    event = get_object_or_404(events, id=event_id)
-    [detail] = load_event_details([event], membership, timezone.now())
+    events = list(select_event_rows(queries.list_visible_events(membership).filter(id=event_id)))
+    if not events:
+        raise Http404
+    [detail] = load_event_details(events, membership, timezone.now())
     return Response(detail)
+
+
+def render_page(
+    membership: Membership, events: list[EventRow], next_url: str | None, now: datetime
+) -> Response:
+    results = load_event_responses(events, membership, now)
+    return Response(EventPage(results=results, next=next_url))
 
 
 def render_series(membership: Membership, event_id: UUID) -> Response:
     now = timezone.now()
-    visible_events = queries.list_visible_events(membership)
-    events = queries.list_open_series_events(visible_events, event_id, now).order_by(
-        *EARLIEST_FIRST
-    )
-    results = load_event_responses(queries.select_response_fields(events), membership, now)
-    return Response(EventPage(results=results, next=None))
+    events = queries.list_open_series_events(queries.list_visible_events(membership), event_id, now)
+    rows = select_event_rows(events.order_by(*EARLIEST_FIRST))
+    return render_page(membership, list(rows), None, now)
 
 
 class EventListView(TenantView):
@@ -64,9 +67,8 @@ class EventListView(TenantView):
         now = timezone.now()
         events = queries.list_filtered_events(self.membership, event_filter, now, member_id)
         ordering = LATEST_FIRST if event_filter == queries.EventFilter.PAST else EARLIEST_FIRST
-        page, next_url = paginate_rows(request, queries.select_response_fields(events), ordering)
-        results = load_event_responses(page, self.membership, now)
-        return Response(EventPage(results=results, next=next_url))
+        page, next_url = paginate_rows(request, select_event_rows(events), ordering)
+        return render_page(self.membership, page, next_url, now)
 
 
 class EventCalendarView(TenantView):
@@ -85,10 +87,9 @@ class EventCalendarView(TenantView):
             ends_at__gt=query["ends_after"], starts_at__lt=query["starts_before"]
         )
         page, next_url = paginate_rows(
-            request, queries.select_response_fields(events), EARLIEST_FIRST, CALENDAR_PAGE_SIZE
+            request, select_event_rows(events), EARLIEST_FIRST, CALENDAR_PAGE_SIZE
         )
-        results = load_event_responses(page, self.membership, now)
-        return Response(EventPage(results=results, next=next_url))
+        return render_page(self.membership, page, next_url, now)
 
 
 class EventDetailView(TenantView):

@@ -1,18 +1,21 @@
 """One narrow query per module gives Home's counts, and the few rows that it loads whole."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from foyer.agenda.entries import load_event_entries, load_meeting_entries
+from foyer.agenda.entries import build_event_entry, build_meeting_entry
+from foyer.agenda.responses import EventEntry, MeetingEntry
 from foyer.events import queries as event_queries
 from foyer.events.models import Event
+from foyer.events.response_builders import load_event_details
+from foyer.events.rows import select_event_rows
 from foyer.events.rules import get_remaining_capacity
 from foyer.home.responses import ReplyEntry
 from foyer.meetings import queries as meeting_queries
-from foyer.meetings.models import MeetingResponseStatus
-from foyer.tenants.models import Membership, build_participant_filter
+from foyer.meetings.models import Meeting, MeetingResponseStatus
+from foyer.meetings.responses import load_meeting_details
+from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 
@@ -51,10 +54,11 @@ def list_event_candidates(membership: Membership, now: datetime) -> list[Candida
 
 
 def list_meeting_candidates(membership: Membership, now: datetime) -> list[Candidate]:
-    meetings = meeting_queries.join_own_response(membership).filter(
-        build_participant_filter(membership),
-        meeting_queries.build_upcoming_filter(now),
-        cancelled_at=None,
+    meetings = meeting_queries.list_invited_meetings(membership).filter(
+        meeting_queries.build_upcoming_filter(now), cancelled_at=None
+    )
+    rows = meeting_queries.annotate_response(meetings, membership).values_list(
+        "id", "starts_at", "response_status"
     )
     return [
         Candidate(
@@ -64,18 +68,8 @@ def list_meeting_candidates(membership: Membership, now: datetime) -> list[Candi
             is_planned=status == MeetingResponseStatus.CONFIRMED,
             is_unanswered=status in (None, MeetingResponseStatus.PENDING),
         )
-        for id, starts_at, status in meetings.values_list("id", "starts_at", "response_status")
+        for id, starts_at, status in rows
     ]
-
-
-def load_events(membership: Membership, ids: list[UUID], now: datetime) -> Sequence[ReplyEntry]:
-    events = event_queries.select_response_fields(Event.objects.filter(id__in=ids))
-    return load_event_entries(events, membership, now)
-
-
-def load_meetings(membership: Membership, ids: list[UUID], now: datetime) -> Sequence[ReplyEntry]:
-    meetings = meeting_queries.list_meetings_with_response(membership).filter(id__in=ids)
-    return load_meeting_entries(list(meetings), membership, now)
 
 
 def list_candidates(membership: Membership, now: datetime) -> list[Candidate]:
@@ -88,12 +82,38 @@ def list_candidates(membership: Membership, now: datetime) -> list[Candidate]:
     return sorted(candidates, key=lambda candidate: (candidate.starts_at, candidate.id))
 
 
+def load_event_entries(
+    membership: Membership, candidates: list[Candidate], now: datetime
+) -> list[EventEntry]:
+    event_ids = [item.id for item in candidates if item.module == Module.EVENTS]
+    if not event_ids:
+        return []
+    events = list(select_event_rows(Event.objects.filter(id__any=event_ids)))
+    return list(map(build_event_entry, load_event_details(events, membership, now)))
+
+
+def load_meeting_entries(
+    membership: Membership, candidates: list[Candidate], now: datetime
+) -> list[MeetingEntry]:
+    """Each of `candidates` must be planned or unanswered."""
+    status_by_id = {
+        item.id: MeetingResponseStatus.CONFIRMED if item.is_planned else None
+        for item in candidates
+        if item.module == Module.MEETINGS
+    }
+    if not status_by_id:
+        return []
+    meetings = meeting_queries.select_detail_fields(Meeting.objects.filter(id__any=status_by_id))
+    details = load_meeting_details(meetings, status_by_id, membership, now)
+    return list(map(build_meeting_entry, details))
+
+
 def load_entries(
     membership: Membership, candidates: list[Candidate], now: datetime
 ) -> dict[UUID, ReplyEntry]:
     """Return the whole entry of each of `candidates` that still exists, by id."""
-    entries: list[ReplyEntry] = []
-    for module, load_rows in [(Module.EVENTS, load_events), (Module.MEETINGS, load_meetings)]:
-        if ids := [candidate.id for candidate in candidates if candidate.module == module]:
-            entries += load_rows(membership, ids, now)
+    entries: list[ReplyEntry] = [
+        *load_event_entries(membership, candidates, now),
+        *load_meeting_entries(membership, candidates, now),
+    ]
     return {entry.id: entry for entry in entries}

@@ -62,10 +62,11 @@ def load_news(membership: Membership, now: datetime) -> tuple[list[PostSummaryRe
     """Return the latest posts and the number of unread ones."""
     if not membership.tenant.has_module(Module.NEWS):
         return [], 0
-    posts = list_post_summaries(membership, now).order_by("-published_at", "-id")
+    posts = list_post_summaries(membership, now)
+    latest_posts = posts.order_by("-published_at", "-id")[:POST_COUNT]
     # Fetching a column is faster than compiling the subquery that counts a slice.
     unread_rows = posts.filter(is_unread=True).values_list("is_unread")[:MAX_BADGE_COUNT]
-    return list(map(build_post_summary, posts[:POST_COUNT])), len(unread_rows)
+    return list(map(build_post_summary, latest_posts)), len(unread_rows)
 
 
 def count_expected_visits(membership: Membership, now: datetime) -> int:

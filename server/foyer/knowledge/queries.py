@@ -1,10 +1,10 @@
 from datetime import datetime
 from typing import TYPE_CHECKING, TypeAlias, TypedDict
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import F, FilteredRelation, OuterRef, Q, QuerySet
 
 from foyer.core.expressions import RowCount
-from foyer.knowledge.models import Article, ArticleConfirmation, Category
+from foyer.knowledge.models import Article, Category
 from foyer.tenants.models import Membership, build_audience_filter, build_participant_filter
 
 if TYPE_CHECKING:
@@ -47,22 +47,23 @@ def list_article_summaries(membership: Membership) -> QuerySet[Article]:
     return list_visible_articles(membership).select_related("category").only(*SUMMARY_FIELDS)
 
 
-def list_own_confirmations(membership: Membership) -> QuerySet[ArticleConfirmation]:
-    """Return, as a subquery, the member's confirmation of the outer article's current version."""
-    return ArticleConfirmation.objects.filter(
-        membership_id=membership.id,
-        article_id=OuterRef("id"),
-        version=OuterRef("confirmation_version"),
+def join_own_confirmation(articles: QuerySet[Article], membership: Membership) -> QuerySet[Article]:
+    """Join the member's confirmation of the current version as `own_confirmation`."""
+    is_own = Q(
+        confirmations__membership_id=membership.id,
+        confirmations__version=F("confirmation_version"),
     )
+    return articles.alias(own_confirmation=FilteredRelation("confirmations", condition=is_own))
 
 
 def list_article_details(membership: Membership) -> QuerySet[ArticleWithConfirmation]:
-    articles = list_article_summaries(membership).only(*SUMMARY_FIELDS, *DETAIL_FIELDS)
-    return articles.annotate(confirmed_at=list_own_confirmations(membership).values("confirmed_at"))
+    articles = join_own_confirmation(list_article_summaries(membership), membership)
+    return articles.only(*SUMMARY_FIELDS, *DETAIL_FIELDS).annotate(
+        confirmed_at=F("own_confirmation__confirmed_at")
+    )
 
 
 def list_unconfirmed_articles(membership: Membership) -> QuerySet[Article]:
-    is_confirmed = Exists(list_own_confirmations(membership))
-    return Article.objects.filter(
-        build_participant_filter(membership), ~is_confirmed, requires_confirmation=True
+    return join_own_confirmation(Article.objects.all(), membership).filter(
+        build_participant_filter(membership), Q(own_confirmation=None), requires_confirmation=True
     )

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TYPE_CHECKING, TypeAlias, TypedDict
+from typing import TYPE_CHECKING, NamedTuple, TypeAlias, TypedDict
 from uuid import UUID
 
 from django.db.models import F, FilteredRelation, OuterRef, Q, QuerySet
@@ -29,13 +29,17 @@ class OwnResponseAnnotations(TypedDict):
     response_status: MeetingResponseStatus | None
 
 
-class OwnTaskAnnotations(TypedDict):
+class ActionItemRow(NamedTuple):
+    id: UUID
+    meeting_id: UUID
+    text: str
+    assignee_id: UUID | None
+    assignee__name: str | None
     # None when the member has no task for the action item.
     is_task_done: bool | None
 
 
 MeetingWithResponse: TypeAlias = "WithAnnotations[Meeting, OwnResponseAnnotations]"
-ActionItemWithTask: TypeAlias = "WithAnnotations[ActionItem, OwnTaskAnnotations]"
 
 
 def list_visible_meetings(membership: Membership) -> QuerySet[Meeting]:
@@ -46,16 +50,20 @@ def list_invited_meetings(membership: Membership) -> QuerySet[Meeting]:
     return Meeting.objects.filter(build_participant_filter(membership))
 
 
-def join_own_response(membership: Membership) -> QuerySet[MeetingWithResponse]:
-    """Return the visible meetings, with the member's reply as `response_status`."""
+def annotate_response(
+    meetings: QuerySet[Meeting], membership: Membership
+) -> QuerySet[MeetingWithResponse]:
     is_own = Q(responses__membership_id=membership.id)
-    own_response = FilteredRelation("responses", condition=is_own)
-    meetings = list_visible_meetings(membership).alias(own_response=own_response)
+    meetings = meetings.alias(own_response=FilteredRelation("responses", condition=is_own))
     return meetings.annotate(response_status=F("own_response__status"))
 
 
+def select_detail_fields(meetings: QuerySet[Meeting]) -> QuerySet[Meeting]:
+    return meetings.only(*MEETING_FIELDS).select_related("site")
+
+
 def list_meetings_with_response(membership: Membership) -> QuerySet[MeetingWithResponse]:
-    return join_own_response(membership).select_related("site").only(*MEETING_FIELDS)
+    return annotate_response(select_detail_fields(list_visible_meetings(membership)), membership)
 
 
 def build_upcoming_filter(now: datetime) -> Q:
@@ -75,28 +83,26 @@ def list_past_meetings(membership: Membership, now: datetime) -> QuerySet[Meetin
     return meetings.filter(~build_upcoming_filter(now), starts_at__lt=now)
 
 
-def list_confirmed_meetings(membership: Membership, now: datetime) -> QuerySet[MeetingWithResponse]:
-    return list_meetings_with_response(membership).filter(
+def list_confirmed_meetings(membership: Membership, now: datetime) -> QuerySet[Meeting]:
+    """Return those that have not ended, cancelled ones included."""
+    return list_visible_meetings(membership).filter(
         build_upcoming_filter(now),
-        response_status=MeetingResponseStatus.CONFIRMED,
-        cancelled_at=None,
+        responses__membership_id=membership.id,
+        responses__status=MeetingResponseStatus.CONFIRMED,
     )
 
 
 def load_action_items(
     membership: Membership, meeting_ids: Sequence[UUID]
-) -> dict[UUID, list[ActionItemWithTask]]:
+) -> dict[UUID, list[ActionItemRow]]:
     """Return the action items by meeting id. The caller checks that the meetings are visible."""
     if not meeting_ids:
         return {}
     own_tasks = list_visible_tasks(membership).filter(source_id=OuterRef("id"))
-    action_items = (
-        ActionItem.objects.filter(meeting_id__in=meeting_ids)
-        .select_related("assignee")
-        .only("meeting", "text", "assignee__name")
-        .annotate(is_task_done=own_tasks.values("done"))
+    action_items = ActionItem.objects.filter(meeting_id__any=meeting_ids).annotate(
+        is_task_done=own_tasks.values("done")
     )
-    items_by_meeting_id: dict[UUID, list[ActionItemWithTask]] = {id: [] for id in meeting_ids}
-    for action_item in action_items:
-        items_by_meeting_id[action_item.meeting_id].append(action_item)
+    items_by_meeting_id: dict[UUID, list[ActionItemRow]] = {id: [] for id in meeting_ids}
+    for item in map(ActionItemRow._make, action_items.values_list(*ActionItemRow._fields)):
+        items_by_meeting_id[item.meeting_id].append(item)
     return items_by_meeting_id

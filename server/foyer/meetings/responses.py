@@ -1,11 +1,11 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import datetime
 from uuid import UUID
 
 from foyer.core.responses import ApiStruct, Page
 from foyer.locations.responses import SiteResponse, build_site_response
-from foyer.meetings.models import MeetingResponseStatus
-from foyer.meetings.queries import ActionItemWithTask, MeetingWithResponse
+from foyer.meetings.models import Meeting, MeetingResponseStatus
+from foyer.meetings.queries import ActionItemRow, load_action_items
 from foyer.meetings.rules import is_reply_open
 from foyer.tenants.models import Membership
 
@@ -43,20 +43,21 @@ class MeetingPage(Page):
     results: list[MeetingDetailResponse]
 
 
-def build_action_item_response(action_item: ActionItemWithTask) -> ActionItemResponse:
+def build_action_item_response(action_item: ActionItemRow) -> ActionItemResponse:
     return ActionItemResponse(
         id=action_item.id,
         text=action_item.text,
         assignee_id=action_item.assignee_id,
-        assignee_name=action_item.assignee.name if action_item.assignee else None,
+        assignee_name=action_item.assignee__name,
         is_in_tasks=action_item.is_task_done is not None,
         is_done=action_item.is_task_done is True,
     )
 
 
 def build_meeting_detail(
-    meeting: MeetingWithResponse,
-    action_items: Iterable[ActionItemWithTask],
+    meeting: Meeting,
+    response_status: MeetingResponseStatus | None,
+    action_items: Iterable[ActionItemRow],
     membership: Membership,
     now: datetime,
 ) -> MeetingDetailResponse:
@@ -69,7 +70,23 @@ def build_meeting_detail(
         agenda_items=meeting.agenda_items,
         is_cancelled=meeting.cancelled_at is not None,
         is_reply_open=is_reply_open(meeting.starts_at, meeting.cancelled_at, now),
-        response_status=meeting.response_status or MeetingResponseStatus.PENDING,
+        response_status=response_status or MeetingResponseStatus.PENDING,
         action_items=list(map(build_action_item_response, action_items)),
         is_invited=meeting.is_participant(membership),
     )
+
+
+def load_meeting_details(
+    meetings: Iterable[Meeting],
+    status_by_id: Mapping[UUID, MeetingResponseStatus | None],
+    membership: Membership,
+    now: datetime,
+) -> list[MeetingDetailResponse]:
+    """`status_by_id` has the member's reply to each of `meetings`, or None for no reply."""
+    action_items = load_action_items(membership, list(status_by_id))
+    return [
+        build_meeting_detail(
+            meeting, status_by_id[meeting.id], action_items[meeting.id], membership, now
+        )
+        for meeting in meetings
+    ]

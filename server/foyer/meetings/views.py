@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -13,7 +14,7 @@ from foyer.meetings.action_items import add_action_item_to_tasks
 from foyer.meetings.responses import (
     MeetingDetailResponse,
     MeetingPage,
-    build_meeting_detail,
+    load_meeting_details,
 )
 from foyer.meetings.serializers import MeetingListQuerySerializer, MeetingReplySerializer
 from foyer.tasks.responses import TaskResponse, build_task_response
@@ -22,10 +23,17 @@ from foyer.tenants.modules import Module
 from foyer.tenants.views import TenantView, require_module
 
 
+def load_details(
+    meetings: list[queries.MeetingWithResponse], membership: Membership, now: datetime
+) -> list[MeetingDetailResponse]:
+    status_by_id = {meeting.id: meeting.response_status for meeting in meetings}
+    return load_meeting_details(meetings, status_by_id, membership, now)
+
+
 def render_meeting(membership: Membership, meeting_id: UUID) -> Response:
     meeting = get_object_or_404(queries.list_meetings_with_response(membership), id=meeting_id)
-    action_items = queries.load_action_items(membership, [meeting.id])[meeting.id]
-    return Response(build_meeting_detail(meeting, action_items, membership, timezone.now()))
+    [detail] = load_details([meeting], membership, timezone.now())
+    return Response(detail)
 
 
 class MeetingListView(TenantView):
@@ -46,11 +54,7 @@ class MeetingListView(TenantView):
             meetings = queries.list_past_meetings(self.membership, now)
             ordering = ("-starts_at", "-id")
         page, next_url = paginate_rows(request, meetings, ordering)
-        action_items = queries.load_action_items(self.membership, [meeting.id for meeting in page])
-        results = [
-            build_meeting_detail(meeting, action_items[meeting.id], self.membership, now)
-            for meeting in page
-        ]
+        results = load_details(page, self.membership, now)
         return Response(MeetingPage(results=results, next=next_url))
 
 

@@ -96,12 +96,13 @@ def create_missing_member_tasks(membership: Membership) -> None:
     """Call before listing the member's tasks. It usually finds nothing, in one query."""
     if not membership.group_ids:
         return
-    assignments = TaskAssignment.objects.filter(
-        build_open_assignment_filter(timezone.now()),
+    missing_ids = TaskAssignment.objects.filter(
         ~Q(recipient_ids__contains=[membership.id]),
         audience_group_ids__overlap=membership.group_ids,
-    )
-    for assignment_id in assignments.values_list("id", flat=True):
+    ).values_list("id", flat=True)
+    if not missing_ids:
+        return
+    for assignment_id in missing_ids.filter(build_open_assignment_filter(timezone.now())):
         extend_assignment(assignment_id, Membership.objects.filter(id=membership.id))
 
 

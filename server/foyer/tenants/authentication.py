@@ -36,9 +36,7 @@ def authenticate_membership(
 ) -> Membership:
     """Check the device session, its user and their active membership in one query."""
     memberships = (
-        Membership.unscoped.select_related("tenant", "user")
-        .only(*AUTHENTICATED_FIELDS)
-        .filter(
+        Membership.unscoped.filter(
             user__device_sessions=device_session_id,
             tenant_id=tenant_id,
             status=Membership.Status.ACTIVE,
@@ -48,6 +46,8 @@ def authenticate_membership(
             device_time_zone=F("user__device_sessions__time_zone"),
             any_dependant_id=F("dependant_links__dependant_id"),
         )
+        .only(*AUTHENTICATED_FIELDS)
+        .select_related("tenant", "user")
     )
     try:
         # The join returns a row per dependant.

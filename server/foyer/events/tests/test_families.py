@@ -9,7 +9,12 @@ from foyer.events.tests.factories import EventFactory
 from foyer.events.tests.helpers import create_series
 from foyer.members.families import set_guardians
 from foyer.members.services import update_membership
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, create_dependant
+from foyer.tenants.tests.factories import (
+    GroupFactory,
+    GuardianshipFactory,
+    MembershipFactory,
+    create_dependant,
+)
 from tests.clients import create_member_client
 
 
@@ -218,6 +223,17 @@ def test_guardian_is_notified_once_when_dependants_replied_differently(membershi
     cancel_events([first.id], scope="following")
 
     assert family.partner.notifications.get().notification.is_urgent
+
+
+def test_dependant_with_two_guardians_is_one_of_three_faces(membership, family, juniors):
+    GuardianshipFactory(dependant=family.maja)
+    event = EventFactory(audience_group_ids=juniors)
+
+    for member in [family.maja, *MembershipFactory.create_batch(2, group_ids=juniors)]:
+        set_rsvp(member, member, event.id, "going")
+
+    faces = create_member_client(membership).get(f"/events/{event.id}").json()["faces"]
+    assert len({face["id"] for face in faces}) == 3
 
 
 def test_faces_follow_audience_change(membership, family, juniors):

@@ -32,14 +32,10 @@ class AudienceModel(TenantModel):
         return self.list_audience_memberships().filter(is_guardian_only=False)
 
     def is_participant(self, membership: Membership) -> bool:
-        """Return whether `membership` is in the audience as a member in their own right."""
-        audience = set(self.audience_group_ids)
-        is_in_audience = not audience or not audience.isdisjoint(membership.group_ids)
-        return is_in_audience and not membership.is_guardian_only
+        return membership.is_in_audience(self.audience_group_ids)
 
     def list_family_participants(self, membership: Membership) -> list[Membership]:
-        """Return the participants in the member's family, or [] if they have no dependants."""
-        return list(filter(self.is_participant, membership.family)) if membership.dependants else []
+        return membership.list_family_in_audience(self.audience_group_ids)
 
 
 def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:

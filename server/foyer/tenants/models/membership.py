@@ -156,6 +156,16 @@ class Membership(TenantModel):
     def family(self) -> list["Membership"]:
         return [self, *self.dependants]
 
+    def is_in_audience(self, audience_group_ids: Sequence[UUID]) -> bool:
+        """Return whether this member takes part, in their own right, in a row's audience."""
+        is_shared = not audience_group_ids or not set(audience_group_ids).isdisjoint(self.group_ids)
+        return is_shared and not self.is_guardian_only
+
+    def list_family_in_audience(self, audience_group_ids: Sequence[UUID]) -> list["Membership"]:
+        """Return the family members who take part, or [] for a member with no dependants."""
+        family = self.family if self.dependants else []
+        return [member for member in family if member.is_in_audience(audience_group_ids)]
+
     def get_family_member(self, membership_id: UUID | None) -> "Membership":
         """Return this membership (also for None) or a dependant. Any other id raises Http404."""
         for member in self.family:
