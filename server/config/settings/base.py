@@ -72,8 +72,9 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # The delay between attempts doubles until this time, and requests fail until the next one.
     "reconnect_timeout": 5,
 }
-# JIT compilation of a query with many expressions takes far longer than running it.
-DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
+# JIT compilation of a query with many expressions takes far longer than running it. The default
+# random_page_cost assumes spinning disks, and scans all members to join a page's few.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c random_page_cost=1.1")
 
 # Holds each process's request counts; the least recently used are evicted.
 CACHES = {
