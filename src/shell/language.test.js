@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { setLocaleSource } from '@/lib/locale/locale';
@@ -8,10 +8,7 @@ import { buildAccount } from '../../dev/fixtures/account';
 import { buildNotification, buildNotificationPage } from '../../dev/fixtures/notifications';
 import { buildReminderPlan } from '../../dev/fixtures/reminders';
 import { renderSettledApp, runAndSettle } from '../../dev/testing/notifications';
-
-function pressControl(role, name) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
-}
+import { pressControl } from '../../dev/testing/presses';
 
 async function renderAndSelectGerman() {
   const account = buildAccount();

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { formatFeedStatus } from './formatting';
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
-import { renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { renderSettledApp } from '../../../dev/testing/notifications';
+import { pressButton } from '../../../dev/testing/presses';
 
 const FEED_URL = 'https://foyer.example/calendars/token.ics';
 const DISABLED_FEED = { url: null, lastFetchedAt: null };
@@ -24,10 +25,6 @@ function renderScreen(feed) {
       'DELETE /calendar-feed': null,
     },
   });
-}
-
-function pressButton(name) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it.each([

@@ -13,7 +13,8 @@ import {
   buildFamilyRsvp,
   buildGuardianMembership,
 } from '../../../dev/fixtures/families';
-import { emitFrames, renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { emitFrames, renderSettledApp } from '../../../dev/testing/notifications';
+import { pressLabel, pressText } from '../../../dev/testing/presses';
 
 const PUT_RSVP = 'PUT /events/{id}/rsvp';
 const PATCH_RSVP = 'PATCH /events/{id}/rsvp';
@@ -46,14 +47,6 @@ function renderFamilyEvent(url, overrides) {
       'GET /events/{id}/series': buildEventPage([familyEvent]),
     },
   });
-}
-
-function pressText(text) {
-  return runAndSettle(() => fireEvent.press(screen.getByText(text)));
-}
-
-function pressLabel(label) {
-  return runAndSettle(() => fireEvent.press(screen.getByLabelText(label)));
 }
 
 describe('the list', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../dev/fixtures/account';
 import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
@@ -7,7 +7,8 @@ import { buildDependant, buildFamilyRsvp } from '../../../dev/fixtures/families'
 import { buildHome } from '../../../dev/fixtures/home';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
-import { emitFrames, renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { emitFrames, renderSettledApp } from '../../../dev/testing/notifications';
+import { pressText } from '../../../dev/testing/presses';
 
 const PUT_MEETING_RESPONSE = 'PUT /meetings/{id}/response';
 
@@ -19,10 +20,6 @@ const meetingHome = buildHome({ replyEntries: [buildAgendaEntry('meeting', meeti
 
 function renderHome(home, replies) {
   return renderSettledApp({ account, replies: { 'GET /home': home, ...replies } });
-}
-
-function pressText(text) {
-  return runAndSettle(() => fireEvent.press(screen.getByText(text)));
 }
 
 function emitRsvpSummary(services, remainingCapacity) {

@@ -5,6 +5,7 @@ import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildNotification, buildNotificationPage } from '../../../dev/fixtures/notifications';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { pressButton, pressControl } from '../../../dev/testing/presses';
 
 const READ_OPERATION = 'POST /notifications/{id}/read';
 const READ_ALL_OPERATION = 'POST /notifications/read-all';
@@ -18,10 +19,6 @@ function renderBell(notifications, replies) {
     account: buildAccount({ memberships: [buildMembership({ unreadCount: page.unreadCount })] }),
     replies: { 'GET /notifications': page, [READ_OPERATION]: null, ...replies },
   });
-}
-
-function pressButton(name) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('groups entries under Today and Earlier', async () => {
@@ -132,7 +129,7 @@ describe('the Unread filter', () => {
   const readNotification = buildNotification({ title: 'Older', read: true });
 
   function selectUnread() {
-    return runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name: 'Unread' })));
+    return pressControl('radio', 'Unread');
   }
 
   it('omits read entries with no request when every unread one is loaded', async () => {

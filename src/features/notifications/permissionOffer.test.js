@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEvent, buildEventPage } from '../../../dev/fixtures/events';
 import { createPushGateway } from '../../../dev/services/pushGateway';
-import { renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { renderSettledApp } from '../../../dev/testing/notifications';
+import { pressText } from '../../../dev/testing/presses';
 
 const OFFER_TITLE = 'Stay in the loop';
 
@@ -18,10 +19,6 @@ function renderEvents(permissionStatus) {
       'PUT /events/{id}/rsvp': { ...event, rsvp },
     },
   });
-}
-
-function pressText(text) {
-  return runAndSettle(() => fireEvent.press(screen.getByText(text)));
 }
 
 it('does not ask for permission at launch', async () => {

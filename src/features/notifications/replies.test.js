@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
@@ -15,7 +15,8 @@ import {
   buildNotificationPage,
 } from '../../../dev/fixtures/notifications';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
-import { renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { renderSettledApp } from '../../../dev/testing/notifications';
+import { pressButton, pressControl } from '../../../dev/testing/presses';
 
 const RSVP_OPERATION = 'PUT /events/{id}/rsvp';
 const MEETING_OPERATION = 'PUT /meetings/{id}/response';
@@ -58,10 +59,6 @@ function renderEntry(entry, replies) {
       ...replies,
     },
   });
-}
-
-function pressButton(name) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('sends the RSVP of a pressed button', async () => {
@@ -129,7 +126,7 @@ it('offers nothing for a cached invitation that has started', async () => {
 
 it('keeps an answered entry under the Unread filter', async () => {
   await renderEntry(buildEventInvitation());
-  await runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name: 'Unread' })));
+  await pressControl('radio', 'Unread');
 
   await pressButton('Attend: Regatta');
 

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ARRIVAL_TIMEOUT_MS } from './useDeliveryTest';
 import { buildPreference, buildPreferencePage } from '../../../dev/fixtures/notifications';
 import { createPushGateway } from '../../../dev/services/pushGateway';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { mockAppState, renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
+import { pressControl } from '../../../dev/testing/presses';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 const KIND_OPERATION = 'PUT /notifications/preferences';
@@ -32,10 +33,6 @@ function renderSettings({
       ...replies,
     },
   });
-}
-
-function pressControl(role, name) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 it('omits a kind that the app does not know', async () => {
