@@ -13,8 +13,8 @@ from foyer.notifications.kinds import (
 )
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
+from foyer.tenants.queries import list_active_members
 
 
 class AssetParameters(Parameters, frozen=True):
@@ -84,5 +84,5 @@ ASSET_UNASSIGNED = NotificationKind(
 def notify_member(
     membership_id: UUID, asset: Asset, kind: NotificationKind[AssetParameters]
 ) -> None:
-    members = Membership.objects.filter(id=membership_id, status=Membership.Status.ACTIVE)
+    members = list_active_members([membership_id])
     notify_members(members, kind, asset.id, AssetParameters(asset.name, asset.tag, asset.due_back))

@@ -1,13 +1,10 @@
-"""Who is told of what. A member gets one notification for all the dates that a call covers."""
+"""Selects recipients. A member gets one notification for all the dates that a call covers."""
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
-
-from django.db.models import QuerySet
-from django.utils import timezone
 
 from foyer.events.models import ACTIVE_RSVP_STATUSES, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.events.notifications import (
@@ -22,10 +19,10 @@ from foyer.events.notifications import (
 )
 from foyer.locations.models import Site
 from foyer.notifications.kinds import NotificationKind
-from foyer.notifications.plan_changes import notify_plan_change
+from foyer.notifications.plan_changes import is_on_another_day, notify_plan_change
 from foyer.notifications.recipients import map_recipients, split_recipients
 from foyer.notifications.services import notify_members
-from foyer.tenants.models import Membership
+from foyer.tenants.queries import list_active_members
 
 MemberIdsByEvent = Mapping[Event, Iterable[UUID]]
 
@@ -44,10 +41,6 @@ def list_attendee_ids(events: Collection[Event]) -> set[UUID]:
         *rsvps.values_list("membership_id", flat=True),
         *claims.values_list("membership_id", flat=True),
     }
-
-
-def list_active_members(membership_ids: Collection[UUID]) -> QuerySet[Membership]:
-    return Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
 
 
 def group_members(
@@ -107,9 +100,8 @@ def notify_events_moved(previous_start_by_event: Mapping[Event, datetime]) -> No
     """Another day, or a move of several dates, concerns the audience; any other the attendees."""
     member_ids_by_event = {}
     for event, previous_start in previous_start_by_event.items():
-        zone = event.tenant.zone_info
-        days = {timezone.localdate(start, zone) for start in (previous_start, event.starts_at)}
-        concerns_audience = len(days) > 1 or len(previous_start_by_event) > 1
+        has_new_day = is_on_another_day(event.starts_at, previous_start, event.tenant.zone_info)
+        concerns_audience = has_new_day or len(previous_start_by_event) > 1
         member_ids_by_event[event] = (
             list_invited_ids(event) if concerns_audience else list_attendee_ids([event])
         )

@@ -1,11 +1,10 @@
-"""Who is told of a change to a meeting or its action items."""
+"""Selects the recipients of a change to a meeting or its action items."""
 
 from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from foyer.locations.models import Site
 from foyer.meetings.models import ActionItem, Meeting, MeetingResponseStatus
@@ -17,13 +16,12 @@ from foyer.meetings.notifications import (
     MeetingParameters,
     build_parameters,
 )
-from foyer.notifications.kinds import (
-    NotificationKind,
-)
-from foyer.notifications.plan_changes import notify_plan_change
+from foyer.notifications.kinds import NotificationKind
+from foyer.notifications.plan_changes import is_on_another_day, notify_plan_change
 from foyer.notifications.recipients import map_recipients
 from foyer.notifications.services import notify_members, notify_recipients
 from foyer.tenants.models import Membership
+from foyer.tenants.queries import list_active_members
 
 
 def list_respondent_ids(meeting: Meeting, status: MeetingResponseStatus) -> set[UUID]:
@@ -62,11 +60,10 @@ def notify_meeting_published(meeting: Meeting) -> None:
 
 def notify_meeting_moved(meeting: Meeting, previous_start: datetime) -> None:
     """A move to another day also concerns the members who declined."""
-    zone = meeting.tenant.zone_info
-    if timezone.localdate(meeting.starts_at, zone) == timezone.localdate(previous_start, zone):
-        notify_change(MEETING_MOVED, meeting, list_expected_members(meeting))
-    else:
+    if is_on_another_day(meeting.starts_at, previous_start, meeting.tenant.zone_info):
         notify_change(MEETING_MOVED, meeting, meeting.list_invited_memberships())
+    else:
+        notify_change(MEETING_MOVED, meeting, list_expected_members(meeting))
 
 
 def notify_meeting_cancelled(meeting: Meeting) -> None:
@@ -85,7 +82,7 @@ def notify_site_moved(site: Site, meetings: Iterable[Meeting]) -> None:
 
 
 def notify_attendees_removed(meeting: Meeting, membership_ids: Iterable[UUID]) -> None:
-    members = Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
+    members = list_active_members(membership_ids)
     parameters = build_parameters(meeting, is_removal=True)
     notify_members(members, MEETING_CANCELLED, meeting.id, parameters)
 

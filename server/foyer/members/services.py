@@ -37,7 +37,11 @@ from foyer.notifications.guardians import remove_dependants_from_records, reques
 from foyer.notifications.live import close_member_sockets
 from foyer.tenants.models import Guardianship, Leadership, Membership
 from foyer.tenants.participation import include_guardians, lock_memberships
-from foyer.tenants.queries import list_active_administrators, list_addressed_memberships
+from foyer.tenants.queries import (
+    list_active_administrators,
+    list_active_members,
+    list_addressed_memberships,
+)
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.services import lock_active_tenant
 
@@ -117,7 +121,7 @@ def unlink_relatives(guardianships: QuerySet[Guardianship]) -> set[UUID]:
     remove_dependants_from_records(id_pairs)
     request_reminder_sync({guardian_id for guardian_id, _ in id_pairs})
     relative_ids = {membership_id for id_pair in id_pairs for membership_id in id_pair}
-    relatives = Membership.objects.filter(id__in=relative_ids, status=Membership.Status.ACTIVE)
+    relatives = list_active_members(relative_ids)
     enqueue_no_guardian_messages(relatives.filter(user=None, guardian_links=None))
     return relative_ids
 
@@ -183,7 +187,7 @@ def remove_membership(membership: Membership) -> None:
 
 
 def decline_invitation(user: User, membership_id: UUID) -> None:
-    """End an invited membership of `user` and tell its administrators. Idempotent."""
+    """End an invited membership of `user` and notify its administrators. Idempotent."""
     tenant = get_object_or_404(list_addressed_memberships(user), id=membership_id).tenant
     with activate_tenant(tenant.id), transaction.atomic():
         lock_active_tenant()

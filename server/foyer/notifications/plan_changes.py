@@ -1,8 +1,8 @@
-"""How urgently a move or a cancellation reaches each member."""
+"""Whom a move or a cancellation concerns, and how urgently it reaches each member."""
 
 from collections.abc import Collection
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import datetime, timedelta, tzinfo
 from uuid import UUID
 
 from django.utils import timezone
@@ -12,6 +12,10 @@ from foyer.notifications.recipients import Recipients
 from foyer.notifications.services import notify_recipients
 
 URGENCY_WINDOW = timedelta(hours=48)
+
+
+def is_on_another_day(start: datetime, previous_start: datetime, zone: tzinfo) -> bool:
+    return timezone.localdate(start, zone) != timezone.localdate(previous_start, zone)
 
 
 def notify_plan_change(

@@ -27,6 +27,10 @@ def list_user_invitations(user: User) -> QuerySet[Membership]:
     return list_addressed_memberships(user).filter(IS_INVITED)
 
 
+def list_active_members(membership_ids: Iterable[UUID]) -> QuerySet[Membership]:
+    return Membership.objects.filter(id__in=membership_ids, status=Membership.Status.ACTIVE)
+
+
 def list_active_administrators() -> QuerySet[Membership]:
     return Membership.objects.filter(role=Membership.Role.ADMIN, status=Membership.Status.ACTIVE)
 
