@@ -1,3 +1,5 @@
+import gc
+
 import pytest
 from django.db.models import Model
 
@@ -6,6 +8,11 @@ from foyer.tenants.encryption import load_tenant_cipher
 from foyer.tenants.scope import activate_tenant
 from foyer.tenants.tests.factories import MembershipFactory, TenantFactory
 from tests.clients import create_member_client
+
+
+def pytest_configure():
+    """At the default threshold of 700, garbage collection takes a fifth of the run."""
+    gc.set_threshold(50_000)
 
 
 @pytest.fixture(autouse=True)
