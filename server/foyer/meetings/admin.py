@@ -16,7 +16,7 @@ from foyer.console.lists import build_column, get_audience_url
 from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
 from foyer.meetings import services
-from foyer.meetings.admin_forms import MeetingForm
+from foyer.meetings.admin_forms import ActionItemForm, MeetingForm
 from foyer.meetings.models import ActionItem, Meeting, MeetingResponse, MeetingResponseStatus
 from foyer.meetings.queries import build_upcoming_filter
 from foyer.tenants.models import Membership
@@ -32,6 +32,7 @@ def build_response_count(status: MeetingResponseStatus) -> Subquery:
 
 class ActionItemInline(TenantTabularInline):
     model = ActionItem
+    form = ActionItemForm
     fields = ["text", "assignee"]
     hide_title = True
 

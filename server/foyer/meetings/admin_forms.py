@@ -5,6 +5,7 @@ from django.contrib.postgres.forms import SimpleArrayField
 from unfold.contrib.forms.widgets import ArrayWidget
 
 from foyer.console.admin_forms import NotifyMembersForm
+from foyer.tenants.models import Membership
 
 
 class AgendaItemsField(SimpleArrayField):
@@ -39,3 +40,12 @@ class MeetingForm(NotifyMembersForm):
 
     def clean_agenda_items(self) -> list[str]:
         return [item for item in self.cleaned_data["agenda_items"] if item]
+
+
+class ActionItemForm(forms.ModelForm):
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        """Offer the stored assignee too: saving a picker that omits its value clears it."""
+        super().__init__(*args, **kwargs)
+        if self.instance.assignee_id:
+            field: Any = self.fields["assignee"]
+            field.queryset |= Membership.objects.filter(id=self.instance.assignee_id)

@@ -109,8 +109,7 @@ class ActionItem(TenantModel):
         models.SET_NULL,
         null=True,
         blank=True,
-        related_name="action_items",
-        limit_choices_to={"status": "active"},
+        related_name="action_items"
     )
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 

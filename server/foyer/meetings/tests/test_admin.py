@@ -2,14 +2,16 @@ from datetime import UTC, datetime
 
 import pytest
 
-from foyer.console.tests.clients import read_csv_rows
+from foyer.console.tests.browser_forms import open_form
+from foyer.console.tests.clients import create_console_client, read_csv_rows
 from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
 from foyer.locations.tests.factories import SiteFactory
 from foyer.meetings.models import ActionItem, Meeting
 from foyer.meetings.services import cancel_meeting, update_meeting
-from foyer.meetings.tests.factories import MeetingFactory, MeetingResponseFactory
+from foyer.meetings.tests.factories import ActionItemFactory, MeetingFactory, MeetingResponseFactory
+from foyer.members.services import remove_membership
 from foyer.notifications.models import NotificationRecord
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, create_leader
 
 LIST_PATH = "/admin/meetings/meeting/"
 STARTS_AT = datetime(2040, 7, 4, 18, tzinfo=UTC)
@@ -30,6 +32,11 @@ def meeting(tenant):
 def submit_form(client, meeting=None, **values):
     path = f"{LIST_PATH}{meeting.id}/change/" if meeting else f"{LIST_PATH}add/"
     assert client.post(path, FORM_VALUES | values).status_code == 302
+
+
+def edit_action_item(client, meeting, text):
+    path = f"{LIST_PATH}{meeting.id}/change/"
+    client.post(path, open_form(client, path) | {"action_items-0-text": text})
 
 
 def run_action(client, action, meeting):
@@ -71,6 +78,25 @@ def test_action_item_row_is_stored(console_client, membership):
     submit_form(console_client, **{"action_items-TOTAL_FORMS": 1}, **row)
 
     assert ActionItem.objects.get(text="Book the marquee").assignee == membership
+
+
+def test_saving_keeps_removed_assignee(console_client, meeting, membership):
+    ActionItemFactory(meeting=meeting, assignee=membership)
+    remove_membership(membership)
+
+    edit_action_item(console_client, meeting, "Book the hall")
+
+    assert ActionItem.objects.get(text="Book the hall").assignee == membership
+
+
+def test_leader_keeps_assignee_who_left_the_group(membership):
+    group = GroupFactory()
+    meeting = MeetingFactory(audience_group_ids=[group.id])
+    ActionItemFactory(meeting=meeting, assignee=membership)
+
+    edit_action_item(create_console_client(create_leader(group).user), meeting, "Book the hall")
+
+    assert ActionItem.objects.get(text="Book the hall").assignee == membership
 
 
 def test_new_meeting_notifies_only_its_audience(console_client):
