@@ -6,9 +6,9 @@ from django.contrib import admin
 from django.core.exceptions import ValidationError
 from django.db.models import Prefetch, Q, QuerySet
 from django.http import HttpRequest
-from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
 from django.template.response import TemplateResponse
+from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html
 
@@ -28,8 +28,8 @@ from foyer.events.admin_forms import (
     choose_form_class,
 )
 from foyer.events.models import Attendance, Duty, DutyClaim, Event, Rsvp, RsvpStatus
-from foyer.events.recurrence import Repetition, describe_recurrence
-from foyer.events.series import Scope
+from foyer.events.recurrence import Repetition
+from foyer.events.series import Scope, describe_series
 from foyer.events.services.editing import list_later_dates
 from foyer.events.services.locks import lock_series
 from foyer.tenants.models import Membership
@@ -75,7 +75,7 @@ class EventAdmin(PeriodMixin, TenantModelAdmin):
     search_fields = ["title"]
     readonly_fields = [
         "render_attendee_link",
-        "format_series",
+        "render_series",
         "cancelled_at",
         "cancellation_reason",
     ]
@@ -112,9 +112,12 @@ class EventAdmin(PeriodMixin, TenantModelAdmin):
         return event.location_name
 
     @admin.display(description="Repeats")
-    def format_series(self, event: Event) -> str:
-        last_day = format_date(event.series_ends_on, "j F Y")
-        return f"{describe_recurrence(event.recurrence)}, until {last_day}"
+    def render_series(self, event: Event) -> str:
+        return format_html(
+            '{} · <a class="console-link" href="{}">Change last date</a>',
+            describe_series(event),
+            reverse("admin:event_series_end", args=[event.id]),
+        )
 
     @admin.display(description="Attendees")
     def render_attendee_link(self, event: Event) -> str:

@@ -23,6 +23,7 @@ MOVE_HELP = (
     "A new time or place notifies those who are going or waiting. Another day, or a move of "
     "several dates, notifies everyone."
 )
+SKIPPED_DAYS_HELP = "One day or holiday per line: 07/05/2040, or 20/12/2040 to 06/01/2041."
 CONTENT_FIELDS = ["title", "description", "cover"]
 TIME_FIELDS = ["is_all_day", "starts_at", "ends_at"]
 REPEAT_FIELDS = ["repeat_pattern", "repeat_weekdays", "repeat_until", "skipped_days"]
@@ -103,7 +104,7 @@ class NewEventForm(EventForm, NotifyMembersForm):
         label="Leave out",
         max_length=SKIPPED_DAYS_MAX_LENGTH,
         required=False,
-        help_text="One day or holiday per line: 07/05/2040, or 20/12/2040 to 06/01/2041.",
+        help_text=SKIPPED_DAYS_HELP,
         widget=widgets.UnfoldAdminTextareaWidget({"rows": 2}),
     )
 
@@ -142,7 +143,7 @@ def build_change_fieldsets(event: Event) -> list[Any]:
         ("Who", {"fields": ["render_attendee_link", *MEMBER_FIELDS]}),
     ]
     if event.series_id:
-        fieldsets.insert(0, (None, {"fields": ["format_series", "scope"]}))
+        fieldsets.insert(0, (None, {"fields": ["render_series", "scope"]}))
     return fieldsets
 
 

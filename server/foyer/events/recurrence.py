@@ -120,10 +120,11 @@ def build_recurrence(repetition: Repetition, first_day: date) -> Recurrence:
 
 
 def parse_day_range(entry: str) -> tuple[date, date]:
-    first_text, _, last_text = entry.partition(" to ")
+    # A hyphen without spaces is part of an ISO date.
+    texts = re.split(r" to | - |[–—]", entry, maxsplit=1)
     parse_day = forms.DateField().clean
     try:
-        return parse_day(first_text), parse_day(last_text or first_text)
+        return parse_day(texts[0]), parse_day(texts[-1])
     except ValidationError:
         raise ValidationError(f"“{entry}” isn’t a date such as 24/12/2040.") from None
 
@@ -136,29 +137,52 @@ def remove_skipped_days(days: list[date], text: str) -> list[date]:
         if not matching_days:
             raise ValidationError(f"The event doesn’t take place on “{entry}”.")
         skipped_days |= matching_days
-    if days[0] in skipped_days:
-        raise ValidationError("The first date can’t be left out. Start on a later one.")
     return [day for day in days if day not in skipped_days]
+
+
+def list_rule_days(recurrence: Recurrence, first_day: date, last_day: date | None) -> list[date]:
+    """`interval_weeks` counts from the week of `first_day`."""
+    week_of_month = recurrence["week_of_month"]
+    rule = rrule.rrule(
+        rrule.MONTHLY if week_of_month else rrule.WEEKLY,
+        dtstart=first_day,
+        until=last_day,
+        interval=recurrence["interval_weeks"] or 1,
+        byweekday=[rrule.weekday(day - 1, week_of_month) for day in recurrence["weekdays"]],
+    )
+    return [midnight.date() for midnight in rule]
+
+
+def validate_series_length(date_count: int) -> None:
+    if date_count > MAX_SERIES_LENGTH:
+        message = f"That makes {date_count} dates. A series can have up to {MAX_SERIES_LENGTH}."
+        raise ValidationError({"repeat_until": message})
 
 
 def list_series_days(repetition: Repetition, recurrence: Recurrence, first_day: date) -> list[date]:
     """Return every day of a new series, starting with `first_day`."""
     with attribute_errors_to("repeat_until"):
         validate_last_day(first_day, repetition.last_day)
-    week_of_month = recurrence["week_of_month"]
-    rule = rrule.rrule(
-        rrule.MONTHLY if week_of_month else rrule.WEEKLY,
-        dtstart=first_day,
-        until=repetition.last_day,
-        interval=recurrence["interval_weeks"] or 1,
-        byweekday=[rrule.weekday(day - 1, week_of_month) for day in recurrence["weekdays"]],
-    )
+    rule_days = list_rule_days(recurrence, first_day, repetition.last_day)
     with attribute_errors_to("skipped_days"):
-        days = remove_skipped_days([midnight.date() for midnight in rule], repetition.skipped_days)
-    if len(days) > MAX_SERIES_LENGTH:
-        message = f"That makes {len(days)} dates. A series can have up to {MAX_SERIES_LENGTH}."
-        raise ValidationError({"repeat_until": message})
+        days = remove_skipped_days(rule_days, repetition.skipped_days)
+        if first_day not in days:
+            raise ValidationError("The first date can’t be left out. Start on a later one.")
+    validate_series_length(len(days))
     return days
+
+
+def list_continued_days(recurrence: Recurrence, days: list[date], last_day: date) -> list[date]:
+    """Return the days of `recurrence` that follow its stored `days`, up to `last_day`.
+
+    Each weekday continues from its own last date, because a move can put it in other weeks.
+    """
+    continued_days = []
+    for weekday in recurrence["weekdays"]:
+        anchor_day = max((day for day in days if day.isoweekday() == weekday), default=max(days))
+        weekday_recurrence: Recurrence = {**recurrence, "weekdays": [weekday]}
+        continued_days += list_rule_days(weekday_recurrence, anchor_day, last_day)
+    return sorted(day for day in continued_days if day > max(days))
 
 
 def move_recurrence(recurrence: Recurrence, old_day: date, new_day: date) -> Recurrence:

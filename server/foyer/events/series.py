@@ -1,7 +1,7 @@
 """How the values of one date of a series reach its other dates. Nothing here saves a row."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from copy import copy
 from datetime import date, datetime
 from enum import StrEnum, auto
@@ -11,6 +11,7 @@ from zoneinfo import ZoneInfo
 
 from django.core.exceptions import ValidationError
 from django.db.models import TextChoices
+from django.template.defaultfilters import date as format_date
 from django.utils import timezone
 
 from foyer.events.local_times import add_local_time, get_local_difference, move_period
@@ -18,6 +19,7 @@ from foyer.events.models import Event
 from foyer.events.recurrence import (
     Repetition,
     build_recurrence,
+    describe_recurrence,
     list_series_days,
     move_recurrence,
     move_series_day,
@@ -58,6 +60,12 @@ FIELDS_BY_ASPECT = {
 def validate_scope(scope: str) -> None:
     if scope not in Scope.values:
         raise ValidationError({"scope": INVALID_CHOICE_MESSAGE})
+
+
+def describe_series(event: Event) -> str:
+    """Return the console's text, such as "Every Tuesday, until 3 April 2040"."""
+    last_day = format_date(event.series_ends_on, "j F Y")
+    return f"{describe_recurrence(event.recurrence)}, until {last_day}"
 
 
 def group_by_series(events: Iterable[Event]) -> list[list[Event]]:
@@ -115,6 +123,26 @@ def get_series_day(event: Event) -> date:
     if event.series_day is None:
         raise ValueError(f"event_id={event.id} belongs to no series.")
     return event.series_day
+
+
+def find_aspect_source(dates: Sequence[Event], aspect: Aspect) -> Event:
+    """Return the last of `dates` that has the series' value of `aspect`, not one of its own."""
+    attached_dates = [event for event in dates if aspect not in event.detached_aspects]
+    return (attached_dates or dates)[-1]
+
+
+def build_continuation(dates: Sequence[Event], day: date, zone: ZoneInfo) -> Event:
+    """Return a new date on `day` for the series of `dates`, which are ordered by `series_day`."""
+    event = Event(series_id=dates[-1].series_id, recurrence=dates[-1].recurrence, series_day=day)
+    for aspect, names in FIELDS_BY_ASPECT.items():
+        for name in names:
+            setattr(event, name, getattr(find_aspect_source(dates, aspect), name))
+    source = find_aspect_source(dates, Aspect.TIME)
+    event.starts_at, event.ends_at = move_period(source.starts_at, source.ends_at, day, zone)
+    event.is_all_day = source.is_all_day
+    reply_source = find_aspect_source(dates, Aspect.REPLY_BY)
+    event.reply_by = move_reply_by(reply_source, event.starts_at, zone)
+    return event
 
 
 def adopt_new_day(previous: Event, edited: Event, zone: ZoneInfo) -> None:

@@ -105,11 +105,7 @@ class ActionItem(TenantModel):
     meeting = models.ForeignKey(Meeting, models.CASCADE, related_name="action_items")
     text = models.CharField(max_length=TASK_TITLE_MAX_LENGTH)
     assignee = models.ForeignKey(
-        Membership,
-        models.SET_NULL,
-        null=True,
-        blank=True,
-        related_name="action_items"
+        Membership, models.SET_NULL, null=True, blank=True, related_name="action_items"
     )
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 

@@ -4,7 +4,9 @@ from django import forms
 
 from foyer.console.scope import list_managed_rows
 from foyer.core.validators import validate_year
+from foyer.events.admin_forms import SKIPPED_DAYS_HELP
 from foyer.events.models import Event, RsvpStatus
+from foyer.events.recurrence import SKIPPED_DAYS_MAX_LENGTH
 from foyer.tenants.models import Group, Membership
 
 
@@ -37,6 +39,23 @@ class DuplicationForm(forms.Form):
             del self.fields["start_time"]
         else:
             self.fields["start_time"].help_text = f"In the {event.tenant.time_zone} time zone."
+
+
+class SeriesEndForm(forms.Form):
+    repeat_until = DayField(
+        help_text="A later day adds dates; cancelled ones stay cancelled. For an earlier day, "
+        "you confirm next that the dates after it are cancelled."
+    )
+    skipped_days = forms.CharField(
+        label="Leave out of the new dates",
+        max_length=SKIPPED_DAYS_MAX_LENGTH,
+        required=False,
+        help_text=SKIPPED_DAYS_HELP,
+        widget=forms.Textarea({"rows": 2}),
+    )
+    should_notify = forms.BooleanField(
+        label="Notify members of new dates", required=False, initial=True
+    )
 
 
 class RegisterForm(forms.Form):

@@ -13,6 +13,7 @@ from foyer.events.services.editing import (
     realign_all_day_events,
     update_event,
 )
+from foyer.events.services.extension import extend_series
 from foyer.events.services.replies import (
     delete_rsvp,
     remove_attendee,
@@ -30,6 +31,7 @@ __all__ = [
     "delete_events",
     "delete_rsvp",
     "duplicate_event",
+    "extend_series",
     "list_scoped_events",
     "realign_all_day_events",
     "release_duty",

@@ -1,9 +1,9 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from foyer.events.models import Event
 from foyer.events.recurrence import Repetition
-from foyer.events.services import create_event, set_rsvp, set_series_rsvps
+from foyer.events.services import create_event, set_rsvp, set_series_rsvps, update_event
 from foyer.notifications.models import NotificationRecord
 from foyer.tenants.tests.factories import MembershipFactory
 
@@ -51,6 +51,11 @@ def create_series(
     repetition = Repetition(pattern, last_day, weekdays)
     first = create_event(SERIES_VALUES | values, repetition=repetition, should_notify=should_notify)
     return list(Event.objects.filter(series_id=first.series_id).order_by("starts_at"))
+
+
+def move_event(event, scope, **delta):
+    changes = {name: getattr(event, name) + timedelta(**delta) for name in ("starts_at", "ends_at")}
+    update_event(event.id, changes, scope=scope)
 
 
 def attend_series(membership, dates):

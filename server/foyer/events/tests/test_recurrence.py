@@ -36,7 +36,14 @@ def test_monthly_on_last_weekday():
 
 
 @pytest.mark.parametrize(
-    "text", ["13/03/2040\r\n20/3/40\r\n", "2040-03-13, 2040-03-20", "2040-03-10 to 2040-03-25"]
+    "text",
+    [
+        "13/03/2040\r\n20/3/40\r\n",
+        "2040-03-13, 2040-03-20",
+        "2040-03-10 to 2040-03-25",
+        "2040-03-10 - 2040-03-25",
+        "10/03/2040–25/03/2040",
+    ],
 )
 def test_skipped_days_are_omitted(text):
     assert list_days(Repetition("weekly", END_OF_MARCH, skipped_days=text)) == ["6 Mar", "27 Mar"]

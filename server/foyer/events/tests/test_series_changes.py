@@ -13,16 +13,12 @@ from foyer.events.tests.helpers import (
     list_local_times,
     list_recipients,
     list_values,
+    move_event,
 )
 from foyer.members.services import update_membership
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 
 pytestmark = pytest.mark.usefixtures("tenant")
-
-
-def move_event(event, scope, **delta):
-    changes = {name: getattr(event, name) + timedelta(**delta) for name in ("starts_at", "ends_at")}
-    update_event(event.id, changes, scope=scope)
 
 
 @pytest.fixture

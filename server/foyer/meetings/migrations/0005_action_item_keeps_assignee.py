@@ -5,16 +5,21 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('meetings', '0004_sequence'),
-        ('tenants', '0011_last_guardians'),
+        ("meetings", "0004_sequence"),
+        ("tenants", "0011_last_guardians"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='actionitem',
-            name='assignee',
-            field=models.ForeignKey(blank=True, null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='action_items', to='tenants.membership'),
+            model_name="actionitem",
+            name="assignee",
+            field=models.ForeignKey(
+                blank=True,
+                null=True,
+                on_delete=django.db.models.deletion.SET_NULL,
+                related_name="action_items",
+                to="tenants.membership",
+            ),
         ),
     ]

@@ -54,6 +54,7 @@ def cancel_event(request: HttpRequest, event_id: UUID) -> HttpResponse:
         return redirect(audience.url)
     data = request.POST if request.method == "POST" else None
     form = CancellationForm(audience.actor, [event_id], data)
+    form.initial["scope"] = request.GET.get("scope")
     if form.is_valid():
         scope = form.cleaned_data.get("scope", Scope.SINGLE)
         try:

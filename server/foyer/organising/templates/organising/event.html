@@ -8,6 +8,9 @@
 
 {% block menu %}
   <a class="console-menu-item" href="{% url 'admin:event_duplicate' audience.item.id %}">{% render_icon "content_copy" %} Duplicate</a>
+  {% if audience.item.series_id %}
+    <a class="console-menu-item" href="{% url 'admin:event_series_end' audience.item.id %}">{% render_icon "event_repeat" %} Change last date</a>
+  {% endif %}
   {{ block.super }}
   <a class="console-menu-item" href="{% url 'admin:attendance_export' %}?group={{ audience.item.audience_group_ids.0 }}">{% render_icon "date_range" %} Attendance by period</a>
 {% endblock %}
