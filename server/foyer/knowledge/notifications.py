@@ -9,11 +9,12 @@ from foyer.notifications.kinds import (
     NotificationKind,
     Parameters,
     PreferenceGroup,
+    RecipientRule,
     join_details,
 )
 from foyer.notifications.services import notify_members
 from foyer.tenants.formatting import Formatter
-from foyer.tenants.models import Membership
+from foyer.tenants.models import Guardianship, Membership
 from foyer.tenants.modules import TargetType
 
 
@@ -45,12 +46,21 @@ ARTICLE_DUE = NotificationKind(
     group=PreferenceGroup.REQUESTS,
     parameters_type=ConfirmationParameters,
     render=render_due,
+    recipient_rule=RecipientRule.MEMBER,
 )
 
 
-def notify_article_published(article: Article) -> None:
+def list_uninvited_guardians(article: Article) -> QuerySet[Membership]:
+    """Return the guardians who can read `article` for a dependant, and aren't asked to confirm."""
+    invited_members = article.list_invited_memberships()
+    guardian_ids = Guardianship.objects.filter(dependant__in=invited_members).values("guardian_id")
+    guardians = Membership.objects.filter(id__in=guardian_ids, status=Membership.Status.ACTIVE)
+    return guardians.exclude(id__in=invited_members)
+
+
+def notify_article_published(article: Article, members: QuerySet[Membership]) -> None:
     parameters = ArticleParameters(article.title, article.excerpt)
-    notify_members(article.list_audience_memberships(), ARTICLE_PUBLISHED, article.id, parameters)
+    notify_members(members, ARTICLE_PUBLISHED, article.id, parameters)
 
 
 def notify_article_due(article: Article, members: QuerySet[Membership]) -> None:

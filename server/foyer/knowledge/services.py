@@ -44,8 +44,10 @@ def delete_category(category_id: UUID) -> None:
 def announce_article(article: Article, should_notify: bool) -> None:
     if should_notify and article.requires_confirmation:
         notifications.notify_article_due(article, article.list_pending_memberships())
+        guardians = notifications.list_uninvited_guardians(article)
+        notifications.notify_article_published(article, guardians)
     elif should_notify:
-        notifications.notify_article_published(article)
+        notifications.notify_article_published(article, article.list_audience_memberships())
     publish_update(TargetType.ARTICLE, article.id)
 
 

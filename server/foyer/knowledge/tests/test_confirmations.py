@@ -7,7 +7,7 @@ from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
 from foyer.knowledge.services import confirm_article, update_article
 from foyer.knowledge.tests.factories import ArticleFactory
 from foyer.notifications.models import NotificationRecord
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory, MembershipFactory
 
 
 @pytest.fixture
@@ -44,6 +44,23 @@ def test_requiring_confirmation_notifies_audience(membership):
     update_article(ArticleFactory().id, {"requires_confirmation": True})
 
     assert get_bell_entry(membership=membership).kind == "article_due"
+
+
+def test_guardian_is_asked_to_confirm_only_for_themselves(membership, policy):
+    GuardianshipFactory(guardian=membership)
+
+    update_article(policy.id, {}, should_notify=True)
+
+    entry = get_bell_entry(membership=membership)
+    assert (entry.kind, entry.body) == ("article_due", policy.title)
+
+
+def test_guardian_outside_audience_is_told_without_being_asked(policy):
+    guardian = GuardianshipFactory(guardian__is_guardian_only=True).guardian
+
+    update_article(policy.id, {}, should_notify=True)
+
+    assert get_bell_entry(membership=guardian).kind == "article_published"
 
 
 def test_new_due_date_notifies_only_pending_members(membership, policy):
