@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
 from django.http import HttpRequest, HttpResponse
@@ -49,6 +49,11 @@ def list_withdrawal_effects(tasks: QuerySet[Task]) -> list[Effect]:
     ]
 
 
+def count_members_without_user(assignment: TaskAssignment) -> int:
+    members = Membership.objects.filter(group_ids__overlap=assignment.audience_group_ids)
+    return members.filter(status=Membership.Status.ACTIVE, user=None).count()
+
+
 class TaskContentAdmin(TenantModelAdmin):
     module = Module.TASKS
     leader_access = LeaderAccess.WRITE
@@ -67,6 +72,7 @@ class TaskContentAdmin(TenantModelAdmin):
 
 @admin.register(TaskAssignment)
 class TaskAssignmentAdmin(PeriodMixin, TaskContentAdmin):
+    empty_list_hint = "Give members or groups something to do, and see who has done it."
     list_display = ["get_title", "get_due", "render_progress", "format_audience"]
     list_filter = [AudienceFilter]
     opens_audience_page = True
@@ -117,6 +123,12 @@ class TaskAssignmentAdmin(PeriodMixin, TaskContentAdmin):
         membership_ids = [membership.id for membership in options["members"]]
         task_values = {**values, **read_due_values(options)}
         return assignments.create_assignment(task_values, membership_ids, options["groups"])
+
+    def response_add(self, request: HttpRequest, obj: Any, *args: Any, **kwargs: Any) -> Any:
+        if count := count_members_without_user(obj):
+            message = f"Children without their own sign-in don’t get tasks: {count:,} left out."
+            messages.warning(request, f"{message} A form with a due date reaches their guardians.")
+        return super().response_add(request, obj, *args, **kwargs)
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         assignments.update_assignment(row_id, {**changes, **read_due_values(options)})

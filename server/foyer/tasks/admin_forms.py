@@ -63,5 +63,5 @@ class TaskAssignmentForm(TaskForm):
     )
     groups = GroupIdsField(
         help_text="Everyone in a ticked group gets the task, and so does anyone who joins "
-        "the group while it is open."
+        "the group while it is open. Children without their own sign-in are left out."
     )

@@ -2,6 +2,7 @@ from datetime import UTC, date, datetime
 
 import pytest
 
+from foyer.console.tests.clients import list_messages
 from foyer.delivery.tests.entries import get_bell_entry
 from foyer.tasks import assignments
 from foyer.tasks.models import Task, TaskSource
@@ -40,6 +41,16 @@ def test_group_gives_each_active_member_one_task(assign_task):
 
     assignee_ids = Task.objects.values_list("membership_id", flat=True)
     assert sorted(assignee_ids) == sorted(member.id for member in members)
+
+
+def test_dependants_who_get_no_task_are_counted(assign_task):
+    group = GroupFactory()
+    MembershipFactory(group_ids=[group.id])
+    MembershipFactory.create_batch(2, group_ids=[group.id], user=None, name="Maja")
+
+    response = assign_task(groups=[group.id])
+
+    assert "don’t get tasks: 2 left out." in list_messages(response)[0]
 
 
 def test_due_time_is_in_tenant_zone(assign_task):
