@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -6,7 +7,7 @@ from django.contrib import admin
 from django.contrib.admin.views.main import PAGE_VAR
 from django.contrib.postgres.expressions import ArraySubquery
 from django.core.paginator import Paginator
-from django.db.models import OuterRef, Prefetch, QuerySet
+from django.db.models import Model, OuterRef, Prefetch, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.template.defaultfilters import pluralize
 
@@ -17,7 +18,7 @@ from foyer.console.permissions import LeaderAccess
 from foyer.console.widgets import MemberSelectMultiple
 from foyer.core.expressions import RowCount
 from foyer.core.writes import Values
-from foyer.members.groups import create_group, delete_group, update_group
+from foyer.members.groups import create_group, delete_group, sample_shared_rows, update_group
 from foyer.members.leaders import set_group_leaders
 from foyer.tenants.models import Group, Guardianship, Leadership, Membership
 
@@ -48,6 +49,7 @@ def list_group_members(group: Group) -> QuerySet[Membership]:
 @admin.register(Group)
 class GroupAdmin(TenantModelAdmin):
     module = None
+    empty_list_hint = "A group is a squad, team or committee with its own events and news."
     leader_access = LeaderAccess.READ
     form = GroupForm
     search_fields = ["name"]
@@ -100,6 +102,9 @@ class GroupAdmin(TenantModelAdmin):
             Effect("Members who are taken out of a group", members),
             Effect("Leaders who lose a group", Leadership.objects.filter(group__in=rows)),
         ]
+
+    def list_protecting_rows(self, rows: Iterable[Model]) -> Iterable[Model]:
+        return sample_shared_rows([group.pk for group in rows])
 
     def delete_model(self, request: HttpRequest, obj: Group) -> None:
         set_group_leaders(obj.id, [])

@@ -229,7 +229,7 @@ def test_group_in_use_cannot_be_deleted(console_client):
 
     response = console_client.post(f"/admin/tenants/group/{group.id}/delete/", {"post": "yes"})
 
-    assert "is the audience of some content" in list_messages(response)[0]
+    assert "It is still used by: Events." in response.text
     assert Group.objects.exists()
 
 
