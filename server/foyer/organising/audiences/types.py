@@ -12,6 +12,7 @@ from foyer.knowledge.notifications import ARTICLE_DUE, ConfirmationParameters
 from foyer.meetings.models import Meeting, MeetingResponse, MeetingResponseStatus
 from foyer.meetings.notifications import MEETING_REPLY_DUE, build_parameters
 from foyer.meetings.rules import is_reply_open
+from foyer.meetings.services import is_upcoming_or_running
 from foyer.news.models import Post, PostRead
 from foyer.news.notifications import POST_URGENT, PostParameters
 from foyer.notifications.services import notify_members
@@ -29,6 +30,7 @@ REMOVED = "removed"
 class MeetingAudience(Audience[Meeting]):
     model = Meeting
     module = Module.MEETINGS
+    template_name = "organising/meeting.html"
     labels = {GOING: "Confirmed", PENDING: "No reply", NOT_GOING: "Declined"}
     record_filters = {
         GOING: Q(status=MeetingResponseStatus.CONFIRMED),
@@ -50,6 +52,10 @@ class MeetingAudience(Audience[Meeting]):
     @property
     def is_open(self) -> bool:
         return is_reply_open(self.item.starts_at, self.item.cancelled_at, timezone.now())
+
+    @property
+    def is_cancellable(self) -> bool:
+        return is_upcoming_or_running(self.item)
 
 
 class PostAudience(Audience[Post]):
