@@ -223,3 +223,14 @@ test.describe('opening and saving', () => {
     });
   }
 });
+
+test('Back shows the unsaved text that the browser restored', async ({ page, demo }) => {
+  await startPost(page, demo);
+  await page.keyboard.type('Closed on Monday');
+  await page.getByRole('link', { name: 'Groups' }).click();
+  await page.waitForURL('**/group/');
+
+  await page.goBack();
+
+  await expect(getEditor(page)).toHaveText('Closed on Monday');
+});

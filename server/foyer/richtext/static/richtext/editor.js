@@ -39,14 +39,22 @@ const EXTENSIONS = [
   prose.Menu,
 ];
 
+/** After Back, the browser restores the hidden textarea, which the editor has already read. */
+function showRestoredContent(editor, textarea) {
+  if (textarea.value !== textarea.defaultValue && textarea.value !== editor.getHTML()) {
+    editor.commands.setContent(textarea.value);
+  }
+}
+
 function createEditor(textarea) {
   const { uploadUrl, imageUrlPrefix } = textarea.dataset;
   const statusElement = prose.crel('p', { role: 'alert', className: 'rich-text-status' });
   textarea.after(statusElement);
-  prose.createTextareaEditor(textarea, [
+  const editor = prose.createTextareaEditor(textarea, [
     ...EXTENSIONS,
     UploadedFigure.configure({ form: textarea.form, statusElement, uploadUrl, imageUrlPrefix }),
   ]);
+  window.addEventListener('pageshow', () => showRestoredContent(editor, textarea));
 }
 
 prose.initializeEditors(createEditor, '[data-django-prose-editor-richtext]');
