@@ -57,7 +57,7 @@ test.beforeEach('sign in as the administrator of a new organisation', async ({ p
 test('the colour and time zone are saved', async ({ page }) => {
   await saveSettings(page);
 
-  await expect(page.getByText('was changed successfully')).toBeVisible();
+  await expect(page.getByText('Your settings are saved.')).toBeVisible();
 });
 
 test('the import preview decodes a list saved by Excel on Windows', async ({ page }) => {
@@ -113,4 +113,43 @@ test('a new member sees a published event at its local time', async ({ page }) =
 
   await page.getByRole('button', { name: 'Attend: Club night' }).waitFor();
   await expect(getVisibleText(page, /19:00/).first()).toBeVisible();
+});
+
+test('Back after a save opens an empty form, which cannot publish the event again', async ({
+  page,
+}) => {
+  await fillEventForm(page);
+  await saveForm(page);
+  await page.waitForURL('**/events/event/');
+
+  // `page.goBack` would fail, because the page replaces itself before it has loaded.
+  await Promise.all([page.waitForEvent('load'), page.evaluate('history.back()')]);
+
+  await expect(page.getByLabel('Title')).toHaveValue('');
+});
+
+test('a form that is saved offline stays open, and saves once the network is back', async ({
+  page,
+  context,
+}) => {
+  await fillEventForm(page);
+  await page.waitForLoadState('load');
+  await context.setOffline(true);
+  await getVisibleText(page, /You’re offline/).waitFor();
+  await saveForm(page);
+
+  await context.setOffline(false);
+  await getVisibleText(page, /You’re offline/).waitFor({ state: 'hidden' });
+  await saveForm(page);
+
+  await expect(page.getByText('“Club night” was added')).toBeVisible();
+});
+
+test('a refused form scrolls to its first error', async ({ page }) => {
+  await fillEventForm(page);
+  await page.getByLabel('Capacity').fill('-1');
+
+  await saveForm(page);
+
+  await expect(page.getByText('Enter 0 or more.')).toBeInViewport();
 });

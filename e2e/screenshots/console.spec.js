@@ -2,6 +2,7 @@ import { API_URL } from '../support/addresses';
 import { CONSOLE_VIEWPORT, signInToConsole } from '../support/console';
 import { captureConsolePage } from '../support/consoleScreenshots';
 import { getButton, getVisibleText, test } from '../support/fixtures';
+import { generateEmail, inviteToNewTenant } from '../support/signIn';
 
 const MEMBERS_PATH = '/admin/tenants/membership/';
 
@@ -26,6 +27,17 @@ test('console sign-in and settings', async ({ page, demo }) => {
   await page.goto(`${API_URL}/admin/`);
   await page.getByRole('button', { name: 'Switch organisation' }).click();
   await capturePage(page, 'switch', getVisibleText(page, /Choir/).last());
+});
+
+test('console of a new organisation', async ({ page }) => {
+  const email = generateEmail();
+  await inviteToNewTenant(email, 'Canal Club');
+  await signInToConsole(page, email);
+  await page.getByRole('heading', { name: 'Get started' }).waitFor();
+  await captureConsolePage(page, 'setup');
+  await page.getByRole('link', { name: 'Events' }).click();
+  await page.getByRole('heading', { name: 'No events here yet' }).waitFor();
+  await captureConsolePage(page, 'empty-list');
 });
 
 test('console members', async ({ page, demo }) => {

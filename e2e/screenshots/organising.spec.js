@@ -31,6 +31,11 @@ for (const colorScheme of ['light', 'dark']) {
 
     await openLink('Back');
     await page.getByLabel('More').click();
+    await openLink('Change last date');
+    await capturePage('Last date of Junior training', 'event-page-series-end');
+
+    await openLink('Back');
+    await page.getByLabel('More').click();
     await openLink('Attendance by period');
     await page.getByLabel('Group').waitFor();
     await capturePage('Attendance', 'attendance-export');

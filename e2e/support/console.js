@@ -28,7 +28,7 @@ export async function disableModule(page, demo, moduleLabel) {
   await signInToConsole(page, demo.emails.lena, settingsPath);
   await page.getByRole('checkbox', { name: moduleLabel }).uncheck();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByText('changed successfully').waitFor();
+  await page.getByText('Your settings are saved.').waitFor();
 }
 
 export function formatFutureDate(dayOffset) {

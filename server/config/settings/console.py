@@ -55,7 +55,7 @@ UNFOLD = {
     "SITE_URL": None,
     "SHOW_VIEW_ON_SITE": False,
     "SIDEBAR": {"navigation": "foyer.console.navigation.build_sidebar"},
-    "DASHBOARD_CALLBACK": "foyer.console.navigation.extend_start_context",
+    "SITE_FAVICONS": [{"rel": "icon", "href": f"{STATIC_URL}public/mark.svg"}],
     "STYLES": [
         f"{STATIC_URL}public/palette.css",
         f"{STATIC_URL}console/theme.css",

@@ -42,6 +42,7 @@ class AssigneeGroupFilter(AudienceFilter):
 @admin.register(Asset)
 class AssetAdmin(ExportMixin, TenantModelAdmin):
     module = Module.ASSETS
+    empty_list_hint = "Record what you lend out, who has it and when it is due back."
     list_display = ["name", "tag", "assignee", "format_due_date", "condition"]
     list_filter = [AssigneeGroupFilter, AssetStatusFilter]
     list_select_related = ["assignee"]

@@ -67,6 +67,7 @@ class ResourceStatusFilter(admin.SimpleListFilter):
 
 @admin.register(Resource)
 class ResourceAdmin(BookingsModelAdmin):
+    empty_list_hint = "Add the rooms, desks or equipment that members can book."
     form = ResourceForm
     list_display = ["name", "type", "format_hours", "format_audience"]
     list_filter = [AudienceFilter, "type", ResourceStatusFilter]
@@ -127,6 +128,7 @@ class ResourceAdmin(BookingsModelAdmin):
 
 @admin.register(Closure)
 class ClosureAdmin(DayPeriodMixin, BookingsModelAdmin):
+    empty_list_hint = "Close one resource, or all of them, for a holiday or repairs."
     form = ConflictConfirmationForm
     fields = ["resource", "reason", "starts_on", "ends_on"]
     list_display = ["reason", "format_days", "resource"]
@@ -152,6 +154,7 @@ class ClosureAdmin(DayPeriodMixin, BookingsModelAdmin):
 
 @admin.register(Booking)
 class BookingAdmin(PeriodMixin, ExportMixin, BookingsModelAdmin):
+    empty_list_hint = "Members book your bookable resources in the app, or you do it here."
     form = BookingForm
     fields = ["resource", "membership", "starts_at", "ends_at"]
     list_display = ["format_resource", "format_period", "membership"]

@@ -20,6 +20,7 @@ from foyer.tenants.modules import Module
 @admin.register(Challenge)
 class ChallengeAdmin(DayPeriodMixin, TenantModelAdmin):
     module = Module.CHALLENGES
+    empty_list_hint = "Members compete on steps, distance or a measure of your own."
     form = NotifyMembersForm
     list_display = ["title", "format_days", "metric", "format_audience"]
     list_filter = [AudienceFilter, "metric"]

@@ -6,9 +6,11 @@ from typing import Any, ClassVar
 
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
+from django.template.response import TemplateResponse
 from django.urls import URLPattern
 from unfold.admin import TabularInline
 
+from foyer.authentication.clients import get_page_token
 from foyer.console.access import get_access, get_organiser
 from foyer.console.confirmations import ConfirmationMixin
 from foyer.console.exports import ExportMixin
@@ -51,12 +53,22 @@ class ConsoleModelAdmin(
     def require_access(self, view: Callable) -> Callable:
         @wraps(view)
         def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
-            # `view` itself redirects to the sign-in page for an anonymous request.
-            if self.admin_site.has_permission(request) and not self.is_accessible(request):
+            if not self.admin_site.has_permission(request):
+                # `view` redirects to the sign-in page, which would discard what was typed.
+                return self.render_unsaved_text(request) or view(request, *args, **kwargs)
+            if not self.is_accessible(request):
                 return self.admin_site.render_unavailable(request, 403)
             return view(request, *args, **kwargs)
 
         return run_view
+
+    def render_unsaved_text(self, request: HttpRequest) -> TemplateResponse | None:
+        typed_text = self.read_typed_text(request)
+        if not typed_text or not get_page_token(request):
+            return None
+        context = self.admin_site.each_context(request)
+        context.update(title="You’re no longer signed in", typed_text=typed_text)
+        return TemplateResponse(request, "console/session_ended.html", context, status=403)
 
 
 class TenantModelAdmin(TenantFieldsMixin, ConsoleModelAdmin):

@@ -90,8 +90,6 @@ class TenantFieldsMixin:
             kwargs.setdefault("queryset", members.select_related("user"))
             kwargs.setdefault("widget", MemberSelect(db_field, admin.site))
         field = super().formfield_for_dbfield(db_field, request, **kwargs)  # type: ignore[misc]
-        if field and db_field.is_relation:
-            field.widget.can_delete_related = field.widget.can_view_related = False
         if field and is_member_field:
-            field.widget.can_add_related = field.widget.can_change_related = False
+            field.widget.can_add_related = False
         return field

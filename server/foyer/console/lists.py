@@ -82,7 +82,7 @@ class ListMixin(ModelAdmin):
     list_per_page = 50
     show_full_result_count = False
     show_facets = admin.ShowFacets.NEVER
-    # Shown by an empty list that has no Add button.
+    # Tells a new organisation what the list is for.
     empty_list_hint = "This list fills as people use the app."
     # Otherwise a row opens its form.
     opens_audience_page = False

@@ -60,6 +60,7 @@ class DutyInline(TenantTabularInline):
 @admin.register(Event)
 class EventAdmin(PeriodMixin, TenantModelAdmin):
     module = Module.EVENTS
+    empty_list_hint = "Add one date or a whole season, and see who is coming."
     leader_access = LeaderAccess.WRITE
     opens_audience_page = True
     inlines = [DutyInline]
@@ -82,6 +83,7 @@ class EventAdmin(PeriodMixin, TenantModelAdmin):
     actions = ["cancel_events"]
     deletion_warning = (
         "If the event is not over, everyone who hasn’t declined is told that it is cancelled. "
+        "It leaves the app and members’ calendars; cancel it instead to show it as cancelled. "
         "This can’t be undone."
     )
     row_date_attribute = "starts_at"
@@ -215,6 +217,7 @@ class EventAdmin(PeriodMixin, TenantModelAdmin):
 @admin.register(Rsvp)
 class AttendeeAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.EVENTS
+    empty_list_hint = "Members’ replies to events appear here."
     leader_access = LeaderAccess.WRITE
     list_display = [
         "get_member_name",

@@ -92,6 +92,7 @@ class BaseFeedbackAdmin(ExportMixin):
 @admin.register(Feedback)
 class OrganisationFeedbackAdmin(BaseFeedbackAdmin, TenantModelAdmin):
     module = None
+    empty_list_hint = "What members write to you from the app appears here."
     form = FeedbackReplyForm
     readonly_fields = BaseFeedbackAdmin.fields
     fields = [*BaseFeedbackAdmin.fields, "reply", "is_handled"]

@@ -47,6 +47,7 @@ class FolderTreeAdmin(TenantModelAdmin):
 
 @admin.register(Folder)
 class FolderAdmin(FolderTreeAdmin):
+    empty_list_hint = "Folders sort your files, and can limit who sees them."
     fields = ["name", "parent", "audience_group_ids"]
     list_display = ["name", build_column("parent", "In folder"), "format_audience"]
     list_select_related = ["parent"]
@@ -69,6 +70,7 @@ class FolderAdmin(FolderTreeAdmin):
 
 @admin.register(FileItem)
 class FileItemAdmin(FolderTreeAdmin):
+    empty_list_hint = "Share documents with everyone, or with some groups."
     form = FileItemForm
     fields = ["content", "name", "folder", "audience_group_ids", "notify_members"]
     list_display = [

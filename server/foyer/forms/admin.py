@@ -59,8 +59,8 @@ class FormFieldInline(TenantTabularInline):
 @admin.register(Form)
 class FormAdmin(TenantModelAdmin):
     module = Module.FORMS
+    empty_list_hint = "Administrators make forms for consents, claims and orders."
     leader_access = LeaderAccess.READ
-    empty_list_hint = "Forms that an administrator shares with your groups appear here."
     opens_audience_page = True
     form = FormSettingsForm
     fields = [
@@ -120,6 +120,7 @@ class FormAdmin(TenantModelAdmin):
 @admin.register(Submission)
 class SubmissionAdmin(ExportMixin, TenantModelAdmin):
     module = Module.FORMS
+    empty_list_hint = "The forms that members send appear here."
     form = DecisionForm
     readonly_fields = [
         "get_member_name",

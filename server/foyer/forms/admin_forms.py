@@ -43,13 +43,18 @@ class FormFieldForm(forms.ModelForm):
     kind = forms.ChoiceField(choices=list_kind_choices, widget=widgets.UnfoldAdminSelectWidget)
     format = forms.CharField(required=False, widget=forms.HiddenInput)
     options = forms.CharField(
-        label="Options of a choice, one per line",
+        label="Options of a choice",
         required=False,
         error_messages={"item_invalid": "Option %(nth)s has over %(limit_value)d characters."},
-        widget=widgets.UnfoldAdminTextareaWidget({"rows": 4, "cols": 24}),
+        widget=widgets.UnfoldAdminTextareaWidget(
+            {"rows": 4, "cols": 24, "placeholder": "One per line"}
+        ),
     )
     # Blank for a new row that has not been dragged.
     position = forms.IntegerField(required=False)
+
+    class Media:
+        css = {"all": ["forms/questions.css"]}
 
     class Meta:
         model = FormField

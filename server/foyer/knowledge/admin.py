@@ -21,6 +21,7 @@ from foyer.tenants.modules import Module
 @admin.register(Category)
 class CategoryAdmin(TenantModelAdmin):
     module = Module.KNOWLEDGE
+    empty_list_hint = "Every article belongs to a category, such as Policies."
     fields = ["name", "order"]
     list_display = ["name", "order"]
     list_editable = ["order"]
@@ -39,6 +40,7 @@ class CategoryAdmin(TenantModelAdmin):
 @admin.register(Article)
 class ArticleAdmin(RichTextAdmin):
     module = Module.KNOWLEDGE
+    empty_list_hint = "Write guides and policies, and ask members to confirm them."
     form = ArticleForm
     list_display = ["title", "category", "format_audience", "render_confirmations_link"]
     readonly_fields = ["render_confirmations_link"]

@@ -40,6 +40,7 @@ class ActionItemInline(TenantTabularInline):
 @admin.register(Meeting)
 class MeetingAdmin(PeriodMixin, TenantModelAdmin):
     module = Module.MEETINGS
+    empty_list_hint = "A meeting has an agenda, replies and action items."
     leader_access = LeaderAccess.WRITE
     form = MeetingForm
     fields = [
@@ -150,6 +151,7 @@ class MeetingAdmin(PeriodMixin, TenantModelAdmin):
 @admin.register(MeetingResponse)
 class MeetingResponseAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.MEETINGS
+    empty_list_hint = "Members’ replies to meetings appear here."
     leader_access = LeaderAccess.WRITE
     list_display = ["membership", "status", "meeting", build_column("meeting__starts_at", "Starts")]
     list_display_links = None

@@ -22,6 +22,7 @@ from foyer.tenants.modules import Module
 @admin.register(Post)
 class PostAdmin(RichTextAdmin):
     module = Module.NEWS
+    empty_list_hint = "The latest posts appear on each member’s Home."
     leader_access = LeaderAccess.WRITE
     form = PostForm
     fields = [

@@ -20,6 +20,7 @@ COORDINATES_HELP = (
 class SiteAdmin(TenantModelAdmin):
     # Events and meetings need sites also while the Locations module is off.
     module = None
+    empty_list_hint = "Save the places where you meet, and choose them for events."
     form = SiteForm
     list_display = ["name", "address"]
     search_fields = ["name", "address"]

@@ -2,11 +2,16 @@
 
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.utils.translation import gettext as _
-from django.views.csrf import csrf_failure
 
 from foyer.core.exception_handling import NOT_FOUND_DETAIL
 from foyer.core.locales import is_console_request
 from foyer.tenants.branding import render_public_page
+
+# In English, as the console is.
+CONSOLE_CSRF_ADVICE = (
+    "Since you opened that page, you have signed in again or switched organisation, or your "
+    "browser blocks cookies. Go back to copy what you typed, then reload the page."
+)
 
 
 def is_html_preferred(request: HttpRequest) -> bool:
@@ -42,6 +47,6 @@ def render_server_error(request: HttpRequest) -> HttpResponse:
 
 def render_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:
     if is_console_request(request):
-        return csrf_failure(request, reason)
+        return render_error_page(request, "Nothing was saved", CONSOLE_CSRF_ADVICE, 403)
     advice = _("Allow cookies for this site, then open the page again.")
     return render_error_page(request, _("Nothing was changed"), advice, 403)

@@ -46,6 +46,7 @@ class VisitStatusFilter(admin.SimpleListFilter):
 @admin.register(Visit)
 class VisitAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.VISITS
+    empty_list_hint = "Guests appear here when a member expects them or they check in."
     fields = [
         "visitor_name",
         "company",

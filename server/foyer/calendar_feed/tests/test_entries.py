@@ -13,7 +13,7 @@ from foyer.agenda.tests.items import (
     get_time,
 )
 from foyer.bookings.services import cancel_own_booking
-from foyer.events.services.cancellation import cancel_events
+from foyer.events.services.cancellation import cancel_events, delete_events
 from foyer.events.services.editing import update_event
 from foyer.events.tests.factories import DutyClaimFactory, EventFactory, RsvpFactory
 from foyer.locations.tests.factories import SiteFactory
@@ -75,6 +75,12 @@ def test_cancellation_sets_status_and_raises_sequence(membership, feed_url):
     cancel_own_booking(membership, create_booking(membership, get_time(days=1)).id)
 
     assert fetch_values(feed_url, "STATUS", "SEQUENCE") == [("CANCELLED", 1)] * 3
+
+
+def test_deleted_event_is_absent(membership, feed_url):
+    delete_events([create_event(membership, get_time(days=1)).id])
+
+    assert fetch_entries(feed_url) == []
 
 
 @pytest.mark.parametrize(

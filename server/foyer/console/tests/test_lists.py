@@ -99,3 +99,13 @@ def test_time_input_shows_only_stored_seconds(console_client, second, expected_t
     fields = open_form(console_client, f"{EVENTS_URL}{event.id}/change/")
 
     assert fields["starts_at_1"] == [expected_text]
+
+
+def test_list_that_never_had_rows_says_what_it_is_for(console_client):
+    assert "Add one date or a whole season" in console_client.get(EVENTS_URL).text
+
+
+def test_list_with_only_past_rows_points_to_them(console_client):
+    create_event(timezone.now() - timedelta(days=1))
+
+    assert "Earlier events are under" in console_client.get(EVENTS_URL).text

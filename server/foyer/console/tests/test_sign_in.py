@@ -21,6 +21,13 @@ def test_path_without_trailing_slash_redirects_to_sign_in(db):
     assert "Send code" in response.text
 
 
+@pytest.mark.parametrize(("fetch_site", "is_offered"), [("cross-site", True), ("none", False)])
+def test_only_a_link_from_another_site_offers_the_existing_session(db, fetch_site, is_offered):
+    response = ConsoleClient().get("/admin/login/", headers={"Sec-Fetch-Site": fetch_site})
+
+    assert ("I’m already signed in" in response.text) == is_offered
+
+
 def test_administrator_signs_in_with_emailed_code(administrator, mailoutbox):
     client = ConsoleClient()
 

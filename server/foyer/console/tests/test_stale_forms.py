@@ -178,6 +178,25 @@ def test_form_of_deleted_row_shows_typed_text(console_client, post):
     assert "Typed title" in page.response.text
 
 
+def test_form_saved_after_session_ended_shows_typed_text(console_client, post):
+    page = open_change_page(console_client, post)
+    console_client.logout()
+
+    page.submit_form({"title": "Typed <title>"})
+
+    assert "Typed &lt;title&gt;" in page.response.text
+
+
+def test_post_without_version_is_unconditional(console_client, post):
+    page = open_change_page(console_client, post)
+    update_row(post, title="Other title")
+    del page.fields["form_version"]
+
+    page.submit_form({"title": "Script title"})
+
+    assert read_value(post, "title") == "Script title"
+
+
 def test_malformed_version_is_bad_request(console_client, post):
     page = open_change_page(console_client, post)
 

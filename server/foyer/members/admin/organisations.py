@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -62,6 +62,17 @@ class OrganisationSettingsAdmin(ReadOnlyMixin, TenantModelAdmin):
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
         tenant_id = get_organiser(request).tenant_id
         return redirect("admin:members_organisationsettings_change", tenant_id)
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        """Save already returns to this page."""
+        context["show_save_and_continue"] = False
+        return super().render_change_form(request, context, *args, **kwargs)
+
+    def response_change(self, request: HttpRequest, obj: Any) -> HttpResponse:
+        messages.success(request, "Your settings are saved.")
+        return redirect(request.path)
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         update_active_tenant(

@@ -11,8 +11,9 @@ from foyer.events.tests.helpers import LONDON
 from foyer.feedback.tests.factories import FeedbackFactory
 from foyer.forms.tests.factories import FormFactory, SubmissionFactory
 from foyer.meetings.tests.factories import MeetingFactory
+from foyer.members.organisations import update_active_tenant
 from foyer.organising.tests.items import answer_item, create_item
-from foyer.tenants.tests.factories import GroupFactory
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 
 # A Tuesday in summer time.
 NOW = datetime(2040, 7, 3, 12, tzinfo=LONDON)
@@ -53,6 +54,23 @@ def test_setup_steps_stay_until_there_are_members(console_client):
 
 def test_setup_steps_stay_until_something_is_published(console_client, membership):
     assert "Fill the calendar" in console_client.get("/admin/").text
+
+
+def test_setup_starts_with_the_settings(console_client):
+    assert console_client.get("/admin/").context["next_step"].title == "Make it yours"
+
+
+def test_setup_suggests_the_first_step_that_is_not_done(console_client, membership):
+    update_active_tenant({"primary_color": "#7a1f3d"})
+
+    assert console_client.get("/admin/").context["next_step"].title == "Fill the calendar"
+
+
+def test_setup_counts_the_members_who_have_not_joined(console_client, membership):
+    MembershipFactory(status="invited")
+    MembershipFactory(status="removed")
+
+    assert "2 members added, 1 not joined yet." in console_client.get("/admin/").text
 
 
 def test_plans_are_divided_at_local_midnight(console_client, membership):

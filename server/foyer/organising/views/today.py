@@ -15,8 +15,7 @@ from foyer.organising.audiences.types import AUDIENCE_TYPES
 from foyer.organising.formatting import format_count
 from foyer.organising.today import WaitingRow, load_overview
 from foyer.organising.views.pages import render_page
-from foyer.tenants.models import Membership
-from foyer.tenants.modules import Module
+from foyer.organising.views.setup import needs_setup, show_setup
 
 
 class Queue(NamedTuple):
@@ -59,21 +58,13 @@ def list_addable_models(request: HttpRequest) -> list[Any]:
     return [each.opts for each in model_admins if each.has_add_permission(request)]
 
 
-def needs_setup(actor: Membership) -> bool:
-    """Return whether `actor` is an administrator with no members, or nothing published, yet."""
-    if not actor.is_administrator:
-        return False
-    if not Membership.objects.exclude(id=actor.id).exists():
-        return True
-    has_items = any(each.model.objects.exists() for each in AUDIENCE_TYPES.values())
-    return actor.tenant.has_module(Module.EVENTS) and not has_items
-
-
 def show_today(request: HttpRequest) -> HttpResponse:
     actor = get_access(request).organiser
-    queue_rows = list_queue_rows(request) if actor else []
-    if actor is None or (not queue_rows and needs_setup(actor)):
+    if actor is None:
         return admin.site.index(request)
+    queue_rows = list_queue_rows(request)
+    if not queue_rows and needs_setup(actor):
+        return show_setup(request, actor)
     overview = load_overview(actor)
     context = {
         "overview": overview,

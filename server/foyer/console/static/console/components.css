@@ -25,6 +25,10 @@
 
 :is(.console-column, .console-header) :focus-visible { outline: 2px solid var(--primary-text); outline-offset: 2px; }
 
+.console-signed-out { gap: 16px; max-width: 472px; padding: 12vh 16px 24px; }
+
+.console-signed-out .console-headline { padding: 0; }
+
 /* Type */
 .console-headline { padding-inline: 4px; font-size: 27px; font-weight: 700; line-height: 32px; letter-spacing: -0.9px; }
 
@@ -68,6 +72,19 @@
 .console-progress::-webkit-progress-value { background: var(--primary); }
 
 .console-progress::-moz-progress-bar { background: var(--primary); }
+
+/* Messages */
+.console-message, .errornote { padding: 12px 16px; border-radius: 16px; background: var(--success-soft); color: var(--success); font-size: 15px; font-weight: 600; line-height: 21px; overflow-wrap: anywhere; }
+
+.console-message.warning { background: var(--warning-soft); color: var(--warning); }
+
+.console-message.error, .errornote { background: var(--danger-soft); color: var(--danger); }
+
+.console-message a { text-decoration: underline; }
+
+.console-messages { display: grid; gap: 8px; margin-bottom: 12px; }
+
+.console-offline { position: fixed; inset: 12px 16px auto; z-index: 70; max-width: 560px; margin-inline: auto; box-shadow: 0 8px 24px rgb(0 0 0 / 16%); }
 
 /* Controls */
 .console-button, .console-chip { display: inline-flex; flex: none; align-items: center; justify-content: center; gap: 6px; min-height: 44px; padding: 0 18px; border-radius: 26px; background: var(--surface-muted); color: var(--text); font-size: 15px; font-weight: 700; white-space: nowrap; cursor: pointer; }

@@ -89,12 +89,6 @@
   z-index: 50;
 }
 
-.console-cards {
-  display: grid;
-  gap: 16px;
-  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
-}
-
 .console-card {
   background: var(--surface);
   border-radius: 24px;
@@ -102,6 +96,21 @@
   flex-direction: column;
   gap: 8px;
   padding: 20px;
+}
+
+.console-confirmation {
+  color: var(--text);
+  font-size: 15px;
+  gap: 10px;
+  max-width: 720px;
+}
+
+.console-confirmation p.console-row {
+  min-height: 0;
+}
+
+.console-typed-text {
+  background: var(--surface-muted);
 }
 
 .console-conflict {
@@ -117,11 +126,6 @@
   list-style: disc;
   overflow-wrap: anywhere;
   padding-left: 20px;
-}
-
-.console-choices {
-  gap: 0;
-  padding: 4px 0;
 }
 
 .console-table {
@@ -145,34 +149,9 @@
   padding: 10px 16px 10px 0;
 }
 
-.console-error {
-  color: var(--danger);
-}
-
 .console-row-button {
   cursor: pointer;
   padding: 4px 0;
-}
-
-.console-section-title {
-  font-size: 16px;
-  margin-top: 16px;
-}
-
-section.console-card > .console-link {
-  margin-top: auto;
-}
-
-.console-shortcut {
-  align-items: center;
-  color: var(--text);
-  flex-direction: row;
-  gap: 12px;
-  padding: 14px 20px;
-}
-
-.console-shortcut:hover {
-  background: var(--surface-muted);
 }
 
 .console-group-members {

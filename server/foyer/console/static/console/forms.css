@@ -16,6 +16,13 @@
 
 .change-form .tabular th, .change-form .tabular td::before { text-transform: none; }
 
+/* A table with no rows yet. */
+.change-form .tabular table:not(:has(input:not([name*='__prefix__']))) {
+  & > thead { display: none; }
+
+  & * { border: 0; }
+}
+
 .change-form .add-row > :last-child { text-transform: lowercase; }
 
 .change-form .add-row > :last-child::first-letter { text-transform: uppercase; }
@@ -57,7 +64,7 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 
 #content .select2-selection__arrow { top: 5px; }
 
-.related-widget-wrapper [x-ref] { width: 48px; height: 48px; border: 0; border-radius: 50%; background: var(--surface-muted); color: var(--text); box-shadow: none; }
+.related-widget-wrapper > .console-button { min-height: 48px; margin-left: 8px; }
 
 /* Checkboxes, radio buttons and switches */
 .change-form label:has(> [type='checkbox'], > [type='radio']) { min-height: 44px; gap: 10px; color: var(--text); font-size: 15px; }
@@ -69,6 +76,20 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 .change-form label > :is([type='checkbox'], [type='radio']):not(:checked) { border-color: var(--outline); }
 
 .change-form [type='checkbox']:checked { background-color: var(--color-primary-600); }
+
+.change-form :is(#id_audience_group_ids, #id_group_ids, #id_groups, #id_enabled_modules) { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(200px, 45%), 1fr)); overflow-wrap: anywhere; }
+
+/* The organisation has no groups yet. */
+.form-row:has(#id_audience_group_ids, #id_group_ids, #id_groups):not(:has(input, .errorlist)) { display: none; }
+
+/* Colours */
+.change-form [type='color'] { width: 96px; padding: 4px; cursor: pointer; }
+
+::-webkit-color-swatch-wrapper { padding: 0; }
+
+::-webkit-color-swatch { border: 0; border-radius: 12px; }
+
+::-moz-color-swatch { border: 0; border-radius: 12px; }
 
 /* Dates and times */
 .console-date-time, .console-time { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 8px; }

@@ -60,6 +60,8 @@
 
 .console-empty { display: grid; justify-items: center; gap: 10px; padding: 40px 24px; border-radius: 24px; background: var(--surface); color: var(--text-muted); font-size: 15px; text-align: center; }
 
+.console-empty > p { max-width: 440px; margin-bottom: 4px; }
+
 /* Actions */
 .console-action-bar { position: sticky; bottom: 12px; z-index: 10; display: none; flex-wrap: wrap; align-items: center; gap: 0 16px; padding: 8px 16px; border-radius: 28px; background: var(--primary-soft); color: var(--primary-text); font-weight: 700; box-shadow: 0 8px 24px rgb(0 0 0 / 16%); }
 

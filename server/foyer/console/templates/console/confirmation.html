@@ -2,7 +2,7 @@
 {% load admin_urls console %}
 
 {% block content %}
-  <form method="post" class="console-page">
+  <form method="post" class="console-page console-confirmation">
     {% csrf_token %}
     {# Repeats a bulk action's selection, which stays small when it is "all matching rows". #}
     {% for field_name, values in request.POST.lists %}
@@ -13,10 +13,11 @@
     {% if queryset %}<input type="hidden" name="selection_digest" value="{% compute_selection_digest opts queryset %}">{% endif %}
     {% block question %}
       <input type="hidden" name="is_confirmed" value="yes">
-      <h2 class="console-title">{{ title }}</h2>
-      <ul class="console-card">{{ row_names|unordered_list }}</ul>
-      {% if effect_lines %}<ul class="console-list">{{ effect_lines|unordered_list }}</ul>{% endif %}
-      <p>{{ message }}</p>
+      <section class="console-card">
+        <h2 class="console-title">{{ title }}</h2>
+        <ul class="console-row-title">{{ row_names|unordered_list }}</ul>
+      </section>
+      {% include "console/effects.html" %}
     {% endblock %}
     <div class="console-buttons">
       {% if not protected %}

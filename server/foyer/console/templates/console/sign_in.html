@@ -1,25 +1,24 @@
-{% extends "unfold/layouts/unauthenticated.html" %}
+{% extends "console/signed_out_page.html" %}
 {% load static %}
-
-{% block title %}{{ title }} | {{ site_title }}{% endblock %}
 
 {% block content %}
   <form method="post" class="console-page">
     {% csrf_token %}
     {% if email %}
-      <h1 class="console-title">Check your e-mail</h1>
+      <h1 class="console-headline">Check your e-mail</h1>
       <p>We sent a code to <strong>{{ email }}</strong>. It works for ten minutes.</p>
     {% else %}
-      <h1 class="console-title">{{ site_title }}</h1>
-      <p>Enter your address and we’ll e-mail you a sign-in code.</p>
+      <h1 class="console-headline">Sign in to organise</h1>
+      <p>For administrators and group leaders. Enter your address and we’ll e-mail you a code.</p>
     {% endif %}
-    {% include "unfold/helpers/messages/error.html" with errors=form.non_field_errors %}
-    <div>
-      {% for field in form %}{% include "unfold/helpers/field.html" %}{% endfor %}
-    </div>
+    {% for error in form.non_field_errors %}<p class="console-message error" role="alert">{{ error }}</p>{% endfor %}
+    {% for field in form %}{% include "console/field.html" %}{% endfor %}
     <button type="submit" class="console-button primary large">{{ email|yesno:"Sign in,Send code" }}</button>
     {% if email %}
       <a class="console-link" href="{% url 'admin:login' %}{% querystring %}">Get a new code or use another address</a>
+    {% elif request.headers.sec_fetch_site == "cross-site" %}
+      {# A link from another site, such as webmail, omits the session cookie. This one sends it. #}
+      <a class="console-button large" href="{% url 'admin:login' %}{% querystring %}">I’m already signed in</a>
     {% endif %}
   </form>
   <script type="module" src="{% static 'console/submit_once.js' %}"></script>

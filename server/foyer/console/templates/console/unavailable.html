@@ -9,15 +9,7 @@
     {% else %}
       <p>This page isn’t available. It may have been deleted, or belong to a module that is switched off.</p>
     {% endif %}
-    {% if typed_text %}
-      <p>Nothing was saved. You can copy what you typed:</p>
-      <section class="console-card">
-        {% for label, text in typed_text.items %}
-          <h3>{{ label|capfirst }}</h3>
-          <p>{{ text|linebreaksbr }}</p>
-        {% endfor %}
-      </section>
-    {% endif %}
+    {% if typed_text %}{% include "console/typed_text.html" %}{% endif %}
     <p><a class="console-button primary" href="{% url 'admin:index' %}">Go to Today</a></p>
   </div>
 {% endblock %}

@@ -9,16 +9,23 @@
 .organising-actions .round > span { font-size: 24px; }
 
 @media (width < 360px) {
-  .organising-actions .console-button:not(.round) { padding-inline: 12px; }
+  .organising-actions { gap: 4px; }
+
+  .organising-actions .console-button:not(.round) { padding-inline: 11px; }
 }
 
-.organising-message { padding: 12px 16px; border-radius: 16px; background: var(--success-soft); color: var(--success); font-weight: 600; }
-
-.organising-message.warning { background: var(--warning-soft); color: var(--warning); }
-
-.organising-message.error { background: var(--danger-soft); color: var(--danger); }
-
 .organising-hint { padding-inline: 16px; text-align: center; }
+
+/* Setup */
+.organising-step { display: grid; grid-template-columns: auto minmax(0, 1fr) 164px; gap: 12px 16px; padding-block: 20px; }
+
+.organising-step > .console-disc { font-size: 17px; font-weight: 700; }
+
+@media (width < 36rem) {
+  .organising-step { grid-template-columns: auto minmax(0, 1fr); }
+
+  .organising-step > a { grid-column: 2; justify-self: start; }
+}
 
 /* Today */
 .organising-columns { display: grid; gap: 10px 24px; }

@@ -16,7 +16,7 @@
 
 {% block main %}
   {% if audience.item.cancelled_at %}
-    <p class="organising-message error">Cancelled{% if audience.item.cancellation_reason %}: {{ audience.item.cancellation_reason }}{% endif %}</p>
+    <p class="console-message error">Cancelled{% if audience.item.cancellation_reason %}: {{ audience.item.cancellation_reason }}{% endif %}</p>
   {% endif %}
 
   <nav class="console-chips" aria-label="Status">
@@ -50,6 +50,9 @@
       <li class="console-row">{{ search_text|yesno:"Nobody on this list has that name.,Nobody is on this list." }}</li>
     {% endfor %}
   </ul>
+  {% if audience.is_personal and not counts %}
+    <p class="console-caption organising-hint">Children without their own sign-in are left out, because guardians can’t answer this for them. Guardians do answer events and forms.</p>
+  {% endif %}
 
   {% if page.has_other_pages %}
     <nav class="console-bar" aria-label="Pages">

@@ -15,7 +15,7 @@
           <span class="console-row-title">This and the following {{ form.following_count }}</span>
         </label>
       </div>
-      {% for error in form.scope.errors %}<p class="organising-message error" role="alert">{{ error }}</p>{% endfor %}
+      {% for error in form.scope.errors %}<p class="console-message error" role="alert">{{ error }}</p>{% endfor %}
     {% endif %}
     <div class="console-field">
       <label for="id_reason">Reason</label>

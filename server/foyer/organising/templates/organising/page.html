@@ -31,10 +31,10 @@
 {% block content %}
   <main class="console-column">
     {% for message in messages %}
-      <p class="organising-message {{ message.level_tag }}" role="status">{{ message }}</p>
+      <p class="console-message {{ message.level_tag }}" role="status">{{ message }}</p>
     {% endfor %}
     {% for error in form.non_field_errors %}
-      <p class="organising-message error" role="alert">{{ error }}</p>
+      <p class="console-message error" role="alert">{{ error }}</p>
     {% endfor %}
     {% block main %}{% endblock %}
   </main>

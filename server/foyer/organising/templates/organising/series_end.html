@@ -3,7 +3,7 @@
 {% block main %}
   <form class="console-column" method="post">
     {% csrf_token %}
-    {% for field in form %}{% include "organising/field.html" %}{% endfor %}
+    {% for field in form %}{% include "console/field.html" %}{% endfor %}
     <button class="console-button large primary">Change last date</button>
   </form>
 {% endblock %}
