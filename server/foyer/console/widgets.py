@@ -10,8 +10,10 @@ from django.urls.converters import UUIDConverter
 
 
 class MemberPickerMixin(AutocompleteMixin):
+    placeholder = "Type a name"
+
     def build_attrs(self, base_attrs: Any, extra_attrs: Any = None) -> dict[str, Any]:
-        return {**super().build_attrs(base_attrs, extra_attrs), "data-placeholder": "Type a name"}
+        return super().build_attrs(base_attrs, extra_attrs) | {"data-placeholder": self.placeholder}
 
     def optgroups(self, name: str, value: Any, attr: Any = None) -> Any:
         """Omit a submitted value that is not an id: the parent's query would raise on it."""

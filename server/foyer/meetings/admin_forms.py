@@ -43,9 +43,17 @@ class MeetingForm(NotifyMembersForm):
 
 
 class ActionItemForm(forms.ModelForm):
+    """Keeps an assignee whom the picker omits: a removed member, or one outside the led groups."""
+
     def __init__(self, *args: Any, **kwargs: Any) -> None:
-        """Offer the stored assignee too: saving a picker that omits its value clears it."""
         super().__init__(*args, **kwargs)
-        if self.instance.assignee_id:
-            field: Any = self.fields["assignee"]
-            field.queryset |= Membership.objects.filter(id=self.instance.assignee_id)
+        field: Any = self.fields["assignee"]
+        assignee_id = self.instance.assignee_id
+        self.omitted_assignee: Membership | None = None
+        if assignee_id and not field.queryset.filter(id=assignee_id).exists():
+            self.omitted_assignee = self.instance.assignee
+            self.initial["assignee"] = None
+            field.widget.widget.placeholder = "Someone who has left"
+
+    def clean_assignee(self) -> Membership | None:
+        return self.cleaned_data["assignee"] or self.omitted_assignee

@@ -34,9 +34,9 @@ def submit_form(client, meeting=None, **values):
     assert client.post(path, FORM_VALUES | values).status_code == 302
 
 
-def edit_action_item(client, meeting, text):
+def edit_action_item(client, meeting, name, value):
     path = f"{LIST_PATH}{meeting.id}/change/"
-    client.post(path, open_form(client, path) | {"action_items-0-text": text})
+    client.post(path, open_form(client, path) | {f"action_items-0-{name}": value})
 
 
 def run_action(client, action, meeting):
@@ -84,17 +84,26 @@ def test_saving_keeps_removed_assignee(console_client, meeting, membership):
     ActionItemFactory(meeting=meeting, assignee=membership)
     remove_membership(membership)
 
-    edit_action_item(console_client, meeting, "Book the hall")
+    edit_action_item(console_client, meeting, "text", "Book the hall")
 
     assert ActionItem.objects.get(text="Book the hall").assignee == membership
 
 
+def test_empty_picker_clears_current_assignee(console_client, meeting, membership):
+    ActionItemFactory(meeting=meeting, assignee=membership)
+
+    edit_action_item(console_client, meeting, "assignee", "")
+
+    assert ActionItem.objects.get().assignee is None
+
+
 def test_leader_keeps_assignee_who_left_the_group(membership):
     group = GroupFactory()
+    leader_client = create_console_client(create_leader(group).user)
     meeting = MeetingFactory(audience_group_ids=[group.id])
     ActionItemFactory(meeting=meeting, assignee=membership)
 
-    edit_action_item(create_console_client(create_leader(group).user), meeting, "Book the hall")
+    edit_action_item(leader_client, meeting, "text", "Book the hall")
 
     assert ActionItem.objects.get(text="Book the hall").assignee == membership
 
