@@ -1,16 +1,14 @@
-"""The sidebar and the setup page. A model that SECTIONS omits is listed under "More"."""
+"""The sidebar. A model that SECTIONS omits is listed under "More"."""
 
 from typing import Any
 
 from django.apps import apps
 from django.contrib import admin
-from django.db.models import Count, Q
 from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.text import capfirst
 
 from foyer.console.access import get_access
-from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 # Each entry is (model label, Material Symbols icon). Its title is the model's, as on its pages.
@@ -59,14 +57,10 @@ SECTIONS = {
 }
 
 
-def build_item(request: HttpRequest, model_admin: Any, icon: str) -> dict[str, str]:
+def build_item(model_admin: Any, icon: str) -> dict[str, str]:
     url_prefix = f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}"
     title = capfirst(str(model_admin.opts.verbose_name_plural))
-    item = {"title": title, "icon": icon, "link": reverse(f"{url_prefix}_changelist")}
-    if model_admin.has_add_permission(request):
-        item["add_link"] = reverse(f"{url_prefix}_add")
-        item["add_title"] = f"Add {model_admin.opts.verbose_name}"
-    return item
+    return {"title": title, "icon": icon, "link": reverse(f"{url_prefix}_changelist")}
 
 
 def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
@@ -79,7 +73,7 @@ def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
     items_by_section = {"": [{"title": "Today", "icon": "today", "link": reverse("admin:index")}]}
     for section_title, entries in SECTIONS.items():
         items_by_section[section_title] = [
-            build_item(request, unlisted_admins.pop(label), icon)
+            build_item(unlisted_admins.pop(label), icon)
             for label, icon in entries
             if label in unlisted_admins
         ]
@@ -90,17 +84,6 @@ def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
             2, {"title": "Attendance", "icon": "done_all", "link": link}
         )
     items_by_section["More"] = [
-        build_item(request, model_admin, "list") for model_admin in unlisted_admins.values()
+        build_item(model_admin, "list") for model_admin in unlisted_admins.values()
     ]
     return [{"title": title, "items": items} for title, items in items_by_section.items() if items]
-
-
-def extend_start_context(request: HttpRequest, context: dict[str, Any]) -> dict[str, Any]:
-    organiser = get_access(request).organiser
-    if organiser is None:
-        return context
-    member_counts = Membership.objects.aggregate(
-        active_count=Count("id", filter=Q(status=Membership.Status.ACTIVE)),
-        invited_count=Count("id", filter=Q(status=Membership.Status.INVITED)),
-    )
-    return {**context, **member_counts, "tenant": organiser.tenant}
