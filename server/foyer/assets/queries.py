@@ -7,7 +7,8 @@ from foyer.tenants.models import Membership
 
 
 def list_visible_assets(membership: Membership) -> QuerySet[Asset]:
-    return Asset.objects.filter(assignee_id=membership.id)
+    """Return the assets of the member and of their dependants."""
+    return Asset.objects.filter(assignee_id__in=[member.id for member in membership.family])
 
 
 def build_overdue_filter(today: date) -> Q:

@@ -13,16 +13,21 @@ from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import TargetType
+from foyer.tenants.participation import include_guardians
 
 DUE_NOTIFICATION_PERIOD = timedelta(days=3)
 # Local hours in which due notifications are sent, so that none arrives at night.
 DUE_NOTIFICATION_HOURS = range(9, 21)
 
 
+def publish_asset_update(asset: Asset, assignee_id: UUID) -> None:
+    publish_update(TargetType.ASSET, asset.id, include_guardians([assignee_id]))
+
+
 def start_assignment(asset: Asset, assignee_id: UUID) -> None:
     asset.assigned_at = asset.assignments.create(membership_id=assignee_id).assigned_at
     asset.save(update_fields=["assigned_at"])
-    publish_update(TargetType.ASSET, asset.id, [assignee_id])
+    publish_asset_update(asset, assignee_id)
     notifications.notify_member(assignee_id, asset, notifications.ASSET_ASSIGNED)
 
 
@@ -30,9 +35,9 @@ def end_assignment(asset: Asset, assignee_id: UUID) -> None:
     asset.assignments.filter(returned_at=None).update(returned_at=timezone.now())
     asset.assigned_at = None
     asset.save(update_fields=["assigned_at"])
-    publish_update(TargetType.ASSET, asset.id, [assignee_id])
+    publish_asset_update(asset, assignee_id)
     notifications.notify_member(assignee_id, asset, notifications.ASSET_UNASSIGNED)
-    publish_withdrawal(asset.id, [assignee_id])
+    publish_withdrawal(asset.id, list(include_guardians([assignee_id])))
 
 
 @transaction.atomic
@@ -58,7 +63,7 @@ def update_asset(asset_id: UUID, changes: Values) -> None:
         if asset.assignee_id:
             start_assignment(asset, asset.assignee_id)
     elif asset.assignee_id:
-        publish_update(TargetType.ASSET, asset_id, [asset.assignee_id])
+        publish_asset_update(asset, asset.assignee_id)
         if asset.due_back != previous_due_back:
             notifications.notify_member(asset.assignee_id, asset, notifications.ASSET_DUE_CHANGED)
 

@@ -19,13 +19,14 @@ class AssetListView(TenantView):
 
     @extend_schema(operation_id="listAssets", parameters=[CURSOR_PARAMETER], responses=AssetPage)
     def get(self, request: Request) -> Response:
-        """List the member's assets by `dueBack`, those without one last."""
+        """List the family's assets by `dueBack`, those without one last."""
         # A cursor cannot hold a null position.
         assets = list_visible_assets(self.membership).annotate(
             sort_date=Coalesce("due_back", date.max)
         )
         page, next_url = paginate_rows(request, assets, ordering=("sort_date", "tag"))
-        return Response(AssetPage(results=list(map(build_asset_response, page)), next=next_url))
+        results = [build_asset_response(asset, self.membership) for asset in page]
+        return Response(AssetPage(results=results, next=next_url))
 
 
 class AssetDetailView(TenantView):
@@ -34,4 +35,4 @@ class AssetDetailView(TenantView):
     @extend_schema(operation_id="getAsset", responses=AssetResponse)
     def get(self, request: Request, id: UUID) -> Response:
         asset = get_object_or_404(list_visible_assets(self.membership), id=id)
-        return Response(build_asset_response(asset))
+        return Response(build_asset_response(asset, self.membership))

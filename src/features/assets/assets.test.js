@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { getDueState } from './dueState';
+import { buildAccount } from '../../../dev/fixtures/account';
 import { buildAsset } from '../../../dev/fixtures/assets';
+import { buildGuardianMembership } from '../../../dev/fixtures/families';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -43,4 +45,17 @@ it.each([
   renderAsset(dueBack, ({ id }) => `/my-assets/${id}`);
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('names the dependant who holds an asset', async () => {
+  const guardian = buildGuardianMembership();
+  const asset = buildAsset({ dependantId: guardian.dependants[0].id });
+
+  renderApp({
+    url: '/my-assets',
+    account: buildAccount({ memberships: [guardian] }),
+    replies: { 'GET /assets': buildPage([asset]) },
+  });
+
+  expect(await screen.findByText('For Jonas · RRC-0142 · Good')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ from foyer.news.services import delete_post, update_post
 from foyer.news.tests.factories import PostFactory
 from foyer.notifications.frames import TenantFrame, WithdrawalFrame
 from foyer.tenants.models import AudienceModel, Membership
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.tenants.tests.factories import GroupFactory, MembershipFactory, create_dependant
 
 # The update and delete service of each AudienceModel.
 SERVICES = {
@@ -103,6 +103,14 @@ def test_returned_asset_is_announced_to_its_assignee(tenant, membership, publish
     update_asset(asset.id, {"assignee": None})
 
     publish_frame.assert_called_once_with(WithdrawalFrame(tenant.id, asset.id), [membership.id])
+
+
+def test_returned_asset_is_announced_to_guardians(membership, publish_frame):
+    asset = AssetFactory(assignee=create_dependant(membership))
+
+    update_asset(asset.id, {"assignee": None})
+
+    assert set(publish_frame.call_args.args[1]) == {asset.assignee_id, membership.id}
 
 
 def test_leaving_group_is_announced_to_that_member(tenant, membership, publish_frame):

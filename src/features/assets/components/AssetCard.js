@@ -7,6 +7,7 @@ import { joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 
 import { getDueState } from '../dueState';
+import { useHolderLabel } from '../useHolderLabel';
 import { DuePill } from './DuePill';
 
 function formatDueDate(dueBack, { status }) {
@@ -15,7 +16,8 @@ function formatDueDate(dueBack, { status }) {
   return status === 'notDue' ? i18n.t('assets.dueBackOn', { day }) : day;
 }
 
-export function AssetCard({ asset: { id, tag, name, condition, dueBack }, now }) {
+export function AssetCard({ asset: { id, tag, name, condition, dueBack, dependantId }, now }) {
+  const holderLabel = useHolderLabel(dependantId);
   const dueState = getDueState(dueBack, now);
   return (
     <Touchable
@@ -26,7 +28,7 @@ export function AssetCard({ asset: { id, tag, name, condition, dueBack }, now })
         icon="package"
         iconTone={dueState.tone}
         title={name}
-        subtitle={joinDetails(tag, condition)}
+        subtitle={joinDetails(holderLabel, tag, condition)}
         trailing={<Icon name="chevron-right" color="textMuted" />}
       />
       <Divider />
