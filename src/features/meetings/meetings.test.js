@@ -40,6 +40,19 @@ it('replaces the reply buttons of a cancelled meeting with a message', async () 
   expect(screen.queryByText('Confirm')).toBeNull();
 });
 
+describe('a guardian who is not invited', () => {
+  beforeEach(() => renderMeeting({ overrides: { isInvited: false } }));
+
+  it('reads why there are no reply buttons', () => {
+    expect(screen.getByText(/Those who are invited reply for themselves/)).toBeOnTheScreen();
+    expect(screen.queryByText('Confirm')).toBeNull();
+  });
+
+  it('can add the meeting to their calendar', () => {
+    expect(screen.getByLabelText('Add to calendar')).toBeOnTheScreen();
+  });
+});
+
 it('closes replies when a cached meeting has started', async () => {
   await renderMeeting({ overrides: { startsAt: '2020-01-01T10:00:00Z' } });
 

@@ -13,6 +13,7 @@ import { Headline, QueryScroll, Screen, ScreenHeader, Section } from '@/componen
 import { useClashFinder } from '@/lib/agenda/useClashFinder';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { joinDetails } from '@/lib/locale/text';
+import { toDate } from '@/lib/time/dates';
 import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
 
@@ -64,9 +65,10 @@ export function MeetingDetailScreen() {
   const query = useMeetingQuery(useLocalSearchParams().id);
   const meeting = getAvailableData(query);
   const canReply = meeting !== undefined && isReplyOpen(meeting, now);
+  const isUpcoming = meeting !== undefined && !meeting.isCancelled && now < toDate(meeting.startsAt);
   const header = (
     <ScreenHeader>
-      {canReply && <AddToCalendarButton {...meeting} notes={meeting.agendaItems.join('\n')} />}
+      {isUpcoming && <AddToCalendarButton {...meeting} notes={meeting.agendaItems.join('\n')} />}
     </ScreenHeader>
   );
 
