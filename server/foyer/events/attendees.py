@@ -7,7 +7,7 @@ from django.db.models import Q
 
 from foyer.accounts.names import abbreviate_name
 from foyer.core.responses import ApiStruct
-from foyer.events.models import Event, RsvpStatus
+from foyer.events.models import Event, Rsvp, RsvpStatus
 from foyer.tenants.models import Membership
 
 FACE_COUNT = 3
@@ -40,7 +40,13 @@ def build_faces(name_by_member_id: Mapping[UUID, str]) -> list[AttendeeResponse]
 
 def fill_faces(event: Event) -> list[AttendeeResponse]:
     """Flag the earliest replies until the locked `event` has FACE_COUNT faces, and return them."""
-    rsvps = event.rsvps.filter(IS_NAMED_ATTENDEE).order_by("-is_face", "updated_at").distinct()
+    rsvps = Rsvp.objects.filter(IS_NAMED_ATTENDEE, event_id=event.id)
+    if event.accepted_count > FACE_COUNT:
+        # Such an event usually has its faces, which spares sorting all of its attendees.
+        names = dict(rsvps.filter(is_face=True).values_list("membership_id", "membership__name"))
+        if len(names) >= FACE_COUNT:
+            return build_faces(names)
+    rsvps = rsvps.order_by("-is_face", "updated_at").distinct()
     rows = list(rsvps.values_list("membership_id", "membership__name", "is_face")[:FACE_COUNT])
     if new_ids := [membership_id for membership_id, _, is_face in rows if not is_face]:
         event.rsvps.filter(membership_id__in=new_ids).update(is_face=True)

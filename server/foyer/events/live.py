@@ -3,6 +3,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from django.db import transaction
+
 from foyer.core.responses import ApiStruct
 from foyer.events import rules
 from foyer.events.attendees import AttendeeResponse
@@ -52,21 +54,26 @@ def build_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> RsvpSumma
     )
 
 
+def load_audience_ids(event: Event) -> set[UUID] | None:
+    """Return the audience and their guardians, or None for the whole tenant."""
+    if not event.audience_group_ids:
+        return None
+    rows = event.list_audience_memberships().values_list("id", "guardian_links__guardian_id")
+    return {membership_id for row in rows for membership_id in row if membership_id}
+
+
 def publish_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> None:
     """After commit, send the event's counts and faces to its audience and their guardians."""
-    audience_ids = None
-    if event.audience_group_ids:
-        audience = event.list_audience_memberships()
-        audience_ids = include_guardians(audience.values_list("id", flat=True))
     summary = build_rsvp_summary(event, faces)
     frame = RsvpSummaryFrame(event.tenant_id, TargetType.EVENT.value, event.id, summary)
-    publish_frame(frame, audience_ids)
+    # A large audience takes long to load, so that happens once the event's lock is released.
+    transaction.on_commit(lambda: publish_frame(frame, load_audience_ids(event)), robust=True)
 
 
-def publish_own_rsvp_change(event: Event, membership_ids: Iterable[UUID]) -> None:
-    """After commit, tell the members and their guardians to refetch the event and their plans."""
+def publish_own_rsvp_change(event: Event, recipient_ids: Iterable[UUID]) -> None:
+    """After commit, tell `recipient_ids` to refetch the event and their plans."""
     frame = OwnRsvpFrame(event.tenant_id, TargetType.EVENT.value, event.id, event.rsvp_version)
-    publish_frame(frame, include_guardians(membership_ids))
+    publish_frame(frame, recipient_ids)
 
 
 def publish_position_change(event: Event, membership_ids: Iterable[UUID]) -> None:

@@ -1,6 +1,6 @@
 """Keeps an event's counts and positions consistent and published. Callers hold its lock."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from django.db.models import F, QuerySet
@@ -10,16 +10,23 @@ from foyer.events import announcements, live
 from foyer.events.attendees import fill_faces
 from foyer.events.models import ACTIVE_RSVP_STATUSES, Event, Rsvp, RsvpStatus
 from foyer.events.rules import get_remaining_capacity, is_event_full
-from foyer.tenants.participation import build_access_filter
+from foyer.tenants.models import Membership
+from foyer.tenants.participation import build_access_filter, include_guardians
 
 COUNT_FIELDS = ("accepted_count", "waitlist_count", "rsvp_version")
 UPDATE_BATCH_SIZE = 1000
 
 
-def record_rsvp_change(event: Event, membership_ids: list[UUID]) -> None:
-    """Raise the version and tell the members. The caller saves the event's COUNT_FIELDS."""
+def record_rsvp_change(event: Event, recipient_ids: Iterable[UUID]) -> None:
+    """Raise the version and tell `recipient_ids`. The caller saves the event's COUNT_FIELDS."""
     event.rsvp_version += 1
-    live.publish_own_rsvp_change(event, membership_ids)
+    live.publish_own_rsvp_change(event, recipient_ids)
+
+
+def save_member_change(event: Event, membership: Membership) -> None:
+    """Save the event's COUNT_FIELDS with a new version, and tell the member and their guardians."""
+    record_rsvp_change(event, [membership.id, *membership.guardian_ids])
+    event.save(update_fields=COUNT_FIELDS)
 
 
 def shift_waitlist_positions(event: Event, after_position: int, offset: int) -> None:
@@ -30,7 +37,7 @@ def shift_waitlist_positions(event: Event, after_position: int, offset: int) -> 
 
 
 def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
-    """Save `rsvp` with a different `status`. The caller saves the event's COUNT_FIELDS."""
+    """Save `rsvp` with a different `status`, and the event's COUNT_FIELDS."""
     if rsvp.status == RsvpStatus.GOING:
         event.accepted_count -= 1
     elif rsvp.waitlist_position is not None:
@@ -45,14 +52,13 @@ def save_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
         event.waitlist_count += 1
         rsvp.waitlist_position = event.waitlist_count
     rsvp.save()
-    record_rsvp_change(event, [rsvp.membership_id])
+    save_member_change(event, rsvp.membership)
 
 
 def save_rsvp_details(event: Event, rsvp: Rsvp) -> None:
     """Save a change to `rsvp` that leaves its status as it is."""
     rsvp.save()
-    record_rsvp_change(event, [rsvp.membership_id])
-    event.save(update_fields=COUNT_FIELDS)
+    save_member_change(event, rsvp.membership)
 
 
 def list_inaccessible_rsvps() -> QuerySet[Rsvp]:
@@ -85,7 +91,7 @@ def cancel_inaccessible_rsvps(event: Event) -> list[UUID]:
     )
     event.accepted_count = event.rsvps.filter(status=RsvpStatus.GOING).count()
     renumber_waitlist(event)
-    record_rsvp_change(event, membership_ids)
+    record_rsvp_change(event, include_guardians(membership_ids))
     return membership_ids
 
 
@@ -101,7 +107,7 @@ def promote_waitlisted_rsvps(event: Event) -> list[UUID]:
     last_position = event.waitlist_count if remaining_capacity is None else remaining_capacity
     promoted_rsvps = event.rsvps.filter(waitlist_position__lte=last_position)
     membership_ids = list(promoted_rsvps.values_list("membership_id", flat=True))
-    record_rsvp_change(event, membership_ids)
+    record_rsvp_change(event, include_guardians(membership_ids))
     promoted_count = promoted_rsvps.update(
         status=RsvpStatus.GOING, waitlist_position=None, updated_at=timezone.now()
     )
@@ -129,7 +135,6 @@ def reconcile_rsvps(dates: Sequence[Event]) -> None:
 def change_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
     """Move `rsvp` to a different `status`, and give any freed capacity to the waitlist."""
     save_rsvp_status(event, rsvp, status)
-    event.save(update_fields=COUNT_FIELDS)
     if can_promote(event):
         reconcile_rsvps([event])
     live.publish_rsvp_summary(event, fill_faces(event))

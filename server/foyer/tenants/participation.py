@@ -12,21 +12,20 @@ from foyer.tenants.models import Guardianship, Membership
 
 
 def list_represented_members() -> QuerySet[Membership]:
-    """Return the active members who have a user or a guardian."""
-    has_guardian = Exists(Guardianship.objects.filter(dependant_id=OuterRef("id")))
+    """Return the active members who have a user or a guardian, with a row per guardian."""
     return Membership.objects.filter(
-        Q(user__isnull=False) | has_guardian, status=Membership.Status.ACTIVE
+        Q(user__isnull=False) | Q(guardian_links__isnull=False), status=Membership.Status.ACTIVE
     )
 
 
 def list_participants() -> QuerySet[Membership]:
-    """Return the active members in their own right who have a user or a guardian."""
+    """Return the rows of `list_represented_members` that are members in their own right."""
     return list_represented_members().filter(is_guardian_only=False)
 
 
 def include_guardians(membership_ids: Iterable[UUID]) -> set[UUID]:
     ids = set(membership_ids)
-    guardianships = Guardianship.objects.filter(dependant_id__in=ids)
+    guardianships = Guardianship.objects.filter(dependant_id__any=ids)
     return ids.union(guardianships.values_list("guardian_id", flat=True))
 
 
@@ -59,11 +58,12 @@ def lock_membership(membership: Membership, permitted_members: QuerySet[Membersh
     A concurrent change of access then either commits first and is seen here, or waits and
     releases what was written.
     """
-    rows = permitted_members.filter(id=membership.id).select_for_update(no_key=True)
-    try:
-        membership.group_ids = rows.values_list("group_ids", flat=True).get()
-    except Membership.DoesNotExist:
-        raise PermissionDenied(_("Only members can take part.")) from None
+    members = permitted_members.filter(id=membership.id).select_for_update(of=["self"], no_key=True)
+    rows = members.values_list("group_ids", "guardian_links__guardian_id")
+    if not rows:
+        raise PermissionDenied(_("Only members can take part."))
+    membership.group_ids = rows[0][0]
+    membership.guardian_ids = [guardian_id for _, guardian_id in rows if guardian_id]
     if vars(membership).get("dependants"):
         del membership.dependants
 

@@ -45,8 +45,7 @@ def lock_duty(actor: Membership, membership: Membership, duty_id: UUID) -> Duty:
 
 
 def publish_claim_change(event: Event, membership: Membership) -> None:
-    waitlist.record_rsvp_change(event, [membership.id])
-    event.save(update_fields=waitlist.COUNT_FIELDS)
+    waitlist.save_member_change(event, membership)
     publish_update(TargetType.EVENT, event.id)
 
 

@@ -10,8 +10,23 @@ from foyer.core.writes import lock_row
 from foyer.events import rules
 from foyer.events.models import Event
 from foyer.events.queries import list_invited_events
+from foyer.events.waitlist import COUNT_FIELDS
 from foyer.tenants.models import Membership
 from foyer.tenants.participation import lock_participant, require_acting_for
+
+# What a reply, its frames and the notifications that it causes read from the event.
+REPLY_FIELDS = (
+    "title",
+    "starts_at",
+    "ends_at",
+    "is_all_day",
+    "site",
+    "address",
+    "audience_group_ids",
+    "cancelled_at",
+    "capacity",
+    *COUNT_FIELDS,
+)
 
 
 def is_open(event: Event) -> bool:
@@ -51,7 +66,7 @@ def lock_member(actor: Membership, membership: Membership) -> None:
 def lock_open_event(actor: Membership, membership: Membership, event_id: UUID) -> Event:
     """Take the locks, and make the checks, with which every reply starts."""
     lock_member(actor, membership)
-    event = lock_row(list_invited_events(membership), event_id)
+    event = lock_row(list_invited_events(membership).only(*REPLY_FIELDS), event_id)
     require_open_rsvp(event)
     # Saves the query that would load it.
     event.tenant = actor.tenant

@@ -30,7 +30,10 @@ def load_rsvp(event: Event, membership: Membership) -> Rsvp:
 
     Call after the lock: a join in the locking query would see the RSVP from before the wait.
     """
-    rsvp = event.rsvps.filter(membership=membership).first() or Rsvp()
+    try:
+        rsvp = Rsvp.objects.get(event_id=event.id, membership_id=membership.id)
+    except Rsvp.DoesNotExist:
+        rsvp = Rsvp()
     rsvp.event, rsvp.membership = event, membership
     return rsvp
 

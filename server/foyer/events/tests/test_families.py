@@ -165,8 +165,11 @@ def test_list_of_named_member_omits_events_of_others(membership, member_client, 
     assert list_event_ids(member_client, membershipId=membership.id) == []
 
 
-def test_rsvp_frames_reach_guardians(membership, family, event):
-    with patch("foyer.events.live.publish_frame") as publish_frame:
+def test_rsvp_frames_reach_guardians(membership, family, event, django_capture_on_commit_callbacks):
+    with (
+        patch("foyer.events.live.publish_frame") as publish_frame,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
         set_rsvp(membership, family.maja, event.id, "going")
 
     recipient_id_sets = [call.args[1] for call in publish_frame.call_args_list]

@@ -2,10 +2,10 @@ from unittest.mock import patch
 
 import pytest
 
-from foyer.events.services import set_rsvp, update_event, update_rsvp
+from foyer.events.services import remove_attendee, set_rsvp, update_event, update_rsvp
 from foyer.events.tests.factories import EventFactory
 from foyer.events.tests.helpers import add_attendees, put_rsvp
-from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
+from foyer.tenants.tests.factories import GroupFactory, GuardianshipFactory, MembershipFactory
 
 pytestmark = pytest.mark.usefixtures("tenant")
 
@@ -80,6 +80,16 @@ def test_summary_reaches_only_the_audience(capture_frames, is_in_audience, expec
     assert len(frames) == expected_count
 
 
+def test_summary_replaces_face_who_leaves_large_event(membership, capture_frames):
+    event = EventFactory()
+    first, *others = add_attendees(event, 6)
+
+    [frame] = capture_frames(membership, lambda: set_rsvp(first, first, event.id, "not_going"))
+
+    face_ids = set(list_values(frame["rsvpSummary"]["faces"], "id"))
+    assert face_ids == {str(attendee.id) for attendee in others[:3]}
+
+
 def test_summary_has_no_faces_when_tenant_hides_attendees(tenant, membership, capture_frames):
     tenant.shows_attendees = False
     tenant.save()
@@ -102,6 +112,26 @@ def test_own_frame_has_the_version_of_the_event(membership, member_client, captu
 
     expected_version = member_client.get(f"/events/{event.id}").json()["rsvpVersion"]
     assert list_values(frames, "rsvpVersion") == [expected_version]
+
+
+@pytest.mark.parametrize("guardian_index", [0, 1])
+def test_own_frame_reaches_each_guardian(membership, capture_frames, guardian_index):
+    event = EventFactory()
+    guardian = GuardianshipFactory.create_batch(2, dependant=membership)[guardian_index].guardian
+
+    frames = capture_frames(guardian, lambda: set_rsvp(membership, membership, event.id, "going"))
+
+    assert list_values(frames, "rsvpVersion") == [1]
+
+
+def test_removal_by_administrator_sends_own_frame_to_guardian(capture_frames):
+    event = EventFactory()
+    [attendee] = add_attendees(event, 1)
+    guardian = GuardianshipFactory(dependant=attendee).guardian
+
+    frames = capture_frames(guardian, lambda: remove_attendee(event.id, attendee.id))
+
+    assert list_values(frames, "rsvpVersion") == [2]
 
 
 def test_reminder_change_sends_own_frame_with_a_new_version(capture_frames):

@@ -152,6 +152,11 @@ class Membership(TenantModel):
         )
         return list(dependants.order_by("name", "id"))
 
+    @cached_property
+    def guardian_ids(self) -> list[UUID]:
+        """`lock_membership` assigns them to skip the query."""
+        return list(self.guardian_links.values_list("guardian_id", flat=True))
+
     @property
     def family(self) -> list["Membership"]:
         return [self, *self.dependants]
