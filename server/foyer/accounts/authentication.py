@@ -18,8 +18,9 @@ def get_bearer_token(request: Request) -> str:
 class AccessTokenAuthentication(BaseAuthentication):
     def authenticate(self, request: Request) -> tuple[User, DeviceSession]:
         session_id = decode_token(get_bearer_token(request)).device_session_id
-        session = DeviceSession.objects.select_related("user").filter(id=session_id).first()
-        if session is None:
-            raise AuthenticationFailed
+        try:
+            session = DeviceSession.objects.select_related("user").get(id=session_id)
+        except DeviceSession.DoesNotExist:
+            raise AuthenticationFailed from None
         update_client_locale(session.id, session.client_locale, read_client_locale(request))
         return session.user, session

@@ -1,5 +1,3 @@
-from django.db.models import Count
-
 from foyer.accounts.models import User
 from foyer.authentication.responses import (
     AccountResponse,
@@ -9,16 +7,29 @@ from foyer.authentication.responses import (
 )
 from foyer.notifications.queries import load_unread_entries
 from foyer.tenants.models import Membership
-from foyer.tenants.queries import list_addressed_memberships
+from foyer.tenants.queries import list_addressed_memberships, load_with_dependant_check
 from foyer.tenants.responses import build_tenant_response
 from foyer.tenants.scope import activate_tenant
 
+MEMBERSHIP_FIELDS = (
+    "role",
+    "status",
+    "invited_user",
+    "is_guardian_only",
+    "tenant__name",
+    "tenant__logo",
+    "tenant__primary_color",
+    "tenant__enabled_modules",
+    "tenant__time_zone",
+    "tenant__language",
+)
 
-def build_membership_response(membership: Membership, has_dependants: bool) -> MembershipResponse:
+
+def build_membership_response(membership: Membership) -> MembershipResponse:
     is_active = not membership.is_invited
     with activate_tenant(membership.tenant_id):
         unread_entries, unread_count = load_unread_entries(membership) if is_active else ([], 0)
-        dependants = membership.dependants if is_active and has_dependants else []
+        dependants = membership.dependants if is_active else []
     return MembershipResponse(
         id=membership.id,
         tenant_id=membership.tenant_id,
@@ -44,8 +55,8 @@ def get_account(user: User, requested_tenant_id: str) -> AccountResponse:
     """`tenant` is `requested_tenant_id` if the user is active there, else their first tenant."""
     rows = list_addressed_memberships(user).exclude(status=Membership.Status.REMOVED)
     memberships = [
-        build_membership_response(row, has_dependants=row.dependant_count > 0)
-        for row in rows.annotate(dependant_count=Count("dependant_links"))
+        build_membership_response(row)
+        for row in load_with_dependant_check(rows.only(*MEMBERSHIP_FIELDS))
     ]
     active_tenants = {
         str(membership.tenant_id): membership.tenant

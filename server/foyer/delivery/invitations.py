@@ -113,8 +113,8 @@ def load_bell_events(
     if not events:
         return {}
     rows = Rsvp.objects.filter(
-        event_id__in=[event.id for event in events],
-        membership_id__in=[member.id for member in reader.family],
+        event_id__any=[event.id for event in events],
+        membership_id__any=[member.id for member in reader.family],
     ).values_list("event_id", "membership_id", "status", "waitlist_position")
     rsvps = {
         (event_id, membership_id): BellRsvpResponse(RsvpStatus(status), position)
@@ -136,7 +136,7 @@ def load_bell_meetings(
     if not meetings:
         return {}
     rows = MeetingResponse.objects.filter(
-        meeting_id__in=[meeting.id for meeting in meetings], membership_id=reader.id
+        meeting_id__any=[meeting.id for meeting in meetings], membership_id=reader.id
     ).values_list("meeting_id", "status")
     statuses = {meeting_id: MeetingResponseStatus(status) for meeting_id, status in rows}
     return {

@@ -34,7 +34,7 @@ def load_concerned_names(id_lists: Sequence[Iterable[UUID]]) -> list[tuple[str, 
     all_ids = {membership_id for ids in id_lists for membership_id in ids}
     if not all_ids:
         return [()] * len(id_lists)
-    rows = Membership.objects.filter(id__in=all_ids).values_list("id", "name")
+    rows = Membership.objects.filter(id__any=all_ids).values_list("id", "name")
     names = {membership_id: get_first_name(name) for membership_id, name in rows}
     return [tuple(filter(None, map(names.get, ids))) for ids in id_lists]
 

@@ -20,7 +20,7 @@ def load_visible_targets(
     if membership.status == Membership.Status.REMOVED or not membership.tenant.has_module(module):
         return {}
     domain = DOMAINS[target_type]
-    targets = domain.list_visible_rows(membership, now).filter(id__in=target_ids).order_by()
+    targets = domain.list_visible_rows(membership, now).filter(id__any=target_ids).order_by()
     return {
         row["id"]: row | domain.derive_parameters(row, membership.tenant)
         for row in targets.values("id", *domain.target_fields)

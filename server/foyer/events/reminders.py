@@ -1,5 +1,4 @@
 from django.db.models import BooleanField, ExpressionWrapper, Q
-from django.db.models.functions import Coalesce
 
 from foyer.events.models import ACTIVE_RSVP_STATUSES, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.events.notifications import EVENT_REMINDER, build_parameters
@@ -21,9 +20,10 @@ ACTIVE_RSVPS = CommitmentSource(
         starts_at="event__starts_at",
         ends_at="event__ends_at",
         committed_at="updated_at",
-        site_name=Coalesce("event__site__name", "event__address"),
+        site_name="event__site__name",
+        address="event__address",
         is_waitlisted=ExpressionWrapper(Q(status=RsvpStatus.WAITLISTED), BooleanField()),
-        is_all_day=ExpressionWrapper(Q(event__is_all_day=True), BooleanField()),
+        is_all_day="event__is_all_day",
     ),
 )
 DUTY_CLAIMS = CommitmentSource(
@@ -35,9 +35,10 @@ DUTY_CLAIMS = CommitmentSource(
         starts_at="duty__event__starts_at",
         ends_at="duty__event__ends_at",
         committed_at="claimed_at",
-        site_name=Coalesce("duty__event__site__name", "duty__event__address"),
+        site_name="duty__event__site__name",
+        address="duty__event__address",
         duty_title="duty__title",
-        is_all_day=ExpressionWrapper(Q(duty__event__is_all_day=True), BooleanField()),
+        is_all_day="duty__event__is_all_day",
     ),
 )
 EVENT_PLANS = PlanType(

@@ -3,7 +3,7 @@ from collections.abc import Collection
 from typing import cast
 from uuid import UUID
 
-from django.db.models import Count, QuerySet, Window
+from django.db.models import Count, QuerySet
 
 from foyer.notifications.models import MutedKind, NotificationRecord
 from foyer.notifications.responses import UnreadEntryResponse
@@ -42,13 +42,13 @@ def count_unread_notifications(membership: Membership) -> int:
 
 
 def load_unread_entries(membership: Membership) -> tuple[list[UnreadEntryResponse], int]:
-    """Return the newest unread entries and the count of all of them, in one query."""
+    """Return the newest unread entries and the count of all of them."""
     records = list_unread_notifications(membership).order_by("-notification_id")
-    rows = records.values_list(
-        Window(Count("*")), "id", "notification__target_type", "notification__target_id"
-    )[:MAX_UNREAD_ENTRY_COUNT]
-    entries = [UnreadEntryResponse(*values) for _, *values in rows]
-    return entries, rows[0][0] if entries else 0
+    rows = records.values_list("id", "notification__target_type", "notification__target_id")
+    entries = [UnreadEntryResponse(*row) for row in rows[: MAX_UNREAD_ENTRY_COUNT + 1]]
+    if len(entries) <= MAX_UNREAD_ENTRY_COUNT:
+        return entries, len(entries)
+    return entries[:MAX_UNREAD_ENTRY_COUNT], count_unread_notifications(membership)
 
 
 def count_unread_by_user(user_ids: list[UUID]) -> Counter[UUID]:

@@ -24,6 +24,7 @@ class Commitment(NamedTuple):
     ends_at: datetime | None
     committed_at: datetime
     site_name: str | None
+    address: str
     duty_title: str
     is_waitlisted: bool
     is_all_day: bool
@@ -39,9 +40,10 @@ class CommitmentColumns(NamedTuple):
     membership_id: str = "membership_id"
     ends_at: str | Expression = Value(None, DateTimeField())
     site_name: str | Expression = Value("")
+    address: str | Expression = Value("")
     duty_title: str | Expression = Value("")
-    is_waitlisted: Expression = Value(False)
-    is_all_day: Expression = Value(False)
+    is_waitlisted: str | Expression = Value(False)
+    is_all_day: str | Expression = Value(False)
 
 
 class CommitmentSource(NamedTuple):
@@ -81,8 +83,7 @@ class PlanType:
 
 def build_audience_condition(relation: str) -> Q:
     """Match the rows whose `membership` is in the audience of `relation`."""
-    audience = f"{relation}__audience_group_ids"
-    return Q((audience, [])) | Q((f"{audience}__overlap", F("membership__group_ids")))
+    return Q((f"{relation}__audience_group_ids__shared_with", F("membership__group_ids")))
 
 
 def build_plan(

@@ -1,27 +1,29 @@
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, Q, Subquery, Value
 
 from foyer.accounts.models import User
 from foyer.reminders.models import Reminder
 from foyer.reminders.plans import Commitment, CommitmentSource, Plan, PlanType, build_plan
-from foyer.tenants.models import Guardianship, Membership
-from foyer.tenants.queries import list_user_memberships
+from foyer.tenants.models import Membership
+from foyer.tenants.queries import list_user_memberships, load_with_dependant_check
 
 # The earliest commitments that a member's list holds, per source.
 MAX_COMMITMENT_COUNT = 500
 # A plan that is rescheduled this soon after its start keeps the member's offset.
 REMINDER_RETENTION = timedelta(days=30)
-IS_OF_ACTIVE_MEMBER = Q(membership__status=Membership.Status.ACTIVE)
 
 
-def list_reminded_memberships(user: User) -> QuerySet[Membership]:
-    """Return the user's active memberships. Needs no scope."""
-    memberships = list_user_memberships(user).select_related("user")
-    return memberships.filter(status=Membership.Status.ACTIVE)
+def load_reminded_memberships(user: User) -> list[Membership]:
+    """Return the user's active memberships, with what `load_plans` reads. Needs no scope."""
+    rows = list_user_memberships(user).filter(status=Membership.Status.ACTIVE)
+    memberships = load_with_dependant_check(rows.only("tenant__enabled_modules"))
+    for membership in memberships:
+        membership.user = user
+    return memberships
 
 
 def get_default_offset(membership: Membership) -> int | None:
@@ -35,42 +37,40 @@ def select_stored_offset(membership: Membership, target_column: str) -> Subquery
     return Subquery(reminders.values("offset_min"))
 
 
-def load_dependant_names(membership: Membership) -> dict[UUID, str]:
-    guardianships = Guardianship.objects.filter(guardian_id=membership.id)
-    return dict(guardianships.values_list("dependant_id", "dependant__name"))
-
-
 def load_commitments(
     source: CommitmentSource, condition: Q, limit: int | None = None
 ) -> list[Commitment]:
-    """Return the commitments of active members that match `condition`, by start."""
-    rows = source.model.objects.filter(source.condition, condition, IS_OF_ACTIVE_MEMBER).order_by(
-        source.columns.starts_at
-    )
-    columns = [getattr(source.columns, name) for name in Commitment._fields]
-    return list(map(Commitment._make, rows.values_list(*columns)[:limit]))
+    """Return the commitments that match `condition`, by start."""
+    # Constants stay out of the query, where each takes as long to compile as a condition.
+    constants, columns = {}, {}
+    for name, column in source.columns._asdict().items():
+        if isinstance(column, Value):
+            constants[name] = column.value
+        else:
+            columns[name] = column
+    rows = source.model.objects.filter(source.condition, condition)
+    return [
+        Commitment(**constants, **dict(zip(columns, row, strict=True)))
+        for row in rows.order_by(source.columns.starts_at).values_list(*columns.values())[:limit]
+    ]
 
 
-def load_plans(
-    membership: Membership,
-    dependant_ids: Collection[UUID],
-    plan_types: Iterable[PlanType],
-    now: datetime,
-) -> list[Plan]:
+def load_plans(membership: Membership, plan_types: Iterable[PlanType], now: datetime) -> list[Plan]:
     """Return the family's plans that have not started, with the offsets of `membership`."""
     commitments_by_target: dict[UUID, list[Commitment]] = defaultdict(list)
     type_by_target = {}
     for plan_type in plan_types:
         if not membership.tenant.has_module(plan_type.kind.module):
             continue
-        member_ids = [membership.id, *(dependant_ids if plan_type.reminds_guardians else [])]
+        members = membership.family if plan_type.reminds_guardians else [membership]
+        member_ids = [member.id for member in members]
         for source in plan_type.sources:
-            condition = Q((f"{source.columns.starts_at}__gt", now), membership_id__in=member_ids)
+            condition = Q((f"{source.columns.starts_at}__gt", now), membership_id__any=member_ids)
             for commitment in load_commitments(source, condition, MAX_COMMITMENT_COUNT):
                 commitments_by_target[commitment.target_id].append(commitment)
                 type_by_target[commitment.target_id] = plan_type
 
-    reminders = Reminder.objects.filter(membership_id=membership.id, target_id__in=type_by_target)
+    reminders = Reminder.objects.filter(membership_id=membership.id, target_id__any=type_by_target)
     stored_offsets = dict(reminders.values_list("target_id", "offset_min"))
     default_offset_min = get_default_offset(membership)
     plans = [

@@ -1,4 +1,3 @@
-from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
@@ -39,9 +38,7 @@ class ReminderPreferenceResponse(ApiStruct):
     default_offset_min: int | None
 
 
-def build_reminder_response(
-    plan: Plan, membership: Membership, dependant_names: Mapping[UUID, str]
-) -> ReminderResponse:
+def build_reminder_response(plan: Plan, membership: Membership) -> ReminderResponse:
     first = plan.commitments[0]
     member_ids = {commitment.membership_id for commitment in plan.commitments}
     return ReminderResponse(
@@ -53,10 +50,12 @@ def build_reminder_response(
         starts_at=first.starts_at,
         ends_at=first.ends_at,
         is_all_day=first.is_all_day,
-        site_name=first.site_name or None,
+        site_name=first.site_name or first.address or None,
         reminder_offset_min=plan.offset_min,
         is_waitlisted=first.is_waitlisted,
         is_own=membership.id in member_ids,
-        dependant_names=sorted(dependant_names[id] for id in member_ids - {membership.id}),
+        dependant_names=sorted(
+            member.name for member in membership.dependants if member.id in member_ids
+        ),
         duty_titles=plan.duty_titles,
     )

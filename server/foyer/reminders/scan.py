@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import DateTimeField, Exists, ExpressionWrapper, F, OuterRef, Q
+from django.db.models import DateTimeField, Exists, Expression, ExpressionWrapper, F, OuterRef, Q
 from django.utils import timezone
 
 from foyer.notifications.kinds import Parameters
@@ -15,7 +15,7 @@ from foyer.notifications.services import build_notification, save_notifications
 from foyer.reminders.models import Reminder, ScheduledReminder
 from foyer.reminders.offsets import MAX_OFFSET, MIN_DEFAULT_BY_OFFSET
 from foyer.reminders.plans import CommitmentColumns, CommitmentSource, Plan, PlanType, build_plan
-from foyer.reminders.queries import IS_OF_ACTIVE_MEMBER, get_default_offset, load_commitments
+from foyer.reminders.queries import get_default_offset, load_commitments
 from foyer.reminders.services import build_reminder, upsert_reminders
 from foyer.tenants.iteration import run_for_due_tenants
 from foyer.tenants.models import Membership, Tenant
@@ -24,10 +24,17 @@ from foyer.tenants.models import Membership, Tenant
 MEMBER = "membership"
 GUARDIAN = "membership__guardian_links__guardian"
 
+IS_OF_ACTIVE_MEMBER = Q(membership__status=Membership.Status.ACTIVE)
+
 
 def list_recipient_routes(plan_type: PlanType) -> list[tuple[CommitmentSource, str]]:
     relations = [MEMBER, GUARDIAN] if plan_type.reminds_guardians else [MEMBER]
     return [(source, relation) for source in plan_type.sources for relation in relations]
+
+
+def build_flag_filter(column: str | Expression, value: bool) -> Q:
+    is_set = Q((column, True)) if isinstance(column, str) else Q(column)
+    return is_set if value else ~is_set
 
 
 def build_default_due_filter(columns: CommitmentColumns, recipient: str, now: datetime) -> Q:
@@ -37,7 +44,7 @@ def build_default_due_filter(columns: CommitmentColumns, recipient: str, now: da
         for offset_min, min_default in min_default_by_offset.items():
             offset = timedelta(minutes=offset_min)
             is_due |= Q(
-                Q(columns.is_all_day) if is_all_day else ~Q(columns.is_all_day),
+                build_flag_filter(columns.is_all_day, is_all_day),
                 (f"{recipient}__user__default_reminder_offset_min__gte", min_default),
                 (f"{columns.committed_at}__lt", F(columns.starts_at) - offset),
                 (f"{columns.starts_at}__lte", now + offset),
@@ -66,7 +73,7 @@ def build_due_filter(source: CommitmentSource, recipient: str, now: datetime) ->
     is_default_due = build_default_due_filter(source.columns, recipient, now)
     return Q(
         source.condition,
-        ~Q(source.columns.is_waitlisted),
+        build_flag_filter(source.columns.is_waitlisted, False),
         IS_OF_ACTIVE_MEMBER,
         (f"{recipient}__status", Membership.Status.ACTIVE),
         (f"{recipient}__user__isnull", False),
@@ -90,7 +97,8 @@ def load_plan_by_recipient(
 ) -> dict[Membership, Plan]:
     commitments_by_member = defaultdict(list)
     for source in plan_type.sources:
-        for commitment in load_commitments(source, Q((source.columns.target_id, target_id))):
+        condition = Q(IS_OF_ACTIVE_MEMBER, (source.columns.target_id, target_id))
+        for commitment in load_commitments(source, condition):
             if not commitment.is_waitlisted:
                 commitments_by_member[commitment.membership_id].append(commitment)
     members = Membership.objects.filter(id__in=commitments_by_member)

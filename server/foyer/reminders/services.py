@@ -11,13 +11,16 @@ from foyer.notifications.live import publish_update
 from foyer.reminders.models import Reminder, ScheduledReminder
 from foyer.reminders.offsets import MAX_OFFSET, NO_REMINDER
 from foyer.reminders.plans import Plan, PlanType
-from foyer.reminders.queries import list_reminded_memberships, load_dependant_names, load_plans
+from foyer.reminders.queries import load_plans, load_reminded_memberships
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import TargetType
 from foyer.tenants.scope import activate_tenant
 
 MAX_CLOCK_SKEW = timedelta(minutes=2)
 MAX_REPORTED_REMINDERS = 200
+
+# The `remind_at` and `target_id` of a ScheduledReminder.
+Report = tuple[datetime, UUID]
 
 
 def build_reminder(membership_id: UUID, plan: Plan) -> Reminder:
@@ -57,7 +60,7 @@ def set_plan_offset(
     actor: Membership, plan_type: PlanType, target_id: UUID, offset_min: int | None
 ) -> None:
     """Raise Http404 unless the target is an upcoming plan of `actor` or of a dependant."""
-    plans = load_plans(actor, load_dependant_names(actor), [plan_type], timezone.now())
+    plans = load_plans(actor, [plan_type], timezone.now())
     if not any(plan.commitments[0].target_id == target_id for plan in plans):
         raise Http404
     store_offset(actor, plan_type.kind.target_type, target_id, offset_min)
@@ -67,30 +70,45 @@ def set_plan_offset(
 @transaction.atomic
 def set_default_offset(user: User, plan_types: list[PlanType], offset_min: int | None) -> None:
     """The new default applies to later plans. Existing ones keep their offsets."""
-    for membership in list_reminded_memberships(user):
+    for membership in load_reminded_memberships(user):
         with activate_tenant(membership.tenant_id):
-            dependant_names = load_dependant_names(membership)
-            plans = load_plans(membership, dependant_names, plan_types, timezone.now())
+            plans = load_plans(membership, plan_types, timezone.now())
             reminders = [build_reminder(membership.id, plan) for plan in plans]
             Reminder.objects.bulk_create(reminders, ignore_conflicts=True)
     user.default_reminder_offset_min = offset_min
     user.save(update_fields=["default_reminder_offset_min"])
 
 
+def select_fired_reports(reports: Iterable[Report], now: datetime) -> list[Report]:
+    """Return the latest of `reports` that have fired and that a scan could still find due."""
+    fired_reports = [
+        (remind_at, target_id)
+        for remind_at, target_id in reports
+        if now - MAX_OFFSET <= remind_at <= now + MAX_CLOCK_SKEW
+    ]
+    return sorted(fired_reports)[-MAX_REPORTED_REMINDERS:]
+
+
 @transaction.atomic
 def replace_scheduled_reminders(
     device_session: DeviceSession, remind_at_by_target_id: Mapping[UUID, datetime]
 ) -> None:
-    now = timezone.now()
-    reports = ScheduledReminder.objects.filter(device_session=device_session)
+    """Write only the difference: a report usually repeats all but one of the stored rows."""
+    rows = ScheduledReminder.objects.filter(device_session_id=device_session.id)
+    id_by_report = {
+        (remind_at, target_id): row_id
+        for row_id, remind_at, target_id in rows.values_list("id", "remind_at", "target_id")
+    }
+    reports = {(remind_at, target_id) for target_id, remind_at in remind_at_by_target_id.items()}
     # A reminder that has just fired is absent from the report. Its row stays, or the next scan
     # would push it again.
-    fired_reports = reports.filter(remind_at__range=(now - MAX_OFFSET, now + MAX_CLOCK_SKEW))
-    reports.exclude(id__in=fired_reports.order_by("-remind_at")[:MAX_REPORTED_REMINDERS]).delete()
+    retained_reports = reports.union(select_fired_reports(id_by_report, timezone.now()))
+    if obsolete_reports := id_by_report.keys() - retained_reports:
+        rows.filter(id__in=[id_by_report[report] for report in obsolete_reports]).delete()
     ScheduledReminder.objects.bulk_create(
         (
             ScheduledReminder(device_session=device_session, target_id=id, remind_at=remind_at)
-            for id, remind_at in remind_at_by_target_id.items()
+            for remind_at, id in sorted(reports.difference(id_by_report))
         ),
         ignore_conflicts=True,
     )

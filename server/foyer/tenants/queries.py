@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 
 from foyer.accounts.models import User
 from foyer.tenants.models import IS_INVITED, Membership, Tenant
@@ -21,6 +21,16 @@ def list_addressed_memberships(user: User) -> QuerySet[Membership]:
     """Like `list_user_memberships`, with the dependants that `user` is invited to sign in as."""
     memberships = Membership.unscoped.filter(Q(user=user) | Q(invited_user=user))
     return memberships.select_related("tenant").order_by("created_at")
+
+
+def load_with_dependant_check(memberships: QuerySet[Membership]) -> list[Membership]:
+    """Load `memberships` so that `dependants` runs a query only for those who have any."""
+    rows = memberships.annotate(any_dependant_id=F("dependant_links__dependant_id"))
+    for membership in rows:
+        if membership.any_dependant_id is None:
+            membership.dependants = []
+    # The join returns a row per dependant.
+    return list(dict.fromkeys(rows))
 
 
 def list_user_invitations(user: User) -> QuerySet[Membership]:

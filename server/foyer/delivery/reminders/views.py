@@ -36,11 +36,10 @@ class ReminderListView(AccountView):
         """List each organisation's upcoming events that have a reminder, or all its plans."""
         query = validate_query(request, serializers.ReminderListQuerySerializer)
         results = []
-        for membership in queries.list_reminded_memberships(self.user):
+        for membership in queries.load_reminded_memberships(self.user):
             with activate_tenant(membership.tenant_id):
-                names = queries.load_dependant_names(membership)
-                plans = queries.load_plans(membership, names, PLAN_TYPES, timezone.now())
-            results += [build_reminder_response(plan, membership, names) for plan in plans]
+                plans = queries.load_plans(membership, PLAN_TYPES, timezone.now())
+                results += [build_reminder_response(plan, membership) for plan in plans]
         if not query["includes_all_plans"]:
             results = list(filter(is_active_event_reminder, results))
         return Response(ReminderListResponse(results=results))

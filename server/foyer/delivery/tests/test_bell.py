@@ -103,11 +103,11 @@ def test_account_lists_unread_entries(membership, member_client):
 
 def test_account_counts_unread_records_beyond_its_entries(monkeypatch, membership, member_client):
     monkeypatch.setattr("foyer.notifications.queries.MAX_UNREAD_ENTRY_COUNT", 1)
-    NotificationRecordFactory.create_batch(2, membership=membership)
+    NotificationRecordFactory.create_batch(3, membership=membership)
 
     [account_membership] = member_client.get("/me").json()["memberships"]
 
-    assert account_membership["unreadCount"] == 2
+    assert account_membership["unreadCount"] == 3
 
 
 def test_reading_post_marks_only_its_record_read(membership, member_client):

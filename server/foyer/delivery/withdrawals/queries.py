@@ -21,7 +21,7 @@ RELATED_QUERIES: dict[str, Callable[[Membership], QuerySet[Any]]] = {
 
 
 def subtract_row_ids(ids: set[UUID], rows: QuerySet[Any]) -> set[UUID]:
-    return ids.difference(rows.filter(id__in=ids).values_list("id", flat=True))
+    return ids.difference(rows.filter(id__any=ids).values_list("id", flat=True))
 
 
 def list_withdrawn_ids(

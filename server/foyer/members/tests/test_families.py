@@ -58,6 +58,15 @@ def test_created_dependant_is_in_guardian_account(membership, member_client):
     ]
 
 
+def test_account_lists_guardian_of_two_once(membership, member_client):
+    create_dependant(membership)
+    create_dependant(membership)
+
+    [account_membership] = member_client.get("/me").json()["memberships"]
+
+    assert len(account_membership["dependants"]) == 2
+
+
 def test_invited_guardian_sees_no_dependants_before_accepting(tenant):
     guardian = MembershipFactory(status="invited")
     create_dependant(guardian)

@@ -71,6 +71,24 @@ def test_report_for_previous_start_does_not_suppress_delivery(event, member_clie
     assert scan_at(event.starts_at - 3 * HOUR) == [True]
 
 
+def test_report_replaces_changed_time_and_keeps_repeated_one(member_client):
+    remind_at = timezone.now().replace(microsecond=0) + HOUR
+    repeated_id, changed_id = uuid4(), uuid4()
+    report_reminders(member_client, {repeated_id: remind_at, changed_id: remind_at})
+
+    expected_times = {repeated_id: remind_at, changed_id: remind_at + HOUR}
+    report_reminders(member_client, expected_times)
+
+    stored_times = ScheduledReminder.objects.values_list("target_id", "remind_at")
+    assert set(stored_times) == set(expected_times.items())
+
+
+def test_list_runs_one_query_per_source(event, member_client, django_assert_num_queries):
+    # The session, the memberships, five sources and the offsets.
+    with django_assert_num_queries(8):
+        member_client.get("/me/reminders")
+
+
 def test_withdrawn_report_does_not_suppress_delivery(event, member_client, scan_at):
     report_reminders(member_client, {event.id: event.starts_at - HOUR})
 

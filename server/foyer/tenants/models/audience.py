@@ -48,14 +48,18 @@ def build_member_filter(audience_group_ids: Sequence[UUID]) -> models.Q:
 
 @ArrayField.register_lookup
 class SharedWith(models.Lookup):
-    """`Q(field=[]) | Q(field__overlap=group_ids)` as one lookup, which is much cheaper to build."""
+    """`Q(field=[]) | Q(field__overlap=group_ids)` as one lookup, which is much cheaper to build.
+
+    `group_ids` is a list or an F().
+    """
 
     lookup_name = "shared_with"
     prepare_rhs = False
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
         column, _ = compiler.compile(self.lhs)
-        return f"({column} = '{{}}' OR {column} && %s::uuid[])", [self.rhs]
+        group_ids, parameters = self.process_rhs(compiler, connection)
+        return f"({column} = '{{}}' OR {column} && {group_ids}::uuid[])", parameters
 
 
 def build_group_filter(group_ids: Sequence[UUID]) -> models.Q:
