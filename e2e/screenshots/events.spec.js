@@ -4,6 +4,7 @@ import {
   captureScreen,
   captureStates,
   captureWithRoute,
+  failWithServerError,
   transformResponse,
 } from '../support/screenshots';
 
@@ -46,6 +47,15 @@ test('event month', async ({ page, demo }) => {
   await captureScreen(page, 'events-month-sheet');
 });
 
+test('event month: a day without events', async ({ page, demo }) => {
+  await demo.openApp('alex', '/events?view=month');
+  await captureWithRoute(page, 'events-month-empty', {
+    apiPath: '/events',
+    handleRoute: transformResponse((body) => ({ ...body, results: [], next: null })),
+    readyLocator: getVisibleText(page, 'No events on this day.'),
+  });
+});
+
 test('event detail: open', async ({ page, demo }) => {
   const event = await openEvent(demo, 'alex', 'Sunrise sculling');
   await getVisibleText(page, 'About').waitFor();
@@ -83,6 +93,14 @@ test('event detail: attendees', async ({ page, demo }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'event-attendees');
+});
+
+test('event detail: attendees that fail to load', async ({ page, demo }) => {
+  await page.route('**/attendees*', failWithServerError);
+  await openEvent(demo, 'alex', 'Sunrise sculling');
+  await page.getByRole('button', { name: /^Who’s going/ }).click();
+  await getVisibleText(page, 'Retry').waitFor();
+  await captureScreen(page, 'event-attendees-error');
 });
 
 test('event detail: series', async ({ page, demo }) => {

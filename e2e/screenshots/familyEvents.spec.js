@@ -1,5 +1,5 @@
 import { findEvent, openEvent, setClockBeforeStart } from '../support/events';
-import { dismissSheet, getVisibleText, test } from '../support/fixtures';
+import { dismissSheet, getButton, getVisibleText, pressTab, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('family event list', async ({ page, demo }) => {
@@ -9,6 +9,13 @@ test('family event list', async ({ page, demo }) => {
   await page.getByRole('button', { name: 'Attend, for Maja: Winter erg session' }).click();
   await getVisibleText(page, 'Going').waitFor();
   await captureScreen(page, 'family-events-answered');
+  await getButton(page, 'More filters').click();
+  await captureScreen(page, 'family-events-filters');
+  await pressTab(page, 'Tasks');
+  await getButton(page, /For Maja/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'family-tasks');
 });
 
 test('family event detail', async ({ page, demo }) => {

@@ -6,6 +6,7 @@ import {
   captureScreen,
   captureStates,
   captureWithRoute,
+  disableToastTimeout,
   transformResponse,
 } from '../support/screenshots';
 
@@ -32,6 +33,7 @@ test('bell with a long title and an unavailable target', async ({ page, demo }) 
     })),
     readyLocator: getVisibleText(page, LONG_TITLE),
   });
+  await disableToastTimeout(page);
   await getVisibleText(page, LONG_TITLE).click();
   await captureScreen(page, 'notifications-unavailable');
 });
@@ -74,6 +76,7 @@ test('bell replies', async ({ page, demo }) => {
   const attendButton = getButton(page, 'Attend: Sunrise sculling');
   await attendButton.waitFor();
   await captureScreen(page, 'notifications-invitation');
+  await disableToastTimeout(page);
   await attendButton.click();
   await getVisibleText(page, '2 unread').waitFor();
   await captureScreen(page, 'notifications-answered');
@@ -118,4 +121,8 @@ test('e-mail and its pages', async ({ page, demo }) => {
   await page.getByRole('link', { name: 'Unsubscribe' }).click();
   await getButton(page, 'Unsubscribe').click();
   await captureScreen(page, 'unsubscribe-page');
+
+  await demo.openApp('alex', '/settings/notifications');
+  await getVisibleText(page, 'E-mails you’ve stopped').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'notification-settings-unsubscribed');
 });

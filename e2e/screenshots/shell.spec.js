@@ -4,6 +4,7 @@ import { openForm } from '../support/forms';
 import {
   captureScreen,
   captureWithRoute,
+  disableToastTimeout,
   failWithServerError,
   transformResponse,
 } from '../support/screenshots';
@@ -37,6 +38,7 @@ test('failed request in a sheet', async ({ page, demo }) => {
   await demo.openApp('alex', '/tasks');
   await getButton(page, 'New task').click();
   await page.getByLabel('Title').fill('Wash the boat');
+  await disableToastTimeout(page);
   await getButton(page, 'Add task').click();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'failure-toast');

@@ -4,6 +4,7 @@ import {
   captureScreen,
   captureStates,
   captureWithRoute,
+  disableToastTimeout,
   failWithServerError,
 } from '../support/screenshots';
 
@@ -73,6 +74,10 @@ test('reminders and clashes', async ({ page, demo }) => {
 test('task sheets', async ({ page, demo }) => {
   await demo.openApp('alex', '/tasks');
   await page.getByRole('button', { name: 'New task' }).click();
+  await page.getByRole('button', { name: 'Add task' }).click();
+  await getVisibleText(page, 'Give your task a title.').waitFor();
+  await captureScreen(page, 'task-untitled');
+
   await page.getByLabel('Title').fill(LONG_TITLE);
   await page.getByRole('radio', { name: 'Today' }).click();
   await captureScreen(page, 'task-new');
@@ -81,9 +86,11 @@ test('task sheets', async ({ page, demo }) => {
   await getVisibleText(page, 'Return the club radio').click();
   await captureScreen(page, 'task-edit');
 
+  await disableToastTimeout(page);
   await page.getByRole('button', { name: 'Delete' }).click();
   await getVisibleText(page, 'Task deleted').waitFor();
   await captureScreen(page, 'task-deleted');
+  await getVisibleText(page, 'Undo').click();
 
   await page.mouse.move(195, 300);
   await page.mouse.wheel(0, 3000);

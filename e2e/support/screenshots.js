@@ -99,6 +99,11 @@ export async function captureScreen(page, name) {
   }
 }
 
+/** Keeps later toasts open until the page reloads, so that every variant shows them. */
+export function disableToastTimeout(page) {
+  return page.evaluate(() => window.foyerDev.disableToastTimeout());
+}
+
 async function reloadWithoutQueryCache(page) {
   const url = page.url();
   // Leave the app first, so that it cannot write its cache again.

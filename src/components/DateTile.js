@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { formatDate, toDate } from '@/lib/time/dates';
 
-import { Text } from './ui';
+import { BarTextLimit, Text } from './ui';
 import { TONES } from './ui/tones';
 
 export function DateTile({ date, tone = 'soft', className = '' }) {
@@ -11,10 +11,12 @@ export function DateTile({ date, tone = 'soft', className = '' }) {
       aria-hidden
       className={`min-w-14 items-center rounded-field p-2 ${TONES[tone].className} ${className}`}
     >
-      <Text variant="label" color={TONES[tone].color}>
-        {formatDate(date, { month: 'short' })}
-      </Text>
-      <Text variant="heading">{toDate(date).getDate()}</Text>
+      <BarTextLimit>
+        <Text variant="label" color={TONES[tone].color}>
+          {formatDate(date, { month: 'short' })}
+        </Text>
+        <Text variant="heading">{toDate(date).getDate()}</Text>
+      </BarTextLimit>
     </View>
   );
 }

@@ -32,7 +32,12 @@ export function TenantLogo({ tenant, size = 44 }) {
           onError={() => setFailedUrl(tenant.logoUrl)}
         />
       ) : (
-        <Text weight="bold" allowFontScaling={false} style={{ color: palette.onPrimary }}>
+        <Text
+          variant={size < 40 ? 'badge' : 'body'}
+          weight="bold"
+          allowFontScaling={false}
+          style={{ color: palette.onPrimary }}
+        >
           {getInitials(tenant.name)}
         </Text>
       )}

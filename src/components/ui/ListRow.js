@@ -15,6 +15,7 @@ import { Touchable } from './Touchable';
 export function ListRow({
   title,
   subtitle,
+  subtitleProps,
   icon,
   iconTone = 'muted',
   leading,
@@ -32,7 +33,7 @@ export function ListRow({
       <View className="min-h-11 flex-1 justify-center gap-0.5">
         <Text variant="rowTitle">{title}</Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" {...subtitleProps}>
             {subtitle}
           </Text>
         )}

@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigation/navigation';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+// Fits the longest one-word title between two buttons at 320 points.
+const NARROW_TITLE_STYLE = { fontSize: 24, lineHeight: 30 };
 
 export function BackButton({ onPress = navigateBack }) {
   const { t } = useTranslation();
@@ -13,6 +17,7 @@ export function BackButton({ onPress = navigateBack }) {
 
 /** Children are the actions at the right. A detail screen omits `title` and uses a Headline. */
 export function ScreenHeader({ eyebrow, title, hasBack = true, children }) {
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-3 px-4 pb-3 pt-2.5">
       {hasBack && <BackButton />}
@@ -23,7 +28,13 @@ export function ScreenHeader({ eyebrow, title, hasBack = true, children }) {
           </Text>
         )}
         {Boolean(title) && (
-          <Text role="heading" variant="title" numberOfLines={2} className="-mb-0.5 pb-0.5">
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            className="-mb-0.5 pb-0.5"
+            style={isNarrow && NARROW_TITLE_STYLE}
+          >
             {title}
           </Text>
         )}

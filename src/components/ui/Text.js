@@ -9,7 +9,7 @@ export const MAX_FONT_SCALES = { display: 1.3, title: 1.4, badge: 1.3 };
 
 const MaxFontScaleContext = createContext(2);
 
-/** Lets the text in `children` grow only as much as a title, so that a fixed bar stays low. */
+/** Lets the text in `children` grow only as much as a title, for a bar or a fixed shape. */
 export function BarTextLimit({ children }) {
   return <MaxFontScaleContext value={MAX_FONT_SCALES.title}>{children}</MaxFontScaleContext>;
 }

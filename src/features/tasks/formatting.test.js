@@ -1,5 +1,5 @@
 import { listPlans } from '@/lib/agenda/clashes';
-import { setLocaleSource } from '@/lib/locale/locale';
+import { setLocaleSource, setPreferredLanguage } from '@/lib/locale/locale';
 
 import { listAgendaItems, listItemClashes } from './agendaItems';
 import { formatEntryDetails, formatEntryTitle } from './formatting';
@@ -91,4 +91,18 @@ it.each([
   const [item] = listAgendaItems(agendas);
 
   expect(listItemClashes(item, listPlans(agendas))).toHaveLength(expectedCount);
+});
+
+describe('in Spanish', () => {
+  beforeEach(() => setPreferredLanguage('es'));
+  afterEach(() => setPreferredLanguage(null));
+
+  it('capitalises a weekday that starts the line', () => {
+    const event = buildGoingEvent({
+      ...EVENT,
+      startsAt: '2040-01-13T18:00',
+      endsAt: '2040-01-13T19:00',
+    });
+    expect(formatRows(buildAgendas([event]))).toEqual(['Regatta: Vie 18:00 · Evento']);
+  });
 });

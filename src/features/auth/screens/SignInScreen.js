@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
 import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink';
-import { Headline, IconLabel, Screen, ScrollContent, Text } from '@/components/ui';
+import { BarTextLimit, Headline, IconLabel, Screen, ScrollContent, Text } from '@/components/ui';
 import { useSessionState } from '@/lib/session/hooks';
 
 import { BrandHeader } from '../components/BrandHeader';
@@ -39,8 +39,10 @@ export function SignInScreen() {
           {t('auth.signIn.hint')}
         </Text>
         <View className="min-h-10 flex-[2] items-center justify-end">
-          <IconLabel icon="shield" label={t('auth.signIn.privacy')} />
-          <PrivacyPolicyLink />
+          <BarTextLimit>
+            <IconLabel icon="shield" label={t('auth.signIn.privacy')} />
+            <PrivacyPolicyLink />
+          </BarTextLimit>
         </View>
       </ScrollContent>
     </Screen>

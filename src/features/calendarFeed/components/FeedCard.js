@@ -9,10 +9,10 @@ import {
   ButtonRow,
   Card,
   ConfirmSheet,
+  ListRow,
   Skeleton,
   SkeletonBlock,
   StatusPill,
-  Text,
 } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { showFailureToast } from '@/lib/ui/toast';
@@ -55,7 +55,7 @@ function FeedActions({ tenant, feed }) {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 px-4">
       {!feed.url &&
         renderButton(t('calendarFeed.subscribe'), {
           requiresConnection: true,
@@ -101,18 +101,14 @@ export function FeedCard({ tenant, now }) {
     return hasFailed ? <RetryCard title={tenant.name} query={query} /> : <FeedSkeleton />;
   }
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <TenantLogo tenant={tenant} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle">{tenant.name}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatFeedStatus(feed, now)}
-          </Text>
-        </View>
-        {feed.url && <StatusPill label={t('calendarFeed.on')} tone="success" />}
-      </View>
+    <View className="rounded-card bg-surface pb-4 pt-1">
+      <ListRow
+        leading={<TenantLogo tenant={tenant} />}
+        title={tenant.name}
+        subtitle={formatFeedStatus(feed, now)}
+        status={feed.url && <StatusPill label={t('calendarFeed.on')} tone="success" />}
+      />
       <FeedActions tenant={tenant} feed={feed} />
-    </Card>
+    </View>
   );
 }

@@ -53,7 +53,11 @@ export function AttendeesRow({ event, subtitle }) {
     <>
       <ListRow
         label={joinDetails(t('events.attendees.title'), names, subtitle)}
-        leading={!hasLargeText && <AvatarStack people={event.faces} size={32} />}
+        leading={
+          !hasLargeText && (
+            <AvatarStack people={event.faces} size={event.faces.length === 1 ? 44 : 32} />
+          )
+        }
         title={names}
         subtitle={subtitle}
         onPress={() => setIsOpen(true)}

@@ -103,7 +103,7 @@ export function DutyRow({ eventId, duty, isOpen }) {
       ...claimTexts,
       t('events.duties.claimedCount', { claimedCount, capacity }),
     ),
-    trailing: isFull && <StatusPill label={t('events.duties.full')} tone="inactive" />,
+    status: isFull && <StatusPill label={t('events.duties.full')} tone="inactive" />,
   };
   if (!isOpen) return <ActionRow {...rowProps} />;
   if (memberDuties.length === 1)

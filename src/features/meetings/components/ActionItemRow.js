@@ -40,7 +40,7 @@ export function ActionItemRow({ meeting, item }) {
   const { tenant, membershipId } = useMembership();
   return (
     <View className="min-h-[68px] flex-row flex-wrap content-center items-center gap-2 px-4 py-3">
-      <View className="max-w-full grow gap-0.5">
+      <View className="grow basis-36 gap-0.5">
         <Text variant="rowTitle">{item.text}</Text>
         <Text variant="caption" color="textMuted">
           {formatAssignee(item, membershipId)}

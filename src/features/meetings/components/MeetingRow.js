@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { DateTile } from '@/components/DateTile';
 import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { capitalize } from '@/lib/locale/text';
 import { formatPeriod } from '@/lib/time/periods';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { MeetingStatusPill } from './MeetingStatusPill';
 import { getMeetingStatus } from '../status';
@@ -13,17 +15,18 @@ import { getMeetingStatus } from '../status';
 /** A meeting's card. One that awaits a reply offers Confirm and Decline in place. */
 export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
   const { id, title, startsAt, site } = meeting;
+  const hasLargeText = useHasLargeText();
   return (
     <View className="rounded-card bg-surface">
       <Touchable
         onPress={() => router.navigate(`/meetings/${id}`)}
         className="flex-row items-center gap-3 p-4"
       >
-        <DateTile date={startsAt} className="self-start" />
+        {!hasLargeText && <DateTile date={startsAt} className="self-start" />}
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="textMuted">
-            {formatPeriod(meeting, now)}
+            {capitalize(formatPeriod(meeting, now))}
           </Text>
           {site && (
             <Text variant="caption" color="textMuted">

@@ -8,6 +8,7 @@ import { formatMonth } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
 import { useMeetingsQuery } from '../api';
+import { MeetingListSkeleton } from '../components/MeetingListSkeleton';
 import { MeetingRow } from '../components/MeetingRow';
 
 const PERIODS = ['upcoming', 'past'];
@@ -45,6 +46,7 @@ export function MeetingsScreen() {
         sections={sections}
         layout="cards"
         renderItem={(meeting) => <MeetingRow meeting={meeting} now={now} />}
+        skeleton={<MeetingListSkeleton />}
         errorTitle={t('meetings.loadFailed')}
         empty={{
           icon: 'users',

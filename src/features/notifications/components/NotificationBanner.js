@@ -5,7 +5,7 @@ import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TenantLogo } from '@/components/TenantLogo';
-import { IconButton, Text, Touchable } from '@/components/ui';
+import { BarTextLimit, IconButton, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
 import { triggerLightHaptic } from '@/lib/ui/haptics';
 
@@ -52,17 +52,19 @@ export function NotificationBanner({ notification, tenant, onPress, onDismiss })
         >
           <TenantLogo tenant={tenant} />
           <View className="flex-1 gap-0.5">
-            <Text variant="label" color="primarySoft" numberOfLines={1}>
-              {tenant.name}
-            </Text>
-            <Text variant="rowTitle" color="background" numberOfLines={2}>
-              {title}
-            </Text>
-            {Boolean(body) && (
-              <Text variant="caption" color="background" numberOfLines={2}>
-                {body}
+            <BarTextLimit>
+              <Text variant="label" color="primarySoft" numberOfLines={1}>
+                {tenant.name}
               </Text>
-            )}
+              <Text variant="rowTitle" color="background" numberOfLines={2}>
+                {title}
+              </Text>
+              {Boolean(body) && (
+                <Text variant="caption" color="background" numberOfLines={2}>
+                  {body}
+                </Text>
+              )}
+            </BarTextLimit>
           </View>
         </Touchable>
         <IconButton

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { RowIcon, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { EntryReplies } from './EntryReplies';
 import { formatAge } from '../formatting';
@@ -20,6 +21,7 @@ export const NotificationRow = memo(function NotificationRow({
 }) {
   const { t } = useTranslation();
   const { kind, title, body, read, sentAt, targetType } = notification;
+  const hasLargeText = useHasLargeText();
   const age = formatAge(sentAt, now);
   return (
     <>
@@ -30,8 +32,8 @@ export const NotificationRow = memo(function NotificationRow({
       >
         <RowIcon icon={getKindIcon(kind)} tone={read ? 'muted' : getUnreadTone(kind)} />
         <View className="min-h-11 flex-1 justify-center gap-0.5">
-          <View className="flex-row items-start gap-2">
-            <Text variant="rowTitle" className="flex-1">
+          <View className={hasLargeText ? 'flex-col-reverse' : 'flex-row items-start gap-2'}>
+            <Text variant="rowTitle" className="shrink grow">
               {title}
             </Text>
             <View className="flex-row items-center gap-1.5 pt-0.5">

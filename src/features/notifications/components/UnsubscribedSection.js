@@ -26,7 +26,7 @@ export function UnsubscribedSection({ allPreferences }) {
         onPress={() => setPreference({ kind, isEnabled: true, isEmailOnly: true })}
       />
     );
-    return <ListRow key={kind} title={title} trailing={button} />;
+    return <ListRow key={kind} title={title} status={button} />;
   }
 
   return (

@@ -46,19 +46,22 @@ export function OrganisationList({ onSelect }) {
   const { t } = useTranslation();
   const account = useSessionState((state) => state.account);
   const activeTenantId = useSessionState((state) => state.activeTenantId);
+  const memberships = listActiveMemberships(account);
   const invitations = listInvitations(account);
   return (
     <>
-      <RowGroup>
-        {listActiveMemberships(account).map((membership) => (
-          <MembershipRow
-            key={membership.id}
-            membership={membership}
-            isCurrent={membership.tenantId === activeTenantId}
-            onSelect={onSelect}
-          />
-        ))}
-      </RowGroup>
+      {memberships.length > 0 && (
+        <RowGroup>
+          {memberships.map((membership) => (
+            <MembershipRow
+              key={membership.id}
+              membership={membership}
+              isCurrent={membership.tenantId === activeTenantId}
+              onSelect={onSelect}
+            />
+          ))}
+        </RowGroup>
+      )}
       {invitations.length > 0 && (
         <Section title={t('profile.organisations.invitations')}>
           {invitations.map((membership) => (

@@ -13,9 +13,11 @@ import {
   Section,
   Text,
 } from '@/components/ui';
+import { LANGUAGE_NAMES } from '@/i18n';
 import { isModuleEnabled } from '@/lib/navigation/modules';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { useMembership } from '@/lib/session/hooks';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { AttendeeNameSwitch } from '../components/AttendeeNameSwitch';
 import { CurrentOrganisationRow } from '../components/CurrentOrganisationRow';
@@ -39,8 +41,9 @@ const PRIVACY_LINKS = [
 ];
 
 export function ProfileScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { user, tenant, membershipId } = useMembership();
+  const hasLargeText = useHasLargeText();
   const scrollRef = useTabScrollRef();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -53,6 +56,7 @@ export function ProfileScreen() {
           icon={icon}
           iconTone={iconTone}
           title={t(`profile.${name}`)}
+          subtitle={name === 'language' && LANGUAGE_NAMES[i18n.language]}
           onPress={() => router.navigate(path)}
         />
       ));
@@ -70,7 +74,10 @@ export function ProfileScreen() {
           <ListRow
             title={user.displayName}
             subtitle={user.email}
-            leading={<Avatar id={membershipId} name={user.displayName} size={56} />}
+            subtitleProps={{ numberOfLines: 1, ellipsizeMode: 'middle' }}
+            leading={
+              !hasLargeText && <Avatar id={membershipId} name={user.displayName} size={56} />
+            }
             onPress={() => setOpenSheet('name')}
           />
           <ListRow
