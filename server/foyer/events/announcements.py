@@ -6,6 +6,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from foyer.events.models import ACTIVE_RSVP_STATUSES, DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.events.notifications import (
     EVENT_CANCELLED,
@@ -22,15 +24,20 @@ from foyer.notifications.kinds import NotificationKind
 from foyer.notifications.plan_changes import is_on_another_day, notify_plan_change
 from foyer.notifications.recipients import map_recipients, split_recipients
 from foyer.notifications.services import notify_members
+from foyer.tenants.models import Membership
 from foyer.tenants.queries import list_active_members
 
 MemberIdsByEvent = Mapping[Event, Iterable[UUID]]
 
 
-def list_invited_ids(event: Event) -> set[UUID]:
+def list_invited_members(event: Event) -> QuerySet[Membership]:
     """Return the audience and the helpers, who can be guardians from outside it."""
-    helper_ids = DutyClaim.objects.filter(duty__event=event).values_list("membership_id", flat=True)
-    return set(event.list_invited_memberships().values_list("id", flat=True).union(helper_ids))
+    helper_ids = DutyClaim.objects.filter(duty__event=event).values("membership_id")
+    return event.list_invited_memberships() | Membership.objects.filter(id__in=helper_ids)
+
+
+def list_invited_ids(event: Event) -> set[UUID]:
+    return set(list_invited_members(event).values_list("id", flat=True))
 
 
 def list_attendee_ids(events: Collection[Event]) -> set[UUID]:
@@ -113,16 +120,18 @@ def notify_site_moved(events: Sequence[Event], site: Site) -> None:
     notify_change(EVENT_MOVED, attendee_ids, moved_site_name=site.name, site_address=site.address)
 
 
-def list_affected_ids(event: Event) -> set[UUID]:
+def list_affected_members(event: Event) -> QuerySet[Membership]:
     """Return all who have not declined, and the helpers among those who have."""
     declined_rsvps = event.rsvps.filter(status=RsvpStatus.NOT_GOING)
     declined_ids = set(declined_rsvps.values_list("membership_id", flat=True))
     unaffected_ids = declined_ids - list_attendee_ids([event])
-    return list_invited_ids(event) - unaffected_ids
+    return list_invited_members(event).exclude(id__in=unaffected_ids)
 
 
 def notify_events_cancelled(events: Sequence[Event], reason: str) -> None:
-    member_ids_by_event = {event: list_affected_ids(event) for event in events}
+    member_ids_by_event = {
+        event: set(list_affected_members(event).values_list("id", flat=True)) for event in events
+    }
     notify_change(EVENT_CANCELLED, member_ids_by_event, reason=reason)
 
 

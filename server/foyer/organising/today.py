@@ -12,7 +12,8 @@ from django.utils import timezone
 from foyer.events.models import Duty, Event
 from foyer.meetings.models import Meeting
 from foyer.notifications.kinds import join_details
-from foyer.organising.audiences.base import DONE, PENDING, Audience, count_statuses
+from foyer.organising.audiences.base import DONE, PENDING, Audience
+from foyer.organising.audiences.counts import count_current_statuses
 from foyer.organising.audiences.events import (
     GOING,
     NOT_GOING,
@@ -128,7 +129,7 @@ def build_due_row(audience: Audience, counts: Counter[str]) -> WaitingRow | None
 def load_overview(actor: Membership) -> Overview:
     all_plans, due_items = list_plans(actor), list_due_items(actor)
     plans = all_plans[:MAX_PLAN_COUNT]
-    counts = count_statuses([*plans, *due_items])
+    counts = count_current_statuses([*plans, *due_items])
     helper_counts = count_missing_helpers(plans)
     rows = [PlanRow(plan, counts[plan.item.id], helper_counts[plan.item.id]) for plan in plans]
     due_rows = [build_due_row(audience, counts[audience.item.id]) for audience in due_items]

@@ -1,11 +1,9 @@
 """Who has answered an item, who has not, and who has not joined."""
 
 from abc import ABC, abstractmethod
-from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections import Counter
 from dataclasses import replace
 from typing import Any, ClassVar, Generic, TypeVar
-from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Case, Count, OuterRef, Q, QuerySet, Subquery, Value, When
@@ -113,9 +111,12 @@ class Audience(ABC, Generic[ItemT]):
         group_ids = self.item.audience_group_ids
         return Q(group_ids__overlap=group_ids) if group_ids else Q()
 
-    def build_member_filter(self) -> Q:
+    def build_eligible_filter(self) -> Q:
         is_active = HAS_SIGN_IN if self.is_personal else Q(status=Membership.Status.ACTIVE)
-        return self.build_addressee_filter() & Q(is_active | IS_INVITED, is_guardian_only=False)
+        return Q(is_active | IS_INVITED, is_guardian_only=False)
+
+    def build_member_filter(self) -> Q:
+        return self.build_addressee_filter() & self.build_eligible_filter()
 
     def build_answered_filter(self, records: QuerySet[Any]) -> Q:
         return Q(id__in=records.values("membership_id"))
@@ -123,8 +124,19 @@ class Audience(ABC, Generic[ItemT]):
     def build_reachable_filter(self) -> Q:
         if self.is_personal:
             return HAS_SIGN_IN
-        guardianships = Guardianship.objects.filter(guardian__status=Membership.Status.ACTIVE)
+        # The inactive members are few and indexed, whereas a join would read every member.
+        inactive_members = Membership.objects.exclude(status=Membership.Status.ACTIVE)
+        guardianships = Guardianship.objects.exclude(guardian__in=inactive_members)
         return HAS_SIGN_IN | Q(id__in=guardianships.values("dependant_id"))
+
+    def select_status(self, *answers: When) -> Case:
+        """Return a membership's status: that of its first match in `answers`, if there is one."""
+        is_pending = When(self.build_reachable_filter(), Value(PENDING))
+        return Case(*answers, is_pending, default=Value(NOT_JOINED))
+
+    def list_eligible_members(self) -> QuerySet[Membership]:
+        """Return the members of an item of this type that is for everyone."""
+        return list_managed_rows(self.actor, Membership).filter(self.build_eligible_filter())
 
     def list_members(self) -> QuerySet[Any]:
         """Return the memberships, each with its `audience_status`."""
@@ -132,14 +144,15 @@ class Audience(ABC, Generic[ItemT]):
             When(self.build_answered_filter(self.list_records().filter(condition)), Value(status))
             for status, condition in self.record_filters.items()
         ]
-        is_pending = When(self.build_reachable_filter(), Value(PENDING))
-        members = list_managed_rows(self.actor, Membership)
-        return members.filter(self.build_member_filter()).annotate(
-            audience_status=Case(*answers, is_pending, default=Value(NOT_JOINED))
-        )
+        members = list_managed_rows(self.actor, Membership).filter(self.build_member_filter())
+        return members.annotate(audience_status=self.select_status(*answers))
 
     def list_members_with(self, status: str) -> QuerySet[Membership]:
         return self.list_members().filter(audience_status=status)
+
+    def count_statuses(self) -> Counter[str]:
+        rows = self.list_members().values_list("audience_status").annotate(Count("id"))
+        return Counter(dict(rows))
 
     def select_record_field(self, field_name: str) -> Subquery:
         """Return `field_name` of the outer membership's latest record."""
@@ -159,7 +172,11 @@ class Audience(ABC, Generic[ItemT]):
         )
 
     def list_page_members(self, status: str) -> QuerySet[Any]:
-        return self.list_member_details().filter(audience_status=status)
+        members = self.list_member_details().filter(audience_status=status)
+        if status not in self.record_filters:
+            return members
+        # Redundant, but lets PostgreSQL start from the records instead of reading every member.
+        return members.filter(self.build_answered_filter(self.list_records()))
 
     def list_export_columns(self) -> ExportColumns:
         return [
@@ -169,19 +186,3 @@ class Audience(ABC, Generic[ItemT]):
             ("Status", lambda member: self.status_labels[member.audience_status]),
             ("When", lambda member: member.answered_at),
         ]
-
-
-def count_statuses(audiences: Sequence[Audience]) -> dict[UUID, Counter[str]]:
-    """Return, by item id, the member count of each status. It runs one query."""
-    counts: dict[UUID, Counter[str]] = defaultdict(Counter)
-    if not audiences:
-        return counts
-    first, *others = (
-        audience.list_members()
-        .values_list(Value(audience.item.id), "audience_status")
-        .annotate(Count("id"))
-        for audience in audiences
-    )
-    for item_id, status, member_count in first.union(*others, all=True):
-        counts[item_id][status] = member_count
-    return counts

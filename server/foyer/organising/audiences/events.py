@@ -7,7 +7,7 @@ from django.db.models.functions import Greatest
 from foyer.console.exports import ExportColumns
 from foyer.console.scope import list_visible_members
 from foyer.core.expressions import RowCount
-from foyer.events.announcements import list_affected_ids
+from foyer.events.announcements import list_affected_members
 from foyer.events.models import DutyClaim, Event, Rsvp, RsvpStatus
 from foyer.events.notifications import EVENT_REPLY_DUE, build_parameters
 from foyer.events.rules import get_remaining_capacity
@@ -111,8 +111,7 @@ class EventAudience(Audience[Event]):
 
     def count_affected_members(self) -> int:
         """Return how many members a cancellation would reach, if only through a guardian."""
-        members = Membership.objects.filter(id__in=list_affected_ids(self.item))
-        return members.filter(self.build_reachable_filter()).count()
+        return list_affected_members(self.item).filter(self.build_reachable_filter()).count()
 
     def list_duties(self) -> QuerySet[Any]:
         helpers = list_visible_members(self.actor).filter(duty_claims__duty_id=OuterRef("id"))

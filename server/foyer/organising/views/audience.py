@@ -16,7 +16,7 @@ from foyer.console.scope import list_managed_rows
 from foyer.console.site import redirect_back
 from foyer.notifications.kinds import join_details
 from foyer.organising import follow_ups
-from foyer.organising.audiences.base import PENDING, Audience, count_statuses
+from foyer.organising.audiences.base import PENDING, Audience
 from foyer.organising.audiences.types import AUDIENCE_TYPES
 from foyer.organising.formatting import format_count, format_relative_time
 from foyer.organising.models import FollowUp
@@ -68,11 +68,14 @@ def choose_status(audience: Audience, counts: Counter[str], requested_status: st
 
 
 def build_list_context(request: HttpRequest, audience: Audience) -> dict[str, Any]:
-    counts = count_statuses([audience])[audience.item.id]
+    counts = audience.count_statuses()
     selected_status = choose_status(audience, counts, request.GET.get("status", ""))
     members = audience.list_page_members(selected_status)
     if search_text := request.GET.get("q", "").strip():
         members = members.filter(Q(name__icontains=search_text) | Q(email__icontains=search_text))
+    paginator = Paginator(members, PAGE_SIZE)
+    if not search_text:
+        paginator.count = counts[selected_status]
     sent_times = follow_ups.load_sent_times(audience)
     return {
         "counts": counts,
@@ -84,7 +87,7 @@ def build_list_context(request: HttpRequest, audience: Audience) -> dict[str, An
         ],
         "search_text": search_text,
         "has_search": bool(search_text) or counts[selected_status] > PAGE_SIZE,
-        "page": Paginator(members, PAGE_SIZE).get_page(request.GET.get("page")),
+        "page": paginator.get_page(request.GET.get("page")),
         "reminder": FollowUpState(sent_times.get(FollowUp.Kind.REMINDER)),
         "invitation": FollowUpState(sent_times.get(FollowUp.Kind.INVITATION)),
     }
