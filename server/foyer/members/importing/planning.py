@@ -59,7 +59,7 @@ class ImportPlanner:
         self.columns_by_group = member_list.map_columns_by_group()
         self.group_spellings = {row.name.casefold(): row.name for row in roster.groups.values()}
         self.row_numbers_by_member: dict[Membership, int] = {}
-        self.dependant_names = {name for _, name in roster.by_guardian_and_name}
+        self.new_dependant_names: set[str] = set()
 
     def add_error(self, person: Person, message: str) -> None:
         self.plan.errors.append(RowMessage(person.row_number, message))
@@ -102,13 +102,14 @@ class ImportPlanner:
         return guardians
 
     def warn_of_same_name(self, dependant: Person) -> None:
-        if dependant.name.casefold() in self.dependant_names:
+        name = dependant.name.casefold()
+        if name in self.roster.dependant_names or name in self.new_dependant_names:
             self.add_warning(
                 dependant,
                 f"This adds a second {dependant}, because the first has other guardians. "
                 "If they are one person, put all their guardians in one row.",
             )
-        self.dependant_names.add(dependant.name.casefold())
+        self.new_dependant_names.add(name)
 
     def plan_new_person(self, person: Person) -> None:
         guardians = self.list_valid_guardians(person, None)

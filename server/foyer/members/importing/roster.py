@@ -1,7 +1,11 @@
-"""The tenant's stored members, indexed for comparison with a member list."""
+"""The stored members that a member list can refer to, indexed for comparison with it."""
 
 from collections import defaultdict
+from collections.abc import Collection, Sequence
+from functools import cached_property
 from uuid import UUID
+
+from django.db.models import Q
 
 from foyer.accounts.models import User
 from foyer.members.importing.parsing import Person
@@ -12,18 +16,31 @@ def is_removed(membership: Membership) -> bool:
     return membership.status == Membership.Status.REMOVED
 
 
+def load_candidates(emails: Collection[str], user_ids: Collection[UUID | None]) -> list[Membership]:
+    """Return the owners of `emails` and `user_ids`, their dependants, and those with no contact."""
+    is_listed = Q(email__in=emails) | Q(user__any=user_ids) | Q(invited_user__any=user_ids)
+    listed_ids = list(Membership.objects.filter(is_listed).values_list("id", flat=True))
+    dependant_ids = Guardianship.objects.values_list("dependant_id", flat=True)
+    related_ids = [*listed_ids, *dependant_ids.filter(guardian__any=listed_ids)]
+    has_no_contact = Q(email="") & ~Q(id__in=dependant_ids)
+    memberships = Membership.objects.filter(Q(id__any=related_ids) | has_no_contact)
+    return list(memberships.order_by("created_at", "id"))
+
+
 class Roster:
-    """Loads memberships of every status, guardianships and groups.
+    """Loads the groups, and the memberships of every status that `people` can match.
 
     No query joins, because PostgreSQL may have no statistics yet on the rows of a recent import.
     """
 
-    def __init__(self) -> None:
+    def __init__(self, people: Sequence[Person]) -> None:
         self.groups = Group.objects.in_bulk()
-        rows = Membership.objects.order_by("created_at", "id")
-        user_ids = {row.id: row.user_id or row.invited_user_id for row in rows}
-        users = User.objects.filter(id__in=list(filter(None, user_ids.values())))
+        emails = {person.email for person in people if person.email}
+        emails.update(guardian.email for person in people for guardian in person.guardians)
+        users = User.objects.filter(email__in=emails)
         account_emails: dict[UUID | None, str] = dict(users.values_list("id", "email"))
+        rows = load_candidates(emails, account_emails.keys())
+        user_ids = {row.id: row.user_id or row.invited_user_id for row in rows}
         # Current members come last, so that they replace removed ones in each index.
         memberships = sorted(rows, key=is_removed, reverse=True)
         # The two addresses differ if the account's changed while the membership was not active.
@@ -33,7 +50,9 @@ class Roster:
             for email in (membership.email, account_emails.get(user_ids[membership.id]))
             if email
         }
-        self.links = set(Guardianship.objects.values_list("guardian_id", "dependant_id"))
+        row_ids = [row.id for row in rows]
+        links = Guardianship.objects.filter(Q(guardian__any=row_ids) | Q(dependant__any=row_ids))
+        self.links = set(links.values_list("guardian_id", "dependant_id"))
         self.guardian_ids = {guardian_id for guardian_id, _ in self.links}
         self.guardian_ids_by_dependant: dict[UUID, list[UUID | None]] = defaultdict(list)
         for guardian_id, dependant_id in self.links:
@@ -45,6 +64,13 @@ class Roster:
             for guardian_id in self.guardian_ids_by_dependant.get(membership.id, [None])
             if guardian_id or not membership.email
         }
+
+    @cached_property
+    def dependant_names(self) -> set[str]:
+        """The case-folded names of all members who have a guardian or no address."""
+        is_dependant = Q(email="") | Q(id__in=Guardianship.objects.values("dependant_id"))
+        names = Membership.objects.filter(is_dependant).values_list("name", flat=True)
+        return set(map(str.casefold, names))
 
     def find_dependant(self, guardian_email: str, name: str) -> Membership | None:
         guardian = self.by_email.get(guardian_email)

@@ -30,6 +30,7 @@ class ImportPreview:
     # While this is set, `plan` is empty.
     column_error: str
     plan: ImportPlan
+    roster: Roster
     release_lines: list[str]
 
     def compute_digest(self) -> str:
@@ -68,26 +69,27 @@ def store_member_import(file: File) -> MemberImport:
     return MemberImport.objects.create(encrypted_content=encrypted_content)
 
 
-def preview_import(member_import: MemberImport, roster: Roster, options: Options) -> ImportPreview:
+def preview_import(member_import: MemberImport, options: Options) -> ImportPreview:
     """Raises ImportFileError when the file as a whole is unusable or ambiguous."""
     content = decrypt_bytes(get_tenant_cipher(), bytes(member_import.encrypted_content))
     layout = read_layout(content, options)
     columns = list_columns(layout, options)
     if column_error := find_column_error(columns):
-        return ImportPreview(columns, column_error, ImportPlan(), [])
-    plan = build_plan(parse_rows(layout, columns), roster, options)
-    return ImportPreview(columns, "", plan, describe_releases(plan.changes, roster))
+        return ImportPreview(columns, column_error, ImportPlan(), Roster([]), [])
+    member_list = parse_rows(layout, columns)
+    roster = Roster(member_list.people)
+    plan = build_plan(member_list, roster, options)
+    return ImportPreview(columns, "", plan, roster, describe_releases(plan.changes, roster))
 
 
 @transaction.atomic
 def apply_import(member_import: MemberImport, options: Options) -> ImportPlan:
     """Write exactly what was previewed and delete the file, or raise UnconfirmedImportError."""
     lock_active_tenant()
-    roster = Roster()
-    preview = preview_import(member_import, roster, options)
+    preview = preview_import(member_import, options)
     digest = preview.compute_digest()
     if preview.column_error or options.get(DIGEST_OPTION, digest) != digest:
         raise UnconfirmedImportError(preview)
-    write_plan(preview.plan, roster, should_invite=not options.get(DEFER_OPTION))
+    write_plan(preview.plan, preview.roster, should_invite=not options.get(DEFER_OPTION))
     member_import.delete()
     return preview.plan

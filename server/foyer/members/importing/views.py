@@ -10,7 +10,6 @@ from unfold.admin import ModelAdmin
 
 from foyer.members.admin_forms import MemberListUploadForm
 from foyer.members.importing.presentation import build_preview_context, describe_result
-from foyer.members.importing.roster import Roster
 from foyer.members.importing.services import (
     ImportPreview,
     UnconfirmedImportError,
@@ -75,7 +74,7 @@ def preview_member_list(request: HttpRequest, model_admin: ModelAdmin, id: UUID)
     options = {name: data.get(name, "") for data in (request.GET, request.POST) for name in data}
     try:
         if request.method != "POST" or "refresh" in options:
-            preview = preview_import(member_import, Roster(), options)
+            preview = preview_import(member_import, options)
             return render_preview(request, model_admin, preview, options)
         plan = apply_import(member_import, options)
     except ImportFileError as error:
