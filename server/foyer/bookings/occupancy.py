@@ -2,30 +2,35 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
-from itertools import chain
-from typing import NamedTuple
+from datetime import datetime
+from itertools import chain, product
+
+from msgspec import Struct
 
 from foyer.bookings.models import Booking, BookingStatus, Resource
 from foyer.bookings.slots import Slot
 from foyer.tenants.models import Membership
 
 
-class SlotOccupancy(NamedTuple):
+class SlotOccupancy(Struct):
     slot: Slot
     remaining_capacity: int
-    has_own_booking: bool
+    has_own_booking: bool = False
+
+    def is_available(self, now: datetime) -> bool:
+        has_capacity = self.remaining_capacity > 0
+        return has_capacity and not self.has_own_booking and self.slot.starts_at > now
 
 
-def measure_occupancy(
-    membership: Membership, resource: Resource, slot: Slot, bookings: Sequence[Booking]
-) -> SlotOccupancy:
-    membership_ids = [
-        booking.membership_id
-        for booking in bookings
-        if booking.starts_at < slot.ends_at and booking.ends_at > slot.starts_at
-    ]
-    remaining_capacity = max(resource.capacity - len(membership_ids), 0)
-    return SlotOccupancy(slot, remaining_capacity, membership.id in membership_ids)
+def measure_occupancies(
+    membership: Membership, resource: Resource, slots: Sequence[Slot], bookings: Sequence[Booking]
+) -> list[SlotOccupancy]:
+    occupancies = [SlotOccupancy(slot, resource.capacity) for slot in slots]
+    for booking, item in product(bookings, occupancies):
+        if booking.starts_at < item.slot.ends_at and booking.ends_at > item.slot.starts_at:
+            item.remaining_capacity = max(item.remaining_capacity - 1, 0)
+            item.has_own_booking |= booking.membership_id == membership.id
+    return occupancies
 
 
 def load_occupancies(
@@ -35,16 +40,15 @@ def load_occupancies(
     bookings_by_resource_id = defaultdict(list)
     if all_slots := list(chain.from_iterable(slots_by_resource.values())):
         for booking in Booking.objects.filter(
-            resource__in=list(slots_by_resource),
+            resource__any=[resource.id for resource in slots_by_resource],
             status=BookingStatus.CONFIRMED,
             starts_at__lt=max(slot.ends_at for slot in all_slots),
             ends_at__gt=min(slot.starts_at for slot in all_slots),
         ).only("resource_id", "membership_id", "starts_at", "ends_at"):
             bookings_by_resource_id[booking.resource_id].append(booking)
     return {
-        resource: [
-            measure_occupancy(membership, resource, slot, bookings_by_resource_id[resource.id])
-            for slot in slots
-        ]
+        resource: measure_occupancies(
+            membership, resource, slots, bookings_by_resource_id[resource.id]
+        )
         for resource, slots in slots_by_resource.items()
     }

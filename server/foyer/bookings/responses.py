@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
@@ -7,6 +8,7 @@ from msgspec.structs import asdict
 from foyer.bookings.models import Booking, BookingStatus, Resource, ResourceType
 from foyer.bookings.occupancy import SlotOccupancy
 from foyer.bookings.schedules import Schedule
+from foyer.bookings.slots import Slot
 from foyer.core.responses import ApiStruct, Page
 from foyer.locations.responses import SiteResponse, build_site_response
 
@@ -104,35 +106,42 @@ def build_resource_response(resource: Resource) -> ResourceResponse:
 def build_slot_response(occupancy: SlotOccupancy, local_now: datetime) -> SlotResponse:
     """Times take the zone of `local_now`, so the app can read the wall clock from them."""
     slot = occupancy.slot
-    has_capacity = occupancy.remaining_capacity > 0
     return SlotResponse(
         starts_at=slot.starts_at.astimezone(local_now.tzinfo),
         ends_at=slot.ends_at.astimezone(local_now.tzinfo),
-        is_available=has_capacity and not occupancy.has_own_booking and slot.starts_at > local_now,
+        is_available=occupancy.is_available(local_now),
         remaining_capacity=occupancy.remaining_capacity,
         has_own_booking=occupancy.has_own_booking,
     )
 
 
-def get_slot_state(slot: SlotResponse) -> SlotState:
-    if slot.has_own_booking:
+def get_slot_state(occupancy: SlotOccupancy, now: datetime) -> SlotState:
+    if occupancy.has_own_booking:
         return "own"
-    return "free" if slot.is_available else "unavailable"
+    return "free" if occupancy.is_available(now) else "unavailable"
+
+
+def find_first_start(slots: Iterable[Slot], local_now: datetime) -> datetime | None:
+    """Return the start of the first of `slots` that has not ended, in the zone of `local_now`."""
+    for slot in slots:
+        if slot.ends_at > local_now:
+            return slot.starts_at.astimezone(local_now.tzinfo)
+    return None
 
 
 def build_resource_day_response(
     schedule: Schedule, day: date, occupancies: list[SlotOccupancy], local_now: datetime
 ) -> ResourceDayResponse:
-    slots = [build_slot_response(occupancy, local_now) for occupancy in occupancies]
-    own_slots = [slot for slot in slots if slot.has_own_booking and slot.ends_at > local_now]
+    free_slots = (item.slot for item in occupancies if item.is_available(local_now))
+    own_slots = (item.slot for item in occupancies if item.has_own_booking)
     return ResourceDayResponse(
         **asdict(build_resource_response(schedule.resource)),
         is_closed=schedule.get_hours(day) is None,
         closure_reason=schedule.get_closure_reason(day),
         last_date=schedule.last_day,
-        slot_states=list(map(get_slot_state, slots)),
-        free_from=next((slot.starts_at for slot in slots if slot.is_available), None),
-        own_from=own_slots[0].starts_at if own_slots else None,
+        slot_states=[get_slot_state(occupancy, local_now) for occupancy in occupancies],
+        free_from=find_first_start(free_slots, local_now),
+        own_from=find_first_start(own_slots, local_now),
     )
 
 

@@ -3,9 +3,8 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
-
-from django.db.models import Q
 
 from foyer.bookings.models import Closure, Resource
 from foyer.bookings.slots import (
@@ -46,7 +45,7 @@ class Schedule:
     def get_hours(self, day: date) -> OpeningHours | None:
         return None if self.get_closure_reason(day) else self.resource.weekly_hours[day.weekday()]
 
-    def list_slots(self, day: date) -> list[Slot]:
+    def list_slots(self, day: date) -> Sequence[Slot]:
         hours = self.get_hours(day)
         return list_day_slots(hours, day, self.zone) if hours else []
 
@@ -83,15 +82,12 @@ class Schedule:
 def load_schedules(tenant: Tenant, resources: Sequence[Resource], now: datetime) -> list[Schedule]:
     """Return the schedule of each of `resources` from yesterday on, in one query."""
     today = now.astimezone(tenant.zone_info).date()
-    closures = Closure.objects.filter(
-        Q(resource=None) | Q(resource__in=resources), ends_on__gte=today - ONE_DAY
-    ).order_by("starts_on", "id")
+    closures = Closure.objects.filter(ends_on__gte=today - ONE_DAY).order_by("starts_on", "id")
+    closures_by_id: dict[UUID, list[Closure]] = {resource.id: [] for resource in resources}
+    for closure in closures:
+        for resource_id in [closure.resource_id] if closure.resource_id else closures_by_id:
+            closures_by_id.setdefault(resource_id, []).append(closure)
     return [
-        Schedule(
-            resource,
-            [closure for closure in closures if closure.resource_id in (None, resource.id)],
-            tenant.zone_info,
-            today,
-        )
+        Schedule(resource, closures_by_id[resource.id], tenant.zone_info, today)
         for resource in resources
     ]

@@ -5,6 +5,7 @@ A day's slots run from its opening to the next closing, which can be after midni
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
+from functools import lru_cache
 from itertools import pairwise
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
@@ -56,7 +57,9 @@ def list_boundary_instants(wall_time: datetime, slot_length: timedelta) -> list[
     return [first, second] if second - first >= slot_length else [first]
 
 
-def list_day_slots(hours: OpeningHours, day: date, zone: ZoneInfo) -> list[Slot]:
+# Most resources of a list have the same hours.
+@lru_cache
+def list_day_slots(hours: OpeningHours, day: date, zone: ZoneInfo) -> tuple[Slot, ...]:
     """Return the slots of `day` in order. A remainder shorter than one slot is not offered."""
     slot_length = timedelta(minutes=hours.slot_minutes)
     slot_count = hours.open_minutes // hours.slot_minutes
@@ -70,7 +73,7 @@ def list_day_slots(hours: OpeningHours, day: date, zone: ZoneInfo) -> list[Slot]
         for instant in list_boundary_instants(wall_time, slot_length)
         if opens_at < instant < closes_at
     ]
-    return [Slot(*pair) for pair in pairwise(sorted({opens_at, *inner_boundaries, closes_at}))]
+    return tuple(Slot(*pair) for pair in pairwise(sorted({opens_at, *inner_boundaries, closes_at})))
 
 
 def list_days(first_day: date, last_day: date) -> list[date]:
