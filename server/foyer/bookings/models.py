@@ -174,7 +174,8 @@ class Booking(TenantModel):
         indexes = [
             models.Index(fields=["resource", "ends_at", "starts_at"], name="booking_by_resource"),
             models.Index(fields=["membership", "ends_at"], name="booking_by_membership"),
-            models.Index(fields=["tenant", "starts_at", "id"], name="booking_by_start"),
+            # With ends_at, the upcoming list skips past bookings without reading their rows.
+            models.Index(fields=["tenant", "starts_at", "id", "ends_at"], name="booking_by_start"),
         ]
         constraints = [
             models.CheckConstraint(

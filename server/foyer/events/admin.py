@@ -38,6 +38,16 @@ from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 CANCELLATION_WARNING = "Everyone who hasn’t declined is told. This can’t be undone."
 REMOVAL_WARNING = "They are told, and their places go to the waitlist. This can’t be undone."
+ATTENDEE_FIELDS = (
+    "status",
+    "waitlist_position",
+    "note",
+    "updated_at",
+    "event__title",
+    "event__starts_at",
+    "membership__name",
+    "membership__email",
+)
 
 
 class DutyInline(TenantTabularInline):
@@ -248,7 +258,8 @@ class AttendeeAdmin(PeriodMixin, ReadOnlyExportAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         # Redundant, but lets PostgreSQL read events in index order instead of sorting every RSVP.
-        return super().get_queryset(request).filter(event__tenant_id=ACTIVE_TENANT_ID)
+        rsvps = super().get_queryset(request).filter(event__tenant_id=ACTIVE_TENANT_ID)
+        return rsvps.only(*ATTENDEE_FIELDS)
 
     def build_upcoming_filter(self, now: datetime) -> Q:
         return Q(event__ends_at__gt=now)

@@ -21,6 +21,7 @@ from foyer.meetings.models import ActionItem, Meeting, MeetingResponse, MeetingR
 from foyer.meetings.queries import build_upcoming_filter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
+from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 
 def build_response_count(status: MeetingResponseStatus) -> Subquery:
@@ -156,7 +157,7 @@ class MeetingResponseAdmin(PeriodMixin, ReadOnlyExportAdmin):
     list_display = ["membership", "status", "meeting", build_column("meeting__starts_at", "Starts")]
     list_display_links = None
     list_filter = [MemberGroupFilter, "status"]
-    list_select_related = ["meeting", "membership__user"]
+    list_select_related = ["meeting", "membership"]
     search_fields = ["meeting__title", "membership__name"]
     start_field = "meeting__starts_at"
     ordering = ["meeting_id", "status"]
@@ -168,6 +169,18 @@ class MeetingResponseAdmin(PeriodMixin, ReadOnlyExportAdmin):
         ("Reply", lambda response: response.get_status_display()),
         ("Replied at", lambda response: response.updated_at),
     ]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        # Redundant, but lets PostgreSQL read meetings in index order instead of sorting replies.
+        responses = super().get_queryset(request).filter(meeting__tenant_id=ACTIVE_TENANT_ID)
+        return responses.only(
+            "status",
+            "updated_at",
+            "meeting__title",
+            "meeting__starts_at",
+            "membership__name",
+            "membership__email",
+        )
 
     def build_upcoming_filter(self, now: datetime) -> Q:
         return Q(meeting__in=Meeting.objects.filter(build_upcoming_filter(now)))

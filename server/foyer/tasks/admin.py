@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin, messages
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
 from django.http import HttpRequest, HttpResponse
 from django.utils.html import format_html
@@ -101,8 +101,8 @@ class TaskAssignmentAdmin(PeriodMixin, TaskContentAdmin):
         return assignment.due_on or assignment.due_at
 
     def build_upcoming_filter(self, now: datetime) -> Q:
-        open_tasks = Task.objects.filter(assignment_id=OuterRef("id"), done=False, deleted_at=None)
-        return Q(due_at__gt=now) | Q(Exists(open_tasks))
+        open_tasks = Task.objects.filter(IS_ASSIGNED, done=False, deleted_at=None)
+        return Q(due_at__gt=now) | Q(id__in=open_tasks.values("assignment_id"))
 
     @admin.display(description="Groups")
     def format_audience(self, row: Any) -> str:
@@ -147,7 +147,7 @@ class TaskAdmin(TaskContentAdmin):
     list_display = ["get_title", "membership", "get_status", "get_due"]
     list_filter = [MemberGroupFilter, TaskStatusFilter]
     ordering = ["done", "due_at"]
-    list_select_related = ["membership__user"]
+    list_select_related = ["membership"]
     search_fields = ["membership__name", "membership__email"]
     search_help_text = "Search by member"
     empty_list_hint = "Add a task in Assigned tasks, and each member’s copy appears here."

@@ -108,9 +108,10 @@ class Task(TaskContentModel):
                 name="task_open_by_due_time",
             ),
             models.Index(
-                fields=["tenant", "-created_at"],
+                fields=["tenant", "done", "due_at"],
+                include=["assignment", "deleted_at"],
                 condition=IS_ASSIGNED,
-                name="task_assigned_by_creation",
+                name="task_assigned_by_due_time",
             ),
             models.Index(
                 fields=["tenant", "deleted_at"],

@@ -18,8 +18,10 @@ def list_removal_effects(members: QuerySet[Membership]) -> list[Effect]:
     unrepresented_members = Membership.objects.filter(
         user=None, id__in=Guardianship.objects.filter(guardian__in=members).values("dependant_id")
     ).exclude(Q(id__in=remaining_links.values("dependant_id")) | Q(id__in=members.values("id")))
+    # With an OR of two subqueries, PostgreSQL reads every RSVP.
+    released_ids = members.order_by().values("id").union(unrepresented_members.values("id"))
     rsvps = Rsvp.objects.filter(
-        is_own | Q(membership__in=unrepresented_members),
+        membership__in=released_ids,
         status__in=ACTIVE_RSVP_STATUSES,
         event__starts_at__gt=now,
         event__cancelled_at=None,
