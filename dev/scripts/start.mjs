@@ -1,4 +1,4 @@
-// Prepares the database, then runs the server and Metro until interrupted.
+// Runs the server and Metro until interrupted. Metro builds while the database is prepared.
 import { readFileSync } from 'node:fs';
 import os from 'node:os';
 import { parseArgs } from 'node:util';
@@ -9,7 +9,6 @@ import {
   EXPO_ENVIRONMENT,
   getServerEnvironment,
   ROOT_DIRECTORY,
-  runServerCommand,
   SERVER_DIRECTORY,
 } from './environment.mjs';
 import { buildPreview, fetchOnceListening } from './readiness.mjs';
@@ -37,17 +36,12 @@ const host = options.phone ? (process.env.LAN_ADDRESS ?? findLanAddress()) : '12
 const apiUrl = `http://${host}:${API_PORT}`;
 const appUrl = `http://${options.phone ? host : 'localhost'}:${APP_PORT}`;
 
-runServerCommand([
-  'python',
-  'manage.py',
-  'prepare_database',
-  ...(options.recreate ? ['--recreate'] : []),
-]);
-
 const asgiModule = options['no-scheduler'] ? 'config.asgi' : 'dev.asgi';
+const prepareCommand = `python manage.py prepare_database${options.recreate ? ' --recreate' : ''}`;
+const serveCommand = `python -m uvicorn ${asgiModule}:application --host ${host} --port ${API_PORT} --reload --timeout-graceful-shutdown 1 --lifespan off --no-access-log`;
 const server = {
   name: 'server',
-  command: `python -m uvicorn ${asgiModule}:application --host ${host} --port ${API_PORT} --reload --timeout-graceful-shutdown 1 --lifespan off --no-access-log`,
+  command: `${prepareCommand} && exec ${serveCommand}`,
   cwd: SERVER_DIRECTORY,
   env: { ...getServerEnvironment(), PUBLIC_URL: apiUrl },
 };
