@@ -1,4 +1,5 @@
 const { execSync } = require('node:child_process');
+const { availableParallelism } = require('node:os');
 
 const { defineConfig } = require('@playwright/test');
 
@@ -6,6 +7,9 @@ const { API_PORT, APP_PORT, APP_URL, DATABASE_URL } = require('./e2e/support/add
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+
+// All workers share one server process.
+const MAX_WORKER_COUNT = 4;
 
 // Chromium reads only the last --disable-features, so this repeats those of Playwright's own
 // that affect a page or contact a server.
@@ -29,7 +33,8 @@ const DISABLED_FEATURES = [
 module.exports = defineConfig({
   timeout: 240_000,
   expect: { timeout: 30_000 },
-  workers: 2,
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   globalSetup: './e2e/support/globalSetup.mjs',
