@@ -40,5 +40,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [createProject('android', ['**/*.test.js']), createProject('ios', PLATFORM_TESTS)],
   globalSetup: '<rootDir>/dev/testing/nativeStyles/globalSetup.js',
+  // The default reserves a core for the parent process, which is idle.
+  maxWorkers: '100%',
   testTimeout: 180_000,
 };

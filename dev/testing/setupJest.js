@@ -14,3 +14,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 configure({ asyncUtilTimeout: 5000 });
+
+// Jest raises Node's limit to 100. React captures a stack for each element, and jest-expo reads
+// the file of each frame whenever a library asks for a native view.
+Error.stackTraceLimit = 10;
