@@ -1,5 +1,10 @@
 import { getVisibleText, test } from '../support/fixtures';
-import { captureStates, captureWithRoute, transformResponse } from '../support/screenshots';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  transformResponse,
+} from '../support/screenshots';
 
 const LONG_NAME =
   'Waterproof handheld marine radio with charging cradle, lanyard and spare battery';
@@ -22,6 +27,16 @@ test('asset list', async ({ page }) => {
     })),
     readyLocator: getVisibleText(page, LONG_NAME),
   });
+});
+
+test('overdue asset and asset without a due date', async ({ page }) => {
+  await getVisibleText(page, 'Stroke coach').click();
+  await getVisibleText(page, 'Report issue').waitFor();
+  await captureScreen(page, 'asset-overdue');
+  await page.goBack();
+  await getVisibleText(page, 'Boathouse key').click();
+  await getVisibleText(page, 'Report issue').waitFor();
+  await captureScreen(page, 'asset-no-due-date');
 });
 
 test('asset detail', async ({ page }) => {

@@ -54,8 +54,18 @@ test('joining', async ({ page, demo }) => {
   await getButton(page, 'Join').click();
   await captureScreen(page, 'challenge-join-sheet');
   await getButton(page, 'Join the challenge').click();
+  await getVisibleText(page, 'Nothing logged yet').waitFor();
+  await captureScreen(page, 'challenge-joined');
   await getButton(page, 'Sync from Health Connect').click();
   await captureScreen(page, 'health-install-sheet');
+  await getButton(page, 'Not now').click();
+  await getButton(page, 'Leave challenge').click();
+  await captureScreen(page, 'challenge-leave-sheet');
+});
+
+test('finished challenge', async ({ page, demo }) => {
+  await openChallenge(page, demo, 'alex', 'Training camp week');
+  await captureScreen(page, 'challenge-finished');
 });
 
 test('manual entries', async ({ page, demo }) => {

@@ -3,12 +3,19 @@ import { signInToConsole } from '../support/console';
 import { captureConsolePage } from '../support/consoleScreenshots';
 import { getButton, getVisibleText, setConnected, test } from '../support/fixtures';
 import { attachFile, PHOTO_PATH } from '../support/forms';
-import { captureScreen, captureStates } from '../support/screenshots';
+import {
+  captureScreen,
+  captureStates,
+  captureWithRoute,
+  transformResponse,
+} from '../support/screenshots';
 
 const MESSAGE = 'Issue with RRC-0142, Club radio:\nThe battery no longer holds its charge.';
 
 test('feedback', async ({ page, demo }) => {
   await demo.openApp('alex', '/feedback');
+  await getButton(page, 'Send to my organisation').click();
+  await captureScreen(page, 'feedback-invalid');
   await page.getByRole('textbox', { name: 'Message' }).fill(MESSAGE);
   await captureScreen(page, 'feedback');
   await page.getByRole('radio', { name: 'App problem or idea' }).click();
@@ -30,7 +37,18 @@ test('feedback answers', async ({ page, demo }) => {
   await getVisibleText(page, 'Answered').click();
   await getVisibleText(page, 'You wrote').waitFor();
   await captureScreen(page, 'feedback-answer');
-  await getButton(page, 'Back').click();
+  await captureWithRoute(page, 'feedback-unanswered', {
+    apiPath: new URL(page.url()).pathname,
+    handleRoute: transformResponse((body) => ({
+      ...body,
+      reply: '',
+      repliedAt: null,
+      isHandled: false,
+    })),
+    readyLocator: getVisibleText(page, 'You wrote'),
+  });
+  await page.goto('/feedback/sent');
+  await getVisibleText(page, 'Answered').waitFor();
   await captureStates(page, 'feedback-list', {
     apiPath: '/feedback',
     empty: { text: 'Nothing sent yet' },

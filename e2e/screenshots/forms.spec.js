@@ -45,6 +45,16 @@ test('form states', async ({ page, demo }) => {
   await captureStates(page, 'form', { apiPath: getPathname(page) });
 });
 
+test('form for a family', async ({ page, demo }) => {
+  await demo.openApp('nina', '/forms');
+  await getVisibleText(page, 'Junior regatta consent').click();
+  await getVisibleText(page, 'Who is it for?').waitFor();
+  await captureScreen(page, 'form-family');
+  await getVisibleText(page, 'Not sent yet').first().click();
+  await getButton(page, 'Submit').waitFor();
+  await captureScreen(page, 'form-dependant');
+});
+
 test('form editing', async ({ page, demo }) => {
   await openForm(page, demo, 'Damage report');
   await fillDamageReport(page);
@@ -121,6 +131,20 @@ test.describe('decisions', () => {
     await captureScreen(page, 'form-formats');
   });
 
+  for (const [decision, label, decisionNote] of [
+    ['approved', 'Approved', ''],
+    ['declined', 'Declined', 'This was already paid with last month’s claim.'],
+  ]) {
+    test(`${decision} submission`, async ({ page, demo }) => {
+      await openReturnedClaim(page, demo);
+      await captureWithRoute(page, `submission-${decision}`, {
+        apiPath: getPathname(page).replace('/forms', ''),
+        handleRoute: transformResponse((body) => ({ ...body, decision, decisionNote })),
+        readyLocator: getVisibleText(page, label),
+      });
+    });
+  }
+
   test('correction', async ({ page, demo }) => {
     await openReturnedClaim(page, demo);
     await captureScreen(page, 'submission-sent-back');
@@ -130,6 +154,11 @@ test.describe('decisions', () => {
     await getButton(page, 'Send again').click();
     await getVisibleText(page, 'Version 1').waitFor();
     await captureScreen(page, 'submission-pending');
+    await getVisibleText(page, 'Version 1').click();
+    await getVisibleText(page, 'Sent back').evaluate((element) =>
+      element.scrollIntoView({ block: 'center' }),
+    );
+    await captureScreen(page, 'submission-earlier-version');
 
     await signInToConsole(page, demo.emails.alex, getConsoleSubmissionPath(page));
     await page.locator('summary', { hasText: 'Sent back' }).click();

@@ -42,4 +42,7 @@ test('visit detail', async ({ page, demo }) => {
   await captureScreen(page, 'visit-expected');
   await getVisibleText(page, 'Cancel visit').click();
   await captureScreen(page, 'visit-cancel');
+  await getVisibleText(page, 'Keep visit').click();
+  await getVisibleText(page, 'Edit visit').click();
+  await captureScreen(page, 'visit-edit');
 });
