@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { CoverImage } from './CoverImage';
 import { Text, Touchable } from './ui';
@@ -50,6 +51,7 @@ export function LeadPostCard({ post, now }) {
 }
 
 export function PostRow({ post, now }) {
+  const hasLargeText = useHasLargeText();
   return (
     <PostLink post={post} now={now} className="flex-row items-center gap-3 px-4 py-3">
       <View className="flex-1 gap-0.5">
@@ -61,7 +63,7 @@ export function PostRow({ post, now }) {
           {post.excerpt}
         </Text>
       </View>
-      <CoverImage image={post.coverImage} style={THUMBNAIL_STYLE} />
+      {!hasLargeText && <CoverImage image={post.coverImage} style={THUMBNAIL_STYLE} />}
     </PostLink>
   );
 }

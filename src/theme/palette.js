@@ -8,6 +8,7 @@ const BLACK = '#000000';
 const MIN_TEXT_CONTRAST = 4.5;
 
 // Each shade is [OKLCH lightness, chroma cap], applied to the tenant's hue.
+const ON_DARK_SHADES = { onDark: [0.97, 0.008], onDarkMuted: [0.86, 0.04] };
 const SCHEMES = {
   light: {
     primaryLightnessRange: [0, 0.86],
@@ -20,6 +21,8 @@ const SCHEMES = {
       textMuted: [0.48, 0.02],
       primarySoft: [0.92, 0.04],
       primaryText: [0.45, 0.12],
+      darkSurface: [0.24, 0.03],
+      ...ON_DARK_SHADES,
     },
     statusColors: {
       success: '#1C6B37',
@@ -41,6 +44,8 @@ const SCHEMES = {
       textMuted: [0.76, 0.02],
       primarySoft: [0.32, 0.05],
       primaryText: [0.83, 0.11],
+      darkSurface: [0.32, 0.05],
+      ...ON_DARK_SHADES,
     },
     statusColors: {
       success: '#8AD6A0',

@@ -8,6 +8,8 @@ const BACKGROUNDS_BY_TEXT_TOKEN = {
   textMuted: PAGE_BACKGROUNDS,
   primaryText: PAGE_BACKGROUNDS,
   onPrimary: ['primary'],
+  onDark: ['darkSurface'],
+  onDarkMuted: ['darkSurface'],
   success: ['successSoft', 'surface'],
   warning: ['warningSoft', 'surface'],
   danger: ['dangerSoft', 'surface', 'background'],

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { formatFileSize } from '@/lib/locale/text';
 
-import { IconCircle, Text, Touchable } from '../ui';
+import { RowIcon, Text, Touchable } from '../ui';
 
 const IMAGE_STYLE = { width: '100%', aspectRatio: 4 / 3 };
 
@@ -35,7 +35,7 @@ export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, o
           onPress={onOpen}
           className="flex-1 flex-row items-center gap-2"
         >
-          {!hasImage && <IconCircle icon="file-text" />}
+          {!hasImage && <RowIcon icon="file-text" />}
           <View className="flex-1 pl-1">
             <Text variant="rowTitle" numberOfLines={3}>
               {name}

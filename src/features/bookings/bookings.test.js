@@ -50,6 +50,12 @@ it('opens a resource on the day that is selected in the list', async () => {
   ]);
 });
 
+it('asks for a day when the resource is booked by the day', async () => {
+  renderDaySlots();
+
+  expect(await screen.findByText('Choose a day')).toBeOnTheScreen();
+});
+
 it('books the days between two tapped days', async () => {
   const { backend } = renderDaySlots();
   fireEvent.press(await screen.findByRole('checkbox', { name: /13 Jan/ }));

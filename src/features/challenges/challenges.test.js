@@ -113,7 +113,7 @@ describe('sync', () => {
     const entry = buildEntry();
     const { backend } = renderChallenge({ entries: [entry] });
 
-    await pressInOrder('Sync from Health Connect', 'Replace it if Health Connect has that day');
+    await pressInOrder('Sync from Health Connect', 'Replace it if there’s data');
 
     expect(await findRequestBody(backend, SYNC_OPERATION)).toMatchObject({
       dailyTotals: [{ day: entry.day, value: 5200 }],
@@ -125,7 +125,7 @@ describe('sync', () => {
     const healthState = { isPermissionDenied: true };
     const { backend } = renderChallenge({ entries: [buildEntry()], healthState });
 
-    await pressInOrder('Sync from Health Connect', 'Replace it if Health Connect has that day');
+    await pressInOrder('Sync from Health Connect', 'Replace it if there’s data');
 
     await screen.findByText('Sync off – enter manually');
     expect(backend.listRequests(SYNC_OPERATION)).toEqual([]);
@@ -142,7 +142,7 @@ describe('sync', () => {
   it('sends no replacement that exceeds the limit', async () => {
     const { backend } = renderChallenge({ entries: [buildEntry()], maxDailyValue: 5000 });
 
-    await pressInOrder('Sync from Health Connect', 'Replace it if Health Connect has that day');
+    await pressInOrder('Sync from Health Connect', 'Replace it if there’s data');
 
     expect((await findRequestBody(backend, SYNC_OPERATION)).dailyTotals).toEqual([]);
   });

@@ -65,7 +65,7 @@ export function formatDayRange(firstDay, lastDay) {
   return [firstDay, lastDay].map((day) => formatDate(day, { ...DAY_OPTIONS, year })).join(' – ');
 }
 
-/** '9 Jan and 11 Jan'. */
+/** '9 Jan and 11 Jan', with no line break inside a date. */
 export function formatDayList(days) {
-  return formatList(days.map((day) => formatDate(day, DAY_OPTIONS)));
+  return formatList(days.map((day) => formatDate(day, DAY_OPTIONS).replaceAll(' ', '\u00a0')));
 }

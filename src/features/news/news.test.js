@@ -98,7 +98,7 @@ it('embeds the stored cover when a post is opened again', async () => {
 it('clears every unread mark at once on Mark all read', async () => {
   await renderNewsFromHome();
 
-  fireEvent.press(screen.getByText('Mark all read'));
+  fireEvent.press(screen.getByLabelText('Mark all read'));
 
   await screen.findByText('All caught up');
   expect(screen.queryByLabelText(/^Unread/)).toBeNull();
@@ -109,7 +109,7 @@ it('restores the unread count when Mark all read fails', async () => {
   const { backend } = await renderNewsFromHome({ 'POST /posts/read-all': errorReply });
   backend.setReply('GET /posts', errorReply);
 
-  fireEvent.press(screen.getByText('Mark all read'));
+  fireEvent.press(screen.getByLabelText('Mark all read'));
 
   await screen.findByText(/short break/);
   expect(await screen.findByText('3 unread')).toBeOnTheScreen();

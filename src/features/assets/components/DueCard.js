@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, StatusPill, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
+import { capitalize } from '@/lib/locale/text';
 import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -20,7 +21,9 @@ export function DueCard({ dueBack }) {
   return (
     <View className={`gap-0.5 rounded-lead p-[18px] ${TONES[tone].className}`}>
       <View className="flex-row items-center justify-between gap-2 pb-4">
-        <StatusPill label={label} tone="surface" />
+        <View className="shrink flex-row">
+          <StatusPill label={label} tone="surface" />
+        </View>
         <Icon
           name={status === 'overdue' ? 'alert-circle' : 'calendar'}
           size={24}
@@ -30,7 +33,7 @@ export function DueCard({ dueBack }) {
       <Text variant="label" color={TONES[tone].color}>
         {t('assets.dueBack')}
       </Text>
-      <Text variant="title">{formatLongDay(dueBack)}</Text>
+      <Text variant="title">{capitalize(formatLongDay(dueBack))}</Text>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FooterNote } from '@/components/FooterNote';
 import {
   Button,
   DetailSkeleton,
@@ -10,10 +11,10 @@ import {
   RowGroup,
   Screen,
   ScreenHeader,
-  Text,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { formatLongDay } from '@/lib/time/dates';
+import { capitalize } from '@/lib/locale/text';
+import { formatShortDay } from '@/lib/time/dates';
 
 import { useAssetQuery } from '../api';
 import { DueCard } from '../components/DueCard';
@@ -37,7 +38,7 @@ function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt } }) 
         {assignedAt !== null && (
           <ListRow
             icon="user-check"
-            title={formatLongDay(assignedAt)}
+            title={capitalize(formatShortDay(assignedAt))}
             subtitle={t('assets.assignedAt')}
           />
         )}
@@ -51,9 +52,7 @@ function ReportAction({ asset: { tag, name } }) {
   const message = t('assets.report.message', { tag, name });
   return (
     <>
-      <Text variant="caption" color="textMuted" className="px-4 text-center">
-        {t('assets.report.hint')}
-      </Text>
+      <FooterNote>{t('assets.report.hint')}</FooterNote>
       <Button
         label={t('assets.report.action')}
         onPress={() => router.navigate({ pathname: '/feedback', params: { message } })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardListSkeleton, QueryList, Screen, ScreenHeader, SectionHeading } from '@/components/ui';
 import { groupItems } from '@/lib/data/collections';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 import { useNow } from '@/lib/time/useNow';
 
 import { useAssetsQuery } from '../api';
@@ -35,6 +36,7 @@ export function AssetsScreen() {
           icon: 'package',
           title: t('assets.empty.title'),
           message: t('assets.empty.message'),
+          action: buildQuestionAction(),
         }}
       />
     </Screen>

@@ -5,7 +5,7 @@ const STATE_CLASSES = {
   own: 'bg-primary opacity-100',
   unavailable: 'bg-surface-muted opacity-100',
 };
-const MAX_SEGMENT_COUNT = 32;
+const MAX_SEGMENT_COUNT = 20;
 
 /** One segment per slot. Past MAX_SEGMENT_COUNT slots, one per run of a state. */
 function listSegments(slotStates) {
@@ -25,7 +25,7 @@ export function AvailabilityBar({ slotStates }) {
       {listSegments(slotStates).map(({ state, slotCount }, index) => (
         <View
           key={index}
-          className={`h-2.5 rounded ${STATE_CLASSES[state]}`}
+          className={`h-2.5 rounded-[3px] ${STATE_CLASSES[state]}`}
           style={{ flex: slotCount }}
         />
       ))}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Text } from '@/components/ui';
+import { FooterNote } from '@/components/FooterNote';
+import { Button } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { formatDate, formatShortDay } from '@/lib/time/dates';
 import { showToast } from '@/lib/ui/toast';
@@ -40,8 +41,11 @@ export function BookButton({ draft, page }) {
   const creation = useCreateBookingMutation();
   // A live update for this very booking can clear `draft` before the response arrives.
   const range = creation.isPending ? creation.variables : draft;
-  if (!range) return <Button label={t('bookings.slots.choose')} isDisabled />;
   const isByDay = isBookedByDay(page.resource);
+  if (!range) {
+    const label = t(isByDay ? 'bookings.slots.chooseDay' : 'bookings.slots.choose');
+    return <Button label={label} isDisabled />;
+  }
   const slots = listPageSlots(page);
   const slotCount = listRangeSlots(range, slots).length;
   const isTooLong = isByDay && slotCount > MAX_BOOKING_DAY_COUNT;
@@ -52,14 +56,14 @@ export function BookButton({ draft, page }) {
   return (
     <>
       {slotCount === 1 && canExtend && (
-        <Text variant="caption" color="textMuted" className="text-center">
+        <FooterNote>
           {t(isByDay ? 'bookings.slots.extendDaysHint' : 'bookings.slots.extendHint')}
-        </Text>
+        </FooterNote>
       )}
       {isTooLong && (
-        <Text role="alert" variant="caption" color="danger" className="text-center">
+        <FooterNote role="alert" color="danger">
           {t('bookings.slots.tooLong', { dayCount: MAX_BOOKING_DAY_COUNT })}
-        </Text>
+        </FooterNote>
       )}
       <Button
         label={isByDay ? formatDaysLabel(range, slotCount) : formatTimeLabel(range)}

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
 import { Icon, IconLabel, Text } from '@/components/ui';
+import { capitalize } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
 import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
 import { formatPeriodTimes, isMultiDay } from '@/lib/time/periods';
 import { formatTenantTime } from '@/lib/time/tenantTime';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { getBookingState } from '../bookingState';
 import { RESOURCE_ICONS } from '../formatting';
@@ -13,6 +15,7 @@ import { BookingStatePill } from './BookingStatePill';
 /** The state, time and day of `booking`. It is tinted until the booking ends or is cancelled. */
 export function BookingCard({ booking, now }) {
   const tenantTime = formatTenantTime(booking, useTenant().timeZone);
+  const isNarrow = useIsNarrow();
   const state = getBookingState(booking, now);
   const isActive = state === 'confirmed' || state === 'inProgress';
   return (
@@ -33,13 +36,15 @@ export function BookingCard({ booking, now }) {
         />
       </View>
       <Text
-        variant="title"
+        variant={isNarrow && isMultiDay(booking) ? 'heading' : 'title'}
         color={isActive ? 'text' : 'textMuted'}
         className={state === 'cancelled' ? 'line-through' : 'no-underline'}
       >
-        {formatPeriodTimes(booking)}
+        {capitalize(formatPeriodTimes(booking))}
       </Text>
-      {!isMultiDay(booking) && <Text color="textMuted">{formatLongDay(booking.startsAt)}</Text>}
+      {!isMultiDay(booking) && (
+        <Text color="textMuted">{capitalize(formatLongDay(booking.startsAt))}</Text>
+      )}
       {tenantTime !== null && <IconLabel icon="globe" label={tenantTime} />}
     </View>
   );

@@ -9,6 +9,7 @@ import { groupItems } from '@/lib/data/collections';
 import { formatMonth } from '@/lib/time/dates';
 import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { useBookingsQuery } from '../api';
 import { getBookingState } from '../bookingState';
@@ -18,13 +19,15 @@ const PERIODS = ['upcoming', 'past'];
 
 function BookingRow({ booking, now }) {
   const state = getBookingState(booking, now);
+  const isNarrow = useIsNarrow();
+  const tileTone = state === 'confirmed' ? 'soft' : 'muted';
   const hasPill = state === 'cancelled' || state === 'inProgress';
   return (
     <ListRow
-      leading={<DateTile date={booking.startsAt} tone={state === 'confirmed' ? 'soft' : 'muted'} />}
+      leading={!isNarrow && <DateTile date={booking.startsAt} tone={tileTone} />}
       title={booking.resourceName}
       subtitle={formatPeriod(booking, now)}
-      trailing={hasPill ? <BookingStatePill state={state} /> : undefined}
+      status={hasPill && <BookingStatePill state={state} />}
       onPress={() => router.navigate(`/bookings/${booking.id}`)}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, ListRow, QueryList, Screen, Touchable } from '@/components/ui';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 
 import { useResourcesQuery } from '../api';
 import { formatDayAvailability, RESOURCE_ICONS } from '../formatting';
@@ -75,6 +76,7 @@ export function ResourceList({ header }) {
           icon: 'clock',
           title: t('bookings.resources.emptyTitle'),
           message: t('bookings.resources.emptyMessage'),
+          action: buildQuestionAction(),
         }}
       />
     </Screen>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EmptyState, Section, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/lib/locale/text';
+import { capitalize, joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
@@ -32,9 +32,23 @@ function getSlotTone(slot, isSelected) {
   return slot.isAvailable ? TONES.surface : TONES.inactive;
 }
 
+function SlotCaption(props) {
+  // A slot grows with its text, so the badge's usual limit does not apply.
+  return (
+    <Text
+      variant="badge"
+      weight="semibold"
+      maxFontSizeMultiplier={2}
+      className="text-center"
+      {...props}
+    />
+  );
+}
+
 function SlotOption({ slot, title, caption, isWide, isSelected, hasClash, onToggle }) {
   const { t } = useTranslation();
   const tone = getSlotTone(slot, isSelected);
+  const isTaken = tone === TONES.inactive;
   return (
     <View className={`p-1 ${isWide ? 'w-1/2' : 'w-[33.3%]'}`}>
       <Touchable
@@ -47,26 +61,21 @@ function SlotOption({ slot, title, caption, isWide, isSelected, hasClash, onTogg
       >
         <View className="min-h-[52px] items-center justify-center p-1">
           <Text
-            weight="bold"
+            weight={isTaken ? 'medium' : 'bold'}
             color={tone.color}
-            className={`text-center ${tone === TONES.inactive ? 'line-through' : 'no-underline'}`}
+            className={`text-center ${isTaken ? 'line-through' : 'no-underline'}`}
           >
             {title}
           </Text>
           {caption !== '' && (
-            <Text variant="badge" weight="semibold" color={tone.color} className="text-center">
+            <SlotCaption color={tone === TONES.surface ? 'textMuted' : tone.color}>
               {caption}
-            </Text>
+            </SlotCaption>
           )}
           {hasClash && (
-            <Text
-              variant="badge"
-              weight="semibold"
-              color={isSelected ? tone.color : 'warning'}
-              className="text-center"
-            >
+            <SlotCaption color={isSelected ? tone.color : 'warning'}>
               {t('clashes.slot')}
-            </Text>
+            </SlotCaption>
           )}
         </View>
       </Touchable>
@@ -107,7 +116,7 @@ export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
             slot={slot}
             title={
               isByDay
-                ? formatShortDay(getWallClock(slot.startsAt).day)
+                ? capitalize(formatShortDay(getWallClock(slot.startsAt).day))
                 : formatSlotTime(slot.startsAt)
             }
             caption={joinDetails(

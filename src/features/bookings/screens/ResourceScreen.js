@@ -93,12 +93,16 @@ export function ResourceScreen() {
                 {resource.description}
               </Text>
             )}
-            {isBookedByDay(resource) && <SectionHeading title={t('bookings.slots.showFrom')} />}
-            <DateStrip
-              {...getDayRange([firstDate, lastDate, initialDay ?? firstDate])}
-              selectedDay={selectedDay ?? firstDate}
-              onSelect={(day) => setSelectedDay(day === initialQuery.data?.date ? initialDay : day)}
-            />
+            <View>
+              {isBookedByDay(resource) && <SectionHeading title={t('bookings.slots.showFrom')} />}
+              <DateStrip
+                {...getDayRange([firstDate, lastDate, initialDay ?? firstDate])}
+                selectedDay={selectedDay ?? firstDate}
+                onSelect={(day) =>
+                  setSelectedDay(day === initialQuery.data?.date ? initialDay : day)
+                }
+              />
+            </View>
             <DayStartNote resource={resource} />
             <TenantZoneNote slot={page?.results[0]} />
             {page ? (

@@ -34,14 +34,14 @@ export function DailyChart({ challenge, now }) {
         <View key={day} className="w-3 items-center gap-1">
           <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
             <View
-              className="w-[11px] rounded-full bg-primary-soft"
+              className="w-[11px] rounded-full bg-on-dark-muted"
               style={{
                 height: Math.max(value * heightPerUnit, MIN_BAR_HEIGHT),
                 opacity: day === latestDay ? 1 : 0.5,
               }}
             />
           </View>
-          <Text variant="badge" color="surfaceMuted" allowFontScaling={false}>
+          <Text variant="badge" color="onDarkMuted" allowFontScaling={false}>
             {formatDate(day, { weekday: 'narrow' })}
           </Text>
         </View>

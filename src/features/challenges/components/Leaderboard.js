@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { Avatar, Button, RowGroup, Section, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/locale/text';
 import { useMembership } from '@/lib/session/hooks';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { describeLeaderboardRow, findTotalFractionDigitCount } from '../leaderboardRows';
 
 export function LeaderboardRow({ row, challenge, fractionDigitCount }) {
+  const hasLargeText = useHasLargeText();
   const { rank, isOwn } = row;
   const { memberName, displayedName, displayedTotal, label } = describeLeaderboardRow(
     row,
@@ -25,7 +27,7 @@ export function LeaderboardRow({ row, challenge, fractionDigitCount }) {
       <Text variant="rowTitle" className="min-w-5">
         {formatNumber(rank)}
       </Text>
-      <Avatar id={row.id} name={memberName} isHighlighted={isOwn} size={38} />
+      {!hasLargeText && <Avatar id={row.id} name={memberName} isHighlighted={isOwn} size={38} />}
       <Text variant="rowTitle" numberOfLines={2} className="flex-1">
         {displayedName}
       </Text>

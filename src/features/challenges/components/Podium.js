@@ -14,7 +14,7 @@ function PodiumColumn({ row, challenge, fractionDigitCount }) {
     challenge,
     fractionDigitCount,
   );
-  const barTone = TONES[row.rank === 1 ? 'inverse' : 'surface'];
+  const barTone = TONES[row.rank === 1 ? 'primary' : 'surface'];
   return (
     <View accessible role="group" aria-label={label} className="flex-1">
       <View className="items-center pb-1.5">

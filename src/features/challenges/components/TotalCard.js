@@ -3,12 +3,17 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { formatNumber, formatOrdinal, joinDetails } from '@/lib/locale/text';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { formatAmount, getMetricOptions } from '../amounts';
 import { DailyChart } from './DailyChart';
 
 function Statistics({ challenge }) {
   const { t } = useTranslation();
+  // Large text gives each statistic a line, with its value at the right.
+  const statisticClasses = useHasLargeText()
+    ? 'w-full flex-row-reverse items-center justify-between gap-x-3'
+    : '';
   const values = challenge.participation.entries.map(({ value }) => value);
   if (values.length === 0) return null;
   const statistics = {
@@ -18,14 +23,14 @@ function Statistics({ challenge }) {
   };
   return (
     <>
-      <View className="h-px bg-background opacity-20" />
+      <View className="h-px bg-on-dark opacity-20" />
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         {Object.entries(statistics).map(([name, text]) => (
-          <View key={name} accessible>
-            <Text variant="rowTitle" weight="bold" color="background">
+          <View key={name} accessible className={statisticClasses}>
+            <Text variant="rowTitle" weight="bold" color="onDark">
               {text}
             </Text>
-            <Text variant="caption" color="surfaceMuted">
+            <Text variant="caption" color="onDarkMuted" className="shrink">
               {t(`challenges.detail.statistics.${name}`)}
             </Text>
           </View>
@@ -44,13 +49,13 @@ export function TotalCard({ challenge, now }) {
     total: formatNumber(participantCount),
   });
   return (
-    <View className="gap-3 rounded-lead bg-text p-[18px]">
+    <View className="gap-3 rounded-lead bg-dark-surface p-[18px]">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
-          <Text variant="display" color="background" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
             {formatAmount(total, challenge)}
           </Text>
-          <Text variant="caption" color="surfaceMuted">
+          <Text variant="caption" color="onDarkMuted">
             {joinDetails(t('challenges.detail.ownTotal', getMetricOptions(challenge)), rankText)}
           </Text>
         </View>

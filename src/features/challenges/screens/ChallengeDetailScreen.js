@@ -47,12 +47,12 @@ function ParticipationButton({ challengeId, action }) {
 function InvitationCard({ challenge }) {
   const { t } = useTranslation();
   return (
-    <View className="gap-1 rounded-lead bg-text p-[18px]">
+    <View className="gap-1 rounded-lead bg-dark-surface p-[18px]">
       <IconCircle icon={METRIC_ICONS[challenge.metric]} size={52} />
-      <Text variant="heading" color="background" className="pt-3">
+      <Text variant="heading" color="onDark" className="pt-3">
         {t('challenges.invitation.title')}
       </Text>
-      <Text color="surfaceMuted">
+      <Text color="onDarkMuted">
         {t('challenges.invitation.message', getMetricOptions(challenge))}
       </Text>
     </View>

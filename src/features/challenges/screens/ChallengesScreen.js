@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 import { useNow } from '@/lib/time/useNow';
 
 import { formatAmountWithUnit, getMetricLabel, METRIC_ICONS } from '../amounts';
@@ -108,6 +109,7 @@ export function ChallengesScreen() {
           icon: 'award',
           title: t('challenges.list.emptyTitle'),
           message: t('challenges.list.emptyMessage'),
+          action: { ...buildQuestionAction(), label: t('challenges.list.suggest') },
         }}
       />
     </Screen>

@@ -11,6 +11,7 @@ import {
   SkeletonRows,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 import { useChallengeQuery, useLeaderboardQuery } from '../api';
 import { LeaderboardRow, OwnLeaderboardRow } from '../components/Leaderboard';
@@ -28,7 +29,9 @@ export function LeaderboardScreen() {
   const leaderboardQuery = useLeaderboardQuery(id);
   const challenge = getAvailableData(challengeQuery);
   const rows = removeDuplicateRows(getAvailableData(leaderboardQuery)?.results ?? []);
-  const podiumRows = challenge ? listPodiumRows(rows) : [];
+  // The podium's three columns would cut off names in large text.
+  const hasLargeText = useHasLargeText();
+  const podiumRows = challenge && !hasLargeText ? listPodiumRows(rows) : [];
   const fractionDigitCount = challenge && findTotalFractionDigitCount(rows, challenge);
   return (
     <Screen

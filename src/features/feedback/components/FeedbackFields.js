@@ -6,6 +6,7 @@ import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { TenantLogo } from '@/components/TenantLogo';
 import { Card, FormTextField, IconCircle, SegmentedControl, Text } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
 const CHANNELS = ['organisation', 'app_maker'];
 const MAX_MESSAGE_LENGTH = 5000;
@@ -14,13 +15,16 @@ function RecipientCard({ channel }) {
   const { t } = useTranslation();
   const tenant = useTenant();
   const textValues = { organisation: tenant.name };
+  const hasLargeText = useHasLargeText();
+  const logo =
+    channel === 'organisation' ? (
+      <TenantLogo tenant={tenant} />
+    ) : (
+      <IconCircle icon="smartphone" tone="inverse" />
+    );
   return (
     <Card accessible aria-live="polite" tone="soft" className="flex-row items-center gap-3">
-      {channel === 'organisation' ? (
-        <TenantLogo tenant={tenant} />
-      ) : (
-        <IconCircle icon="smartphone" tone="inverse" />
-      )}
+      {!hasLargeText && logo}
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{t(`feedback.${channel}.recipient`, textValues)}</Text>
         <Text variant="caption" color="textMuted">

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, Text, Touchable } from '@/components/ui';
+import { Icon, RowIcon, Text, Touchable } from '@/components/ui';
 
 import { getFileType } from '../fileTypes';
 import { FileStatus } from './FileStatus';
@@ -13,7 +13,7 @@ export function FileRow({ file }) {
       onPress={() => router.navigate(`/files/${file.id}`)}
       className="flex-row items-center gap-3 px-4 py-3"
     >
-      <IconCircle icon={icon} tone={tone} />
+      <RowIcon icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{file.name}</Text>
         <FileStatus file={file} />

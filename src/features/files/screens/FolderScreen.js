@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryList, Screen, ScreenHeader } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 
 import { useFolderQuery } from '../api';
 import { Breadcrumb } from '../components/Breadcrumb';
@@ -44,7 +45,12 @@ export function FolderScreen() {
         sections={sections}
         renderItem={renderEntry}
         errorTitle={t('files.loadFailed')}
-        empty={{ icon: 'folder', title: t('files.empty.title'), message: t('files.empty.message') }}
+        empty={{
+          icon: 'folder',
+          title: t('files.empty.title'),
+          message: t('files.empty.message'),
+          action: buildQuestionAction(),
+        }}
       />
     </Screen>
   );

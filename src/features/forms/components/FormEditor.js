@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
+import { FooterNote } from '@/components/FooterNote';
 import { MessageCard } from '@/components/MessageCard';
 import {
   Button,
@@ -33,9 +34,9 @@ function SaveStatus() {
   const { t } = useTranslation();
   const hasWriteError = useHasDraftWriteError();
   return (
-    <Text variant="caption" color={hasWriteError ? 'danger' : 'textMuted'} className="text-center">
+    <FooterNote color={hasWriteError ? 'danger' : 'textMuted'}>
       {t(hasWriteError ? 'forms.draftNotSaved' : 'forms.draftSaved')}
-    </Text>
+    </FooterNote>
   );
 }
 

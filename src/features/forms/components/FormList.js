@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryList, RowGroupSkeleton } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
 
@@ -26,7 +27,7 @@ export function FormList({ query, drafts }) {
           dueOn && formatDeadline(dueOn, now),
           describeFamilySubmissions(family) ?? t('forms.questionCount', { count: fields.length }),
         )}
-        trailing={draft && <SubmissionPill draft={draft} />}
+        status={draft && <SubmissionPill draft={draft} />}
         onPress={() => router.navigate(`/forms/${id}`)}
       />
     );
@@ -39,7 +40,12 @@ export function FormList({ query, drafts }) {
       renderItem={renderForm}
       skeleton={<RowGroupSkeleton />}
       errorTitle={t('forms.loadFailed')}
-      empty={{ icon: 'edit-3', title: t('forms.empty.title'), message: t('forms.empty.message') }}
+      empty={{
+        icon: 'edit-3',
+        title: t('forms.empty.title'),
+        message: t('forms.empty.message'),
+        action: buildQuestionAction(),
+      }}
     />
   );
 }

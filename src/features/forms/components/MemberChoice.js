@@ -40,7 +40,7 @@ function MemberRow({ form, member }) {
           ? t('forms.family.sentOn', { day: formatShortDay(submittedAt) })
           : t('forms.family.notSent')
       }
-      trailing={draft || submittedAt ? <SubmissionPill draft={draft} /> : undefined}
+      status={(draft || submittedAt) && <SubmissionPill draft={draft} />}
       onPress={() => router.navigate(path)}
     />
   );

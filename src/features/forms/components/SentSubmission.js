@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AlertCard } from '@/components/AlertCard';
+import { FooterAlert } from '@/components/AlertCard';
 import { Button, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
 import { navigateBack } from '@/lib/navigation/navigation';
@@ -43,7 +43,7 @@ function MainAction({ submission }) {
     return <Button label={t('common.done')} onPress={navigateBack} />;
   }
   if (!submission.correctionForm) {
-    return <AlertCard tone="warning" message={t('forms.notCorrectable')} />;
+    return <FooterAlert tone="warning" message={t('forms.notCorrectable')} />;
   }
   return <Button label={t('forms.correct')} onPress={startCorrection} />;
 }

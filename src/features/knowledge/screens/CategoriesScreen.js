@@ -10,15 +10,13 @@ import {
   ScreenHeader,
   Section,
 } from '@/components/ui';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 
 import { useCategoriesQuery } from '../api';
 
-function openFeedback() {
-  router.navigate('/feedback?channel=organisation');
-}
-
 function HelpSection() {
   const { t } = useTranslation();
+  const questionAction = buildQuestionAction();
   return (
     <Section title={t('knowledge.help.title')}>
       <RowGroup>
@@ -30,9 +28,9 @@ function HelpSection() {
         />
         <ListRow
           icon="message-square"
-          title={t('knowledge.help.ask')}
+          title={questionAction.label}
           subtitle={t('knowledge.help.askCaption')}
-          onPress={openFeedback}
+          onPress={questionAction.onPress}
         />
       </RowGroup>
     </Section>
@@ -67,7 +65,7 @@ export function CategoriesScreen() {
           icon: 'book-open',
           title: t('knowledge.empty.title'),
           message: t('knowledge.empty.message'),
-          action: { label: t('knowledge.help.ask'), onPress: openFeedback },
+          action: buildQuestionAction(),
         }}
       />
     </Screen>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SiteCard } from '@/components/SiteCard';
 import { QueryList, Screen, ScreenHeader, Skeleton, SkeletonBlock } from '@/components/ui';
+import { buildQuestionAction } from '@/lib/navigation/questionAction';
 import { useTenant } from '@/lib/session/hooks';
 
 import { useSitesQuery } from '../api';
@@ -42,6 +43,7 @@ export function LocationsScreen() {
           icon: 'map-pin',
           title: t('locations.empty.title'),
           message: t('locations.empty.message'),
+          action: buildQuestionAction(),
         }}
       />
     </Screen>

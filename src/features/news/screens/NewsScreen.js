@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LeadPostCard, PostRow } from '@/components/PostCards';
-import { Button, QueryList, Screen, ScreenHeader } from '@/components/ui';
+import { IconButton, QueryList, Screen, ScreenHeader } from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
 import { useNow } from '@/lib/time/useNow';
 
@@ -22,14 +22,7 @@ function NewsHeader({ unreadCount }) {
       eyebrow={t('common.unreadCount', { count: unreadCount })}
       title={t('modules.news')}
     >
-      <Button
-        label={t('news.markAllRead')}
-        tone="surface"
-        size="small"
-        className="max-w-[45%]"
-        requiresConnection
-        onPress={() => markAllRead.mutate()}
-      />
+      <IconButton icon="check" label={t('news.markAllRead')} onPress={() => markAllRead.mutate()} />
     </ScreenHeader>
   );
 }

@@ -16,7 +16,7 @@ export const VisitRow = memo(function VisitRow({ visit }) {
       title={visit.visitorName}
       subtitle={joinDetails(time ? formatTime(time) : t('visits.anyTime'), visit.company)}
       leading={<Avatar name={visit.visitorName} isHighlighted={visit.status === 'arrived'} />}
-      trailing={visit.status === 'expected' ? undefined : <VisitStatusPill visit={visit} />}
+      status={visit.status !== 'expected' && <VisitStatusPill visit={visit} />}
       onPress={() => router.navigate(`/visits/${visit.id}`)}
     />
   );
