@@ -25,6 +25,7 @@ function EditableAnswer({ event, state }) {
         <IconButton
           icon="x"
           tone="muted"
+          requiresConnection
           label={formatActionLabel(event, action)}
           onPress={onPress}
         />

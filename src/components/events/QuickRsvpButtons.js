@@ -20,6 +20,7 @@ export function QuickRsvpButtons({ event }) {
         <IconButton
           icon="x"
           tone="muted"
+          requiresConnection
           label={formatActionLabel(event, 'decline')}
           onPress={() => rsvp.mutate(buildRsvpRequest('decline'))}
         />

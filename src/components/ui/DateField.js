@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
 import { getLocaleSettings } from '@/lib/locale/locale';
+import { capitalize } from '@/lib/locale/text';
 import { formatLongDay, formatTime } from '@/lib/time/dates';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -37,7 +38,7 @@ export function DateField({
   // The value that the open picker starts from when the field is empty; null while closed.
   const [pickerDefault, setPickerDefault] = useState(null);
   const { icon, formatValue } = MODES[mode];
-  const text = value ? formatValue(value) : placeholder;
+  const text = value ? capitalize(formatValue(value)) : placeholder;
 
   function togglePicker() {
     Keyboard.dismiss();
@@ -53,12 +54,12 @@ export function DateField({
   return (
     <Field label={label} isOptional={isOptional} error={error}>
       <View
-        className={`flex-row ${getOutlineClasses({ hasError: error, isFocused: pickerDefault })}`}
+        className={`min-h-[52px] flex-row ${getOutlineClasses({ hasError: error, isFocused: pickerDefault })}`}
       >
         <Touchable
           label={`${label}: ${text}`}
           onPress={togglePicker}
-          className="flex-1 flex-row items-center gap-3 p-3.5"
+          className="flex-1 flex-row items-center gap-3 px-3.5 py-3"
         >
           <Text color={value ? 'text' : 'textMuted'} className="flex-1">
             {text}

@@ -126,12 +126,7 @@ export function Sheet(props) {
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingBottom: content.footer ? footerHeight + 12 : bottomPadding,
-        }}
-      >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <SheetContent
           isOpen={isOpen}
           eyebrow={content.eyebrow}
@@ -140,11 +135,12 @@ export function Sheet(props) {
         >
           {content.children}
         </SheetContent>
+        <View style={{ height: content.footer ? footerHeight + 12 : bottomPadding }} />
       </BottomSheetScrollView>
       {content.footer && (
         <View
           className="w-full max-w-2xl self-center bg-background px-4 pt-1"
-          // The sheet takes its height from the scrolled content, whose padding the footer covers.
+          // The sheet takes its height from the scrolled content, whose spacer the footer covers.
           style={{
             marginTop: -footerHeight,
             paddingBottom: bottomPadding,

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { CheckboxRow } from './CheckboxRow';
 export { CheckCircle } from './CheckCircle';
 export { ChipGroup } from './ChipGroup';
+export { ChipRow } from './ChipRow';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';

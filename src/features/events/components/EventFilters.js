@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui';
+import { ChipRow, IconButton } from '@/components/ui';
 import { listReplies } from '@/lib/events/family';
 import { joinDetails } from '@/lib/locale/text';
 
 import { useMemberFilter } from '../useMemberFilter';
-import { ChipRow } from './ChipRow';
 import { MemberChips } from './MemberChips';
 
 export const EVENT_FILTERS = ['all', 'going', 'waitlisted', 'unanswered', 'past'];

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChipRow } from '@/components/ui';
 import { formatMemberName } from '@/lib/events/formatting';
 
 import { useMemberFilter } from '../useMemberFilter';
-import { ChipRow } from './ChipRow';
 
 const EVERYONE = 'everyone';
 

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { IconButton, Text, Touchable } from '@/components/ui';
+import { BarTextLimit, IconButton, Text, Touchable } from '@/components/ui';
 import { getLocaleSettings } from '@/lib/locale/locale';
+import { capitalize } from '@/lib/locale/text';
 import { formatDate, toDate, toDayKey } from '@/lib/time/dates';
 
 import { DayCell } from './DayCell';
@@ -34,7 +35,7 @@ function MonthNavigation({ monthStart, now, onSelectMonth }) {
   return (
     <View className="flex-row items-center pb-1 pl-4">
       <Text variant="rowTitle" weight="bold" className="flex-1">
-        {formatDate(monthStart, { month: 'long' })}
+        {capitalize(formatDate(monthStart, { month: 'long' }))}
       </Text>
       {!isSameMonth(monthStart, now) && (
         <Touchable onPress={() => onSelectMonth(now)} className="justify-center px-2">
@@ -82,8 +83,10 @@ export function MonthGrid({
   ]);
   return (
     <View className="mb-2 rounded-card bg-surface px-1 py-2">
-      <MonthNavigation monthStart={monthStart} now={now} onSelectMonth={onSelectMonth} />
-      <WeekdayLabels weekStart={startOfWeek(monthStart, { weekStartsOn })} />
+      <BarTextLimit>
+        <MonthNavigation monthStart={monthStart} now={now} onSelectMonth={onSelectMonth} />
+        <WeekdayLabels weekStart={startOfWeek(monthStart, { weekStartsOn })} />
+      </BarTextLimit>
       <Calendar
         // Calendar keeps its own month state; the key resets it to `monthStart`.
         key={firstDayKey}

@@ -37,7 +37,7 @@ export function ModuleTiles({ badgeCounts = {} }) {
           >
             <View>
               <IconCircle icon={icon} />
-              <View className="absolute -right-2 -top-1">
+              <View className="absolute -right-5 -top-1 w-11 items-center">
                 <CountBadge count={badgeCounts[key]} />
               </View>
             </View>

@@ -6,7 +6,7 @@ import { useTenant } from '@/lib/session/hooks';
 import { usePreferencesQuery } from '../api';
 
 /** The frame of both settings screens. `children` is a function of the preferences page. */
-export function PreferencesScreen({ title, children }) {
+export function PreferencesScreen({ title, skeleton = <ListSkeleton />, children }) {
   const { t } = useTranslation();
   const tenant = useTenant();
   const query = usePreferencesQuery();
@@ -15,7 +15,7 @@ export function PreferencesScreen({ title, children }) {
       <QueryScroll
         query={query}
         errorTitle={t('notifications.settings.loadFailed')}
-        skeleton={<ListSkeleton />}
+        skeleton={skeleton}
       >
         {(page) => (
           <>

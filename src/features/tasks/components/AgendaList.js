@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, ListRow, QueryList } from '@/components/ui';
 import { getLocaleSettings } from '@/lib/locale/locale';
+import { capitalize } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -47,7 +48,12 @@ export function AgendaList({
     [query.data, now, weekStartsOn, pinnedTaskIds],
   );
   const sections = [
-    { key: 'today', title: t('dates.today'), detail: formatShortDay(now), items: today },
+    {
+      key: 'today',
+      title: t('dates.today'),
+      detail: capitalize(formatShortDay(now)),
+      items: today,
+    },
     { key: 'thisWeek', title: t('tasks.thisWeek'), items: thisWeek },
     { key: 'later', title: t('tasks.later'), items: later },
     { key: 'distant', items: listDistantItems(distant, isExpanded) },

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, DateField } from '@/components/ui';
+import { ChipGroup, DateField, Field } from '@/components/ui';
 import { toDate, toDayKey } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -24,7 +24,9 @@ export function DueFields({ control }) {
   }));
   return (
     <>
-      <ChipGroup label={t('tasks.form.due')} options={options} value={day} onChange={setDay} />
+      <Field label={t('tasks.form.due')}>
+        <ChipGroup label={t('tasks.form.due')} options={options} value={day} onChange={setDay} />
+      </Field>
       <DateField
         isOptional
         label={t('tasks.form.date')}

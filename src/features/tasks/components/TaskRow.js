@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { TenantLogo } from '@/components/TenantLogo';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/locale/text';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 
 import { RowCaption } from './RowCaption';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -24,6 +25,7 @@ export const TaskRow = memo(function TaskRow({
   onDelete,
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const task = entry.detail;
   const reminderTime = formatReminderTime(task, reminderOffsetMin, now);
   const origin = joinDetails(
@@ -72,7 +74,7 @@ export const TaskRow = memo(function TaskRow({
               </Text>
             )}
           </View>
-          {showsTenant && <TenantLogo tenant={membership.tenant} size={28} />}
+          {showsTenant && !isNarrow && <TenantLogo tenant={membership.tenant} size={28} />}
         </Touchable>
       </View>
     </SwipeToDelete>

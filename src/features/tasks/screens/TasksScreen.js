@@ -1,9 +1,8 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChipGroup, IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { ChipRow, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import { selectAgendaMemberships } from '@/lib/agenda/useCachedAgendas';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { useSessionState } from '@/lib/session/hooks';
@@ -23,14 +22,12 @@ function ScopeChips({ showsAll }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="px-4 pb-2">
-      <ChipGroup
-        label={t('tasks.scope.label')}
-        options={SCOPES.map((value) => ({ value, label: t(`tasks.scope.${value}`) }))}
-        value={showsAll ? 'all' : 'current'}
-        onChange={(scope) => navigation.setParams({ scope })}
-      />
-    </View>
+    <ChipRow
+      label={t('tasks.scope.label')}
+      options={SCOPES.map((value) => ({ value, label: t(`tasks.scope.${value}`) }))}
+      value={showsAll ? 'all' : 'current'}
+      onChange={(scope) => navigation.setParams({ scope })}
+    />
   );
 }
 

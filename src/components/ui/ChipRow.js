@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 
-import { ChipGroup } from '@/components/ui';
+import { ChipGroup } from './ChipGroup';
 
 const SCROLL_STYLE = { flexGrow: 0, flexShrink: 0 };
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 6 };
