@@ -27,7 +27,7 @@ for (const language of NARROW_LANGUAGES) {
     test('every screen', async ({ page, demo }) => {
       test.slow();
       const screens = await listMemberScreens(await demo.openApp('alex'));
-      await getVisibleText(page, 'Winter erg session').waitFor();
+      await getVisibleText(page, 'Sunrise sculling').waitFor();
       for (const { route, path, text } of screens) {
         await openScreen(page, path);
         await expect(page.getByRole('progressbar', { name: 'Lädt' })).toHaveCount(0);
