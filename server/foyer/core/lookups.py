@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.contrib.postgres.lookups import Unaccent
 from django.core.exceptions import EmptyResultSet
 from django.db import models
 
@@ -19,3 +20,11 @@ class AnyOf(models.Lookup):
             raise EmptyResultSet
         column, parameters = compiler.compile(self.lhs)
         return f"{column} = ANY(%s::uuid[])", [*parameters, self.rhs]
+
+
+@models.CharField.register_lookup
+class IndexableUnaccent(Unaccent):
+    """`unaccent` through an immutable function, which an index needs. A migration creates it."""
+
+    lookup_name = "indexable_unaccent"
+    function = "foyer_unaccent"

@@ -112,7 +112,7 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
     ]
     list_filter = [GroupFilter, StatusFilter, "role"]
     list_before_template = "members/list_buttons.html"
-    search_fields = ["name__unaccent", "email"]
+    search_fields = ["name__indexable_unaccent", "email"]
     readonly_fields = ["get_name", "get_email", "render_dependants"]
     actions = [resend_selected, *ExportMixin.actions]
     deletion_warning = "They lose access at once. What they did in the past is kept."

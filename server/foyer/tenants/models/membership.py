@@ -4,13 +4,15 @@ from typing import Any, ClassVar
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.exceptions import ValidationError
 from django.db import models
+from django.db.models.functions import Upper
 from django.http import Http404
 from django.utils import timezone
 
 from foyer.accounts.models import DISPLAY_NAME_MAX_LENGTH, User, normalize_name
+from foyer.core.lookups import IndexableUnaccent
 from foyer.core.text_search import WordVector
 from foyer.tenants.models.scoped import INVALID_CHOICE_MESSAGE, TenantModel
 
@@ -92,6 +94,12 @@ class Membership(TenantModel):
         indexes = [
             GinIndex(fields=["group_ids"], name="membership_by_group"),
             GinIndex(WordVector("name"), name="membership_name_search"),
+            # Serves `icontains` in the console's member search and pickers.
+            GinIndex(
+                OpClass(Upper(IndexableUnaccent("name")), "gin_trgm_ops"),
+                OpClass(Upper("email"), "gin_trgm_ops"),
+                name="membership_substring_search",
+            ),
             models.Index(
                 fields=["tenant"], condition=~models.Q(status="active"), name="membership_inactive"
             ),
