@@ -1,7 +1,7 @@
 """Reads a notification's target as it is now, for those who can still open it."""
 
 from collections import defaultdict
-from collections.abc import Collection, Hashable, Iterable
+from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -10,6 +10,9 @@ from foyer.delivery.records import BellRecord
 from foyer.notifications.models import Notification
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import MODULE_BY_TARGET_TYPE, TargetType
+
+# What gives a member access. A superset of one member's grants opens all that they can open.
+Grants = frozenset[tuple[str, UUID]]
 
 
 def load_visible_targets(
@@ -27,35 +30,49 @@ def load_visible_targets(
     }
 
 
-def load_group_keys(membership_ids: Collection[UUID]) -> dict[UUID, Hashable]:
-    """Return a key per member that is equal where own and dependants' groups are equal."""
-    rows = Membership.objects.filter(id__in=membership_ids).values_list(
-        "id", "group_ids", "dependant_links__dependant__group_ids"
+def load_grants(membership_ids: Collection[UUID], is_personal: bool) -> dict[UUID, Grants]:
+    """Return the grants of each member who is not removed."""
+    members = Membership.objects.exclude(status=Membership.Status.REMOVED)
+    rows = members.filter(id__any=membership_ids).values_list(
+        "id",
+        "group_ids",
+        "dependant_links__dependant__status",
+        "dependant_links__dependant__group_ids",
     )
-    own_groups = {}
-    dependant_groups: dict[UUID, frozenset[UUID]] = defaultdict(frozenset)
-    for membership_id, group_ids, dependant_group_ids in rows:
-        own_groups[membership_id] = frozenset(group_ids)
-        dependant_groups[membership_id] |= frozenset(dependant_group_ids or [])
-    return {id: (group_ids, dependant_groups[id]) for id, group_ids in own_groups.items()}
+    grants: dict[UUID, Grants] = defaultdict(frozenset)
+    for membership_id, group_ids, dependant_status, dependant_group_ids in rows:
+        grants[membership_id] |= {("own_group", id) for id in group_ids}
+        if dependant_status == Membership.Status.ACTIVE:
+            grants[membership_id] |= {("dependant_group", id) for id in dependant_group_ids}
+        if is_personal:
+            grants[membership_id] |= {("membership", membership_id)}
+    return grants
 
 
 def load_target_by_member(
     notification: Notification, membership_ids: Collection[UUID], now: datetime
 ) -> dict[UUID, TargetValues]:
-    """Return an item per member who can open the target, with a query per set of groups."""
+    """Return an item per member who can open the target. Only minimal grants need a query."""
     target_type, target_id = notification.target_type, notification.target_id
-    equivalent_ids: dict[Hashable, list[UUID]] = defaultdict(list)
-    for membership_id, groups in load_group_keys(membership_ids).items():
-        key = membership_id if DOMAINS[target_type].is_personal else groups
-        equivalent_ids[key].append(membership_id)
+    grants_by_member = load_grants(membership_ids, DOMAINS[target_type].is_personal)
+    ids_by_grants = defaultdict(list)
+    for membership_id, grants in grants_by_member.items():
+        ids_by_grants[grants].append(membership_id)
 
-    values_by_member: dict[UUID, TargetValues] = {}
-    for ids in equivalent_ids.values():
-        membership = Membership.objects.select_related("tenant").get(id=ids[0])
-        if targets := load_visible_targets(membership, target_type, [target_id], now):
-            values_by_member |= dict.fromkeys(ids, targets[target_id])
-    return values_by_member
+    sufficient_grants: list[Grants] = []
+    values: TargetValues = {}
+    reader_ids = []
+    for grants in sorted(ids_by_grants, key=len):
+        ids = ids_by_grants[grants]
+        if not any(map(grants.issuperset, sufficient_grants)):
+            membership = Membership.objects.select_related("tenant").get(id=ids[0])
+            targets = load_visible_targets(membership, target_type, [target_id], now)
+            if not targets:
+                continue
+            values = targets[target_id]
+            sufficient_grants.append(grants)
+        reader_ids += ids
+    return dict.fromkeys(reader_ids, values)
 
 
 def load_member_targets(
