@@ -36,11 +36,13 @@ class AttendeeListView(TenantView):
         event = get_object_or_404(events.only("accepted_count"), id=id)
         attendees = queries.list_named_attendees(id)
         page, next_url = paginate_rows(request, attendees, ("name", "id"), ATTENDEE_PAGE_SIZE)
+        is_only_page = next_url is None and "cursor" not in request.query_params
+        named_count = len(page) if is_only_page else attendees.count()
         return Response(
             AttendeePage(
                 next=next_url,
                 results=[build_attendee(member.id, member.name) for member in page],
-                unnamed_count=max(event.accepted_count - attendees.count(), 0),
+                unnamed_count=max(event.accepted_count - named_count, 0),
             )
         )
 

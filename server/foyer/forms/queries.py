@@ -32,7 +32,7 @@ def list_form_summaries(membership: Membership) -> QuerySet[Form]:
 def load_form_fields(form_ids: Sequence[UUID]) -> dict[UUID, list[FormField]]:
     """Return the fields by form id. `prefetch_related` would build a queryset per form."""
     fields_by_form_id: dict[UUID, list[FormField]] = {id: [] for id in form_ids}
-    for field in FormField.objects.filter(form_id__in=form_ids):
+    for field in FormField.objects.filter(form_id__any=form_ids).defer("tenant"):
         fields_by_form_id[field.form_id].append(field)
     return fields_by_form_id
 

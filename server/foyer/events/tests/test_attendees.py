@@ -46,6 +46,18 @@ def list_attendee_names(client, event):
     return [attendee["name"] for attendee in get_attendees(client, event).json()["results"]]
 
 
+def test_attendees_on_other_pages_do_not_count_as_unnamed(
+    member_client, event, members, monkeypatch
+):
+    monkeypatch.setattr("foyer.events.attendee_views.ATTENDEE_PAGE_SIZE", 2)
+    set_name_hidden(members[0], is_name_hidden=True)
+
+    first_page = get_attendees(member_client, event).json()
+    last_page = member_client.get(first_page["next"]).json()
+
+    assert [first_page["unnamedCount"], last_page["unnamedCount"]] == [1, 1]
+
+
 def test_faces_are_first_three_going(member_client, members):
     assert list_face_names(member_client) == ["Alessia S.", "Ben W.", "Farah H."]
 
