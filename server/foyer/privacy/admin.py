@@ -18,7 +18,7 @@ from foyer.tenants.models import Membership
 def list_erasure_effects(dependants: QuerySet[Membership]) -> list[Effect]:
     rows = {"membership__in": dependants}
     return [
-        Effect("Replies to events that are deleted", Rsvp.objects.filter(**rows)),
+        Effect("Event replies that are deleted", Rsvp.objects.filter(**rows)),
         Effect("Attendance records that are deleted", Attendance.objects.filter(**rows)),
         Effect("Submissions that are deleted", Submission.objects.filter(**rows), "submitted_at"),
     ]
@@ -53,14 +53,15 @@ class FormerDependantAdmin(ReadOnlyMixin, TenantModelAdmin):
             title="Delete their data",
             message=(
                 "In seven days their names and all their data are deleted for good. Their last "
-                "guardians are told now, if they still have an account, and can cancel it."
+                "guardians are told now and can cancel it, unless they were unlinked or have "
+                "deleted their own data."
             ),
             submit_label="Request deletion",
             effects=list_erasure_effects(dependants),
         ):
             return confirmation
         services.set_deletions_as_admin(dependants, is_requested=True)
-        self.message_user(request, "Their data will be deleted. Until then you can cancel it.")
+        self.message_user(request, "The deletion is scheduled. “Keep their data” cancels it.")
         return None
 
     @admin.action(description="Keep their data")

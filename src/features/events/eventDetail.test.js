@@ -219,6 +219,18 @@ it('keeps a typed note when saving fails', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Ten minutes late');
 });
 
+it('says that a note was not saved when another device has cleared the RSVP', async () => {
+  const event = buildGoingEvent();
+  const { backend } = await renderEvent(event);
+  backend.setReply(PATCH_RSVP, buildEvent({ id: event.id }));
+  await pressText('Add a note');
+
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Ten minutes late');
+  await pressText('Save');
+
+  expect(screen.getByText(/^The note wasn’t saved/)).toBeOnTheScreen();
+});
+
 it('lists the attendees behind the faces', async () => {
   const faces = [buildAttendee('Farah H.')];
   const { backend } = await renderEvent(buildEvent({ faces, acceptedCount: 2 }));

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { Button, FormTextField, ListRow, Sheet } from '@/components/ui';
 import { getDependantOptions } from '@/lib/events/family';
 import { useRsvpMutation } from '@/lib/events/useRsvpMutation';
+import { showFailureToast } from '@/lib/ui/toast';
 
 const NOTE_MAX_LENGTH = 200;
 const FIELD_STYLE = { minHeight: 96 };
@@ -27,6 +28,7 @@ export function NoteRow({ event }) {
   }
 
   function finishEditing(savedEvent) {
+    if (!savedEvent.rsvp) showFailureToast(t('events.note.noReply'));
     reset({ note: savedEvent.rsvp?.note ?? '' });
     Keyboard.dismiss();
     setIsOpen(false);
