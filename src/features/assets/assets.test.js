@@ -47,15 +47,18 @@ it.each([
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
-it('names the dependant who holds an asset', async () => {
+it.each([
+  ['/my-assets', 'For Jonas · RRC-0142 · Good'],
+  ['/my-assets/[id]', 'For Jonas'],
+])('%s names the dependant who holds an asset', async (route, expectedText) => {
   const guardian = buildGuardianMembership();
   const asset = buildAsset({ dependantId: guardian.dependants[0].id });
 
   renderApp({
-    url: '/my-assets',
+    url: route.replace('[id]', asset.id),
     account: buildAccount({ memberships: [guardian] }),
-    replies: { 'GET /assets': buildPage([asset]) },
+    replies: { 'GET /assets': buildPage([asset]), 'GET /assets/{id}': asset },
   });
 
-  expect(await screen.findByText('For Jonas · RRC-0142 · Good')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

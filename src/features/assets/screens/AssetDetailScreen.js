@@ -18,12 +18,14 @@ import { formatShortDay } from '@/lib/time/dates';
 
 import { useAssetQuery } from '../api';
 import { DueCard } from '../components/DueCard';
+import { useHolderLabel } from '../useHolderLabel';
 
-function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt } }) {
+function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt, dependantId } }) {
   const { t } = useTranslation();
+  const holderLabel = useHolderLabel(dependantId);
   return (
     <>
-      <Headline eyebrow={t('assets.eyebrow')} title={name} />
+      <Headline eyebrow={holderLabel || t('assets.eyebrow')} title={name} />
       {dueBack !== null && <DueCard dueBack={dueBack} />}
       <RowGroup>
         <ListRow icon="tag" title={tag} subtitle={t('assets.tag')} />
