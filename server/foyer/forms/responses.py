@@ -41,7 +41,10 @@ class FamilySubmissionResponse(FamilyMemberResponse):
 
 
 class FormResponse(ApiStruct):
-    """`family` has the family members in the audience, and is empty without dependants."""
+    """`family` has the family members in the audience, and is empty without dependants.
+
+    `submittedAt` is when a form with `dueOn` was last sent for the member.
+    """
 
     id: UUID
     title: str
@@ -50,6 +53,7 @@ class FormResponse(ApiStruct):
     version: str
     fields: list[FormFieldResponse]
     family: list[FamilySubmissionResponse] = []
+    submitted_at: datetime | None = None
 
 
 class FormPage(Page):
@@ -109,23 +113,10 @@ def build_field_response(field: FormField) -> FormFieldResponse:
     )
 
 
-def load_form_families(
-    forms: Sequence[Form], membership: Membership
-) -> dict[UUID, list[FamilySubmissionResponse]]:
-    """Return each form's `family` by form id. A member with no dependants costs no query."""
-    times = load_submission_times(membership.family, forms) if membership.dependants else {}
-    return {
-        form.id: [
-            FamilySubmissionResponse(member.id, member.name, times.get((form.id, member.id)))
-            for member in form.list_family_participants(membership)
-        ]
-        for form in forms
-    }
-
-
 def load_form_responses(forms: Sequence[Form], membership: Membership) -> list[FormResponse]:
     fields_by_form_id = load_form_fields([form.id for form in forms])
-    family_by_form_id = load_form_families(forms, membership)
+    needs_times = membership.dependants or any(form.due_on for form in forms)
+    times = load_submission_times(membership.family, forms) if needs_times else {}
     return [
         FormResponse(
             id=form.id,
@@ -134,7 +125,11 @@ def load_form_responses(forms: Sequence[Form], membership: Membership) -> list[F
             due_on=form.due_on,
             version=compute_form_version(fields_by_form_id[form.id]),
             fields=list(map(build_field_response, fields_by_form_id[form.id])),
-            family=family_by_form_id[form.id],
+            family=[
+                FamilySubmissionResponse(member.id, member.name, times.get((form.id, member.id)))
+                for member in form.list_family_participants(membership)
+            ],
+            submitted_at=times.get((form.id, membership.id)) if form.due_on else None,
         )
         for form in forms
     ]

@@ -14,6 +14,19 @@ def test_form_lists_fields_by_position(member_client):
     assert [field["key"] for field in listed_form["fields"]] == ["z_first", "a_last"]
 
 
+def test_due_form_has_time_of_own_submission(member_client, membership):
+    submitted_at = "2030-01-05T12:00:00Z"
+    SubmissionFactory(form__due_on="2030-01-10", membership=membership, submitted_at=submitted_at)
+
+    assert member_client.get("/forms").json()["results"][0]["submittedAt"] == submitted_at
+
+
+def test_due_form_ignores_submission_of_other_member(member_client):
+    SubmissionFactory(form__due_on="2030-01-10")
+
+    assert member_client.get("/forms").json()["results"][0]["submittedAt"] is None
+
+
 def test_list_omits_closed_forms_and_other_audiences(member_client):
     FormFactory(is_open=False)
     FormFactory(audience_group_ids=[GroupFactory().id])

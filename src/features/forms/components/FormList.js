@@ -2,19 +2,18 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryList, RowGroupSkeleton } from '@/components/ui';
-import { joinDetails } from '@/lib/locale/text';
 import { buildQuestionAction } from '@/lib/navigation/questionAction';
-import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
 
 import { SubmissionPill } from './SubmissionPill';
-import { describeFamilySubmissions } from '../family';
+import { formatFormSummary } from '../formSummary';
 
 export function FormList({ query, drafts }) {
   const { t } = useTranslation();
   const now = useNow();
 
-  function renderForm({ id, title, dueOn, fields, family }) {
+  function renderForm(listedForm) {
+    const { id, title } = listedForm;
     const draft = drafts.find(
       ({ form, status, review }) => form.id === id && status === 'editing' && !review,
     );
@@ -23,10 +22,7 @@ export function FormList({ query, drafts }) {
         icon="clipboard"
         iconTone="soft"
         title={title}
-        subtitle={joinDetails(
-          dueOn && formatDeadline(dueOn, now),
-          describeFamilySubmissions(family) ?? t('forms.questionCount', { count: fields.length }),
-        )}
+        subtitle={formatFormSummary(listedForm, now)}
         status={draft && <SubmissionPill draft={draft} />}
         onPress={() => router.navigate(`/forms/${id}`)}
       />
