@@ -65,7 +65,8 @@ export function MeetingDetailScreen() {
   const query = useMeetingQuery(useLocalSearchParams().id);
   const meeting = getAvailableData(query);
   const canReply = meeting !== undefined && isReplyOpen(meeting, now);
-  const isUpcoming = meeting !== undefined && !meeting.isCancelled && now < toDate(meeting.startsAt);
+  const isUpcoming =
+    meeting !== undefined && !meeting.isCancelled && now < toDate(meeting.startsAt);
   const header = (
     <ScreenHeader>
       {isUpcoming && <AddToCalendarButton {...meeting} notes={meeting.agendaItems.join('\n')} />}
