@@ -38,14 +38,17 @@ def build_faces(name_by_member_id: Mapping[UUID, str]) -> list[AttendeeResponse]
     return sorted(faces, key=lambda face: (face.name, face.id))[:FACE_COUNT]
 
 
+def load_faces(event: Event) -> list[AttendeeResponse]:
+    rsvps = Rsvp.objects.filter(IS_NAMED_ATTENDEE, event_id=event.id, is_face=True)
+    return build_faces(dict(rsvps.values_list("membership_id", "membership__name")))
+
+
 def fill_faces(event: Event) -> list[AttendeeResponse]:
     """Flag the earliest replies until the locked `event` has FACE_COUNT faces, and return them."""
+    # A larger event usually has its faces, which spares sorting all of its attendees.
+    if event.accepted_count > FACE_COUNT and len(faces := load_faces(event)) == FACE_COUNT:
+        return faces
     rsvps = Rsvp.objects.filter(IS_NAMED_ATTENDEE, event_id=event.id)
-    if event.accepted_count > FACE_COUNT:
-        # Such an event usually has its faces, which spares sorting all of its attendees.
-        names = dict(rsvps.filter(is_face=True).values_list("membership_id", "membership__name"))
-        if len(names) >= FACE_COUNT:
-            return build_faces(names)
     rsvps = rsvps.order_by("-is_face", "updated_at").distinct()
     rows = list(rsvps.values_list("membership_id", "membership__name", "is_face")[:FACE_COUNT])
     if new_ids := [membership_id for membership_id, _, is_face in rows if not is_face]:

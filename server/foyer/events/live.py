@@ -7,7 +7,7 @@ from django.db import transaction
 
 from foyer.core.responses import ApiStruct
 from foyer.events import rules
-from foyer.events.attendees import AttendeeResponse
+from foyer.events.attendees import AttendeeResponse, load_faces
 from foyer.events.models import Event, RsvpStatus
 from foyer.notifications.frames import UpdateFrame
 from foyer.notifications.live import publish_frame, publish_update
@@ -62,12 +62,18 @@ def load_audience_ids(event: Event) -> set[UUID] | None:
     return {membership_id for row in rows for membership_id in row if membership_id}
 
 
-def publish_rsvp_summary(event: Event, faces: list[AttendeeResponse]) -> None:
-    """After commit, send the event's counts and faces to its audience and their guardians."""
-    summary = build_rsvp_summary(event, faces)
-    frame = RsvpSummaryFrame(event.tenant_id, TargetType.EVENT.value, event.id, summary)
-    # A large audience takes long to load, so that happens once the event's lock is released.
-    transaction.on_commit(lambda: publish_frame(frame, load_audience_ids(event)), robust=True)
+def publish_rsvp_summary(event: Event, faces: list[AttendeeResponse] | None) -> None:
+    """After commit, send the event's counts and faces to its audience and their guardians.
+
+    The audience, and the faces if `faces` is None, are loaded once the event's lock is released.
+    """
+
+    def send_summary() -> None:
+        summary = build_rsvp_summary(event, load_faces(event) if faces is None else faces)
+        frame = RsvpSummaryFrame(event.tenant_id, TargetType.EVENT.value, event.id, summary)
+        publish_frame(frame, load_audience_ids(event))
+
+    transaction.on_commit(send_summary, robust=True)
 
 
 def publish_own_rsvp_change(event: Event, recipient_ids: Iterable[UUID]) -> None:

@@ -134,7 +134,8 @@ def reconcile_rsvps(dates: Sequence[Event]) -> None:
 
 def change_rsvp_status(event: Event, rsvp: Rsvp, status: str) -> None:
     """Move `rsvp` to a different `status`, and give any freed capacity to the waitlist."""
+    should_fill_faces = rsvp.is_face or status == RsvpStatus.GOING
     save_rsvp_status(event, rsvp, status)
     if can_promote(event):
         reconcile_rsvps([event])
-    live.publish_rsvp_summary(event, fill_faces(event))
+    live.publish_rsvp_summary(event, fill_faces(event) if should_fill_faces else None)

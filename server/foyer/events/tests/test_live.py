@@ -80,6 +80,17 @@ def test_summary_reaches_only_the_audience(capture_frames, is_in_audience, expec
     assert len(frames) == expected_count
 
 
+def test_summary_of_decline_has_unchanged_faces(membership, capture_frames):
+    event = EventFactory()
+    [attendee] = add_attendees(event, 1)
+
+    [frame] = capture_frames(
+        attendee, lambda: set_rsvp(membership, membership, event.id, "not_going")
+    )
+
+    assert list_values(frame["rsvpSummary"]["faces"], "id") == [str(attendee.id)]
+
+
 def test_summary_replaces_face_who_leaves_large_event(membership, capture_frames):
     event = EventFactory()
     first, *others = add_attendees(event, 6)
