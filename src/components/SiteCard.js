@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { openDirections } from '@/lib/navigation/directions';
-import { useHasLargeText } from '@/lib/ui/useHasLargeText';
+import { useIsNarrow } from '@/lib/ui/useIsNarrow';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
 
@@ -13,7 +13,7 @@ export function SiteCard({ site }) {
   const { t } = useTranslation();
   const { SiteMap, linkOpener } = useServices();
   const palette = usePalette();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <View className="rounded-card bg-surface p-2">
       <SiteMap
@@ -22,7 +22,7 @@ export function SiteCard({ site }) {
         pinColor={palette.primary}
         className="h-32 overflow-hidden rounded-field bg-surface-muted"
       />
-      <View className={`gap-2 p-2 ${hasLargeText ? 'flex-col' : 'flex-row items-center'}`}>
+      <View className={`gap-2 p-2 ${isNarrow ? 'flex-col' : 'flex-row items-center'}`}>
         <View className="shrink grow gap-0.5">
           <Text variant="rowTitle">{site.name}</Text>
           <Text selectable variant="caption" color="textMuted">

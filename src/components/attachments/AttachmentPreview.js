@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { formatFileSize } from '@/lib/locale/text';
 
-import { RowIcon, Text, Touchable } from '../ui';
+import { BarTextLimit, RowIcon, Text, Touchable } from '../ui';
 
 const IMAGE_STYLE = { width: '100%', aspectRatio: 4 / 3 };
 
@@ -45,7 +45,7 @@ export function AttachmentPreview({ attachment: { name, sizeBytes }, imageUri, o
             </Text>
           </View>
         </Touchable>
-        {children}
+        <BarTextLimit>{children}</BarTextLimit>
       </View>
     </View>
   );

@@ -3,6 +3,8 @@ import { FONT_ASSETS, FONT_FAMILIES, TEXT_STYLES } from '@/theme/typography';
 const FONT_FAMILY = 'Manrope';
 const MAX_FONT_SCALE = 2;
 const MAX_TITLE_FONT_SCALE = 1.4;
+// Keeps a heading between the sizes of the title and the text.
+const MAX_HEADING_FONT_SCALE = 1.8;
 // Longer text needs more size and leading than the interface's body style.
 const READING_STYLE = { fontSize: 16, lineHeight: 25 };
 
@@ -44,7 +46,7 @@ export function buildRichTextStyles({ palette, fontScale, paddingBottom }) {
     }
     aside strong { display: block; ${formatFont(TEXT_STYLES.rowTitle)} }
     aside p { color: ${palette.textMuted}; ${formatFont(TEXT_STYLES.caption)} }
-    h1, h2 { margin: 26px 0 8px; ${formatFont(TEXT_STYLES.heading)} }
+    h1, h2 { margin: 26px 0 8px; ${formatFont(TEXT_STYLES.heading, MAX_HEADING_FONT_SCALE)} }
     h3, h4, h5, h6 { margin: 20px 0 6px; ${formatFont(TEXT_STYLES.rowTitle)} }
     main p, ul, ol, dl { margin: 10px 0; }
     main p:empty:not(:last-child)::before { content: '\\a0'; }
@@ -66,7 +68,7 @@ export function buildRichTextStyles({ palette, fontScale, paddingBottom }) {
     code { font-family: ui-monospace, Menlo, monospace; }
     p code { padding: 1px 5px; border-radius: 6px; background: ${palette.surfaceMuted}; font-size: 0.85em; }
     sub, sup { line-height: 0; }
-    hr { height: 1px; margin: 24px 0; border: 0; background: ${palette.outline}; }
+    hr { height: 1px; margin: 24px 0; border: 0; background: ${palette.outline}; opacity: 0.4; }
     .table { overflow-x: auto; border-radius: 16px; background: ${palette.surface}; }
     table { width: 100%; border-collapse: collapse; ${formatFont(TEXT_STYLES.body)} }
     th, td { padding: 11px 14px; text-align: start; vertical-align: top; }

@@ -8,6 +8,11 @@ import { Text } from './Text';
 const RING_WIDTH = 2;
 const OVERLAP_RATIO = 0.3;
 
+function getInitialsVariant(size) {
+  if (size > 64) return 'title';
+  return size > 48 ? 'heading' : 'caption';
+}
+
 function sumCodePoints(text) {
   return [...text].reduce((sum, character) => sum + character.codePointAt(0), 0);
 }
@@ -34,7 +39,7 @@ export function Avatar({
       style={{ width: size, height: size, backgroundColor: fill }}
     >
       <Text
-        variant={size > 48 ? 'heading' : 'caption'}
+        variant={getInitialsVariant(size)}
         weight="bold"
         allowFontScaling={false}
         style={{ color: text }}

@@ -25,7 +25,7 @@ export function Field({ label, isOptional = false, hint, error, children }) {
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap gap-x-1 px-1">
+      <View className="flex-row flex-wrap gap-x-1.5 px-1">
         <Text variant="caption" weight="bold" className="shrink">
           {label}
         </Text>

@@ -114,13 +114,13 @@ export function CardListSkeleton({ children }) {
   );
 }
 
-export function DetailSkeleton({ hasLeadCard = false }) {
+export function DetailSkeleton({ hasLeadCard = false, hasIcons }) {
   return (
     <Skeleton>
       <SkeletonHeadline />
       {hasLeadCard ? <SkeletonBlock className="h-36" /> : <SkeletonRows rowCount={1} />}
       <SkeletonHeading />
-      <SkeletonRows rowCount={3} />
+      <SkeletonRows rowCount={3} hasIcons={hasIcons} />
     </Skeleton>
   );
 }

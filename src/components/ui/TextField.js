@@ -3,11 +3,12 @@ import { TextInput, View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
-import { FONT_FAMILIES } from '@/theme/typography';
+import { FONT_FAMILIES, TEXT_STYLES } from '@/theme/typography';
 
 import { Field, getOutlineClasses } from './Field';
 import { Icon } from './Icon';
 import { IsInSheetContext } from './Sheet';
+import { TextZoomContext } from './Text';
 
 const INPUT_STYLE = {
   flex: 1,
@@ -16,7 +17,6 @@ const INPUT_STYLE = {
   paddingHorizontal: 14,
   paddingVertical: 12,
   fontFamily: FONT_FAMILIES.medium,
-  fontSize: 15,
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
@@ -37,6 +37,7 @@ export function TextField({
   const palette = usePalette();
   const { SheetTextInput } = useServices();
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const fontSize = TEXT_STYLES.body.fontSize * use(TextZoomContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error}>
@@ -58,7 +59,7 @@ export function TextField({
           style={[
             INPUT_STYLE,
             inputProps.multiline && MULTILINE_STYLE,
-            { color: palette.text },
+            { color: palette.text, fontSize },
             style,
           ]}
           onFocus={(event) => {

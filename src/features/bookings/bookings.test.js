@@ -18,8 +18,8 @@ function renderSlots(slots, resource = buildResource()) {
   });
 }
 
-function renderDaySlots() {
-  const [firstSlot, ...followingSlots] = [13, 14, 15, 16, 17, 18, 19, 20].map((day) =>
+function renderDaySlots(days = [13, 14, 15, 16, 17, 18, 19, 20]) {
+  const [firstSlot, ...followingSlots] = days.map((day) =>
     buildSlot(0, { startsAt: `2040-01-${day}T00:00:00Z`, endsAt: `2040-01-${day + 1}T00:00:00Z` }),
   );
   const resource = buildResource({ slotMinutes: 1440 });
@@ -54,6 +54,12 @@ it('asks for a day when the resource is booked by the day', async () => {
   renderDaySlots();
 
   expect(await screen.findByText('Choose a day')).toBeOnTheScreen();
+});
+
+it('shows a day without a slot as closed', async () => {
+  renderDaySlots([13, 15]);
+
+  expect(await screen.findByRole('checkbox', { name: /14 Jan.*Closed/ })).toBeDisabled();
 });
 
 it('books the days between two tapped days', async () => {

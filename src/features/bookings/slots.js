@@ -1,7 +1,8 @@
 import { minutesInDay } from 'date-fns/constants';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 
 import { groupItems } from '@/lib/data/collections';
-import { getDayPeriod, toDate } from '@/lib/time/dates';
+import { getDayPeriod, toDate, toDayKey } from '@/lib/time/dates';
 
 export const MAX_BOOKING_DAY_COUNT = 7;
 
@@ -22,6 +23,20 @@ export function getDayRange(days) {
 
 export function listPageSlots({ results, followingSlots }) {
   return [...results, ...followingSlots];
+}
+
+/** Returns `daySlots` with an unavailable slot for each day that is missing between two of them. */
+export function insertClosedDays(daySlots) {
+  const slotsByDay = new Map(daySlots.map((slot) => [getWallClock(slot.startsAt).day, slot]));
+  const { firstDay, lastDay } = getDayRange(slotsByDay.keys());
+  const buildClosedSlot = (day) => ({
+    startsAt: daySlots[0].startsAt.replace(firstDay, day),
+    isAvailable: false,
+    isClosed: true,
+  });
+  return eachDayOfInterval({ start: toDate(firstDay), end: toDate(lastDay) })
+    .map((date) => toDayKey(date))
+    .map((day) => slotsByDay.get(day) ?? buildClosedSlot(day));
 }
 
 /** Groups the slots that have not started into day periods and 'nextDay', or all into 'days'. */

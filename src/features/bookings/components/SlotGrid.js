@@ -13,12 +13,14 @@ import { formatSlotTime, formatUnavailability } from '../formatting';
 import {
   getWallClock,
   groupUpcomingSlots,
+  insertClosedDays,
   isBookedByDay,
   isRepeatedTime,
   isSlotInRange,
 } from '../slots';
 
 function formatAvailability(slot, capacity) {
+  if (slot.isClosed) return i18n.t('bookings.day.closed');
   if (slot.hasOwnBooking) return i18n.t('bookings.slots.own');
   if (slot.remainingCapacity === 0) {
     return i18n.t(capacity > 1 ? 'bookings.slots.full' : 'bookings.slots.taken');
@@ -110,7 +112,7 @@ export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
       }
     >
       <View className="-m-1 flex-row flex-wrap">
-        {items.map((slot) => (
+        {(isByDay ? insertClosedDays(items) : items).map((slot) => (
           <SlotOption
             key={slot.startsAt}
             slot={slot}
@@ -126,7 +128,7 @@ export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
               formatAvailability(slot, page.resource.capacity),
             )}
             isWide={hasLargeText || (isByDay && isNarrow)}
-            isSelected={isSlotInRange(slot, selectedRange)}
+            isSelected={slot.isAvailable && isSlotInRange(slot, selectedRange)}
             hasClash={slot.isAvailable && hasClash(slot)}
             onToggle={onToggle}
           />

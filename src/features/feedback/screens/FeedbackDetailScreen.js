@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { MessageCard } from '@/components/MessageCard';
 import { ReplyCard } from '@/components/ReplyCard';
-import { Card, Headline, QueryScroll, Screen, ScreenHeader, Section, Text } from '@/components/ui';
+import {
+  Card,
+  DetailSkeleton,
+  Headline,
+  QueryScroll,
+  Screen,
+  ScreenHeader,
+  Section,
+  Text,
+} from '@/components/ui';
 import { useTenant } from '@/lib/session/hooks';
 import { formatShortDay } from '@/lib/time/dates';
 
@@ -29,7 +38,11 @@ export function FeedbackDetailScreen() {
   const query = useFeedbackQuery(useLocalSearchParams().id);
   return (
     <Screen query={query} header={<ScreenHeader />}>
-      <QueryScroll query={query} errorTitle={t('feedback.detail.loadFailed')}>
+      <QueryScroll
+        query={query}
+        skeleton={<DetailSkeleton hasIcons={false} />}
+        errorTitle={t('feedback.detail.loadFailed')}
+      >
         {(feedback) => (
           <>
             <Headline eyebrow={t('feedback.title')} title={t('feedback.detail.title')} />

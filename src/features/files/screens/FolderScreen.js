@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, QueryList, Screen, ScreenHeader } from '@/components/ui';
+import { BarTextLimit, ListRow, QueryList, Screen, ScreenHeader } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { buildQuestionAction } from '@/lib/navigation/questionAction';
 
@@ -41,7 +41,13 @@ export function FolderScreen() {
     <Screen query={query} header={<ScreenHeader eyebrow={t('files.eyebrow')} title={title} />}>
       <QueryList
         query={query}
-        header={id && page ? <Breadcrumb path={page.path} /> : null}
+        header={
+          id && page ? (
+            <BarTextLimit>
+              <Breadcrumb path={page.path} />
+            </BarTextLimit>
+          ) : null
+        }
         sections={sections}
         renderItem={renderEntry}
         errorTitle={t('files.loadFailed')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FooterAlert } from '@/components/AlertCard';
-import { Button, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
+import { Button, DetailSkeleton, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
 import { navigateBack } from '@/lib/navigation/navigation';
 import { useMembership, useTenant } from '@/lib/session/hooks';
@@ -55,7 +55,11 @@ export function SentSubmission({ id }) {
   const footer = submission && <MainAction submission={submission} />;
   return (
     <Screen query={query} header={<ScreenHeader />} footer={footer}>
-      <QueryScroll query={query} errorTitle={t('forms.submissionLoadFailed')}>
+      <QueryScroll
+        query={query}
+        skeleton={<DetailSkeleton hasIcons={false} />}
+        errorTitle={t('forms.submissionLoadFailed')}
+      >
         {() => (
           <>
             <SubmissionContent

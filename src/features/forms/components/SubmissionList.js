@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  BarTextLimit,
   Button,
   Icon,
   ListSkeleton,
@@ -44,12 +45,14 @@ function SubmissionRow({ title, dependantId, day, path, draft, decision }) {
         {!isFailed && <Icon name="chevron-right" color="textMuted" />}
       </Touchable>
       {isFailed && (
-        <Button
-          label={t('common.retry')}
-          accessibilityLabel={`${t('common.retry')}: ${title}`}
-          size="small"
-          onPress={() => updateDraft(draft, QUEUED_STATE)}
-        />
+        <BarTextLimit>
+          <Button
+            label={t('common.retry')}
+            accessibilityLabel={`${t('common.retry')}: ${title}`}
+            size="small"
+            onPress={() => updateDraft(draft, QUEUED_STATE)}
+          />
+        </BarTextLimit>
       )}
     </View>
   );

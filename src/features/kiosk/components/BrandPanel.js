@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { Text } from '@/components/ui';
-import { joinDetails } from '@/lib/locale/text';
+import { capitalize, joinDetails } from '@/lib/locale/text';
 import { formatLongDay, formatTime } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -21,8 +21,8 @@ function ArchPattern() {
           <Path
             key={radius}
             d={`M${210 - radius} 520V210a${radius} ${radius} 0 0 1 ${2 * radius} 0V520Z`}
-            fill={palette.onPrimary}
-            opacity={0.04}
+            fill={palette.primary}
+            opacity={0.1}
           />
         ))}
       </Svg>
@@ -34,25 +34,17 @@ function ArchPattern() {
 export function BrandPanel({ tenant, children }) {
   const now = useNow();
   return (
-    <View className="grow justify-between gap-8 overflow-hidden rounded-sheet bg-primary p-8">
+    <View className="grow justify-between gap-8 overflow-hidden rounded-sheet bg-primary-soft p-8">
       <ArchPattern />
       <View className="flex-row items-start justify-between">
-        <View className="rounded-card bg-surface p-1">
-          <TenantLogo tenant={tenant} size={68} />
-        </View>
+        <TenantLogo tenant={tenant} size={76} />
         {children}
       </View>
       <View className="gap-2">
-        <Text variant="heading" weight="medium" color="onPrimary">
-          {joinDetails(formatLongDay(now), formatTime(now))}
+        <Text variant="heading" weight="medium">
+          {joinDetails(capitalize(formatLongDay(now)), formatTime(now))}
         </Text>
-        <Text
-          variant="display"
-          color="onPrimary"
-          numberOfLines={3}
-          adjustsFontSizeToFit
-          style={NAME_STYLE}
-        >
+        <Text variant="display" numberOfLines={3} adjustsFontSizeToFit style={NAME_STYLE}>
           {tenant.name}
         </Text>
       </View>

@@ -1,28 +1,26 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { TenantHeader } from '@/components/TenantHeader';
 import { IconButton, Screen } from '@/components/ui';
+import { TextZoomContext } from '@/components/ui/Text';
 import { useSessionState } from '@/lib/session/hooks';
 import { selectBrandTenant } from '@/lib/session/selectors';
 
+import { useKioskLayout } from '../useKioskLayout';
 import { BrandPanel } from './BrandPanel';
 
-const MIN_TABLET_SIDE_LENGTH = 600;
-const SIDE_PANEL_STYLE = { width: '46%', padding: 16 };
-
-function getLayoutName({ width, height }) {
-  if (Math.min(width, height) < MIN_TABLET_SIDE_LENGTH) return 'phone';
-  return width > height ? 'landscape' : 'portrait';
-}
+// Visitors read a mounted tablet from further away than a phone.
+const TABLET_TEXT_ZOOM = 1.3;
+const SIDE_PANEL_STYLE = { width: '42%', padding: 16 };
 
 /** A branded Screen: under a header on a phone, and under or beside a panel on a tablet. */
 export function KioskFrame({ footer, children }) {
   const { t } = useTranslation();
   const tenant = useSessionState(selectBrandTenant);
-  const layoutName = getLayoutName(useWindowDimensions());
+  const layoutName = useKioskLayout();
   const exitButton = (
     <IconButton
       icon="lock"
@@ -42,9 +40,11 @@ export function KioskFrame({ footer, children }) {
           {panel}
         </SafeAreaView>
       )}
-      <Screen header={headers[layoutName]} footer={footer}>
-        {children}
-      </Screen>
+      <TextZoomContext value={layoutName === 'phone' ? 1 : TABLET_TEXT_ZOOM}>
+        <Screen header={headers[layoutName]} footer={footer}>
+          {children}
+        </Screen>
+      </TextZoomContext>
     </View>
   );
 }

@@ -71,7 +71,7 @@ export function VisitorForm({ step, hasDetails, mutation, onSuccess, onBack, onR
   return (
     <KioskFrame footer={footer}>
       <ScrollContent ref={scrollRef} gap={14} onTouchStart={restartIdleTimer}>
-        <View className="pb-1 pt-4 md:pb-4 lg:pt-16">
+        <View className="pb-1 pt-4 md:pb-4 lg:pt-10">
           <Headline title={t(`kiosk.${step}.title`)} subtitle={t(`kiosk.${step}.subtitle`)} />
         </View>
         <FormTextField

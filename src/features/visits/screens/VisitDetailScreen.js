@@ -5,35 +5,35 @@ import { Button, QueryScroll, Screen, ScreenHeader, Section } from '@/components
 import { getAvailableData } from '@/lib/api/getAvailableData';
 import { formatLongDay } from '@/lib/time/dates';
 
-import { useDepartureMutation, useVisitQuery } from '../api';
+import { useArrivalMutation, useDepartureMutation, useVisitQuery } from '../api';
 import { ExpectedVisitActions } from '../components/ExpectedVisitActions';
 import { VisitorCard } from '../components/VisitorCard';
 import { VisitSkeleton } from '../components/VisitSkeleton';
 import { VisitTimeline } from '../components/VisitTimeline';
 
-function DepartureButton({ visit }) {
+/** Records the arrival of an expected guest, or the departure of one who has arrived. */
+function MainAction({ visit: { id, status } }) {
   const { t } = useTranslation();
-  const departure = useDepartureMutation();
+  const mutations = { arrival: useArrivalMutation(), departure: useDepartureMutation() };
+  const step = status === 'expected' ? 'arrival' : 'departure';
   return (
     <Button
-      label={t('visits.departure.action')}
+      label={t(`visits.${step}.action`)}
       requiresConnection
-      isPending={departure.isPending}
-      onPress={() => departure.mutate(visit)}
+      isPending={mutations[step].isPending}
+      onPress={() => mutations[step].mutate({ id })}
     />
   );
 }
-
-const ACTIONS_BY_STATUS = { expected: ExpectedVisitActions, arrived: DepartureButton };
 
 export function VisitDetailScreen() {
   const { t } = useTranslation();
   const query = useVisitQuery(useLocalSearchParams().id);
   const visit = getAvailableData(query);
-  const Actions = ACTIONS_BY_STATUS[visit?.status];
+  const footer = visit && visit.status !== 'left' && <MainAction visit={visit} />;
 
   return (
-    <Screen query={query} header={<ScreenHeader />} footer={Actions && <Actions visit={visit} />}>
+    <Screen query={query} header={<ScreenHeader />} footer={footer}>
       <QueryScroll
         query={query}
         skeleton={<VisitSkeleton />}
@@ -45,6 +45,7 @@ export function VisitDetailScreen() {
             <Section title={formatLongDay(occursAt)}>
               <VisitTimeline visit={visit} />
             </Section>
+            {visit.status === 'expected' && <ExpectedVisitActions visit={visit} />}
           </>
         )}
       </QueryScroll>
