@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { capitalize } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -31,7 +32,7 @@ function FeedbackRow({ feedback, now }) {
         <View className="flex-row flex-wrap items-center gap-2">
           <StatusPill {...describeStatus(feedback)} />
           <Text variant="caption" color="textMuted">
-            {formatRelativeDay(feedback.createdAt, now)}
+            {capitalize(formatRelativeDay(feedback.createdAt, now))}
           </Text>
         </View>
       </View>

@@ -14,7 +14,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
-import { joinDetails } from '@/lib/locale/text';
+import { capitalize, joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -38,7 +38,7 @@ function SubmissionRow({ title, dependantId, day, path, draft, decision }) {
           <View className="flex-row flex-wrap items-center gap-2">
             <SubmissionPill draft={draft} decision={decision} />
             <Text variant="caption" color="textMuted">
-              {joinDetails(dependantLabel, day)}
+              {capitalize(joinDetails(dependantLabel, day))}
             </Text>
           </View>
         </View>

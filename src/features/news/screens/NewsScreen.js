@@ -22,7 +22,12 @@ function NewsHeader({ unreadCount }) {
       eyebrow={t('common.unreadCount', { count: unreadCount })}
       title={t('modules.news')}
     >
-      <IconButton icon="check" label={t('news.markAllRead')} onPress={() => markAllRead.mutate()} />
+      <IconButton
+        icon="check"
+        label={t('news.markAllRead')}
+        requiresConnection
+        onPress={() => markAllRead.mutate()}
+      />
     </ScreenHeader>
   );
 }
