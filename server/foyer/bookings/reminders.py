@@ -1,10 +1,7 @@
-from datetime import time
-
-from django.db.models import BooleanField, ExpressionWrapper, Q
+from django.db.models import Q
 
 from foyer.bookings.models import Booking, BookingStatus
 from foyer.bookings.notifications import BOOKING_REMINDER, build_parameters
-from foyer.bookings.slots import MINUTES_PER_DAY
 from foyer.reminders.plans import CommitmentColumns, CommitmentSource, PlanType
 
 CONFIRMED_BOOKINGS = CommitmentSource(
@@ -17,9 +14,6 @@ CONFIRMED_BOOKINGS = CommitmentSource(
         ends_at="ends_at",
         committed_at="created_at",
         site_name="resource__site__name",
-        is_all_day=ExpressionWrapper(
-            Q(resource__slot_minutes=MINUTES_PER_DAY, resource__open_from=time.min), BooleanField()
-        ),
     ),
 )
 BOOKING_PLANS = PlanType(

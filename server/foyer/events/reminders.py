@@ -23,7 +23,6 @@ ACTIVE_RSVPS = CommitmentSource(
         site_name="event__site__name",
         address="event__address",
         is_waitlisted=ExpressionWrapper(Q(status=RsvpStatus.WAITLISTED), BooleanField()),
-        is_all_day="event__is_all_day",
     ),
 )
 DUTY_CLAIMS = CommitmentSource(
@@ -38,7 +37,6 @@ DUTY_CLAIMS = CommitmentSource(
         site_name="duty__event__site__name",
         address="duty__event__address",
         duty_title="duty__title",
-        is_all_day="duty__event__is_all_day",
     ),
 )
 EVENT_PLANS = PlanType(

@@ -49,9 +49,7 @@ def build_rsvp_response(rsvp: RsvpRow, event: EventRow, reader: Membership) -> R
     offset_min = None
     if rsvp.status in ACTIVE_RSVP_STATUSES:
         lead_time = event.starts_at - rsvp.updated_at
-        offset_min = resolve_offset(
-            rsvp.stored_offset_min, get_default_offset(reader), lead_time, event.is_all_day
-        )
+        offset_min = resolve_offset(rsvp.stored_offset_min, get_default_offset(reader), lead_time)
     return RsvpResponse(rsvp.status, rsvp.waitlist_position, offset_min, rsvp.note)
 
 

@@ -22,7 +22,7 @@ class RsvpDetailsSerializer(FamilyMemberSerializer):
         source="reminder_offset_min",
         allow_null=True,
         required=False,
-        help_text="15, 60, 360, 900, 1440 or null. Omit it to keep the offset or the default.",
+        help_text="15, 60, 1440 or null. Omit it to keep the offset or apply the member's default.",
     )
     note = serializers.CharField(
         max_length=NOTE_MAX_LENGTH,

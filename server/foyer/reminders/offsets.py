@@ -1,20 +1,13 @@
 from datetime import timedelta
 
 OFFSETS_MIN = (15, 60, 1440)
-# An all-day plan starts at midnight, so these are 18:00 and 09:00 on the day before.
-ALL_DAY_OFFSETS_MIN = (360, 900)
-# By `is_all_day`: each offset, with the shortest default of a user that can select it.
-MIN_DEFAULT_BY_OFFSET = {False: {15: 15, 60: 60, 1440: 1440}, True: {360: 15, 900: 1440}}
 MAX_OFFSET = timedelta(minutes=max(OFFSETS_MIN))
 # The stored offset of a reminder that is switched off.
 NO_REMINDER = 0
 
 
 def resolve_offset(
-    stored_offset_min: int | None,
-    default_offset_min: int | None,
-    lead_time: timedelta,
-    is_all_day: bool,
+    stored_offset_min: int | None, default_offset_min: int | None, lead_time: timedelta
 ) -> int | None:
     """Return the offset of a plan that was made `lead_time` before its start, or None for off.
 
@@ -26,7 +19,7 @@ def resolve_offset(
         return None
     offsets_min = [
         offset_min
-        for offset_min, min_default in MIN_DEFAULT_BY_OFFSET[is_all_day].items()
-        if min_default <= default_offset_min and timedelta(minutes=offset_min) < lead_time
+        for offset_min in OFFSETS_MIN
+        if offset_min <= default_offset_min and timedelta(minutes=offset_min) < lead_time
     ]
     return max(offsets_min, default=None)

@@ -27,7 +27,6 @@ class Commitment(NamedTuple):
     address: str
     duty_title: str
     is_waitlisted: bool
-    is_all_day: bool
 
 
 class CommitmentColumns(NamedTuple):
@@ -42,8 +41,7 @@ class CommitmentColumns(NamedTuple):
     site_name: str | Expression = Value("")
     address: str | Expression = Value("")
     duty_title: str | Expression = Value("")
-    is_waitlisted: str | Expression = Value(False)
-    is_all_day: str | Expression = Value(False)
+    is_waitlisted: Expression = Value(False)
 
 
 class CommitmentSource(NamedTuple):
@@ -94,7 +92,6 @@ def build_plan(
 ) -> Plan:
     confirmed = [commitment for commitment in commitments if not commitment.is_waitlisted]
     commitments = sorted(confirmed or commitments, key=lambda commitment: commitment.committed_at)
-    first = commitments[0]
-    lead_time = first.starts_at - first.committed_at
-    offset_min = resolve_offset(stored_offset_min, default_offset_min, lead_time, first.is_all_day)
+    lead_time = commitments[0].starts_at - commitments[0].committed_at
+    offset_min = resolve_offset(stored_offset_min, default_offset_min, lead_time)
     return Plan(plan_type.kind.target_type, commitments, offset_min)

@@ -21,7 +21,6 @@ class ReminderResponse(ApiStruct):
     title: str
     starts_at: datetime
     ends_at: datetime | None
-    is_all_day: bool
     site_name: str | None
     reminder_offset_min: int | None
     is_waitlisted: bool
@@ -49,7 +48,6 @@ def build_reminder_response(plan: Plan, membership: Membership) -> ReminderRespo
         title=first.title,
         starts_at=first.starts_at,
         ends_at=first.ends_at,
-        is_all_day=first.is_all_day,
         site_name=first.site_name or first.address or None,
         reminder_offset_min=plan.offset_min,
         is_waitlisted=first.is_waitlisted,

@@ -6,15 +6,15 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import DateTimeField, Exists, Expression, ExpressionWrapper, F, OuterRef, Q
+from django.db.models import DateTimeField, Exists, ExpressionWrapper, F, OuterRef, Q
 from django.utils import timezone
 
 from foyer.notifications.kinds import Parameters
 from foyer.notifications.recipients import Recipients, map_recipients
 from foyer.notifications.services import build_notification, save_notifications
 from foyer.reminders.models import Reminder, ScheduledReminder
-from foyer.reminders.offsets import MAX_OFFSET, MIN_DEFAULT_BY_OFFSET
-from foyer.reminders.plans import CommitmentColumns, CommitmentSource, Plan, PlanType, build_plan
+from foyer.reminders.offsets import MAX_OFFSET, OFFSETS_MIN
+from foyer.reminders.plans import CommitmentSource, Plan, PlanType, build_plan
 from foyer.reminders.queries import get_default_offset, load_commitments
 from foyer.reminders.services import build_reminder, upsert_reminders
 from foyer.tenants.iteration import run_for_due_tenants
@@ -30,26 +30,6 @@ IS_OF_ACTIVE_MEMBER = Q(membership__status=Membership.Status.ACTIVE)
 def list_recipient_routes(plan_type: PlanType) -> list[tuple[CommitmentSource, str]]:
     relations = [MEMBER, GUARDIAN] if plan_type.reminds_guardians else [MEMBER]
     return [(source, relation) for source in plan_type.sources for relation in relations]
-
-
-def build_flag_filter(column: str | Expression, value: bool) -> Q:
-    is_set = Q((column, True)) if isinstance(column, str) else Q(column)
-    return is_set if value else ~is_set
-
-
-def build_default_due_filter(columns: CommitmentColumns, recipient: str, now: datetime) -> Q:
-    """Match the rows that are due with the offset that `resolve_offset` gives by default."""
-    is_due = Q()
-    for is_all_day, min_default_by_offset in MIN_DEFAULT_BY_OFFSET.items():
-        for offset_min, min_default in min_default_by_offset.items():
-            offset = timedelta(minutes=offset_min)
-            is_due |= Q(
-                build_flag_filter(columns.is_all_day, is_all_day),
-                (f"{recipient}__user__default_reminder_offset_min__gte", min_default),
-                (f"{columns.committed_at}__lt", F(columns.starts_at) - offset),
-                (f"{columns.starts_at}__lte", now + offset),
-            )
-    return is_due
 
 
 def build_due_filter(source: CommitmentSource, recipient: str, now: datetime) -> Q:
@@ -70,10 +50,17 @@ def build_due_filter(source: CommitmentSource, recipient: str, now: datetime) ->
         remind_at__gte=OuterRef(committed_at),
         remind_at__lte=now,
     )
-    is_default_due = build_default_due_filter(source.columns, recipient, now)
+    is_default_due = Q()
+    for offset_min in OFFSETS_MIN:
+        offset = timedelta(minutes=offset_min)
+        is_default_due |= Q(
+            (f"{recipient}__user__default_reminder_offset_min__gte", offset_min),
+            (f"{committed_at}__lt", F(starts_at) - offset),
+            (f"{starts_at}__lte", now + offset),
+        )
     return Q(
         source.condition,
-        build_flag_filter(source.columns.is_waitlisted, False),
+        ~Q(source.columns.is_waitlisted),
         IS_OF_ACTIVE_MEMBER,
         (f"{recipient}__status", Membership.Status.ACTIVE),
         (f"{recipient}__user__isnull", False),

@@ -3,25 +3,18 @@ from typing import Any
 from rest_framework import serializers
 
 from foyer.core.serializers import BoundedDateTimeField
-from foyer.reminders.offsets import ALL_DAY_OFFSETS_MIN, OFFSETS_MIN
+from foyer.reminders.offsets import OFFSETS_MIN
 from foyer.reminders.services import MAX_REPORTED_REMINDERS
 
 
 class ReminderOffsetField(serializers.IntegerField):
-    """The offset of one plan, or null for no reminder."""
-
-    offsets_min: tuple[int, ...] = OFFSETS_MIN + ALL_DAY_OFFSETS_MIN
+    """One of OFFSETS_MIN, or null for no reminder."""
 
     def to_internal_value(self, data: int | str | float) -> int:
         offset_min = super().to_internal_value(data)
-        if offset_min not in self.offsets_min:
-            *others, last = map(str, sorted(self.offsets_min))
-            raise serializers.ValidationError(f"Choose {', '.join(others)} or {last} minutes.")
+        if offset_min not in OFFSETS_MIN:
+            raise serializers.ValidationError("Choose 15, 60 or 1440 minutes.")
         return offset_min
-
-
-class DefaultOffsetField(ReminderOffsetField):
-    offsets_min = OFFSETS_MIN
 
 
 class ReminderListQuerySerializer(serializers.Serializer):
@@ -37,12 +30,12 @@ class ReminderSerializer(serializers.Serializer):
         source="target_type", help_text="event, meeting, booking or task."
     )
     reminderOffsetMin = ReminderOffsetField(
-        source="offset_min", allow_null=True, help_text="15, 60, 360, 900, 1440 or null."
+        source="offset_min", allow_null=True, help_text="15, 60, 1440 or null."
     )
 
 
 class ReminderPreferenceSerializer(serializers.Serializer):
-    defaultOffsetMin = DefaultOffsetField(
+    defaultOffsetMin = ReminderOffsetField(
         source="offset_min", allow_null=True, help_text="15, 60, 1440 or null."
     )
 

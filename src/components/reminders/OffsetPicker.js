@@ -7,9 +7,9 @@ import { STANDARD_OFFSET_MIN } from '@/lib/reminders/offsets';
 /** A reminder switch with its offsets. `offsetMin` is null when off; one option must be enabled. */
 export function OffsetPicker({ title, subtitle, options, offsetMin, onChange }) {
   const { t } = useTranslation();
-  const initialOption =
-    options.findLast(({ value, isDisabled }) => !isDisabled && value <= STANDARD_OFFSET_MIN) ??
-    options[0];
+  const initialOption = options.findLast(
+    ({ value, isDisabled }) => !isDisabled && value <= STANDARD_OFFSET_MIN,
+  );
   return (
     <View className="rounded-card bg-surface py-1">
       <SwitchRow

@@ -11,7 +11,6 @@ export function ReminderCard({ targetId, now }) {
     <ReminderControl
       startsAt={plan.startsAt}
       offsetMin={plan.reminderOffsetMin}
-      isAllDay={plan.isAllDay}
       isWaitlisted={plan.isWaitlisted}
       now={now}
       onChange={(reminderOffsetMin) =>

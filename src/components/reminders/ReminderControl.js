@@ -7,17 +7,10 @@ import { OffsetPicker } from './OffsetPicker';
 import { PermissionWarning } from './PermissionWarning';
 
 /** The reminder of anything that has a start. Renders nothing once every offset has passed. */
-export function ReminderControl({
-  startsAt,
-  offsetMin,
-  isAllDay = false,
-  isWaitlisted = false,
-  now,
-  onChange,
-}) {
+export function ReminderControl({ startsAt, offsetMin, isWaitlisted = false, now, onChange }) {
   const { t } = useTranslation();
   const hasPassed = (value) => getRemindAt(startsAt, value) <= now;
-  const options = listOffsetOptions(isAllDay).map((option) => ({
+  const options = listOffsetOptions().map((option) => ({
     ...option,
     isDisabled: hasPassed(option.value),
   }));

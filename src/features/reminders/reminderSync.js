@@ -28,7 +28,6 @@ function listRsvpPlans(tenantId, event) {
     title,
     startsAt,
     endsAt,
-    isAllDay: Boolean(event.allDay),
     siteName: getLocationName(event) || null,
     reminderOffsetMin: rsvp.reminderOffsetMin,
     isWaitlisted: rsvp.status === 'waitlisted',
