@@ -50,7 +50,7 @@ test('event month', async ({ page, demo }) => {
 test('event month: a day without events', async ({ page, demo }) => {
   await demo.openApp('alex', '/events?view=month');
   await captureWithRoute(page, 'events-month-empty', {
-    apiPath: '/events',
+    apiPath: '/events/calendar',
     handleRoute: transformResponse((body) => ({ ...body, results: [], next: null })),
     readyLocator: getVisibleText(page, 'No events on this day.'),
   });

@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import { ChipGroup } from './ChipGroup';
+import { BarTextLimit } from './Text';
 
 const SCROLL_STYLE = { flexGrow: 0, flexShrink: 0 };
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 6 };
@@ -14,7 +15,9 @@ export function ChipRow(props) {
       style={SCROLL_STYLE}
       contentContainerStyle={CONTENT_STYLE}
     >
-      <ChipGroup {...props} />
+      <BarTextLimit>
+        <ChipGroup {...props} />
+      </BarTextLimit>
     </ScrollView>
   );
 }

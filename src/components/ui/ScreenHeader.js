@@ -15,8 +15,11 @@ export function BackButton({ onPress = navigateBack }) {
   return <IconButton icon="chevron-left" label={t('common.back')} onPress={onPress} />;
 }
 
-/** Children are the actions at the right. A detail screen omits `title` and uses a Headline. */
-export function ScreenHeader({ eyebrow, title, hasBack = true, children }) {
+/**
+ * Children are the actions at the right. A detail screen omits `title` and uses a Headline, and may
+ * set `compactTitle` once that has scrolled away.
+ */
+export function ScreenHeader({ eyebrow, title, compactTitle, hasBack = true, children }) {
   const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-3 px-4 pb-3 pt-2.5">
@@ -36,6 +39,11 @@ export function ScreenHeader({ eyebrow, title, hasBack = true, children }) {
             style={isNarrow && NARROW_TITLE_STYLE}
           >
             {title}
+          </Text>
+        )}
+        {Boolean(compactTitle) && (
+          <Text variant="rowTitle" weight="bold" numberOfLines={1}>
+            {compactTitle}
           </Text>
         )}
       </View>

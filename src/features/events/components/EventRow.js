@@ -13,8 +13,9 @@ import { getEventPeriod } from '@/lib/events/eventPeriod';
 import { hasFamily, omitFamilyReply } from '@/lib/events/family';
 import { formatAvailability, getLocationName } from '@/lib/events/formatting';
 import { isAwaitingAnswer, isRsvpOpen } from '@/lib/events/rsvp';
+import { getLocaleSettings } from '@/lib/locale/locale';
 import { useTenant } from '@/lib/session/hooks';
-import { formatTime } from '@/lib/time/dates';
+import { formatTime, formatTimeRange } from '@/lib/time/dates';
 import { formatTenantTime } from '@/lib/time/tenantTime';
 import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
@@ -24,32 +25,36 @@ import { DetailLine } from './DetailLine';
 import { EventFacts } from './EventFacts';
 
 const COVER_STYLE = { width: '100%', aspectRatio: 3, borderRadius: 18 };
-const HEADING_CLASSES = {
-  frame: 'flex-row gap-2.5',
-  times: 'min-w-12 gap-0.5',
-  text: 'flex-1 gap-0.5',
-};
-const STACKED_HEADING_CLASSES = {
-  frame: 'gap-0.5',
-  times: 'flex-row flex-wrap items-baseline gap-x-2',
-  text: 'gap-0.5',
-};
+
+/** The start above the end, in a column that is equally wide in every row. */
+function TimeColumn({ event: { startsAt, endsAt, allDay }, color }) {
+  const { t } = useTranslation();
+  const widthClass = getLocaleSettings().uses24hourClock ? 'min-w-12' : 'min-w-[70px]';
+  return (
+    <View className={`gap-0.5 ${widthClass}`}>
+      <Text variant="rowTitle" weight="bold" color={color}>
+        {allDay ? t('events.allDay.firstLine') : formatTime(startsAt)}
+      </Text>
+      <DetailLine text={allDay ? t('events.allDay.secondLine') : formatTime(endsAt)} />
+    </View>
+  );
+}
 
 function EventHeading({ event, availability, children }) {
   const { t } = useTranslation();
   const { timeZone } = useTenant();
+  const hasLargeText = useHasLargeText();
   const { startsAt, endsAt, allDay } = event;
   const color = event.isCancelled ? 'textMuted' : 'text';
-  const classes = useHasLargeText() ? STACKED_HEADING_CLASSES : HEADING_CLASSES;
   return (
-    <View className={classes.frame}>
-      <View className={classes.times}>
-        <Text variant="rowTitle" weight="bold" color={color}>
-          {allDay ? t('events.allDay.firstLine') : formatTime(startsAt)}
-        </Text>
-        <DetailLine text={allDay ? t('events.allDay.secondLine') : formatTime(endsAt)} />
-      </View>
-      <View className={classes.text}>
+    <View className="flex-row gap-2.5">
+      {!hasLargeText && <TimeColumn event={event} color={color} />}
+      <View className="flex-1 gap-0.5">
+        {hasLargeText && (
+          <Text variant="caption" weight="bold" color={color}>
+            {allDay ? t('dates.allDay') : formatTimeRange(startsAt, endsAt)}
+          </Text>
+        )}
         <Text variant="rowTitle" color={color}>
           {event.title}
         </Text>

@@ -17,6 +17,9 @@ import { COVER_SCROLL_DISTANCE, CoverHeaderBackdrop } from '../components/EventC
 import { EventDetails } from '../components/EventDetails';
 import { LinkedAction } from '../components/LinkedAction';
 
+// How much further the page scrolls until the first line of the title is under the header.
+const TITLE_SCROLL_DISTANCE = 60;
+
 function RsvpFooter({ event }) {
   const { t } = useTranslation();
   const [action] = event.permittedActions;
@@ -37,20 +40,23 @@ export function EventDetailScreen() {
   const now = useNow();
   const query = useEventQuery(useLocalSearchParams().id);
   const [isPastCover, setIsPastCover] = useState(false);
+  const [isPastTitle, setIsPastTitle] = useState(false);
   const event = getAvailableData(query);
   const ownEvent = event && omitFamilyReply(event);
   const state = event && getEventState(ownEvent, now);
   const isOpen = event !== undefined && isRsvpOpen(state);
 
   function handleScroll({ nativeEvent }) {
-    setIsPastCover(nativeEvent.contentOffset.y > COVER_SCROLL_DISTANCE);
+    const coverDistance = event?.coverImage ? COVER_SCROLL_DISTANCE : 0;
+    setIsPastCover(nativeEvent.contentOffset.y > coverDistance);
+    setIsPastTitle(nativeEvent.contentOffset.y > coverDistance + TITLE_SCROLL_DISTANCE);
   }
 
   return (
     <Screen
       query={query}
       header={
-        <ScreenHeader>
+        <ScreenHeader compactTitle={isPastTitle && event?.title}>
           {isOpen && (
             <AddToCalendarButton
               {...event}
