@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
