@@ -42,5 +42,7 @@ module.exports = {
   globalSetup: '<rootDir>/dev/testing/nativeStyles/globalSetup.js',
   // The default reserves a core for the parent process, which is idle.
   maxWorkers: '100%',
+  // A larger heap can take longer to free than the 500 ms that Jest gives a worker to exit.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 180_000,
 };
