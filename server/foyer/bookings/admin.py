@@ -36,7 +36,8 @@ class BookingsModelAdmin(TenantModelAdmin):
         field: Any = super().formfield_for_foreignkey(db_field, request, **kwargs)
         if db_field.related_model is Resource:
             field.queryset = list_current_resources().order_by(build_natural_name())
-            field.empty_label = ALL_RESOURCES_LABEL if db_field.blank else "Choose a resource"
+            empty_label = ALL_RESOURCES_LABEL if db_field.blank else "Choose a resource"
+            field.choices = [("", empty_label), *field.queryset.values_list("id", "name")]
         return field
 
     def write_form(self, actor: Membership, form_input: FormInput) -> None:

@@ -75,7 +75,7 @@ def trace_folder_path(folders_by_id: dict[UUID, Folder], folder_id: UUID | None)
 
 def list_folder_paths() -> list[tuple[UUID, str]]:
     """Return the id and the path, as "Racing / Regatta", of every folder in path order."""
-    folders_by_id = Folder.objects.in_bulk()
+    folders_by_id = Folder.objects.only("name", "parent").in_bulk()
     paths = [
         (id, " / ".join(folder.name for folder in trace_folder_path(folders_by_id, id)))
         for id in folders_by_id

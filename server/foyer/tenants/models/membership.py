@@ -7,7 +7,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.exceptions import ValidationError
 from django.db import models
-from django.db.models.functions import Upper
+from django.db.models.functions import Lower, Upper
 from django.http import Http404
 from django.utils import timezone
 
@@ -100,6 +100,7 @@ class Membership(TenantModel):
                 OpClass(Upper("email"), "gin_trgm_ops"),
                 name="membership_substring_search",
             ),
+            models.Index("tenant", Lower("name"), "email", "id", name="membership_by_name"),
             models.Index(
                 fields=["tenant"], condition=~models.Q(status="active"), name="membership_inactive"
             ),
