@@ -1,6 +1,7 @@
 """What every list shares. A phone shows the first column as a title and the rest as a caption."""
 
 from copy import copy
+from datetime import datetime
 from operator import attrgetter
 from typing import Any
 
@@ -13,6 +14,7 @@ from django.urls import reverse
 from django.utils.html import format_html
 from unfold.admin import ModelAdmin
 
+from foyer.console.effects import format_day_and_time
 from foyer.console.filters import GROUP_PARAMETER, PERIOD_PARAMETER, UPCOMING, PeriodMixin
 from foyer.tenants.models import Group
 
@@ -22,7 +24,11 @@ def build_column(field_path: str, label: str) -> Any:
 
     @admin.display(description=label, ordering=field_path)
     def get_value(row: Model) -> Any:
-        return attrgetter(field_path.replace("__", "."))(row)
+        value = attrgetter(field_path.replace("__", "."))(row)
+        # As a read-only field, Django would print a datetime unformatted and in UTC.
+        if isinstance(value, datetime):
+            return format_html('<span class="nowrap">{}</span>', format_day_and_time(value))
+        return value
 
     return get_value
 

@@ -46,7 +46,8 @@ class Feedback(UuidModel):
         ]
 
     def __str__(self) -> str:
-        return f"Feedback of {timezone.localtime(self.created_at):%d %b %Y}"
+        day = timezone.localdate(self.created_at)
+        return f"Feedback of {day.day} {day:%b %Y}"
 
     def get_cipher(self) -> AESGCM:
         """Return the cipher of the message, the reply and the screenshot."""

@@ -17,7 +17,7 @@ FRAMEWORK_PATTERN = re.compile(
     r"|Select [\w ]+ to (?:change|view)|Django|Unfold|admin site|-----|Ensure this|valid choice"
     r"|Type to search|new item|with ID|Date/time|\bIs (?:open|handled)\b|\b(?:True|False|null)\b"
     r"|\b(?:Starts|Ends|Created|Updated|Submitted|Decided|Published|Cancelled|arrival) at\b"
-    r"|\b(?:Tenants?|Membership)\b|\b[a-z]+_[a-z_]+\b"
+    r"|\b(?:Tenants?|Membership)\b|\b[a-z]+_[a-z_]+\b|\d{4}-\d\d-\d\d \d\d:\d\d:\d\d"
 )
 HIDDEN_PATTERN = re.compile(
     r"<(script|style)\b.*?</\1>|<(\w+)[^>]*material-symbols[^>]*>[^<]*</\2>", re.DOTALL
