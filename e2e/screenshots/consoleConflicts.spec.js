@@ -19,7 +19,8 @@ async function captureVariants(page, name) {
 
 test('console stale form and counted removal', async ({ page, context, demo }) => {
   await signInToConsole(page, demo.emails.lena, '/admin/meetings/meeting/');
-  await page.locator('.field-title a').first().click();
+  await page.getByRole('link', { name: 'Committee meeting' }).first().click();
+  await page.getByRole('link', { name: 'Edit' }).click();
   await page.waitForURL(/change/);
   const otherPage = await context.newPage();
   await otherPage.goto(page.url());
