@@ -4,7 +4,8 @@
 const SAVE_TIME_KEY = 'console.savedAt';
 
 document.addEventListener('submit', (event) => {
-  if (event.target.method === 'post') history.replaceState({ submittedAt: Date.now() }, '');
+  if (event.defaultPrevented || event.target.method !== 'post') return;
+  history.replaceState({ submittedAt: Date.now() }, '');
 });
 
 if (document.querySelector('.console-message.success')) {

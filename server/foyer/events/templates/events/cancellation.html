@@ -2,7 +2,11 @@
 
 {% block question %}
   {{ block.super }}
-  {% for field in form.visible_fields %}
-    {% include "unfold/helpers/field.html" %}
-  {% endfor %}
+  <div class="change-form">
+    <div class="console-card">
+      {% for field in form.visible_fields %}
+        <div>{% include "unfold/helpers/field.html" %}</div>
+      {% endfor %}
+    </div>
+  </div>
 {% endblock %}
