@@ -13,6 +13,10 @@ import {
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  require('../../../dev/testing/mocks/measureLayout'),
+);
+
 // Each render of a row calls formatAvailability once.
 jest.mock('@/lib/events/formatting', () => {
   const formatting = jest.requireActual('@/lib/events/formatting');

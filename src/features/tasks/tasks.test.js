@@ -11,13 +11,9 @@ import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { buildTaskAgenda, renderTasks, task } from '../../../dev/testing/renderTasks';
 
-// Jest has no layout. Without these sizes, the list would mount every row instead of a screenful.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
-}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  require('../../../dev/testing/mocks/measureLayout'),
+);
 
 const UNAVAILABLE_REPLY = buildErrorReply(503, 'service_unavailable');
 const UNAVAILABLE_TEXT = /short break/;
