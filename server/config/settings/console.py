@@ -1,5 +1,6 @@
 """The administration console at /admin."""
 
+from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
 
@@ -49,6 +50,12 @@ TEMPLATES = [
     }
 ]
 
+
+def create_url_callback(static_path: str) -> Callable[[Any], str]:
+    """Unfold would try to import a plain string, on every page."""
+    return lambda request: STATIC_URL + static_path
+
+
 UNFOLD = {
     "SITE_TITLE": "Foyer administration",
     "SITE_HEADER": "Foyer administration",
@@ -57,12 +64,12 @@ UNFOLD = {
     "SIDEBAR": {"navigation": "foyer.console.navigation.build_sidebar"},
     "SITE_FAVICONS": [{"rel": "icon", "href": f"{STATIC_URL}public/mark.svg"}],
     "STYLES": [
-        f"{STATIC_URL}public/palette.css",
-        f"{STATIC_URL}console/theme.css",
-        f"{STATIC_URL}console/components.css",
-        f"{STATIC_URL}console/console.css",
-        f"{STATIC_URL}console/lists.css",
-        f"{STATIC_URL}console/forms.css",
+        create_url_callback("public/palette.css"),
+        create_url_callback("console/theme.css"),
+        create_url_callback("console/components.css"),
+        create_url_callback("console/console.css"),
+        create_url_callback("console/lists.css"),
+        create_url_callback("console/forms.css"),
     ],
     "COLORS": {"brand": "foyer.console.theme.get_brand_colors"},
 }
