@@ -101,7 +101,10 @@ class TaskAssignmentAdmin(PeriodMixin, TaskContentAdmin):
         return assignment.due_on or assignment.due_at
 
     def build_upcoming_filter(self, now: datetime) -> Q:
-        open_tasks = Task.objects.filter(IS_ASSIGNED, done=False, deleted_at=None)
+        # The finished list negates this, and NOT IN matches no row once the subquery has a NULL.
+        open_tasks = Task.objects.filter(
+            IS_ASSIGNED, assignment__isnull=False, done=False, deleted_at=None
+        )
         return Q(due_at__gt=now) | Q(id__in=open_tasks.values("assignment_id"))
 
     @admin.display(description="Groups")

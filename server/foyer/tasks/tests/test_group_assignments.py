@@ -5,7 +5,8 @@ import pytest
 from foyer.authentication.invitations import accept_invitation
 from foyer.delivery.tests.entries import get_bell_entry, list_bell_entries
 from foyer.tasks import assignments, jobs, services
-from foyer.tasks.models import Task, TaskAssignment
+from foyer.tasks.models import Task, TaskAssignment, TaskSource
+from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.tests.factories import GroupFactory, MembershipFactory
 from tests.clients import create_member_client
 
@@ -157,3 +158,12 @@ def test_purge_deletes_only_assignments_without_tasks_or_groups(assignment, memb
     jobs.purge_deleted_tasks()
 
     assert TaskAssignment.objects.get() == assignment
+
+
+def test_finished_list_ignores_open_task_without_assignment(console_client, assignment):
+    assignment.tasks.update(done=True)
+    TaskFactory(source=TaskSource.ASSIGNED)
+
+    response = console_client.get(LIST_PATH, {"period": "past"})
+
+    assert list(response.context["cl"].result_list) == [assignment]
