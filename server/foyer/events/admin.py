@@ -34,7 +34,6 @@ from foyer.events.services.editing import list_later_dates
 from foyer.events.services.locks import lock_series
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
-from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 CANCELLATION_WARNING = "Everyone who hasn’t declined is told. This can’t be undone."
 REMOVAL_WARNING = "They are told, and their places go to the waitlist. This can’t be undone."
@@ -258,7 +257,7 @@ class AttendeeAdmin(PeriodMixin, ReadOnlyExportAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         # Redundant, but lets PostgreSQL read events in index order instead of sorting every RSVP.
-        rsvps = super().get_queryset(request).filter(event__tenant_id=ACTIVE_TENANT_ID)
+        rsvps = super().get_queryset(request).filter(event__tenant__in_scope=True)
         return rsvps.only(*ATTENDEE_FIELDS)
 
     def build_upcoming_filter(self, now: datetime) -> Q:

@@ -21,7 +21,6 @@ from foyer.meetings.models import ActionItem, Meeting, MeetingResponse, MeetingR
 from foyer.meetings.queries import build_upcoming_filter
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
-from foyer.tenants.scope import ACTIVE_TENANT_ID
 
 
 def build_response_count(status: MeetingResponseStatus) -> Subquery:
@@ -172,7 +171,7 @@ class MeetingResponseAdmin(PeriodMixin, ReadOnlyExportAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         # Redundant, but lets PostgreSQL read meetings in index order instead of sorting replies.
-        responses = super().get_queryset(request).filter(meeting__tenant_id=ACTIVE_TENANT_ID)
+        responses = super().get_queryset(request).filter(meeting__tenant__in_scope=True)
         return responses.only(
             "status",
             "updated_at",

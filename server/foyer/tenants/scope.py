@@ -8,8 +8,6 @@ from uuid import UUID
 
 from django.db import models
 
-from foyer.core.expressions import LazyValue
-
 _active_tenant_id: ContextVar[UUID | None] = ContextVar("active_tenant_id", default=None)
 
 
@@ -51,7 +49,3 @@ class InScope(models.Lookup):
         column, parameters = compiler.compile(self.lhs)
         operator = "=" if self.rhs else "<>"
         return f"{column} {operator} %s", [*parameters, get_active_tenant_id()]
-
-
-# Lazy, so that a queryset can be built before a tenant is active.
-ACTIVE_TENANT_ID = LazyValue(get_active_tenant_id, models.UUIDField())
