@@ -1,10 +1,12 @@
 """Which slots a resource has: its hours per weekday, less its closures."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
-from uuid import UUID
 from zoneinfo import ZoneInfo
+
+from django.db.models import Q
 
 from foyer.bookings.models import Closure, Resource
 from foyer.bookings.slots import (
@@ -82,12 +84,16 @@ class Schedule:
 def load_schedules(tenant: Tenant, resources: Sequence[Resource], now: datetime) -> list[Schedule]:
     """Return the schedule of each of `resources` from yesterday on, in one query."""
     today = now.astimezone(tenant.zone_info).date()
-    closures = Closure.objects.filter(ends_on__gte=today - ONE_DAY).order_by("starts_on", "id")
-    closures_by_id: dict[UUID, list[Closure]] = {resource.id: [] for resource in resources}
-    for closure in closures:
-        for resource_id in [closure.resource_id] if closure.resource_id else closures_by_id:
-            closures_by_id.setdefault(resource_id, []).append(closure)
+    resource_ids = [resource.id for resource in resources]
+    closures = Closure.objects.filter(
+        Q(resource=None) | Q(resource__any=resource_ids), ends_on__gte=today - ONE_DAY
+    )
+    closures_by_resource_id = defaultdict(list)
+    for closure in closures.order_by("starts_on", "id"):
+        closed_ids = [closure.resource_id] if closure.resource_id else resource_ids
+        for resource_id in closed_ids:
+            closures_by_resource_id[resource_id].append(closure)
     return [
-        Schedule(resource, closures_by_id[resource.id], tenant.zone_info, today)
+        Schedule(resource, closures_by_resource_id[resource.id], tenant.zone_info, today)
         for resource in resources
     ]
