@@ -23,3 +23,17 @@ def test_any_without_ids_makes_no_query(tenant, django_assert_num_queries):
 
     with django_assert_num_queries(0):
         assert list(Site.objects.filter(id__any=[])) == []
+
+
+def test_negated_any_keeps_null_foreign_key(tenant):
+    site = SiteFactory()
+    EventFactory(site=site)
+    event_without_site = EventFactory(site=None)
+
+    assert list(Event.objects.exclude(site_id__any=[site.id])) == [event_without_site]
+
+
+def test_negated_any_without_ids_keeps_every_row(tenant):
+    site = SiteFactory()
+
+    assert list(Site.objects.exclude(id__any=[])) == [site]

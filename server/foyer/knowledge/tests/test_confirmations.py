@@ -55,7 +55,7 @@ def test_guardian_is_asked_to_confirm_only_for_themselves(membership, policy):
     assert (entry.kind, entry.body) == ("article_due", policy.title)
 
 
-def test_guardian_outside_audience_is_told_without_being_asked(policy):
+def test_guardian_outside_audience_is_notified_without_being_asked(policy):
     guardian = GuardianshipFactory(guardian__is_guardian_only=True).guardian
 
     update_article(policy.id, {}, should_notify=True)
