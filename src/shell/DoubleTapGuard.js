@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { clearLastTap, useLastTapStore } from '@/lib/ui/lastTap';
+import { NEARLY_TRANSPARENT } from '@/theme/palette';
 
 // Android's ViewConfiguration.getDoubleTapTimeout().
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -11,7 +12,7 @@ const GUARD_STYLE = {
   width: SIZE,
   height: SIZE,
   // On Android, gesture handlers such as a sheet's backdrop ignore a view with no background.
-  backgroundColor: '#00000001',
+  backgroundColor: NEARLY_TRANSPARENT,
 };
 
 /**

@@ -1,6 +1,7 @@
 import { clampChroma, formatHex, oklch, wcagContrast } from 'culori';
 
 export const FOYER_COLOR = '#0E7C66';
+export const NEARLY_TRANSPARENT = '#00000001';
 export const TAB_BAR_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.12)';
 
 const WHITE = '#ffffff';
