@@ -48,7 +48,7 @@ function InvitationCard({ challenge }) {
   const { t } = useTranslation();
   return (
     <View className="gap-1 rounded-lead bg-dark-surface p-[18px]">
-      <IconCircle icon={METRIC_ICONS[challenge.metric]} size={52} />
+      <IconCircle icon={METRIC_ICONS[challenge.metric]} tone="surface" size={52} />
       <Text variant="heading" color="onDark" className="pt-3">
         {t('challenges.invitation.title')}
       </Text>
