@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
@@ -29,7 +29,7 @@ function PostDate({ post, now }) {
     <View className="flex-row items-center gap-1.5">
       {!post.isRead && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
       <Text variant="caption" color="textMuted">
-        {capitalize(formatRelativeDay(post.publishedAt, now))}
+        {capitalizeText(formatRelativeDay(post.publishedAt, now))}
       </Text>
     </View>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
 import { getLocaleSettings } from '@/lib/locale/locale';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatLongDay, formatTime } from '@/lib/time/dates';
 import { useServices } from '@/services/ServicesContext';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -38,7 +38,7 @@ export function DateField({
   // The value that the open picker starts from when the field is empty; null while closed.
   const [pickerDefault, setPickerDefault] = useState(null);
   const { icon, formatValue } = MODES[mode];
-  const text = value ? capitalize(formatValue(value)) : placeholder;
+  const text = value ? capitalizeText(formatValue(value)) : placeholder;
 
   function togglePicker() {
     Keyboard.dismiss();

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay, formatTime, isAllDay } from '@/lib/time/dates';
 
 /**
@@ -10,8 +10,8 @@ import { formatRelativeDay, formatTime, isAllDay } from '@/lib/time/dates';
  */
 export function formatEntryStart(entry, now) {
   const { dueOn, allDay } = entry.detail;
-  if (dueOn) return capitalize(formatRelativeDay(dueOn, now));
+  if (dueOn) return capitalizeText(formatRelativeDay(dueOn, now));
   const { startsAt, endsAt } = getEventPeriod({ ...entry, allDay });
   const timeText = isAllDay(startsAt, endsAt) ? i18n.t('dates.allDay') : formatTime(startsAt);
-  return joinDetails(capitalize(formatRelativeDay(startsAt, now)), timeText);
+  return joinDetails(capitalizeText(formatRelativeDay(startsAt, now)), timeText);
 }

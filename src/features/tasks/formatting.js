@@ -5,7 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { i18n } from '@/i18n';
 import { formatParticipants, hasAttendee, listClaimedDuties } from '@/lib/agenda/participants';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
-import { capitalize, formatList, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, formatList, joinDetails } from '@/lib/locale/text';
 import { getEntryTime } from '@/lib/queries/agenda';
 import { getRemindAt } from '@/lib/reminders/offsets';
 import {
@@ -38,7 +38,7 @@ function formatDayAndTime(start, now, end) {
 function formatDue(entry, now) {
   const time = getEntryTime(entry);
   if (time === null) return i18n.t('tasks.noDate');
-  return capitalize(
+  return capitalizeText(
     entry.detail.dueOn ? formatDay(time, now, 'long') : formatDayAndTime(time, now),
   );
 }
@@ -115,7 +115,7 @@ export function formatEntryDetails({ entry, membership, participants }, now, sho
   if (entry.startsAt === null) {
     return joinDetails(formatDueDay(entry, now), participantText, typeText, tenantName);
   }
-  const timeText = capitalize(formatPlanTime(entry, now));
+  const timeText = capitalizeText(formatPlanTime(entry, now));
   const dutyText = isDutyOnly(entry) ? entry.title : formatDuties(entry);
   if (showsTenant) return joinDetails(timeText, participantText, dutyText, tenantName);
   const locationName = type !== 'booking' && (detail.site?.name ?? detail.address);

@@ -14,7 +14,7 @@ export function joinDetails(...parts) {
 }
 
 /** For a date that starts a line: French and Spanish write days and months in lower case. */
-export function capitalize(text) {
+export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Divider, Icon, IconLabel, ListRow, Touchable } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 
 import { getDueState } from '../dueState';
@@ -33,7 +33,7 @@ export function AssetCard({ asset: { id, tag, name, condition, dueBack, dependan
       />
       <Divider />
       <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-2 px-4 py-2.5">
-        <IconLabel icon="calendar" label={capitalize(formatDueDate(dueBack, dueState))} />
+        <IconLabel icon="calendar" label={capitalizeText(formatDueDate(dueBack, dueState))} />
         <DuePill dueState={dueState} />
       </View>
     </Touchable>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, StatusPill, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -33,7 +33,7 @@ export function DueCard({ dueBack }) {
       <Text variant="label" color={TONES[tone].color}>
         {t('assets.dueBack')}
       </Text>
-      <Text variant="title">{capitalize(formatLongDay(dueBack))}</Text>
+      <Text variant="title">{capitalizeText(formatLongDay(dueBack))}</Text>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import {
   ScreenHeader,
 } from '@/components/ui';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 
 import { useAssetQuery } from '../api';
@@ -40,7 +40,7 @@ function AssetDetails({ asset: { tag, name, condition, dueBack, assignedAt, depe
         {assignedAt !== null && (
           <ListRow
             icon="user-check"
-            title={capitalize(formatShortDay(assignedAt))}
+            title={capitalizeText(formatShortDay(assignedAt))}
             subtitle={t('assets.assignedAt')}
           />
         )}

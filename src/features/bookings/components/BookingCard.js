@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon, IconLabel, Text } from '@/components/ui';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { useTenant } from '@/lib/session/hooks';
 import { formatDayDistance, formatLongDay } from '@/lib/time/dates';
 import { formatPeriodTimes, isMultiDay } from '@/lib/time/periods';
@@ -40,10 +40,10 @@ export function BookingCard({ booking, now }) {
         color={isActive ? 'text' : 'textMuted'}
         className={state === 'cancelled' ? 'line-through' : 'no-underline'}
       >
-        {capitalize(formatPeriodTimes(booking))}
+        {capitalizeText(formatPeriodTimes(booking))}
       </Text>
       {!isMultiDay(booking) && (
-        <Text color="textMuted">{capitalize(formatLongDay(booking.startsAt))}</Text>
+        <Text color="textMuted">{capitalizeText(formatLongDay(booking.startsAt))}</Text>
       )}
       {tenantTime !== null && <IconLabel icon="globe" label={tenantTime} />}
     </View>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DateTile } from '@/components/DateTile';
 import { ChipGroup, ListRow, QueryList, Screen } from '@/components/ui';
 import { groupItems } from '@/lib/data/collections';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatMonth } from '@/lib/time/dates';
 import { formatPeriod } from '@/lib/time/periods';
 import { useNow } from '@/lib/time/useNow';
@@ -27,7 +27,7 @@ function BookingRow({ booking, now }) {
     <ListRow
       leading={!isNarrow && <DateTile date={booking.startsAt} tone={tileTone} />}
       title={booking.resourceName}
-      subtitle={capitalize(formatPeriod(booking, now))}
+      subtitle={capitalizeText(formatPeriod(booking, now))}
       status={hasPill && <BookingStatePill state={state} />}
       onPress={() => router.navigate(`/bookings/${booking.id}`)}
     />

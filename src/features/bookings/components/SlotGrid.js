@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EmptyState, Section, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { i18n } from '@/i18n';
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
@@ -118,7 +118,7 @@ export function SlotGrid({ page, now, selectedRange, hasClash, onToggle }) {
             slot={slot}
             title={
               isByDay
-                ? capitalize(formatShortDay(getWallClock(slot.startsAt).day))
+                ? capitalizeText(formatShortDay(getWallClock(slot.startsAt).day))
                 : formatSlotTime(slot.startsAt)
             }
             caption={joinDetails(

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 
 import { formatAmount } from '../amounts';
@@ -16,7 +16,7 @@ function EntryRow({ entry, challenge, now, onEdit }) {
   const isEditable = challenge.permittedActions.includes('log');
   return (
     <ListRow
-      title={capitalize(formatRelativeDay(entry.day, now))}
+      title={capitalizeText(formatRelativeDay(entry.day, now))}
       subtitle={t(`challenges.log.source.${entry.source}`)}
       onPress={isEditable ? () => onEdit(entry) : undefined}
       trailing={

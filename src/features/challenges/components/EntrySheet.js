@@ -2,7 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatLongDay, toDate, toDayKey } from '@/lib/time/dates';
 import { showToast } from '@/lib/ui/toast';
 
@@ -103,7 +103,7 @@ export function EntrySheet({ challenge, entry, now, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title={t(`challenges.entry.${entry ? 'editTitle' : 'addTitle'}`, getMetricOptions(challenge))}
-      message={entry && capitalize(formatLongDay(entry.day))}
+      message={entry && capitalizeText(formatLongDay(entry.day))}
     >
       <EntryFields
         form={form}

@@ -8,7 +8,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { BarTextLimit, IconButton, Text, Touchable } from '@/components/ui';
 import { getLocaleSettings } from '@/lib/locale/locale';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatDate, toDate, toDayKey } from '@/lib/time/dates';
 
 import { DayCell } from './DayCell';
@@ -35,7 +35,7 @@ function MonthNavigation({ monthStart, now, onSelectMonth }) {
   return (
     <View className="flex-row items-center pb-1 pl-4">
       <Text variant="rowTitle" weight="bold" className="flex-1">
-        {capitalize(formatDate(monthStart, { month: 'long' }))}
+        {capitalizeText(formatDate(monthStart, { month: 'long' }))}
       </Text>
       {!isSameMonth(monthStart, now) && (
         <Touchable onPress={() => onSelectMonth(now)} className="justify-center px-2">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ClashWarning } from '@/components/ClashWarning';
 import { CheckCircle, Text, Touchable } from '@/components/ui';
 import { getEventPeriod } from '@/lib/events/eventPeriod';
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatLongDay, formatTime } from '@/lib/time/dates';
 
 import { formatDateStatus } from '../seriesReply';
@@ -24,7 +24,7 @@ export function SeriesDateRow({ date, openedEvent, state, clashes, isSelected, o
       <CheckCircle isChecked={isSelected} />
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">
-          {joinDetails(capitalize(formatLongDay(startsAt)), hasOwnTime && time)}
+          {joinDetails(capitalizeText(formatLongDay(startsAt)), hasOwnTime && time)}
         </Text>
         <DetailLine text={formatDateStatus(date, state)} />
         <ClashWarning clashes={clashes} />

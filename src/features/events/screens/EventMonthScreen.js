@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, QueryList, Screen, Sheet, Text } from '@/components/ui';
 import { useEventClashFinder } from '@/lib/events/useEventClashFinder';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { useTabScrollRef } from '@/lib/navigation/useTabScrollRef';
 import { formatLongDay, toDayKey } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
@@ -109,7 +109,7 @@ export function EventMonthScreen() {
       />
       <Sheet
         isOpen={isSheetOpen && events !== undefined}
-        title={capitalize(formatLongDay(dayKey))}
+        title={capitalizeText(formatLongDay(dayKey))}
         onClose={() => setIsSheetOpen(false)}
       >
         {dayEvents.length === 0 ? <EmptyDayCard /> : dayEvents.map(renderEvent)}

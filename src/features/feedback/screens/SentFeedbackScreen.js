@@ -12,7 +12,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -32,7 +32,7 @@ function FeedbackRow({ feedback, now }) {
         <View className="flex-row flex-wrap items-center gap-2">
           <StatusPill {...describeStatus(feedback)} />
           <Text variant="caption" color="textMuted">
-            {capitalize(formatRelativeDay(feedback.createdAt, now))}
+            {capitalizeText(formatRelativeDay(feedback.createdAt, now))}
           </Text>
         </View>
       </View>

@@ -14,7 +14,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatRelativeDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -38,7 +38,7 @@ function SubmissionRow({ title, dependantId, day, path, draft, decision }) {
           <View className="flex-row flex-wrap items-center gap-2">
             <SubmissionPill draft={draft} decision={decision} />
             <Text variant="caption" color="textMuted">
-              {capitalize(joinDetails(dependantLabel, day))}
+              {capitalizeText(joinDetails(dependantLabel, day))}
             </Text>
           </View>
         </View>

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { TenantLogo } from '@/components/TenantLogo';
 import { Text } from '@/components/ui';
-import { capitalize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, joinDetails } from '@/lib/locale/text';
 import { formatLongDay, formatTime } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -42,7 +42,7 @@ export function BrandPanel({ tenant, children }) {
       </View>
       <View className="gap-2">
         <Text variant="heading" weight="medium">
-          {joinDetails(capitalize(formatLongDay(now)), formatTime(now))}
+          {joinDetails(capitalizeText(formatLongDay(now)), formatTime(now))}
         </Text>
         <Text variant="display" numberOfLines={3} adjustsFontSizeToFit style={NAME_STYLE}>
           {tenant.name}

@@ -5,7 +5,7 @@ import { RichTextScreen } from '@/components/richText/RichTextScreen';
 import { Button } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { getAvailableData } from '@/lib/api/getAvailableData';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatLongDay } from '@/lib/time/dates';
 import { formatDeadline } from '@/lib/time/deadlines';
 import { useNow } from '@/lib/time/useNow';
@@ -15,7 +15,7 @@ import { useArticleQuery, useConfirmArticleMutation } from '../api';
 function buildConfirmationCallout({ dueOn, confirmedAt }, now) {
   if (confirmedAt) {
     const title = i18n.t('knowledge.confirmation.done');
-    return { tone: 'success', title, message: capitalize(formatLongDay(confirmedAt)) };
+    return { tone: 'success', title, message: capitalizeText(formatLongDay(confirmedAt)) };
   }
   const title = i18n.t('knowledge.confirmation.request');
   return { tone: 'warning', title, message: dueOn && formatDeadline(dueOn, now) };

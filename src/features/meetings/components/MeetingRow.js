@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DateTile } from '@/components/DateTile';
 import { MeetingReplyButtons } from '@/components/meetings/MeetingReplyButtons';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatPeriod } from '@/lib/time/periods';
 import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 
@@ -26,7 +26,7 @@ export const MeetingRow = memo(function MeetingRow({ meeting, now }) {
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="textMuted">
-            {capitalize(formatPeriod(meeting, now))}
+            {capitalizeText(formatPeriod(meeting, now))}
           </Text>
           {site && (
             <Text variant="caption" color="textMuted">

@@ -3,7 +3,7 @@ import { Text as NativeText, View } from 'react-native';
 
 import { DateTile } from '@/components/DateTile';
 import { Icon, RowIcon, Text, Touchable } from '@/components/ui';
-import { capitalize, formatFileSize, joinDetails } from '@/lib/locale/text';
+import { capitalizeText, formatFileSize, joinDetails } from '@/lib/locale/text';
 import { findTarget } from '@/lib/navigation/modules';
 import { formatShortDay, formatTime } from '@/lib/time/dates';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -32,9 +32,9 @@ export function ResultRow({ result, onOpen }) {
   const { t } = useTranslation();
   const { type, titleSegments, snippetSegments, startsAt, publishedAt, sizeBytes } = result;
   const details = joinDetails(
-    startsAt && capitalize(formatShortDay(startsAt)),
+    startsAt && capitalizeText(formatShortDay(startsAt)),
     startsAt && formatTime(startsAt),
-    publishedAt && capitalize(formatShortDay(publishedAt)),
+    publishedAt && capitalizeText(formatShortDay(publishedAt)),
     sizeBytes && formatFileSize(sizeBytes),
     result.detail,
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, ListRow, QueryList } from '@/components/ui';
 import { getLocaleSettings } from '@/lib/locale/locale';
-import { capitalize } from '@/lib/locale/text';
+import { capitalizeText } from '@/lib/locale/text';
 import { formatShortDay } from '@/lib/time/dates';
 import { useNow } from '@/lib/time/useNow';
 
@@ -51,7 +51,7 @@ export function AgendaList({
     {
       key: 'today',
       title: t('dates.today'),
-      detail: capitalize(formatShortDay(now)),
+      detail: capitalizeText(formatShortDay(now)),
       items: today,
     },
     { key: 'thisWeek', title: t('tasks.thisWeek'), items: thisWeek },
