@@ -3,7 +3,7 @@ from typing import cast
 from django.contrib import admin
 
 from foyer.console.site import ConsoleSite
-from foyer.organising.views import audience, events, register, series, today
+from foyer.organising.views import audience, events, profile, register, series, today
 
 ITEM_ROUTE = "audience/<slug:model_name>/<uuid:item_id>/"
 EVENT_ROUTE = "audience/event/<uuid:event_id>/"
@@ -20,3 +20,4 @@ site.register_page(f"{EVENT_ROUTE}cancel/", events.cancel_event, "event_cancel")
 site.register_page(f"{EVENT_ROUTE}duplicate/", events.duplicate_event, "event_duplicate")
 site.register_page(f"{EVENT_ROUTE}series-end/", series.change_series_end, "event_series_end")
 site.register_page("attendance/", register.export_attendance, "attendance_export")
+site.register_page("name/", profile.change_name, "change_name")

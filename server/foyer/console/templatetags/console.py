@@ -4,6 +4,7 @@ from django import template
 from django.contrib import admin
 from django.utils.html import format_html
 
+from foyer.accounts.models import User
 from foyer.accounts.names import abbreviate_name
 from foyer.console.effects import describe_effects
 from foyer.tenants.models import Membership
@@ -41,8 +42,8 @@ def render_icon(name: str, class_name: str = "") -> str:
 
 
 @register.simple_tag
-def render_avatar(membership: Membership) -> str:
-    hue = AVATAR_HUES[sum(map(ord, str(membership.id))) % len(AVATAR_HUES)]
-    initials = "".join(word[0] for word in abbreviate_name(str(membership)).split())
+def render_avatar(person: Membership | User) -> str:
+    hue = AVATAR_HUES[sum(map(ord, str(person.id))) % len(AVATAR_HUES)]
+    initials = "".join(word[0] for word in abbreviate_name(str(person)).split())
     html = '<span class="console-avatar" style="--hue: {}" aria-hidden="true">{}</span>'
     return format_html(html, hue, initials.upper())

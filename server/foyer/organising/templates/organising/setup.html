@@ -4,6 +4,7 @@
 {% block bar %}{% include "console/phone_bar.html" %}{% endblock %}
 
 {% block main %}
+  {% include "organising/name_prompt.html" %}
   <ol class="console-rows">
     {% for step in steps %}
       <li class="console-row organising-step">

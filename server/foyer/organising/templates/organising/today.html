@@ -21,6 +21,7 @@
 {% endblock %}
 
 {% block main %}
+  {% include "organising/name_prompt.html" %}
   <div class="organising-columns">
     <div class="console-column">
       <div class="console-rows">

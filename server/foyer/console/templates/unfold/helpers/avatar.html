@@ -1,0 +1,3 @@
+{% load console %}
+
+{% render_avatar request.console_access.organiser|default:user %}
