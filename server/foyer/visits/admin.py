@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from datetime import datetime, time
 from operator import attrgetter
 from typing import Any
@@ -5,15 +6,16 @@ from uuid import UUID
 
 from django.contrib import admin
 from django.db.models import Q, QuerySet
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse, QueryDict
 from django.shortcuts import get_object_or_404, redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, path
 from django.utils import timezone
 from django.views.decorators.http import require_POST
 
+from foyer.console.access import get_organiser
 from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
-from foyer.console.filters import PAST, UPCOMING, PeriodMixin
+from foyer.console.filters import ALL, PAST, PERIOD_PARAMETER, UPCOMING, PeriodMixin
 from foyer.console.lists import build_column
 from foyer.console.permissions import ReadOnlyMixin
 from foyer.core.words import fold_word
@@ -22,8 +24,22 @@ from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 from foyer.visits.kiosk.services import revoke_kiosk_device, update_kiosk_device
 from foyer.visits.models import MISSED_LABEL, KioskDevice, OnSiteVisit, Visit, VisitStatus
-from foyer.visits.queries import list_visits_on_site
+from foyer.visits.queries import get_day_start, list_visits_on_site
 from foyer.visits.services import record_departure
+
+
+def include_past_visits(choice: Any) -> Any:
+    """Make the link of a filter's `choice` leave the default period, which starts today."""
+    query = QueryDict(choice["query_string"].removeprefix("?"), mutable=True)
+    query[PERIOD_PARAMETER] = ALL
+    return {**choice, "query_string": f"?{query.urlencode()}"}
+
+
+class ArrivalDateFilter(admin.DateFieldListFilter):
+    def choices(self, changelist: Any) -> Iterator[Any]:
+        """Omit Django's two null choices, which VisitStatusFilter covers."""
+        any_date, *date_ranges, _no_date, _has_date = super().choices(changelist)
+        return iter([any_date, *map(include_past_visits, date_ranges)])
 
 
 class VisitStatusFilter(admin.SimpleListFilter):
@@ -32,6 +48,11 @@ class VisitStatusFilter(admin.SimpleListFilter):
 
     def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, Any]]:
         return [*VisitStatus.choices, ("missed", MISSED_LABEL)]
+
+    def choices(self, changelist: Any) -> Iterator[Any]:
+        """A visit counts as missed only after its day."""
+        *other_choices, missed_choice = super().choices(changelist)
+        return iter([*other_choices, include_past_visits(missed_choice)])
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Visit]) -> QuerySet[Visit]:
         conditions = {
@@ -59,7 +80,7 @@ class VisitAdmin(PeriodMixin, ReadOnlyExportAdmin):
     list_display = ["visitor_name", "get_status", "occurs_at", "host", "company", "left_at"]
     # The other columns would sort by ciphertext or by id.
     sortable_by = ["get_status", "occurs_at", "left_at"]
-    list_filter = [VisitStatusFilter, "arrived_at"]
+    list_filter = [VisitStatusFilter, ("arrived_at", ArrivalDateFilter)]
     list_select_related = ["host"]
     start_field = "occurs_at"
     period_labels = {UPCOMING: "From today", PAST: "Past"}
@@ -102,6 +123,7 @@ class OnSiteVisitAdmin(ReadOnlyMixin, TenantModelAdmin):
             **self.admin_site.each_context(request),
             "opts": self.opts,
             "title": "On site now",
+            "day_start": get_day_start(get_organiser(request).tenant, timezone.now()),
             # Names are encrypted, so SQL cannot sort them.
             "visits": sorted(visits, key=lambda visit: fold_word(visit.visitor_name)),
         }
@@ -109,9 +131,12 @@ class OnSiteVisitAdmin(ReadOnlyMixin, TenantModelAdmin):
 
     def sign_out_visitor(self, request: HttpRequest, visit_id: UUID) -> HttpResponse:
         visit = get_object_or_404(Visit.objects.select_related("host"), id=visit_id)
-        record_departure(visit.host, visit.id)
-        self.log_change(request, visit, "Signed out.")
-        self.message_user(request, f"{visit.visitor_name} is signed out.")
+        if visit.status == VisitStatus.LEFT:
+            self.message_user(request, f"{visit.visitor_name} was already signed out.")
+        else:
+            record_departure(visit.host, visit.id)
+            self.log_change(request, visit, "Signed out.")
+            self.message_user(request, f"{visit.visitor_name} is signed out.")
         return redirect("admin:visits_onsitevisit_changelist")
 
 

@@ -1,6 +1,9 @@
-import pytest
+from datetime import timedelta
 
-from foyer.console.tests.clients import read_csv_rows, read_xlsx_sheet
+import pytest
+from django.contrib.admin.models import LogEntry
+
+from foyer.console.tests.clients import list_messages, read_csv_rows, read_xlsx_sheet
 from foyer.visits.models import KioskDevice, Visit
 from foyer.visits.tests.factories import VisitFactory
 
@@ -70,6 +73,22 @@ def test_status_filter_separates_missed_visits(console_client, now, status, expe
     assert visit.visitor_name == expected_name
 
 
+def find_filter_query(client, label):
+    changelist = client.get(VISITS_URL).context["cl"]
+    choices = [choice for spec in changelist.filter_specs for choice in spec.choices(changelist)]
+    return next(choice["query_string"] for choice in choices if choice["display"] == label)
+
+
+@pytest.mark.parametrize(("label", "has_arrived"), [("Didn’t come", False), ("Past 7 days", True)])
+def test_filter_link_includes_past_visits(console_client, now, label, has_arrived):
+    yesterday = now - timedelta(days=1)
+    visit = VisitFactory(status="left", expected_at=yesterday, has_arrived=has_arrived)
+
+    response = console_client.get(VISITS_URL + find_filter_query(console_client, label))
+
+    assert list(response.context["cl"].result_list) == [visit]
+
+
 def test_on_site_lists_arrived_visitors_by_name(console_client):
     for name in ("Zoe", "Émile", "adam"):
         VisitFactory(visitor_name=name, has_arrived=True)
@@ -85,3 +104,28 @@ def test_sign_out_records_the_departure(console_client, now):
     console_client.post(f"{ON_SITE_URL}{VisitFactory(has_arrived=True).id}/sign-out/")
 
     assert Visit.objects.get(status="left").left_at == now
+
+
+def test_stale_sign_out_reports_earlier_departure(console_client, now):
+    visit = VisitFactory(visitor_name="Hana", status="left", arrived_at=now, left_at=now)
+
+    response = console_client.post(f"{ON_SITE_URL}{visit.id}/sign-out/")
+
+    assert list_messages(response) == ["Hana was already signed out."]
+
+
+def test_stale_sign_out_writes_no_history(console_client, now):
+    visit = VisitFactory(status="left", arrived_at=now, left_at=now)
+
+    console_client.post(f"{ON_SITE_URL}{visit.id}/sign-out/")
+
+    assert not LogEntry.objects.exists()
+
+
+@pytest.mark.parametrize(
+    ("hours_on_site", "expected_text"), [(1, "since 11:00"), (13, "since Tue 9 Jul, 23:00")]
+)
+def test_on_site_dates_arrival_before_today(console_client, now, hours_on_site, expected_text):
+    VisitFactory(has_arrived=True, expected_at=now - timedelta(hours=hours_on_site))
+
+    assert expected_text in console_client.get(ON_SITE_URL).text

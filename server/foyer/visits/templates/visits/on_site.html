@@ -12,7 +12,7 @@
           <li class="console-row">
             <div class="console-grow">
               <span class="console-row-title">{{ visit.visitor_name }}</span>
-              <p class="console-caption">{% if visit.company %}{{ visit.company }} · {% endif %}With {{ visit.host }} since {{ visit.arrived_at|time:"H:i" }}</p>
+              <p class="console-caption">{% if visit.company %}{{ visit.company }} · {% endif %}With {{ visit.host }} since {% if visit.arrived_at < day_start %}{{ visit.arrived_at|date:"D j M" }}, {% endif %}{{ visit.arrived_at|time:"H:i" }}</p>
             </div>
             <form method="post" action="{% url 'admin:visit_sign_out' visit.id %}">
               {% csrf_token %}
