@@ -26,6 +26,14 @@ from foyer.tenants.modules import Module
 ALL_RESOURCES_LABEL = "The whole organisation"
 
 
+def format_time_range(open_from: str, open_to: str) -> str:
+    return "24 hours" if open_from == open_to else f"{open_from}–{open_to}"
+
+
+def format_weekday_hours(weekday: str, hours: list[str] | None) -> str:
+    return f"{weekday[:3].title()} {format_time_range(*hours) if hours else 'closed'}"
+
+
 class BookingsModelAdmin(TenantModelAdmin):
     """Offers current resources as choices, and names the bookings that saving would cancel."""
 
@@ -105,11 +113,12 @@ class ResourceAdmin(BookingsModelAdmin):
     @admin.display(description="Hours")
     def format_hours(self, resource: Resource) -> str:
         exceptions = [
-            f"{weekday[:3].title()} {'–'.join(resource.weekday_hours[weekday] or ['closed'])}"
+            format_weekday_hours(weekday, resource.weekday_hours[weekday])
             for weekday in WEEKDAYS
             if weekday in resource.weekday_hours
         ]
-        return ", ".join([f"{resource.open_from:%H:%M}–{resource.open_to:%H:%M}", *exceptions])
+        usual_hours = format_time_range(f"{resource.open_from:%H:%M}", f"{resource.open_to:%H:%M}")
+        return ", ".join([usual_hours, *exceptions])
 
     @admin.action(description="Restore selected from the archive", permissions=["change"])
     def restore_selected(self, request: HttpRequest, queryset: QuerySet[Resource]) -> None:

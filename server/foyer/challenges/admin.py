@@ -11,19 +11,25 @@ from foyer.challenges.models import Challenge, ChallengeEntry, ChallengeParticip
 from foyer.console.admin_forms import NotifyMembersForm
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect
-from foyer.console.filters import AudienceFilter, DayPeriodMixin
+from foyer.console.filters import PAST, UPCOMING, AudienceFilter, DayPeriodMixin
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
+
+
+class ChallengeForm(NotifyMembersForm):
+    class Meta:
+        help_texts = {"unit": "For the Custom metric: what members count, such as “lengths”."}
 
 
 @admin.register(Challenge)
 class ChallengeAdmin(DayPeriodMixin, TenantModelAdmin):
     module = Module.CHALLENGES
     empty_list_hint = "Members compete on steps, distance or a measure of your own."
-    form = NotifyMembersForm
+    form = ChallengeForm
     list_display = ["title", "format_days", "metric", "format_audience"]
     list_filter = [AudienceFilter, "metric"]
+    period_labels = {UPCOMING: "Open", PAST: "Finished"}
     search_fields = ["title"]
     row_date_attribute = "starts_on"
     fields = [

@@ -23,7 +23,7 @@ MOVE_HELP = (
     "A new time or place notifies those who are going or waiting. Another day, or a move of "
     "several dates, notifies everyone."
 )
-SKIPPED_DAYS_HELP = "One day or holiday per line: 07/05/2040, or 20/12/2040 to 06/01/2041."
+SKIPPED_DAYS_HELP = "One day or holiday per line: 27/05/2040, or 20/12/2040 to 06/01/2041."
 CONTENT_FIELDS = ["title", "description", "cover"]
 TIME_FIELDS = ["is_all_day", "starts_at", "ends_at"]
 REPEAT_FIELDS = ["repeat_pattern", "repeat_weekdays", "repeat_until", "skipped_days"]

@@ -21,6 +21,10 @@ from foyer.tenants.models import Membership
 from foyer.tenants.modules import Module
 
 TOP_LEVEL_LABEL = "Top level"
+AUDIENCE_HELP = (
+    "A folder’s audience covers everything in it. "
+    "At the top level and with no group ticked, every member can see this."
+)
 
 
 class FolderTreeAdmin(TenantModelAdmin):
@@ -39,6 +43,12 @@ class FolderTreeAdmin(TenantModelAdmin):
             return "Same as its folder"
         return super().format_audience(row)
 
+    def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        field = super().formfield_for_dbfield(db_field, request, **kwargs)
+        if db_field.name == "audience_group_ids":
+            field.help_text = AUDIENCE_HELP
+        return field
+
     def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         field = super().formfield_for_foreignkey(db_field, request, label="In folder", **kwargs)
         field.choices = [("", TOP_LEVEL_LABEL), *queries.list_folder_paths()]
@@ -51,12 +61,6 @@ class FolderAdmin(FolderTreeAdmin):
     fields = ["name", "parent", "audience_group_ids"]
     list_display = ["name", build_column("parent", "In folder"), "format_audience"]
     list_select_related = ["parent"]
-
-    def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
-        field = super().formfield_for_dbfield(db_field, request, **kwargs)
-        if db_field.name == "audience_group_ids":
-            field.help_text += " A folder’s audience covers everything in it."
-        return field
 
     def create_row(self, actor: Membership, values: Values, options: Values) -> Folder:
         return services.create_folder(values)

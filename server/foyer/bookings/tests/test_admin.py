@@ -24,6 +24,15 @@ def post_cancel_action(client, booking):
     return client.post("/admin/bookings/booking/", body)
 
 
+def test_resource_list_summarises_opening_hours(console_client):
+    weekday_hours = {"friday": ["08:00", "16:00"], "sunday": None}
+    ResourceFactory(open_from="00:00", open_to="00:00", weekday_hours=weekday_hours)
+
+    response = console_client.get("/admin/bookings/resource/")
+
+    assert "24 hours, Fri 08:00–16:00, Sun closed" in response.text
+
+
 def test_resource_can_close_after_midnight(console_client):
     console_client.post("/admin/bookings/resource/add/", RESOURCE_FORM)
 

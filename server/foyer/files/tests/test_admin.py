@@ -148,3 +148,10 @@ def test_list_does_not_claim_that_file_in_folder_is_for_everyone(console_client)
     FileItemFactory(folder=FolderFactory())
 
     assert "Same as its folder" in console_client.get("/admin/files/fileitem/").text
+
+
+@pytest.mark.parametrize("model_name", ["fileitem", "folder"])
+def test_audience_help_explains_inheritance(console_client, model_name):
+    response = console_client.get(f"/admin/files/{model_name}/add/")
+
+    assert "A folder’s audience covers everything in it." in response.text
