@@ -20,6 +20,15 @@ function readEnd(page) {
   return Promise.all(['ends_at_0', 'ends_at_1'].map((name) => getInput(page, name).inputValue()));
 }
 
+/** Runs in the browser. Compares each input's laid-out width with its intrinsic width. */
+function listClippedInputNames(inputs) {
+  const widths = inputs.map((input) => input.offsetWidth);
+  for (const input of inputs) {
+    input.style.minWidth = 'max-content';
+  }
+  return inputs.filter((input, index) => input.offsetWidth > widths[index]).map(({ name }) => name);
+}
+
 test('no row of any list takes more than two lines on a phone', async ({ page, demo }) => {
   await signInToConsole(page, demo.emails.lena);
   const links = page.locator('#nav-sidebar-apps a');
@@ -60,4 +69,18 @@ test('moving the start keeps the duration', async ({ page, demo }) => {
   await fillDateTime(page, 'starts_at', '2040-07-06', '22:00');
 
   expect(await readEnd(page)).toEqual(['2040-07-07', '00:30']);
+});
+
+test.describe('at 320 points', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  for (const path of ['/admin/events/event/add/', '/admin/bookings/resource/add/']) {
+    test(`no time field of ${path} is clipped`, async ({ page, demo }) => {
+      await signInToConsole(page, demo.emails.lena, path);
+      const timeInputs = page.locator('[type=time]:visible');
+      await timeInputs.first().waitFor();
+
+      expect(await timeInputs.evaluateAll(listClippedInputNames)).toEqual([]);
+    });
+  }
 });

@@ -130,6 +130,9 @@ class MembershipAdmin(ExportMixin, TenantModelAdmin):
         ("Status", describe_status),
     ]
 
+    class Media:
+        css = {"all": ["members/list.css"]}
+
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         if request.resolver_match and request.resolver_match.url_name == "autocomplete":
             if request.GET.get("field_name") == "guardian":

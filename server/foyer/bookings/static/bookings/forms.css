@@ -41,3 +41,15 @@
     display: none;
   }
 }
+
+/* Below this width, two 12-hour times need a line of their own. */
+@media (width < 390px) {
+  .weekday-hours-row {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    row-gap: 0;
+  }
+
+  .weekday-hours-row label {
+    grid-area: 1 / 2;
+  }
+}

@@ -116,7 +116,7 @@
 
 .console-tick > :focus-visible + span { outline: 2px solid var(--primary-text); outline-offset: 2px; }
 
-.console-field { display: grid; gap: 8px; }
+.console-field { display: grid; grid-template-columns: minmax(0, 1fr); gap: 8px; }
 
 .console-field > label { margin: 8px 4px 0; font-size: 13px; font-weight: 700; }
 

@@ -60,9 +60,9 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 /* Covers Unfold's paler border, whose colour cannot be overridden. */
 #content .select2-container:not(:focus-within) { border-radius: 16px; outline: 1px solid var(--outline); outline-offset: -1px; }
 
-#content .select2-selection__placeholder { color: var(--text-muted); }
+#content .select2-selection__placeholder, #content .select2-search__field::placeholder { color: var(--text-muted); }
 
-#content .select2-selection__arrow { top: 5px; }
+#content .select2-selection__arrow { top: 8px; }
 
 .related-widget-wrapper > .console-button { min-height: 48px; margin-left: 8px; }
 
@@ -98,7 +98,8 @@ body :where(.change-form *, .login *):where([type='text'], [type='email'], [type
 
 .console-date-time [type='date'] { flex: 1 1 150px; width: 0; max-width: 200px; padding-inline: 12px 8px; }
 
-.console-date-time [type='time'] { flex: 1 1 120px; width: 0; max-width: 180px; padding-inline: 12px 8px; }
+/* The intrinsic width depends on whether the browser shows a 12-hour clock. */
+.console-date-time [type='time'] { flex: 1 0 auto; width: auto; min-width: 120px; max-width: 180px; padding-inline: 12px 8px; }
 
 /* Files */
 .console-file { display: grid; grid-template-columns: minmax(0, 1fr); }

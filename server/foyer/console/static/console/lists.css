@@ -48,7 +48,7 @@
 
 .console-results .action-checkbox label { display: grid; place-items: center; width: 44px; height: 44px; margin-left: -12px; cursor: pointer; }
 
-.console-results [type='number'] { width: 88px; min-height: 44px; font-size: 16px; }
+.console-results [type='number'] { width: 88px; min-height: 44px; border-color: var(--outline); color: var(--text); font-size: 16px; }
 
 .console-results .errorlist { color: var(--danger); }
 
@@ -84,7 +84,7 @@ form:has([name='_selected_action']:checked) > .console-action-bar { display: fle
 
   .console-results .action-checkbox { width: 32px; padding: 0; }
 
-  .console-results :is(.nowrap, .console-link, .console-status) { white-space: nowrap; }
+  .console-results :is(.nowrap, .field-occurs_at, .console-link, .console-status) { white-space: nowrap; }
 
   .console-results thead th { height: 48px; border-bottom: 1px solid var(--surface-muted); color: var(--text-muted); font-size: 13px; font-weight: 700; }
 
@@ -97,6 +97,9 @@ form:has([name='_selected_action']:checked) > .console-action-bar { display: fle
 
 @media (width < 48rem) {
   .console-search ~ .console-chips { width: 100%; gap: 6px; }
+
+  /* The export menu opens leftwards, so its button stays at the right edge. */
+  .console-toolbar:not(:has(.console-search)) > .console-export { order: 1; margin-left: auto; }
 
   /* The menu opens below the toolbar, where it cannot leave the screen. */
   .console-filter { position: static; }
