@@ -3,6 +3,7 @@
 import gc
 import os
 import random
+import sys
 from typing import Any
 
 wsgi_app = "config.wsgi:application"
@@ -15,8 +16,7 @@ threads = 48
 
 def pre_fork(arbiter: Any, worker: Any) -> None:
     """Give `worker` a core that no other has, at random so that servers on one host spread out."""
-    # Only Linux has CPU affinity.
-    cores = os.sched_getaffinity(0) if hasattr(os, "sched_getaffinity") else set()
+    cores = os.sched_getaffinity(0) if sys.platform == "linux" else set()
     free_cores = cores - {sibling.core for sibling in arbiter.WORKERS.values()}
     worker.core = random.choice(list(free_cores)) if free_cores else None
 

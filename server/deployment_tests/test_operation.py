@@ -45,7 +45,10 @@ def test_request_without_tls_is_redirected(stack):
     assert response.headers["Location"].startswith("https://")
 
 
-@pytest.mark.skipif(len(os.sched_getaffinity(0)) < 2, reason="Two workers need two cores.")
+@pytest.mark.skipif(
+    sys.platform != "linux" or len(os.sched_getaffinity(0)) < 2,
+    reason="Two pinned workers need Linux and two cores.",
+)
 def test_each_http_worker_has_its_own_core(stack):
     def list_core_sets():
         return [os.sched_getaffinity(pid) for pid in stack.http.list_worker_pids()]

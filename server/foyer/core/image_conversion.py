@@ -3,6 +3,7 @@
 Decoders fragment the heap of the process that runs them, which keeps their memory for good.
 """
 
+import os
 import re
 import subprocess
 import sys
@@ -23,8 +24,17 @@ ERROR_MESSAGES = {
     "image_too_large": _("That picture has too many pixels. Choose a smaller one."),
 }
 
+
+def use_parent_cores() -> None:
+    """Keep this thread's decoders from being limited to the one core of its gunicorn worker."""
+    if sys.platform == "linux":
+        os.sched_setaffinity(0, os.sched_getaffinity(os.getppid()))
+
+
 # One conversion runs at a time, so that waiting requests hold no file in memory.
-CONVERTER = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-converter")
+CONVERTER = ThreadPoolExecutor(
+    max_workers=1, thread_name_prefix="image-converter", initializer=use_parent_cores
+)
 
 
 def build_image_error(code: str) -> ValidationError:
