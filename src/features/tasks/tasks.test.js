@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as formatting from './formatting';
 import { buildTaskEntry } from './taskChanges';
-import { buildAccount } from '../../../dev/fixtures/account';
+import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
+import { buildGuardianMembership } from '../../../dev/fixtures/families';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { buildTask } from '../../../dev/fixtures/tasks';
@@ -63,6 +64,18 @@ describe('the list', () => {
     fireEvent.press(screen.getByText('1 task further ahead'));
 
     expect(await screen.findByText(task.title)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['member', 'You’re on the waitlist for 2 events', buildMembership()],
+    ['guardian', 'Your family is on the waitlist for 2 events', buildGuardianMembership()],
+  ])('shows a %s the banner "%s"', async (_, expectedText, membership) => {
+    await renderTasks({
+      account: buildAccount({ memberships: [membership] }),
+      replies: { 'GET /agenda': buildAgenda([], { waitlistedEventCount: 2 }) },
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('offers a member of one organisation no choice of organisations', async () => {

@@ -29,12 +29,14 @@ async function retryAgenda(agenda) {
 /** Names each organisation of `agendas` that failed, and links to the active one's waitlists. */
 export function AgendaBanners({ agendas }) {
   const { t } = useTranslation();
-  const { membershipId } = useMembership();
+  const { membershipId, dependants } = useMembership();
   const isOffline = useIsOffline();
   // The Offline banner already dates cached rows.
   const failedAgendas = agendas.filter(({ error, data }) => error && !(isOffline && data));
   const activeAgenda = agendas.find(({ membership }) => membership.id === membershipId);
   const waitlistedCount = activeAgenda?.data?.waitlistedEventCount ?? 0;
+  // `waitlistedEventCount` includes the events for which only a dependant is waitlisted.
+  const context = dependants.length > 0 ? 'family' : undefined;
   return (
     <View className="gap-2">
       {failedAgendas.map((agenda) => (
@@ -52,7 +54,7 @@ export function AgendaBanners({ agendas }) {
       {waitlistedCount > 0 && (
         <Banner
           icon="clock"
-          text={t('tasks.waitlisted', { count: waitlistedCount })}
+          text={t('tasks.waitlisted', { count: waitlistedCount, context })}
           trailingIcon="chevron-right"
           onPress={() => router.navigate('/events?filter=waitlisted')}
         />
