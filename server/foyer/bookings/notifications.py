@@ -4,6 +4,7 @@ from datetime import date, datetime, time, timedelta
 from itertools import zip_longest
 from zoneinfo import ZoneInfo
 
+from django.utils.text import capfirst
 from django.utils.translation import gettext as _
 
 from foyer.bookings.models import Booking
@@ -37,10 +38,14 @@ def format_start(booking: BookingParameters, formatter: Formatter) -> str:
     return formatter.format_period(booking.starts_at)
 
 
+def format_details(booking: BookingParameters, formatter: Formatter) -> str:
+    return join_details(capfirst(format_start(booking, formatter)), booking.site_name)
+
+
 def render_created(booking: BookingParameters, formatter: Formatter) -> Message:
     return Message(
         _("Booked for you: %(resource)s") % {"resource": booking.resource_name},
-        join_details(format_start(booking, formatter), booking.site_name),
+        format_details(booking, formatter),
     )
 
 
@@ -67,7 +72,7 @@ def render_cancelled(booking: BookingParameters, formatter: Formatter) -> Messag
 def render_reminder(booking: BookingParameters, formatter: Formatter) -> Message:
     return Message(
         _("Reminder: %(resource)s") % {"resource": booking.resource_name},
-        join_details(format_start(booking, formatter), booking.site_name),
+        format_details(booking, formatter),
     )
 
 

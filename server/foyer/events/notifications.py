@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from django.utils.text import capfirst
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
@@ -78,7 +79,9 @@ def build_message(title: str, body: str, event: EventParameters, formatter: Form
         "duty": event.duty_title,
         "period": format_period(event, formatter),
     }
-    details = [event.reason, body % values, event.site_name, format_other_dates(event)]
+    # French and Spanish weekdays are lower-case. A leading `duty` keeps its author's case.
+    body_text = capfirst(body % values) if body.startswith("%(period)s") else body % values
+    details = [event.reason, body_text, event.site_name, format_other_dates(event)]
     return Message(title % values, join_details(*details))
 
 

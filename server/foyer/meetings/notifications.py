@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
+from django.utils.text import capfirst
 from django.utils.translation import gettext as _
 
 from foyer.meetings.models import Meeting
@@ -45,7 +46,7 @@ def build_parameters(meeting: Meeting, **details: Any) -> MeetingParameters:
 
 def build_message(title: str, meeting: MeetingParameters, formatter: Formatter) -> Message:
     """Fill in the template `title`. The body is the start and the site."""
-    body = join_details(formatter.format_period(meeting.starts_at), meeting.site_name)
+    body = join_details(capfirst(formatter.format_period(meeting.starts_at)), meeting.site_name)
     return Message(title % {"meeting": meeting.title}, body)
 
 

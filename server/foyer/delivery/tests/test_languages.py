@@ -6,7 +6,7 @@ from django.conf import settings
 from foyer.core.locales import ClientLocale
 from foyer.delivery.rendering import render_message
 from foyer.delivery.tests.links import list_link_paths
-from foyer.delivery.tests.test_kinds import STORED_EXAMPLES
+from foyer.delivery.tests.test_kinds import BOOKING, EVENT, MEETING, STORED_EXAMPLES
 from foyer.events.services.cancellation import cancel_events
 from foyer.events.tests.factories import RsvpFactory
 from foyer.notifications.kinds import Message
@@ -131,3 +131,25 @@ def test_every_kind_renders_in_every_language(kind_name, parameters, english_mes
 
     assert (message == english_message) == (kind_name in CONTENT_ONLY_KINDS)
     assert "%" not in "".join(message)
+
+
+@pytest.mark.parametrize(("language", "expected_prefix"), [("fr", "Jeu. 5"), ("es", "Jue, 5")])
+@pytest.mark.parametrize(
+    ("kind_name", "parameters"),
+    [
+        ("event_published", EVENT),
+        ("event_reply_due", EVENT),
+        ("event_reminder", EVENT),
+        ("meeting_reminder", MEETING),
+        ("booking_created", BOOKING),
+        ("booking_reminder", BOOKING),
+    ],
+)
+def test_leading_date_is_capitalised(kind_name, parameters, language, expected_prefix):
+    assert render_example(kind_name, parameters, language).body.startswith(expected_prefix)
+
+
+def test_leading_duty_title_keeps_its_case():
+    message = render_example("event_reminder", {**EVENT, "duty_title": "iPad"}, "fr")
+
+    assert message.body.startswith("iPad · jeu. 5")
