@@ -104,6 +104,31 @@ test('the address of an upcoming event opens offline', async ({ page, demo }) =>
   await expect(getVisibleText(page, '2 Towpath Lane, Reading')).toBeVisible();
 });
 
+test.describe('a long title', () => {
+  const title = 'Ask the harbour master about moorings for the visiting crews in March';
+
+  test('wraps in its field', async ({ page, demo }) => {
+    await demo.openApp('alex', '/tasks');
+    await getButton(page, 'New task').click();
+    const field = page.getByLabel('Title');
+    const initialHeight = await field.evaluate((element) => element.offsetHeight);
+
+    await field.fill(title);
+
+    expect(await field.evaluate((element) => element.offsetHeight)).toBeGreaterThan(initialHeight);
+  });
+
+  test('is submitted by Return', async ({ page, demo }) => {
+    const alex = await demo.openApp('alex', '/tasks');
+    await getButton(page, 'New task').click();
+    await page.getByLabel('Title').fill(title);
+
+    await page.getByLabel('Title').press('Enter');
+
+    await expect.poll(() => findTask(alex, title)).toMatchObject({ title });
+  });
+});
+
 test('the waitlist line opens the waitlisted events', async ({ page, demo }) => {
   await demo.openApp('alex', '/tasks');
 

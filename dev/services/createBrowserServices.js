@@ -1,5 +1,4 @@
 import { createFontFaceCache } from '@/services/fontFaces';
-import { TextInput } from 'react-native';
 
 import { createStandIns } from './createStandIns';
 import { DateTimePicker } from './DateTimePicker';
@@ -9,6 +8,7 @@ import { HtmlView, loadFontUrl } from './HtmlView';
 import { createLocaleSource } from './localeSource';
 import { createMediaPicker } from './mediaPicker';
 import { PdfView } from './PdfView';
+import { SheetTextInput } from './SheetTextInput';
 import { SiteMap } from './SiteMap';
 import { createBrowserStorage } from './storage';
 
@@ -32,6 +32,6 @@ export function createBrowserServices() {
     SiteMap,
     PdfView,
     HtmlView,
-    SheetTextInput: TextInput,
+    SheetTextInput,
   };
 }

@@ -2,8 +2,11 @@ import { useController } from 'react-hook-form';
 
 import { TextField } from './TextField';
 
-/** A TextField bound to react-hook-form. A rule's message takes precedence over `error`. */
-export function FormTextField({ control, name, rules, error, ...props }) {
+/**
+ * A TextField bound to react-hook-form. A rule's message takes precedence over `error`.
+ * `normalizeText` maps the entered text to the field's value.
+ */
+export function FormTextField({ control, name, rules, error, normalizeText, ...props }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -12,7 +15,7 @@ export function FormTextField({ control, name, rules, error, ...props }) {
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(normalizeText ? normalizeText(text) : text)}
       onBlur={onBlur}
       error={fieldState.error?.message ?? error}
       {...props}

@@ -6,6 +6,10 @@ import { toDate, toDayKey } from '@/lib/time/dates';
 export const TITLE_MAX_LENGTH = 200;
 export const NOTES_MAX_LENGTH = 2000;
 
+export function replaceLineBreaks(text) {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
 /** The notes of an assigned task are the organisation's instructions. */
 export function hasEditableNotes(task) {
   return task?.source !== 'assigned';

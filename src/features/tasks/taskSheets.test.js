@@ -59,6 +59,14 @@ describe('adding', () => {
     expect(body).toEqual({ targetType: 'task', reminderOffsetMin: 1440 });
   });
 
+  it('replaces the line breaks of a pasted title with spaces', async () => {
+    await renderTasks();
+
+    await enterNewTask('Wash\r\nthe\n\nboat');
+
+    expect(screen.getByLabelText('Title')).toHaveProp('value', 'Wash the boat');
+  });
+
   it('flags a blank title', async () => {
     await renderTasks();
     await enterNewTask('  ');

@@ -6,7 +6,10 @@ import { requireText } from '@/lib/ui/formRules';
 import { DueFields } from './DueFields';
 import { NotesField } from './NotesField';
 import { ReminderField } from './ReminderField';
-import { hasEditableNotes, TITLE_MAX_LENGTH } from '../taskForm';
+import { hasEditableNotes, replaceLineBreaks, TITLE_MAX_LENGTH } from '../taskForm';
+
+// The title is `multiline` only to wrap, so it starts at the height of a single-line field.
+const TITLE_STYLE = { minHeight: 48, textAlignVertical: 'center' };
 
 /** `task` is undefined for a new one. */
 export function TaskFields({ control, task, autoFocus = false, onSubmit }) {
@@ -20,9 +23,13 @@ export function TaskFields({ control, task, autoFocus = false, onSubmit }) {
         label={t('tasks.form.title')}
         placeholder={t('tasks.form.titlePlaceholder')}
         maxLength={TITLE_MAX_LENGTH}
+        normalizeText={replaceLineBreaks}
+        multiline
+        style={TITLE_STYLE}
         autoFocus={autoFocus}
         autoComplete="off"
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         onSubmitEditing={onSubmit}
       />
       {hasEditableNotes(task) && <NotesField control={control} />}
