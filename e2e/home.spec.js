@@ -18,3 +18,27 @@ test('a double tap answers one card, and Undo makes it unanswered again', async 
 
   await expect.poll(countUnanswered).toBe(initialCount);
 });
+
+test.describe('the chevron of the organisation switcher', () => {
+  /** Returns the horizontal distance from the start of the tenant's name to the chevron. */
+  async function measureChevronOffset(page) {
+    const nameBox = await getVisibleText(page, 'Riverside Rowing Club').boundingBox();
+    const chevronBox = await page.getByTestId('TenantChevron').boundingBox();
+    return chevronBox?.x - nameBox.x;
+  }
+
+  test('follows a single-line name', async ({ page, demo }) => {
+    await demo.openApp('alex');
+    await getVisibleText(page, 'Next up').waitFor();
+
+    expect(await measureChevronOffset(page)).toBeGreaterThan(0);
+  });
+
+  test('moves to the logo when the name wraps', async ({ page, demo }) => {
+    await demo.openApp('alex');
+
+    await page.evaluate(() => window.foyerDev.simulateFontScale(2));
+
+    await expect.poll(() => measureChevronOffset(page)).toBeLessThan(0);
+  });
+});
