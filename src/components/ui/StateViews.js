@@ -15,10 +15,10 @@ export function EmptyState({ icon, tone = 'soft', title, message, action }) {
   return (
     <View className={`items-center gap-2 pb-10 ${paddingClasses}`}>
       <IconCircle icon={icon} tone={tone} size={76} />
-      <Text role="heading" variant="heading" className="pt-2 text-center">
+      <Text role="heading" variant="heading" className="self-stretch pt-2 text-center">
         {title}
       </Text>
-      <Text color="textMuted" className="text-center">
+      <Text color="textMuted" className="self-stretch text-center">
         {message}
       </Text>
       {action && <Button size="small" className="mt-3" {...action} />}

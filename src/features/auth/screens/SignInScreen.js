@@ -38,7 +38,7 @@ export function SignInScreen() {
         <Text variant="caption" color="textMuted" className="text-center">
           {t('auth.signIn.hint')}
         </Text>
-        <View className="min-h-10 flex-[2] items-center justify-end">
+        <View className="grow-[2] items-center justify-end">
           <BarTextLimit>
             <IconLabel icon="shield" label={t('auth.signIn.privacy')} />
             <PrivacyPolicyLink />

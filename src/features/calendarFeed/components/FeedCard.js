@@ -67,16 +67,16 @@ function FeedActions({ tenant, feed }) {
         renderButton(t('calendarFeed.add'), { onPress: () => openInCalendar(feed) })}
       {feed.url && (
         <ButtonRow>
-          {renderButton(t('calendarFeed.share'), {
-            tone: 'muted',
-            className: 'flex-1',
-            onPress: () => linkOpener.shareUrl(feed.url),
-          })}
           {renderButton(t('calendarFeed.turnOff.action'), {
             tone: 'muted',
             className: 'flex-1',
             requiresConnection: true,
             onPress: () => setIsConfirming(true),
+          })}
+          {renderButton(t('calendarFeed.share'), {
+            tone: 'muted',
+            className: 'flex-1',
+            onPress: () => linkOpener.shareUrl(feed.url),
           })}
         </ButtonRow>
       )}
