@@ -2,6 +2,7 @@ import { API_URL } from './support/addresses';
 import { signInToConsole } from './support/console';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
 import { attachFile, PHOTO_PATH } from './support/forms';
+import { waitForMail } from './support/mail';
 
 test('acceptance 12: App problem or idea is stored with channel app_maker', async ({
   page,
@@ -28,13 +29,13 @@ test('acceptance 12: App problem or idea is stored with channel app_maker', asyn
 });
 
 test('feedback to the organisation reaches its administrator by e-mail', async ({ page, demo }) => {
-  const { callApi } = await demo.openApp('alex', '/feedback');
+  await demo.openApp('alex', '/feedback');
   await page.getByLabel('Message').fill('The showers are cold.');
 
   await getButton(page, 'Send to my organisation').click();
 
   await getVisibleText(page, 'Thank you').waitFor();
-  const [email] = await callApi('GET', `/dev/mailbox?to=${encodeURIComponent(demo.emails.lena)}`);
+  const email = await waitForMail(demo.emails.lena, '/admin/feedback/');
   expect(email.body).toContain('The showers are cold.');
 });
 

@@ -1,7 +1,6 @@
 import { API_URL } from './addresses';
 import { FULL_EVENT_TITLE, setRsvp } from './events';
-import { expect } from './fixtures';
-import { listMail } from '../../dev/demoSignIn';
+import { waitForMail } from './mail';
 
 export const PROMOTION_TITLE = `You’re in: ${FULL_EVENT_TITLE}`;
 
@@ -11,15 +10,9 @@ export async function promoteAlex(demo) {
   return setRsvp(demo, 'priya', FULL_EVENT_TITLE, 'not_going');
 }
 
-/** Shows the HTML of the e-mail to `address` whose subject contains `subjectText`. */
-export async function openEmail(page, address, subjectText) {
-  async function findEmail() {
-    const emails = await listMail(API_URL, address);
-    return emails.find(({ subject }) => subject.includes(subjectText));
-  }
-
-  await expect.poll(findEmail).toBeDefined();
-  const { html } = await findEmail();
+/** Shows the HTML of the e-mail to `address` that contains `text`. */
+export async function openEmail(page, address, text) {
+  const { html } = await waitForMail(address, text);
   // Chromium loads the logo from a loopback address only in a document that came from one.
   await page.goto(`${API_URL}/static/public/palette.css`);
   await page.setContent(html);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { API_URL, APP_URL } from './addresses';
-import { listMail, readSignInCode, requestJson } from '../../dev/demoSignIn';
+import { waitForMail } from './mail';
+import { readSignInCode, requestJson } from '../../dev/demoSignIn';
 
 export async function requestCode(page, identifier) {
   await page.getByLabel('E-mail address or invite code').fill(identifier);
@@ -14,12 +15,13 @@ export async function enterCode(page, email) {
 }
 
 /** Creates the organisation `name`, which invites `email` as its administrator. */
-export function inviteToNewTenant(email, name) {
-  return requestJson(`${API_URL}/dev/tenants`, { body: { name, adminEmail: email } });
+export async function inviteToNewTenant(email, name) {
+  await requestJson(`${API_URL}/dev/tenants`, { body: { name, adminEmail: email } });
+  await waitForMail(email, name);
 }
 
 export async function readInviteUrl(email) {
-  const [{ body }] = await listMail(API_URL, email);
+  const { body } = await waitForMail(email, '/invite?');
   return new URL(body.match(/\S+\/invite\?\S+/)[0]);
 }
 
@@ -28,9 +30,9 @@ export function generateEmail() {
 }
 
 export async function signInFromInvitation(page, email) {
-  const [invitation] = await listMail(API_URL, email);
+  const inviteUrl = await readInviteUrl(email);
   await page.setViewportSize({ width: 390, height: 844 });
-  await page.goto(invitation.body.match(/http\S+\/invite\S+/)[0]);
+  await page.goto(inviteUrl.href);
   const appLink = await page.getByRole('link', { name: 'Open the Foyer app' }).getAttribute('href');
   await page.goto(appLink.replace('foyer://', `${APP_URL}/`));
   await page.getByRole('button', { name: 'Continue' }).click();

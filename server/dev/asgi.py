@@ -4,10 +4,10 @@ import time
 from threading import Thread
 
 from django.conf import settings
-from django.db import close_old_connections
 from django.utils.module_loading import import_string
 
 from config.asgi import application
+from dev.worker import run_job
 
 __all__ = ["application"]
 
@@ -19,9 +19,7 @@ def run_periodic_jobs() -> None:
         for job_name, interval in settings.JOB_INTERVALS.items():
             if time.monotonic() - last_run_times[job_name] >= interval.total_seconds():
                 last_run_times[job_name] = time.monotonic()
-                # apply() logs a failure instead of raising it.
-                import_string(job_name).apply()
-                close_old_connections()
+                run_job(import_string(job_name))
 
 
 Thread(target=run_periodic_jobs, name="dev-scheduler", daemon=True).start()

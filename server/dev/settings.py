@@ -5,6 +5,7 @@ from urllib.parse import urlsplit
 
 from config.settings.base import *  # noqa: F403
 from config.settings.base import CONTENT_SECURITY_POLICY, INSTALLED_APPS, MIDDLEWARE, env
+from dev.worker import enqueue_job
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-protects-demo-data"
@@ -33,3 +34,5 @@ CORS_ALLOW_HEADERS = [
 EMAIL_BACKEND = "dev.mailbox.MailboxBackend"
 DEFAULT_FROM_EMAIL = "Foyer <foyer@example.org>"
 CELERY_TASK_ALWAYS_EAGER = True
+# Inline, an import's request would last until all of its invitations are sent.
+CELERY_TASK_ANNOTATIONS = {"foyer.delivery.jobs.send_outgoing_mail": {"apply_async": enqueue_job}}
