@@ -12,7 +12,7 @@ from django.db.models.lookups import GreaterThanOrEqual
 
 from foyer.core.text_search import SEARCH_CONFIGURATION
 from foyer.search.sources import SearchSource
-from foyer.search.terms import MIN_SIMILARITY, Term
+from foyer.search.terms import MIN_SIMILARITY, Term, list_transpositions
 
 # The title's words without case or diacritics. This app's migration indexes their trigrams.
 TITLE_WORDS = Cast("title_vector", TextField())
@@ -57,6 +57,11 @@ def build_forms_query(terms: list[Term]) -> SearchQuery:
     return SearchQuery(text, config=SEARCH_CONFIGURATION, search_type="raw")
 
 
+def build_transpositions_query(term: Term) -> SearchQuery:
+    text = " | ".join(f"'{word}':*" for word in list_transpositions(term.word))
+    return SearchQuery(text, config=SEARCH_CONFIGURATION, search_type="raw")
+
+
 def build_term_filter(vector_column: str, term: Term) -> Q:
     has_form = Q(**{vector_column: build_forms_query([term])})
     if not term.allows_near_match:
@@ -64,7 +69,8 @@ def build_term_filter(vector_column: str, term: Term) -> Q:
     # Only the operator uses the index, and its own threshold is lower than MIN_SIMILARITY.
     is_candidate = TrigramWordSimilar(TITLE_WORDS, Value(term.folded_word))
     similarity = TrigramWordSimilarity(term.folded_word, TITLE_WORDS)
-    return has_form | Q(is_candidate, GreaterThanOrEqual(similarity, MIN_SIMILARITY))
+    is_similar = Q(is_candidate, GreaterThanOrEqual(similarity, MIN_SIMILARITY))
+    return has_form | Q(title_vector=build_transpositions_query(term)) | is_similar
 
 
 def list_ranked_rows(

@@ -26,6 +26,17 @@ def list_trigrams(word: str) -> set[str]:
     return {padded_word[index : index + 3] for index in range(len(word) + 1)}
 
 
+def list_transpositions(word: str) -> list[str]:
+    """Return the spellings of `word` with two adjacent letters swapped.
+
+    A swap changes up to four trigrams, which puts most words below MIN_SIMILARITY.
+    """
+    return [
+        word[:index] + word[index + 1] + word[index] + word[index + 2 :]
+        for index in range(len(word) - 1)
+    ]
+
+
 @dataclass(frozen=True)
 class Term:
     """A query word that is not a stop word, with its other forms. The methods take folded words.
@@ -44,6 +55,10 @@ class Term:
     def folded_forms(self) -> set[str]:
         return set(map(fold_word, self.forms))
 
+    @cached_property
+    def folded_transpositions(self) -> tuple[str, ...]:
+        return tuple(map(fold_word, list_transpositions(self.word)))
+
     @property
     def allows_near_match(self) -> bool:
         return len(self.word) >= MIN_NEAR_MATCH_LENGTH and self.word.isalpha()
@@ -54,7 +69,8 @@ class Term:
     def is_near(self, word: str) -> bool:
         trigrams = list_trigrams(self.folded_word)
         similarity = len(trigrams & list_trigrams(word)) / len(trigrams)
-        return self.allows_near_match and similarity >= MIN_SIMILARITY
+        is_transposition = word.startswith(self.folded_transpositions)
+        return self.allows_near_match and (is_transposition or similarity >= MIN_SIMILARITY)
 
 
 def load_stems(tenant: Tenant, words: list[str]) -> dict[str, str]:
