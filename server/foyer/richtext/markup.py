@@ -70,7 +70,7 @@ CLEANER = nh3.Cleaner(
 
 
 class ContentParser(HTMLParser):
-    """Collects the text and the image sources of `html`."""
+    """Collects the text, with a line break around each block, and the image sources of `html`."""
 
     def __init__(self, html: str) -> None:
         super().__init__()
@@ -83,14 +83,14 @@ class ContentParser(HTMLParser):
         if tag == "img":
             self.image_sources.append(dict(attrs).get("src"))
         if tag in BLOCK_TAGS:
-            self.text_parts.append(" ")
+            self.text_parts.append("\n")
 
     def handle_endtag(self, tag: str) -> None:
         if tag in BLOCK_TAGS:
-            self.text_parts.append(" ")
+            self.text_parts.append("\n")
 
     def handle_data(self, data: str) -> None:
-        self.text_parts.append(data)
+        self.text_parts.append(data.replace("\n", " "))
 
 
 def sanitize_html(html: str) -> str:
@@ -99,7 +99,9 @@ def sanitize_html(html: str) -> str:
 
 
 def extract_text(sanitized_html: str) -> str:
-    return " ".join("".join(ContentParser(sanitized_html).text_parts).split())
+    """Return a line of text for each block element that has any."""
+    lines = "".join(ContentParser(sanitized_html).text_parts).split("\n")
+    return "\n".join(" ".join(line.split()) for line in lines if line.strip())
 
 
 def list_image_sources(sanitized_html: str) -> list[str | None]:

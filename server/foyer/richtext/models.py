@@ -61,7 +61,7 @@ class RichTextModel(AudienceModel):
         """Call this before `bulk_create`, which does not call `save()`."""
         self.body_html = sanitize_html(self.body_html)
         self.body_text = extract_text(self.body_html)
-        self.excerpt = Truncator(self.body_text).chars(EXCERPT_LENGTH)
+        self.excerpt = Truncator(self.body_text.replace("\n", " ")).chars(EXCERPT_LENGTH)
         self.image_ids = self.collect_image_ids()
 
     def collect_image_ids(self) -> list[UUID]:

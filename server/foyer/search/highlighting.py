@@ -61,7 +61,7 @@ def extract_snippet(text: str, is_match: WordTest) -> str:
     end_index = match_index + SNIPPET_TAIL_LENGTH
     lead = text[start_index:match_index]
     if start_index > 0:
-        lead = "…" + lead.split(" ", 1)[-1]
+        lead = "…" + lead.split(" ", 1)[-1].removeprefix("· ")
     ending = "…" if end_index < len(text) else ""
     return " ".join((lead + text[match_index:end_index]).split()) + ending
 

@@ -14,12 +14,17 @@ GROUP_LIMIT = 5
 SINGLE_TYPE_LIMIT = 50
 
 
+def join_lines(body: str | list[str]) -> str:
+    """Return `body`, which is text or a meeting's agenda items, as one line."""
+    lines = body.splitlines() if isinstance(body, str) else body
+    return " · ".join(line for line in lines if line.strip())
+
+
 def build_result(match: Match, text: str, terms: list[Term]) -> SearchResult:
     """Highlight only the words by which the row was found."""
     source = match.source
     title = match.row[source.title_column]
-    body = "" if match.rank == Rank.PREFIX_IN_TITLE else match.row["body"]
-    body_text = " · ".join(body) if isinstance(body, list) else body
+    body_text = "" if match.rank == Rank.PREFIX_IN_TITLE else join_lines(match.row["body"])
     if match.is_by_prefix:
         title_segments, snippet_segments = highlight_prefixes(title, body_text, text)
     else:

@@ -82,6 +82,12 @@ def test_search_finds_stored_text(member_client):
     assert IDS["training"] in member_client.get("/search", {"q": "towel"}).text
 
 
+def test_snippet_separates_heading_of_stored_article(member_client):
+    [result] = member_client.get("/search", {"q": "stay"}).json()["results"]
+
+    assert result["snippetSegments"][0]["text"] == "First · "
+
+
 def test_second_tenant_opens_under_its_own_key():
     client = create_token_client(CREDENTIALS["access_token"], IDS["office"])
 

@@ -68,7 +68,11 @@ def test_signed_image_source_is_stored_as_reference():
 def test_text_separates_blocks_and_joins_inline_elements():
     html = "<h2>Tea &amp; cake</h2><p>Un<b>miss</b>able<br>today</p>"
 
-    assert extract_text(html) == "Tea & cake Unmissable today"
+    assert extract_text(html) == "Tea & cake\nUnmissable\ntoday"
+
+
+def test_line_break_in_html_source_is_a_space():
+    assert extract_text("<p>Tea\n  and cake</p>") == "Tea and cake"
 
 
 @pytest.mark.parametrize(

@@ -62,6 +62,24 @@ def test_snippet_joins_agenda_items(member_client):
     assert get_snippet(member_client, "cafe") == ["Welcome · ", "Café", " budget"]
 
 
+def test_snippet_separates_heading_from_paragraph(member_client):
+    PostFactory(body_html="<h2>Capsizing</h2><p>Stay with the boat.</p>")
+
+    assert get_snippet(member_client, "stay") == ["Capsizing · ", "Stay", " with the boat."]
+
+
+def test_snippet_does_not_start_with_separator(member_client):
+    PostFactory(body_html="<h2>Rules for capsizing</h2><p>You must always stay close.</p>")
+
+    assert get_snippet(member_client, "stay") == ["…You must always ", "stay", " close."]
+
+
+def test_snippet_separates_lines_of_description(member_client):
+    EventFactory(description="What to bring\r\n\r\nTowel")
+
+    assert get_snippet(member_client, "towel") == ["What to bring · ", "Towel"]
+
+
 def test_title_match_has_no_snippet(member_client):
     FormFactory(title="Safety report", description="Report a safety concern.")
 
