@@ -35,6 +35,7 @@ class Article(RichTextModel):
     class Meta:
         indexes = [
             models.Index(fields=["category", "title", "id"], name="article_by_category"),
+            models.Index(fields=["tenant", "title", "id"], name="article_by_title"),
             # Counts the visible articles of each category without reading their bodies.
             models.Index(
                 fields=["tenant", "category"], include=["audience_group_ids"], name="article_counts"

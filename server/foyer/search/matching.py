@@ -73,6 +73,10 @@ def build_term_filter(vector_column: str, term: Term) -> Q:
     return has_form | Q(title_vector=build_transpositions_query(term)) | is_similar
 
 
+def select_body(source: SearchSource) -> F | Value:
+    return F(source.body_column) if source.body_column else Value("")
+
+
 def list_ranked_rows(
     source: SearchSource, rows: QuerySet[Any, Any], prefix_query: SearchQuery, terms: list[Term]
 ) -> QuerySet[Any, Any]:
@@ -90,9 +94,24 @@ def list_ranked_rows(
             When(title_vector=forms_query, then=Rank.FORM_IN_TITLE),
             When(Q(**{vector_column: forms_query}), then=Rank.FORM_IN_BODY),
         ]
-    body = F(source.body_column) if source.body_column else Value("")
-    matches = rows.filter(is_match).annotate(body=body, rank=Case(*cases, default=Rank.NEAR))
+    rank = Case(*cases, default=Rank.NEAR)
+    matches = rows.filter(is_match).annotate(body=select_body(source), rank=rank)
     return matches.order_by("rank", *rows.query.order_by)
+
+
+def find_title_matches(
+    source: SearchSource, rows: QuerySet[Any, Any], prefix_query: SearchQuery, limit: int
+) -> list[Match]:
+    title_rows = rows.filter(title_vector=prefix_query)
+    return [Match(source, row, Rank.PREFIX_IN_TITLE) for row in title_rows[:limit]]
+
+
+def find_body_matches(
+    source: SearchSource, rows: QuerySet[Any, Any], prefix_query: SearchQuery, limit: int
+) -> list[Match]:
+    is_body_match = Q(full_vector=prefix_query) & ~Q(title_vector=prefix_query)
+    body_rows = rows.filter(is_body_match).annotate(body=select_body(source))
+    return [Match(source, row, Rank.PREFIX_IN_BODY) for row in body_rows[:limit]]
 
 
 def find_matches(
@@ -105,12 +124,17 @@ def find_matches(
 ) -> list[Match]:
     """Return up to `limit` matches, best first.
 
-    A single word can match far more bodies than titles, so its bodies are ranked only if needed.
+    Ranking reads the search vector of every match. It is skipped when prefix matches fill
+    `limit`, as titles do for a common word and long bodies for several.
     """
     rows = visible_rows.values("id", source.title_column, *source.detail_columns.values())
     if is_single_word:
-        title_rows = rows.filter(title_vector=prefix_query)[:limit]
-        if len(title_rows) == limit:
-            return [Match(source, row, Rank.PREFIX_IN_TITLE) for row in title_rows]
+        title_matches = find_title_matches(source, rows, prefix_query, limit)
+        if len(title_matches) == limit:
+            return title_matches
+    elif source.has_long_bodies:
+        body_matches = find_body_matches(source, rows, prefix_query, limit)
+        if len(body_matches) == limit:
+            return [*find_title_matches(source, rows, prefix_query, limit), *body_matches][:limit]
     ranked_rows = list_ranked_rows(source, rows, prefix_query, terms)[:limit]
     return [Match(source, row, Rank(row["rank"])) for row in ranked_rows]

@@ -35,6 +35,8 @@ class SearchSource:
     title_column: str = "title"
     # The text that `full_vector` adds to the title. None when it adds nothing.
     body_column: str | None = None
+    # Whether a body is long enough to hold most combinations of common words.
+    has_long_bodies: bool = False
     # Columns by the name of the SearchResult field that they fill.
     detail_columns: dict[str, str] = field(default_factory=dict)
 
@@ -65,6 +67,7 @@ SOURCES = [
         Module.NEWS,
         lambda membership, now: list_visible_posts(membership, now).order_by("-published_at"),
         body_column="body_text",
+        has_long_bodies=True,
         detail_columns={"published_at": "published_at"},
     ),
     SearchSource(
@@ -72,6 +75,7 @@ SOURCES = [
         Module.KNOWLEDGE,
         lambda membership, now: list_visible_articles(membership).order_by("title"),
         body_column="body_text",
+        has_long_bodies=True,
         detail_columns={"detail": "category__name"},
     ),
     SearchSource(
