@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from functools import cached_property
 from uuid import UUID
 
 from django.db.models import Q
@@ -45,7 +46,7 @@ class PlanRow:
     def is_today(self) -> bool:
         return timezone.localdate(self.audience.item.starts_at) <= timezone.localdate()
 
-    @property
+    @cached_property
     def time_labels(self) -> tuple[str, str]:
         plan: Event | Meeting = self.audience.item
         is_all_day = isinstance(plan, Event) and plan.is_all_day
@@ -88,13 +89,16 @@ class Overview:
 def list_plans(actor: Membership) -> list[Audience]:
     """Return the events and meetings from the start of today on, earliest first."""
     day_start = timezone.make_aware(datetime.combine(timezone.localdate(), time.min))
-    is_in_period = Q(
-        Q(ends_at__gt=day_start) | Q(starts_at__gte=day_start),
-        starts_at__lt=day_start + timedelta(days=1 + UPCOMING_DAY_COUNT),
-    )
+    period_end = day_start + timedelta(days=1 + UPCOMING_DAY_COUNT)
+    current_filters: dict[type[Audience], Q] = {
+        EventAudience: Q(ends_at__gt=day_start),
+        # A meeting's `ends_at` is optional.
+        MeetingAudience: Q(ends_at__gt=day_start) | Q(starts_at__gte=day_start),
+    }
     plans: list[Audience] = []
-    for audience_type in (EventAudience, MeetingAudience):
-        items = audience_type.list_items(actor).filter(is_in_period).order_by("starts_at", "id")
+    for audience_type, is_current in current_filters.items():
+        items = audience_type.list_items(actor).filter(is_current, starts_at__lt=period_end)
+        items = items.order_by("starts_at", "id")
         plans += [audience_type(actor, item) for item in items[: MAX_PLAN_COUNT + 1]]
     return sorted(plans, key=lambda plan: plan.item.starts_at)
 

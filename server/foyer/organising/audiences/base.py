@@ -2,6 +2,7 @@
 
 from abc import ABC, abstractmethod
 from collections import Counter
+from collections.abc import Sequence
 from dataclasses import replace
 from typing import Any, ClassVar, Generic, TypeVar
 
@@ -65,6 +66,8 @@ class Audience(ABC, Generic[ItemT]):
     default_status = PENDING
     # Guardians cannot answer a personal item, so it leaves out dependants without a sign-in.
     is_personal = False
+    # Whether a member can have several of `list_records`.
+    allows_repeated_answers = False
 
     def __init__(self, actor: Membership, item: ItemT) -> None:
         self.actor = actor
@@ -76,8 +79,12 @@ class Audience(ABC, Generic[ItemT]):
         items = list_managed_rows(actor, cls.model).filter(cls.item_filter)
         return items if actor.tenant.has_module(cls.module) else items.none()
 
+    @classmethod
     @abstractmethod
-    def list_records(self) -> QuerySet[Any]: ...
+    def list_records_of(cls, items: Sequence[ItemT]) -> QuerySet[Any]: ...
+
+    def list_records(self) -> QuerySet[Any]:
+        return self.list_records_of([self.item])
 
     @abstractmethod
     def notify_pending(self, members: QuerySet[Membership]) -> None:

@@ -5,14 +5,13 @@ A member has the status of their record, so this does not suit posts or task ass
 
 from collections import Counter, defaultdict
 from collections.abc import Sequence
-from functools import reduce
-from operator import or_
 from typing import Any
 from uuid import UUID
 
 from django.db.models import Case, Count, Q, QuerySet, Value, When
 
 from foyer.organising.audiences.base import DONE, NOT_JOINED, PENDING, Audience
+from foyer.tenants.models import Membership
 from foyer.tenants.participation import build_owner_filter
 
 
@@ -42,8 +41,20 @@ def count_members(audiences: Sequence[Audience]) -> dict[UUID, Counter[str]]:
     return {audience.item.id: counts[get_member_key(audience)].copy() for audience in audiences}
 
 
+def build_current_record_filter(audience: Audience) -> Q:
+    """Match the records of members who are in the audience of the record's item now."""
+    if audience.item.audience_group_ids:
+        members = audience.list_eligible_members()
+        return build_owner_filter(members, ["group_ids"], audience.model_name)
+    # No leader manages an item for everyone, and listing whom it excludes reads far fewer rows.
+    return ~Q(membership__in=Membership.objects.exclude(audience.build_eligible_filter()))
+
+
 def select_answer_counts(audiences: Sequence[Audience]) -> QuerySet[Any, Any]:
-    """Select (item id, status before answering, status, count). `audiences` are of one type."""
+    """Select (item id, status before answering, status, count).
+
+    `audiences` are of one type, and either all or none of their items are limited to groups.
+    """
     first = audiences[0]
     members = first.list_eligible_members()
     is_unreachable = Q(membership__in=members.exclude(first.build_reachable_filter()))
@@ -53,14 +64,14 @@ def select_answer_counts(audiences: Sequence[Audience]) -> QuerySet[Any, Any]:
         if condition
     ]
     return (
-        reduce(or_, (audience.list_records() for audience in audiences))
-        .filter(build_owner_filter(members, ["group_ids"], first.model_name))
+        first.list_records_of([audience.item for audience in audiences])
+        .filter(build_current_record_filter(first))
         .values_list(
             first.model_name,
             Case(When(is_unreachable, Value(NOT_JOINED)), default=Value(PENDING)),
             Case(*answers, default=Value(DONE)),
         )
-        .annotate(Count("membership", distinct=True))
+        .annotate(Count("membership", distinct=first.allows_repeated_answers))
     )
 
 
@@ -68,12 +79,13 @@ def count_current_statuses(audiences: Sequence[Audience]) -> dict[UUID, Counter[
     """Return, by item id, the count of each status among those who are in the audience now."""
     if not audiences:
         return {}
-    audiences_by_type = defaultdict(list)
+    batches = defaultdict(list)
     for audience in audiences:
-        audiences_by_type[type(audience)].append(audience)
+        batches[type(audience), bool(audience.item.audience_group_ids)].append(audience)
     counts = count_members(audiences)
-    querysets = list(map(select_answer_counts, audiences_by_type.values()))
-    for item_id, previous_status, status, member_count in combine_queries(querysets):
-        counts[item_id][previous_status] -= member_count
-        counts[item_id][status] += member_count
+    # A query per batch, because PostgreSQL starts slow parallel workers for their union.
+    for batch in batches.values():
+        for item_id, previous_status, status, member_count in select_answer_counts(batch):
+            counts[item_id][previous_status] -= member_count
+            counts[item_id][status] += member_count
     return counts

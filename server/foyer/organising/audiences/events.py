@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -42,8 +43,9 @@ class EventAudience(Audience[Event]):
     pending_verb = "replied"
     default_status = GOING
 
-    def list_records(self) -> QuerySet[Rsvp]:
-        return self.item.rsvps.all()
+    @classmethod
+    def list_records_of(cls, items: Sequence[Event]) -> QuerySet[Rsvp]:
+        return Rsvp.objects.filter(event__in=items)
 
     def notify_pending(self, members: QuerySet[Membership]) -> None:
         parameters = build_parameters(self.item, reply_by=self.item.reply_by)

@@ -1,5 +1,8 @@
 """What each kind of item adds to Audience. A new kind needs a class and an entry at the end."""
 
+from collections.abc import Sequence
+from functools import reduce
+from operator import or_
 from typing import Any
 
 from django.db.models import Q, QuerySet
@@ -40,8 +43,10 @@ class MeetingAudience(Audience[Meeting]):
     pending_verb = "replied"
     is_personal = True
 
-    def list_records(self) -> QuerySet[MeetingResponse]:
-        return self.item.responses.exclude(status=MeetingResponseStatus.PENDING)
+    @classmethod
+    def list_records_of(cls, items: Sequence[Meeting]) -> QuerySet[MeetingResponse]:
+        responses = MeetingResponse.objects.filter(meeting__in=items)
+        return responses.exclude(status=MeetingResponseStatus.PENDING)
 
     def notify_pending(self, members: QuerySet[Membership]) -> None:
         notify_members(members, MEETING_REPLY_DUE, self.item.id, build_parameters(self.item))
@@ -65,8 +70,9 @@ class PostAudience(Audience[Post]):
     record_time_field = "read_at"
     pending_verb = "read it"
 
-    def list_records(self) -> QuerySet[PostRead]:
-        return self.item.reads.all()
+    @classmethod
+    def list_records_of(cls, items: Sequence[Post]) -> QuerySet[PostRead]:
+        return PostRead.objects.filter(post__in=items)
 
     def notify_pending(self, members: QuerySet[Membership]) -> None:
         parameters = PostParameters(self.item.title, self.item.excerpt)
@@ -99,8 +105,10 @@ class ArticleAudience(Audience[Article]):
     pending_verb = "confirmed it"
     is_personal = True
 
-    def list_records(self) -> QuerySet[ArticleConfirmation]:
-        return self.item.confirmations.filter(version=self.item.confirmation_version)
+    @classmethod
+    def list_records_of(cls, items: Sequence[Article]) -> QuerySet[ArticleConfirmation]:
+        conditions = (Q(article=item, version=item.confirmation_version) for item in items)
+        return ArticleConfirmation.objects.filter(reduce(or_, conditions))
 
     def notify_pending(self, members: QuerySet[Membership]) -> None:
         parameters = ConfirmationParameters(self.item.title, self.item.due_on)
@@ -116,9 +124,11 @@ class FormAudience(Audience[Form]):
     labels = {DONE: "Sent", PENDING: "Not sent"}
     record_time_field = "submitted_at"
     pending_verb = "sent it"
+    allows_repeated_answers = True
 
-    def list_records(self) -> QuerySet[Submission]:
-        return self.item.submissions.all()
+    @classmethod
+    def list_records_of(cls, items: Sequence[Form]) -> QuerySet[Submission]:
+        return Submission.objects.filter(form__in=items)
 
     def notify_pending(self, members: QuerySet[Membership]) -> None:
         parameters = FormParameters(self.item.title, self.item.due_on)
@@ -141,8 +151,9 @@ class TaskAudience(Audience[TaskAssignment]):
     pending_verb = "done it"
     is_personal = True
 
-    def list_records(self) -> QuerySet[Task]:
-        return self.item.tasks.all()
+    @classmethod
+    def list_records_of(cls, items: Sequence[TaskAssignment]) -> QuerySet[Task]:
+        return Task.objects.filter(assignment__in=items)
 
     def notify_pending(self, members: QuerySet[Membership]) -> None:
         notify_assignees(TASK_DUE, list(self.list_records().filter(membership__in=members)))

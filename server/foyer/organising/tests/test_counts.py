@@ -3,10 +3,11 @@ from itertools import product
 import pytest
 
 from foyer.events.services import set_rsvp
-from foyer.forms.tests.factories import SubmissionFactory
+from foyer.forms.tests.factories import FormFactory, SubmissionFactory
 from foyer.organising.audiences.counts import count_current_statuses
 from foyer.organising.audiences.types import AUDIENCE_TYPES
 from foyer.organising.tests.items import FACTORY_BY_MODEL_NAME, answer_item, create_item
+from foyer.tenants.models import Membership
 from foyer.tenants.tests.factories import GuardianshipFactory, MembershipFactory
 
 
@@ -52,6 +53,16 @@ def test_answer_from_outside_the_audience_is_not_counted(count_statuses, group, 
     add_member("Bo")
 
     assert count_statuses(form) == {"pending": 1}
+
+
+@pytest.mark.parametrize("changes", [{"status": "removed"}, {"is_guardian_only": True}])
+def test_item_for_everyone_omits_answer_of_ineligible_member(count_statuses, add_member, changes):
+    form, ada = FormFactory(), add_member("Ada")
+    answer_item(form, ada)
+
+    Membership.objects.filter(id=ada.id).update(**changes)
+
+    assert "done" not in count_statuses(form)
 
 
 def test_reply_for_an_unreachable_dependant_leaves_pending_unchanged(

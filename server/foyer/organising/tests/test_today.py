@@ -146,8 +146,9 @@ def test_leader_sees_only_the_events_of_their_groups(leader_client, group):
     assert list_titles(get_overview(leader_client).upcoming_rows) == [event.title]
 
 
-def test_query_count_is_equal_for_1_and_10_items(console_client, django_assert_num_queries):
+def test_query_count_is_equal_for_2_and_11_items(console_client, django_assert_num_queries):
     DutyClaimFactory()
+    FormFactory(due_on=NOW.date())
     # The first request also stores the tenant in the session.
     console_client.get("/admin/")
     with CaptureQueriesContext(connection) as queries:

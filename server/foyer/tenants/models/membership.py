@@ -105,6 +105,11 @@ class Membership(TenantModel):
                 fields=["tenant"], condition=~models.Q(status="active"), name="membership_inactive"
             ),
             models.Index(
+                fields=["tenant"],
+                condition=models.Q(is_guardian_only=True),
+                name="membership_guardian_only",
+            ),
+            models.Index(
                 fields=["deletion_due_at"],
                 condition=models.Q(deletion_due_at__isnull=False),
                 name="membership_deletion_due",
