@@ -1,9 +1,10 @@
-"""Django's PostgreSQL backend, with a pool health check that recovers in one step."""
+"""Django's PostgreSQL backend, with a one-step pool health check and faster timestamps."""
 
 from typing import Any
 
 import psycopg
 from django.db.backends.postgresql import base
+from psycopg.types.datetime import TimestamptzLoader
 from psycopg_pool import ConnectionPool
 
 
@@ -26,3 +27,9 @@ class DatabaseWrapper(base.DatabaseWrapper):
             self.pool.putconn(connection)
             return super().get_new_connection(conn_params)
         return connection
+
+    def create_cursor(self, name: str | None = None) -> Any:
+        """Parse timestamps with psycopg's C loader. Django's subclass of it runs in Python."""
+        cursor = super().create_cursor(name)
+        cursor.adapters.register_loader("timestamptz", TimestamptzLoader)
+        return cursor
