@@ -15,6 +15,7 @@ import {
   openScreen,
   RICH_TEXT_ROUTES,
 } from './support/screens';
+import { enterCode, requestCode } from './support/signIn';
 
 // The session, the reminders and the check of the cache belong to no screen.
 const BACKGROUND_PATH_PATTERN =
@@ -48,6 +49,12 @@ async function drawScreen(page, { route, path, text }) {
   const frame = RICH_TEXT_ROUTES.includes(route) ? page.frameLocator('iframe') : page;
   await expect(getVisibleText(frame, text).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
+async function openTasksAndBell(page) {
+  await Promise.all([page.waitForResponse('**/agenda'), pressTab(page, 'Tasks')]);
+  await drawScreen(page, { path: '/notifications', text: 'New task for you' });
+  await page.waitForTimeout(REFETCH_DELAY_MS);
 }
 
 test('every screen draws with at most one request, and awaits none once cached', async ({
@@ -106,9 +113,7 @@ test('a visit makes 9 API requests, background ones included', async ({ page, de
     page.waitForResponse('**/me/scheduled-reminders'),
     getButton(page, 'Attend: Sunrise sculling').click(),
   ]);
-  await Promise.all([page.waitForResponse('**/agenda'), pressTab(page, 'Tasks')]);
-  await drawScreen(page, { path: '/notifications', text: 'New task for you' });
-  await page.waitForTimeout(REFETCH_DELAY_MS);
+  await openTasksAndBell(page);
 
   expect(operations.toSorted()).toEqual([
     'GET /agenda',
@@ -119,6 +124,39 @@ test('a visit makes 9 API requests, background ones included', async ({ page, de
     'GET /notifications',
     'POST /withdrawals/lookup',
     expect.stringMatching(/^PUT \/events\/.+\/rsvp$/),
+    'PUT /me/scheduled-reminders',
+  ]);
+});
+
+test('the first visit after signing in makes 9 API requests', async ({ page, demo }) => {
+  await page.goto('/');
+  await requestCode(page, demo.emails.alex);
+  await callPushGateway(page, 'setPermissionStatus', 'undetermined');
+  // The app reads the permission when it returns to the foreground.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await callPushGateway(page, 'rotateToken', DEVICE_TOKEN);
+  const operations = recordOperations(page);
+
+  await Promise.all([waitForLiveSocket(page), enterCode(page, demo.emails.alex)]);
+  await getVisibleText(page, 'Next up').waitFor();
+  await pressTab(page, 'Events');
+  await getVisibleText(page, 'Capsize drill').waitFor();
+  await getButton(page, 'Attend: Sunrise sculling').click();
+  await Promise.all([
+    page.waitForResponse('**/me/scheduled-reminders'),
+    getButton(page, 'Turn on notifications').click(),
+  ]);
+  await openTasksAndBell(page);
+
+  expect(operations.filter((operation) => operation !== 'POST /auth/verify').toSorted()).toEqual([
+    'GET /agenda',
+    'GET /events',
+    'GET /home',
+    'GET /me',
+    'GET /me/reminders',
+    'GET /notifications',
+    expect.stringMatching(/^PUT \/events\/.+\/rsvp$/),
+    'PUT /me/push-token',
     'PUT /me/scheduled-reminders',
   ]);
 });

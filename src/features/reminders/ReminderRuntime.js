@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useNotificationPermission } from '@/lib/device/notificationPermission';
+import { permissionStore, useNotificationPermission } from '@/lib/device/notificationPermission';
 import { useForegroundEffect } from '@/lib/device/useForegroundEffect';
 import { useLanguageChangeEffect } from '@/lib/locale/useLanguage';
 import { FULL_UPDATE_TYPE } from '@/lib/queries/updates';
@@ -40,7 +40,7 @@ export function ReminderRuntime() {
   const session = useSession();
   const { reminderScheduler } = useServices();
   const { syncReminders, updatePlans, restoreAlarms } = useReminderSync();
-  const { status: permissionStatus } = useNotificationPermission();
+  const isPermissionKnown = useNotificationPermission().status !== null;
   const tenantsKey = useSessionState(selectTenantsKey);
   const isOffline = useIsOffline();
   const isRestored = useSessionState((state) => state.isRestored);
@@ -55,8 +55,15 @@ export function ReminderRuntime() {
   useLanguageChangeEffect(() => updatePlans((plans) => plans));
 
   useEffect(() => {
-    if (isRestored && permissionStatus !== null && !isOffline) syncReminders();
-  }, [syncReminders, tenantsKey, isRestored, permissionStatus, isOffline]);
+    if (isRestored && isPermissionKnown && !isOffline) syncReminders();
+  }, [syncReminders, tenantsKey, isRestored, isPermissionKnown, isOffline]);
+
+  useEffect(() => {
+    function handlePermissionChange({ status }, { status: previousStatus }) {
+      if (status && previousStatus && status !== previousStatus) updatePlans((plans) => plans);
+    }
+    return permissionStore.subscribe(handlePermissionChange);
+  }, [updatePlans]);
 
   useEffect(() => {
     async function handleUpdates(updates) {

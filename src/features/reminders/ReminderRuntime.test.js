@@ -1,7 +1,9 @@
+import { permissionStore } from '@/lib/device/notificationPermission';
+
 import { buildAccount } from '../../../dev/fixtures/account';
 import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { mockAppState, renderSettledApp } from '../../../dev/testing/notifications';
+import { mockAppState, renderSettledApp, runAndSettle } from '../../../dev/testing/notifications';
 
 const setAppState = mockAppState();
 
@@ -31,4 +33,14 @@ it('schedules a listed reminder again at an offline start', async () => {
   await renderSettledApp({ services });
 
   expect(scheduleReminder.mock.calls).toEqual([[reminder]]);
+});
+
+it('follows a change of permission without fetching the plans again', async () => {
+  const { services } = await renderWithPendingReminder();
+  services.pushGateway.setPermissionStatus('denied');
+
+  await runAndSettle(() => permissionStore.setState({ status: 'denied' }));
+
+  expect(await services.reminderScheduler.listReminders()).toEqual([]);
+  expect(services.backend.listRequests('GET /me/reminders')).toHaveLength(1);
 });

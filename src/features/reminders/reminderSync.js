@@ -105,6 +105,7 @@ export function createReminderSync(session, { reminderScheduler, pushGateway, cr
     await session.deviceReports.sendReport({
       name: 'scheduledReminders',
       value: reminders,
+      isEmpty: reminders.length === 0,
       sendRequest: () => session.accountApi.put('/me/scheduled-reminders', { body: { reminders } }),
       getFingerprint: (value) => hashUpcomingItems(value, 'remindAt'),
     });

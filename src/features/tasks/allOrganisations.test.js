@@ -6,7 +6,7 @@ import { buildTaskEntry } from './taskChanges';
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
 import { buildAgenda, buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildResource, buildSlot, buildSlotPage } from '../../../dev/fixtures/bookings';
-import { buildGoingEvent } from '../../../dev/fixtures/events';
+import { buildEventPage, buildGoingEvent } from '../../../dev/fixtures/events';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
 import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { buildTask } from '../../../dev/fixtures/tasks';
@@ -173,6 +173,20 @@ describe('a clash between two organisations', () => {
     fireEvent.press(await screen.findByRole('checkbox', { name: '20:00, You’re busy' }));
 
     expect(screen.getByText('Overlaps with Rehearsal')).toBeOnTheScreen();
+  });
+
+  it('is marked in Events without fetching an agenda', async () => {
+    const { backend } = renderApp({
+      url: '/events',
+      account: buildAccount({ memberships }),
+      replies: {
+        'GET /events': buildEventPage([event]),
+        'GET /me/reminders': { results: [buildReminderPlan(choir, { title: 'Rehearsal' })] },
+      },
+    });
+
+    expect(await screen.findByText('Overlaps with Rehearsal')).toBeOnTheScreen();
+    expect(backend.listRequests('GET /agenda')).toEqual([]);
   });
 
   it('is marked on a meeting’s screen', async () => {

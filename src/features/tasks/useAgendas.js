@@ -10,8 +10,7 @@ import {
   useCachedAgendas,
 } from '@/lib/agenda/useCachedAgendas';
 import { usePendingOverlay } from '@/lib/queries/patches';
-import { AGENDA_KEY, REMINDER_PLANS_KEY } from '@/lib/queries/queryKeys';
-import { useQueryStates } from '@/lib/queries/useQueryStates';
+import { AGENDA_KEY } from '@/lib/queries/queryKeys';
 import { useMembership, useSession, useSessionState } from '@/lib/session/hooks';
 
 /**
@@ -72,7 +71,6 @@ export function useAgendas(showsAll) {
       selectAgendaMemberships(state).filter(({ id }) => showsAll || id === membershipId),
     ),
   );
-  const reminderStates = useQueryStates(memberships, REMINDER_PLANS_KEY);
 
   useFocusEffect(
     useCallback(() => {
@@ -84,13 +82,12 @@ export function useAgendas(showsAll) {
   return useMemo(() => {
     const agendas = cachedAgendas
       .filter(({ membership }) => memberships.includes(membership))
-      .map(({ membership, data, ...state }, index) => ({
+      .map(({ membership, data, ...state }) => ({
         ...state,
         membership,
         data: data && applyOverlay(data, session.queryCaches.getCache(membership.id).queryClient),
-        reminderPlans: reminderStates[index]?.data ?? [],
         refetch: () => refetchAgenda(session, membership),
       }));
     return { agendas, query: combineAgendas(agendas), plans: listPlans(cachedAgendas) };
-  }, [session, memberships, cachedAgendas, reminderStates, applyOverlay]);
+  }, [session, memberships, cachedAgendas, applyOverlay]);
 }

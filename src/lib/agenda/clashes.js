@@ -27,11 +27,12 @@ const DEFAULT_DURATION_MS = 2 * millisecondsInHour;
  */
 
 /** Returns null for an all-day `period`. A booking by the day can start at any hour. */
-function getInterval({ startsAt, endsAt, allDay, resourceId }, timeZone) {
+function getInterval(period, timeZone, isBooking = Boolean(period.resourceId)) {
+  const { startsAt, endsAt, allDay } = period;
   const start = toDate(startsAt).getTime();
   const end = endsAt ? toDate(endsAt).getTime() : start + DEFAULT_DURATION_MS;
   const hasWholeDays =
-    end - start >= SHORTEST_DAY_MS && (resourceId || isAllDay(startsAt, endsAt, timeZone));
+    end - start >= SHORTEST_DAY_MS && (isBooking || isAllDay(startsAt, endsAt, timeZone));
   return allDay || hasWholeDays ? null : { start, end };
 }
 
@@ -40,23 +41,37 @@ function isSamePerson(first, second) {
   return first?.name.toLowerCase() === second?.name.toLowerCase();
 }
 
+function listEntryPlans(entry, membership) {
+  const { type, id, title, detail } = entry;
+  const interval = type !== 'task' && getInterval(detail, membership.tenant.timeZone);
+  if (!interval) return [];
+  const participants = listParticipants(entry, membership.id);
+  return participants.map((participant) => ({ id, title, participant, ...interval }));
+}
+
+/** @param {import('../reminders/api').ReminderPlan} reminderPlan */
+function listReminderPlans(reminderPlan, membership) {
+  const { targetType, targetId: id, title, isWaitlisted, isOwn, dependantNames } = reminderPlan;
+  if (targetType === 'task' || isWaitlisted) return [];
+  const interval = getInterval(reminderPlan, membership.tenant.timeZone, targetType === 'booking');
+  if (!interval) return [];
+  const dependants = dependantNames.map((name) => ({ name }));
+  const participants = isOwn ? [null, ...dependants] : dependants;
+  return participants.map((participant) => ({ id, title, participant, ...interval }));
+}
+
 /**
+ * An organisation without a cached agenda contributes its reminder plans, which lack only the
+ * plans that have started.
+ *
  * @param {import('./useCachedAgendas').CachedAgenda[]} agendas
  * @returns {Plan[]} Earliest first.
  */
 export function listPlans(agendas) {
-  const plans = agendas.flatMap(({ membership, data }) =>
-    (data?.entries ?? []).flatMap((entry) => {
-      const { type, id, title, detail } = entry;
-      const interval = type !== 'task' && getInterval(detail, membership.tenant.timeZone);
-      if (!interval) return [];
-      return listParticipants(entry, membership.id).map((participant) => ({
-        id,
-        title,
-        participant,
-        ...interval,
-      }));
-    }),
+  const plans = agendas.flatMap(({ membership, data, reminderPlans }) =>
+    data
+      ? data.entries.flatMap((entry) => listEntryPlans(entry, membership))
+      : reminderPlans.flatMap((reminderPlan) => listReminderPlans(reminderPlan, membership)),
   );
   return plans.sort((first, second) => first.start - second.start);
 }

@@ -4,6 +4,7 @@ import { buildAgendaEntry } from '../../../dev/fixtures/agenda';
 import { buildBooking } from '../../../dev/fixtures/bookings';
 import { buildDuty, buildEvent } from '../../../dev/fixtures/events';
 import { buildMeeting } from '../../../dev/fixtures/meetings';
+import { buildReminderPlan } from '../../../dev/fixtures/reminders';
 import { createLocaleSource } from '../../../dev/services/localeSource';
 import { setLocaleSource } from '../locale/locale';
 
@@ -81,4 +82,25 @@ it('finds no clash of a dependant with the plan of their guardian', () => {
   const participant = { name: 'Maja Morgan' };
 
   expect(listOverlapMinutes([buildEventEntry()], EVENING, { participant })).toEqual([]);
+});
+
+describe('without a cached agenda', () => {
+  function listParticipants(planOverrides) {
+    const membership = buildMembership();
+    const reminderPlans = [buildReminderPlan(membership, { ...EVENING, ...planOverrides })];
+    return listPlans([{ membership, reminderPlans }]).map(({ participant }) => participant);
+  }
+
+  it('lists a reminder plan for each of its participants', () => {
+    expect(listParticipants({ dependantNames: ['Maja'] })).toEqual([null, { name: 'Maja' }]);
+  });
+
+  it.each([
+    ['a task', { targetType: 'task', endsAt: null }],
+    ['a waitlisted event', { isWaitlisted: true }],
+    ['an all-day event', MIDNIGHT_TO_MIDNIGHT],
+    ['a booking by the day', { targetType: 'booking', ...NINE_TO_NINE }],
+  ])('omits the reminder plan of %s', (_, planOverrides) => {
+    expect(listParticipants(planOverrides)).toEqual([]);
+  });
 });

@@ -16,6 +16,7 @@ import { listActiveMemberships } from '../session/selectors';
 /**
  * @typedef {object} CachedAgenda The state of the agenda query in one membership's cache.
  * @property {Schemas['MembershipResponse']} membership
+ * @property {import('../reminders/api').ReminderPlan[]} reminderPlans
  * @property {Awaited<ReturnType<typeof fetchAgenda>>} [data]
  * @property {number} [dataUpdatedAt]
  * @property {import('../api/ApiError').ApiError | null} [error]
@@ -55,12 +56,14 @@ function hasOutdatedPlans(queryClient) {
 }
 
 /** Sends a request only for an agenda that is missing, or marked stale with outdated plans. */
-async function refreshStaleAgenda(session, reminderSync, membership) {
+async function refreshStaleAgenda(session, reminderSync, membership, shouldFetchMissing) {
   const { queryClient, restoration } = session.queryCaches.getCache(membership.id);
   await restoration;
   if (queryClient.getQueryData(AGENDA_KEY)) {
     await reminderSync.waitUntilIdle();
     if (!hasOutdatedPlans(queryClient)) return;
+  } else if (!shouldFetchMissing) {
+    return;
   }
   const options = buildAgendaQueryOptions(session, membership.tenantId);
   await queryClient.prefetchQuery({ ...options, staleTime: Infinity });
@@ -68,27 +71,34 @@ async function refreshStaleAgenda(session, reminderSync, membership) {
 
 /**
  * Returns the agenda of each organisation that has Tasks. Those with outdated plans are fetched in
- * the background when the screen gets focus, unless `shouldFetch` is false.
+ * the background when the screen gets focus, unless `shouldFetch` is false. So are the missing
+ * ones, unless `shouldFetchMissing` is false.
  *
  * @returns {CachedAgenda[]}
  */
-export function useCachedAgendas({ shouldFetch = true } = {}) {
+export function useCachedAgendas({ shouldFetch = true, shouldFetchMissing = true } = {}) {
   const session = useSession();
   const reminderSync = useReminderSync();
   const memberships = useSessionState(useShallow(selectAgendaMemberships));
   const states = useQueryStates(memberships, AGENDA_KEY);
+  const reminderStates = useQueryStates(memberships, REMINDER_PLANS_KEY);
 
   useFocusEffect(
     useCallback(() => {
       if (!shouldFetch) return;
       for (const membership of selectAgendaMemberships(session.store.getState())) {
-        refreshStaleAgenda(session, reminderSync, membership);
+        refreshStaleAgenda(session, reminderSync, membership, shouldFetchMissing);
       }
-    }, [session, reminderSync, shouldFetch]),
+    }, [session, reminderSync, shouldFetch, shouldFetchMissing]),
   );
 
   return useMemo(
-    () => memberships.map((membership, index) => ({ membership, ...states[index] })),
-    [memberships, states],
+    () =>
+      memberships.map((membership, index) => ({
+        membership,
+        reminderPlans: reminderStates[index]?.data ?? [],
+        ...states[index],
+      })),
+    [memberships, states, reminderStates],
   );
 }

@@ -11,6 +11,7 @@ export const REPORT_MAX_AGE_MS = millisecondsInWeek;
  * @typedef {object} DeviceReport
  * @property {string} name
  * @property {Value} value
+ * @property {boolean} [isEmpty] `value` is what the server holds for a new sign-in.
  * @property {() => Promise<unknown>} sendRequest
  * @property {(value: Value) => string} [getFingerprint] Equal for values that mean the same.
  */
@@ -19,16 +20,22 @@ export const REPORT_MAX_AGE_MS = millisecondsInWeek;
 export function createDeviceReports({ cacheStorage }) {
   const storage = createJsonStorage(cacheStorage);
   const lastTaskByName = new Map();
+  // Otherwise a missing report proves nothing: release 1.0.0 stored none.
+  let isNewSignIn = false;
 
   /** @param {DeviceReport<unknown>} report */
-  async function sendIfChanged({ name, value, sendRequest, getFingerprint = JSON.stringify }) {
+  async function sendIfChanged(report) {
+    const { name, value, isEmpty, sendRequest, getFingerprint = JSON.stringify } = report;
     const key = KEY_PREFIX + name;
     const lastReport = await storage.readValue(key);
     const isRecent = lastReport !== null && Date.now() - lastReport.sentAt < REPORT_MAX_AGE_MS;
     if (isRecent && getFingerprint(lastReport.value) === getFingerprint(value)) return;
-    // A request that times out may still have been applied.
-    await storage.writeValue(key, null);
-    await sendRequest();
+    const isInitialValue = isEmpty && isNewSignIn && lastReport === null;
+    if (!isInitialValue) {
+      // Stored as expired first: a request that times out may still have been applied.
+      await storage.writeValue(key, { value, sentAt: 0 });
+      await sendRequest();
+    }
     await storage.writeValue(key, { value, sentAt: Date.now() });
   }
 
@@ -45,7 +52,10 @@ export function createDeviceReports({ cacheStorage }) {
       lastTaskByName.set(report.name, task);
       return task;
     },
-    /** Makes the next report of each name be sent, whatever its value. */
-    clearReports: () => cacheStorage.removeByPrefix(KEY_PREFIX),
+    /** Prepares for a new sign-in: the next report of each name is sent unless it `isEmpty`. */
+    clearReports() {
+      isNewSignIn = true;
+      return cacheStorage.removeByPrefix(KEY_PREFIX);
+    },
   };
 }

@@ -51,3 +51,32 @@ it('repeats the earlier value after a failed request for another', async () => {
 
   expect(sendRequest).toHaveBeenCalledTimes(2);
 });
+
+describe('an empty value', () => {
+  const sendEmptyReport = (name) =>
+    session.deviceReports.sendReport({ name, value: null, isEmpty: true, sendRequest });
+
+  it('is not sent as the first report of a new sign-in', async () => {
+    await session.signIn(TOKENS);
+
+    await sendEmptyReport('token');
+
+    expect(sendRequest).not.toHaveBeenCalled();
+  });
+
+  it('is sent after a failed first report of a new sign-in', async () => {
+    await session.signIn(TOKENS);
+    sendRequest.mockRejectedValueOnce(new Error('timeout'));
+    await expect(sendReport('first')).rejects.toThrow('timeout');
+
+    await sendEmptyReport('token');
+
+    expect(sendRequest).toHaveBeenCalledTimes(2);
+  });
+
+  it('is sent for a restored sign-in that has stored no report', async () => {
+    await sendEmptyReport('reminders');
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+});

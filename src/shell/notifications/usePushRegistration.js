@@ -19,7 +19,12 @@ async function reportToken({ crashReporter }, { accountApi, deviceReports }, dev
       ? accountApi.put('/me/push-token', { body: deviceToken })
       : accountApi.delete('/me/push-token');
   try {
-    await deviceReports.sendReport({ name: 'pushToken', value: deviceToken, sendRequest });
+    await deviceReports.sendReport({
+      name: 'pushToken',
+      value: deviceToken,
+      isEmpty: !deviceToken,
+      sendRequest,
+    });
   } catch (error) {
     recordUnexpectedError(crashReporter, error);
   }

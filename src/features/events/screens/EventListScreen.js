@@ -21,7 +21,7 @@ import { selectMemberLines, useMemberFilter } from '../useMemberFilter';
 export function EventListScreen({ filter }) {
   const { t } = useTranslation();
   const now = useNow();
-  const findClashes = useEventClashFinder(now);
+  const findClashes = useEventClashFinder(now, { shouldFetchMissing: false });
   const { selectedId } = useMemberFilter();
   const listRef = useTabScrollRef();
   const query = useEventsQuery(filter, selectedId);
