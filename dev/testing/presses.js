@@ -14,8 +14,8 @@ export function pressLabel(label) {
   return pressElement(screen.getByLabelText(label));
 }
 
-export function pressControl(role, name) {
-  return pressElement(screen.getByRole(role, { name }));
+export async function pressControl(role, name) {
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name) {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from './presses';
 import { advanceTime, renderApp } from './renderApp';
 import { buildForm, buildSubmission } from '../fixtures/forms';
 import { buildPage } from '../fixtures/pages';
@@ -9,11 +10,6 @@ export const SUBMIT_OPERATION = 'POST /forms/{id}/submissions';
 
 export function buildSubmitReply({ body }) {
   return buildSubmission({ id: body.id });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 export async function typeAnswer(label, text) {

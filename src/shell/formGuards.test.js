@@ -16,8 +16,9 @@ import { buildTask } from '../../dev/fixtures/tasks';
 import { buildKiosk, buildVisit } from '../../dev/fixtures/visits';
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { buildErrorReply } from '../../dev/testing/fakeBackend';
+import { pressButton } from '../../dev/testing/presses';
 import { advanceTime, renderApp } from '../../dev/testing/renderApp';
-import { pressButton, typeAnswer } from '../../dev/testing/renderForm';
+import { typeAnswer } from '../../dev/testing/renderForm';
 
 const FEATURES_DIRECTORY = path.resolve(__dirname, '../features');
 const FORM_PATTERN = /\b(handleSubmit|submitForm)\(/;

@@ -15,8 +15,9 @@ import {
 import { buildUploadReply, getUploadUrl } from '../../dev/fixtures/uploads';
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { buildErrorReply } from '../../dev/testing/fakeBackend';
+import { pressButton } from '../../dev/testing/presses';
 import { renderApp } from '../../dev/testing/renderApp';
-import { buildSubmitReply, pressButton, SUBMIT_OPERATION } from '../../dev/testing/renderForm';
+import { buildSubmitReply, SUBMIT_OPERATION } from '../../dev/testing/renderForm';
 
 /** Starts the current app on what the released one stored on `device`. */
 function renderUpgradedApp({ device = MEMBER_PHONE, url, isConnected = false, replies } = {}) {

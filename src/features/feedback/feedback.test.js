@@ -7,8 +7,9 @@ import { buildPage } from '../../../dev/fixtures/pages';
 import { buildPickedFile, buildUploadReply, getUploadUrl } from '../../../dev/fixtures/uploads';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../dev/testing/presses';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton, typeAnswer } from '../../../dev/testing/renderForm';
+import { typeAnswer } from '../../../dev/testing/renderForm';
 
 const MESSAGE = 'The showers are cold.';
 const APP_MAKER_CHOICE = 'App problem or idea (to the app maker)';

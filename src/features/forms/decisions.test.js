@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { buildField, buildForm, buildSubmission, buildVersion } from '../../../dev/fixtures/forms';
 import { buildUploadReply } from '../../../dev/fixtures/uploads';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../dev/testing/presses';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton, SUBMIT_OPERATION, typeAnswer } from '../../../dev/testing/renderForm';
+import { SUBMIT_OPERATION, typeAnswer } from '../../../dev/testing/renderForm';
 
 const form = buildForm([
   buildField('Amount', 'number', { format: 'amount' }),

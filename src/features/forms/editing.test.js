@@ -4,8 +4,9 @@ import { buildAccount, buildMembership } from '../../../dev/fixtures/account';
 import { buildField, buildSubmission } from '../../../dev/fixtures/forms';
 import { buildPage } from '../../../dev/fixtures/pages';
 import { buildUploadReply, MEGABYTE } from '../../../dev/fixtures/uploads';
+import { pressButton } from '../../../dev/testing/presses';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton, renderForm, typeAnswer } from '../../../dev/testing/renderForm';
+import { renderForm, typeAnswer } from '../../../dev/testing/renderForm';
 
 const boatField = buildField('Boat');
 const photoField = buildField('Photo', 'photo');

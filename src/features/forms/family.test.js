@@ -5,13 +5,9 @@ import { buildAccount } from '../../../dev/fixtures/account';
 import { buildFamilyMember, buildGuardianMembership } from '../../../dev/fixtures/families';
 import { buildField, buildForm, buildSubmission } from '../../../dev/fixtures/forms';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../dev/testing/presses';
 import { renderApp } from '../../../dev/testing/renderApp';
-import {
-  buildSubmitReply,
-  pressButton,
-  SUBMIT_OPERATION,
-  typeAnswer,
-} from '../../../dev/testing/renderForm';
+import { buildSubmitReply, SUBMIT_OPERATION, typeAnswer } from '../../../dev/testing/renderForm';
 
 const membership = buildGuardianMembership();
 const [jonas, maja] = membership.dependants;

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { buildField } from '../../../dev/fixtures/forms';
-import { pressButton, renderForm } from '../../../dev/testing/renderForm';
+import { pressButton } from '../../../dev/testing/presses';
+import { renderForm } from '../../../dev/testing/renderForm';
 
 it('gives a number field a keyboard with a minus sign', async () => {
   await renderForm([buildField('Cost', 'number')]);

@@ -7,8 +7,8 @@ import { generateId } from '../../../dev/fixtures/ids';
 import { buildKiosk } from '../../../dev/fixtures/visits';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../dev/testing/presses';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/renderForm';
 
 const kiosk = buildKiosk();
 const host = { id: generateId(), displayName: 'Alex Morgan' };

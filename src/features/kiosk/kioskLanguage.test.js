@@ -5,8 +5,8 @@ import { IDLE_TIMEOUT_MS } from './useTimer';
 import { buildTenant } from '../../../dev/fixtures/account';
 import { buildKiosk } from '../../../dev/fixtures/visits';
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/presses';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/renderForm';
 
 async function selectFrenchOnGermanKiosk() {
   const tenant = buildTenant({ language: 'de' });

@@ -3,8 +3,8 @@ import { Dimensions } from 'react-native';
 
 import { buildKiosk } from '../../../dev/fixtures/visits';
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/presses';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/renderForm';
 
 it.each([
   [390, 844, 15],

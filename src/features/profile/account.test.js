@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount, buildMembership, buildTenant } from '../../../dev/fixtures/account';
 import { generateId } from '../../../dev/fixtures/ids';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../dev/testing/presses';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton, typeAnswer } from '../../../dev/testing/renderForm';
+import { typeAnswer } from '../../../dev/testing/renderForm';
 
 const club = buildMembership();
 const choir = buildMembership({ tenant: buildTenant({ name: 'Choir' }) });

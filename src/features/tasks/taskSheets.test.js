@@ -5,13 +5,9 @@ import { generateId } from '../../../dev/fixtures/ids';
 import { buildTask } from '../../../dev/fixtures/tasks';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { emitFrames } from '../../../dev/testing/notifications';
+import { pressButton } from '../../../dev/testing/presses';
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { buildTaskAgenda, renderTasks, task } from '../../../dev/testing/renderTasks';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(500);
-}
 
 async function enterNewTask(title) {
   await pressButton('New task');

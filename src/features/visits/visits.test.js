@@ -5,8 +5,8 @@ import { buildPage } from '../../../dev/fixtures/pages';
 import { buildKiosk, buildVisit } from '../../../dev/fixtures/visits';
 import { buildErrorReply } from '../../../dev/testing/fakeBackend';
 import { emitFrames } from '../../../dev/testing/notifications';
+import { pressButton } from '../../../dev/testing/presses';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/renderForm';
 
 jest.mock('@/lib/drafts/hooks', () => ({
   ...jest.requireActual('@/lib/drafts/hooks'),

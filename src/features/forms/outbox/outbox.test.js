@@ -6,10 +6,10 @@ import { buildAccount, buildMembership } from '../../../../dev/fixtures/account'
 import { buildField, buildSubmission } from '../../../../dev/fixtures/forms';
 import { buildPage } from '../../../../dev/fixtures/pages';
 import { buildErrorReply } from '../../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../../dev/testing/presses';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 import {
   buildSubmitReply,
-  pressButton,
   renderForm,
   setConnected,
   SUBMIT_OPERATION,

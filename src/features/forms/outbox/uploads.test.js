@@ -7,10 +7,10 @@ import { RETRY_DELAYS_MS } from './startOutbox';
 import { buildField } from '../../../../dev/fixtures/forms';
 import { buildUploadReply, getUploadUrl } from '../../../../dev/fixtures/uploads';
 import { buildErrorReply } from '../../../../dev/testing/fakeBackend';
+import { pressButton } from '../../../../dev/testing/presses';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 import {
   buildSubmitReply,
-  pressButton,
   renderForm,
   setConnected,
   SUBMIT_OPERATION,
