@@ -2,6 +2,7 @@ import { openChallenge } from './support/challenges';
 import { dismissSheet, expect, getButton, getVisibleText, test } from './support/fixtures';
 
 const STEPS_CHALLENGE = 'Thirty-day step-up';
+const SHEET_BOTTOM_PADDING = 16;
 
 /** Records `stepCount` at 00:30 today in the phone's zone, and returns that day. */
 function recordSteps(page, stepCount) {
@@ -94,6 +95,18 @@ test('a dismissed entry sheet keeps the typed amount', async ({ page, demo }) =>
   await getButton(page, 'Add an entry').click();
 
   await expect(page.getByLabel('Distance (mi)')).toHaveValue('2.5');
+});
+
+test('the correction sheet ends at the bottom of a small screen', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openChallenge(page, demo, 'priya', 'Source to sea');
+
+  await getVisibleText(page, 'Yesterday').click();
+
+  const measureBottomGap = (content) => window.innerHeight - content.getBoundingClientRect().bottom;
+  await expect
+    .poll(() => page.getByRole('dialog').evaluate(measureBottomGap))
+    .toBeCloseTo(SHEET_BOTTOM_PADDING, 0);
 });
 
 test('a denied permission turns sync off and permits a manual entry', async ({ page, demo }) => {

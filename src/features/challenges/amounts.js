@@ -80,13 +80,10 @@ function convertToStoredUnit(amount, challenge) {
   return Math.round(amount * getDisplayUnit(challenge).size);
 }
 
-/** The inverse of parseAmount, so that saving an unedited form keeps `value`. */
+/** Rounded as formatAmount rounds, so parseAmount can return a slightly different `value`. */
 export function formatAmountInput(value, challenge) {
-  const amounts = FRACTION_DIGIT_COUNTS.map((count) =>
-    convertToDisplayUnit(value, challenge, count),
-  );
-  const exactAmount = amounts.find((amount) => convertToStoredUnit(amount, challenge) === value);
-  return String(exactAmount).replace('.', getLocaleSettings().decimalSeparator);
+  const amount = convertToDisplayUnit(value, challenge, DEFAULT_FRACTION_DIGIT_COUNT);
+  return String(amount).replace('.', getLocaleSettings().decimalSeparator);
 }
 
 /** Converts `text` in the display unit to a stored value, or null. Only distance has fractions. */

@@ -193,6 +193,15 @@ describe('manual entry', () => {
     expect((await findRequestBody(backend, SAVE_OPERATION)).value).toBe(9000);
   });
 
+  it('keeps the exact distance when its rounded text is saved unedited', async () => {
+    const entries = [buildEntry({ source: 'manual', value: 3295 })];
+    const { backend } = renderChallenge({ metric: 'distance_m', entries });
+
+    await pressInOrder('Entered manually', 'Save');
+
+    expect((await findRequestBody(backend, SAVE_OPERATION)).value).toBe(3295);
+  });
+
   it('starts empty after an entry is saved', async () => {
     renderChallenge();
     await pressInOrder('Add an entry');

@@ -34,7 +34,9 @@ function EntryFields({ form: { control, handleSubmit }, challenge, entry, latest
     ? t('challenges.entry.distanceLabel', { unit: getDisplayUnit(challenge).label })
     : getMetricLabel(challenge);
   const submitForm = handleSubmit(({ amount }) => {
-    saving.mutate({ day, value: parseAmount(amount, challenge) }, { onSuccess: onSaved });
+    const isUnedited = entry && amount === formatAmountInput(entry.value, challenge);
+    const value = isUnedited ? entry.value : parseAmount(amount, challenge);
+    saving.mutate({ day, value }, { onSuccess: onSaved });
   });
 
   return (
