@@ -67,3 +67,21 @@ test('Share link is stacked above Turn off', async ({ page, demo }) => {
     )
     .toBeGreaterThan(0);
 });
+
+test('a search result shows all of its details', async ({ page, demo }) => {
+  await demo.openApp('alex', '/search');
+  await enableLargeText(page);
+
+  await page.getByRole('searchbox').fill('water safety review');
+
+  const details = page.getByText(/19:00.*Clubhouse/).locator('..');
+  expect(await details.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});
+
+test('the text of a fixed footer grows only to 140%', async ({ page, demo }) => {
+  await demo.openApp('alex', '/feedback');
+
+  await enableLargeText(page);
+
+  await expect(getVisibleText(page, 'Send to my organisation')).toHaveCSS('font-size', '21px');
+});

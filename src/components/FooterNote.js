@@ -1,10 +1,6 @@
-import { BarTextLimit, Text } from './ui';
+import { Text } from './ui';
 
 /** A line above the main action of a Screen. Other props go to its Text. */
 export function FooterNote({ color = 'textMuted', ...textProps }) {
-  return (
-    <BarTextLimit>
-      <Text variant="caption" color={color} className="text-center" {...textProps} />
-    </BarTextLimit>
-  );
+  return <Text variant="caption" color={color} className="text-center" {...textProps} />;
 }

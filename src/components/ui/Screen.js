@@ -48,7 +48,7 @@ export function Screen({ query, header, headerBackdrop, footer, isTab = false, c
               style={{ paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) }}
             >
               <PageFade className="-top-4 h-4" />
-              {footer}
+              <BarTextLimit>{footer}</BarTextLimit>
             </View>
           )}
         </View>

@@ -9,7 +9,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { PageFade } from './PageFade';
 import { useSheetRegistration } from './SheetProvider';
-import { Text } from './Text';
+import { BarTextLimit, Text } from './Text';
 
 export const IsInSheetContext = createContext(false);
 
@@ -149,7 +149,7 @@ export function Sheet(props) {
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
           <PageFade className="-top-3 h-3" />
-          {content.footer}
+          <BarTextLimit>{content.footer}</BarTextLimit>
         </View>
       )}
     </BottomSheetModal>

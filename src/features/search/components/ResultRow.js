@@ -6,6 +6,7 @@ import { Icon, RowIcon, Text, Touchable } from '@/components/ui';
 import { capitalizeText, formatFileSize, joinDetails } from '@/lib/locale/text';
 import { findTarget } from '@/lib/navigation/modules';
 import { formatShortDay, formatTime } from '@/lib/time/dates';
+import { useHasLargeText } from '@/lib/ui/useHasLargeText';
 import { usePalette } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/typography';
 
@@ -17,7 +18,7 @@ function HighlightedText({ segments, ...textProps }) {
     fontFamily: FONT_FAMILIES.bold,
   };
   return (
-    <Text numberOfLines={2} {...textProps}>
+    <Text {...textProps}>
       {segments.map(({ text, isMatch }, index) => (
         <NativeText key={index} style={isMatch && matchStyle}>
           {text}
@@ -30,6 +31,7 @@ function HighlightedText({ segments, ...textProps }) {
 /** @param {{result: import('@/lib/api/schema').components['schemas']['SearchResult']}} props */
 export function ResultRow({ result, onOpen }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { type, titleSegments, snippetSegments, startsAt, publishedAt, sizeBytes } = result;
   const details = joinDetails(
     startsAt && capitalizeText(formatShortDay(startsAt)),
@@ -42,7 +44,7 @@ export function ResultRow({ result, onOpen }) {
 
   return (
     <Touchable onPress={() => onOpen(result)} className="flex-row items-center gap-3 px-4 py-3">
-      {startsAt ? (
+      {startsAt && !hasLargeText ? (
         <DateTile date={startsAt} tone="muted" />
       ) : (
         <RowIcon icon={findTarget(type).icon} tone="muted" />
@@ -53,9 +55,18 @@ export function ResultRow({ result, onOpen }) {
             {t('search.cancelled')}
           </Text>
         )}
-        <HighlightedText variant="rowTitle" numberOfLines={4} segments={titleSegments} />
+        <HighlightedText
+          variant="rowTitle"
+          numberOfLines={hasLargeText ? 8 : 4}
+          segments={titleSegments}
+        />
         {subtitleSegments[0].text !== '' && (
-          <HighlightedText variant="caption" color="textMuted" segments={subtitleSegments} />
+          <HighlightedText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={hasLargeText ? 4 : 2}
+            segments={subtitleSegments}
+          />
         )}
       </View>
       <Icon name="chevron-right" color="textMuted" />
