@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 
 // A title, a caption and the row's padding.
 const MAX_ROW_HEIGHT = 66;
+const MIN_TARGET_SIZE = 44;
 
 test.use({ viewport: { width: 390, height: 844 } });
 
@@ -69,6 +70,18 @@ test('moving the start keeps the duration', async ({ page, demo }) => {
   await fillDateTime(page, 'starts_at', '2040-07-06', '22:00');
 
   expect(await readEnd(page)).toEqual(['2040-07-07', '00:30']);
+});
+
+test('each button of the text editor has a 44-point target', async ({ page, demo }) => {
+  await signInToConsole(page, demo.emails.priya, '/admin/news/post/add/');
+  const buttons = page.locator('.prose-menubar__button:visible');
+  await buttons.first().waitFor();
+
+  const sizes = await buttons.evaluateAll((elements) =>
+    elements.flatMap((button) => [button.offsetWidth, button.offsetHeight]),
+  );
+
+  expect(Math.min(...sizes)).toBeGreaterThanOrEqual(MIN_TARGET_SIZE);
 });
 
 test.describe('at 320 points', () => {

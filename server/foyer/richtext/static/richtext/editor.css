@@ -131,3 +131,51 @@
 .tiptap .ProseMirror-selectednode {
   outline: 2px solid var(--color-primary-500);
 }
+
+.prose-editor-dialog {
+  margin: auto;
+  border-radius: 24px;
+}
+
+.prose-editor-dialog::backdrop {
+  background: rgb(0 0 0 / 50%);
+}
+
+.prose-editor-dialog button {
+  box-sizing: border-box;
+  align-items: center;
+  min-height: 44px;
+  border-radius: 22px;
+  font-weight: 700;
+}
+
+/* 44-point targets. The groups lose their gaps, so that the sticky bar needs few rows. */
+@media (width < 48rem), (pointer: coarse) {
+  .prose-editor .prose-menubar {
+    gap: 0;
+    padding: 0;
+  }
+
+  .prose-menubar__group {
+    display: contents;
+  }
+
+  .prose-editor .prose-menubar :is(.prose-menubar__button, .prose-menubar__selected) {
+    min-width: 44px;
+    height: 44px;
+    border: 0;
+  }
+
+  .prose-menubar__selected:not(:focus-visible) {
+    outline: 0;
+  }
+
+  .prose-menubar__selected::after {
+    top: 14px;
+    right: 8px;
+  }
+
+  .prose-menubar__picker .ProseMirror > * {
+    min-height: 44px;
+  }
+}
