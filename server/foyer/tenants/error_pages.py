@@ -27,7 +27,8 @@ def render_invalid_link(request: HttpRequest) -> HttpResponse:
 def render_error_page(
     request: HttpRequest, title: str, advice: str, status_code: int
 ) -> HttpResponse:
-    response = render_public_page(request, "public/error.html", {"title": title, "advice": advice})
+    context = {"title": title, "advice": advice, "is_console_page": is_console_request(request)}
+    response = render_public_page(request, "public/error.html", context)
     response.status_code = status_code
     return response
 
