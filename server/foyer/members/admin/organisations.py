@@ -15,6 +15,7 @@ from foyer.members.admin_forms import OrganisationSettingsForm
 from foyer.members.models import OrganisationSettings
 from foyer.members.organisations import update_active_tenant
 from foyer.tenants.models import Membership, Tenant
+from foyer.tenants.modules import Module
 
 RETENTION_FIELDS = [
     "notification_retention_days",
@@ -26,9 +27,14 @@ RETENTION_FIELDS = [
 @admin.register(Tenant)
 class TenantListAdmin(ReadOnlyMixin, OperatorModelAdmin):
     list_display = ["name", "time_zone", "id"]
-    fields = ["id", "name", "primary_color", "time_zone", "language", "enabled_modules"]
+    fields = ["name", "primary_color", "time_zone", "language", "get_module_labels", "id"]
     search_fields = ["name"]
     ordering = ["name"]
+    empty_list_hint = "Add the first one on the server, with “python manage.py create_tenant”."
+
+    @admin.display(description="Modules")
+    def get_module_labels(self, tenant: Tenant) -> str:
+        return ", ".join(module.label for module in Module if tenant.has_module(module))
 
 
 @admin.register(OrganisationSettings)

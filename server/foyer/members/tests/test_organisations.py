@@ -90,6 +90,24 @@ def test_create_operator_grants_tenant_list(tenant):
     assert tenant.name in client.get("/admin/tenants/tenant/").text
 
 
+def test_operator_sees_module_labels(tenant):
+    client = create_console_client(UserFactory(is_operator=True))
+
+    assert "Knowledge base, Files" in client.get(f"/admin/tenants/tenant/{tenant.id}/change/").text
+
+
+def test_empty_tenant_list_names_the_creation_command(db):
+    client = create_console_client(UserFactory(is_operator=True))
+
+    assert "create_tenant" in client.get("/admin/tenants/tenant/").text
+
+
+def test_operator_has_account_menu_on_a_phone(db):
+    client = create_console_client(UserFactory(is_operator=True))
+
+    assert 'aria-label="Your account"' in client.get("/admin/").text
+
+
 def test_revoked_operator_loses_access(db):
     operator = UserFactory(is_operator=True)
     client = create_console_client(operator)

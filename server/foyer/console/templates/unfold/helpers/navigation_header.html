@@ -1,7 +1,13 @@
+{% load static %}
+
 {% with access=request.console_access tenant=request.console_access.organiser.tenant %}
   <div class="console-brand" x-data="{ isSwitchOpen: false }">
     <a href="{% url 'admin:index' %}">
-      {% if tenant.logo_url %}<img src="{{ tenant.logo_url }}" alt="">{% endif %}
+      {% if tenant.logo_url %}
+        <img src="{{ tenant.logo_url }}" alt="">
+      {% elif not tenant %}
+        <img src="{% static 'public/mark.svg' %}" alt="">
+      {% endif %}
       <span>{{ tenant.name|default:site_title }}</span>
     </a>
     {% if access.memberships|length > 1 %}
