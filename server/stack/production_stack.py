@@ -41,6 +41,7 @@ class ProductionStack:
         self.relay = PushRelay(relay_port)
         self.environment = {
             "DJANGO_SETTINGS_MODULE": "config.settings.production",
+            "MALLOC_ARENA_MAX": "1",
             "SECRET_KEY": generate_documented_secret("SECRET_KEY"),
             "MASTER_KEYS": generate_documented_secret("MASTER_KEYS"),
             "PUBLIC_URL": f"https://{LOOPBACK_HOST}:{http_port}",
