@@ -65,7 +65,7 @@ class ChallengeAdmin(DayPeriodMixin, TenantModelAdmin):
         entries = ChallengeEntry.objects.filter(challenge__in=rows)
         return [
             Effect("Members whose totals are deleted too", participants),
-            Effect("Every day that they logged is deleted.", entries, is_counted=False),
+            Effect("Logged days that are deleted too", entries, "day"),
         ]
 
     def delete_model(self, request: HttpRequest, obj: Challenge) -> None:

@@ -21,8 +21,6 @@ class Effect:
     label: str
     rows: QuerySet
     date_field: str | None = None
-    # False shows only the label, for rows that are too numerous to count while the page loads.
-    is_counted: bool = True
 
 
 def format_day(value: date) -> str:
@@ -48,16 +46,11 @@ def describe_period(rows: QuerySet, date_field: str) -> str:
     return f" ({first_day})" if first_day == last_day else f" ({first_day} to {last_day})"
 
 
-def describe_effect(effect: Effect) -> str | None:
-    if not effect.is_counted:
-        return effect.label if effect.rows.exists() else None
-    row_count = effect.rows.count()
-    if row_count == 0:
-        return None
-    period = describe_period(effect.rows, effect.date_field) if effect.date_field else ""
-    return f"{effect.label}: {row_count:,}{period}"
-
-
 def describe_effects(effects: Iterable[Effect]) -> list[str]:
     """Return a line for each of `effects` that has rows."""
-    return [line for line in map(describe_effect, effects) if line]
+    lines = []
+    for effect in effects:
+        if row_count := effect.rows.count():
+            period = describe_period(effect.rows, effect.date_field) if effect.date_field else ""
+            lines.append(f"{effect.label}: {row_count:,}{period}")
+    return lines
