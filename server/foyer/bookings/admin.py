@@ -17,7 +17,13 @@ from foyer.bookings.weekdays import WEEKDAYS
 from foyer.console.base import TenantModelAdmin
 from foyer.console.effects import Effect, format_day_and_time, format_day_range
 from foyer.console.exports import ExportMixin
-from foyer.console.filters import AudienceFilter, DayPeriodMixin, MemberGroupFilter, PeriodMixin
+from foyer.console.filters import (
+    AudienceFilter,
+    DayPeriodMixin,
+    MemberGroupFilter,
+    PeriodMixin,
+    build_related_filter,
+)
 from foyer.console.form_input import FormInput
 from foyer.core.writes import Values
 from foyer.tenants.models import Membership
@@ -169,7 +175,7 @@ class BookingAdmin(PeriodMixin, ExportMixin, BookingsModelAdmin):
     fields = ["resource", "membership", "starts_at", "ends_at"]
     list_display = ["format_resource", "format_period", "membership"]
     list_display_links = None
-    list_filter = [MemberGroupFilter, "resource", "status"]
+    list_filter = [MemberGroupFilter, build_related_filter("resource", "name"), "status"]
     list_select_related = ["resource", "membership"]
     search_fields = ["resource__name", "membership__name"]
     row_date_attribute = "starts_at"

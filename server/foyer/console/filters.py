@@ -115,3 +115,15 @@ def build_status_filter(field_name: str, true_label: str, false_label: str) -> t
                 yield {**choice, "display": label}
 
     return field_name, StatusFilter
+
+
+def build_related_filter(field_name: str, label_field: str) -> tuple[str, type]:
+    """Return a `list_filter` entry for a foreign key with many rows. Django's loads them whole."""
+
+    class RelatedFilter(admin.RelatedFieldListFilter):
+        def field_choices(self, field: Any, request: HttpRequest, model_admin: Any) -> list[Any]:
+            ordering = self.field_admin_ordering(field, request, model_admin)
+            rows = field.related_model.objects.order_by(*ordering)
+            return list(rows.values_list("id", label_field))
+
+    return field_name, RelatedFilter

@@ -44,6 +44,10 @@ def is_default_view(request: HttpRequest) -> bool:
     return is_list_page and set(request.GET) <= {GROUP_PARAMETER, ORDER_VAR, PAGE_VAR}
 
 
+def is_action_request(request: HttpRequest) -> bool:
+    return ACTION_CHECKBOX_NAME in request.POST and "_save" not in request.POST
+
+
 class ConsoleChangeList(ChangeList):
     model_admin: Any
 
@@ -63,6 +67,9 @@ class ConsoleChangeList(ChangeList):
         return [*self.model_admin.get_period_ordering(self.params.get(PERIOD_PARAMETER)), *ordering]
 
     def get_results(self, request: HttpRequest) -> None:
+        if is_action_request(request):
+            # An action calls `get_queryset` for its rows and renders no list, so skip the count.
+            self.queryset = self.queryset.none()
         super().get_results(request)
         if "format_audience" in self.list_display:
             groups = list(Group.objects.values_list("id", "name"))

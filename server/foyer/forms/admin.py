@@ -14,7 +14,12 @@ from foyer.console.access import get_access
 from foyer.console.base import TenantModelAdmin, TenantTabularInline
 from foyer.console.effects import Effect, format_day_and_time
 from foyer.console.exports import ExportColumns, ExportMixin
-from foyer.console.filters import AudienceFilter, MemberGroupFilter, build_status_filter
+from foyer.console.filters import (
+    AudienceFilter,
+    MemberGroupFilter,
+    build_related_filter,
+    build_status_filter,
+)
 from foyer.console.lists import build_column
 from foyer.console.permissions import LeaderAccess
 from foyer.core.writes import Values
@@ -136,7 +141,7 @@ class SubmissionAdmin(ExportMixin, TenantModelAdmin):
         "decision",
         build_column("submitted_at", "Sent"),
     ]
-    list_filter = [MemberGroupFilter, "form", "decision"]
+    list_filter = [MemberGroupFilter, build_related_filter("form", "title"), "decision"]
     list_select_related = ["membership", "guardian", "decided_by"]
     search_fields = ["form_title", "membership__name", "membership__email"]
     ordering = ["-submitted_at", "-id"]

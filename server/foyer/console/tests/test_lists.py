@@ -1,8 +1,11 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from foyer.bookings.tests.factories import ResourceFactory
 from foyer.console.filters import AudienceFilter
 from foyer.console.tests.browser_forms import open_form
 from foyer.console.tests.crawling import ADMINS, TENANT_ADMIN_MODELS, get_list_url, list_links
@@ -109,3 +112,31 @@ def test_list_with_only_past_rows_points_to_them(console_client):
     create_event(timezone.now() - timedelta(days=1))
 
     assert "Earlier events are under" in console_client.get(EVENTS_URL).text
+
+
+def test_action_does_not_count_the_list(console_client):
+    fields = {"action": "restore_selected", "_selected_action": ResourceFactory().id, "index": 0}
+
+    with CaptureQueriesContext(connection) as queries:
+        console_client.post("/admin/bookings/resource/", fields)
+
+    assert [query["sql"] for query in queries if "COUNT(*)" in query["sql"]] == []
+
+
+def test_related_filter_reads_only_ids_and_labels(console_client):
+    ResourceFactory.create_batch(2)
+
+    with CaptureQueriesContext(connection) as queries:
+        console_client.get("/admin/bookings/booking/")
+
+    [sql] = [query["sql"] for query in queries if 'FROM "bookings_resource"' in query["sql"]]
+    assert "description" not in sql
+
+
+def test_related_filter_has_order_of_related_list(console_client):
+    resources = [ResourceFactory(name=name) for name in ["Desk 10", "Desk 2"]]
+
+    filters = console_client.get("/admin/bookings/booking/").context["cl"].filter_specs
+
+    [choices] = [each.lookup_choices for each in filters if each.title == "resource"]
+    assert choices == [(resource.id, resource.name) for resource in reversed(resources)]
