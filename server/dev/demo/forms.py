@@ -16,8 +16,11 @@ from foyer.forms.models import (
     FormField,
     Submission,
 )
+from foyer.storage.images import IMAGE_MIME_TYPE
+from foyer.storage.services import save_file
+from foyer.tenants.encryption import get_tenant_cipher
 from foyer.tenants.models import Membership
-from foyer.uploads.services import create_upload
+from foyer.uploads.models import Upload
 
 # The description and fields by title. A field is (key, label, kind or format, required, *options).
 FormDefinitions = dict[str, tuple[str, list[tuple[Any, ...]]]]
@@ -118,6 +121,17 @@ def draw_damaged_hull() -> bytes:
     return output.getvalue()
 
 
+def seed_photo(membership: Membership) -> Upload:
+    content = draw_damaged_hull()
+    return Upload.objects.create(
+        membership=membership,
+        name="Bow.jpg",
+        mime_type=IMAGE_MIME_TYPE,
+        size_bytes=len(content),
+        storage_key=save_file(get_tenant_cipher(), BytesIO(content)),
+    )
+
+
 def create_forms(definitions: FormDefinitions, **values: Any) -> list[Form]:
     forms = []
     for title, (description, fields) in definitions.items():
@@ -168,7 +182,7 @@ def seed_club_forms(organisation: DemoOrganisation) -> None:
     alex, priya = organisation.accounts["alex"], organisation.accounts["priya"]
     get_time = partial(organisation.get_local_time, clock_time="19:20")
     create_forms(CLUB_DUE_FORMS, due_on=get_time(5).date())
-    photo = create_upload(alex, BytesIO(draw_damaged_hull()), "Bow.jpg")
+    photo = seed_photo(alex)
     seed_submission(
         alex,
         damage_report,

@@ -1,6 +1,9 @@
+from functools import cache
 from io import BytesIO
 
 from PIL import Image, ImageDraw
+
+from foyer.tenants.services import convert_logo
 
 CANVAS_SIZE_PX = 768
 STROKE_WIDTH_PX = 38
@@ -28,9 +31,10 @@ def draw_notes(canvas: ImageDraw.ImageDraw) -> None:
 LOGO_RENDERERS = {"club": draw_anchor, "workplace": draw_hexagon, "choir": draw_notes}
 
 
-def draw_logo(organisation_key: str, background_color: str) -> BytesIO:
+@cache
+def draw_logo(organisation_key: str, background_color: str) -> bytes:
     image = Image.new("RGB", (CANVAS_SIZE_PX, CANVAS_SIZE_PX), background_color)
     LOGO_RENDERERS[organisation_key](ImageDraw.Draw(image))
     output = BytesIO()
     image.save(output, "PNG", compress_level=1)
-    return output
+    return convert_logo(output)

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, time, timedelta
 
 from django.conf import settings
+from django.core.files.base import ContentFile
 from django.utils import timezone
 from django.utils.text import slugify
 
@@ -14,7 +15,6 @@ from foyer.locations.models import Site
 from foyer.tenants.models import Group, Membership, Tenant
 from foyer.tenants.modules import list_module_keys
 from foyer.tenants.scope import activate_tenant
-from foyer.tenants.services import set_tenant_logo
 
 ACCOUNTS_PATH = settings.BASE_DIR.parent / "dev" / "accounts.json"
 
@@ -123,7 +123,7 @@ def seed_organisation(key: str, email_tag: str) -> DemoOrganisation:
         enabled_modules=profile.enabled_modules,
         time_zone="Europe/London",
     )
-    set_tenant_logo(tenant, draw_logo(key, profile.primary_color))
+    tenant.logo.save("logo.png", ContentFile(draw_logo(key, profile.primary_color)))
     organisation = DemoOrganisation(key, tenant)
     with activate_tenant(tenant.id):
         for name in profile.group_names:
