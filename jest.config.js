@@ -40,7 +40,6 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [createProject('android', ['**/*.test.js']), createProject('ios', PLATFORM_TESTS)],
   globalSetup: '<rootDir>/dev/testing/nativeStyles/globalSetup.js',
-  testSequencer: '<rootDir>/dev/testing/TestSequencer.js',
   // The default reserves a core for the parent process, which is idle.
   maxWorkers: '100%',
   // A larger heap can take longer to free than the 500 ms that Jest gives a worker to exit.
