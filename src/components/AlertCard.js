@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { BarTextLimit, Button, Card, Icon, Text } from './ui';
+import { Button, Card, Icon, Text } from './ui';
 import { TONES } from './ui/tones';
 
 /** A tinted card that calls for attention. `title` and `action` (Button props) are optional. */
@@ -23,14 +23,5 @@ export function AlertCard({ icon = 'alert-triangle', tone = 'warning', title, me
       </View>
       {action && <Button tone="surface" size="small" {...action} />}
     </Card>
-  );
-}
-
-/** An AlertCard above the main action of a Screen, where large text must leave content in view. */
-export function FooterAlert(props) {
-  return (
-    <BarTextLimit>
-      <AlertCard {...props} />
-    </BarTextLimit>
   );
 }

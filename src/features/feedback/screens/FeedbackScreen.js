@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { FooterAlert } from '@/components/AlertCard';
+import { AlertCard } from '@/components/AlertCard';
 import {
   Button,
   EmptyState,
@@ -28,7 +28,7 @@ function SendButton({ control, mutation, onPress }) {
   return (
     <>
       {mutation.error && (
-        <FooterAlert
+        <AlertCard
           tone="danger"
           message={t('feedback.sendFailed', {
             reason: getFieldErrorMessage(mutation.error, 'screenshotUrl'),
@@ -91,7 +91,7 @@ export function FeedbackScreen() {
       header={header}
       footer={
         <>
-          {isDraftUnsaved && <FooterAlert tone="danger" message={t('feedback.draftNotSaved')} />}
+          {isDraftUnsaved && <AlertCard tone="danger" message={t('feedback.draftNotSaved')} />}
           <SendButton control={form.control} mutation={mutation} onPress={sendFeedback} />
         </>
       }

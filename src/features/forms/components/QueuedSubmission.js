@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FooterAlert } from '@/components/AlertCard';
+import { AlertCard } from '@/components/AlertCard';
 import {
   Button,
   ButtonRow,
@@ -63,7 +63,7 @@ export function QueuedSubmission({ draft }) {
       header={<ScreenHeader>{!isUploading && <DiscardDraftButton draft={draft} />}</ScreenHeader>}
       footer={
         <>
-          {hasWriteError && <FooterAlert tone="danger" message={t('forms.draftNotSaved')} />}
+          {hasWriteError && <AlertCard tone="danger" message={t('forms.draftNotSaved')} />}
           <ButtonRow>
             <Button
               label={t('forms.edit')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FooterAlert } from '@/components/AlertCard';
+import { AlertCard } from '@/components/AlertCard';
 import { Button, DetailSkeleton, QueryScroll, Screen, ScreenHeader } from '@/components/ui';
 import { useDraftStore } from '@/lib/drafts/hooks';
 import { navigateBack } from '@/lib/navigation/navigation';
@@ -43,7 +43,7 @@ function MainAction({ submission }) {
     return <Button label={t('common.done')} onPress={navigateBack} />;
   }
   if (!submission.correctionForm) {
-    return <FooterAlert tone="warning" message={t('forms.notCorrectable')} />;
+    return <AlertCard tone="warning" message={t('forms.notCorrectable')} />;
   }
   return <Button label={t('forms.correct')} onPress={startCorrection} />;
 }

@@ -2,14 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  BarTextLimit,
-  Headline,
-  IconCircle,
-  ScrollContent,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Headline, IconCircle, ScrollContent, Text, Touchable } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
 import { useLanguage } from '@/lib/locale/useLanguage';
 import { useIsNarrow } from '@/lib/ui/useIsNarrow';
@@ -49,13 +42,7 @@ export function KioskStart({ onArrive, onLeave, onReset }) {
   const restartIdleTimer = useTimer(onReset, IDLE_TIMEOUT_MS);
   useEffect(restartIdleTimer, [restartIdleTimer, language]);
   return (
-    <KioskFrame
-      footer={
-        <BarTextLimit>
-          <LanguageChips />
-        </BarTextLimit>
-      }
-    >
+    <KioskFrame footer={<LanguageChips />}>
       <ScrollContent>
         <View className={isNarrow ? 'py-4' : 'pb-5 pt-14 md:pt-10'}>
           <Headline title={t('kiosk.start.title')} subtitle={t('kiosk.start.subtitle')} />

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FooterAlert } from '@/components/AlertCard';
+import { AlertCard } from '@/components/AlertCard';
 import { Button, FormTextField, Headline, ScrollContent } from '@/components/ui';
 import { useIsOffline } from '@/lib/session/hooks';
 import { requireText } from '@/lib/ui/formRules';
@@ -26,9 +26,7 @@ function RequestError({ step, error }) {
   const isOffline = useIsOffline();
   if (!isOffline && !error) return null;
   const code = isOffline ? 'offline' : error.code;
-  return (
-    <FooterAlert message={t([`kiosk.${step}.error.${code}`, `kiosk.${step}.error.unknown`])} />
-  );
+  return <AlertCard message={t([`kiosk.${step}.error.${code}`, `kiosk.${step}.error.unknown`])} />;
 }
 
 /**
