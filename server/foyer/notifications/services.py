@@ -106,6 +106,14 @@ def delete_records(records: QuerySet[NotificationRecord]) -> None:
     Notification.objects.filter(id__in=notification_ids, records=None).delete()
 
 
+def delete_target_notifications(target_ids: Collection[UUID]) -> None:
+    """Delete every notification about `target_ids`, with its unsent pushes and e-mails."""
+    records = NotificationRecord.objects.filter(notification__target_id__in=target_ids)
+    membership_ids = set(records.values_list("membership_id", flat=True))
+    delete_records(records)
+    publish_bell_change(membership_ids)
+
+
 @transaction.atomic
 def delete_member_notifications(membership: Membership) -> None:
     """Delete the member's records, and every mention of them in their guardians' records."""

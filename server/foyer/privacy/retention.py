@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from django.db.models import DateTimeField, ExpressionWrapper, F, Q, Value
 
 from foyer.notifications.models import Notification
+from foyer.notifications.services import delete_target_notifications
 from foyer.tasks.models import Task
 from foyer.tenants.iteration import run_for_due_tenants
 from foyer.tenants.models import TenantModel
@@ -32,6 +33,9 @@ def build_expiry_filters(now: datetime) -> dict[type[TenantModel], Q]:
 def delete_in_batches(model: type[TenantModel], is_expired: Q) -> None:
     expired_rows = model.objects.filter(is_expired)
     while row_ids := list(expired_rows.values_list("id", flat=True)[:BATCH_SIZE]):
+        if model is Visit:
+            # The host's notification names the visitor.
+            delete_target_notifications(row_ids)
         expired_rows.filter(id__in=row_ids).delete()
 
 

@@ -14,7 +14,9 @@ from django.utils import timezone
 from django.views.decorators.http import require_POST
 
 from foyer.console.access import get_organiser
-from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
+from foyer.console.base import TenantModelAdmin
+from foyer.console.effects import format_day_and_time
+from foyer.console.exports import ExportMixin
 from foyer.console.filters import ALL, PAST, PERIOD_PARAMETER, UPCOMING, PeriodMixin
 from foyer.console.lists import build_column
 from foyer.console.permissions import ReadOnlyMixin
@@ -25,7 +27,7 @@ from foyer.tenants.modules import Module
 from foyer.visits.kiosk.services import revoke_kiosk_device, update_kiosk_device
 from foyer.visits.models import MISSED_LABEL, KioskDevice, OnSiteVisit, Visit, VisitStatus
 from foyer.visits.queries import get_day_start, list_visits_on_site
-from foyer.visits.services import record_departure
+from foyer.visits.services import delete_visit, record_departure
 
 
 def include_past_visits(choice: Any) -> Any:
@@ -65,7 +67,7 @@ class VisitStatusFilter(admin.SimpleListFilter):
 
 
 @admin.register(Visit)
-class VisitAdmin(PeriodMixin, ReadOnlyExportAdmin):
+class VisitAdmin(PeriodMixin, ExportMixin, TenantModelAdmin):
     module = Module.VISITS
     empty_list_hint = "Guests appear here when a member expects them or they check in."
     fields = [
@@ -95,6 +97,20 @@ class VisitAdmin(PeriodMixin, ReadOnlyExportAdmin):
         ("Arrived", attrgetter("arrived_at")),
         ("Left", attrgetter("left_at")),
     ]
+    deletion_warning = "The host’s arrival notification is deleted too. This can’t be undone."
+
+    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        """No visit is editable. After a deletion, Django opens the list only if it is permitted."""
+        return obj is None and super().has_change_permission(request)
+
+    def describe_row(self, row: Any) -> str:
+        return f"{row.visitor_name} ({format_day_and_time(row.occurs_at)})"
+
+    def delete_model(self, request: HttpRequest, obj: Visit) -> None:
+        delete_visit(obj.id)
 
     def build_upcoming_filter(self, now: datetime) -> Q:
         return Q(
@@ -158,6 +174,12 @@ class KioskDeviceAdmin(TenantModelAdmin):
     def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         """A kiosk is created in the app, on the device that receives its token."""
         return False
+
+    def get_actions(self, request: HttpRequest) -> dict[str, Any]:
+        """Omit Django's `delete_selected`, which does the same as `revoke_devices`."""
+        actions = super().get_actions(request)
+        actions.pop("delete_selected", None)
+        return actions
 
     def update_row(self, actor: Membership, row_id: UUID, changes: Values, options: Values) -> None:
         update_kiosk_device(row_id, changes)

@@ -8,7 +8,9 @@ from django.utils.translation import gettext as _
 
 from foyer.core.errors import ConflictError
 from foyer.core.writes import Values, apply_values, lock_row, require_field_names, save_values
+from foyer.notifications.access_changes import publish_withdrawal
 from foyer.notifications.live import publish_update
+from foyer.notifications.services import delete_target_notifications
 from foyer.tenants.idempotency import get_or_create_by_client_id
 from foyer.tenants.models import Membership, Tenant
 from foyer.tenants.modules import TargetType
@@ -63,6 +65,16 @@ def update_visit(host: Membership, visit_id: UUID, changes: Values) -> None:
 def cancel_visit(host: Membership, visit_id: UUID) -> None:
     visit = lock_expected_visit(host, visit_id)
     publish_visit_update(visit)
+    visit.delete()
+
+
+@transaction.atomic
+def delete_visit(visit_id: UUID) -> None:
+    """Delete a visit of any status, and the host's notification, which names the visitor."""
+    visit = lock_row(Visit.objects.all(), visit_id)
+    delete_target_notifications([visit.id])
+    publish_visit_update(visit)
+    publish_withdrawal(visit.id, [visit.host_id])
     visit.delete()
 
 

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from foyer.events.tests.factories import EventFactory
 from foyer.members.tests.test_organisations import save_settings
+from foyer.notifications.models import Notification
 from foyer.notifications.tests.factories import NotificationRecordFactory
 from foyer.privacy.jobs import apply_retention
 from foyer.reminders.models import Reminder
@@ -14,7 +15,8 @@ from foyer.tasks.models import Task, TaskSource
 from foyer.tasks.tests.factories import TaskFactory
 from foyer.tenants.models import Tenant
 from foyer.tenants.tests.factories import TenantFactory
-from foyer.visits.tests.factories import VisitFactory
+from foyer.visits.notifications import notify_visit_arrived
+from foyer.visits.tests.factories import KioskDeviceFactory, VisitFactory
 
 ROW_FACTORIES = {
     "notification_retention_days": lambda at: NotificationRecordFactory(notification__sent_at=at),
@@ -46,6 +48,16 @@ def test_rows_stay_until_their_own_tenant_sets_period(setting_name, tenant):
     apply_retention()
 
     assert list(type(row).objects.all()) == [row]
+
+
+def test_notification_is_deleted_with_its_visit(tenant):
+    Tenant.objects.update(visit_retention_days=30)
+    visit = VisitFactory(expected_at=subtract_days(31), has_arrived=True)
+    notify_visit_arrived(visit, KioskDeviceFactory())
+
+    apply_retention()
+
+    assert not Notification.objects.exists()
 
 
 def test_open_task_stays(tenant):

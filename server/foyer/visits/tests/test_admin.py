@@ -21,9 +21,8 @@ def test_page_renders_visitor_name_as_text(console_client, path_template):
     assert "&lt;b&gt;Sam&lt;/b&gt;" in response.text
 
 
-@pytest.mark.parametrize("action", ["change", "delete"])
-def test_visit_is_read_only(console_client, action):
-    assert console_client.post(f"{VISITS_URL}{VisitFactory().id}/{action}/").status_code == 403
+def test_visit_cannot_be_changed(console_client):
+    assert console_client.post(f"{VISITS_URL}{VisitFactory().id}/change/").status_code == 403
 
 
 def test_export_contains_visit_in_local_time(console_client):
@@ -48,6 +47,14 @@ def test_revoked_kiosk_token_is_refused(console_client, kiosk_device, kiosk_clie
     )
 
     assert kiosk_client.get("/kiosk/hosts?q=al").status_code == 401
+
+
+def test_kiosk_list_offers_one_action(console_client, kiosk_device):
+    _placeholder, *choices = (
+        console_client.get(DEVICES_URL).context["action_form"].fields["action"].choices
+    )
+
+    assert choices == [("revoke_devices", "Revoke selected kiosks")]
 
 
 def test_kiosk_is_renamed(console_client, kiosk_device):
