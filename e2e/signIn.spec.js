@@ -25,6 +25,21 @@ test('a member signs in with an e-mailed code and attends an event', async ({ pa
     .toBe('going');
 });
 
+test('Retry signs in after the response to the code was lost', async ({ page, demo }) => {
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route(`${API_URL}/auth/verify`, dropResponse, { times: 1 });
+  await page.goto('/');
+  await requestCode(page, demo.emails.priya);
+  await enterCode(page, demo.emails.priya);
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
 test('the dev panel signs in through the code flow', async ({ page }) => {
   await page.goto('/');
   await getVisibleText(page, 'Dev').click();

@@ -1,5 +1,13 @@
 import { API_URL } from './support/addresses';
-import { dismissSheet, expect, getButton, getVisibleText, test } from './support/fixtures';
+import {
+  dismissSheet,
+  expect,
+  getButton,
+  getVisibleText,
+  setConnected,
+  test,
+} from './support/fixtures';
+import { startKiosk } from './support/kiosk';
 import { requestJson } from '../dev/demoSignIn';
 
 test('a pre-registered guest appears in the list at the chosen time', async ({ page, demo }) => {
@@ -62,4 +70,33 @@ test('an arrival reaches the host’s open list without a refresh', async ({ pag
   });
 
   await expect(getButton(page, /Nora Quinn.*Arrived/)).toBeVisible();
+});
+
+test('a retry after a lost response starts the same kiosk', async ({ page, demo }) => {
+  const startUrl = `${API_URL}/kiosk-devices`;
+  let lostKiosk;
+  async function dropResponse(route) {
+    lostKiosk = await (await route.fetch()).json();
+    await setConnected(page, false);
+    await route.abort();
+  }
+  await page.route(startUrl, dropResponse, { times: 1 });
+  await demo.openApp('lena', '/visits');
+  await page.getByRole('switch', { name: 'Kiosk mode' }).click();
+  const startButton = getButton(page, 'Turn on kiosk mode');
+  await Promise.all([page.waitForEvent('requestfailed'), startButton.click()]);
+  await setConnected(page, true);
+
+  const [response] = await Promise.all([page.waitForResponse(startUrl), startButton.click()]);
+
+  await expect(getButton(page, 'I’m arriving')).toBeVisible();
+  expect(await response.json()).toMatchObject({ deviceId: lostKiosk.deviceId });
+});
+
+test('turning on kiosk mode revokes the administrator’s tokens', async ({ page, demo }) => {
+  const administrator = await demo.openApp('lena', '/visits');
+
+  await Promise.all([page.waitForResponse(`${API_URL}/auth/sign-out`), startKiosk(page)]);
+
+  await expect(administrator.callApi('GET', '/me')).rejects.toThrow('401');
 });

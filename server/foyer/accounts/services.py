@@ -1,6 +1,7 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.conf import settings
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import AuthenticationFailed
@@ -24,8 +25,14 @@ def lock_user(user: User) -> None:
     user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
 
 
-def create_device_session(user: User) -> TokenPair:
-    return issue_tokens(DeviceSession.objects.create(user=user).id, user.id)
+def lock_users(users: QuerySet[User]) -> None:
+    """Call it before locking a tenant, in a transaction that may change or delete `users`."""
+    list(users.order_by("id").select_for_update(no_key=True).values_list("id"))
+
+
+def create_device_session(user: User, session_id: UUID | None = None) -> TokenPair:
+    session = DeviceSession.objects.create(id=session_id or uuid4(), user=user)
+    return issue_tokens(session.id, user.id)
 
 
 def refresh_device_session(refresh_token: str) -> TokenPair:

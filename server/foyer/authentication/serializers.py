@@ -23,6 +23,11 @@ class SignInVerifySerializer(serializers.Serializer):
         required=False,
         help_text="False leaves every invitation pending, for a sign-in that may yet be refused.",
     )
+    retryKey = serializers.UUIDField(
+        source="retry_key",
+        required=False,
+        help_text="A random secret of the device. With it, a repeat within 10 minutes succeeds.",
+    )
 
 
 class InviteCodeSerializer(serializers.Serializer):

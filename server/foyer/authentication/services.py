@@ -1,10 +1,15 @@
 """Sign-in by a one-time code, shared by the app and the administration console."""
 
 from collections.abc import Collection
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from foyer.accounts.models import User
-from foyer.authentication.codes import consume_code
+from django.utils import timezone
+
+from foyer.accounts.models import DeviceSession, User
+from foyer.accounts.services import create_device_session
+from foyer.accounts.tokens import TokenPair, issue_tokens
+from foyer.authentication.codes import CODE_LIFETIME, consume_code
+from foyer.authentication.hashing import hash_secret
 from foyer.authentication.invitations import accept_invitation
 from foyer.authentication.models import CodePurpose
 from foyer.tenants.models import Membership
@@ -32,3 +37,22 @@ def verify_sign_in(sign_in_id: UUID, code: str, accepted_roles: Collection[str])
     if invitation and invitation.role in accepted_roles:
         accept_invitation(user, invitation.id)
     return user
+
+
+def compute_session_id(sign_in_id: UUID, code: str, retry_key: UUID) -> UUID:
+    """A keyed hash, so that only a request with the same three values finds the session."""
+    return UUID(hash_secret(f"{sign_in_id}:{retry_key}:{code}")[:32], version=4)
+
+
+def sign_in_device(
+    sign_in_id: UUID, code: str, accepted_roles: Collection[str], retry_key: UUID | None
+) -> TokenPair:
+    """Consume the code and return the tokens of a new device session.
+
+    A repeat with the same `retry_key` within CODE_LIFETIME returns tokens of that session.
+    """
+    session_id = compute_session_id(sign_in_id, code, retry_key) if retry_key else uuid4()
+    recent_sessions = DeviceSession.objects.filter(created_at__gt=timezone.now() - CODE_LIFETIME)
+    if session := recent_sessions.filter(id=session_id).first():
+        return issue_tokens(session.id, session.user_id)
+    return create_device_session(verify_sign_in(sign_in_id, code, accepted_roles), session_id)

@@ -48,8 +48,9 @@ class SignInVerifyView(PublicView):
         """Also accepts the invitation whose code started the sign-in, or a first and only one."""
         body = validate_body(request, serializers.SignInVerifySerializer)
         roles = Membership.Role.values if body.get("should_accept_invitation", True) else []
-        user = services.verify_sign_in(body["sign_in_id"], body["code"], accepted_roles=roles)
-        return Response(account_services.create_device_session(user))
+        return Response(
+            services.sign_in_device(body["sign_in_id"], body["code"], roles, body.get("retry_key"))
+        )
 
 
 class TokenRefreshView(PublicView):

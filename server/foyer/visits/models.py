@@ -85,6 +85,8 @@ class KioskDevice(TenantModel):
         Membership, models.SET_NULL, null=True, related_name="+", verbose_name="set up by"
     )
     created_at = models.DateTimeField("set up", default=timezone.now, editable=False)
+    # The DeviceSession that started the kiosk. No foreign key, because the kiosk outlives it.
+    device_session_id = models.UUIDField(null=True, default=None, editable=False)
     last_arrival_at = models.DateTimeField("last arrival", null=True, editable=False)
     # The state of the limit in kiosk/services.py.
     lookup_count = models.PositiveSmallIntegerField(default=0, editable=False)

@@ -69,6 +69,10 @@ export function useStartKioskMutation() {
   const api = useApi();
   const { enterKiosk } = useSession().kioskMode;
   return useApiMutation({
-    mutationFn: async (body) => enterKiosk(await api.post('/kiosk-devices', { body })),
+    async mutationFn({ name }) {
+      // A retry after a lost response needs the session. enterKiosk revokes it.
+      const body = { name, shouldKeepSession: true };
+      await enterKiosk(await api.post('/kiosk-devices', { body }));
+    },
   });
 }

@@ -6,6 +6,11 @@ from foyer.visits.serializers import VisitorSerializer
 
 class KioskStartSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=NAME_MAX_LENGTH, default="Reception")
+    shouldKeepSession = serializers.BooleanField(
+        source="should_keep_session",
+        required=False,
+        help_text="True keeps the caller's tokens valid, so that it can retry. It then signs out.",
+    )
 
 
 class KioskExitSerializer(serializers.Serializer):

@@ -9,6 +9,7 @@ from foyer.accounts.models import DeviceSession, User
 from foyer.core.errors import ForbiddenError, RateLimitError
 from foyer.core.writes import Values, lock_row, save_values
 from foyer.tenants.models import Membership
+from foyer.tenants.participation import lock_memberships
 from foyer.visits.models import KioskDevice
 
 # A queue of visitors needs about 20 lookups a minute.
@@ -28,11 +29,22 @@ def require_administrator(user: User) -> Membership:
 
 
 @transaction.atomic
-def start_kiosk(user: User, device_session_id: UUID, name: str) -> KioskDevice:
-    """Replace the administrator's device session, and its push token, with a kiosk device."""
+def start_kiosk(
+    user: User, device_session_id: UUID, name: str, should_keep_session: bool = False
+) -> KioskDevice:
+    """Return the kiosk of `device_session_id`, which the first call creates.
+
+    Without `should_keep_session`, also delete that session and its push token.
+    """
     administrator = require_administrator(user)
-    DeviceSession.objects.filter(id=device_session_id).delete()
-    return save_values(KioskDevice(), {"name": name, "created_by": administrator})
+    # Lock the membership so that concurrent calls find each other's kiosk.
+    lock_memberships([administrator.id])
+    if not should_keep_session:
+        DeviceSession.objects.filter(id=device_session_id).delete()
+    device = KioskDevice.objects.filter(device_session_id=device_session_id).first()
+    if device is None:
+        device = KioskDevice(device_session_id=device_session_id)
+    return save_values(device, {"name": name, "created_by": administrator})
 
 
 @transaction.atomic

@@ -34,7 +34,10 @@ class KioskStartView(TenantView):
         responses={201: KioskStartResponse},
     )
     def post(self, request: Request) -> Response:
-        """Exchange an administrator's tokens for a kiosk token. Their tokens stop working."""
+        """Exchange an administrator's tokens for a kiosk token. Their tokens stop working.
+
+        With `shouldKeepSession` they work until sign-out, and a repeat returns the same kiosk.
+        """
         body = validate_body(request, serializers.KioskStartSerializer)
         device_session_id = decode_token(get_bearer_token(request)).device_session_id
         device = services.start_kiosk(self.membership.get_user(), device_session_id, **body)

@@ -27,6 +27,10 @@ def administrator_client(administrator):
     return create_member_client(administrator)
 
 
+def start_kiosk_keeping_session(client, **body):
+    return client.post("/kiosk-devices", {"shouldKeepSession": True, **body})
+
+
 def exit_kiosk(client, device):
     return client.post("/me/kiosk-exit", {"tenantId": device.tenant_id, "deviceId": device.id})
 
@@ -83,6 +87,37 @@ def test_start_deletes_push_token_of_device(administrator):
     client.post("/kiosk-devices")
 
     assert not user.push_tokens.exists()
+
+
+def test_repeated_start_returns_usable_kiosk_token(administrator_client):
+    start_kiosk_keeping_session(administrator_client)
+    token = start_kiosk_keeping_session(administrator_client).json()["kioskToken"]
+
+    response = ApiClient().get("/kiosk/status", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 200
+
+
+def test_repeated_start_leaves_one_kiosk_with_latest_name(administrator_client):
+    start_kiosk_keeping_session(administrator_client, name="Reception")
+    start_kiosk_keeping_session(administrator_client, name="Side door")
+
+    assert KioskDevice.objects.get().name == "Side door"
+
+
+def test_each_device_session_starts_its_own_kiosk(administrator):
+    for _ in range(2):
+        start_kiosk_keeping_session(create_member_client(administrator))
+
+    assert KioskDevice.objects.count() == 2
+
+
+def test_sign_out_keeps_kiosk(administrator, administrator_client):
+    start_kiosk_keeping_session(administrator_client)
+
+    administrator.user.device_sessions.all().delete()
+
+    assert KioskDevice.objects.exists()
 
 
 def test_start_refuses_member(member_client):
