@@ -12,6 +12,8 @@ from django.contrib.messages.storage.cookie import MessageDecoder, MessageEncode
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, HttpResponseRedirect
 from django.template.response import TemplateResponse
 
+from foyer.accounts.models import User
+from foyer.accounts.services import lock_users
 from foyer.authentication.clients import get_page_token
 from foyer.console.access import get_access, require_unchanged_access
 from foyer.console.models import PostReceipt
@@ -80,6 +82,8 @@ def run_post_once(view: Callable) -> Callable:
         organiser = get_access(request).organiser
         if request.method != "POST" or organiser is None:
             return view(request, *args, **kwargs)
+        # `view` may change the organiser's account.
+        lock_users(User.objects.filter(id=str(request.user.pk)))
         lock_active_tenant()
         require_unchanged_access(organiser)
         page_token = get_page_token(request)

@@ -58,8 +58,7 @@ def has_been_used(user: User) -> bool:
 
 
 def transfer_invitation(invitation: Membership, user: User) -> None:
-    """Give `user` an unaccepted membership of the active tenant, merging it with their own."""
-    lock_active_tenant()
+    """Give `user` an unaccepted membership of the locked tenant, merging it with their own."""
     rows = Membership.objects.filter(id=invitation.id, user=invitation.user)
     own_membership = Membership.objects.filter(user=user).first()
     if own_membership is None:
@@ -100,11 +99,15 @@ def change_email(user: User, new_email: str) -> None:
         return
     if has_been_used(placeholder):
         raise ConflictError("email_in_use", _("That address already has an account of its own."))
+    invitations = list_user_memberships(placeholder).order_by("tenant_id")
+    for invitation in invitations:
+        with activate_tenant(invitation.tenant_id):
+            lock_active_tenant()
     # The invite codes were sent to the old address, whose next owner must not use them.
     list_addressed_memberships(user).update(invite_code_hash="")
     list_active_user_memberships([user.id]).update(email=new_email)
     list_user_invitations(placeholder).filter(user=None).update(invited_user=user)
-    for invitation in list_user_memberships(placeholder).order_by("tenant_id"):
+    for invitation in invitations:
         with activate_tenant(invitation.tenant_id):
             transfer_invitation(invitation, user)
     placeholder.delete()

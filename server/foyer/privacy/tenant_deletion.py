@@ -8,6 +8,8 @@ from django.db import transaction
 from django.db.models.functions import Coalesce
 from django.utils.translation import gettext_lazy as _
 
+from foyer.accounts.models import User
+from foyer.accounts.services import lock_users
 from foyer.feedback.queries import list_organisation_feedback
 from foyer.feedback.services import delete_feedback
 from foyer.members.messages import enqueue_member_messages
@@ -48,9 +50,11 @@ def delete_tenant(tenant_id: UUID) -> int:
     Returns the number of deleted accounts.
     """
     with activate_tenant(tenant_id), transaction.atomic():
+        addressee_ids = Membership.objects.values_list(Coalesce("user", "invited_user"), flat=True)
+        lock_users(User.objects.filter(id__in=addressee_ids))
         # Unlike lock_active_tenant, FOR UPDATE also blocks new rows that refer to the tenant.
         tenant = Tenant.objects.select_for_update().get(id=tenant_id)
-        user_ids = set(Membership.objects.values_list(Coalesce("user", "invited_user"), flat=True))
+        user_ids = set(addressee_ids)
         enqueue_closure_messages()
         close_member_sockets(Membership.objects.values_list("id", flat=True))
         delete_files_on_commit(list_storage_keys())

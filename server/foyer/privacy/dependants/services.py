@@ -7,6 +7,7 @@ from django.http import Http404
 from django.utils import timezone
 
 from foyer.accounts.models import User
+from foyer.accounts.services import lock_users
 from foyer.core.writes import lock_row
 from foyer.members.email_change import has_been_used
 from foyer.notifications.access_changes import publish_access_change
@@ -103,8 +104,9 @@ def erase_unused_account(email: str) -> None:
 
 @transaction.atomic
 def complete_deletions() -> None:
-    lock_active_tenant()
     dependants = Membership.objects.filter(build_due_filter(timezone.now()))
+    lock_users(User.objects.filter(email__in=dependants.values("email")))
+    lock_active_tenant()
     for dependant in dependants.order_by("id").select_for_update(no_key=True):
         mail.enqueue_guardian_mail(dependant, mail.DELETION_COMPLETED)
         erase_membership(dependant)
