@@ -62,9 +62,9 @@ export function useDependantDeletionMutation(id, onSuccess) {
 }
 
 /** Downloads a data archive and opens the share sheet with it. */
-function useArchiveMutation(api, apiPath, fileName) {
+function useArchiveMutation(api, apiPath, relativePath) {
   const services = useServices();
-  const path = `${useMembership().membershipId}/${fileName}`;
+  const path = `${useMembership().membershipId}/${relativePath}`;
   return useApiMutation({
     async mutationFn() {
       await downloadAuthorizedFile(services, api, { apiPath, path });
@@ -78,5 +78,5 @@ export function useExportMutation() {
 }
 
 export function useDependantExportMutation(id) {
-  return useArchiveMutation(useApi(), `/dependants/${id}/export`, 'dependant-data.zip');
+  return useArchiveMutation(useApi(), `/dependants/${id}/export`, `${id}/dependant-data.zip`);
 }

@@ -27,6 +27,17 @@ it('shares the archive of a dependant', async () => {
   await waitFor(() => expect(services.fileStore.sharedFiles).toHaveLength(1));
 });
 
+it('stores the archives of two dependants at different paths', async () => {
+  const { services } = renderAsGuardian('/settings/privacy', [maja, buildDependant('Leo Morgan')]);
+  const { sharedFiles } = services.fileStore;
+
+  fireEvent.press(await screen.findByText('Maja Morgan'));
+  fireEvent.press(screen.getByText('Leo Morgan'));
+
+  await waitFor(() => expect(sharedFiles).toHaveLength(2));
+  expect(sharedFiles[0].path).not.toBe(sharedFiles[1].path);
+});
+
 it('offers no download for a dependant who has a sign-in', async () => {
   renderAsGuardian('/settings/privacy', [{ ...maja, hasSignIn: true }]);
   await screen.findByText('Download my data');
