@@ -153,3 +153,17 @@ test('a refused form scrolls to its first error', async ({ page }) => {
 
   await expect(page.getByText('Enter 0 or more.')).toBeInViewport();
 });
+
+test('a double click on an export requests it once', async ({ page }) => {
+  await page.goto(`${API_URL}/admin/tenants/membership/`);
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await page.locator('summary', { hasText: 'Export' }).click();
+
+  await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('link', { name: 'Export as CSV' }).dblclick({ delay: 60 }),
+  ]);
+
+  expect(requestUrls.filter((url) => url.includes('/export.csv'))).toHaveLength(1);
+});

@@ -7,4 +7,5 @@
   <script type="module" src="{% static 'console/offline.js' %}"></script>
   <script type="module" src="{% static 'console/saved_forms.js' %}"></script>
   <script type="module" src="{% static 'console/field_errors.js' %}"></script>
+  <script type="module" src="{% static 'console/export_once.js' %}"></script>
 {% endblock %}

@@ -12,6 +12,6 @@
         {% if name %}<option value="{{ name }}">{{ label }}</option>{% endif %}
       {% endfor %}
     </select>
-    <button class="console-button primary" name="index" value="0">Apply</button>
+    <button class="console-button primary" name="index" value="0" data-export>Apply</button>
   </div>
 </div>

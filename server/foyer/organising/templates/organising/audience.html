@@ -6,8 +6,8 @@
     <summary class="console-button round surface" aria-label="More">{% render_icon "more_horiz" %}</summary>
     <div>
       {% block menu %}
-        <a class="console-menu-item" href="{% url 'admin:audience_export' audience.model_name audience.item.id 'xlsx' %}">{% render_icon "download" %} Export for Excel</a>
-        <a class="console-menu-item" href="{% url 'admin:audience_export' audience.model_name audience.item.id 'csv' %}">{% render_icon "download" %} Export as CSV</a>
+        <a class="console-menu-item" data-export href="{% url 'admin:audience_export' audience.model_name audience.item.id 'xlsx' %}">{% render_icon "download" %} Export for Excel</a>
+        <a class="console-menu-item" data-export href="{% url 'admin:audience_export' audience.model_name audience.item.id 'csv' %}">{% render_icon "download" %} Export as CSV</a>
       {% endblock %}
     </div>
   </details>

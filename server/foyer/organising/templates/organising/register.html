@@ -11,7 +11,7 @@
       {% include "console/field.html" with field=form.last_day %}
     </div>
     {% for extension, label in form.extension.field.choices %}
-      <button class="console-button large {% if forloop.first %}primary{% endif %}" name="extension" value="{{ extension }}">{{ label }}</button>
+      <button class="console-button large {% if forloop.first %}primary{% endif %}" name="extension" value="{{ extension }}" data-export>{{ label }}</button>
     {% endfor %}
   </form>
 {% endblock %}
