@@ -1,4 +1,5 @@
 import { createApiClient } from '../api/createApiClient';
+import { isRetryableError } from '../api/errorMessages';
 import { createJsonStorage } from '../data/jsonStorage';
 
 const KIOSK_KEY = 'kiosk';
@@ -34,7 +35,7 @@ export function createKioskMode({ services, store, connection, publicApi, signIn
     await signOut();
   }
 
-  /** Signs in with `tokens` if the server accepts them as an administrator's; else revokes them. */
+  /** Signs in with `tokens` if they are an administrator's. Revokes them if the server refuses. */
   async function exitKiosk(tokens) {
     const { deviceId, tenant } = store.getState().kiosk;
     try {
@@ -43,6 +44,8 @@ export function createKioskMode({ services, store, connection, publicApi, signIn
         body: { deviceId, tenantId: tenant.id },
       });
     } catch (error) {
+      // A retry of the code returns this session, so it must stay valid.
+      if (isRetryableError(error)) throw error;
       await publicApi.post('/auth/sign-out', { body: { refreshToken: tokens.refreshToken } });
       throw error;
     }

@@ -61,6 +61,16 @@ it('ends kiosk mode when an administrator signs in', async () => {
   expect(getPhase()).toBe('loadingAccount');
 });
 
+it('does not revoke the new tokens when the exit can be retried', async () => {
+  services.backend.setReply('POST /me/kiosk-exit', buildErrorReply(503, 'service_unavailable'));
+  await session.kioskMode.enterKiosk(kiosk);
+
+  await expect(session.signIn(NEW_TOKENS)).rejects.toMatchObject({ status: 503 });
+
+  const revocations = services.backend.listRequests('POST /auth/sign-out');
+  expect(revocations.map(({ body }) => body.refreshToken)).toEqual([TOKENS.refreshToken]);
+});
+
 describe('when a member who is no administrator signs in', () => {
   beforeEach(async () => {
     const code = 'kiosk_admin_required';
