@@ -14,9 +14,8 @@ from django.utils import timezone
 from django.views.decorators.http import require_POST
 
 from foyer.console.access import get_organiser
-from foyer.console.base import TenantModelAdmin
+from foyer.console.base import ReadOnlyExportAdmin, TenantModelAdmin
 from foyer.console.effects import format_day_and_time
-from foyer.console.exports import ExportMixin
 from foyer.console.filters import ALL, PAST, PERIOD_PARAMETER, UPCOMING, PeriodMixin
 from foyer.console.lists import build_column
 from foyer.console.permissions import ReadOnlyMixin
@@ -67,7 +66,7 @@ class VisitStatusFilter(admin.SimpleListFilter):
 
 
 @admin.register(Visit)
-class VisitAdmin(PeriodMixin, ExportMixin, TenantModelAdmin):
+class VisitAdmin(PeriodMixin, ReadOnlyExportAdmin):
     module = Module.VISITS
     empty_list_hint = "Guests appear here when a member expects them or they check in."
     fields = [
@@ -99,12 +98,13 @@ class VisitAdmin(PeriodMixin, ExportMixin, TenantModelAdmin):
     ]
     deletion_warning = "The host’s arrival notification is deleted too. This can’t be undone."
 
-    def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return self.is_writable(request)
 
-    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        """No visit is editable. After a deletion, Django opens the list only if it is permitted."""
-        return obj is None and super().has_change_permission(request)
+    def response_delete(self, request: HttpRequest, obj_display: str, obj_id: Any) -> HttpResponse:
+        """Return to the list. Without the change permission, Django opens the start page."""
+        super().response_delete(request, obj_display, obj_id)
+        return redirect("admin:visits_visit_changelist")
 
     def describe_row(self, row: Any) -> str:
         return f"{row.visitor_name} ({format_day_and_time(row.occurs_at)})"
