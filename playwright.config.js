@@ -10,6 +10,8 @@ const chromiumPath =
 
 // All workers share one server process.
 const MAX_WORKER_COUNT = 4;
+// Ends a step that hangs. The other workers' load can make a step several times slower.
+const STEP_TIMEOUT_MS = 60_000;
 
 // Chromium reads only the last --disable-features, so this repeats those of Playwright's own
 // that affect a page or contact a server.
@@ -32,7 +34,7 @@ const DISABLED_FEATURES = [
 
 module.exports = defineConfig({
   timeout: 240_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: STEP_TIMEOUT_MS },
   fullyParallel: true,
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
@@ -44,7 +46,7 @@ module.exports = defineConfig({
   ],
   use: {
     baseURL: APP_URL,
-    actionTimeout: 30_000,
+    actionTimeout: STEP_TIMEOUT_MS,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
