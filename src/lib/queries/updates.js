@@ -21,7 +21,6 @@ const BATCH_DELAY_MS = 200;
  * @property {string | null} id
  * @property {boolean} [isPersonal] The member was notified, or their own RSVP has changed.
  * @property {number} [version] The target's version after the change, if it has versions.
- * @property {number} [cachedBefore] Limits a withdrawal to data older than this timestamp.
  */
 
 /** Carries updates from the socket and pushes to whatever refetches. */

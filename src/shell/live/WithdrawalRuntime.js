@@ -8,12 +8,6 @@ import { fetchWithdrawnIds, removeFromQueries } from '@/lib/queries/withdrawals'
 import { useSession } from '@/lib/session/hooks';
 import { useServices } from '@/services/ServicesContext';
 
-/** @param {import('@/lib/queries/updates').Update} withdrawal */
-function canAffectQuery({ id, cachedBefore = Infinity }, query) {
-  if (id !== null) return holdsId(query, id);
-  return query.state.data !== undefined && query.state.dataUpdatedAt < cachedBefore;
-}
-
 /** Removes what the member can no longer see from the cache of each of their organisations. */
 export function WithdrawalRuntime() {
   const { crashReporter, fileStore } = useServices();
@@ -27,7 +21,7 @@ export function WithdrawalRuntime() {
     const { queryClient, restoration } = session.queryCaches.getCache(membershipId);
     await restoration;
     const queries = listServerQueries(queryClient);
-    const isCached = (withdrawal) => queries.some((query) => canAffectQuery(withdrawal, query));
+    const isCached = ({ id }) => id === null || queries.some((query) => holdsId(query, id));
     if (!withdrawals.some(isCached)) return;
 
     const withdrawnIds = await fetchWithdrawnIds(session.createTenantApi(tenantId), queries);

@@ -42,15 +42,11 @@ function routeUpdateFrame(session, frame) {
 }
 
 /** Replaces the frames that were sent while no socket was open. */
-function emitMissedUpdates(session, isReconnection, startedAt) {
+function emitMissedUpdates(session, isReconnection) {
   const { emitWithJitter } = session.updates;
   const checkSpreadMs = isReconnection ? CACHE_CHECK_SPREAD_MS : BROADCAST_SPREAD_MS;
-  const cachedBefore = isReconnection ? Infinity : startedAt;
   for (const { tenantId } of session.listMemberships()) {
-    emitWithJitter(
-      { tenantId, type: WITHDRAWAL_UPDATE_TYPE, id: null, cachedBefore },
-      checkSpreadMs,
-    );
+    emitWithJitter({ tenantId, type: WITHDRAWAL_UPDATE_TYPE, id: null }, checkSpreadMs);
     // At a start, on foreground and when the network returns, screens refetch by themselves.
     if (isReconnection) {
       emitWithJitter({ tenantId, type: FULL_UPDATE_TYPE, id: null }, RECONNECTION_SPREAD_MS);
@@ -82,12 +78,11 @@ export function useLiveSocket(onNotification) {
 
   useEffect(() => {
     if (!membershipsKey || isOffline || isInBackground) return undefined;
-    const startedAt = Date.now();
     return startLiveSocket({
       services,
       session,
       onFrame: (frame) => handleFrame(frame),
-      onReady: (isReconnection) => emitMissedUpdates(session, isReconnection, startedAt),
+      onReady: (isReconnection) => emitMissedUpdates(session, isReconnection),
     });
   }, [services, session, membershipsKey, isOffline, isInBackground]);
 }

@@ -65,30 +65,13 @@ it('keeps a guide that the member can still see', async () => {
 it.each([
   ['the member leaves its group', buildFrame()],
   ['it is withdrawn', buildFrame(article.id)],
+  ['the socket connects', { event: 'ready' }],
 ])('drops a hidden guide when %s', async (_, frame) => {
   const { services } = await cacheAndWithdraw();
 
   await emitFrames(services, frame);
 
   expect(await canOpenArticleOffline(services)).toBe(false);
-});
-
-it('drops a hidden guide when the socket connects again', async () => {
-  const { services } = await cacheAndWithdraw();
-  await runAndSettle(() => services.networkMonitor.setConnected(false));
-  await runAndSettle(() => services.networkMonitor.setConnected(true));
-
-  await emitFrames(services, { event: 'ready' });
-
-  expect(await canOpenArticleOffline(services)).toBe(false);
-});
-
-it('sends no request when the first socket of a start with an empty cache connects', async () => {
-  const { services, backend } = await cacheAndWithdraw();
-
-  await emitFrames(services, { event: 'ready' });
-
-  expect(backend.listRequests(LOOKUP_OPERATION)).toEqual([]);
 });
 
 it('drops a guide that has answered 404', async () => {
