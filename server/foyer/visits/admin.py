@@ -147,12 +147,13 @@ class OnSiteVisitAdmin(ReadOnlyMixin, TenantModelAdmin):
 
     def sign_out_visitor(self, request: HttpRequest, visit_id: UUID) -> HttpResponse:
         visit = get_object_or_404(Visit.objects.select_related("host"), id=visit_id)
+        # No message names the visitor, because its PostReceipt can outlive the visit.
         if visit.status == VisitStatus.LEFT:
-            self.message_user(request, f"{visit.visitor_name} was already signed out.")
+            self.message_user(request, "That visitor was already signed out.")
         else:
             record_departure(visit.host, visit.id)
             self.log_change(request, visit, "Signed out.")
-            self.message_user(request, f"{visit.visitor_name} is signed out.")
+            self.message_user(request, "The visitor is signed out.")
         return redirect("admin:visits_onsitevisit_changelist")
 
 

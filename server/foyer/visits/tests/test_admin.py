@@ -113,12 +113,20 @@ def test_sign_out_records_the_departure(console_client, now):
     assert Visit.objects.get(status="left").left_at == now
 
 
+def test_sign_out_message_omits_visitor_name(console_client):
+    visit = VisitFactory(visitor_name="Hana", has_arrived=True)
+
+    response = console_client.post(f"{ON_SITE_URL}{visit.id}/sign-out/")
+
+    assert list_messages(response) == ["The visitor is signed out."]
+
+
 def test_stale_sign_out_reports_earlier_departure(console_client, now):
     visit = VisitFactory(visitor_name="Hana", status="left", arrived_at=now, left_at=now)
 
     response = console_client.post(f"{ON_SITE_URL}{visit.id}/sign-out/")
 
-    assert list_messages(response) == ["Hana was already signed out."]
+    assert list_messages(response) == ["That visitor was already signed out."]
 
 
 def test_stale_sign_out_writes_no_history(console_client, now):
