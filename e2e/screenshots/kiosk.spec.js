@@ -99,3 +99,11 @@ test('console pages for kiosks, visits and assets', async ({ page, demo }) => {
     await page.screenshot({ path: `${name}.png` });
   }
 });
+
+test('console confirmation of a visit’s deletion', async ({ page, demo }) => {
+  await signInToConsole(page, demo.emails.lena, '/admin/visits/visit/');
+  await page.locator('#result_list tbody a').first().click();
+  await page.getByRole('link', { name: /^Delete/ }).click();
+  await page.getByText('arrival notification is deleted too').waitFor();
+  await page.screenshot({ path: 'screenshots/console-visit-deletion.png' });
+});
