@@ -38,11 +38,11 @@ def list_locked_tables(function, *arguments):
     return [name for name in dict.fromkeys(table_names) if name in LOCK_ORDER]
 
 
-def test_rename_in_console(console_client):
+def test_rename_in_console_follows_lock_order(console_client):
     assert list_locked_tables(console_client.post, "/admin/name/", {"name": "Lena"}) == LOCK_ORDER
 
 
-def test_invitation_acceptance():
+def test_invitation_acceptance_follows_lock_order():
     invitation = MembershipFactory(status="invited")
 
     table_names = list_locked_tables(accept_invitation, invitation.user, invitation.id)
@@ -50,24 +50,24 @@ def test_invitation_acceptance():
     assert table_names == [USER, MEMBERSHIP]
 
 
-def test_email_change_to_invited_address(membership):
+def test_email_change_to_invited_address_follows_lock_order(membership):
     invitation = MembershipFactory(status="invited", user__display_name="")
 
     assert list_locked_tables(change_email, membership.user, invitation.user.email) == LOCK_ORDER
 
 
-def test_deletion_request(membership):
+def test_deletion_request_follows_lock_order(membership):
     assert list_locked_tables(request_deletion, membership.user, None) == [USER, TENANT]
 
 
-def test_account_deletion(membership, time_machine):
+def test_account_deletion_follows_lock_order(membership, time_machine):
     request = request_deletion(membership.user, None)
     time_machine.move_to(timezone.now() + GRACE_PERIOD)
 
     assert list_locked_tables(complete_deletion, request.id) == LOCK_ORDER
 
 
-def test_deletion_of_invited_dependant():
+def test_deletion_of_invited_dependant_follows_lock_order():
     user = UserFactory(display_name="")
     MembershipFactory(
         user=None, name="Maja", email=user.email, invited_user=user, deletion_due_at=timezone.now()
@@ -76,5 +76,5 @@ def test_deletion_of_invited_dependant():
     assert list_locked_tables(complete_deletions) == LOCK_ORDER
 
 
-def test_tenant_deletion(tenant, membership):
+def test_tenant_deletion_follows_lock_order(tenant, membership):
     assert list_locked_tables(delete_tenant, tenant.id) == LOCK_ORDER
